@@ -1,0 +1,29 @@
+import type { Script } from '@mandarin/content/text';
+import { Platform, Text, type TextProps } from 'react-native';
+import { useScript } from '@/hooks/use-script';
+import { textSize, usePalette, type ColorName } from '@/theme';
+
+const LANGUAGE: Record<Script, string> = { simplified: 'zh-Hans', traditional: 'zh-Hant' };
+// iOS takes no language tag, so the font's name chooses the regional glyph shapes.
+const IOS_FONT: Record<Script, string> = { simplified: 'PingFang SC', traditional: 'PingFang TC' };
+
+interface HanTextProps extends TextProps {
+  size?: number;
+  color?: ColorName;
+  /** For text that is not in the learner's script. */
+  script?: Script;
+}
+
+/** Chinese text in the system font, tagged with its script. */
+export function HanText({ size = textSize.title, color = 'text', script, style, ...rest }: HanTextProps) {
+  const palette = usePalette();
+  const chosen = useScript();
+  const shown = script ?? chosen;
+  const font = {
+    fontFamily: Platform.select({ ios: IOS_FONT[shown], android: 'sans-serif', default: 'System' }),
+    fontSize: size,
+    lineHeight: Math.round(size * 1.35),
+    color: palette[color],
+  };
+  return <Text {...rest} lang={LANGUAGE[shown]} accessibilityLanguage={LANGUAGE[shown]} style={[font, style]} />;
+}

@@ -1,0 +1,63 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, space, themedStyles } from '@/theme';
+
+interface ScreenProps {
+  /** A `TitleBar` or an `ExerciseBar`. */
+  bar?: ReactNode;
+  /** Stays below the content, above the keyboard. */
+  footer?: ReactNode;
+  /** False where the content scrolls itself, as a list does. */
+  scrolls?: boolean;
+  scrollProps?: ScrollViewProps & { ref?: Ref<ScrollView> };
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, the keyboard, side margins and a maximum width. */
+export function Screen({ bar, footer, scrolls = true, scrollProps, children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isInTabs = use(BottomTabBarHeightContext) !== undefined;
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isInTabs ? 0 : insets.bottom,
+  };
+  return (
+    // Android draws edge to edge, so there too the window no longer shrinks for the keyboard.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.fill, safeArea]}>
+        {bar && <View style={styles.column}>{bar}</View>}
+        {scrolls ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            {...scrollProps}
+            contentContainerStyle={[styles.column, styles.scrolled]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
+        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.background },
+  fill: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: layout.contentMaxWidth,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    gap: space.md,
+  },
+  scrolled: { flexGrow: 1, paddingBottom: space.xxl },
+  footer: { paddingVertical: space.md },
+}));

@@ -1,0 +1,40 @@
+import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { ThemeProvider } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { i18n } from '@/lib/i18n';
+import { queryClient } from '@/lib/query-client';
+import { navigationTheme, paperTheme, usePalette } from '@/theme';
+import { NoticeHost } from './notice-host';
+
+const FONTS = { Nunito_400Regular, Nunito_700Bold, Nunito_800ExtraBold, ...MaterialCommunityIcons.font };
+
+/** What every screen needs, the fault screens too: fonts, text, themes, gestures and queries. */
+export function AppFrame({ children }: { children: ReactNode }) {
+  const palette = usePalette();
+  const themes = useMemo(() => ({ paper: paperTheme(palette), navigation: navigationTheme(palette) }), [palette]);
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.background }}>
+      <I18nextProvider i18n={i18n}>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider value={themes.navigation}>
+            <PaperProvider theme={themes.paper}>
+              <StatusBar style="auto" />
+              {(fontsLoaded || fontError) && children}
+              <NoticeHost />
+            </PaperProvider>
+          </ThemeProvider>
+        </QueryClientProvider>
+      </I18nextProvider>
+    </GestureHandlerRootView>
+  );
+}

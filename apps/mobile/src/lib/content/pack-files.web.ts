@@ -1,0 +1,36 @@
+import { ContentPackError, parseManifest, partPath } from '@mandarin/content/pack';
+import type { Manifest, PartInfo, PartLoader } from '@mandarin/content/pack';
+import { deserializeDatabaseAsync } from 'expo-sqlite';
+import { asContentDatabase } from './sqlite-database';
+
+async function fetchContent(path: string, name: string): Promise<Response> {
+  const response = await fetch(`/content/${path}`).catch(() => null);
+  if (!response?.ok) throw new ContentPackError('missing', name);
+  return response;
+}
+
+export async function loadManifest(): Promise<Manifest> {
+  const response = await fetchContent('manifest.json', 'manifest');
+  return parseManifest(await response.json().catch(() => null));
+}
+
+// expo-sqlite starts its worker on the first open, and a second open meanwhile fails.
+let lastOpen: Promise<unknown> = Promise.resolve();
+
+export function partLoader(manifest: Manifest): PartLoader {
+  async function readBytes(name: string, part: PartInfo): Promise<Uint8Array> {
+    const response = await fetchContent(partPath(manifest, part), name);
+    const bytes = await response.arrayBuffer().catch(() => null);
+    if (bytes?.byteLength !== part.bytes) throw new ContentPackError('damaged', name);
+    return new Uint8Array(bytes);
+  }
+  return {
+    readBytes,
+    async openDatabase(name, part) {
+      const bytes = await readBytes(name, part);
+      const opening = lastOpen.then(() => deserializeDatabaseAsync(bytes));
+      lastOpen = opening.catch(() => undefined);
+      return asContentDatabase(await opening);
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { router, type Href } from 'expo-router';
+
+/** Every address that one feature opens in another. */
+export const routes = {
+  home: '/',
+  read: '/read',
+  characters: '/characters',
+  search: '/search',
+  readingStats: '/reading-stats',
+  quizSetup: '/review',
+  packs: '/packs',
+  settings: '/settings',
+  about: '/about',
+  account: '/account',
+  downloads: '/downloads',
+  paywall: '/paywall',
+  findByParts: '/parts',
+  character: (glyph: string): Href => ({ pathname: '/character/[glyph]', params: { glyph } }),
+  word: (id: string): Href => ({ pathname: '/word/[id]', params: { id } }),
+  passage: (id: string): Href => ({ pathname: '/passage/[id]', params: { id } }),
+} as const;
+
+/** A screen that was opened by its address has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(routes.home);
+}

@@ -1,0 +1,1 @@
+export const strokes = {} as const;

@@ -1,0 +1,4 @@
+export * from './library-themes';
+export * from './palette';
+export * from './themed-styles';
+export * from './tokens';

@@ -1,0 +1,45 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+export interface RunningApp {
+  address: string;
+  stop(): Promise<void>;
+}
+
+const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+
+/** Starts what `npm start` starts, on a free port and an empty data folder. `command` replaces the script. */
+export async function startApp({
+  command = [process.execPath, '--import', 'tsx', 'scripts/start.ts'],
+  cwd = ROOT,
+  port = 0,
+  env = {},
+} = {}): Promise<RunningApp> {
+  const dataFolder = mkdtempSync(join(tmpdir(), 'mandarin-data-'));
+  const server = spawn(command[0], [...command.slice(1), '--port', String(port), '--data', dataFolder], {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(server, 'exit');
+  const address = await new Promise<string>((resolve, reject) => {
+    createInterface({ input: server.stdout }).on('line', (line) => {
+      const [found] = /http:\/\/\S+/.exec(line) ?? [];
+      if (found) resolve(found);
+    });
+    exited.then(() => reject(new Error('The server stopped before it was ready')), reject);
+  });
+  return {
+    address,
+    async stop() {
+      server.kill();
+      await exited;
+      rmSync(dataFolder, { recursive: true, force: true });
+    },
+  };
+}

@@ -1,0 +1,33 @@
+// The entry point of the process that runs one step.
+import { CorpusError } from '../corpora/corpus-error';
+import type { Step } from './step';
+import { readData, writeResult } from './step-cache';
+
+export interface StepJob {
+  name: string;
+  module: string;
+  folder: string;
+  /** Result folders by step name. */
+  needs: Record<string, string>;
+  corpora: Record<string, string | null>;
+}
+
+const job: StepJob = JSON.parse(process.argv[2]);
+
+function declared<Value>(values: Record<string, Value>, name: string): Value {
+  if (!(name in values)) throw new Error(`Step ${job.name} uses ${name} without listing it`);
+  return values[name];
+}
+
+const [step] = Object.values<Step>(await import(job.module));
+try {
+  const output = await step.run({
+    dataOf: ({ name }) => readData(declared(job.needs, name)),
+    corpusFolder: (name) => declared(job.corpora, name),
+    log: (line) => console.error(`  ${job.name}: ${line}`),
+  });
+  writeResult(job.folder, output);
+} catch (error) {
+  console.error(error instanceof CorpusError ? error.message : error);
+  process.exitCode = 1;
+}

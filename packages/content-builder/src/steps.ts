@@ -1,0 +1,4 @@
+import type { Step } from './pipeline/step';
+
+/** Every step of the build. Their order here is the order of the credits. */
+export const STEPS: readonly Step[] = [];

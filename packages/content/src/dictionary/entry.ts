@@ -1,0 +1,35 @@
+import type { Spelling } from '../text';
+
+/** A word that an entry points at. Without pinyin it means every reading of that spelling. */
+export interface WordReference extends Spelling {
+  pinyin: string | null;
+}
+
+/** One spelling in each script with one reading. No field holds CC-CEDICT's markup. */
+export interface Entry extends Spelling {
+  id: string;
+  /** Numbered pinyin. */
+  pinyin: string;
+  /** Everyday senses first. */
+  senses: string[];
+  measureWords: WordReference[];
+  variantOf: WordReference[];
+  seeAlso: WordReference[];
+  taiwanPinyin: string | null;
+  /** Other attested readings ("also pr."). */
+  otherPinyin: string[];
+  /** Of this reading: 1 to 6, or 7 for the band 7-9. */
+  hskLevel: number | null;
+  /** Estimated uses per billion words of this reading and traditional form; 0 when never seen. */
+  frequency: number;
+  source: 'cedict' | 'unihan' | 'wiktionary';
+}
+
+/** An entry's id outlives a rebuild, so routes and records may hold it. */
+export const entryId = (word: Spelling & { pinyin: string }): string =>
+  `${word.simplified}|${word.traditional}|${word.pinyin}`;
+
+export function parseEntryId(id: string): (Spelling & { pinyin: string }) | null {
+  const [simplified, traditional, pinyin, extra] = id.split('|');
+  return pinyin && extra === undefined ? { simplified, traditional, pinyin } : null;
+}

@@ -1,0 +1,2 @@
+export * from './content-pack';
+export * from './manifest';

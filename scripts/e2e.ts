@@ -1,0 +1,7 @@
+import { main, runTool } from './tasks/shell';
+import { ensureWebApp } from './tasks/web';
+
+main(async () => {
+  await ensureWebApp();
+  await runTool('@playwright/test/cli.js', ['test', ...process.argv.slice(2)]);
+});

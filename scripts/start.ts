@@ -1,0 +1,13 @@
+import { runCommand } from '@mandarin/api/command';
+import { CONTENT_FOLDER } from '@mandarin/content-builder/paths';
+import { fromRoot, main } from './tasks/shell';
+import { ensureWebApp, WEB_FOLDER, WORKER_FOLDER } from './tasks/web';
+
+main(() =>
+  runCommand(process.argv.slice(2), {
+    webFolders: [WEB_FOLDER, WORKER_FOLDER],
+    contentFolder: CONTENT_FOLDER,
+    defaultDataFolder: fromRoot('.data'),
+    prepare: ensureWebApp,
+  }),
+);

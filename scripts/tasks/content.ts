@@ -1,0 +1,21 @@
+import { corpusPlaces } from '@mandarin/content-builder/corpora/locate';
+import { CONTENT_FOLDER } from '@mandarin/content-builder/paths';
+import { fromRoot, log } from './shell';
+import { whenStale } from './when-stale';
+
+const SOURCES = [
+  'package-lock.json',
+  'packages/content/src',
+  'packages/content-builder/src',
+  'packages/content-builder/written',
+];
+
+/** Builds the content pack if anything that it is made from has changed. */
+export function ensureContent(): Promise<void> {
+  const { localFolder, cacheFolder } = corpusPlaces();
+  const inputs = [...SOURCES.map((path) => fromRoot(path)), localFolder, cacheFolder];
+  return whenStale({ name: 'content', inputs, output: CONTENT_FOLDER }, async () => {
+    const { buildPack } = await import('@mandarin/content-builder/build-pack');
+    await buildPack(log);
+  });
+}

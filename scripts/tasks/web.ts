@@ -1,0 +1,28 @@
+import { join } from 'node:path';
+import { CONTENT_FOLDER } from '@mandarin/content-builder/paths';
+import { ensureContent } from './content';
+import { fromRoot, log, runExpo } from './shell';
+import { whenStale } from './when-stale';
+
+export const WEB_FOLDER = fromRoot('build/web');
+export const WORKER_FOLDER = fromRoot('build/service-worker');
+
+const APP_SOURCES = ['app', 'src', 'assets', 'public', 'app.json', 'babel.config.js', 'metro.config.js'];
+const WEB_INPUTS = [
+  ...APP_SOURCES.map((path) => fromRoot('apps/mobile', path)),
+  ...['packages/content/src', 'packages/study/src', 'package-lock.json'].map((path) => fromRoot(path)),
+];
+
+/** Brings the content pack, the web build and its service worker up to date. */
+export async function ensureWebApp(): Promise<void> {
+  await ensureContent();
+  await whenStale({ name: 'web', inputs: WEB_INPUTS, output: WEB_FOLDER }, () => {
+    log('Building the web app');
+    return runExpo(['export', '--platform', 'web', '--output-dir', WEB_FOLDER], { CI: '1' });
+  });
+  const inputs = [WEB_FOLDER, join(CONTENT_FOLDER, 'manifest.json'), fromRoot('scripts/tasks/service-worker.ts')];
+  await whenStale({ name: 'service-worker', inputs, output: WORKER_FOLDER }, async () => {
+    const { writeServiceWorker } = await import('./service-worker');
+    await writeServiceWorker(WEB_FOLDER, WORKER_FOLDER);
+  });
+}

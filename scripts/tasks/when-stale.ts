@@ -1,0 +1,36 @@
+import { existsSync, mkdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { filesUnder, sha256 } from '@mandarin/content-builder/pipeline/fingerprint';
+import { fromRoot } from './shell';
+
+interface Target {
+  name: string;
+  /** Files and folders that it is made from. */
+  inputs: string[];
+  /** The folder that it makes. */
+  output: string;
+}
+
+const IS_TEST = /\.test\.tsx?$|test-support/;
+
+const snapshot = (paths: string[]) =>
+  sha256(
+    paths
+      .flatMap(filesUnder)
+      .filter((file) => !IS_TEST.test(file))
+      .map((file) => {
+        const { size, mtimeMs } = statSync(file);
+        return `${file} ${size} ${mtimeMs}`;
+      })
+      .join('\n'),
+  );
+
+/** Calls `make` unless the inputs and the output are as they were when it last succeeded. */
+export async function whenStale({ name, inputs, output }: Target, make: () => Promise<unknown>): Promise<void> {
+  const stamp = fromRoot('.cache/stamps', name);
+  const before = snapshot(inputs);
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === before + snapshot([output])) return;
+  rmSync(stamp, { force: true });
+  await make();
+  mkdirSync(fromRoot('.cache/stamps'), { recursive: true });
+  writeFileSync(stamp, before + snapshot([output]));
+}
