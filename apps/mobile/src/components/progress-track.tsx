@@ -1,5 +1,6 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { corner, space, themedStyles } from '@/theme';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { corner, space, usePalette } from '@/theme';
 
 interface ProgressTrackProps {
   label: string;
@@ -9,24 +10,21 @@ interface ProgressTrackProps {
 }
 
 export function ProgressTrack({ label, done, total, style }: ProgressTrackProps) {
-  const styles = useStyles();
-  const percent = total > 0 ? Math.min(100, Math.round((100 * done) / total)) : 0;
+  const palette = usePalette();
+  const progress = total > 0 ? Math.min(1, done / total) : 0;
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.track, style]}
-    >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+    <View style={[styles.track, style]}>
+      <ProgressBar
+        aria-label={label}
+        // Paper gives the value in a form that the web build drops.
+        aria-valuenow={Math.round(progress * 100)}
+        progress={progress}
+        color={palette.progress}
+        style={styles.track}
+        fillStyle={styles.track}
+      />
     </View>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  track: { height: space.md, borderRadius: corner.pill, backgroundColor: palette.muted, overflow: 'hidden' },
-  fill: { height: '100%', borderRadius: corner.pill, backgroundColor: palette.progress },
-}));
+const styles = StyleSheet.create({ track: { height: space.md, borderRadius: corner.pill } });

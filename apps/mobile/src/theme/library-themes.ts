@@ -3,11 +3,12 @@ import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'reac
 import { PALETTES, type Palette } from './palette';
 import { typeface } from './tokens';
 
-export function paperTheme(palette: Palette): MD3Theme {
+export function paperTheme(palette: Palette, reducedMotion: boolean): MD3Theme {
   const base = palette === PALETTES.dark ? MD3DarkTheme : MD3LightTheme;
   const { surface } = palette;
   return {
     ...base,
+    animation: { scale: reducedMotion ? 0 : 1 },
     fonts: configureFonts({ config: { fontFamily: typeface.regular, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
       ...base.colors,

@@ -10,17 +10,25 @@ import { useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { chooseAnimationDriver } from '@/lib/animation-driver';
 import { i18n } from '@/lib/i18n';
 import { queryClient } from '@/lib/query-client';
 import { navigationTheme, paperTheme, usePalette } from '@/theme';
 import { NoticeHost } from './notice-host';
+
+chooseAnimationDriver();
 
 const FONTS = { Nunito_400Regular, Nunito_700Bold, Nunito_800ExtraBold, ...MaterialCommunityIcons.font };
 
 /** What every screen needs, the fault screens too: fonts, text, themes, gestures and queries. */
 export function AppFrame({ children }: { children: ReactNode }) {
   const palette = usePalette();
-  const themes = useMemo(() => ({ paper: paperTheme(palette), navigation: navigationTheme(palette) }), [palette]);
+  const reducedMotion = useReducedMotion();
+  const themes = useMemo(
+    () => ({ paper: paperTheme(palette, reducedMotion), navigation: navigationTheme(palette) }),
+    [palette, reducedMotion],
+  );
   const [fontsLoaded, fontError] = useFonts(FONTS);
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.background }}>
