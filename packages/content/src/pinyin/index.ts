@@ -1,1 +1,5 @@
 export * from './display';
+export * from './letters';
+export * from './numbered';
+export * from './syllables';
+export * from './zhuyin';
