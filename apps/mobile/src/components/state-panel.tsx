@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corner, space, usePalette, type Accent } from '@/theme';
 import { AppText } from './app-text';
@@ -12,10 +13,12 @@ interface StatePanelProps {
   message: string;
   accent?: Accent;
   action?: { label: string; onPress: () => void };
+  /** Shown below the message. */
+  children?: ReactNode;
 }
 
 /** An empty, locked or failed state: a large glyph, one sentence and one action. */
-export function StatePanel({ glyph, message, accent = 'primary', action }: StatePanelProps) {
+export function StatePanel({ glyph, message, accent = 'primary', action, children }: StatePanelProps) {
   const palette = usePalette();
   return (
     <View style={styles.panel}>
@@ -27,6 +30,7 @@ export function StatePanel({ glyph, message, accent = 'primary', action }: State
       <AppText variant="strong" centered role={accent === 'danger' ? 'alert' : undefined}>
         {message}
       </AppText>
+      {children}
       {action && <RaisedButton {...action} style={styles.action} />}
     </View>
   );

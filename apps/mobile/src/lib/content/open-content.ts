@@ -1,5 +1,6 @@
 import { ContentPackError, createContentPack, type ContentPack, type PartInfo } from '@mandarin/content/pack';
 import { create } from 'zustand';
+import { discardUnusable, takeStock } from './downloads';
 import { loadManifest, partLoader } from './pack-files';
 
 interface ContentState {
@@ -15,12 +16,13 @@ function reportFault(error: unknown, name: string): void {
   useContentState.setState({ fault });
 }
 
-/** A download that fails concerns one screen, and a bundled part that fails concerns the whole app. */
+/** A bundled part that fails concerns the whole app. A downloaded one that is gone or damaged is offered again. */
 const watched =
   <Value>(load: (name: string, part: PartInfo) => Promise<Value>) =>
   (name: string, part: PartInfo) =>
     load(name, part).catch((error: unknown) => {
       if (part.bundled) reportFault(error, name);
+      else if (error instanceof ContentPackError) void discardUnusable(name, part);
       throw error;
     });
 
@@ -29,6 +31,7 @@ export async function openContent(): Promise<void> {
   useContentState.setState({ pack: null, fault: null });
   try {
     const manifest = await loadManifest();
+    await takeStock(manifest);
     const { openDatabase, readBytes } = partLoader(manifest);
     const pack = createContentPack(manifest, { openDatabase: watched(openDatabase), readBytes: watched(readBytes) });
     useContentState.setState({ pack });

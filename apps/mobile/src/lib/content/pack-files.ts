@@ -1,25 +1,44 @@
 import { ContentPackError, parseManifest, type Manifest, type PartInfo, type PartLoader } from '@mandarin/content/pack';
 import { Asset } from 'expo-asset';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { bundledAssets, bundledManifest } from '../../../generated/bundled-content';
+import { shelvedFile } from './part-shelf';
 import { asContentDatabase } from './sqlite-database';
+
+const UNPACKED_ASSET = /^ExponentAsset-(\w+)\.(?:db|bin)$/;
 
 export async function loadManifest(): Promise<Manifest> {
   return parseManifest(bundledManifest);
 }
 
-export function partLoader(manifest: Manifest): PartLoader {
-  const folder = new Directory(Paths.document, 'content', manifest.hash);
+/** expo-asset never removes what it unpacked for an earlier version of the app. */
+function removeOlderUnpackedParts(assets: readonly Asset[]): void {
+  for (const entry of Paths.cache.list()) {
+    const [, hash] = UNPACKED_ASSET.exec(entry.name) ?? [];
+    if (hash && !assets.some((asset) => asset.hash === hash)) entry.delete();
+  }
+}
+
+/**
+ * Bundled parts are read where expo-asset puts them. On iOS that is the app's own bundle. Android's are inside the APK,
+ * so it unpacks them to the cache, and does so again if the copy there fails its MD5 check.
+ */
+export function partLoader(_manifest: Manifest): PartLoader {
+  // One Asset for each part, because only calls on the same Asset share one unpacking.
+  const assets = new Map(Object.entries(bundledAssets).map(([name, id]) => [name, Asset.fromModule(id)]));
+  removeOlderUnpackedParts([...assets.values()]);
+
+  async function bundledFile(name: string): Promise<File> {
+    const asset = await assets.get(name)?.downloadAsync();
+    if (!asset?.localUri) throw new ContentPackError('missing', name);
+    return new File(asset.localUri);
+  }
 
   async function fileOf(name: string, part: PartInfo): Promise<File> {
-    const file = new File(folder, part.file);
-    if (file.exists && file.size === part.bytes) return file;
-    const { localUri } = await Asset.fromModule(bundledAssets[name]).downloadAsync();
-    if (!localUri) throw new ContentPackError('missing', name);
-    folder.create({ intermediates: true, idempotent: true });
-    if (file.exists) file.delete();
-    new File(localUri).copy(file);
+    const file = part.bundled ? await bundledFile(name) : shelvedFile(part);
+    // SQLite would create a missing file and call it an empty database.
+    if (!file.exists) throw new ContentPackError('missing', name);
     if (file.size !== part.bytes) throw new ContentPackError('damaged', name);
     return file;
   }
@@ -27,8 +46,9 @@ export function partLoader(manifest: Manifest): PartLoader {
   return {
     readBytes: async (name, part) => (await fileOf(name, part)).bytes(),
     async openDatabase(name, part) {
-      await fileOf(name, part);
-      return asContentDatabase(await openDatabaseAsync(part.file, {}, folder.uri));
+      const file = await fileOf(name, part);
+      // Both platforms parse the folder as a URI, so a bare path with a space or a percent sign would go astray.
+      return asContentDatabase(await openDatabaseAsync(file.name, {}, file.parentDirectory.uri));
     },
   };
 }

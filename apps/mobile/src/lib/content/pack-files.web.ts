@@ -1,6 +1,7 @@
 import { ContentPackError, parseManifest, partPath } from '@mandarin/content/pack';
 import type { Manifest, PartInfo, PartLoader } from '@mandarin/content/pack';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
+import { shelvedBytes } from './part-shelf.web';
 import { asContentDatabase } from './sqlite-database';
 
 async function fetchContent(path: string, name: string): Promise<Response> {
@@ -18,12 +19,19 @@ export async function loadManifest(): Promise<Manifest> {
 let lastOpen: Promise<unknown> = Promise.resolve();
 
 export function partLoader(manifest: Manifest): PartLoader {
-  async function readBytes(name: string, part: PartInfo): Promise<Uint8Array> {
+  /** The service worker answers from its precache once it is installed. */
+  async function bundledBytes(name: string, part: PartInfo): Promise<ArrayBuffer | null> {
     const response = await fetchContent(partPath(manifest, part), name);
-    const bytes = await response.arrayBuffer().catch(() => null);
+    return response.arrayBuffer().catch(() => null);
+  }
+
+  async function readBytes(name: string, part: PartInfo): Promise<Uint8Array> {
+    const bytes = await (part.bundled ? bundledBytes(name, part) : shelvedBytes(part));
+    if (bytes === undefined) throw new ContentPackError('missing', name);
     if (bytes?.byteLength !== part.bytes) throw new ContentPackError('damaged', name);
     return new Uint8Array(bytes);
   }
+
   return {
     readBytes,
     async openDatabase(name, part) {
