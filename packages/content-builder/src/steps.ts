@@ -1,4 +1,5 @@
 import type { Step } from './pipeline/step';
+import { strokesStep } from './strokes/strokes-step';
 
 /** Every step of the build. Their order here is the order of the credits. */
-export const STEPS: readonly Step[] = [];
+export const STEPS: readonly Step[] = [strokesStep];

@@ -1,1 +1,11 @@
-export const strokes = {} as const;
+export const strokes = {
+  diagram: 'Stroke order of {{glyph}}',
+  count_one: '{{count}} stroke',
+  count_other: '{{count}} strokes',
+  position: 'Stroke {{shown}} of {{total}}',
+  previous: 'Previous stroke',
+  next: 'Next stroke',
+  replay: 'Replay strokes',
+  variant: 'Drawn in its variant form {{form}}',
+  none: 'No stroke order for this character',
+} as const;

@@ -1,0 +1,55 @@
+import { boxAround, GLYPH_SIDE, type Stroke } from '@mandarin/content/strokes';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { HanText } from '@/components/han-text';
+import { usePalette } from '@/theme';
+import { useGlyphStrokes } from '../queries';
+import type { StrokeColors } from '../types';
+
+/** Outlines reach about this far beyond their medians. */
+const MARGIN = 90;
+/** A lone dot is not blown up to fill the square. */
+const SMALLEST_VIEW = GLYPH_SIDE * 0.55;
+
+function viewAround(strokes: readonly Stroke[]): string {
+  const { left, top, width, height } = boxAround(strokes.map(({ median }) => median));
+  const side = Math.max(SMALLEST_VIEW, width + 2 * MARGIN, height + 2 * MARGIN);
+  return `${left + (width - side) / 2} ${top + (height - side) / 2} ${side} ${side}`;
+}
+
+interface GlyphDrawingProps {
+  glyph: string;
+  size: number;
+  colors?: StrokeColors;
+  /** The indexes of the strokes to draw, centred: for a part that has no character of its own. */
+  only?: readonly number[];
+  /** For screen readers. Without it the drawing is decoration. */
+  label?: string;
+}
+
+/** A glyph in brush strokes. One that has no stroke data is shown in the system font. */
+export function GlyphDrawing({ glyph, size, colors, only, label }: GlyphDrawingProps) {
+  const palette = usePalette();
+  const { data, isPending } = useGlyphStrokes(glyph);
+  const strokes = data?.strokes.filter((_stroke, index) => only?.includes(index) ?? true) ?? [];
+  const meaning = label === undefined ? { 'aria-hidden': true } : ({ role: 'img', 'aria-label': label } as const);
+  return (
+    <View {...meaning} accessible={label !== undefined} style={[styles.square, { width: size, height: size }]}>
+      {data && strokes.length > 0 && (
+        <Svg width={size} height={size} viewBox={only ? viewAround(strokes) : `0 0 ${GLYPH_SIDE} ${GLYPH_SIDE}`}>
+          {strokes.map((stroke) => {
+            const index = data.strokes.indexOf(stroke);
+            return <Path key={index} d={stroke.outline} fill={palette[colors?.[index] ?? 'text']} />;
+          })}
+        </Svg>
+      )}
+      {!data && !isPending && (
+        <HanText size={size * 0.74} allowFontScaling={false}>
+          {glyph}
+        </HanText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ square: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,52 @@
+import { lengthOfLine, type Stroke } from '@mandarin/content/strokes';
+import { useEffect, useReducer } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+const PAUSE_MS = 140;
+
+/** The time that the brush takes over a stroke: a dot is quick, and a long fold takes about a second. */
+export const brushMs = ({ median }: Stroke): number => 200 + lengthOfLine(median) / 2;
+
+interface Playback {
+  /** How many strokes are inked, the one under the brush included. */
+  shown: number;
+  brush: 'lifted' | 'one-stroke' | 'to-the-end';
+  /** Counts replays, so that a replay during the first stroke starts that stroke again. */
+  run: number;
+}
+
+type PlaybackEvent = 'replay' | 'next' | 'previous' | 'stroke-ended' | 'finish';
+
+function advance({ shown, brush, run }: Playback, event: PlaybackEvent, total: number): Playback {
+  switch (event) {
+    case 'replay':
+      return { shown: 1, brush: 'to-the-end', run: run + 1 };
+    case 'next':
+      return { shown: (shown % total) + 1, brush: 'one-stroke', run };
+    case 'previous':
+      return { shown: Math.max(0, shown - 1), brush: 'lifted', run };
+    case 'finish':
+      return { shown: total, brush: 'lifted', run };
+    case 'stroke-ended':
+      return brush === 'to-the-end' && shown < total
+        ? { shown: shown + 1, brush, run }
+        : { shown, brush: 'lifted', run };
+  }
+}
+
+/** Plays a glyph's strokes once when it appears, unless the learner has asked for less motion. */
+export function useStrokePlayback(strokes: readonly Stroke[]) {
+  const total = strokes.length;
+  const start: Playback = useReducedMotion()
+    ? { shown: total, brush: 'lifted', run: 0 }
+    : { shown: 1, brush: 'to-the-end', run: 0 };
+  const [playback, send] = useReducer((state: Playback, event: PlaybackEvent) => advance(state, event, total), start);
+
+  useEffect(() => {
+    if (playback.brush === 'lifted') return undefined;
+    const timer = setTimeout(() => send('stroke-ended'), brushMs(strokes[playback.shown - 1]) + PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [playback, strokes]);
+
+  return { ...playback, send };
+}

@@ -1,0 +1,30 @@
+import type { ContentPack } from '../pack';
+import { unpackStrokes } from './codec';
+import type { GlyphStrokes } from './types';
+
+interface StrokesRow {
+  glyph: string;
+  strokes: Uint8Array;
+  radical_strokes: string;
+  drawn_as: string | null;
+}
+
+/** The strokes of those glyphs that have any, by glyph. */
+export async function strokesOfGlyphs(
+  pack: ContentPack,
+  glyphs: readonly string[],
+): Promise<Map<string, GlyphStrokes>> {
+  const database = await pack.database('strokes');
+  const rows = await database.all<StrokesRow>('SELECT * FROM glyph WHERE glyph IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(glyphs),
+  ]);
+  return new Map(
+    rows.map(({ glyph, strokes, radical_strokes, drawn_as }) => [
+      glyph,
+      { glyph, strokes: unpackStrokes(strokes), radicalStrokes: JSON.parse(radical_strokes), drawnAs: drawn_as },
+    ]),
+  );
+}
+
+export const strokesOf = async (pack: ContentPack, glyph: string): Promise<GlyphStrokes | null> =>
+  (await strokesOfGlyphs(pack, [glyph])).get(glyph) ?? null;
