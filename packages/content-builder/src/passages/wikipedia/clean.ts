@@ -1,0 +1,97 @@
+import { hanGlyphs } from '@mandarin/content/text';
+
+/*
+ * The corpora were stripped of templates, which leaves holes where a foreign name, a date or a formula stood. Asides
+ * with a hole are removed. A sentence with a hole anywhere else can't be mended, so it ends the passage.
+ */
+
+const FULL_WIDTH: Record<string, string> = { ',': '，', ';': '；', ':': '：', '!': '！', '?': '？' };
+const INNERMOST_ASIDE = /（([^（）]*)）/g;
+/** An aside is kept when it is short, Chinese and whole, as a year or a modern place name is. */
+const WHOLE_ASIDE = /^(?!.*[为為称稱作写寫名即语語文或]$)[\p{Script=Han}\d][\p{Script=Han}\d－]{1,12}\p{Script=Han}$/u;
+const KEPT_ASIDE = /\uE000([^\uE001]*)\uE001/g;
+
+function withoutBrokenAsides(text: string): string {
+  // Kept asides wear private-use brackets meanwhile, so that the next round reaches the aside around them.
+  const next = text.replace(INNERMOST_ASIDE, (_, aside: string) =>
+    WHOLE_ASIDE.test(aside) ? `\uE000${aside}\uE001` : '',
+  );
+  return next === text ? text.replace(KEPT_ASIDE, '（$1）') : withoutBrokenAsides(next);
+}
+
+/** Evens out the punctuation and spacing of a paragraph, and removes its foreign and broken asides. */
+export function tidyParagraph(paragraph: string): string {
+  const even = paragraph
+    .replace(/[Ａ-Ｚａ-ｚ０-９％]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/\s+/g, ' ')
+    .replace(/(?<![A-Za-z\d]) | (?![A-Za-z\d])/g, '')
+    .replace(/(?<!\d)[,;:!?]|[,;:!?](?!\d)/g, (mark) => FULL_WIDTH[mark])
+    .replace(/(?<=\p{Script=Han})[‧・•．](?=\p{Script=Han})/gu, '·')
+    .replace(/(?<=[\d年月日])[-–—─~～](?=\d)/g, '－')
+    .replace(/[─－]{2}/g, '——')
+    .replaceAll('﹑', '、')
+    .replaceAll('(', '（')
+    .replaceAll(')', '）');
+  return withoutBrokenAsides(even);
+}
+
+const CLOSER_OF: Record<string, string> = { '（': '）', '《': '》', '〈': '〉', '「': '」', '『': '』', '“': '”', '‘': '’' };
+const CLOSERS = new Set(Object.values(CLOSER_OF));
+
+/** The whole sentences that a text starts with. A bracket or quote that does not match ends them. */
+export function splitSentences(text: string): string[] {
+  const sentences: string[] = [];
+  const awaited: string[] = [];
+  let sentence = '';
+  for (const glyph of text) {
+    sentence += glyph;
+    if (glyph in CLOSER_OF) awaited.push(CLOSER_OF[glyph]);
+    else if (CLOSERS.has(glyph) && awaited.pop() !== glyph) break;
+    if (awaited.length === 0 && /[。！？]$|[。！？][」”]$/.test(sentence)) {
+      sentences.push(sentence);
+      sentence = '';
+    }
+  }
+  return sentences;
+}
+
+const LONGEST_SENTENCE = 130;
+const SHORTEST_SENTENCE = 5;
+const MOST_LIST_ITEMS = 7;
+/** Below this share of Chinese characters, a sentence is mostly names, codes or figures. */
+const LEAST_CHINESE_SHARE = 0.55;
+
+const FAULTS = {
+  /** Markup, formulas and other scripts. */
+  foreign: /[^\u4e00-\u9fffA-Za-z\d〇，。、；：！？（）《》〈〉「」『』“”‘’·—－…%.,\- ]|(?<!\d)[.,]|\.(?!\d)/,
+  foreignPhrase: /[A-Za-z]+ [A-Za-z]+ [A-Za-z]|[a-z]{9}|[A-Za-z]-|-[A-Za-z]|(?<![A-Za-z\d])[a-z]/,
+  emptyMarks: /^[，。、；：）·—－%-]|[，、；：（《〈「『“·－][，。、；：）》〉」』”·－]|[》」”][《「“]$/,
+  /** A word that needs something after it, and has nothing. */
+  openEnd:
+    /(?:(?<![认認行作以所人有无無])[为為]|(?<![但于於可就而凡即亦也])是|(?<![合条條公盟契节節简簡预預纽紐])[约約]|[称稱写寫记記读讀译譯]作|(?<![属屬至])[于於]|[与與及或从從把]|[简簡又亦俗全][称稱]|源自|来自|來自|高达|高達|可达|可達|长达|長達)[，。、；]/,
+  /** A word that needs something before it. */
+  openStart:
+    /(?:^|[，、；])(?:的(?![确確士])|等(?![到待于於同级級])|之[间間]|是指?的|年[，至]|[米吨噸]，)|[为為是在于於从從由与與和及或]的(?![确確士])|[为為是约約达達有](?:公里|公尺|平方|千米|厘米|毫米)|[与與和及、]、|、[与與和及]、/,
+  pointsAway: /如下|如上|[上下左右]图|[上下左右]圖|[上下]表|[上下]文|[上前]述|下列|以下[是为為的几幾]|[参參详詳另请請][见見]|本[条條]目|本文|[条條]目/,
+  stutter: /(\p{Script=Han}{2,})\1[^，。]*\1\1|的的|是是|了了|在在|[为為]{2}|[于於]{2}|和和/u,
+  numbered: /^\d+[、）]|^[一二三四五]、|：.*：/,
+};
+
+/** Why a tidied sentence is unfit to read, or null when it is sound. */
+export function sentenceFault(sentence: string): string | null {
+  const length = [...sentence].length;
+  const chinese = hanGlyphs(sentence).length;
+  if (length > LONGEST_SENTENCE || chinese < SHORTEST_SENTENCE) return 'length';
+  if (chinese < length * LEAST_CHINESE_SHARE) return 'figures';
+  if (sentence.split('、').length > MOST_LIST_ITEMS) return 'list';
+  return Object.entries(FAULTS).find(([, pattern]) => pattern.test(sentence))?.[0] ?? null;
+}
+
+/** The sound sentences that a paragraph starts with. It never skips one, since the next may lean on it. */
+export function soundOpening(paragraph: string): string[] {
+  const sentences = splitSentences(tidyParagraph(paragraph));
+  const end = sentences.findIndex(
+    (sentence, index) => sentenceFault(sentence) !== null || sentences.indexOf(sentence) < index,
+  );
+  return end < 0 ? sentences : sentences.slice(0, end);
+}
