@@ -1,2 +1,3 @@
 export * from './merge';
 export * from './schemas';
+export * from './snapshot';

@@ -1,0 +1,3 @@
+export * from './contents';
+export * from './edits';
+export * from './names';

@@ -1,0 +1,3 @@
+export { NewerStorageError } from './format';
+export * from './key-value';
+export * from './study-store';

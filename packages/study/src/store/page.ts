@@ -1,0 +1,50 @@
+import type { StudyRecord } from '../records';
+import { decodeList } from './decode';
+
+/** The mark of a page of which the server has nothing. A guest's pages all carry it. */
+export const ALL_UNSENT = 'all';
+
+/** The records of one stored value, and which of them the server has not acknowledged. */
+export class Page {
+  readonly records: Map<string, StudyRecord>;
+  readonly unsent: Set<string>;
+  recordsChanged = false;
+  markChanged = false;
+
+  /** `mark` is what `encodeMark` gave. One that can't be read counts as all unsent, since sending twice is harmless. */
+  constructor(
+    readonly name: string,
+    records: readonly StudyRecord[] = [],
+    mark: string | null = null,
+  ) {
+    this.records = new Map(records.map((record) => [record.id, record]));
+    const marked = mark === ALL_UNSENT ? null : decodeList(mark ?? '[]');
+    const ids = [...this.records.keys()];
+    const listed = new Set(marked ?? ids);
+    this.unsent = new Set(ids.filter((id) => listed.has(id)));
+  }
+
+  get changed(): boolean {
+    return this.recordsChanged || this.markChanged;
+  }
+
+  put(record: StudyRecord, isUnsent: boolean): void {
+    this.records.set(record.id, record);
+    this.recordsChanged = true;
+    this.mark(record.id, isUnsent);
+  }
+
+  mark(id: string, isUnsent: boolean): void {
+    if (isUnsent) this.unsent.add(id);
+    else this.unsent.delete(id);
+    this.markChanged = true;
+  }
+
+  encodeRecords(): string {
+    return JSON.stringify([...this.records.values()]);
+  }
+
+  encodeMark(): string {
+    return this.unsent.size === this.records.size ? ALL_UNSENT : JSON.stringify([...this.unsent]);
+  }
+}
