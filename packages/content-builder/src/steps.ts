@@ -1,5 +1,7 @@
+import { glyphsStep } from './lexicon/glyphs-step';
+import { lexiconStep } from './lexicon/lexicon-step';
 import type { Step } from './pipeline/step';
 import { strokesStep } from './strokes/strokes-step';
 
 /** Every step of the build. Their order here is the order of the credits. */
-export const STEPS: readonly Step[] = [strokesStep];
+export const STEPS: readonly Step[] = [lexiconStep, glyphsStep, strokesStep];

@@ -1,1 +1,3 @@
+export * from './glyphs';
+export * from './taught';
 export type * from './types';

@@ -1,0 +1,38 @@
+import { readFileSync } from 'node:fs';
+import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { prettifyError, type ZodType } from 'zod';
+import { CorpusError } from './corpus-error';
+
+export const readLines = (file: string): string[] => readFileSync(file, 'utf8').trimEnd().split(/\r?\n/);
+
+/** The rows of a CSV file whose first line names its columns, which must include `columns`. */
+export function readTable<Column extends string>(
+  file: string,
+  columns: readonly Column[],
+  options: Pick<Options, 'delimiter' | 'quote'> = {},
+): Record<Column, string>[] {
+  const checkHeader = (header: string[]) => {
+    const missing = columns.find((column) => !header.includes(column));
+    if (missing) throw new CorpusError(file, 1, `no column named ${missing}`);
+    return header;
+  };
+  try {
+    return parse<Record<string, string>>(readFileSync(file), { ...options, bom: true, columns: checkHeader });
+  } catch (error) {
+    throw error instanceof CsvError ? new CorpusError(file, Number(error.lines), error.message) : error;
+  }
+}
+
+export function readJsonLines<Row>(file: string, schema: ZodType<Row>): Row[] {
+  return readLines(file).map((line, index) => {
+    let json: unknown;
+    try {
+      json = JSON.parse(line);
+    } catch (error) {
+      throw new CorpusError(file, index + 1, String(error));
+    }
+    const row = schema.safeParse(json);
+    if (!row.success) throw new CorpusError(file, index + 1, prettifyError(row.error));
+    return row.data;
+  });
+}

@@ -1,0 +1,88 @@
+import type { Entry } from '@mandarin/content/dictionary';
+import { addTo, groupBy, sum } from '../collections';
+import { glyphUses, isSingleGlyph, type Draft, type Standing } from './draft';
+import type { UnihanGlyph } from './unihan';
+import { PREFERRED_FORMS, USUAL_FORMS } from './usual-forms';
+
+/** An entry's claim on the uses of its spelling, beside an ordinary word's. */
+const STANDING_WEIGHT: Record<Standing, number> = {
+  word: 1,
+  name: 0.15,
+  surname: 0.03,
+  marginal: 0.03,
+  fragment: 0.002,
+  variant: 0.002,
+};
+
+/** By HSK level: how much a listed reading outweighs an unlisted one, and the least frequency that it is given. */
+const LEVEL_WEIGHT = [1, 60, 40, 30, 20, 15, 12, 8];
+const LEVEL_FLOOR = [0, 60_000, 30_000, 15_000, 7_000, 3_000, 1_500, 400];
+
+export interface FrequencyEvidence {
+  /** Uses per billion words of a simplified spelling, whatever its reading. */
+  ofSpelling(simplified: string): number;
+  unihan: ReadonlyMap<string, UnihanGlyph>;
+}
+
+function shareOut(drafts: readonly Draft[], total: number, weightOf: (draft: Draft) => number): void {
+  const weights = drafts.map(weightOf);
+  const whole = sum(weights);
+  drafts.forEach(({ entry }, at) => {
+    entry.frequency = Math.max(Math.round((total * weights[at]) / whole), LEVEL_FLOOR[entry.hskLevel ?? 0]);
+  });
+}
+
+const claimOf = ({ entry, standing }: Draft) =>
+  entry.hskLevel === null ? STANDING_WEIGHT[standing] : LEVEL_WEIGHT[entry.hskLevel];
+
+const formKey = (simplified: string, traditional: string, syllable: string) => simplified + traditional + syllable;
+
+/** Shares each spelling's frequency among its readings and traditional forms. */
+export function assignFrequencies(drafts: readonly Draft[], { ofSpelling, unihan }: FrequencyEvidence): void {
+  const groups = [...groupBy(drafts, ({ entry }) => entry.simplified).values()];
+  const usesInWords = new Map<string, number>();
+  for (const group of groups.filter(([{ entry }]) => !isSingleGlyph(entry))) {
+    // With nothing else to go by, the reading with more senses is the commoner one.
+    shareOut(group, ofSpelling(group[0].entry.simplified), (draft) => claimOf(draft) * draft.entry.senses.length);
+    for (const { entry } of group) {
+      for (const { simplified, traditional, syllable } of glyphUses(entry)) {
+        addTo(usesInWords, formKey(simplified, traditional, syllable), entry.frequency + 10);
+      }
+    }
+  }
+
+  const inWords = ({ simplified, traditional, pinyin }: Entry) =>
+    (usesInWords.get(formKey(simplified, traditional, pinyin.toLowerCase())) ?? 0) + 10;
+
+  for (const group of groups.filter(([{ entry }]) => isSingleGlyph(entry))) {
+    const glyph = group[0].entry.simplified;
+    const counts = unihan.get(glyph)?.readingCounts;
+    const readings = groupBy(group, ({ entry }) => entry.pinyin.toLowerCase());
+    const allInWords = sum(group.map(({ entry }) => inWords(entry)));
+
+    const readingShare = (pinyin: string) => {
+      const fromWords = sum((readings.get(pinyin) ?? []).map(({ entry }) => inWords(entry))) / allInWords;
+      const counted = counts?.size ? (counts.get(pinyin) ?? 0) / sum([...counts.values()]) : fromWords;
+      return 0.8 * counted + 0.2 * fromWords;
+    };
+    const formShare = (entry: Entry) => {
+      if (entry.traditional in PREFERRED_FORMS) return 0.001;
+      if (USUAL_FORMS.has(entry.traditional)) return 4;
+      const rivals = readings.get(entry.pinyin.toLowerCase()) ?? [];
+      return Math.sqrt(inWords(entry) / Math.max(...rivals.map((rival) => inWords(rival.entry))));
+    };
+    shareOut(group, ofSpelling(glyph), (draft) => {
+      const isUsualVariant = draft.standing !== 'word' && isUsual(draft.entry);
+      return (
+        (isUsualVariant ? Math.max(1, claimOf(draft)) : claimOf(draft)) *
+        readingShare(draft.entry.pinyin.toLowerCase()) *
+        formShare(draft.entry)
+      );
+    });
+  }
+}
+
+/** CC-CEDICT files 台 and 濕 as variants of forms that fewer people write. */
+const isUsual = ({ traditional, pinyin, variantOf }: Entry) =>
+  (USUAL_FORMS.has(traditional) || Object.values(PREFERRED_FORMS).includes(traditional)) &&
+  variantOf.some((word) => word.pinyin === pinyin && !USUAL_FORMS.has(word.traditional));

@@ -1,0 +1,56 @@
+import type { Entry } from '@mandarin/content/dictionary';
+import { requireData } from '../package-files';
+import type { Step } from '../pipeline/step';
+import { parseCedict } from './cedict';
+import { isSingleGlyph } from './draft';
+import { assignFrequencies } from './frequency';
+import { assignWordLevels, olderWords, words2021, words2025 } from './hsk';
+import { readJieba } from './jieba';
+import { readUnihan, unihanDrafts } from './unihan';
+import { wiktionaryDrafts } from './wiktionary';
+
+export interface Lexicon {
+  /** The commonest first. */
+  entries: Entry[];
+}
+
+const CREDITS = [
+  { what: 'Dictionary', credit: 'CC-CEDICT, published by MDBG', licence: 'CC BY-SA 4.0', url: 'https://cc-cedict.org' },
+  {
+    what: 'Dictionary',
+    credit: 'Unihan Database, Unicode, Inc.',
+    licence: 'Unicode License',
+    url: 'https://www.unicode.org/charts/unihan.html',
+  },
+  { what: 'Word frequencies', credit: 'jieba, Sun Junyi', licence: 'MIT', url: 'https://github.com/fxsjy/jieba' },
+];
+
+export const lexiconStep: Step<Lexicon> = {
+  name: 'lexicon',
+  module: import.meta.url,
+  corpora: ['hsk-2025', 'hsk-2021', 'wiktionary'],
+  async run({ corpusFolder }) {
+    const drafts = parseCedict(requireData('hanzi/lib/data/cedict_ts.u8.js'));
+    const entriesSoFar = () => drafts.map(({ entry }) => entry);
+
+    const unihan = await readUnihan();
+    const glyphs = entriesSoFar()
+      .filter(isSingleGlyph)
+      .flatMap((entry) => [entry.simplified, entry.traditional]);
+    drafts.push(...unihanDrafts(unihan, new Set(glyphs)));
+    const wiktionary = corpusFolder('wiktionary');
+    for (const draft of wiktionary ? wiktionaryDrafts(wiktionary, entriesSoFar()) : []) drafts.push(draft);
+
+    const jieba = readJieba();
+    const evidence = { ofSpelling: (word: string) => jieba.get(word)?.frequency ?? 0, unihan };
+    const [hsk2025, hsk2021] = [corpusFolder('hsk-2025'), corpusFolder('hsk-2021')];
+    const lists = [hsk2025 ? words2025(hsk2025) : [], hsk2021 ? words2021(hsk2021) : []];
+    // A first estimate decides which form of a listed word gets its level, and the levels then sharpen the estimate.
+    assignFrequencies(drafts, evidence);
+    assignWordLevels(drafts, hsk2025 || hsk2021 ? lists : [olderWords()]);
+    assignFrequencies(drafts, evidence);
+
+    const entries = entriesSoFar().sort((a, b) => b.frequency - a.frequency);
+    return { data: { entries }, counts: { entries: entries.length }, credits: CREDITS };
+  },
+};

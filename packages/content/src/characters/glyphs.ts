@@ -1,0 +1,92 @@
+import type { ContentPack, SqlValue } from '../pack';
+import type { Script } from '../text';
+import type { GlyphInfo, GlyphReading } from './types';
+
+export const GLYPHS_SCHEMA = 'CREATE TABLE glyph (code INTEGER PRIMARY KEY, facts TEXT NOT NULL)';
+
+type PackedReading = [
+  pinyin: string,
+  meanings: string[],
+  entryIds: string[],
+  measureWords?: [simplified: string, traditional: string, pinyin: string | null][],
+  taiwanPinyin?: string | null,
+];
+type PackedGlyph = [
+  id: string,
+  traditional: string,
+  level: number | null,
+  siblings: string,
+  /** Empty when it is the first meaning, as it is for most rare characters. */
+  meaning: string,
+  readings: PackedReading[],
+  traditionalReadings?: PackedReading[],
+];
+
+function packReading({ pinyin, meanings, entryIds, measureWords, taiwanPinyin }: GlyphReading): PackedReading {
+  if (measureWords.length === 0 && !taiwanPinyin) return [pinyin, meanings, entryIds];
+  return [
+    pinyin,
+    meanings,
+    entryIds,
+    measureWords.map((word) => [word.simplified, word.traditional, word.pinyin]),
+    taiwanPinyin,
+  ];
+}
+
+const unpackReading = ([pinyin, meanings, entryIds, words = [], taiwanPinyin = null]: PackedReading): GlyphReading => ({
+  pinyin,
+  meanings,
+  entryIds,
+  measureWords: words.map(([simplified, traditional, reading]) => ({ simplified, traditional, pinyin: reading })),
+  taiwanPinyin,
+});
+
+const codeOf = (glyph: string) => glyph.codePointAt(0) ?? 0;
+
+/** A row of the glyph table. */
+export function packGlyph(info: GlyphInfo): SqlValue[] {
+  const { id, traditional, level, siblings, readings, traditionalReadings } = info;
+  const meaning = info.meaning === readings[0].meanings[0] ? '' : info.meaning;
+  const facts: PackedGlyph = [id, traditional, level, siblings.join(''), meaning, readings.map(packReading)];
+  if (traditionalReadings) facts.push(traditionalReadings.map(packReading));
+  return [codeOf(info.glyph), JSON.stringify(facts)];
+}
+
+function unpackGlyph(glyph: string, facts: PackedGlyph): GlyphInfo {
+  const [id, traditional, level, siblings, meaning, packedReadings, traditionalReadings] = facts;
+  const readings = packedReadings.map(unpackReading);
+  return {
+    glyph,
+    id,
+    simplified: id,
+    traditional,
+    level,
+    siblings: [...siblings],
+    readings,
+    traditionalReadings: traditionalReadings?.map(unpackReading) ?? null,
+    meaning: meaning || readings[0].meanings[0],
+  };
+}
+
+/** Looks up glyphs of either script in one query. Text that isn't one known glyph is left out. */
+export async function lookUpGlyphs(pack: ContentPack, glyphs: readonly string[]): Promise<Map<string, GlyphInfo>> {
+  const codes = glyphs.filter((glyph) => [...glyph].length === 1).map(codeOf);
+  const database = await pack.database('glyphs');
+  const rows = await database.all<{ code: number; facts: string }>(
+    'SELECT code, facts FROM glyph WHERE code IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(codes)],
+  );
+  return new Map(
+    rows.map(({ code, facts }) => {
+      const glyph = String.fromCodePoint(code);
+      return [glyph, unpackGlyph(glyph, JSON.parse(facts))];
+    }),
+  );
+}
+
+export const lookUpGlyph = async (pack: ContentPack, glyph: string): Promise<GlyphInfo | null> =>
+  (await lookUpGlyphs(pack, [glyph])).get(glyph) ?? null;
+
+/** The readings that a glyph has in text of this script. */
+export const readingsIn = (info: GlyphInfo, script: Script): GlyphReading[] =>
+  (script === 'traditional' && info.traditionalReadings) || info.readings;
