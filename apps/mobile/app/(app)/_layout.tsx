@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
+import { Onboarding } from '@/features/onboarding/components/onboarding';
 import { ContentGate } from '@/features/shell/components/content-gate';
 import { SoleWindowGate } from '@/features/shell/components/sole-window-gate';
+import { StudyGate } from '@/features/study/components/study-gate';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/components/crash-screen';
 
@@ -8,7 +10,9 @@ export default function AppLayout() {
   return (
     <SoleWindowGate>
       <ContentGate>
-        <Stack screenOptions={{ headerShown: false }} />
+        <StudyGate onboarding={<Onboarding />}>
+          <Stack screenOptions={{ headerShown: false }} />
+        </StudyGate>
       </ContentGate>
     </SoleWindowGate>
   );

@@ -40,11 +40,17 @@ export function namePack(
   return { type: 'pack', id, name, updatedAt: editedAt(packs.get(id), now), deleted: false };
 }
 
+/** Whether the character has its recognise card, in this form. */
+export function hasCardFor(cards: Snapshot['cards'], { characterId, form }: SavedCharacter): boolean {
+  const card = cards.get(cardId(characterId, 'recognise'));
+  return card !== undefined && !card.deleted && (form === null || form === card.form);
+}
+
 /** Saving again resets nothing: a card that was dropped comes back at the stage that it had. */
-function savedCard(held: Card | undefined, { characterId, form }: SavedCharacter, now: number): Card[] {
-  if (!held) return [newCard(characterId, 'recognise', now, form)];
-  const isUnchanged = !held.deleted && (form === null || form === held.form);
-  return isUnchanged ? [] : [edited(held, { deleted: false, form: form ?? held.form }, now)];
+function savedCard(cards: Snapshot['cards'], { characterId, form }: SavedCharacter, now: number): Card {
+  const held = cards.get(cardId(characterId, 'recognise'));
+  if (!held) return newCard(characterId, 'recognise', now, form);
+  return edited(held, { deleted: false, form: form ?? held.form }, now);
 }
 
 /** Puts characters in a pack, and gives each its recognise card. */
@@ -62,7 +68,7 @@ export function addToPack(
     // A millisecond apart, so that the pack keeps this order on every device.
     const updatedAt = editedAt(held, now - distinct.size + 1 + position);
     const added: Membership = { type: 'membership', id, packId, characterId, updatedAt, deleted: false };
-    const card = savedCard(cards.get(cardId(characterId, 'recognise')), character, now);
+    const card = hasCardFor(cards, character) ? [] : [savedCard(cards, character, now)];
     return held?.deleted === false ? card : [...card, added];
   });
 }

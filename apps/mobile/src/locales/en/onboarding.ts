@@ -1,1 +1,5 @@
-export const onboarding = {} as const;
+export const onboarding = {
+  title: 'Welcome',
+  lead: 'Read real Chinese, look up what you meet, and review it before you forget. You can change these choices later.',
+  start: 'Start',
+} as const;

@@ -1,0 +1,23 @@
+import { DAILY_GOAL } from '@mandarin/study/records';
+import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
+import { TextField } from '@/components/text-field';
+
+interface DailyGoalFieldProps extends Pick<TextInputProps, 'value' | 'onChangeText' | 'onSubmitEditing' | 'onBlur'> {
+  refused: boolean;
+}
+
+export function DailyGoalField({ refused, ...rest }: DailyGoalFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      {...rest}
+      label={t('study.dailyGoal.label')}
+      hint={t('study.dailyGoal.hint', DAILY_GOAL)}
+      error={refused ? t('study.dailyGoal.refused', DAILY_GOAL) : null}
+      inputMode="numeric"
+      returnKeyType="done"
+      selectTextOnFocus
+    />
+  );
+}

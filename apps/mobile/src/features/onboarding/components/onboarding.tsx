@@ -1,0 +1,64 @@
+import type { Script } from '@mandarin/content/text';
+import { parseDailyGoal } from '@mandarin/study/profile';
+import { DAILY_GOAL } from '@mandarin/study/records';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { ErrorText } from '@/components/error-text';
+import { RaisedButton } from '@/components/raised-button';
+import { Screen } from '@/components/screen';
+import { createProfile } from '@/features/study/actions';
+import { deviceZone } from '@/lib/device-zone';
+import { space } from '@/theme';
+import { DailyGoalField } from './daily-goal-field';
+import { ScriptChoice } from './script-choice';
+import { StartLevelChoice } from './start-level-choice';
+
+export function Onboarding() {
+  const { t } = useTranslation();
+  const [script, setScript] = useState<Script>('simplified');
+  const [startLevel, setStartLevel] = useState(1);
+  const [typedGoal, setTypedGoal] = useState(String(DAILY_GOAL.initial));
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const saving = useMutation({ mutationFn: createProfile });
+  const dailyGoal = parseDailyGoal(typedGoal);
+
+  function start() {
+    setWasSubmitted(true);
+    if (dailyGoal !== null) saving.mutate({ script, startLevel, dailyGoal, timezone: deviceZone() });
+  }
+
+  const footer = (
+    <>
+      {saving.isError && <ErrorText>{t('common.saveFailed')}</ErrorText>}
+      <RaisedButton label={t('onboarding.start')} busy={saving.isPending} onPress={start} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <View style={styles.form}>
+        <View style={styles.welcome}>
+          <AppText variant="display" role="heading" aria-level={1}>
+            {t('onboarding.title')}
+          </AppText>
+          <AppText color="softText">{t('onboarding.lead')}</AppText>
+        </View>
+        <ScriptChoice chosen={script} onChoose={setScript} />
+        <StartLevelChoice chosen={startLevel} onChoose={setStartLevel} />
+        <DailyGoalField
+          value={typedGoal}
+          refused={wasSubmitted && dailyGoal === null}
+          onChangeText={setTypedGoal}
+          onSubmitEditing={start}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { paddingTop: space.section, gap: space.xl },
+  welcome: { gap: space.xs },
+});

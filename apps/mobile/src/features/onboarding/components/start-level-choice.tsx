@@ -1,0 +1,41 @@
+import { locksFor, statusAt } from '@mandarin/study/entitlement';
+import { LEVELS } from '@mandarin/study/records';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { ChoicePills, type Choice } from '@/components/choice-pills';
+import { useEntitlement } from '@/features/study/queries';
+import { space } from '@/theme';
+
+interface StartLevelChoiceProps {
+  chosen: number;
+  onChoose: (level: number) => void;
+}
+
+/** A locked level can be chosen: it takes effect when the learner subscribes. */
+export function StartLevelChoice({ chosen, onChoose }: StartLevelChoiceProps) {
+  const { t } = useTranslation();
+  const { isLocked, openLevels } = locksFor(statusAt(useEntitlement(), Date.now()));
+  const choices = LEVELS.map((level): Choice<number> => {
+    const locked = isLocked({ level });
+    return {
+      value: level,
+      label: String(level),
+      icon: locked ? 'lock' : undefined,
+      spokenLabel: t(locked ? 'study.startLevel.paid' : 'common.level', { level }),
+    };
+  });
+  return (
+    <View style={styles.field}>
+      <AppText variant="smallStrong">{t('study.startLevel.label')}</AppText>
+      <ChoicePills label={t('study.startLevel.label')} choices={choices} chosen={chosen} onChoose={onChoose} />
+      <AppText variant="small" color="softText" aria-live="polite">
+        {isLocked({ level: chosen })
+          ? t('study.startLevel.locked', { level: chosen, open: Math.max(...openLevels) })
+          : t('study.startLevel.hint')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: space.xs } });

@@ -1,0 +1,103 @@
+import { newProfile } from '@mandarin/study/profile';
+import {
+  ENTITLEMENT_ID,
+  type Card,
+  type Mode,
+  type Profile,
+  type RecordOf,
+  type RecordType,
+  type StudyRecord,
+} from '@mandarin/study/records';
+import { newCard } from '@mandarin/study/review';
+import { memoryKeyValue, openStudyStore } from '@mandarin/study/store';
+import { expect, type Page } from '@playwright/test';
+
+type Values = [key: string, value: string][];
+
+const DAY_MS = 86_400_000;
+// An empty page on the app's origin, where its storage can be filled before the app starts.
+const BLANK_PAGE = '/blank-page-for-seeding';
+
+/** Completes Onboarding through the screen. The app then shows `at`. */
+export async function onboard(
+  page: Page,
+  { at = '/', script, level, goal }: { at?: string; script?: 'Traditional'; level?: number; goal?: number } = {},
+): Promise<void> {
+  await page.goto(at);
+  if (script) await page.getByRole('radio', { name: script }).click();
+  if (level) await page.getByRole('radio', { name: `HSK ${level}` }).click();
+  if (goal) await page.getByLabel('Daily goal').fill(String(goal));
+  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'Welcome' })).toBeHidden();
+}
+
+/** Adds `values` to the app's key-value storage, and resolves with all that it held before. */
+export const exchangeStoredValues = (page: Page, values: Values = []): Promise<Values> =>
+  page.evaluate(
+    (added) =>
+      new Promise<Values>((resolve, reject) => {
+        const opening = indexedDB.open('mandarin-reading-study');
+        opening.onupgradeneeded = () => opening.result.createObjectStore('values');
+        opening.onerror = () => reject(opening.error);
+        opening.onsuccess = () => {
+          const transaction = opening.result.transaction('values', 'readwrite');
+          const store = transaction.objectStore('values');
+          const [keys, held] = [store.getAllKeys(), store.getAll()];
+          for (const [key, value] of added) store.put(value, key);
+          transaction.onabort = () => reject(transaction.error);
+          transaction.oncomplete = () => {
+            opening.result.close();
+            resolve(keys.result.map((key, index) => [String(key), held.result[index]]));
+          };
+        };
+      }),
+    values,
+  );
+
+interface Learner {
+  /** The address to open afterwards, or null to open none. */
+  at?: string | null;
+  profile?: Partial<Profile>;
+  records?: readonly StudyRecord[];
+}
+
+/** Stores an onboarded learner in a browser that has none yet, and opens the app. Quicker than `onboard`. */
+export async function seedLearner(page: Page, { at = '/', profile, records = [] }: Learner = {}): Promise<void> {
+  const values = new Map<string, string>();
+  const store = await openStudyStore(memoryKeyValue(values));
+  await page.route(`**${BLANK_PAGE}`, (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+  );
+  await page.goto(BLANK_PAGE);
+  const timezone = await page.evaluate(() => new Intl.DateTimeFormat().resolvedOptions().timeZone);
+  const usual = newProfile({ script: 'simplified', startLevel: 1, dailyGoal: 20, timezone }, 0);
+  await store.importRecords([{ ...usual, ...profile }, ...records]);
+  await exchangeStoredValues(page, [...values]);
+  await page.unroute(`**${BLANK_PAGE}`);
+  if (at !== null) await page.goto(at);
+}
+
+/** Every record that the app would find if it were killed and opened now, or those of one type. */
+export async function storedRecords<Type extends RecordType>(page: Page, type?: Type): Promise<RecordOf<Type>[]> {
+  const store = await openStudyStore(memoryKeyValue(new Map(await exchangeStoredValues(page))));
+  return (await store.allRecords()).filter((record): record is RecordOf<Type> => !type || record.type === type);
+}
+
+/** A card that was reviewed and fell due an hour ago, unless `fields` say otherwise. */
+export function reviewedCard(characterId: string, stage: number, fields: Partial<Card> & { mode?: Mode } = {}): Card {
+  const reviewedAt = Date.now() - 2 * DAY_MS;
+  const card = newCard(characterId, fields.mode ?? 'recognise', reviewedAt);
+  return { ...card, stage, lastReviewedAt: reviewedAt, dueAt: Date.now() - 3_600_000, ...fields };
+}
+
+/** A yearly plan that was bought and checked at `now`. */
+export const subscription = (now = Date.now()): RecordOf<'entitlement'> => ({
+  type: 'entitlement',
+  id: ENTITLEMENT_ID,
+  status: 'active',
+  plan: 'yearly',
+  expiresAt: now + 365 * DAY_MS,
+  renews: true,
+  checkedAt: now,
+  updatedAt: now,
+});
