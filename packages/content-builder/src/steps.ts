@@ -1,7 +1,8 @@
+import { dictionaryStep } from './dictionary/dictionary-step';
 import { glyphsStep } from './lexicon/glyphs-step';
 import { lexiconStep } from './lexicon/lexicon-step';
 import type { Step } from './pipeline/step';
 import { strokesStep } from './strokes/strokes-step';
 
 /** Every step of the build. Their order here is the order of the credits. */
-export const STEPS: readonly Step[] = [lexiconStep, glyphsStep, strokesStep];
+export const STEPS: readonly Step[] = [lexiconStep, glyphsStep, dictionaryStep, strokesStep];

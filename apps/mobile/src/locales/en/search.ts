@@ -1,1 +1,4 @@
-export const search = {} as const;
+export const search = {
+  wordsWith: 'Words with {{text}}',
+  moreWords: 'More words',
+} as const;

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '@/components/query-view';
+import { RaisedButton } from '@/components/raised-button';
+import { RaisedCard } from '@/components/raised-card';
+import { useWordsWith } from '../queries';
+import { EntryList } from './entry-list';
+
+const ROWS = { first: 5, more: 15 };
+
+/** The commonest words that contain a glyph or a word. It shows nothing where there are none. */
+export function WordsWith({ text }: { text: string }) {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(ROWS.first);
+  // One row more than is shown tells whether there are more.
+  const words = useWordsWith(text, shown + 1);
+  if (words.data?.length === 0) return null;
+  return (
+    <RaisedCard title={t('search.wordsWith', { text })}>
+      <QueryView query={words}>
+        {(entries) => (
+          <>
+            <EntryList entries={entries.slice(0, shown)} />
+            {(entries.length > shown || words.isPlaceholderData) && (
+              <RaisedButton kind="plain" label={t('search.moreWords')} onPress={() => setShown(shown + ROWS.more)} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </RaisedCard>
+  );
+}

@@ -1,0 +1,70 @@
+import type { Entry } from '@mandarin/content/dictionary';
+import { englishPhrase, englishWords, type Marker } from '@mandarin/content/search';
+import { isFragment, isMarginal, isSurname, withoutBrackets } from '../lexicon/senses';
+
+/** One way in which a sense is put: "to look; to see" is two glosses. */
+export interface Gloss {
+  marker: Marker | null;
+  /** Without the marker or anything in brackets, in US spelling. */
+  words: string[];
+  /** Other phrases that it amounts to: "to be afraid" is also "afraid", and "(mobile) phone" "mobile phone". */
+  paraphrases: string[];
+  /** What its brackets say. */
+  asides: string[];
+  senseIndex: number;
+  /** Within its sense. */
+  index: number;
+  usage: 'everyday' | 'restricted' | 'marginal';
+  /** Brackets narrow it: "long (of time)". */
+  isNarrowed: boolean;
+  isCapitalised: boolean;
+}
+
+const RESTRICTED =
+  /\((?:[^)]*\b)?(?:bound form|Tw|HK|Taiwan|formal|fig|honorific|humble|polite|courteous|derog|jocular|euphemism|Buddhism|loanword|written)\b|^(?:fig|lit)\./;
+const LABELS =
+  /\((?:coll\.|colloquial|informal|idiom|bound form|loanword|lit\. and fig\.|sb|sth|fig\.|adverb|verb|noun|adjective|pronoun)\)/g;
+const LEAD_IN = /^(?:fig\.|lit\.|by extension,?|also|esp\.) /;
+/** A pointer to another word, with its reading: 环保 (huánbǎo). */
+const REFERENCE = /\p{Script=Han}[^\s(]*(?: \([^)]*\))?/gu;
+const OUTSIDE_BRACKETS = { semicolon: /;\s*(?![^(]*\))/, comma: /[;,]\s+(?![^(]*\))/ };
+
+function paraphrasesOf(text: string, bare: string, words: string[], wordsOf: (text: string) => string[]): string[] {
+  const others = [
+    words[0] === 'be' ? words.slice(1) : [],
+    text.includes('(') ? wordsOf(text.replace(LABELS, '').replace(/[()]/g, '')) : [],
+    // "Beijing, capital of China"
+    /[,:] /.test(bare) ? wordsOf(bare.split(/[,:] /)[0]) : [],
+    words.length === 2 && bare.includes('-') ? [words.join('')] : [],
+  ];
+  return others.map((other) => other.join(' ')).filter((other) => other && other !== words.join(' '));
+}
+
+export function glossesOf(entry: Entry, usSpellings: ReadonlyMap<string, string>): Gloss[] {
+  const inUsSpelling = (words: string[]) => words.map((word) => usSpellings.get(word) ?? word);
+  const wordsOf = (text: string) => inUsSpelling(englishPhrase(text).words);
+  // Only CC-CEDICT keeps the comma for the inside of a gloss.
+  const separator = entry.source === 'cedict' ? OUTSIDE_BRACKETS.semicolon : OUTSIDE_BRACKETS.comma;
+  return entry.senses.flatMap((sense, senseIndex) => {
+    const isMinor = isMarginal(sense) || isSurname(sense) || isFragment(sense);
+    const texts = sense.replace(REFERENCE, '').split(separator);
+    const isRestricted = (text: string) =>
+      RESTRICTED.test(text) || RESTRICTED.test(/^\([^)]*\)|/.exec(sense)?.[0] ?? '');
+    return texts.map((text, index): Gloss => {
+      const bare = withoutBrackets(text).replace(LEAD_IN, '');
+      const phrase = englishPhrase(bare);
+      const words = inUsSpelling(phrase.words);
+      return {
+        marker: phrase.marker,
+        words,
+        paraphrases: paraphrasesOf(text, bare, words, wordsOf),
+        asides: inUsSpelling(englishWords(text.replace(LABELS, '').match(/\(.*\)/)?.[0] ?? '')),
+        senseIndex,
+        index,
+        usage: isMinor || isMarginal(text) ? 'marginal' : isRestricted(text) ? 'restricted' : 'everyday',
+        isNarrowed: text.replace(LABELS, '').includes('('),
+        isCapitalised: /^[A-Z][a-z]/.test(bare),
+      };
+    });
+  });
+}

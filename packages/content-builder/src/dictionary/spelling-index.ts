@@ -1,0 +1,29 @@
+import { spellingKey, type Entry } from '@mandarin/content/dictionary';
+import { hanGlyphs } from '@mandarin/content/text';
+import { groupBy } from '../collections';
+import type { Glyphs } from '../lexicon/glyphs-step';
+
+/** Each key with the ranks of the entries that have it, in rank order. */
+export function ranksByKey(ranked: readonly Entry[], keysOf: (entry: Entry) => string[]): Map<string, number[]> {
+  const pairs = ranked.flatMap((entry, index) => [...new Set(keysOf(entry))].map((key) => ({ key, rank: index + 1 })));
+  const groups = groupBy(pairs, ({ key }) => key);
+  return new Map([...groups].map(([key, group]) => [key, group.map(({ rank }) => rank)]));
+}
+
+/** Each glyph that simplified text writes otherwise, with what it writes. */
+export const simplifiedGlyphs = ({ glyphs }: Glyphs): Map<string, string> =>
+  new Map(
+    [...glyphs.values()]
+      .filter(({ glyph, simplified }) => glyph !== simplified)
+      .map(({ glyph, simplified }) => [glyph, simplified]),
+  );
+
+export function spellingTables(ranked: readonly Entry[], simplified: ReadonlyMap<string, string>) {
+  const keysOf = (entry: Entry) => [entry.simplified, entry.traditional].map((text) => spellingKey(text, simplified));
+  const words = ranksByKey(ranked, keysOf);
+  const glyphs = ranksByKey(ranked, (entry) => hanGlyphs(keysOf(entry).join('')));
+  return {
+    spelling: [...words].flatMap(([key, ranks]) => ranks.map((rank) => [key, rank])),
+    glyph: [...glyphs].map(([key, ranks]) => [key, ranks.length, JSON.stringify(ranks)]),
+  };
+}

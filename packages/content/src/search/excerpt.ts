@@ -1,0 +1,62 @@
+import { baseForms, englishPhrase, englishWords, FILLER_WORDS } from './english-words';
+
+export interface ExcerptPiece {
+  text: string;
+  isMatch: boolean;
+}
+
+/** The English that found an entry. */
+export interface Highlight {
+  /** The query's words, with their other spellings and base forms. */
+  words: readonly string[];
+  /** The query's last word, where it is only a beginning. */
+  beginning?: string;
+}
+
+/** In characters: a little more than two lines of a row hold. */
+const EXCERPT_LENGTH = 140;
+/** A match that lies further into its gloss than this would fall off the row's first line. */
+const LONGEST_LEAD_IN = 36;
+const WORD = /([\p{Script=Latin}\d]+(?:['’][a-z]+)?)/u;
+const NO_IRREGULARS = new Map<string, string[]>();
+
+function isMatch(text: string, { words, beginning }: Highlight): boolean {
+  const forms = englishWords(text).flatMap((word) => [word, ...baseForms(word, NO_IRREGULARS)]);
+  return forms.some((form) => words.includes(form) || (beginning !== undefined && form.startsWith(beginning)));
+}
+
+/** A gloss that is the query beats one that mentions it, which beats one that has it only in brackets. */
+function closeness(gloss: string, highlight: Highlight): number {
+  const { words } = englishPhrase(gloss.replace(/\([^)]*\)/g, ''));
+  const matched = words.filter((word) => isMatch(word, highlight));
+  const telling = matched.filter((word) => !FILLER_WORDS.has(word) || matched.length === words.length);
+  return telling.length ? telling.length + matched.length / words.length : Number(isMatch(gloss, highlight)) / 2;
+}
+
+function closestFirst(glosses: string[], highlight: Highlight): string[] {
+  const scores = glosses.map((gloss) => closeness(gloss, highlight));
+  const closest = scores.indexOf(Math.max(...scores));
+  return [glosses[closest], ...glosses.filter((_, index) => index !== closest)];
+}
+
+/** The start of an entry's senses for a result row: the gloss that matched comes first, with the match marked. */
+export function excerptOf(senses: readonly string[], highlight?: Highlight): ExcerptPiece[] {
+  if (!highlight || !senses.length) return [{ text: senses.join('; ').slice(0, EXCERPT_LENGTH), isMatch: false }];
+  const [closest, ...others] = closestFirst(
+    senses.flatMap((sense) => sense.split(/; (?![^(]*\))/)),
+    highlight,
+  );
+  const pieces: ExcerptPiece[] = [];
+  closest.split(WORD).forEach((text, index) => {
+    const piece = { text, isMatch: index % 2 === 1 && isMatch(text, highlight) };
+    const last = pieces.at(-1);
+    if (last?.isMatch === piece.isMatch) last.text += text;
+    else if (text) pieces.push(piece);
+  });
+  const [leadIn] = pieces;
+  if (pieces.length > 1 && !leadIn.isMatch && leadIn.text.length > LONGEST_LEAD_IN) {
+    leadIn.text = leadIn.text.slice(-LONGEST_LEAD_IN).replace(/^\S*\s/, '…');
+  }
+  const rest = others.map((gloss) => `; ${gloss}`).join('');
+  return rest ? [...pieces, { text: rest.slice(0, EXCERPT_LENGTH), isMatch: false }] : pieces;
+}

@@ -1,0 +1,4 @@
+export * from './english-words';
+export * from './excerpt';
+export * from './query';
+export * from './reading-key';

@@ -1,0 +1,82 @@
+import { pinyinLetters, zhuyinToPinyin } from '../pinyin';
+import { hanGlyphs } from '../text';
+import { cleanText } from './clean-text';
+import { englishPhrase, type EnglishPhrase } from './english-words';
+import { typedPinyin, type TypedPinyin } from './reading-key';
+
+/** In code points. */
+export const MAX_QUERY_LENGTH = 500;
+
+/** No headword has more characters, syllables or pattern pieces than this. */
+export const LONGEST_WORD = 24;
+
+export type PatternPiece =
+  | { kind: 'glyphs'; text: string }
+  | { kind: 'pinyin'; pinyin: TypedPinyin }
+  | { kind: 'any-one' }
+  | { kind: 'any-run' };
+
+export interface ChineseQuery {
+  kind: 'chinese';
+  /** With its punctuation, which a sentence is split by. */
+  text: string;
+  /** Set when the text also has wildcards or pinyin. */
+  pattern: PatternPiece[] | null;
+}
+
+export interface LatinQuery {
+  kind: 'latin';
+  text: string;
+  pinyin: TypedPinyin | null;
+  english: EnglishPhrase | null;
+}
+
+export type Query =
+  { kind: 'blank' } | { kind: 'too-long' } | { kind: 'pattern'; pattern: PatternPiece[] } | ChineseQuery | LatinQuery;
+
+const ZHUYIN = /[ㄅ-ㄩ]/;
+const PIECE = /\*+|\?|\p{Script=Han}+|[\p{Script=Latin}\d][\p{Script=Latin}\d\p{M}\s:'’-]*/gu;
+// A colon stays, for "nu:".
+const STRAY_SIGNS = /[^\p{L}\p{N}\p{M}:]+|(?<!u):/giu;
+
+function parsePinyin(text: string): TypedPinyin | null {
+  const letters = pinyinLetters(text.replace(STRAY_SIGNS, ' ').trim());
+  return letters?.length ? typedPinyin(letters) : null;
+}
+
+function parsePiece(text: string): PatternPiece | null {
+  if (text.startsWith('*')) return { kind: 'any-run' };
+  if (text === '?') return { kind: 'any-one' };
+  if (hanGlyphs(text).length) return { kind: 'glyphs', text };
+  const pinyin = parsePinyin(text);
+  return pinyin && { kind: 'pinyin', pinyin };
+}
+
+function parsePattern(text: string): PatternPiece[] | null {
+  const pieces = (text.match(PIECE) ?? []).map(parsePiece);
+  const isPattern = pieces.length <= LONGEST_WORD && pieces.some((piece) => piece?.kind !== 'glyphs');
+  return isPattern && pieces.every((piece) => piece !== null) ? pieces : null;
+}
+
+function parseLatin(text: string, isZhuyin: boolean): Query {
+  // The question mark of "how much?" is punctuation, and "tele*" is just unfinished.
+  const hasWildcard = /[*?]/.test(text.replace(/(?<=[^*?])(\*+|\?+)\W*$/, ''));
+  const pattern = hasWildcard ? parsePattern(text) : null;
+  if (pattern?.some(({ kind }) => kind === 'pinyin')) return { kind: 'pattern', pattern };
+
+  const pinyin = parsePinyin(text);
+  const english = englishPhrase(text);
+  // "mp3" and "café" read as toned letters too, so only the marks that English never has rule it out.
+  const isEnglish = !isZhuyin && english.words.length > 0 && !/[\u0304\u030c\u0306]/.test(text.normalize('NFD'));
+  return { kind: 'latin', text, pinyin, english: isEnglish ? english : null };
+}
+
+/** Decides what a text can mean, without the dictionary. */
+export function parseQuery(typed: string): Query {
+  if (typed.length > 2 * MAX_QUERY_LENGTH || [...typed].length > MAX_QUERY_LENGTH) return { kind: 'too-long' };
+  const isZhuyin = ZHUYIN.test(typed);
+  // Zhuyin comes first, because cleaning takes its tone signs apart.
+  const text = cleanText(isZhuyin ? zhuyinToPinyin(typed) : typed);
+  if (!text) return { kind: 'blank' };
+  return hanGlyphs(text).length ? { kind: 'chinese', text, pattern: parsePattern(text) } : parseLatin(text, isZhuyin);
+}
