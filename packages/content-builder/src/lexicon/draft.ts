@@ -27,6 +27,7 @@ export function newEntry(word: Spelling & { pinyin: string }, source: Entry['sou
     otherPinyin: [],
     hskLevel: null,
     frequency: 0,
+    wordClasses: '',
     source,
   };
 }

@@ -8,6 +8,7 @@ import { readLines, readTable } from '../corpora/files';
 import { packageFile } from '../package-files';
 import type { Draft } from './draft';
 import { pinyinLetters, withoutTones } from './marked-readings';
+import { syllabusClasses } from './word-classes';
 
 /** The band 7-9, which neither list splits. */
 export const ADVANCED_BAND = 7;
@@ -17,6 +18,7 @@ export interface ListedWord {
   /** Marked pinyin, or null where the list has none. */
   reading: string | null;
   level: number;
+  wordClasses?: string;
 }
 
 function levelOf(text: string, file: string, line: number): number {
@@ -31,13 +33,14 @@ const withAndWithout = (text: string) => [text.replace(/[（()）]/g, ''), text.
 export function words2025(folder: string): ListedWord[] {
   const file = join(folder, 'Scripts and data', '新版HSK考试大纲-词汇_cleaned.txt');
   return readLines(file).flatMap((line, index) => {
-    const [, levels, word, pinyin] = line.split('\t');
+    const [, levels, word, pinyin, labels = ''] = line.split('\t');
     if (!pinyin) throw new CorpusError(file, index + 1, 'expected a number, a level, a word and its pinyin');
     const level = levelOf(levels, file, index + 1);
     const readings = withAndWithout(pinyin.split('/')[0]);
     return withAndWithout(word.replace(/\d/g, '')).map((simplified, at) => ({
       simplified,
       reading: readings[at],
+      wordClasses: syllabusClasses(labels),
       level,
     }));
   });
@@ -88,13 +91,17 @@ function fit({ entry }: Draft, reading: string): number {
  */
 export function assignWordLevels(drafts: readonly Draft[], lists: readonly (readonly ListedWord[])[]): void {
   const bySpelling = groupBy(drafts, ({ entry }) => entry.simplified);
-  for (const { simplified, reading, level } of lists.flatMap((list) => list.toSorted((a, b) => a.level - b.level))) {
+  for (const { simplified, reading, level, wordClasses = '' } of lists.flatMap((list) =>
+    list.toSorted((a, b) => a.level - b.level),
+  )) {
     const candidates = bySpelling.get(simplified) ?? [];
     const fitting = reading === null ? candidates : candidates.filter((draft) => fit(draft, reading) >= 0);
     // 谁 is listed as shéi where a dictionary may only have shuí.
     const pool = fitting.length > 0 || simplified.length === 1 ? fitting : candidates;
     const commonestFirst = pool.toSorted((a, b) => b.entry.frequency - a.entry.frequency);
     const best = maxBy(commonestFirst, (draft) => (reading === null ? 0 : fit(draft, reading)));
-    if (best) best.entry.hskLevel ??= level;
+    if (!best) continue;
+    best.entry.hskLevel ??= level;
+    best.entry.wordClasses += wordClasses;
   }
 }

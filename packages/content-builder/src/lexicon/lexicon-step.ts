@@ -1,4 +1,5 @@
 import type { Entry } from '@mandarin/content/dictionary';
+import { groupBy } from '../collections';
 import { requireData } from '../package-files';
 import type { Step } from '../pipeline/step';
 import { parseCedict } from './cedict';
@@ -8,6 +9,7 @@ import { assignWordLevels, olderWords, words2021, words2025 } from './hsk';
 import { readJieba } from './jieba';
 import { readUnihan, unihanDrafts } from './unihan';
 import { wiktionaryDrafts } from './wiktionary';
+import { wordClassesOf } from './word-classes';
 
 export interface Lexicon {
   /** The commonest first. */
@@ -51,6 +53,10 @@ export const lexiconStep: Step<Lexicon> = {
     assignFrequencies(drafts, evidence);
 
     const entries = entriesSoFar().sort((a, b) => b.frequency - a.frequency);
+    for (const group of groupBy(entries, (entry) => entry.simplified).values()) {
+      const tag = jieba.get(group[0].simplified)?.tag;
+      group.forEach((entry, at) => (entry.wordClasses = wordClassesOf(entry, at === 0 ? tag : undefined)));
+    }
     return { data: { entries }, counts: { entries: entries.length }, credits: CREDITS };
   },
 };

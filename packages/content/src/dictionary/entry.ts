@@ -22,6 +22,11 @@ export interface Entry extends Spelling {
   hskLevel: number | null;
   /** Estimated uses per billion words of this reading and traditional form; 0 when never seen. */
   frequency: number;
+  /**
+   * Its parts of speech as far as known, a letter each and the main one first: verb, adjective, noun, Name, d adverb,
+   * r pronoun, m number, q measure word, preposition, conjunction, u particle.
+   */
+  wordClasses: string;
   source: 'cedict' | 'unihan' | 'wiktionary';
 }
 

@@ -1,0 +1,39 @@
+import { entryId } from '../dictionary/entry';
+import type { Token } from '../text';
+
+// Tokens are stored as text: simplified, pinyin without its spaces, traditional and entry id, with the fields that
+// can be worked out left empty. That is about 10 bytes a character, and needs no dictionary to read.
+
+const TOKEN_END = '\x1e';
+const FIELD_END = '\x1f';
+const NO_ENTRY = '-';
+
+const ownEntryId = ({ simplified, traditional, pinyin }: Omit<Token, 'entryId'>) =>
+  pinyin && entryId({ simplified, traditional, pinyin });
+
+const storable = (text: string) => text.replaceAll(TOKEN_END, ' ').replaceAll(FIELD_END, ' ');
+
+function packToken(token: Token): string {
+  const fields = [
+    storable(token.simplified),
+    token.pinyin?.replaceAll(' ', '') ?? '',
+    token.traditional === token.simplified ? '' : storable(token.traditional),
+    token.entryId === ownEntryId(token) ? '' : (token.entryId ?? NO_ENTRY),
+  ];
+  return fields.slice(0, fields.findLastIndex(Boolean) + 1).join(FIELD_END);
+}
+
+function unpackToken(packed: string): Token {
+  const [simplified, syllables, traditional, entry] = packed.split(FIELD_END);
+  const word = {
+    simplified,
+    traditional: traditional || simplified,
+    pinyin: syllables ? syllables.replace(/\d(?!$)/g, '$& ') : null,
+  };
+  return { ...word, entryId: entry === NO_ENTRY ? null : entry || ownEntryId(word) };
+}
+
+/** Annotated text as one compact string. The two control characters that part its fields are stored as spaces. */
+export const packTokens = (tokens: readonly Token[]): string => tokens.map(packToken).join(TOKEN_END);
+
+export const unpackTokens = (packed: string): Token[] => (packed ? packed.split(TOKEN_END).map(unpackToken) : []);
