@@ -13,13 +13,13 @@ export const ownPacks = (packs: Snapshot['packs']): Pack[] =>
   withoutDeleted(packs).sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id));
 
 /** True of "Saved from reading" and of an own pack that hasn't been deleted. */
-export const takesCharacters = (packs: Snapshot['packs'], packId: string): boolean =>
+const takesCharacters = (packs: Snapshot['packs'], packId: string): boolean =>
   packId === READING_PACK_ID || packs.get(packId)?.deleted === false;
 
-/** What the learner has saved, in the order of saving. A membership counts only while its pack exists. */
-export const savedMemberships = ({ packs, memberships }: Packs): Membership[] =>
+/** What is saved in one pack or in all, in the order of saving. A membership counts only while its pack exists. */
+export const savedMemberships = ({ packs, memberships }: Packs, onlyIn: string | null = null): Membership[] =>
   withoutDeleted(memberships)
-    .filter(({ packId }) => takesCharacters(packs, packId))
+    .filter(({ packId }) => packId === (onlyIn ?? packId) && takesCharacters(packs, packId))
     .sort((a, b) => a.updatedAt - b.updatedAt);
 
 /** The ids of the characters in each pack that holds any, in the order of saving. Level packs are not among them. */

@@ -1,1 +1,3 @@
+export * from './queue';
+export * from './session';
 export * from './stages';

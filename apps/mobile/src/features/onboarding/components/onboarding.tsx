@@ -8,13 +8,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { ErrorText } from '@/components/error-text';
 import { RaisedButton } from '@/components/raised-button';
+import { RaisedCard } from '@/components/raised-card';
 import { Screen } from '@/components/screen';
+import { DailyGoalField } from '@/features/settings/components/daily-goal-field';
+import { ImportRow } from '@/features/settings/components/import-row';
+import { ScriptChoice } from '@/features/settings/components/script-choice';
+import { StartLevelChoice } from '@/features/settings/components/start-level-choice';
 import { createProfile } from '@/features/study/actions';
 import { deviceZone } from '@/lib/device-zone';
 import { space } from '@/theme';
-import { DailyGoalField } from './daily-goal-field';
-import { ScriptChoice } from './script-choice';
-import { StartLevelChoice } from './start-level-choice';
 
 export function Onboarding() {
   const { t } = useTranslation();
@@ -53,6 +55,9 @@ export function Onboarding() {
           onChangeText={setTypedGoal}
           onSubmitEditing={start}
         />
+        <RaisedCard>
+          <ImportRow title={t('onboarding.restore')} detail={t('onboarding.restoreDetail')} />
+        </RaisedCard>
       </View>
     </Screen>
   );

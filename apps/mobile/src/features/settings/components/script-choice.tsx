@@ -16,14 +16,14 @@ export function ScriptChoice({ chosen, onChoose }: { chosen: Script; onChoose: (
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <AppText variant="smallStrong">{t('study.script.label')}</AppText>
-      <View role="radiogroup" aria-label={t('study.script.label')} style={styles.options}>
+      <AppText variant="smallStrong">{t('settings.script.label')}</AppText>
+      <View role="radiogroup" aria-label={t('settings.script.label')} style={styles.options}>
         {SAMPLES.map(({ script, sample }) => (
           <Tappable
             key={script}
             role="radio"
             aria-checked={script === chosen}
-            aria-label={t(`study.script.${script}`)}
+            aria-label={t(`settings.script.${script}`)}
             onPress={() => onChoose(script)}
             style={[styles.option, script === chosen && styles.chosen]}
             pressedStyle={sunk}
@@ -32,7 +32,7 @@ export function ScriptChoice({ chosen, onChoose }: { chosen: Script; onChoose: (
               {sample}
             </HanText>
             <AppText variant="smallStrong" color={script === chosen ? 'primaryInk' : 'softText'}>
-              {t(`study.script.${script}`)}
+              {t(`settings.script.${script}`)}
             </AppText>
           </Tappable>
         ))}

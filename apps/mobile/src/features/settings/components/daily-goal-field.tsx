@@ -12,9 +12,9 @@ export function DailyGoalField({ refused, ...rest }: DailyGoalFieldProps) {
   return (
     <TextField
       {...rest}
-      label={t('study.dailyGoal.label')}
-      hint={t('study.dailyGoal.hint', DAILY_GOAL)}
-      error={refused ? t('study.dailyGoal.refused', DAILY_GOAL) : null}
+      label={t('settings.dailyGoal.label')}
+      hint={t('settings.dailyGoal.hint', DAILY_GOAL)}
+      error={refused ? t('settings.dailyGoal.refused', DAILY_GOAL) : null}
       inputMode="numeric"
       returnKeyType="done"
       selectTextOnFocus

@@ -22,17 +22,17 @@ export function StartLevelChoice({ chosen, onChoose }: StartLevelChoiceProps) {
       value: level,
       label: String(level),
       icon: locked ? 'lock' : undefined,
-      spokenLabel: t(locked ? 'study.startLevel.paid' : 'common.level', { level }),
+      spokenLabel: t(locked ? 'settings.startLevel.paid' : 'common.level', { level }),
     };
   });
   return (
     <View style={styles.field}>
-      <AppText variant="smallStrong">{t('study.startLevel.label')}</AppText>
-      <ChoicePills label={t('study.startLevel.label')} choices={choices} chosen={chosen} onChoose={onChoose} />
+      <AppText variant="smallStrong">{t('settings.startLevel.label')}</AppText>
+      <ChoicePills label={t('settings.startLevel.label')} choices={choices} chosen={chosen} onChoose={onChoose} />
       <AppText variant="small" color="softText" aria-live="polite">
         {isLocked({ level: chosen })
-          ? t('study.startLevel.locked', { level: chosen, open: Math.max(...openLevels) })
-          : t('study.startLevel.hint')}
+          ? t('settings.startLevel.locked', { level: chosen, open: Math.max(...openLevels) })
+          : t('settings.startLevel.hint')}
       </AppText>
     </View>
   );

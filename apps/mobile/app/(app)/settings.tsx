@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { LinkRow } from '@/components/link-row';
+import { RaisedCard } from '@/components/raised-card';
+import { Screen } from '@/components/screen';
+import { TitleBar } from '@/components/title-bar';
+import { DataSettings } from '@/features/settings/components/data-settings';
+import { StudySettings } from '@/features/settings/components/study-settings';
+import { ZoneSettings } from '@/features/settings/components/zone-settings';
+import { routes } from '@/lib/routes';
+
+export default function SettingsRoute() {
+  const { t } = useTranslation();
+  return (
+    <Screen bar={<TitleBar title={t('settings.title')} />}>
+      <StudySettings />
+      <ZoneSettings />
+      <DataSettings />
+      <RaisedCard>
+        <LinkRow
+          title={t('settings.about.title')}
+          detail={t('settings.about.detail')}
+          onPress={() => router.push(routes.about)}
+        />
+      </RaisedCard>
+    </Screen>
+  );
+}
