@@ -1,4 +1,5 @@
 import { runCommand } from '@mandarin/api/command';
+import { MIGRATIONS_FOLDER } from '@mandarin/api/migrations-folder';
 import { CONTENT_FOLDER } from '@mandarin/content-builder/paths';
 import { fromRoot, main } from './tasks/shell';
 import { ensureWebApp, WEB_FOLDER, WORKER_FOLDER } from './tasks/web';
@@ -7,6 +8,7 @@ main(() =>
   runCommand(process.argv.slice(2), {
     webFolders: [WEB_FOLDER, WORKER_FOLDER],
     contentFolder: CONTENT_FOLDER,
+    migrationsFolder: MIGRATIONS_FOLDER,
     defaultDataFolder: fromRoot('.data'),
     prepare: ensureWebApp,
   }),

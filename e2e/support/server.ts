@@ -23,7 +23,8 @@ export async function startApp({
   const dataFolder = mkdtempSync(join(tmpdir(), 'mandarin-data-'));
   const server = spawn(command[0], [...command.slice(1), '--port', String(port), '--data', dataFolder], {
     cwd,
-    env: { ...process.env, ...env },
+    // Tests must never write to a database that the developer's shell happens to name.
+    env: { ...process.env, DATABASE_URL: '', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(server, 'exit');

@@ -1,33 +1,69 @@
-import { parseArgs } from 'node:util';
-import { serve } from '@hono/node-server';
-import { Hono } from 'hono';
+import type { Server } from 'node:http';
+import { getRequestListener } from '@hono/node-server';
+import { createApi } from './app';
+import { logFailure } from './common/log';
 import { contentRoutes } from './modules/content/routes';
 import { webRoutes } from './modules/web/routes';
+import { openBacking, type Backing } from './server/backing';
+import { addressesOf, callerAddress, listen, stopListening } from './server/network';
+import { readOptions, usage, type Options } from './server/options';
+
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
 /** Where this copy of the app keeps its files: in a checkout, or in an installed package. */
 export interface Installation {
   /** The web build, then any folder that adds files to it. */
   webFolders: string[];
   contentFolder: string;
+  /** A copy of apps/api/migrations. */
+  migrationsFolder: string;
   defaultDataFolder: string;
   /** Runs once the arguments are known to be good, before anything is served. */
   prepare?: () => Promise<void>;
 }
 
-export async function runCommand(args: string[], installation: Installation): Promise<void> {
-  const { values } = parseArgs({
-    args,
-    options: {
-      host: { type: 'string', default: '127.0.0.1' },
-      port: { type: 'string', default: '8080' },
-      data: { type: 'string', default: installation.defaultDataFolder },
-    },
-  });
+async function serve(options: Options, installation: Installation, backing: Backing): Promise<Server> {
   await installation.prepare?.();
-  const app = new Hono()
+  const app = createApi(backing.services, callerAddress(options.behindProxy))
     .route('/', contentRoutes(installation.contentFolder))
     .route('/', webRoutes(installation.webFolders));
-  serve({ fetch: app.fetch, hostname: values.host, port: Number(values.port) }, ({ port }) =>
-    console.log(`Mandarin Reading Study is at http://${values.host}:${port}`),
-  );
+  return listen(options, getRequestListener(app.fetch));
+}
+
+/** Later signals change nothing: one Ctrl-C under npm arrives more than once. */
+function stopOnSignal(server: Server, backing: Backing): void {
+  let stopping: Promise<void> | undefined;
+  async function stop() {
+    try {
+      await stopListening(server);
+      await backing.close();
+      process.exit(0);
+    } catch (error) {
+      logFailure('Stopping', error);
+      process.exit(1);
+    }
+  }
+  for (const signal of STOP_SIGNALS) process.on(signal, () => void (stopping ??= stop()));
+}
+
+function announce(server: Server): void {
+  const { own, fromNetwork } = addressesOf(server);
+  console.log(`Mandarin Reading Study is at ${own}`);
+  for (const address of fromNetwork) console.log(`For the phone app on this network: EXPO_PUBLIC_API_URL=${address}`);
+}
+
+/** Resolves once the server is listening. Rejects with a message that is meant to be printed as it is. */
+export async function runCommand(args: string[], installation: Installation): Promise<void> {
+  const options = readOptions(args, process.env, installation.defaultDataFolder);
+  if (options.help) return console.log(usage(installation.defaultDataFolder));
+
+  // Preparing can take minutes, so a busy port or folder is found out first.
+  await stopListening(await listen(options));
+  const backing = await openBacking(options, installation.migrationsFolder);
+  const server = await serve(options, installation, backing).catch(async (error: unknown) => {
+    await backing.close();
+    throw error;
+  });
+  stopOnSignal(server, backing);
+  announce(server);
 }

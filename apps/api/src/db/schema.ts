@@ -1,0 +1,56 @@
+import { bigint, index, integer, pgTable, primaryKey, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+
+const moment = (name: string) => timestamp(name, { withTimezone: true }).notNull();
+
+export const accounts = pgTable('accounts', {
+  id: uuid('id').primaryKey().defaultRandom(),
+  email: text('email').notNull().unique(),
+  passwordHash: text('password_hash').notNull(),
+  /** The highest revision given to any of this account's records. */
+  revision: bigint('revision', { mode: 'number' }).notNull().default(0),
+  createdAt: moment('created_at').defaultNow(),
+});
+
+const owner = () =>
+  uuid('account_id')
+    .notNull()
+    .references(() => accounts.id, { onDelete: 'cascade' });
+
+/** One signed-in device. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    accountId: owner(),
+    refreshHash: text('refresh_hash').notNull().unique(),
+    /** Stays good until its successor is used, in case the reply that carried the successor was lost. */
+    previousRefreshHash: text('previous_refresh_hash').unique(),
+    expiresAt: moment('expires_at'),
+  },
+  (table) => [index('sessions_by_account').on(table.accountId)],
+);
+
+/** The winning version of each of a learner's records. */
+export const records = pgTable(
+  'records',
+  {
+    accountId: owner(),
+    key: text('key').notNull(),
+    revision: bigint('revision', { mode: 'number' }).notNull(),
+    /** Kept as text, since no query looks inside it and replies pass it on unparsed. */
+    json: text('json').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.accountId, table.key] }),
+    uniqueIndex('records_by_revision').on(table.accountId, table.revision),
+  ],
+);
+
+/** Rate-limit counters, here so that every API process shares them. */
+export const attempts = pgTable(
+  'attempts',
+  { key: text('key').primaryKey(), count: integer('count').notNull(), resetsAt: moment('resets_at') },
+  (table) => [index('attempts_by_reset').on(table.resetsAt)],
+);
+
+export const secrets = pgTable('secrets', { name: text('name').primaryKey(), value: text('value').notNull() });

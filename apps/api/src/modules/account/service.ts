@@ -1,0 +1,44 @@
+import { and, eq, gt } from 'drizzle-orm';
+import { notSignedIn } from '../../common/http-error';
+import type { Services } from '../../common/services';
+import type { Database } from '../../db/database';
+import { accounts, records } from '../../db/schema';
+
+const RECORDS_PER_READ = 5000;
+
+/** Pages by key, which never changes, so a sync meanwhile can't make a record appear twice or go missing. */
+async function* recordsAsJson(db: Database, accountId: string): AsyncGenerator<string> {
+  for (let after = ''; ;) {
+    const rows = await db
+      .select({ key: records.key, json: records.json })
+      .from(records)
+      .where(and(eq(records.accountId, accountId), gt(records.key, after)))
+      .orderBy(records.key)
+      .limit(RECORDS_PER_READ);
+    if (rows.length === 0) return;
+    yield (after ? ',' : '') + rows.map((row) => row.json).join(',');
+    after = rows[rows.length - 1].key;
+  }
+}
+
+/** All that the server holds on an account, as pieces of the same file that the app exports and imports. */
+export async function exportAccount({ db, now }: Services, accountId: string): Promise<AsyncGenerator<string>> {
+  const [account] = await db
+    .select({ id: accounts.id, email: accounts.email, createdAt: accounts.createdAt })
+    .from(accounts)
+    .where(eq(accounts.id, accountId));
+  if (!account) throw notSignedIn();
+  const withoutRecords = JSON.stringify({ exportedAt: now().getTime(), account, records: [] });
+  const ending = ']}';
+
+  return (async function* () {
+    yield withoutRecords.slice(0, -ending.length);
+    yield* recordsAsJson(db, accountId);
+    yield ending;
+  })();
+}
+
+/** Its sessions and records go with it. */
+export async function deleteAccount({ db }: Services, accountId: string): Promise<void> {
+  await db.delete(accounts).where(eq(accounts.id, accountId));
+}

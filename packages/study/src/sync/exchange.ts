@@ -1,0 +1,68 @@
+import { editProfile } from '../profile/profile';
+import type { StudyRecord } from '../records';
+import type { StudyStore } from '../store';
+import { parseReply, RefusedError } from './api-call';
+import type { Link } from './link';
+import { firstPage, PAGE_LIMIT, syncReplySchema, UNKNOWN_CURSOR, type SyncRequest } from './protocol';
+import type { Session } from './session';
+
+export interface Exchange {
+  store: StudyStore;
+  session: Session;
+  link: Link;
+  keepLink: (link: Link) => Promise<void>;
+  now: () => number;
+  signal: AbortSignal;
+}
+
+export const setProfileAccount = (store: StudyStore, accountId: string | null, now: number): Promise<void> =>
+  store.update(({ profile }) =>
+    profile && profile.accountId !== accountId ? [editProfile(profile, { accountId }, now)] : [],
+  );
+
+const nextPage = async (store: StudyStore) =>
+  firstPage(await store.unsent(PAGE_LIMIT.records), (record) => JSON.stringify(record));
+
+/**
+ * Trades pages with the server until neither side has more. Every step can be repeated, and the cursor moves only once
+ * its page is stored, so stopping at any point loses nothing.
+ */
+export async function exchangeRecords(exchange: Exchange): Promise<void> {
+  const { store, session, keepLink, now, signal } = exchange;
+  let { link } = exchange;
+  const advance = (change: Partial<Link>) => keepLink((link = { ...link, ...change }));
+
+  /** Resolves with whether the server has more. */
+  async function tradePage(records: StudyRecord[]): Promise<boolean> {
+    const body: SyncRequest = { cursor: link.cursor, records };
+    const reply = parseReply(syncReplySchema, await session.call({ method: 'POST', path: '/sync', body, signal }));
+    if (records.length > 0) await store.acknowledge(records);
+    if (reply.records.length > 0) await store.mergeRemote(reply.records, { replaceProfile: link.isJoining });
+    await advance({ cursor: reply.cursor });
+    return reply.more;
+  }
+
+  async function tradeAll(): Promise<void> {
+    // Nothing goes up before the account's Profile has come down, or a guest's newer one would replace it.
+    while (link.isJoining) if (!(await tradePage([]))) await advance({ isJoining: false });
+    await setProfileAccount(store, link.accountId, now());
+
+    let page = await nextPage(store);
+    let serverHasMore: boolean;
+    do {
+      serverHasMore = await tradePage(page);
+      page = await nextPage(store);
+    } while (serverHasMore || page.length > 0);
+  }
+
+  try {
+    await tradeAll();
+  } catch (error) {
+    if (!(error instanceof RefusedError && error.code === UNKNOWN_CURSOR)) throw error;
+    // The server has lost some of its history, and this device has it.
+    await store.markAllUnsent();
+    await advance({ cursor: 0 });
+    await tradeAll();
+  }
+  await advance({ lastSyncedAt: now() });
+}

@@ -1,0 +1,5 @@
+export { RefusedError, UnreachableError, type Connection, type Schedule } from './api-call';
+export * from './link';
+export * from './protocol';
+export { heldTokensSchema, SessionEndedError, type HeldTokens } from './session';
+export * from './sync-client';
