@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import type { ReviewLog, StudyRecord } from '@mandarin/study/records';
+import { signedInSchema, syncReplySchema, type Credentials, type SignedIn } from '@mandarin/study/sync';
+
+/** Sends a request to a path of the API, wherever that API is. */
+export type Send = (path: string, init?: RequestInit) => Response | Promise<Response>;
+
+export const overHttp =
+  (address: string): Send =>
+  (path, init) =>
+    fetch(address + path, init);
+
+export const newCredentials = (): Credentials => ({ email: `${randomUUID()}@example.com`, password: '好好学习 every day' });
+
+export const bearer = ({ accessToken }: { accessToken: string }) => ({ Authorization: `Bearer ${accessToken}` });
+
+export const post = async (send: Send, path: string, body: unknown, headers: Record<string, string> = {}) =>
+  send(path, { method: 'POST', headers: { 'Content-Type': 'application/json', ...headers }, body: JSON.stringify(body) });
+
+async function jsonOf(response: Response): Promise<unknown> {
+  if (!response.ok) throw new Error(`${response.status} ${await response.text()}`);
+  return response.json();
+}
+
+export const signUp = async (send: Send, credentials = newCredentials()): Promise<SignedIn> =>
+  signedInSchema.parse(await jsonOf(await post(send, '/auth/sign-up', credentials)));
+
+export const syncPage = async (send: Send, user: SignedIn, cursor: number, records: readonly StudyRecord[] = []) =>
+  syncReplySchema.parse(await jsonOf(await post(send, '/sync', { cursor, records }, bearer(user))));
+
+export async function pullAll(send: Send, user: SignedIn, cursor = 0): Promise<StudyRecord[]> {
+  const page = await syncPage(send, user, cursor);
+  return page.more ? page.records.concat(await pullAll(send, user, page.cursor)) : page.records;
+}
+
+export const reviewLog = (id: string = randomUUID(), reviewedAt = 1_700_000_000_000): ReviewLog => ({
+  type: 'reviewLog',
+  id,
+  cardId: '好:recognise',
+  grade: 'good',
+  reviewedAt,
+  stageBefore: 1,
+  stageAfter: 2,
+});
+
+export const reviewLogs = (count: number): ReviewLog[] => Array.from({ length: count }, () => reviewLog());
+
+export const idsOf = (records: readonly StudyRecord[]): string[] => records.map(({ id }) => id).sort();

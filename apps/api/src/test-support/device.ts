@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { addToPack } from '@mandarin/study/packs';
+import { newProfile, type OnboardingChoices } from '@mandarin/study/profile';
+import { cardId, READING_PACK_ID, recordKey, type Grade, type StudyRecord } from '@mandarin/study/records';
+import { gradeCard, newCard } from '@mandarin/study/review';
+import { memoryKeyValue, openStudyStore, type StudyStore } from '@mandarin/study/store';
+import { openSyncClient, type Connection, type Credentials, type HeldTokens, type Kept } from '@mandarin/study/sync';
+import type { Link, SyncClient } from '@mandarin/study/sync';
+
+const CHOICES: OnboardingChoices = { script: 'simplified', startLevel: 1, dailyGoal: 20, timezone: 'UTC' };
+
+function inMemory<Value>(): Kept<Value> {
+  let kept: Value | null = null;
+  return { read: async () => kept, write: async (value) => void (kept = value) };
+}
+
+export const byKey = (records: readonly StudyRecord[]): Record<string, StudyRecord> =>
+  Object.fromEntries(records.map((record) => [recordKey(record), record]));
+
+/** The app without its screens: the real store and sync client, on storage in memory. */
+export class Device<Line extends Connection = Connection> {
+  store!: StudyStore;
+  client!: SyncClient;
+  readonly keptLink = inMemory<Link>();
+  readonly keptTokens = inMemory<HeldTokens>();
+  private readonly keyValue = memoryKeyValue();
+
+  private constructor(
+    readonly network: Line,
+    readonly now: () => number,
+  ) {}
+
+  static async onboarded<Line extends Connection>(network: Line, now: () => number, choices?: Partial<OnboardingChoices>) {
+    const device = new Device(network, now);
+    await device.launch();
+    await device.store.update(() => [newProfile({ ...CHOICES, ...choices }, now())]);
+    return device;
+  }
+
+  /** Starts from what is stored, as the app does after it was killed. */
+  async launch(): Promise<void> {
+    const { network: connection, keptLink, keptTokens, now } = this;
+    this.store = await openStudyStore(this.keyValue);
+    this.client = await openSyncClient({ store: this.store, connection, keptLink, keptTokens, now, random: () => 0 });
+  }
+
+  /** Resolves when the sync that follows is over too. */
+  async enter(way: 'sign-in' | 'sign-up', credentials: Credentials): Promise<void> {
+    await this.client.enter(way, credentials);
+    await this.idle();
+  }
+
+  async idle(): Promise<void> {
+    do await new Promise((resolve) => setImmediate(resolve));
+    while (this.client.state().isSyncing);
+  }
+
+  save(characterId: string, packId = READING_PACK_ID): Promise<void> {
+    return this.store.update((snapshot) => addToPack(snapshot, packId, [{ characterId, form: null }], this.now()));
+  }
+
+  /** Resolves with the id of the log. */
+  async review(characterId: string, grade: Grade = 'good'): Promise<string> {
+    const logId = randomUUID();
+    const card = this.card(characterId) ?? newCard(characterId, 'recognise', this.now());
+    await this.store.update(() => gradeCard(card, grade, logId, this.now()));
+    return logId;
+  }
+
+  finishSession(): Promise<void> {
+    return this.store.update(() => [{ type: 'sessionLog', id: randomUUID(), finishedAt: this.now(), cardsReviewed: 1 }]);
+  }
+
+  card(characterId: string) {
+    return this.store.snapshot().cards.get(cardId(characterId, 'recognise'));
+  }
+
+  async records(): Promise<Record<string, StudyRecord>> {
+    return byKey(await this.store.allRecords());
+  }
+}

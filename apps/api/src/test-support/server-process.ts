@@ -1,0 +1,44 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { overHttp, type Send } from './api-user';
+
+const SCRIPT = fileURLToPath(new URL('serve.ts', import.meta.url));
+
+export interface ServerProcess {
+  address: string;
+  send: Send;
+  output(): string;
+  /** Resolves with the exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+function launch(args: string[], env: NodeJS.ProcessEnv) {
+  const child = spawn(process.execPath, ['--import', 'tsx', SCRIPT, ...args], {
+    env: { ...process.env, DATABASE_URL: '', TOKEN_SECRET: '', ...env },
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+  const exited = once(child, 'close').then(([code]): number | null => code);
+  return { child, exited, output: () => output };
+}
+
+/** For a command that is expected to end by itself. */
+export async function runToEnd(args: string[], env: NodeJS.ProcessEnv = {}) {
+  const { exited, output } = launch(args, env);
+  return { code: await exited, output: output() };
+}
+
+/** Starts the API in a process of its own, on a free port of 127.0.0.1. */
+export async function startServer(args: string[], env: NodeJS.ProcessEnv = {}): Promise<ServerProcess> {
+  const { child, exited, output } = launch(['--port', '0', ...args], env);
+  const address = await new Promise<string>((resolve, reject) => {
+    child.stdout.on('data', () => {
+      const [, found] = /is at (\S+)\n/.exec(output()) ?? [];
+      if (found) resolve(found);
+    });
+    void exited.then(() => reject(new Error(output())));
+  });
+  const stop = (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), exited);
+  return { address, send: overHttp(address), output, stop };
+}
