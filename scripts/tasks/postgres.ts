@@ -55,7 +55,17 @@ export async function withPostgres<Result>(work: (url: string) => Promise<Result
     const port = await freePort();
     writeFileSync(join(folder, 'password'), password, { mode: 0o644 });
     if (user) chownSync(folder, user.uid, user.gid);
-    run('initdb', '-U', 'postgres', '--pwfile=password', '--auth=scram-sha-256', '-E', 'UTF8', '--no-locale', '--no-sync');
+    run(
+      'initdb',
+      '-U',
+      'postgres',
+      '--pwfile=password',
+      '--auth=scram-sha-256',
+      '-E',
+      'UTF8',
+      '--no-locale',
+      '--no-sync',
+    );
     run('pg_ctl', '--log=log', '-o', `-h 127.0.0.1 -p ${port} -k ''`, 'start');
     return await work(`postgres://postgres:${password}@127.0.0.1:${port}/postgres`);
   } finally {

@@ -34,7 +34,7 @@ async function expectToSurviveKill(launch: () => Promise<ServerProcess>): Promis
   const user = await signUp(server.send);
   const acknowledged: string[] = [];
   async function sendUntilKilled() {
-    for (let cursor = 0; ; ) {
+    for (let cursor = 0; ;) {
       const logs = reviewLogs(50);
       ({ cursor } = await syncPage(server.send, user, cursor, logs));
       if (acknowledged.push(...idsOf(logs)) >= 1000) void server.stop('SIGKILL');
@@ -98,7 +98,10 @@ describe('with the embedded database', () => {
   it('says so when the data folder is a file', async () => {
     const file = join(newFolder(), 'file');
     writeFileSync(file, '');
-    expect(await runToEnd(['--port', '0', '--data', file])).toEqual({ code: 1, output: expect.stringContaining("can't be made") });
+    expect(await runToEnd(['--port', '0', '--data', file])).toEqual({
+      code: 1,
+      output: expect.stringContaining("can't be made"),
+    });
   });
 
   it('recovers from a killed first start, and keeps all that it acknowledged when killed mid-sync', async () => {
@@ -164,7 +167,8 @@ describe.runIf(HAS_POSTGRES)('with a PostgreSQL server', () => {
   ])('with %j, answers an eleventh guess forwarded from elsewhere with %i', async (args, status) => {
     const server = await start(args, { DATABASE_URL: (await newDatabase()).url });
     const credentials = newCredentials();
-    const guess = (forwardedFor: string) => post(server.send, '/auth/sign-in', credentials, { 'X-Forwarded-For': forwardedFor });
+    const guess = (forwardedFor: string) =>
+      post(server.send, '/auth/sign-in', credentials, { 'X-Forwarded-For': forwardedFor });
     await Promise.all(Array.from({ length: 10 }, (_, index) => guess(`claimed-${index}, first`)));
     expect((await guess('claimed, first')).status).toBe(429);
     expect((await guess('second')).status).toBe(status);

@@ -79,7 +79,8 @@ class Learner {
       this.dropped.add(glyph);
     }
     if (does === 'finish') await device.finishSession();
-    if (does === 'set goal') await store.update(({ profile }) => [editProfile(profile!, { dailyGoal: 30 + index }, now())]);
+    if (does === 'set goal')
+      await store.update(({ profile }) => [editProfile(profile!, { dailyGoal: 30 + index }, now())]);
     if (does === 'restart') await device.launch();
     if (does === 'deliver late') await network.deliverLate();
     if (does === 'wait') this.api.pass(DAY_MS);

@@ -171,14 +171,17 @@ describe('syncing', () => {
 });
 
 describe('tokens', () => {
-  it.each([0, 30 * HOUR_MS, -30 * HOUR_MS])('are refreshed shortly before they expire, with a clock %i ms out', async (skew) => {
-    const { phone } = await signedUp(skew);
-    api.pass(13 * 60_000);
-    await phone.client.sync();
-    api.pass(90_000);
-    await phone.client.sync();
-    expect(phone.network.paths).toEqual(['/sync', '/auth/refresh', '/sync']);
-  });
+  it.each([0, 30 * HOUR_MS, -30 * HOUR_MS])(
+    'are refreshed shortly before they expire, with a clock %i ms out',
+    async (skew) => {
+      const { phone } = await signedUp(skew);
+      api.pass(13 * 60_000);
+      await phone.client.sync();
+      api.pass(90_000);
+      await phone.client.sync();
+      expect(phone.network.paths).toEqual(['/sync', '/auth/refresh', '/sync']);
+    },
+  );
 
   it('are refreshed once after a 401', async () => {
     const { phone } = await signedUp();

@@ -10,12 +10,19 @@ export const overHttp =
   (path, init) =>
     fetch(address + path, init);
 
-export const newCredentials = (): Credentials => ({ email: `${randomUUID()}@example.com`, password: '好好学习 every day' });
+export const newCredentials = (): Credentials => ({
+  email: `${randomUUID()}@example.com`,
+  password: '好好学习 every day',
+});
 
 export const bearer = ({ accessToken }: { accessToken: string }) => ({ Authorization: `Bearer ${accessToken}` });
 
 export const post = async (send: Send, path: string, body: unknown, headers: Record<string, string> = {}) =>
-  send(path, { method: 'POST', headers: { 'Content-Type': 'application/json', ...headers }, body: JSON.stringify(body) });
+  send(path, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  });
 
 async function jsonOf(response: Response): Promise<unknown> {
   if (!response.ok) throw new Error(`${response.status} ${await response.text()}`);

@@ -30,7 +30,11 @@ export class Device<Line extends Connection = Connection> {
     readonly now: () => number,
   ) {}
 
-  static async onboarded<Line extends Connection>(network: Line, now: () => number, choices?: Partial<OnboardingChoices>) {
+  static async onboarded<Line extends Connection>(
+    network: Line,
+    now: () => number,
+    choices?: Partial<OnboardingChoices>,
+  ) {
     const device = new Device(network, now);
     await device.launch();
     await device.store.update(() => [newProfile({ ...CHOICES, ...choices }, now())]);
@@ -68,7 +72,9 @@ export class Device<Line extends Connection = Connection> {
   }
 
   finishSession(): Promise<void> {
-    return this.store.update(() => [{ type: 'sessionLog', id: randomUUID(), finishedAt: this.now(), cardsReviewed: 1 }]);
+    return this.store.update(() => [
+      { type: 'sessionLog', id: randomUUID(), finishedAt: this.now(), cardsReviewed: 1 },
+    ]);
   }
 
   card(characterId: string) {

@@ -1,4 +1,4 @@
-import { editProfile } from '../profile/profile';
+import { editProfile } from '../profile';
 import type { StudyRecord } from '../records';
 import type { StudyStore } from '../store';
 import { parseReply, RefusedError } from './api-call';

@@ -1,4 +1,4 @@
-import { newProfile } from '../profile/profile';
+import { newProfile } from '../profile';
 import type { StudyStore } from '../store';
 import { callApi, parseReply, RefusedError, UnreachableError, type Call, type Connection } from './api-call';
 import { exchangeRecords, setProfileAccount } from './exchange';

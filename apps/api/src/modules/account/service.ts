@@ -1,3 +1,4 @@
+import { exportHeader } from '@mandarin/study/backup';
 import { and, eq, gt } from 'drizzle-orm';
 import { notSignedIn } from '../../common/http-error';
 import type { Services } from '../../common/services';
@@ -28,7 +29,7 @@ export async function exportAccount({ db, now }: Services, accountId: string): P
     .from(accounts)
     .where(eq(accounts.id, accountId));
   if (!account) throw notSignedIn();
-  const withoutRecords = JSON.stringify({ exportedAt: now().getTime(), account, records: [] });
+  const withoutRecords = JSON.stringify({ ...exportHeader(now().getTime()), account, records: [] });
   const ending = ']}';
 
   return (async function* () {

@@ -131,7 +131,9 @@ describe.each(ENGINES)('accounts on $engine', ({ open }) => {
   it('allows ten wrong passwords from one address, even at once, and then makes it wait', async () => {
     const credentials = newCredentials();
     await signUp(send, credentials);
-    const guesses = await Promise.all(Array.from({ length: 14 }, () => signIn({ ...credentials, password: 'x' }, 'café')));
+    const guesses = await Promise.all(
+      Array.from({ length: 14 }, () => signIn({ ...credentials, password: 'x' }, 'café')),
+    );
     expect(guesses.filter(({ status }) => status === 401)).toHaveLength(10);
 
     const refused = await signIn(credentials, 'café');

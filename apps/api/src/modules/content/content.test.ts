@@ -37,9 +37,12 @@ it('refuses a range beyond the end', async () => {
   expect([response.status, response.headers.get('Content-Range')]).toEqual([416, 'bytes */10']);
 });
 
-it.each(['build1/voice-2.bin', 'build2/stray.txt', 'build2/..%2Fmanifest.json', 'build2'])('has no %s', async (path) => {
-  expect((await routes.request(`/content/${path}`)).status).toBe(404);
-});
+it.each(['build1/voice-2.bin', 'build2/stray.txt', 'build2/..%2Fmanifest.json', 'build2'])(
+  'has no %s',
+  async (path) => {
+    expect((await routes.request(`/content/${path}`)).status).toBe(404);
+  },
+);
 
 it('has the manifest checked on every use', async () => {
   const { headers } = await routes.request('/content/manifest.json');

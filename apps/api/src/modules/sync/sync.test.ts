@@ -1,3 +1,4 @@
+import { readBackup } from '@mandarin/study/backup';
 import type { Pack, ReadingLog } from '@mandarin/study/records';
 import { gradeCard, newCard } from '@mandarin/study/review';
 import { PAGE_LIMIT } from '@mandarin/study/sync';
@@ -62,25 +63,37 @@ describe.each(ENGINES)('records on $engine', ({ open }) => {
   it('cuts a page short when its records are large', async () => {
     const user = await signUp(send);
     const tappedCharacterIds = Array<string>(1000).fill('好');
-    const large = reviewLogs(100).map(
-      ({ id }): ReadingLog => ({ type: 'readingLog', id, passageId: 'p', comprehension: 0, readAt: 0, tappedCharacterIds }),
-    );
+    const large = reviewLogs(100).map(({ id }): ReadingLog => ({
+      type: 'readingLog',
+      id,
+      passageId: 'p',
+      comprehension: 0,
+      readAt: 0,
+      tappedCharacterIds,
+    }));
     await syncPage(send, user, 0, large);
     expect((await syncPage(send, user, 0)).records.length).toBeLessThan(100);
     expect(await pullAll(send, user)).toEqual(large);
   });
 
-  it.each([`'); drop table records; --`, '{"a",NULL}\\', '𠮷野家 🍜', '</script>\u2028'])('keeps %j as text', async (name) => {
-    const user = await signUp(send);
-    const card = newCard([...name][0], 'recall', 1);
-    await syncPage(send, user, 0, [pack(name, 1), card]);
-    expect(await pullAll(send, user)).toEqual([pack(name, 1), card]);
-  });
+  it.each([`'); drop table records; --`, '{"a",NULL}\\', '𠮷野家 🍜', '</script>\u2028'])(
+    'keeps %j as text',
+    async (name) => {
+      const user = await signUp(send);
+      const card = newCard([...name][0], 'recall', 1);
+      await syncPage(send, user, 0, [pack(name, 1), card]);
+      expect(await pullAll(send, user)).toEqual([pack(name, 1), card]);
+    },
+  );
 
   it('keeps accounts apart, even where their ids are the same', async () => {
     const [mei, jun] = [await signUp(send), await signUp(send)];
     await syncPage(send, mei, 0, [pack('Mei’s', 1), reviewLog('only-mei')]);
-    const naming = { cursor: 0, accountId: mei.account.id, records: [{ ...pack('Jun’s', 2), accountId: mei.account.id }] };
+    const naming = {
+      cursor: 0,
+      accountId: mei.account.id,
+      records: [{ ...pack('Jun’s', 2), accountId: mei.account.id }],
+    };
     await post(send, '/sync', naming, bearer(jun));
     expect(await pullAll(send, mei)).toEqual([pack('Mei’s', 1), reviewLog('only-mei')]);
     expect(await pullAll(send, jun)).toEqual([pack('Jun’s', 2)]);
@@ -113,15 +126,19 @@ describe.each(ENGINES)('records on $engine', ({ open }) => {
     expect([response.status, response.headers.get('WWW-Authenticate')]).toEqual([401, 'Bearer']);
   });
 
-  it.each([0, 6000])('exports an account of %i records, and no other', async (count) => {
-    const [user, other] = [await signUp(send), await signUp(send)];
-    await syncPage(send, other, 0, reviewLogs(1));
-    const logs = reviewLogs(count);
-    for (let cursor = 0; cursor < count; cursor += 1000) await syncPage(send, user, cursor, logs.slice(cursor, cursor + 1000));
-    const exported = await (await send('/export', { headers: bearer(user) })).json();
-    expect(exported.account).toEqual({ ...user.account, createdAt: expect.any(String) });
-    expect(idsOf(exported.records)).toEqual(idsOf(logs));
-  });
+  it.each([0, 6000])(
+    'exports an account of %i records, and no other, as a file that the app imports',
+    async (count) => {
+      const [user, other] = [await signUp(send), await signUp(send)];
+      await syncPage(send, other, 0, reviewLogs(1));
+      const logs = reviewLogs(count);
+      for (let cursor = 0; cursor < count; cursor += 1000)
+        await syncPage(send, user, cursor, logs.slice(cursor, cursor + 1000));
+      const text = await (await send('/export', { headers: bearer(user) })).text();
+      expect(JSON.parse(text).account).toEqual({ ...user.account, createdAt: expect.any(String) });
+      expect(idsOf(await readBackup({ bytes: text.length, text: async () => text }))).toEqual(idsOf(logs));
+    },
+  );
 
   it('deletes an account with its sessions and records, and frees its email', async () => {
     const credentials = newCredentials();
