@@ -1,4 +1,5 @@
 import { buildPack } from '@mandarin/content-builder/build-pack';
-import { log, main } from './tasks/shell';
+import { main } from './tasks/main';
+import { log } from './tasks/shell';
 
 main(() => buildPack(log));

@@ -1,4 +1,5 @@
-import { main, runTool } from './tasks/shell';
+import { main } from './tasks/main';
+import { runTool } from './tasks/shell';
 import { ensureWebApp } from './tasks/web';
 
 main(async () => {

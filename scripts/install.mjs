@@ -14,7 +14,7 @@ const lockHash = () =>
 const installedBefore = existsSync(stamp);
 if (!installedBefore || readFileSync(stamp, 'utf8') !== lockHash()) {
   console.error('Installing packages');
-  const command = `npm ${installedBefore ? 'install' : 'ci'} --include=dev --no-audit --no-fund --loglevel=error`;
+  const command = `npm ${installedBefore ? 'install' : 'ci'} --include=dev --global=false --no-audit --no-fund --loglevel=error`;
   const { status } = spawnSync(command, { cwd: fileURLToPath(root), shell: true, stdio: ['ignore', 2, 2] });
   if (status !== 0) process.exit(status ?? 1);
   writeFileSync(stamp, lockHash());

@@ -1,5 +1,6 @@
 import { ensurePhoneAssets } from './tasks/phone-assets';
-import { main, runExpo } from './tasks/shell';
+import { main } from './tasks/main';
+import { runExpo } from './tasks/shell';
 
 main(async () => {
   await ensurePhoneAssets();

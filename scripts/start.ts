@@ -1,7 +1,8 @@
 import { runCommand } from '@mandarin/api/command';
 import { MIGRATIONS_FOLDER } from '@mandarin/api/migrations-folder';
 import { CONTENT_FOLDER } from '@mandarin/content-builder/paths';
-import { fromRoot, main } from './tasks/shell';
+import { main } from './tasks/main';
+import { fromRoot } from './tasks/shell';
 import { ensureWebApp, WEB_FOLDER, WORKER_FOLDER } from './tasks/web';
 
 main(() =>

@@ -1,5 +1,6 @@
 import { ensurePhoneAssets } from './tasks/phone-assets';
-import { fromRoot, log, main, runExpo, runTool } from './tasks/shell';
+import { main } from './tasks/main';
+import { fromRoot, log, runExpo, runTool } from './tasks/shell';
 import { ensureWebApp } from './tasks/web';
 
 const STAGES: Record<string, () => Promise<unknown>> = {

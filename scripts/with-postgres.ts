@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { withPostgres } from './tasks/postgres';
-import { main } from './tasks/shell';
+import { main } from './tasks/main';
 
 main(async () => {
   const [command, ...args] = process.argv.slice(2);

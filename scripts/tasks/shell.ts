@@ -26,11 +26,3 @@ export async function runTool(script: string, args: string[], { cwd = '.', env }
 
 export const runExpo = (args: string[], env?: NodeJS.ProcessEnv): Promise<void> =>
   runTool('expo/bin/cli', args, { cwd: 'apps/mobile', env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env } });
-
-/** Runs a script's work, and ends a failure with its message instead of a stack trace. */
-export function main(work: () => Promise<unknown>): void {
-  work().catch((error: unknown) => {
-    log(error instanceof Error ? error.message : String(error));
-    process.exit(1);
-  });
-}

@@ -1,6 +1,7 @@
 export const shell = {
   tabs: { index: 'Home', read: 'Read', characters: 'Characters', search: 'Search' },
   openElsewhere: 'The app is open in another tab. Close that tab and it will continue here.',
+  insecurePage: 'This browser gives the app no storage here. Open it over HTTPS or on localhost, and allow site data.',
   crashed: 'Something went wrong on this screen. Your progress is safe.',
   updateReady: 'A new version is ready.',
   update: 'Update',

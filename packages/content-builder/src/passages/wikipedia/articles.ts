@@ -22,7 +22,9 @@ export interface Article {
 }
 
 const questionSetSchema = z.object({
-  data: z.array(z.object({ title: z.string(), paragraphs: z.array(z.object({ id: z.string(), context: z.string() })) })),
+  data: z.array(
+    z.object({ title: z.string(), paragraphs: z.array(z.object({ id: z.string(), context: z.string() })) }),
+  ),
 });
 const extractSchema = z.object({ id: z.coerce.number(), title: z.string(), text: z.string() });
 

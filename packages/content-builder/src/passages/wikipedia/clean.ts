@@ -35,7 +35,15 @@ export function tidyParagraph(paragraph: string): string {
   return withoutBrokenAsides(even);
 }
 
-const CLOSER_OF: Record<string, string> = { '（': '）', '《': '》', '〈': '〉', '「': '」', '『': '』', '“': '”', '‘': '’' };
+const CLOSER_OF: Record<string, string> = {
+  '（': '）',
+  '《': '》',
+  '〈': '〉',
+  '「': '」',
+  '『': '』',
+  '“': '”',
+  '‘': '’',
+};
 const CLOSERS = new Set(Object.values(CLOSER_OF));
 
 /** The whole sentences that a text starts with. A bracket or quote that does not match ends them. */
@@ -72,7 +80,8 @@ const FAULTS = {
   /** A word that needs something before it. */
   openStart:
     /(?:^|[，、；])(?:的(?![确確士])|等(?![到待于於同级級])|之[间間]|是指?的|年[，至]|[米吨噸]，)|[为為是在于於从從由与與和及或]的(?![确確士])|[为為是约約达達有](?:公里|公尺|平方|千米|厘米|毫米)|[与與和及、]、|、[与與和及]、/,
-  pointsAway: /如下|如上|[上下左右]图|[上下左右]圖|[上下]表|[上下]文|[上前]述|下列|以下[是为為的几幾]|[参參详詳另请請][见見]|本[条條]目|本文|[条條]目/,
+  pointsAway:
+    /如下|如上|[上下左右]图|[上下左右]圖|[上下]表|[上下]文|[上前]述|下列|以下[是为為的几幾]|[参參详詳另请請][见見]|本[条條]目|本文|[条條]目/,
   stutter: /(\p{Script=Han}{2,})\1[^，。]*\1\1|的的|是是|了了|在在|[为為]{2}|[于於]{2}|和和/u,
   numbered: /^\d+[、）]|^[一二三四五]、|：.*：/,
 };

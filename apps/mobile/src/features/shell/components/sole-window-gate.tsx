@@ -10,18 +10,21 @@ let claim: Promise<void> | undefined;
 /** Holds the app back while it is open in another tab. */
 export function SoleWindowGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<'asking' | 'waiting' | 'sole'>('asking');
+  const [status, setStatus] = useState<'asking' | 'openElsewhere' | 'insecurePage' | 'sole'>('asking');
 
   useEffect(() => {
-    claim ??= becomeSoleWindow(() => setStatus('waiting'));
-    void claim.then(() => setStatus('sole'));
+    claim ??= becomeSoleWindow(() => setStatus('openElsewhere'));
+    claim.then(
+      () => setStatus('sole'),
+      () => setStatus('insecurePage'),
+    );
   }, []);
 
   if (status === 'sole') return children;
   if (status === 'asking') return null;
   return (
     <Screen>
-      <StatePanel glyph="等" accent="meaning" message={t('shell.openElsewhere')} />
+      <StatePanel glyph="等" accent="meaning" message={t(`shell.${status}`)} />
     </Screen>
   );
 }

@@ -1,0 +1,38 @@
+import { cpSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { MIGRATIONS_FOLDER } from '@mandarin/api/migrations-folder';
+import { CONTENT_FOLDER } from '@mandarin/content-builder/paths';
+import { build } from 'esbuild';
+import { main } from './tasks/main';
+import { fromRoot } from './tasks/shell';
+import { ensureWebApp, WEB_FOLDER, WORKER_FOLDER } from './tasks/web';
+
+const PACKAGE_FOLDER = fromRoot('build/package');
+
+/** Gathers what the installed command needs, so that it runs without the checkout or its build tools. */
+main(async () => {
+  await ensureWebApp();
+  rmSync(PACKAGE_FOLDER, { recursive: true, force: true });
+  const copies = [
+    [WEB_FOLDER, 'web'],
+    [WORKER_FOLDER, 'web'],
+    [CONTENT_FOLDER, 'content'],
+    [MIGRATIONS_FOLDER, 'migrations'],
+  ];
+  for (const [from, to] of copies) cpSync(from, join(PACKAGE_FOLDER, to), { recursive: true });
+
+  const { dependencies } = JSON.parse(readFileSync(fromRoot('package.json'), 'utf8'));
+  await build({
+    entryPoints: [fromRoot('scripts/installed-command.ts')],
+    outfile: join(PACKAGE_FOLDER, 'command.js'),
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies),
+    // Bundled CommonJS libraries require Node's own modules.
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
+  });
+});

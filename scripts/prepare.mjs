@@ -1,0 +1,14 @@
+// npm runs `prepare` before it packs this project or installs it from a git URL, but also after each `npm install` in
+// a checkout. Only the first two need the package built.
+import { spawnSync } from 'node:child_process';
+import { realpathSync } from 'node:fs';
+import { sep } from 'node:path';
+
+const { npm_command: command, INIT_CWD: calledFrom = '.' } = process.env;
+const calledInCheckout = (realpathSync(calledFrom) + sep).startsWith(realpathSync('.') + sep);
+
+if (command === 'pack' || command === 'publish' || !calledInCheckout) {
+  // Standard output is npm's: it prints the tarball's name there.
+  const { status } = spawnSync('npm run -s package', { shell: true, stdio: ['ignore', 2, 2] });
+  process.exit(status ?? 1);
+}
