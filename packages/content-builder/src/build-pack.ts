@@ -1,18 +1,11 @@
-import type { Credit, Manifest } from '@mandarin/content/pack';
-import { CORPORA, type Corpus } from './corpora/catalogue';
+import type { Manifest } from '@mandarin/content/pack';
+import { CORPORA, creditFor } from './corpora/catalogue';
 import { corpusPlaces, locateCorpus } from './corpora/locate';
 import { CONTENT_FOLDER } from './paths';
 import { assemblePack, megabytes, sizeOf } from './pipeline/assemble';
 import { runSteps } from './pipeline/run-steps';
 import { dropUnusedResults } from './pipeline/step-cache';
 import { STEPS } from './steps';
-
-const creditFor = ({ what, credit, licence, repository }: Corpus): Credit => ({
-  what,
-  credit,
-  licence,
-  url: `https://github.com/${repository}`,
-});
 
 /** Builds the content pack from the npm packages and whichever corpora can be had. */
 export async function buildPack(log: (line: string) => void): Promise<Manifest> {

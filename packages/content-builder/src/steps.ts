@@ -3,6 +3,7 @@ import { glyphsStep } from './lexicon/glyphs-step';
 import { lexiconStep } from './lexicon/lexicon-step';
 import type { Step } from './pipeline/step';
 import { strokesStep } from './strokes/strokes-step';
+import { VOICE_STEPS } from './voices/steps';
 
 /** Every step of the build. Their order here is the order of the credits. */
-export const STEPS: readonly Step[] = [lexiconStep, glyphsStep, dictionaryStep, strokesStep];
+export const STEPS: readonly Step[] = [lexiconStep, glyphsStep, dictionaryStep, strokesStep, ...VOICE_STEPS];

@@ -1,3 +1,5 @@
+import type { Credit } from '@mandarin/content/pack';
+
 /** Some paths of a public GitHub repository at one commit. */
 export interface Corpus {
   /** What it gives the app, as the credits name it. */
@@ -241,3 +243,10 @@ export const CORPORA = {
 } satisfies Record<string, Corpus>;
 
 export type CorpusName = keyof typeof CORPORA;
+
+export const creditFor = ({ what, credit, licence, repository }: Corpus): Credit => ({
+  what,
+  credit,
+  licence,
+  url: `https://github.com/${repository}`,
+});

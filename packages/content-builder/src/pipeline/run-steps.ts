@@ -11,11 +11,11 @@ import type { StepJob } from './step-process';
 
 const STEP_PROCESS = fileURLToPath(new URL('step-process.ts', import.meta.url));
 
-async function runInOwnProcess(job: StepJob, log: (line: string) => void): Promise<void> {
+async function runInOwnProcess(job: StepJob, flags: readonly string[], log: (line: string) => void): Promise<void> {
   log(`Building ${job.name}`);
   const startedAt = performance.now();
   const args = ['--max-old-space-size=4096', '--import', import.meta.resolve('tsx'), STEP_PROCESS, JSON.stringify(job)];
-  const [code] = await once(spawn(process.execPath, args, { stdio: ['ignore', 2, 2] }), 'exit');
+  const [code] = await once(spawn(process.execPath, [...flags, ...args], { stdio: ['ignore', 2, 2] }), 'exit');
   if (code !== 0) throw new Error(`Building ${job.name} failed`);
   log(`Built ${job.name} in ${((performance.now() - startedAt) / 1000).toFixed(1)} s`);
 }
@@ -48,7 +48,7 @@ export function runSteps(
       needs: Object.fromEntries(needs.map((need, index) => [need.name, needed[index].folder])),
       corpora: Object.fromEntries(corpora.map((corpus, index) => [corpus, folders[index]])),
     };
-    if (!existsSync(folder)) await limit(() => runInOwnProcess(job, log));
+    if (!existsSync(folder)) await limit(() => runInOwnProcess(job, step.nodeFlags ?? [], log));
     return readResult(folder);
   }
 

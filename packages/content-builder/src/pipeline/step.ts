@@ -41,5 +41,7 @@ export interface Step<Data = unknown> {
   corpora?: readonly CorpusName[];
   /** Other files or folders that it reads, npm packages aside. They need not exist. */
   inputs?: readonly string[];
+  /** Further flags for its Node process. */
+  nodeFlags?: readonly string[];
   run(context: StepContext): Promise<StepOutput<Data>>;
 }

@@ -1,0 +1,13 @@
+import type { Step } from '../pipeline/step';
+import { DECODING_FLAGS } from './codec';
+import { encodeClips, type Clips } from './encode-clips';
+import { yueTanRecordings } from './recordings';
+
+/** Her 8,600 words are encoded in two steps, so that two cores share them. */
+export const yueTanFirstStep: Step<Clips> = {
+  name: 'voice-yue-tan-first',
+  module: import.meta.url,
+  nodeFlags: DECODING_FLAGS,
+  corpora: ['voice-yue-tan'],
+  run: async ({ corpusFolder }) => ({ data: await encodeClips(yueTanRecordings(corpusFolder('voice-yue-tan'), 0)) }),
+};

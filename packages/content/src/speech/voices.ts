@@ -1,0 +1,12 @@
+import type { Manifest } from '../pack';
+
+/** A style's number means the same speaker in every content pack. */
+export const VOICE_STYLES = [1, 2, 3, 4] as const;
+
+export type VoiceStyle = (typeof VOICE_STYLES)[number];
+
+export const voicePart = (style: number): string => `voice-${style}`;
+
+/** The style that ships with the app and is free: the lowest that the pack has. */
+export const bundledStyle = (manifest: Manifest): VoiceStyle | undefined =>
+  VOICE_STYLES.find((style) => voicePart(style) in manifest.parts);
