@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { PlanChecker } from '@/features/billing/components/plan-checker';
 import { Onboarding } from '@/features/onboarding/components/onboarding';
 import { ContentGate } from '@/features/shell/components/content-gate';
 import { SoleWindowGate } from '@/features/shell/components/sole-window-gate';
@@ -11,6 +12,7 @@ export default function AppLayout() {
     <SoleWindowGate>
       <ContentGate>
         <StudyGate onboarding={<Onboarding />}>
+          <PlanChecker />
           <Stack screenOptions={{ headerShown: false }} />
         </StudyGate>
       </ContentGate>

@@ -35,7 +35,7 @@ export function runSteps(
     const needed = await Promise.all(needs.map(resultOf));
     const folders = corpora.map((corpus) => corpusFolders.get(corpus) ?? null);
     const fingerprint = JSON.stringify([
-      versions,
+      versions.filter((version) => step.packages?.some((name) => version.startsWith(`${name}@`)) ?? true),
       await codeFingerprint(step),
       needed.map(({ dataHash }) => dataHash),
       [...folders, ...inputs].map((path) => path && contentFingerprint(path)),

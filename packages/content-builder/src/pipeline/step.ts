@@ -41,6 +41,8 @@ export interface Step<Data = unknown> {
   corpora?: readonly CorpusName[];
   /** Other files or folders that it reads, npm packages aside. They need not exist. */
   inputs?: readonly string[];
+  /** The only npm packages whose versions matter to it. Without this list, all of the builder's do. */
+  packages?: readonly string[];
   /** Further flags for its Node process. */
   nodeFlags?: readonly string[];
   run(context: StepContext): Promise<StepOutput<Data>>;

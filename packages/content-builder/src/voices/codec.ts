@@ -2,11 +2,13 @@ import { FRAME_BYTES, FRAME_MS, KILOBITS_PER_SECOND, LEAD_IN_MS, SAMPLE_RATE } f
 import decode from 'audio-decode';
 import { durationMs, type Sound } from './sound';
 
-/**
- * The decoder takes a new WebAssembly memory for each file, so Node collects garbage every few files. With its helper
- * threads that takes three times the processor time of the work itself.
- */
-export const DECODING_FLAGS = ['--single-threaded-gc'];
+/** For a step that uses this module. */
+export const CODEC_SETTINGS = {
+  packages: ['audio-decode', 'wasm-media-encoders'],
+  // The decoder takes a new WebAssembly memory for each file, so Node collects garbage every few files. With helper
+  // threads that costs more processor time than the work itself.
+  nodeFlags: ['--single-threaded-gc'],
+};
 
 /** Decodes MP3, Ogg Vorbis or WAV. */
 export async function decodeSound(bytes: Uint8Array): Promise<Sound> {

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import type { Step } from '../pipeline/step';
-import { DECODING_FLAGS } from './codec';
+import { CODEC_SETTINGS } from './codec';
 import { encodeClips, type Clips } from './encode-clips';
 import { gcinRecordings } from './recordings';
 
@@ -10,7 +10,7 @@ const DEBIAN_FOLDER = '/usr/share/gcin-voice';
 export const gcinStep: Step<Clips> = {
   name: 'voice-gcin',
   module: import.meta.url,
-  nodeFlags: DECODING_FLAGS,
+  ...CODEC_SETTINGS,
   corpora: ['voice-gcin'],
   inputs: [DEBIAN_FOLDER],
   async run({ corpusFolder }) {

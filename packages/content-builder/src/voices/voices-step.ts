@@ -7,7 +7,7 @@ import { lexiconStep } from '../lexicon/lexicon-step';
 import type { Part, Step } from '../pipeline/step';
 import { chenWangStep } from './chen-wang-step';
 import { keyedBySound, syllablesInUse } from './choose-clips';
-import { DECODING_FLAGS } from './codec';
+import { CODEC_SETTINGS } from './codec';
 import type { Clips } from './encode-clips';
 import { gcinStep } from './gcin-step';
 import { withNeutralTones } from './neutral-tones';
@@ -42,7 +42,7 @@ export const voicesStep: Step<null> = {
   module: import.meta.url,
   needs: [lexiconStep, yueTanFirstStep, yueTanSecondStep, chenWangStep, gcinStep, yaLiStep],
   inputs: [LICENCES_FOLDER],
-  nodeFlags: DECODING_FLAGS,
+  ...CODEC_SETTINGS,
   async run({ dataOf }) {
     const { entries } = dataOf(lexiconStep);
     const syllables = syllablesInUse(entries);

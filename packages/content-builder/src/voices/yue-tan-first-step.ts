@@ -1,5 +1,5 @@
 import type { Step } from '../pipeline/step';
-import { DECODING_FLAGS } from './codec';
+import { CODEC_SETTINGS } from './codec';
 import { encodeClips, type Clips } from './encode-clips';
 import { yueTanRecordings } from './recordings';
 
@@ -7,7 +7,7 @@ import { yueTanRecordings } from './recordings';
 export const yueTanFirstStep: Step<Clips> = {
   name: 'voice-yue-tan-first',
   module: import.meta.url,
-  nodeFlags: DECODING_FLAGS,
+  ...CODEC_SETTINGS,
   corpora: ['voice-yue-tan'],
   run: async ({ corpusFolder }) => ({ data: await encodeClips(yueTanRecordings(corpusFolder('voice-yue-tan'), 0)) }),
 };

@@ -1,6 +1,6 @@
+import { DAY_MS } from '../days';
 import type { Entitlement, EntitlementStatus } from './entitlement';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const GRACE_MS = 7 * DAY_MS;
 
 export const CHECK_INTERVAL_MS = DAY_MS;

@@ -1,10 +1,9 @@
-import { locksFor, statusAt } from '@mandarin/study/entitlement';
 import { LEVELS } from '@mandarin/study/records';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { ChoicePills, type Choice } from '@/components/choice-pills';
-import { useEntitlement } from '@/features/study/queries';
+import { useLocks } from '@/features/billing/use-locks';
 import { space } from '@/theme';
 
 interface StartLevelChoiceProps {
@@ -15,7 +14,7 @@ interface StartLevelChoiceProps {
 /** A locked level can be chosen: it takes effect when the learner subscribes. */
 export function StartLevelChoice({ chosen, onChoose }: StartLevelChoiceProps) {
   const { t } = useTranslation();
-  const { isLocked, openLevels } = locksFor(statusAt(useEntitlement(), Date.now()));
+  const { isLocked, openLevels } = useLocks();
   const choices = LEVELS.map((level): Choice<number> => {
     const locked = isLocked({ level });
     return {

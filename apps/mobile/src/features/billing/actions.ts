@@ -1,0 +1,35 @@
+import { checkEntitlement, type LocalBehaviour } from '@mandarin/study/billing';
+import { afterAnswer, type Entitlement, type Plan } from '@mandarin/study/entitlement';
+import { create } from 'zustand';
+import { saveEntitlement } from '@/features/study/actions';
+import { queryClient } from '@/lib/query-client';
+import { billing, localBehaviour, storedEntitlement } from './service';
+
+/** When this run of the app last finished a check, answered or not. */
+export const useLastCheck = create<{ at: number | null }>(() => ({ at: null }));
+
+/** A learner who never had a plan needs no record. */
+async function keep(entitlement: Entitlement): Promise<Entitlement> {
+  if (entitlement.status !== 'none' || storedEntitlement().status !== 'none') await saveEntitlement(entitlement);
+  return entitlement;
+}
+
+const keepAnswer = (answer: Entitlement) => keep(afterAnswer(storedEntitlement(), answer, Date.now()));
+
+export const buyPlan = (plan: Plan): Promise<Entitlement> => billing.purchase(plan).then(keepAnswer);
+
+export const restorePlan = (): Promise<Entitlement> => billing.restore().then(keepAnswer);
+
+export const cancelPlan = (): Promise<Entitlement> => billing.cancel().then(keepAnswer);
+
+export async function checkPlan(): Promise<void> {
+  const checked = await checkEntitlement(billing, storedEntitlement(), () => Date.now());
+  // A result that can't be stored counts as no answer: the grace of the stored record runs on.
+  await keep(checked).catch(() => undefined);
+  useLastCheck.setState({ at: Date.now() });
+}
+
+export async function setLocalBehaviour(behaviour: LocalBehaviour): Promise<void> {
+  await localBehaviour.write(behaviour);
+  await Promise.all([checkPlan(), queryClient.resetQueries({ queryKey: ['billing'] })]);
+}

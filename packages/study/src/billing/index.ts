@@ -1,0 +1,3 @@
+export * from './billing-service';
+export * from './check';
+export * from './local-billing';
