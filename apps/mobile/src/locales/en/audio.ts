@@ -1,1 +1,22 @@
-export const audio = {} as const;
+export const audio = {
+  play: 'Play',
+  playText: 'Play {{text}}',
+  pause: 'Pause',
+  stop: 'Stop',
+  rewind: 'Back to the start',
+  progress: 'Audio progress',
+  speed: 'Speed',
+  rate: '{{rate}}×',
+  unavailable: 'Audio unavailable',
+  style: 'Audio style',
+  assembled: 'Sentences and passages are assembled from recorded syllables and words, not read as a whole.',
+  notInPack: 'Not in this copy of the app',
+  sample: 'Play a sample',
+  licence: 'Credits and licence',
+  voices: {
+    1: { speaker: 'Wang Chen', about: 'Slow and clear · CC BY-SA' },
+    2: { speaker: 'Cheng Ya Li', about: 'Brisk, made for sentences · GPL' },
+    3: { speaker: 'The gcin speaker', about: 'Male, from Taiwan · LGPL' },
+    4: { speaker: 'Yue Tan', about: 'Whole words, with Wang Chen in the gaps · CC BY-SA' },
+  },
+} as const;

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/components/icon';
+import { LinkRow } from '@/components/link-row';
+import { useVoiceStyles } from '../queries';
+import { VoiceSheet } from './voice-sheet';
+
+/** Names the speaker who is heard, and opens the choice of voices. */
+export function VoiceRow() {
+  const { t } = useTranslation();
+  const { speaking } = useVoiceStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <LinkRow
+        leading={<Icon name="account-voice" color="softText" />}
+        title={t('audio.style')}
+        detail={speaking ? t(`audio.voices.${speaking}.speaker`) : t('audio.unavailable')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <VoiceSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
