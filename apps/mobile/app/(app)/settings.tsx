@@ -4,6 +4,8 @@ import { LinkRow } from '@/components/link-row';
 import { RaisedCard } from '@/components/raised-card';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
+import { VoiceRow } from '@/features/audio/components/voice-row';
+import { PlanRow } from '@/features/billing/components/plan-row';
 import { DataSettings } from '@/features/settings/components/data-settings';
 import { StudySettings } from '@/features/settings/components/study-settings';
 import { ZoneSettings } from '@/features/settings/components/zone-settings';
@@ -14,6 +16,10 @@ export default function SettingsRoute() {
   return (
     <Screen bar={<TitleBar title={t('settings.title')} />}>
       <StudySettings />
+      <RaisedCard>
+        <VoiceRow />
+        <PlanRow />
+      </RaisedCard>
       <ZoneSettings />
       <DataSettings />
       <RaisedCard>

@@ -7,6 +7,8 @@ export type VoiceStyle = (typeof VOICE_STYLES)[number];
 
 export const voicePart = (style: number): string => `voice-${style}`;
 
+export const isVoicePart = (name: string): boolean => VOICE_STYLES.some((style) => voicePart(style) === name);
+
 /** The style that ships with the app and is free: the lowest that the pack has. */
 export const bundledStyle = (manifest: Manifest): VoiceStyle | undefined =>
   VOICE_STYLES.find((style) => voicePart(style) in manifest.parts);

@@ -1,18 +1,16 @@
-import { wallClock } from '@mandarin/study/days';
 import { accessEndsAt } from '@mandarin/study/entitlement';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
-import { useEntitlement, useProfile } from '@/features/study/queries';
+import { useEntitlement } from '@/features/study/queries';
 import { useEntitlementStatus } from './queries';
 
 /** Where the learner's plan stands, in a line or two. */
 export function usePlanSummary(): string {
   const { t } = useTranslation();
-  const { timezone } = useProfile();
   const entitlement = useEntitlement();
   const status = useEntitlementStatus();
   const { plan, expiresAt, renews } = entitlement;
-  const dateOf = (instant: number) => format(wallClock(instant, timezone), 'd MMM yyyy');
+  const dateOf = (instant: number) => format(instant, 'd MMM yyyy');
 
   if (status === 'none' || plan === null || expiresAt === null) return t('billing.standing.none');
   if (status === 'expired') return t(renews ? 'billing.standing.unconfirmed' : 'billing.standing.ended');

@@ -22,8 +22,11 @@ const wasBlocked = (error: unknown) => error instanceof Error && error.name === 
 let sounding: Playback | null = null;
 
 /** Plays an MP3 file in place of whatever is playing, and cleans up after it. */
-export function playMp3(mp3: Uint8Array<ArrayBuffer>, { fromMs = 0, rate = 1, onPosition, onEnd }: PlayOptions): Playback {
-    const sound = new Audio.Sound();
+export function playMp3(
+  mp3: Uint8Array<ArrayBuffer>,
+  { fromMs = 0, rate = 1, onPosition, onEnd }: PlayOptions,
+): Playback {
+  const sound = new Audio.Sound();
   let file: SoundFile | undefined;
   let poll: ReturnType<typeof setInterval> | undefined;
   let stalledPolls = 0;

@@ -1,4 +1,5 @@
 import { ContentPackError, createContentPack, type ContentPack, type PartInfo } from '@mandarin/content/pack';
+import { isVoicePart } from '@mandarin/content/speech';
 import { create } from 'zustand';
 import { discardUnusable, takeStock } from './downloads';
 import { loadManifest, partLoader } from './pack-files';
@@ -16,13 +17,16 @@ function reportFault(error: unknown, name: string): void {
   useContentState.setState({ fault });
 }
 
-/** A bundled part that fails concerns the whole app. A downloaded one that is gone or damaged is offered again. */
+/**
+ * A bundled part that fails concerns the whole app, except a voice, without which the app is only silent. A downloaded
+ * one that is gone or damaged is offered again.
+ */
 const watched =
   <Value>(load: (name: string, part: PartInfo) => Promise<Value>) =>
   (name: string, part: PartInfo) =>
     load(name, part).catch((error: unknown) => {
-      if (part.bundled) reportFault(error, name);
-      else if (error instanceof ContentPackError) void discardUnusable(name, part);
+      if (part.bundled && !isVoicePart(name)) reportFault(error, name);
+      if (!part.bundled && error instanceof ContentPackError) void discardUnusable(name, part);
       throw error;
     });
 

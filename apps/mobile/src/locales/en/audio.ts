@@ -14,9 +14,9 @@ export const audio = {
   sample: 'Play a sample',
   licence: 'Credits and licence',
   voices: {
-    1: { speaker: 'Wang Chen', about: 'Slow and clear · CC BY-SA' },
-    2: { speaker: 'Cheng Ya Li', about: 'Brisk, made for sentences · GPL' },
-    3: { speaker: 'The gcin speaker', about: 'Male, from Taiwan · LGPL' },
-    4: { speaker: 'Yue Tan', about: 'Whole words, with Wang Chen in the gaps · CC BY-SA' },
+    style1: { speaker: 'Wang Chen', about: 'Slow and clear · CC BY-SA' },
+    style2: { speaker: 'Cheng Ya Li', about: 'Brisk, made for sentences · GPL' },
+    style3: { speaker: 'The gcin speaker', about: 'Male, from Taiwan · LGPL' },
+    style4: { speaker: 'Yue Tan', about: 'Whole words, with Wang Chen in the gaps · CC BY-SA' },
   },
 } as const;

@@ -22,9 +22,11 @@ export function VoiceOption({ style, isChosen, onChoose, onLocked }: VoiceOption
       role="radio"
       aria-checked={isChosen}
       disabled={!isInPack}
-      leading={<Icon name={isChosen ? 'radiobox-marked' : 'radiobox-blank'} color={isChosen ? 'primary' : 'softText'} />}
-      title={t(`audio.voices.${style}.speaker`)}
-      detail={isInPack ? t(`audio.voices.${style}.about`) : t('audio.notInPack')}
+      leading={
+        <Icon name={isChosen ? 'radiobox-marked' : 'radiobox-blank'} color={isChosen ? 'primary' : 'softText'} />
+      }
+      title={t(`audio.voices.style${style}.speaker`)}
+      detail={isInPack ? t(`audio.voices.style${style}.about`) : t('audio.notInPack')}
       trailing={isLocked && <LockBadge />}
       onPress={isLocked ? onLocked : onChoose}
     />

@@ -15,7 +15,7 @@ export function VoiceRow() {
       <LinkRow
         leading={<Icon name="account-voice" color="softText" />}
         title={t('audio.style')}
-        detail={speaking ? t(`audio.voices.${speaking}.speaker`) : t('audio.unavailable')}
+        detail={speaking ? t(`audio.voices.style${speaking}.speaker`) : t('audio.unavailable')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <VoiceSheet onClose={() => setIsOpen(false)} />}

@@ -51,7 +51,7 @@ export function VoiceSheet({ onClose }: { onClose: () => void }) {
         {t('audio.assembled')}
       </AppText>
       {chosen && (
-        <DownloadGate inCard parts={[voicePart(chosen)]} what={t(`audio.voices.${chosen}.speaker`)}>
+        <DownloadGate inCard parts={[voicePart(chosen)]} what={t(`audio.voices.style${chosen}.speaker`)}>
           <SampleAndLicence key={chosen} />
         </DownloadGate>
       )}

@@ -6,8 +6,6 @@ import { AppText } from '@/components/app-text';
 import { ErrorText } from '@/components/error-text';
 import { Loading } from '@/components/query-view';
 import { RaisedButton } from '@/components/raised-button';
-import { Screen } from '@/components/screen';
-import { TitleBar } from '@/components/title-bar';
 import { useEntitlement } from '@/features/study/queries';
 import { onReconnect } from '@/lib/network';
 import { showNotice } from '@/lib/notices';
@@ -18,9 +16,8 @@ import { useLocks } from '../use-locks';
 import { CurrentPlan } from './current-plan';
 import { PaidBenefits } from './paid-benefits';
 import { PlanOffers } from './plan-offers';
-import { TrialOptions } from './trial-options';
 
-/** Sells the plans to a free learner, and lets a subscriber change or cancel theirs. */
+/** Sells the plans to a free learner, and lets a subscriber change or cancel theirs. It needs no profile. */
 export function Paywall({ onUnlocked }: { onUnlocked: () => void }) {
   const { t } = useTranslation();
   const held = useEntitlement();
@@ -43,22 +40,8 @@ export function Paywall({ onUnlocked }: { onUnlocked: () => void }) {
   const isHeld = subscribed && held.plan === chosen;
   const buyLabel = subscribed ? t(isHeld ? 'billing.resume' : `billing.switchTo.${chosen}`) : t('billing.subscribe');
   const isRestoring = asking.isPending && asking.variables === null;
-  const footer = (
-    <>
-      {asking.isError && <ErrorText>{describeFailure(t, asking.error)}</ErrorText>}
-      {asking.data && !givesAccess(asking.data.status) && <ErrorText>{t('billing.nothingToRestore')}</ErrorText>}
-      {offers && !(isHeld && held.renews) && (
-        <RaisedButton label={buyLabel} busy={asking.isPending && !isRestoring} onPress={() => ask(chosen)} />
-      )}
-    </>
-  );
-  const bar = (
-    <TitleBar title={t(subscribed ? 'billing.subscription' : 'billing.title')}>
-      <TrialOptions />
-    </TitleBar>
-  );
   return (
-    <Screen bar={bar} footer={footer}>
+    <>
       {held.status !== 'none' && <CurrentPlan />}
       <PaidBenefits />
       {offers && <PlanOffers offers={offers} chosen={chosen} onChoose={setChosen} />}
@@ -69,10 +52,15 @@ export function Paywall({ onUnlocked }: { onUnlocked: () => void }) {
           <RaisedButton label={t('common.retry')} onPress={() => void refetch()} />
         </>
       )}
+      {asking.isError && <ErrorText>{describeFailure(t, asking.error)}</ErrorText>}
+      {asking.data && !givesAccess(asking.data.status) && <ErrorText>{t('billing.nothingToRestore')}</ErrorText>}
+      {offers && !(isHeld && held.renews) && (
+        <RaisedButton label={buyLabel} busy={asking.isPending && !isRestoring} onPress={() => ask(chosen)} />
+      )}
+      <RaisedButton kind="plain" label={t('billing.restore')} busy={isRestoring} onPress={() => ask(null)} />
       <AppText variant="small" color="softText" centered>
         {t('billing.noMoney')}
       </AppText>
-      <RaisedButton kind="plain" label={t('billing.restore')} busy={isRestoring} onPress={() => ask(null)} />
-    </Screen>
+    </>
   );
 }
