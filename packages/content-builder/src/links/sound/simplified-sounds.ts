@@ -1,0 +1,50 @@
+// Where simplification put another shape in the place of a sound part.
+import { groupBy } from '../../collections';
+import { traditionalOf, simplifiedOf, type Sources } from '../sources/read-sources';
+import { soundsOf, type Piece, type Split } from '../structure/split';
+
+/** A character that replaces one sound part this often, and seldom another, has taken over its series: 亦 in 弯 and 恋. */
+const LEAST_FAITHFUL_USES = 4;
+const FAITHFUL_SHARE = 0.8;
+
+interface Replacement {
+  glyph: string;
+  split: Split;
+  piece: Piece;
+  /** The sound part of the traditional form. */
+  lost: string;
+}
+
+function replacementIn(sources: Sources, splits: ReadonlyMap<string, Split>, glyph: string, split: Split): Replacement[] {
+  const traditional = splits.get(traditionalOf(sources, glyph));
+  const [lost] = soundsOf(traditional?.pieces);
+  if (!traditional || !lost || soundsOf(split.pieces).length || split.pieces.length !== 2) return [];
+  const kept = traditional.pieces.flatMap(({ glyph: name, role }) => (name && role !== 'sound' ? [name, simplifiedOf(sources, name)] : []));
+  const changed = split.pieces.filter((piece) => piece.role !== 'meaning' && !kept.includes(piece.glyph ?? ''));
+  return changed.length === 1 ? [{ glyph, split, piece: changed[0], lost }] : [];
+}
+
+/**
+ * A shape that was made to shorten one sound part still predicts the sound, as the right of 经, 轻 and 颈 does for 巠.
+ * An everyday character that was pressed into service, such as the 又 of 鸡, 汉 and 对, is only shorthand.
+ */
+export function settleReplacedSounds(sources: Sources, splits: Map<string, Split>): void {
+  const replacements = [...splits].flatMap(([glyph, split]) => replacementIn(sources, splits, glyph, split));
+  const byShape = groupBy(replacements, ({ piece }) => piece.glyph);
+  for (const group of groupBy(replacements, ({ lost, piece }) => lost + piece.strokes.length).values()) {
+    for (const { glyph, split, piece, lost } of group) {
+      const uses = byShape.get(piece.glyph) ?? [];
+      const isFaithful = uses.filter((use) => use.lost === lost).length >= Math.max(LEAST_FAITHFUL_USES, FAITHFUL_SHARE * uses.length);
+      const stillPredicts = sources.drawings.has(piece.glyph ?? '') ? isFaithful : group.length > 1;
+      const head = sources.drawings.has(simplifiedOf(sources, lost)) ? simplifiedOf(sources, lost) : lost;
+      const settled: Piece = stillPredicts
+        ? { ...piece, role: 'sound', standsFor: head }
+        : { ...piece, role: 'shorthand', standsFor: lost };
+      const pieces = split.pieces.map((other): Piece => {
+        if (other === piece) return settled;
+        return other.role === 'shape' ? { ...other, role: 'meaning' } : other;
+      });
+      splits.set(glyph, { ...split, pieces });
+    }
+  }
+}

@@ -1,0 +1,56 @@
+import { requireData } from '../../package-files';
+import type { GlyphInfo } from '@mandarin/content/characters';
+import type { StrokesData } from '../../strokes/strokes-step';
+import { evenLine, shapeOf, type Line, type Shape } from '../shapes';
+import { readDecompositions, type Decomposition } from './decompositions';
+import { readEtymologies, type Etymology } from './etymologies';
+import { readUnihanFacts, type UnihanFacts } from './unihan-facts';
+
+export interface Drawing {
+  lines: Line[];
+  shape: Shape;
+  radicalStrokes: readonly number[];
+}
+
+/** Everything that links are computed from, by glyph. */
+export interface Sources {
+  glyphs: ReadonlyMap<string, GlyphInfo>;
+  drawings: ReadonlyMap<string, Drawing>;
+  decompositions: ReadonlyMap<string, Decomposition>;
+  etymologies: ReadonlyMap<string, Etymology>;
+  unihan: ReadonlyMap<string, UnihanFacts>;
+  /** The radical that mainland dictionaries give, as a form; empty where it isn't known. */
+  mainlandRadical(glyph: string): string;
+}
+
+export const readDrawings = (strokes: StrokesData): Map<string, Drawing> =>
+  new Map(
+    [...strokes].map(([glyph, drawing]) => {
+      const lines = drawing.strokes.map(({ median }) => evenLine(median));
+      return [glyph, { lines, shape: shapeOf(lines), radicalStrokes: drawing.radicalStrokes }];
+    }),
+  );
+
+export async function readSources(glyphs: Sources['glyphs'], strokes: StrokesData): Promise<Sources> {
+  const radicalsOf: (text: string) => { radical: string }[] = requireData('cnchar-radical');
+  return {
+    glyphs,
+    drawings: readDrawings(strokes),
+    decompositions: readDecompositions(),
+    etymologies: readEtymologies(),
+    unihan: await readUnihanFacts(),
+    mainlandRadical: (glyph) => radicalsOf(glyph)[0].radical,
+  };
+}
+
+/** Its Mandarin readings, the main one first. Parts that no dictionary lists have theirs from elsewhere. */
+export function readingsOf({ glyphs, etymologies, unihan }: Sources, glyph: string): string[] {
+  const listed = glyphs.get(glyph)?.readings.map(({ pinyin }) => pinyin);
+  const told = etymologies.get(glyph)?.reading;
+  return (listed ?? (told ? [told] : unihan.get(glyph)?.mandarin) ?? []).filter((pinyin) => /^[^ ]+\d$/.test(pinyin));
+}
+
+export const simplifiedOf = ({ glyphs, unihan }: Sources, glyph: string): string =>
+  glyphs.get(glyph)?.simplified ?? unihan.get(glyph)?.simplified ?? glyph;
+
+export const traditionalOf = ({ glyphs }: Sources, glyph: string): string => glyphs.get(glyph)?.traditional ?? glyph;

@@ -1,0 +1,44 @@
+import type { GlyphPart, Layout, Position } from '@mandarin/content/links';
+import { glyphsStep } from '../lexicon/glyphs-step';
+import type { Step } from '../pipeline/step';
+import { strokesStep } from '../strokes/strokes-step';
+import { findSoundParts } from './sound/find-sound-parts';
+import { settleReplacedSounds } from './sound/simplified-sounds';
+import { readSources } from './sources/read-sources';
+import { firstSplit } from './structure/first-split';
+import { positionsIn } from './structure/layout';
+import { partTree } from './structure/part-tree';
+import { chooseRadical, withFullForms, type RadicalChoice } from './structure/radical-choice';
+
+const SOUND_PASSES = 2;
+
+export interface Anatomy {
+  layout: Layout;
+  parts: GlyphPart[];
+  /** Of each of the parts. */
+  positions: Position[];
+  radical: RadicalChoice | null;
+}
+
+/** Divides every glyph that has strokes into parts, and finds their roles and its radical. */
+export const structureStep: Step<Map<string, Anatomy>> = {
+  name: 'structure',
+  module: import.meta.url,
+  needs: [glyphsStep, strokesStep],
+  async run({ dataOf }) {
+    const sources = await readSources(dataOf(glyphsStep).glyphs, dataOf(strokesStep));
+    const splits = new Map([...sources.drawings].map(([glyph, { lines }]) => [glyph, firstSplit(sources, glyph, lines)]));
+    for (let pass = 0; pass < SOUND_PASSES; pass++) findSoundParts(sources, splits);
+    settleReplacedSounds(sources, splits);
+
+    const data = new Map<string, Anatomy>();
+    for (const [glyph, { lines }] of sources.drawings) {
+      const parts = partTree(sources, splits, glyph, lines);
+      const radical = chooseRadical(sources, glyph, parts);
+      const layout = splits.get(glyph)?.layout ?? 'single';
+      const positions = positionsIn(layout, lines, parts.map(({ strokes }) => strokes));
+      data.set(glyph, { layout, parts: withFullForms(parts, radical), positions, radical });
+    }
+    return { data };
+  },
+};

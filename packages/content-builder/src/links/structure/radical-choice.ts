@@ -1,0 +1,62 @@
+import { allParts, type GlyphPart } from '@mandarin/content/links';
+import { partName } from '../part-names';
+import { piecesWithin } from '../sources/decompositions';
+import { KANGXI_RADICALS, radicalOfForm, type KangxiRadical } from '../radical-table';
+import { pick, sameStrokes } from '../shapes';
+import { traditionalOf, type Sources } from '../sources/read-sources';
+import { distanceFrom, resembles } from './visual-split';
+
+/** Forms that only ever stand for one radical. */
+const BOUND_FORMS = '亻刂忄扌氵灬爫犭礻衤纟糹耂艹讠钅饣飠辶攵牜⺮⺗';
+
+export interface RadicalChoice {
+  radical: string;
+  form: string;
+  /** Empty where they can't be told. */
+  strokes: readonly number[];
+}
+
+/** Where a radical shows in a glyph: as the glyph, as a part, or as the strokes that the stroke data marks. */
+function locate(sources: Sources, glyph: string, parts: readonly GlyphPart[], { glyph: radical, forms }: KangxiRadical): RadicalChoice | null {
+  const { lines = [], radicalStrokes = [] } = sources.drawings.get(glyph) ?? {};
+  if (forms.includes(glyph)) return { radical, form: glyph, strokes: [...lines.keys()] };
+  const matches = allParts(parts).flatMap(({ glyph: form, strokes }) => (form && forms.includes(form) ? { radical, form, strokes } : []));
+  if (matches.length) return matches.find(({ strokes }) => sameStrokes(strokes, radicalStrokes)) ?? matches[0];
+  if (!radicalStrokes.length) return null;
+  const marked = pick(lines, radicalStrokes);
+  const [form] = forms.toSorted((a, b) => distanceFrom(sources, a, marked) - distanceFrom(sources, b, marked));
+  return resembles(sources, form, marked) ? { radical, form, strokes: radicalStrokes } : null;
+}
+
+/** Where its strokes can't be told: the form that cjk-decomp names among its pieces. */
+function namedForm(sources: Sources, glyph: string, { glyph: radical, forms }: KangxiRadical): RadicalChoice {
+  const pieces = piecesWithin(sources.decompositions, glyph).map((piece) => partName(piece).glyph);
+  return { radical, form: pieces.find((piece) => forms.includes(piece)) ?? radical, strokes: [] };
+}
+
+/**
+ * The Kangxi radical, or the mainland one for a glyph that only simplified Chinese has. Either gives way to the other
+ * when it can't be seen in the glyph. Null for a shape that no source files under a radical.
+ */
+export function chooseRadical(sources: Sources, glyph: string, parts: readonly GlyphPart[]): RadicalChoice | null {
+  const kangxi = (sources.unihan.get(glyph)?.radicals ?? []).map((number) => KANGXI_RADICALS[number - 1]);
+  const mainlandForm = sources.mainlandRadical(glyph);
+  // 月 and 阝 are each a form of two radicals, and only Unihan tells which.
+  const mainland = kangxi.find(({ forms }) => forms.includes(mainlandForm)) ?? radicalOfForm(mainlandForm) ?? [];
+  const isSimplifiedOnly = traditionalOf(sources, glyph) !== glyph;
+  const candidates = [radicalOfForm(glyph) ?? [], isSimplifiedOnly ? [mainland, kangxi] : [kangxi, mainland]].flat(2);
+  const located = candidates.flatMap((radical) => locate(sources, glyph, parts, radical) ?? []);
+  return located[0] ?? (candidates.length ? namedForm(sources, glyph, candidates[0]) : null);
+}
+
+/** Says of each radical form among the parts which radical it is: the glyph's own, or else the usual one. */
+export function withFullForms(parts: readonly GlyphPart[], choice: RadicalChoice | null): GlyphPart[] {
+  return parts.map((part) => {
+    const isRadical = choice !== null && part.glyph === choice.form && part.role !== 'sound' && part.role !== 'shorthand';
+    const usual = part.glyph && !part.standsFor && BOUND_FORMS.includes(part.glyph) ? radicalOfForm(part.glyph)?.glyph : null;
+    const fullForm = isRadical ? choice.radical : usual;
+    const standsFor = fullForm && fullForm !== part.glyph ? fullForm : part.standsFor;
+    return { ...part, standsFor, parts: withFullForms(part.parts, choice) };
+  });
+}
+
