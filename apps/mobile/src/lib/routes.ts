@@ -16,6 +16,7 @@ export const routes = {
   paywall: '/paywall',
   findByParts: '/parts',
   character: (glyph: string): Href => ({ pathname: '/character/[glyph]', params: { glyph } }),
+  level: (level: number): Href => ({ pathname: '/level/[level]', params: { level } }),
   word: (id: string): Href => ({ pathname: '/word/[id]', params: { id } }),
   passage: (id: string): Href => ({ pathname: '/passage/[id]', params: { id } }),
 } as const;

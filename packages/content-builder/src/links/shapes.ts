@@ -33,7 +33,10 @@ export function shapeOf(lines: readonly Line[]): Shape {
   const least = Math.max(1, LEAST_THICKNESS * Math.max(width, height));
   const [spanX, spanY] = [Math.max(width, least), Math.max(height, least)];
   return lines.map((line) =>
-    line.map((point): Point => [0.5 + (point[0] - left - width / 2) / spanX, 0.5 + (point[1] - top - height / 2) / spanY]),
+    line.map((point): Point => [
+      0.5 + (point[0] - left - width / 2) / spanX,
+      0.5 + (point[1] - top - height / 2) / spanY,
+    ]),
   );
 }
 

@@ -27,7 +27,9 @@ export const structureStep: Step<Map<string, Anatomy>> = {
   needs: [glyphsStep, strokesStep],
   async run({ dataOf }) {
     const sources = await readSources(dataOf(glyphsStep).glyphs, dataOf(strokesStep));
-    const splits = new Map([...sources.drawings].map(([glyph, { lines }]) => [glyph, firstSplit(sources, glyph, lines)]));
+    const splits = new Map(
+      [...sources.drawings].map(([glyph, { lines }]) => [glyph, firstSplit(sources, glyph, lines)]),
+    );
     for (let pass = 0; pass < SOUND_PASSES; pass++) findSoundParts(sources, splits);
     settleReplacedSounds(sources, splits);
 
@@ -36,7 +38,11 @@ export const structureStep: Step<Map<string, Anatomy>> = {
       const parts = partTree(sources, splits, glyph, lines);
       const radical = chooseRadical(sources, glyph, parts);
       const layout = splits.get(glyph)?.layout ?? 'single';
-      const positions = positionsIn(layout, lines, parts.map(({ strokes }) => strokes));
+      const positions = positionsIn(
+        layout,
+        lines,
+        parts.map(({ strokes }) => strokes),
+      );
       data.set(glyph, { layout, parts: withFullForms(parts, radical), positions, radical });
     }
     return { data };

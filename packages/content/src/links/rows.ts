@@ -10,7 +10,12 @@ import {
   type Resemblance,
 } from './types';
 
-const SCRIPT_SETS: readonly (readonly Script[])[] = [[], ['simplified'], ['traditional'], ['simplified', 'traditional']];
+const SCRIPT_SETS: readonly (readonly Script[])[] = [
+  [],
+  ['simplified'],
+  ['traditional'],
+  ['simplified', 'traditional'],
+];
 
 const packScripts = (scripts: readonly Script[]) =>
   Number(scripts.includes('simplified')) + 2 * Number(scripts.includes('traditional'));

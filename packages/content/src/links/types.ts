@@ -12,7 +12,17 @@ export const LAYOUTS = [
 export type Layout = (typeof LAYOUTS)[number];
 
 /** Where a part sits in a glyph. A "nested" one is a part of a part. */
-export const POSITIONS = ['left', 'right', 'top', 'bottom', 'middle', 'outside', 'inside', 'overlaid', 'nested'] as const;
+export const POSITIONS = [
+  'left',
+  'right',
+  'top',
+  'bottom',
+  'middle',
+  'outside',
+  'inside',
+  'overlaid',
+  'nested',
+] as const;
 export type Position = (typeof POSITIONS)[number];
 
 /** "Shorthand" took the place of another part in simplification, and "shape" claims nothing. */

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
+import { LevelCards } from '@/features/characters/components/level-cards';
 
-export default function Tab() {
+export default function CharactersTab() {
   const { t } = useTranslation();
-  return <Screen bar={<TitleBar topLevel title={t('shell.tabs.characters')} />}>{null}</Screen>;
+  return (
+    <Screen scrolls={false} bar={<TitleBar topLevel title={t('shell.tabs.characters')} />}>
+      <LevelCards />
+    </Screen>
+  );
 }

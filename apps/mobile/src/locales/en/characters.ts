@@ -1,1 +1,16 @@
-export const characters = {} as const;
+export const characters = {
+  title: 'Character',
+  notFound: 'This character is not in the dictionary.',
+  count_one: '{{count}} character',
+  count_other: '{{count}} characters',
+  learned: 'Learned',
+  learnedOf: '{{learned}} of {{total}} learned',
+  estimated: 'Levels are estimated: this copy of the app was built without the official HSK 3.0 lists.',
+  form: { simplified: 'Simplified form {{glyph}}', traditional: 'Traditional form {{glyph}}' },
+  meanings: 'Meanings',
+  all: 'All',
+  allMeanings: 'All meanings',
+  measureWords_one: 'Measure word: {{words}}',
+  measureWords_other: 'Measure words: {{words}}',
+  inTaiwan: 'In Taiwan: {{pinyin}}',
+} as const;

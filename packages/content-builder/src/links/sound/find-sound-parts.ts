@@ -33,7 +33,12 @@ const weightOf = ({ likeness, kinLikeness, sameClass, sameOldSeries }: SoundEvid
 /** What a radical, or a division that no source makes, gives away in that contest. */
 const HANDICAP = 2;
 
-function bestCandidate(sources: Sources, subject: Subject, traditionalSounds: readonly string[], kinOf: (head: string) => string[]) {
+function bestCandidate(
+  sources: Sources,
+  subject: Subject,
+  traditionalSounds: readonly string[],
+  kinOf: (head: string) => string[],
+) {
   const { glyph, split, radicalForms } = subject;
   const isRadical = (piece: Piece) => radicalForms.includes(piece.glyph ?? '');
   const inherited = traditionalSounds.flatMap((head) => [head, simplifiedOf(sources, head)]);
@@ -63,7 +68,10 @@ function bestCandidate(sources: Sources, subject: Subject, traditionalSounds: re
     return weightOf(evidence, piece) - HANDICAP * Number(isRegrouped || standing.isRadical);
   }
 
-  const candidates = [...split.pieces.map((piece) => ({ split, piece })), ...(isAccountedFor ? [] : regroupings(sources, subject))];
+  const candidates = [
+    ...split.pieces.map((piece) => ({ split, piece })),
+    ...(isAccountedFor ? [] : regroupings(sources, subject)),
+  ];
   const convincing = candidates.flatMap((candidate) => {
     const weight = weigh(candidate);
     return weight === null ? [] : { candidate, weight };
@@ -73,7 +81,8 @@ function bestCandidate(sources: Sources, subject: Subject, traditionalSounds: re
 
 function withSound({ split, piece: sound }: Candidate): Split {
   const pieces = split.pieces.map((piece): Piece => {
-    if (piece === sound) return { ...piece, role: 'sound', standsFor: piece.role === 'shorthand' ? null : piece.standsFor };
+    if (piece === sound)
+      return { ...piece, role: 'sound', standsFor: piece.role === 'shorthand' ? null : piece.standsFor };
     // Once the sound is known, a radical that faces it is there for its meaning.
     const isRadical = piece.strokes.length > 1 && radicalOfForm(piece.glyph ?? '');
     return piece.role === 'shape' && split.pieces.length === 2 && isRadical ? { ...piece, role: 'meaning' } : piece;
@@ -84,7 +93,10 @@ function withSound({ split, piece: sound }: Candidate): Split {
 /** Adds sound parts to the splits. Running it again finds more, as each member vouches for its series. */
 export function findSoundParts(sources: Sources, splits: Map<string, Split>): void {
   const groupGlyphs = (keysOf: (glyph: string) => string[]) => {
-    const groups = groupBy([...splits.keys()].flatMap((glyph) => keysOf(glyph).map((key) => ({ key, glyph }))), ({ key }) => key);
+    const groups = groupBy(
+      [...splits.keys()].flatMap((glyph) => keysOf(glyph).map((key) => ({ key, glyph }))),
+      ({ key }) => key,
+    );
     return (key: string) => groups.get(key)?.map(({ glyph }) => glyph) ?? [];
   };
   const classesOf = (glyph: string) => sources.unihan.get(glyph)?.soundClasses ?? [];
@@ -107,8 +119,10 @@ export function findSoundParts(sources: Sources, splits: Map<string, Split>): vo
       classmates: [...new Set(mates.flatMap((mate) => [mate, simplifiedOf(sources, mate)]))],
     };
     // Before a series has any member, the classmates that share the piece speak for it: 卷 and 券 for the top of 拳.
-    const sharing = (head: string) => mates.filter((mate) => splits.get(mate)?.pieces.some((piece) => piece.glyph === head));
-    const kinOf = (head: string) => (seriesOf(head).length || sources.glyphs.has(head) ? seriesOf(head) : sharing(head));
+    const sharing = (head: string) =>
+      mates.filter((mate) => splits.get(mate)?.pieces.some((piece) => piece.glyph === head));
+    const kinOf = (head: string) =>
+      seriesOf(head).length || sources.glyphs.has(head) ? seriesOf(head) : sharing(head);
     const found = bestCandidate(sources, subject, soundsOf(splits.get(traditional)?.pieces), kinOf);
     if (found) splits.set(glyph, withSound(found));
   }

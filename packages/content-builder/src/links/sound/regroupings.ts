@@ -23,16 +23,26 @@ export interface Subject {
   classmates: readonly string[];
 }
 
-const pieceOf = (strokes: number[], glyph: string | null): Piece => ({ glyph, source: glyph, standsFor: null, role: 'shape', strokes });
+const pieceOf = (strokes: number[], glyph: string | null): Piece => ({
+  glyph,
+  source: glyph,
+  standsFor: null,
+  role: 'shape',
+  strokes,
+});
 
 /** Divisions that no source makes: a nested part against the rest (旗), or all but the radical as one part (腾). */
-export function regroupings(sources: Sources, { glyph, lines, split, parts, radicalForms, classmates }: Subject): Candidate[] {
+export function regroupings(
+  sources: Sources,
+  { glyph, lines, split, parts, radicalForms, classmates }: Subject,
+): Candidate[] {
   const nested = allParts(parts);
   const ownPieces = piecesWithin(sources.decompositions, glyph).map((piece) => partName(piece).glyph);
   // Classmates look alike, so shape alone would take 昧 for a part of 寐.
   const isAllHere = (name: string): boolean =>
     ownPieces.includes(partName(name).glyph) ||
-    ((/\d/.test(name) || classmates.includes(name)) && Boolean(sources.decompositions.get(name)?.pieces.every(isAllHere)));
+    ((/\d/.test(name) || classmates.includes(name)) &&
+      Boolean(sources.decompositions.get(name)?.pieces.every(isAllHere)));
 
   const radicalShares = [
     sources.drawings.get(glyph)?.radicalStrokes ?? [],
@@ -42,9 +52,13 @@ export function regroupings(sources: Sources, { glyph, lines, split, parts, radi
     .map((share) => without(lines.keys(), share))
     .filter((strokes) => strokes.length > 1 && strokes.length < lines.length)
     .flatMap((strokes) =>
-      classmates.filter((name) => surelyIs(sources, name, pick(lines, strokes)) && isAllHere(name)).map((name) => pieceOf(strokes, name)),
+      classmates
+        .filter((name) => surelyIs(sources, name, pick(lines, strokes)) && isAllHere(name))
+        .map((name) => pieceOf(strokes, name)),
     );
-  const inner = nested.filter((part) => part.glyph && part.strokes.length > 2).map((part) => pieceOf(part.strokes, part.glyph));
+  const inner = nested
+    .filter((part) => part.glyph && part.strokes.length > 2)
+    .map((part) => pieceOf(part.strokes, part.glyph));
 
   return [...remainders, ...inner]
     .filter((piece) => !split.pieces.some((own) => own.glyph === piece.glyph))

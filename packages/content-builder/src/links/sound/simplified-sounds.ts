@@ -15,11 +15,18 @@ interface Replacement {
   lost: string;
 }
 
-function replacementIn(sources: Sources, splits: ReadonlyMap<string, Split>, glyph: string, split: Split): Replacement[] {
+function replacementIn(
+  sources: Sources,
+  splits: ReadonlyMap<string, Split>,
+  glyph: string,
+  split: Split,
+): Replacement[] {
   const traditional = splits.get(traditionalOf(sources, glyph));
   const [lost] = soundsOf(traditional?.pieces);
   if (!traditional || !lost || soundsOf(split.pieces).length || split.pieces.length !== 2) return [];
-  const kept = traditional.pieces.flatMap(({ glyph: name, role }) => (name && role !== 'sound' ? [name, simplifiedOf(sources, name)] : []));
+  const kept = traditional.pieces.flatMap(({ glyph: name, role }) =>
+    name && role !== 'sound' ? [name, simplifiedOf(sources, name)] : [],
+  );
   const changed = split.pieces.filter((piece) => piece.role !== 'meaning' && !kept.includes(piece.glyph ?? ''));
   return changed.length === 1 ? [{ glyph, split, piece: changed[0], lost }] : [];
 }
@@ -34,7 +41,8 @@ export function settleReplacedSounds(sources: Sources, splits: Map<string, Split
   for (const group of groupBy(replacements, ({ lost, piece }) => lost + piece.strokes.length).values()) {
     for (const { glyph, split, piece, lost } of group) {
       const uses = byShape.get(piece.glyph) ?? [];
-      const isFaithful = uses.filter((use) => use.lost === lost).length >= Math.max(LEAST_FAITHFUL_USES, FAITHFUL_SHARE * uses.length);
+      const isFaithful =
+        uses.filter((use) => use.lost === lost).length >= Math.max(LEAST_FAITHFUL_USES, FAITHFUL_SHARE * uses.length);
       const stillPredicts = sources.drawings.has(piece.glyph ?? '') ? isFaithful : group.length > 1;
       const head = sources.drawings.has(simplifiedOf(sources, lost)) ? simplifiedOf(sources, lost) : lost;
       const settled: Piece = stillPredicts

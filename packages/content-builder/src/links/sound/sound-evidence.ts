@@ -3,7 +3,9 @@ import { syllableParts } from '@mandarin/content/links';
 import { readingsOf, traditionalOf, type Sources } from '../sources/read-sources';
 
 /** Initials that trade places within a series: 包 bao and 跑 pao, 工 gong and 江 jiang. */
-const RELATED_INITIALS = ['b p f', 'd t zh ch sh', 'z c s zh ch sh j q x', 'g k h j q x', 'n r', 'm '].map((group) => group.split(' '));
+const RELATED_INITIALS = ['b p f', 'd t zh ch sh', 'z c s zh ch sh j q x', 'g k h j q x', 'n r', 'm '].map((group) =>
+  group.split(' '),
+);
 
 /** How alike two readings are, from nothing in common to the same syllable. */
 export const LIKENESS = { none: 0, faint: 1, rhyme: 2, close: 3, same: 4 } as const;
@@ -11,7 +13,8 @@ export const LIKENESS = { none: 0, faint: 1, rhyme: 2, close: 3, same: 4 } as co
 function mandarinLikeness(reading: string, other: string): number {
   const [a, b] = [reading, other].map(syllableParts);
   if (a.initial === b.initial && a.final === b.final) return LIKENESS.same;
-  const related = a.initial === b.initial || RELATED_INITIALS.some((group) => group.includes(a.initial) && group.includes(b.initial));
+  const related =
+    a.initial === b.initial || RELATED_INITIALS.some((group) => group.includes(a.initial) && group.includes(b.initial));
   if (a.rhyme === b.rhyme) return related ? LIKENESS.close : LIKENESS.rhyme;
   return related ? LIKENESS.faint : LIKENESS.none;
 }
@@ -40,13 +43,16 @@ export interface SoundEvidence {
 }
 
 export function soundEvidence(sources: Sources, glyph: string, part: string, kin: readonly string[]): SoundEvidence {
-  const factsOf = (form: string) => [...new Set([form, traditionalOf(sources, form)])].flatMap((one) => sources.unihan.get(one) ?? []);
-  const listOf = (form: string, field: 'soundClasses' | 'oldSeries' | 'cantonese') => factsOf(form).flatMap((facts) => facts[field]);
+  const factsOf = (form: string) =>
+    [...new Set([form, traditionalOf(sources, form)])].flatMap((one) => sources.unihan.get(one) ?? []);
+  const listOf = (form: string, field: 'soundClasses' | 'oldSeries' | 'cantonese') =>
+    factsOf(form).flatMap((facts) => facts[field]);
   const shares = (other: string, field: 'soundClasses' | 'oldSeries') =>
     listOf(glyph, field).some((value) => listOf(other, field).includes(value));
   const readings = readingsOf(sources, glyph);
   const others = kin.filter((member) => traditionalOf(sources, member) !== traditionalOf(sources, glyph));
-  const sameClass = shares(part, 'soundClasses') || others.filter((other) => shares(other, 'soundClasses')).length > others.length / 3;
+  const sameClass =
+    shares(part, 'soundClasses') || others.filter((other) => shares(other, 'soundClasses')).length > others.length / 3;
   return {
     likeness: Math.max(
       bestOf(readings, readingsOf(sources, part), mandarinLikeness),
@@ -55,6 +61,10 @@ export function soundEvidence(sources: Sources, glyph: string, part: string, kin
     sameClass,
     sameOldSeries: shares(part, 'oldSeries'),
     otherClass: !sameClass && [glyph, part].every((form) => listOf(form, 'soundClasses').length > 0),
-    kinLikeness: bestOf(readings, others.flatMap((member) => readingsOf(sources, member).slice(0, 1)), mandarinLikeness),
+    kinLikeness: bestOf(
+      readings,
+      others.flatMap((member) => readingsOf(sources, member).slice(0, 1)),
+      mandarinLikeness,
+    ),
   };
 }

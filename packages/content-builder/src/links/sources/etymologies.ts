@@ -52,9 +52,7 @@ function originNote(notes: string): string | null {
 
 /** What chinese-lexicon tells of each character's origin, and of the role and strokes of its parts. */
 export function readEtymologies(): Map<string, Etymology> {
-  const source: Record<string, SourceEtymology> = requireData(
-    'chinese-lexicon/etymology/index.js',
-  ).etymologies;
+  const source: Record<string, SourceEtymology> = requireData('chinese-lexicon/etymology/index.js').etymologies;
   return new Map(
     Object.entries(source).map(([glyph, { notes = '', definition = '', pinyin, components = [] }]) => [
       glyph,

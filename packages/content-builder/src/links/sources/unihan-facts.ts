@@ -18,7 +18,10 @@ export interface UnihanFacts {
   simplified: string | null;
 }
 
-type Row = Record<'glyph' | 'radicals' | 'strokes' | 'classes' | 'old' | 'mandarin' | 'cantonese' | 'simplified', string>;
+type Row = Record<
+  'glyph' | 'radicals' | 'strokes' | 'classes' | 'old' | 'mandarin' | 'cantonese' | 'simplified',
+  string
+>;
 
 const numbersIn = (text: string, pattern: RegExp) => [...text.matchAll(pattern)].map(([, digits]) => digits);
 

@@ -36,7 +36,13 @@ const withInnerPieces = (sources: Sources, lines: readonly Line[], seen: Split |
     return [piece, ...withInnerPieces(sources, lines, inner)];
   });
 
-function toldPiece(sources: Sources, told: ToldPart, strokes: number[], lines: readonly Line[], seen: readonly Piece[]): Piece {
+function toldPiece(
+  sources: Sources,
+  told: ToldPart,
+  strokes: number[],
+  lines: readonly Line[],
+  seen: readonly Piece[],
+): Piece {
   const { source, role } = told;
   const twin = seen.find((piece) => sameStrokes(piece.strokes, strokes));
   const asSeen: Piece = { glyph: null, standsFor: null, source: null, ...twin, role, strokes };
@@ -48,7 +54,8 @@ function toldPiece(sources: Sources, told: ToldPart, strokes: number[], lines: r
   // Where cjk-decomp sees another character in these strokes, the told one has to be unmistakable.
   const hasRival = sources.drawings.has(twin?.glyph ?? '');
   const strokeCount = sources.drawings.get(nearest)?.lines.length ?? sources.unihan.get(nearest)?.strokeCount;
-  const isThere = surelyIs(sources, nearest, own) || (!hasRival && strokeCount === own.length && resembles(sources, nearest, own));
+  const isThere =
+    surelyIs(sources, nearest, own) || (!hasRival && strokeCount === own.length && resembles(sources, nearest, own));
   const form = forms.find((glyph) => glyph === twin?.glyph) ?? (isThere ? nearest : null);
   if (form) return { glyph: form, standsFor: partName(source).standsFor, source: form, role, strokes };
   // The part has worn down to another shape, as 棗 has to the 十 of 早.
@@ -56,7 +63,12 @@ function toldPiece(sources: Sources, told: ToldPart, strokes: number[], lines: r
 }
 
 /** The division by origin, or null where its stroke ranges don't share out the strokes. */
-function toldSplit(sources: Sources, parts: readonly ToldPart[], lines: readonly Line[], seen: Split | null): Split | null {
+function toldSplit(
+  sources: Sources,
+  parts: readonly ToldPart[],
+  lines: readonly Line[],
+  seen: Split | null,
+): Split | null {
   const shares = parts.map(({ ranges }) => strokesIn(ranges, lines.length));
   const taken = shares.flat();
   if (!shares.length || shares.some((share) => !share.length) || new Set(taken).size < taken.length) return null;
@@ -105,12 +117,17 @@ export function firstSplit(sources: Sources, glyph: string, lines: readonly Line
   const told = toldSplit(sources, parts, lines, seen);
   // The sound part of a traditional form counts for the simplified one only where it is still there.
   const isLost = (piece: Piece) => piece.role === 'sound' && !isShown(piece) && traditionalOf(sources, glyph) !== glyph;
-  const byOrigin = told && { ...told, pieces: told.pieces.map((piece): Piece => (isLost(piece) ? { ...piece, role: 'shorthand' } : piece)) };
+  const byOrigin = told && {
+    ...told,
+    pieces: told.pieces.map((piece): Piece => (isLost(piece) ? { ...piece, role: 'shorthand' } : piece)),
+  };
 
   // Stroke ranges are sometimes wrong, which shows when the division by look finds more of the told parts.
-  if (byLook && showsSound(byLook) && (shownCount(byLook) > shownCount(byOrigin) || !showsSound(byOrigin))) return byLook;
+  if (byLook && showsSound(byLook) && (shownCount(byLook) > shownCount(byOrigin) || !showsSound(byOrigin)))
+    return byLook;
   const isNamed = (piece: Piece) => piece.glyph !== null;
-  if (byOrigin && (byOrigin.pieces.every(isNamed) || byOrigin.pieces.some(({ role }) => role === 'sound'))) return byOrigin;
+  if (byOrigin && (byOrigin.pieces.every(isNamed) || byOrigin.pieces.some(({ role }) => role === 'sound')))
+    return byOrigin;
   const isOnePicture = isPicture || Boolean(radicalOfForm(glyph));
   return [byLook, byOrigin].find((split) => split && isHelpful(sources, split, isOnePicture)) ?? WHOLE;
 }

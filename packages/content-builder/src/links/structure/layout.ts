@@ -32,7 +32,8 @@ export function positionsIn(layout: Layout, lines: readonly Line[], shares: read
     const largest = Math.max(...groups.map(areaOf));
     return groups.map((group) => (areaOf(group) === largest ? 'outside' : 'inside'));
   }
-  const [axis, first, last] = layout === 'left-right' ? ([0, 'left', 'right'] as const) : ([1, 'top', 'bottom'] as const);
+  const [axis, first, last] =
+    layout === 'left-right' ? ([0, 'left', 'right'] as const) : ([1, 'top', 'bottom'] as const);
   const centres = groups.map((group) => centreOf(group, axis));
   return centres.map((centre) => {
     if (centre === Math.min(...centres)) return first;

@@ -10,11 +10,19 @@ import { visualSplit } from './visual-split';
 const LEAST_TO_OPEN = 4;
 
 /** Opens the pieces of a split down to simple parts. */
-export function partTree(sources: Sources, splits: ReadonlyMap<string, Split>, glyph: string, lines: readonly Line[]): GlyphPart[] {
+export function partTree(
+  sources: Sources,
+  splits: ReadonlyMap<string, Split>,
+  glyph: string,
+  lines: readonly Line[],
+): GlyphPart[] {
   /** cjk-decomp names many shapes by code points that nobody reads. A learner is better off with the strokes. */
   const isKnown = ({ glyph: name, role, standsFor }: Piece) =>
     name !== null &&
-    (sources.drawings.has(name) || name in PIECE_MEANINGS || Boolean(radicalOfForm(name)) || (role === 'sound' && !standsFor));
+    (sources.drawings.has(name) ||
+      name in PIECE_MEANINGS ||
+      Boolean(radicalOfForm(name)) ||
+      (role === 'sound' && !standsFor));
 
   function innerPieces({ glyph: name, source, strokes }: Piece): Piece[] {
     const drawing = name === null ? undefined : sources.drawings.get(name);
@@ -28,7 +36,9 @@ export function partTree(sources: Sources, splits: ReadonlyMap<string, Split>, g
     return own.pieces.map((piece) => ({
       ...piece,
       role: 'shape',
-      strokes: pairs.flatMap(({ one, other }) => (piece.strokes.includes(one) ? strokes[other] : [])).sort((a, b) => a - b),
+      strokes: pairs
+        .flatMap(({ one, other }) => (piece.strokes.includes(one) ? strokes[other] : []))
+        .sort((a, b) => a - b),
     }));
   }
 
@@ -40,9 +50,19 @@ export function partTree(sources: Sources, splits: ReadonlyMap<string, Split>, g
     const name = isKnown(piece) && piece.glyph !== glyph ? piece.glyph : null;
     const isSubstantial = (part: GlyphPart) => part.strokes.length > 1;
     // Taking a stroke off 凡 or 王 explains nothing, but 旦 and 畐 do hold 日 and 田.
-    const opens = inner.some((part) => part.glyph && isSubstantial(part)) && (!name || piece.strokes.length > LEAST_TO_OPEN || inner.every(isSubstantial));
-    const keepsOrigin = piece.role !== 'shape' || (piece.standsFor !== null && radicalOfForm(piece.standsFor)?.forms.includes(name ?? ''));
-    return { glyph: name, standsFor: keepsOrigin ? piece.standsFor : null, role: piece.role, strokes: piece.strokes, parts: opens ? inner : [] };
+    const opens =
+      inner.some((part) => part.glyph && isSubstantial(part)) &&
+      (!name || piece.strokes.length > LEAST_TO_OPEN || inner.every(isSubstantial));
+    const keepsOrigin =
+      piece.role !== 'shape' ||
+      (piece.standsFor !== null && radicalOfForm(piece.standsFor)?.forms.includes(name ?? ''));
+    return {
+      glyph: name,
+      standsFor: keepsOrigin ? piece.standsFor : null,
+      role: piece.role,
+      strokes: piece.strokes,
+      parts: opens ? inner : [],
+    };
   }
 
   return (splits.get(glyph)?.pieces ?? []).map(open);

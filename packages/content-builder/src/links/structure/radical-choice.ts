@@ -17,10 +17,17 @@ export interface RadicalChoice {
 }
 
 /** Where a radical shows in a glyph: as the glyph, as a part, or as the strokes that the stroke data marks. */
-function locate(sources: Sources, glyph: string, parts: readonly GlyphPart[], { glyph: radical, forms }: KangxiRadical): RadicalChoice | null {
+function locate(
+  sources: Sources,
+  glyph: string,
+  parts: readonly GlyphPart[],
+  { glyph: radical, forms }: KangxiRadical,
+): RadicalChoice | null {
   const { lines = [], radicalStrokes = [] } = sources.drawings.get(glyph) ?? {};
   if (forms.includes(glyph)) return { radical, form: glyph, strokes: [...lines.keys()] };
-  const matches = allParts(parts).flatMap(({ glyph: form, strokes }) => (form && forms.includes(form) ? { radical, form, strokes } : []));
+  const matches = allParts(parts).flatMap(({ glyph: form, strokes }) =>
+    form && forms.includes(form) ? { radical, form, strokes } : [],
+  );
   if (matches.length) return matches.find(({ strokes }) => sameStrokes(strokes, radicalStrokes)) ?? matches[0];
   if (!radicalStrokes.length) return null;
   const marked = pick(lines, radicalStrokes);
@@ -52,11 +59,12 @@ export function chooseRadical(sources: Sources, glyph: string, parts: readonly G
 /** Says of each radical form among the parts which radical it is: the glyph's own, or else the usual one. */
 export function withFullForms(parts: readonly GlyphPart[], choice: RadicalChoice | null): GlyphPart[] {
   return parts.map((part) => {
-    const isRadical = choice !== null && part.glyph === choice.form && part.role !== 'sound' && part.role !== 'shorthand';
-    const usual = part.glyph && !part.standsFor && BOUND_FORMS.includes(part.glyph) ? radicalOfForm(part.glyph)?.glyph : null;
+    const isRadical =
+      choice !== null && part.glyph === choice.form && part.role !== 'sound' && part.role !== 'shorthand';
+    const usual =
+      part.glyph && !part.standsFor && BOUND_FORMS.includes(part.glyph) ? radicalOfForm(part.glyph)?.glyph : null;
     const fullForm = isRadical ? choice.radical : usual;
     const standsFor = fullForm && fullForm !== part.glyph ? fullForm : part.standsFor;
     return { ...part, standsFor, parts: withFullForms(part.parts, choice) };
   });
 }
-

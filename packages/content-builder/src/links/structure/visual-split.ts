@@ -53,12 +53,20 @@ export const surelyIs = (sources: Sources, glyph: string, lines: readonly Line[]
   sources.drawings.get(glyph)?.lines.length === lines.length && distanceFrom(sources, glyph, lines) <= SURE_MATCH;
 
 /** From 0, where the first piece lies as the layout says, to 1. */
-function misplacement(layout: Layout, lines: readonly Line[], first: readonly number[], rest: readonly number[]): number {
+function misplacement(
+  layout: Layout,
+  lines: readonly Line[],
+  first: readonly number[],
+  rest: readonly number[],
+): number {
   if (layout === 'overlaid') return 0;
-  if (layout === 'enclosed' || layout === 'half-enclosed') return areaOf(pick(lines, first)) < areaOf(pick(lines, rest)) ? MOST_MISPLACED : 0;
+  if (layout === 'enclosed' || layout === 'half-enclosed')
+    return areaOf(pick(lines, first)) < areaOf(pick(lines, rest)) ? MOST_MISPLACED : 0;
   const axis = layout === 'left-right' ? 0 : 1;
   const centres = rest.map((stroke) => centreOf([lines[stroke]], axis));
-  const crossings = first.map((stroke) => centreOf([lines[stroke]], axis)).map((own) => centres.filter((centre) => centre < own).length);
+  const crossings = first
+    .map((stroke) => centreOf([lines[stroke]], axis))
+    .map((own) => centres.filter((centre) => centre < own).length);
   return sum(crossings) / (first.length * rest.length);
 }
 
@@ -87,11 +95,20 @@ function costAs(sources: Sources, piece: string, lines: readonly Line[], strokes
   return cost;
 }
 
-function fit(sources: Sources, { layout, pieces, parted }: Decomposition, lines: readonly Line[], strokes: number[]): Fit {
+function fit(
+  sources: Sources,
+  { layout, pieces, parted }: Decomposition,
+  lines: readonly Line[],
+  strokes: number[],
+): Fit {
   const [first, ...rest] = pieces;
   if (!rest.length) return { cost: costAs(sources, first, lines, strokes), shares: [strokes] };
 
-  const remainder: Decomposition = { layout: layout === 'triangle' ? 'left-right' : layout, pieces: rest, parted: false };
+  const remainder: Decomposition = {
+    layout: layout === 'triangle' ? 'left-right' : layout,
+    pieces: rest,
+    parted: false,
+  };
   const [expected, restExpected] = [strokeCountOf(sources, first), strokeCountOfAll(sources, rest)];
   let best: Fit = { cost: Infinity, shares: [] };
   const attempt = (share: number[]) => {

@@ -1,0 +1,17 @@
+import type { GlyphInfo } from '@mandarin/content/characters';
+import { AfterFirstPaint } from '@/components/after-first-paint';
+import { WordsWith } from '@/features/search/components/words-with';
+import { CharacterHero } from './character-hero';
+import { Meanings } from './meanings';
+
+export function CharacterDetail({ info }: { info: GlyphInfo }) {
+  return (
+    <>
+      <CharacterHero info={info} />
+      <Meanings info={info} />
+      <AfterFirstPaint>
+        <WordsWith text={info.glyph} />
+      </AfterFirstPaint>
+    </>
+  );
+}

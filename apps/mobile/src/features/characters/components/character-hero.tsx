@@ -1,0 +1,47 @@
+import { readingsIn, type GlyphInfo } from '@mandarin/content/characters';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { Badge } from '@/components/badge';
+import { PinyinText } from '@/components/pinyin-text';
+import { RaisedCard } from '@/components/raised-card';
+import { AddToPackButton } from '@/features/packs/components/add-to-pack-button';
+import { StrokeOrder } from '@/features/strokes/components/stroke-order';
+import { useLearnedIds } from '@/features/study/queries';
+import { useScript } from '@/hooks/use-script';
+import { space, textSize } from '@/theme';
+import { SiblingForms } from './sibling-forms';
+
+export function CharacterHero({ info }: { info: GlyphInfo }) {
+  const { t } = useTranslation();
+  const [reading] = readingsIn(info, useScript());
+  const isLearned = useLearnedIds().has(info.id);
+  return (
+    <RaisedCard>
+      <StrokeOrder
+        glyph={info.glyph}
+        actions={
+          <>
+            <AddToPackButton glyphs={[info.glyph]} style={styles.add} />
+          </>
+        }
+      >
+        <View style={styles.line}>
+          <PinyinText pinyin={reading.pinyin} size={textSize.title} />
+          <SiblingForms info={info} />
+        </View>
+        <AppText variant="strong">{info.meaning}</AppText>
+        {isLearned && (
+          <View style={styles.line}>
+            <Badge icon="check-circle" label={t('characters.learned')} />
+          </View>
+        )}
+      </StrokeOrder>
+    </RaisedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
+  add: { flexGrow: 1 },
+});

@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+import { GlyphTile } from '@/components/glyph-tile';
+import { RaisedCard } from '@/components/raised-card';
+import { GridList } from '@/features/links/components/grid-list';
+import { openCharacter } from '@/features/links/open-character';
+import { useLearnedIds } from '@/features/study/queries';
+import { useScript } from '@/hooks/use-script';
+import type { LevelList } from '../queries';
+import { EstimateNote } from './estimate-note';
+import { LevelProgress } from './level-progress';
+
+export function LevelGrid({ characters }: Pick<LevelList, 'characters'>) {
+  const script = useScript();
+  const learnedIds = useLearnedIds();
+  const sections = useMemo(() => [{ key: 'all', items: characters }], [characters]);
+  return (
+    <GridList
+      sections={sections}
+      header={
+        <RaisedCard>
+          <LevelProgress characters={characters} />
+          <EstimateNote />
+        </RaisedCard>
+      }
+      renderItem={(character) => (
+        <GlyphTile
+          glyph={character[script]}
+          pinyin={character.pinyin}
+          learned={learnedIds.has(character.id)}
+          onPress={openCharacter}
+        />
+      )}
+    />
+  );
+}

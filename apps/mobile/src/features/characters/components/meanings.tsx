@@ -1,0 +1,76 @@
+import { readingsIn, type GlyphInfo, type GlyphReading } from '@mandarin/content/characters';
+import { markedPinyin } from '@mandarin/content/pinyin';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { PinyinText } from '@/components/pinyin-text';
+import { RaisedCard } from '@/components/raised-card';
+import { MoreButton } from '@/features/links/components/more-button';
+import { useScript } from '@/hooks/use-script';
+import { space } from '@/theme';
+
+const FIRST_MEANINGS = 4;
+
+function Reading({ reading, showsAll }: { reading: GlyphReading; showsAll: boolean }) {
+  const { t } = useTranslation();
+  const script = useScript();
+  const { pinyin, meanings, measureWords, taiwanPinyin } = reading;
+  const remarks = [
+    measureWords.length > 0 &&
+      t('characters.measureWords', {
+        count: measureWords.length,
+        words: measureWords.map((word) => word[script]).join(' '),
+      }),
+    taiwanPinyin && t('characters.inTaiwan', { pinyin: markedPinyin(taiwanPinyin) }),
+  ].filter(Boolean);
+  return (
+    <View style={styles.reading}>
+      <PinyinText pinyin={pinyin} style={styles.pinyin} />
+      <View style={styles.words}>
+        <AppText>{(showsAll ? meanings : meanings.slice(0, FIRST_MEANINGS)).join(' · ')}</AppText>
+        {remarks.length > 0 && (
+          <AppText variant="small" color="softText">
+            {remarks.join(' · ')}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Every reading with its meanings. It shows nothing where the line beside the glyph says it all. */
+export function Meanings({ info }: { info: GlyphInfo }) {
+  const { t } = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+  const readings = readingsIn(info, useScript());
+  const addsNothing = ({ meanings, measureWords, taiwanPinyin }: GlyphReading) =>
+    meanings.every((meaning) => info.meaning.includes(meaning)) && !measureWords.length && !taiwanPinyin;
+  if (readings.length === 1 && addsNothing(readings[0])) return null;
+  const hasMore = !showsAll && readings.some(({ meanings }) => meanings.length > FIRST_MEANINGS);
+  return (
+    <RaisedCard
+      title={t('characters.meanings')}
+      aside={
+        hasMore && (
+          <MoreButton
+            label={t('characters.all')}
+            spokenLabel={t('characters.allMeanings')}
+            icon="chevron-down"
+            onPress={() => setShowsAll(true)}
+          />
+        )
+      }
+    >
+      {readings.map((reading) => (
+        <Reading key={reading.pinyin} reading={reading} showsAll={showsAll} />
+      ))}
+    </RaisedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  pinyin: { minWidth: space.page },
+  words: { flex: 1 },
+});
