@@ -14,16 +14,21 @@ interface HanTextProps extends TextProps {
   script?: Script;
 }
 
+/** The props that make a `Text` Chinese. For long runs of `Text`, where hooks in each would cost too much. */
+export function hanTextProps(script: Script, size: number, color: string) {
+  const style = {
+    fontFamily: Platform.select({ ios: IOS_FONT[script], android: 'sans-serif', default: 'System' }),
+    fontSize: size,
+    lineHeight: Math.round(size * 1.35),
+    color,
+  };
+  return { lang: LANGUAGE[script], accessibilityLanguage: LANGUAGE[script], style };
+}
+
 /** Chinese text in the system font, tagged with its script. */
 export function HanText({ size = textSize.title, color = 'text', script, style, ...rest }: HanTextProps) {
   const palette = usePalette();
   const chosen = useScript();
-  const shown = script ?? chosen;
-  const font = {
-    fontFamily: Platform.select({ ios: IOS_FONT[shown], android: 'sans-serif', default: 'System' }),
-    fontSize: size,
-    lineHeight: Math.round(size * 1.35),
-    color: palette[color],
-  };
-  return <Text {...rest} lang={LANGUAGE[shown]} accessibilityLanguage={LANGUAGE[shown]} style={[font, style]} />;
+  const han = hanTextProps(script ?? chosen, size, palette[color]);
+  return <Text {...rest} {...han} style={[han.style, style]} />;
 }

@@ -1,1 +1,4 @@
+export * from './line-breaks';
+export * from './look-up';
 export * from './passage';
+export * from './read-passages';

@@ -1,4 +1,5 @@
 import type { Spelling, Token } from '../text';
+import type { Meanings } from './look-up';
 
 export const TIERS = [1, 2, 3, 4, 5] as const;
 export type Tier = (typeof TIERS)[number];
@@ -49,6 +50,11 @@ export interface Passage extends PassageSummary {
   tokens: Token[];
   /** Covers all the tokens, or is empty where there is no translation. */
   translations: TranslatedSentence[];
+  meanings: Meanings;
   /** The Wikipedia article that it is taken from; null for a model-written passage. */
   sourceUrl: string | null;
 }
+
+export const CATALOGUE_PART = 'passages';
+/** The part that holds the text of one tier. */
+export const tierPart = (tier: Tier): string => `passages-${tier}`;

@@ -1,0 +1,32 @@
+import type { Gloss } from '@mandarin/content/passages';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { HanText } from '@/components/han-text';
+import { PinyinText } from '@/components/pinyin-text';
+import { useScript } from '@/hooks/use-script';
+import { space, textSize } from '@/theme';
+
+/** A character beside its reading and meaning. */
+export function GlossLine({ gloss, large }: { gloss: Gloss; large?: boolean }) {
+  const { t } = useTranslation();
+  const script = useScript();
+  return (
+    <View style={styles.line}>
+      <HanText size={large ? space.page : textSize.display} maxFontSizeMultiplier={1.3}>
+        {gloss[script]}
+      </HanText>
+      <View style={styles.words}>
+        {gloss.pinyin !== null && <PinyinText pinyin={gloss.pinyin} size={large ? textSize.heading : textSize.body} />}
+        <AppText variant={large ? 'body' : 'small'} color={large ? 'text' : 'softText'}>
+          {gloss.meaning ?? t('reading.popover.noMeaning')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,97 @@
+import type { Passage } from '@mandarin/content/passages';
+import { router } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { ExerciseBar } from '@/components/exercise-bar';
+import { RaisedButton } from '@/components/raised-button';
+import { Screen } from '@/components/screen';
+import { lightTap } from '@/lib/haptics';
+import { goBack } from '@/lib/routes';
+import { space } from '@/theme';
+import { encodePlaces, lookUpPlace } from '../tapped';
+import type { Measurable, Place } from '../types';
+import { useReaderView } from '../use-reader-view';
+import { CharacterPopover } from './character-popover';
+import { PassageCredit } from './passage-credit';
+import { PassageText } from './passage-text';
+
+export function Reader({ passage }: { passage: Passage }) {
+  const { t } = useTranslation();
+  const { areaRef, scrollProps, percentSeen, selection, select, dismiss, reveal } = useReaderView();
+  const [translated, setTranslated] = useState(false);
+  const tapped = useRef<Place[]>([]);
+  const lookUp = selection && lookUpPlace(passage, selection.place);
+
+  const tap = useCallback(
+    (place: Place, glyph: Measurable) => {
+      lightTap();
+      tapped.current.push(place);
+      void select(place, glyph);
+    },
+    [select],
+  );
+  const toggleTranslation = () => {
+    dismiss();
+    setTranslated(!translated);
+  };
+  const finish = () => {
+    dismiss();
+    router.push({ pathname: '/passage/[id]/rating', params: { id: passage.id, tapped: encodePlaces(tapped.current) } });
+  };
+
+  const bar = (
+    <ExerciseBar
+      label={t('reading.reader.progress')}
+      done={percentSeen}
+      total={100}
+      count={t('reading.characters', { count: passage.characterCount })}
+      onClose={goBack}
+    />
+  );
+  const footer = (
+    <View style={styles.actions}>
+      {passage.translations.length > 0 && (
+        <RaisedButton
+          kind="plain"
+          iconOnly
+          icon={translated ? 'translate-off' : 'translate'}
+          label={t(translated ? 'reading.reader.hideTranslation' : 'reading.reader.showTranslation')}
+          onPress={toggleTranslation}
+        />
+      )}
+      <RaisedButton label={t('reading.reader.finish')} onPress={finish} style={styles.fill} />
+    </View>
+  );
+  return (
+    <Screen scrolls={false} bar={bar} footer={footer}>
+      <View ref={areaRef} collapsable={false} style={styles.fill}>
+        <ScrollView {...scrollProps} contentContainerStyle={styles.scrolled}>
+          <Pressable accessible={false} tabIndex={-1} onPress={dismiss} style={styles.page}>
+            <PassageText
+              passage={passage}
+              spokenToken={null}
+              translated={translated}
+              selected={selection?.place ?? null}
+              onTap={tap}
+              onSpoken={reveal}
+            />
+            <AppText variant="small" color="softText">
+              {t('reading.reader.hint')}
+            </AppText>
+            <PassageCredit sourceUrl={passage.sourceUrl} />
+          </Pressable>
+        </ScrollView>
+        {selection && lookUp && <CharacterPopover lookUp={lookUp} placement={selection.placement} onClose={dismiss} />}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scrolled: { flexGrow: 1 },
+  page: { flexGrow: 1, gap: space.md, paddingVertical: space.sm, cursor: 'auto' },
+  actions: { flexDirection: 'row', gap: space.sm },
+});

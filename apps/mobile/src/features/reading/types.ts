@@ -1,0 +1,17 @@
+/** One character of a passage. `token` counts the title's tokens first, then the text's. */
+export interface Place {
+  token: number;
+  offset: number;
+}
+
+export interface Frame {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** A `Text` or a `View` on screen. */
+export interface Measurable {
+  measureInWindow(report: (x: number, y: number, width: number, height: number) => void): void;
+}
