@@ -23,16 +23,17 @@ export function readTable<Column extends string>(
   }
 }
 
-export function readJsonLines<Row>(file: string, schema: ZodType<Row>): Row[] {
-  return readLines(file).map((line, index) => {
-    let json: unknown;
-    try {
-      json = JSON.parse(line);
-    } catch (error) {
-      throw new CorpusError(file, index + 1, String(error));
-    }
-    const row = schema.safeParse(json);
-    if (!row.success) throw new CorpusError(file, index + 1, prettifyError(row.error));
-    return row.data;
-  });
+export function parseJson<Value>(text: string, schema: ZodType<Value>, file: string, line = 1): Value {
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch (error) {
+    throw new CorpusError(file, line, String(error));
+  }
+  const value = schema.safeParse(json);
+  if (!value.success) throw new CorpusError(file, line, prettifyError(value.error));
+  return value.data;
 }
+
+export const readJsonLines = <Row>(file: string, schema: ZodType<Row>): Row[] =>
+  readLines(file).map((text, index) => parseJson(text, schema, file, index + 1));

@@ -4,6 +4,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import * as z from 'zod';
 import { CORPORA } from '../../corpora/catalogue';
 import { CorpusError } from '../../corpora/corpus-error';
+import { parseJson, readJsonLines } from '../../corpora/files';
 
 export interface Paragraph {
   /** Its place in the article. The opening is 1. */
@@ -28,14 +29,6 @@ const questionSetSchema = z.object({
 });
 const extractSchema = z.object({ id: z.coerce.number(), title: z.string(), text: z.string() });
 
-function parseJson<Value>(schema: z.ZodType<Value>, json: string, file: string, line = 1): Value {
-  try {
-    return schema.parse(JSON.parse(json));
-  } catch (error) {
-    throw new CorpusError(file, line, error instanceof z.ZodError ? z.prettifyError(error) : String(error));
-  }
-}
-
 /** The archive's test file is left out. */
 const CMRC_FILES = ['train.json', 'dev.json', 'trial.json'];
 
@@ -48,7 +41,7 @@ function readCmrc(file: string): Article[] {
   }
   return CMRC_FILES.flatMap((name) => {
     if (!archive[name]) throw new CorpusError(file, 1, `the archive has no ${name}`);
-    return parseJson(questionSetSchema, strFromU8(archive[name]), `${file}/${name}`).data;
+    return parseJson(strFromU8(archive[name]), questionSetSchema, `${file}/${name}`).data;
   }).map(({ title, paragraphs }) => ({
     name: title,
     paragraphs: paragraphs.map(({ context }, index) => ({ number: index + 1, text: context })),
@@ -58,7 +51,7 @@ function readCmrc(file: string): Article[] {
 }
 
 const readDrcd = (file: string): Article[] =>
-  parseJson(questionSetSchema, readFileSync(file, 'utf8'), file).data.map(({ title, paragraphs }) => ({
+  parseJson(readFileSync(file, 'utf8'), questionSetSchema, file).data.map(({ title, paragraphs }) => ({
     name: title.replaceAll('_', ' '),
     // An id is the article's number and the paragraph's: "6491-11".
     paragraphs: paragraphs.map(({ id, context }) => ({ number: Number(id.split('-')[1]), text: context })),
@@ -70,9 +63,7 @@ const readDrcd = (file: string): Article[] =>
 const LAST_EARLY_PAGE = 10_000;
 
 const readExtract = (file: string): Article[] =>
-  readFileSync(file, 'utf8')
-    .split('\n')
-    .flatMap((line, index) => (line.trim() ? [parseJson(extractSchema, line, file, index + 1)] : []))
+  readJsonLines(file, extractSchema)
     .map(({ id, title, text }) => ({
       name: title,
       // The first line repeats the title.
