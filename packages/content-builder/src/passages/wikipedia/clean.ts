@@ -6,6 +6,8 @@ import { hanGlyphs } from '@mandarin/content/text';
  */
 
 const FULL_WIDTH: Record<string, string> = { ',': '，', ';': '；', ':': '：', '!': '！', '?': '？' };
+/** Wikipedia's markup for words that differ by region, -{zh-cn:软件;zh-tw:軟體}-, or are not to be converted, -{里}-. */
+const SCRIPT_VARIANTS = /-\{\s*(?:zh[a-z-]*\s*:)?([^{};|]*)[^{}|]*\}-/g;
 const INNERMOST_ASIDE = /（([^（）]*)）/g;
 /** An aside is kept when it is short, Chinese and whole, as a year or a modern place name is. */
 const WHOLE_ASIDE = /^(?!.*[为為称稱作写寫名即语語文或]$)[\p{Script=Han}\d][\p{Script=Han}\d－]{1,12}\p{Script=Han}$/u;
@@ -22,6 +24,8 @@ function withoutBrokenAsides(text: string): string {
 /** Evens out the punctuation and spacing of a paragraph, and removes its foreign and broken asides. */
 export function tidyParagraph(paragraph: string): string {
   const even = paragraph
+    .replace(SCRIPT_VARIANTS, '$1')
+    .replace(/"(\p{Script=Han}[^"。]*)"/gu, '“$1”')
     .replace(/[Ａ-Ｚａ-ｚ０-９％]/g, (wide) => wide.normalize('NFKC'))
     .replace(/\s+/g, ' ')
     .replace(/(?<![A-Za-z\d]) | (?![A-Za-z\d])/g, '')
@@ -32,7 +36,13 @@ export function tidyParagraph(paragraph: string): string {
     .replaceAll('﹑', '、')
     .replaceAll('(', '（')
     .replaceAll(')', '）');
-  return withoutBrokenAsides(even);
+  return (
+    withoutBrokenAsides(even)
+      // The dates of a life stood between these commas, after the name.
+      .replace(/^([^，。是为為]+)，，/, '$1，')
+      .replace(/(?<!目)的的(?![确確士])/g, '的')
+      .replaceAll('牠', '它')
+  );
 }
 
 const CLOSER_OF: Record<string, string> = {
@@ -63,26 +73,25 @@ export function splitSentences(text: string): string[] {
   return sentences;
 }
 
-const LONGEST_SENTENCE = 130;
-const SHORTEST_SENTENCE = 5;
-const MOST_LIST_ITEMS = 7;
+const LONGEST_SENTENCE = 150;
+const SHORTEST_SENTENCE = 3;
+const MOST_LIST_ITEMS = 9;
 /** Below this share of Chinese characters, a sentence is mostly names, codes or figures. */
-const LEAST_CHINESE_SHARE = 0.55;
+const LEAST_CHINESE_SHARE = 0.35;
 
 const FAULTS = {
   /** Markup, formulas and other scripts. */
-  foreign: /[^\u4e00-\u9fffA-Za-z\d〇，。、；：！？（）《》〈〉「」『』“”‘’·—－…%.,\- ]|(?<!\d)[.,]|\.(?!\d)/,
+  foreign: /[^\u4e00-\u9fffA-Za-z\d〇，。、；：！？（）《》〈〉「」『』“”‘’·—－…%℃／.,\- ]|(?<!\d)[.,]|\.(?!\d)/,
   foreignPhrase: /[A-Za-z]+ [A-Za-z]+ [A-Za-z]|[a-z]{9}|[A-Za-z]-|-[A-Za-z]|(?<![A-Za-z\d])[a-z]/,
   emptyMarks: /^[，。、；：）·—－%-]|[，、；：（《〈「『“·－][，。、；：）》〉」』”·－]|[》」”][《「“]$/,
   /** A word that needs something after it, and has nothing. */
   openEnd:
-    /(?:(?<![认認行作以所人有无無])[为為]|(?<![但于於可就而凡即亦也])是|(?<![合条條公盟契节節简簡预預纽紐])[约約]|[称稱写寫记記读讀译譯]作|(?<![属屬至])[于於]|[与與及或从從把]|[简簡又亦俗全][称稱]|源自|来自|來自|高达|高達|可达|可達|长达|長達)[，。、；]/,
+    /(?:(?<![认認行作以所人有无無])[为為]|(?<![但于於可就而凡即亦也])是|(?<=[积積度大高长長重口])[约約]|[称稱记記读讀译譯又亦]作|(?<![属屬至])[于於]|(?<![参參普埃涉提])[与與及]|[或把]|(?<![是的])[简簡又亦俗全][称稱]|源自|来自|來自|高达|高達|可达|可達|长达|長達)[，。、；]/,
   /** A word that needs something before it. */
   openStart:
-    /(?:^|[，、；])(?:的(?![确確士])|等(?![到待于於同级級])|之[间間]|是指?的|年[，至]|[米吨噸]，)|[为為是在于於从從由与與和及或]的(?![确確士])|[为為是约約达達有](?:公里|公尺|平方|千米|厘米|毫米)|[与與和及、]、|、[与與和及]、/,
-  pointsAway:
-    /如下|如上|[上下左右]图|[上下左右]圖|[上下]表|[上下]文|[上前]述|下列|以下[是为為的几幾]|[参參详詳另请請][见見]|本[条條]目|本文|[条條]目/,
-  stutter: /(\p{Script=Han}{2,})\1[^，。]*\1\1|的的|是是|了了|在在|[为為]{2}|[于於]{2}|和和/u,
+    /(?:^|[，、；])(?:的(?![确確士])|等(?![到待于於同级級])|之[间間]|是指?的|年[，至]|[米吨噸]，)|(?<![人行作认認存内內外所现現潜潛实實自理原参參普涉提饱飽温溫柔][为為在由与與及和])(?<=[为為在于於从從由与與和及或])的(?![确確士])|[为為是约約达達有](?:公里|公尺|平方|千米|厘米|毫米)|[与與和及、]、|、[与與和及]、/,
+  pointsAway: /如下|如上|[上下左右]图|[上下左右]圖|[上下]表|[上下]文|[上前]述|下列|以下[是为為的几幾]|[参參详詳另请請][见見]|本[条條]目|本文|[条條]目/,
+  stutter: /([是了在为為于於和])\1/,
   numbered: /^\d+[、）]|^[一二三四五]、|：.*：/,
 };
 

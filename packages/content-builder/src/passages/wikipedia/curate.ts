@@ -6,7 +6,7 @@ import { percentKnown, tierOf, type LevelOf } from '../grade';
 import type { Article } from './articles';
 import { classify } from './classify';
 import { tidyParagraph } from './clean';
-import { excerptOf, isReadable, standsAlone } from './excerpt';
+import { excerptOf, standsAlone } from './excerpt';
 import { countMentions, renownOf } from './renown';
 
 export interface Vocabulary {
@@ -20,7 +20,7 @@ export interface Vocabulary {
 
 /** Past this many, what is left is about subjects that few have heard of. */
 const LIBRARY_SIZE = 2900;
-const MOST_FROM_ONE_ARTICLE = 4;
+const MOST_FROM_ONE_ARTICLE = 6;
 /** Each further passage of an article counts as this much less well known, which spreads them through the list. */
 const REPEAT_PENALTY = 3.5;
 /** Among subjects equally well known, plain prose goes first: this many points for all of it within level 6. */
@@ -58,10 +58,10 @@ function draftsOf({ article, title, simpleTitle, qualifier }: Subject, vocabular
   const drafts: Draft[] = [];
   for (const { number, text: paragraph } of article.paragraphs) {
     if (drafts.length === MOST_FROM_ONE_ARTICLE) break;
-    const sentences = excerptOf(paragraph, article.runsOn);
-    if (!isReadable(sentences, levelOf) || !standsAlone(simplify(sentences[0]), simpleTitle, number === 1)) continue;
+    const sentences = excerptOf(paragraph, title, article.runsOn, levelOf);
+    if (sentences.length === 0 || !standsAlone(simplify(sentences[0]), simpleTitle, number === 1)) continue;
     const text = simplify(sentences.join(''));
-    const topic = classify({ title: simpleTitle, qualifier, definition, text });
+    const topic = classify({ title: simpleTitle, qualifier, opening, text });
     if (!topic || isUnsuitable(text)) continue;
     drafts.push({
       id: `wiki-${sha256(article.name).slice(0, 10)}-${number}`,
