@@ -14,7 +14,7 @@ export interface Subject {
 
 const WEIGHT = { qualifier: 5, title: 4, firstClause: 6, laterClause: 3, word: 1 };
 /** Lower values keep more passages, and file more of them wrongly. */
-const LEAST_SCORE = 3;
+const LEAST_SCORE = 4;
 const LEAST_LEAD = 2;
 
 const anyOf = (cues: string) => `(?:${cues.trim().split(/\s+/).join('|')})`;
@@ -26,7 +26,7 @@ const PATTERNS = TOPICS.map((topic) => ({
 
 /** A courtesy name, a birth or a home town: only a life opens with these. */
 const BIOGRAPHY =
-  /^[^是]{2,20}，(?:字|号|本名|小字|谥)[^是]{1,4}[，。]|[，。年](?:出生|生)[于在]?[^，。存长活产物命成]*[，。]|祖籍|籍贯|原籍|^[^，是]{2,4}[，。][^，。是的一]{2,18}(?<![器中华国])人[，。]|(?:[长次之][子女]|第.子)[，。、]/;
+  /^[^是]{2,20}，(?:字|号|本名|小字|谥)[^是]{1,4}[，。]|[，。年](?:出生|生)[于在]?[^，。存长活产物命成]*[，。]|祖籍|籍贯|原籍|^[^，是]{2,4}[，。][^，。是的一称]{2,18}(?<![器中华国])人[，。]|(?:[长次之][子女]|第.子)[，。、]/;
 /** Clauses that give another name, a place or a maker, and so don't say what the subject is. */
 const ASIDE = /^(?:[又亦也或俗简全旧古通原别]+[称名译叫]|位于|座落|坐落|在|于|由)(?!.*[是为的])/;
 

@@ -79,20 +79,37 @@ const MOST_LIST_ITEMS = 9;
 /** Below this share of Chinese characters, a sentence is mostly names, codes or figures. */
 const LEAST_CHINESE_SHARE = 0.35;
 
+const anyOf = (...patterns: RegExp[]) => new RegExp(patterns.map(({ source }) => source).join('|'), 'u');
+const followedByStop = (...patterns: RegExp[]) => new RegExp(`(?:${anyOf(...patterns).source})[，。、；]`, 'u');
+
+/** They see both scripts. Each look-behind names the whole words that end in the same character. */
 const FAULTS = {
   /** Markup, formulas and other scripts. */
-  foreign: /[^\u4e00-\u9fffA-Za-z\d〇，。、；：！？（）《》〈〉「」『』“”‘’·—－…%℃／.,\- ]|(?<!\d)[.,]|\.(?!\d)/,
-  foreignPhrase: /[A-Za-z]+ [A-Za-z]+ [A-Za-z]|[a-z]{9}|[A-Za-z]-|-[A-Za-z]|(?<![A-Za-z\d])[a-z]/,
-  emptyMarks: /^[，。、；：）·—－%-]|[，、；：（《〈「『“·－][，。、；：）》〉」』”·－]|[》」”][《「“]$/,
-  /** A word that needs something after it, and has nothing. */
-  openEnd:
-    /(?:(?<![认認行作以所人有无無])[为為]|(?<![但于於可就而凡即亦也])是|(?<=[积積度大高长長重口])[约約]|[称稱记記读讀译譯又亦]作|(?<![属屬至])[于於]|(?<![参參普埃涉提])[与與及]|[或把]|(?<![是的])[简簡又亦俗全][称稱]|源自|来自|來自|高达|高達|可达|可達|长达|長達)[，。、；]/,
-  /** A word that needs something before it. */
-  openStart:
-    /(?:^|[，、；])(?:的(?![确確士])|等(?![到待于於同级級])|之[间間]|是指?的|年[，至]|[米吨噸]，)|(?<![人行作认認存内內外所现現潜潛实實自理原参參普涉提饱飽温溫柔][为為在由与與及和])(?<=[为為在于於从從由与與和及或])的(?![确確士])|[为為是约約达達有](?:公里|公尺|平方|千米|厘米|毫米)|[与與和及、]、|、[与與和及]、/,
-  pointsAway: /如下|如上|[上下左右]图|[上下左右]圖|[上下]表|[上下]文|[上前]述|下列|以下[是为為的几幾]|[参參详詳另请請][见見]|本[条條]目|本文|[条條]目/,
-  stutter: /([是了在为為于於和])\1/,
-  numbered: /^\d+[、）]|^[一二三四五]、|：.*：/,
+  foreign: anyOf(/[^\u4e00-\u9fffA-Za-z\d〇，。、；：！？（）《》〈〉「」『』“”‘’·—－…%℃／.,\- ]/, /(?<!\d)[.,]|\.(?!\d)/),
+  foreignPhrase: anyOf(/[A-Za-z]+ [A-Za-z]+ [A-Za-z]/, /[a-z]{9}/, /[A-Za-z]-|-[A-Za-z]/, /(?<![A-Za-z\d])[a-z]/),
+  /** Subscripts and superscripts were stripped too, so Fe₂O₃ reads FeO. */
+  formula: anyOf(/(?:化[学學]|分子|[结結][构構]|通)式/, /(?:[A-Z][a-z]){2}|[A-Z][a-z][A-Z](?![a-z])/, /\d ?[ck]?m(?![a-z])/),
+  emptyMarks: anyOf(/^[，。、；：）·—－%-]/, /[，、；：（《〈「『“·－][，。、；：）》〉」』”·－]/),
+  /** A word that needs something after it has nothing. */
+  openEnd: followedByStop(
+    /(?<![认認行作以所人有无無])[为為]/,
+    /(?<![但于於可就而凡即亦也])是/,
+    /(?<![属屬至])[于於]|(?<![甚冬夏而以乃])至|(?<![参參普埃涉提])[与與及]|[或把]/,
+    /(?<![现現存所实實自内內外潜潛正健])在|(?<![自理原缘緣路])由/,
+    /[积積度大高长長重口][约約]|[全总總][长長]|[高可长長][达達]|[源来來]自|加盟|效力/,
+    /[称稱记記读讀译譯又亦]作|(?<![是的])[简簡又亦俗全][称稱]/,
+  ),
+  /** A word that needs something before it has nothing. */
+  openStart: anyOf(
+    /(?:^|[，、；])(?:的(?![确確士])|等(?![到待于於同级級])|之[间間]|是指?的|年[，至]|[米吨噸]，|[与與和及]、)/,
+    /(?<![人行作认認存内內外所现現潜潛实實自理原参參普涉提饱飽温溫柔])[为為在于於从從由与與和及或](?:的(?![确確士])|[开開]始，)/,
+    /[为為是约約达達有](?:公里|公尺|平方|千米|厘米|毫米)/,
+  ),
+  /** A sentence may end in 的 only to close a 是. */
+  lostNoun: /^[^是为為]*(?<!目)的。|[，、][^，、是]{2,5}(?<![目样樣])的。/,
+  pointsAway: anyOf(/如下|如上|[上下左右][图圖]|[上下][表文]|[上前]述|下列|以下[是为為的几幾列]/, /[参參详詳另请請][见見阅閱]|本文|[条條]目/),
+  stutter: /([是了在为為于於和])\1|(\p{Script=Han}{3,8})(?:\2|或\2[是，。])/u,
+  numbered: anyOf(/^\d+[、）]|^[一二三四五]、/, /：.*：/, /^[^，]{1,6}：/),
 };
 
 /** Why a tidied sentence is unfit to read, or null when it is sound. */

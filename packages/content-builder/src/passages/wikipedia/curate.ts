@@ -19,8 +19,8 @@ export interface Vocabulary {
 }
 
 /** Past this many, what is left is about subjects that few have heard of. */
-const LIBRARY_SIZE = 2900;
-const MOST_FROM_ONE_ARTICLE = 6;
+const LIBRARY_SIZE = 9900;
+const MOST_FROM_ONE_ARTICLE = 8;
 /** Each further passage of an article counts as this much less well known, which spreads them through the list. */
 const REPEAT_PENALTY = 3.5;
 /** Among subjects equally well known, plain prose goes first: this many points for all of it within level 6. */

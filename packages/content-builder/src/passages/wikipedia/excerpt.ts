@@ -5,7 +5,7 @@ import { percentKnown, tierOf, type LevelOf } from '../grade';
 import { soundOpening } from './clean';
 
 /** A passage from a corpus that ran sections together stops early, before the subject changes too often. */
-const LONGEST_RUN_ON = 240;
+const LONGEST_RUN_ON = 190;
 const SHORTEST_EASIER_START = 90;
 const TOP_LEVEL = 9;
 /** With fewer taught characters, its title aside, a text is a string of rare names or terms. */
@@ -52,18 +52,22 @@ const POINTS_BACK =
 const LEANS_ON_EARLIER = /[这该此]|也|亦|另[一外]|其[他它余]|则|仍|再[次度]|上[面述]|前者|后者|同样|继续/;
 /** How far into its first sentence a later paragraph may name its subject. */
 const SUBJECT_WITHIN = 25;
+/** An opening may spell a name a little differently from its title, but a quite different name would puzzle. */
+const LEAST_TITLE_SHARE = 0.8;
 
 /**
  * Whether a passage makes sense to someone who has seen only its title. Both are in simplified script. An article's
  * opening must bear out its title; a later paragraph must start with the subject, and not point back.
  */
 export function standsAlone(firstSentence: string, title: string, isOpening: boolean): boolean {
+  if (POINTS_BACK.test(firstSentence) && !firstSentence.startsWith(title)) return false;
+  // 山东省 is 山东 in running text.
+  const name = title.replace(/(?<=..)[省市县]$/, '');
   if (isOpening) {
-    const glyphs = [...title];
-    const shared = glyphs.filter((glyph) => firstSentence.includes(glyph)).length;
-    return firstSentence.includes(title) || (shared * 3 >= glyphs.length * 2 && !POINTS_BACK.test(firstSentence));
+    const shared = [...name].filter((glyph) => firstSentence.includes(glyph));
+    return shared.length >= name.length * LEAST_TITLE_SHARE && !/^[是为]/.test(firstSentence);
   }
-  const at = firstSentence.indexOf(title);
-  const rest = firstSentence.replace(title, '');
-  return at >= 0 && at <= SUBJECT_WITHIN && !POINTS_BACK.test(firstSentence) && !LEANS_ON_EARLIER.test(rest);
+  const at = firstSentence.indexOf(name);
+  const throughSubject = firstSentence.slice(0, firstSentence.indexOf('，', at) + 1 || undefined);
+  return at >= 0 && at <= SUBJECT_WITHIN && !LEANS_ON_EARLIER.test(throughSubject.replace(name, ''));
 }
