@@ -1,15 +1,8 @@
-import type { Tier } from '@mandarin/content/passages';
+import { TIER_RULES, type Tier } from '@mandarin/content/passages';
 import { hanGlyphs } from '@mandarin/content/text';
 
 /** A character's HSK level, or null when it is not taught. */
 export type LevelOf = (glyph: string) => number | null;
-
-const TIER_RULES = [
-  { tier: 1, topLevel: 2, percent: 90 },
-  { tier: 2, topLevel: 3, percent: 90 },
-  { tier: 3, topLevel: 4, percent: 90 },
-  { tier: 4, topLevel: 6, percent: 95 },
-] as const;
 
 /** The percentage of a text's characters, repeats included, that are taught by `topLevel`. */
 export function percentKnown(text: string, topLevel: number, levelOf: LevelOf): number {

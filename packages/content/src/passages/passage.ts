@@ -4,6 +4,17 @@ import type { Meanings } from './look-up';
 export const TIERS = [1, 2, 3, 4, 5] as const;
 export type Tier = (typeof TIERS)[number];
 
+/** A passage's tier is the first whose `percent` of its characters are taught by `topLevel`. The rest are tier 5. */
+export const TIER_RULES = [
+  { tier: 1, topLevel: 2, percent: 90 },
+  { tier: 2, topLevel: 3, percent: 90 },
+  { tier: 3, topLevel: 4, percent: 90 },
+  { tier: 4, topLevel: 6, percent: 95 },
+] as const;
+
+/** The tier that suits a learner at this HSK level. */
+export const tierForLevel = (level: number): Tier => TIER_RULES.find(({ topLevel }) => level <= topLevel)?.tier ?? 5;
+
 export const TOPICS = [
   'animals',
   'arts',

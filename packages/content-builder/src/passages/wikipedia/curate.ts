@@ -19,7 +19,7 @@ export interface Vocabulary {
 }
 
 /** Past this many, what is left is about subjects that few have heard of. */
-const LIBRARY_SIZE = 9900;
+const LIBRARY_SIZE = 2850;
 const MOST_FROM_ONE_ARTICLE = 8;
 /** Each further passage of an article counts as this much less well known, which spreads them through the list. */
 const REPEAT_PENALTY = 3.5;

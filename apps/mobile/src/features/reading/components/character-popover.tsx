@@ -65,7 +65,7 @@ export function CharacterPopover({ lookUp: { character, word }, placement, onClo
           </View>
           {word && <WordRow word={word} />}
           <View style={styles.actions}>
-            <AddToPackButton glyphs={[character.traditional]} style={styles.action} />
+            <AddToPackButton glyphs={[glyph]} style={styles.action} />
             <RaisedButton
               kind="plain"
               label={t('reading.popover.openDetail')}

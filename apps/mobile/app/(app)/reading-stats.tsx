@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { RaisedButton } from '@/components/raised-button';
+import { Screen } from '@/components/screen';
+import { TitleBar } from '@/components/title-bar';
+import { ReadingStats } from '@/features/reading/components/reading-stats';
+import { routes } from '@/lib/routes';
+
+export default function ReadingStatsRoute() {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      bar={<TitleBar title={t('reading.stats.title')} />}
+      footer={<RaisedButton label={t('reading.stats.read')} onPress={() => router.dismissTo(routes.read)} />}
+    >
+      <ReadingStats />
+    </Screen>
+  );
+}

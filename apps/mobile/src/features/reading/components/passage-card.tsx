@@ -1,0 +1,55 @@
+import type { PassageSummary } from '@mandarin/content/passages';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { Badge } from '@/components/badge';
+import { HanText } from '@/components/han-text';
+import { RaisedCard } from '@/components/raised-card';
+import { LockBadge } from '@/features/billing/components/lock-badge';
+import { useScript } from '@/hooks/use-script';
+import { routes } from '@/lib/routes';
+import { space, textSize } from '@/theme';
+
+interface PassageCardProps {
+  passage: PassageSummary;
+  lastRating: number | undefined;
+  locked: boolean;
+}
+
+export const PassageCard = memo(function PassageCard({ passage, lastRating, locked }: PassageCardProps) {
+  const { t } = useTranslation();
+  const script = useScript();
+  return (
+    <RaisedCard testID="passage-card" onPress={() => router.push(locked ? routes.paywall : routes.passage(passage.id))}>
+      <View>
+        <View style={styles.head}>
+          <HanText style={styles.title}>{passage.title[script]}</HanText>
+          {locked && <LockBadge />}
+        </View>
+        {passage.englishTitle === null ? (
+          <HanText size={textSize.body} color="softText" numberOfLines={1}>
+            {t('reading.library.opening', { opening: passage.opening[script] })}
+          </HanText>
+        ) : (
+          <AppText color="softText">{passage.englishTitle}</AppText>
+        )}
+      </View>
+      <View style={styles.facts}>
+        <Badge accent="reading" label={t('reading.tier', { tier: passage.tier })} />
+        <AppText variant="small" color="softText" style={styles.size}>
+          {t(`reading.topics.${passage.topic}`)} · {t('reading.characters', { count: passage.characterCount })}
+        </AppText>
+        {lastRating !== undefined && <Badge label={t('reading.library.lastRating', { percent: lastRating })} />}
+      </View>
+    </RaisedCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  size: { flexGrow: 1, flexShrink: 1 },
+});
