@@ -20,10 +20,12 @@ interface ChoicePillsProps<Value> {
   onChoose: (value: Value) => void;
   /** One line that scrolls sideways, instead of several. */
   scrolls?: boolean;
+  /** The pills share the whole width. */
+  fills?: boolean;
 }
 
 /** A row of pills of which one is chosen. */
-export function ChoicePills<Value>({ label, choices, chosen, onChoose, scrolls }: ChoicePillsProps<Value>) {
+export function ChoicePills<Value>({ label, choices, chosen, onChoose, scrolls, fills }: ChoicePillsProps<Value>) {
   const styles = useStyles();
   const pills = (
     <View role="radiogroup" aria-label={label} style={[styles.row, !scrolls && styles.wraps]}>
@@ -37,7 +39,7 @@ export function ChoicePills<Value>({ label, choices, chosen, onChoose, scrolls }
             aria-checked={isChosen}
             aria-label={choice.spokenLabel ?? choice.label}
             onPress={() => onChoose(choice.value)}
-            style={[styles.pill, isChosen && styles.chosen]}
+            style={[styles.pill, fills && styles.filling, isChosen && styles.chosen]}
             pressedStyle={sunk}
           >
             {choice.icon && <Icon name={choice.icon} color={ink} size={space.lg} />}
@@ -65,6 +67,7 @@ export function ChoicePills<Value>({ label, choices, chosen, onChoose, scrolls }
 const useStyles = themedStyles((palette) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', gap: space.sm },
+  filling: { flexGrow: 1, paddingHorizontal: space.xs },
   wraps: { flexWrap: 'wrap' },
   pill: {
     ...raisedSurface(palette),

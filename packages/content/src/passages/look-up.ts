@@ -23,7 +23,8 @@ export const meaningKey = ({ traditional, pinyin }: Reading): string => `${tradi
 /** Each code point of a token, in both scripts and with its syllable. */
 export function charactersOf(token: Token): Reading[] {
   const traditional = [...token.traditional];
-  const syllables = token.pinyin?.toLowerCase().split(' ');
+  // A capital marks the word as a name. It says nothing of one character in it, unless that is the whole name.
+  const syllables = (traditional.length > 1 ? token.pinyin?.toLowerCase() : token.pinyin)?.split(' ');
   return [...token.simplified].map((simplified, offset) => ({
     simplified,
     traditional: traditional[offset] ?? simplified,

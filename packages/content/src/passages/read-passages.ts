@@ -1,1 +1,79 @@
-export {}
+import { packTokens, unpackTokens } from '../annotate/packed-tokens';
+import type { ContentPack, SqlValue } from '../pack';
+import { meaningKeys } from './look-up';
+import { CATALOGUE_PART, tierPart, type Passage, type PassageSummary, type Tier, type Topic } from './passage';
+
+/** Rows lie in the order of the library. */
+export const CATALOGUE_SCHEMA = `
+  CREATE TABLE passage (
+    id TEXT NOT NULL UNIQUE, tier INTEGER NOT NULL, topic TEXT NOT NULL, characterCount INTEGER NOT NULL,
+    title TEXT NOT NULL, traditionalTitle TEXT NOT NULL, englishTitle TEXT,
+    opening TEXT NOT NULL, traditionalOpening TEXT NOT NULL
+  );
+  CREATE INDEX passage_by_tier ON passage (tier)`;
+
+export const TIER_SCHEMA = `
+  CREATE TABLE text (id TEXT PRIMARY KEY, title TEXT NOT NULL, tokens TEXT NOT NULL, translations TEXT NOT NULL, sourceUrl TEXT);
+  CREATE TABLE meaning (key TEXT PRIMARY KEY, meaning TEXT NOT NULL) WITHOUT ROWID`;
+
+type SummaryRow = Omit<PassageSummary, 'title' | 'opening'> &
+  Record<'title' | 'traditionalTitle' | 'opening' | 'traditionalOpening', string>;
+type TextRow = Record<'title' | 'tokens' | 'translations', string> & Pick<Passage, 'sourceUrl'>;
+
+export const catalogueRow = (summary: PassageSummary): SqlValue[] => [
+  summary.id,
+  summary.tier,
+  summary.topic,
+  summary.characterCount,
+  summary.title.simplified,
+  summary.title.traditional,
+  summary.englishTitle,
+  summary.opening.simplified,
+  summary.opening.traditional,
+];
+
+export const textRow = (passage: Omit<Passage, 'meanings'>): SqlValue[] => [
+  passage.id,
+  packTokens(passage.titleTokens),
+  packTokens(passage.tokens),
+  JSON.stringify(passage.translations),
+  passage.sourceUrl,
+];
+
+async function summariesWhere(pack: ContentPack, condition: string, params: SqlValue[]): Promise<PassageSummary[]> {
+  const catalogue = await pack.database(CATALOGUE_PART);
+  const rows = await catalogue.all<SummaryRow>(`SELECT * FROM passage WHERE ${condition} ORDER BY rowid`, params);
+  return rows.map(({ title, traditionalTitle, opening, traditionalOpening, ...facts }) => ({
+    ...facts,
+    title: { simplified: title, traditional: traditionalTitle },
+    opening: { simplified: opening, traditional: traditionalOpening },
+  }));
+}
+
+/** The passages of a tier, on one topic or on all: model-written ones first, then well-known subjects. */
+export const listPassages = (pack: ContentPack, tier: Tier, topic: Topic | null = null): Promise<PassageSummary[]> =>
+  summariesWhere(pack, 'tier = ? AND topic = coalesce(?, topic)', [tier, topic]);
+
+export const passageSummary = async (pack: ContentPack, id: string): Promise<PassageSummary | null> =>
+  (await summariesWhere(pack, 'id = ?', [id])).at(0) ?? null;
+
+/** A passage with all that the Reader shows of it. It rejects when its tier's part is not on the device. */
+export async function readPassage(pack: ContentPack, id: string): Promise<Passage | null> {
+  const summary = await passageSummary(pack, id);
+  if (!summary) return null;
+  const part = await pack.database(tierPart(summary.tier));
+  const [row] = await part.all<TextRow>('SELECT * FROM text WHERE id = ?', [id]);
+  const [titleTokens, tokens] = [unpackTokens(row.title), unpackTokens(row.tokens)];
+  const meanings = await part.all<{ key: string; meaning: string }>(
+    'SELECT key, meaning FROM meaning WHERE key IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(meaningKeys([...titleTokens, ...tokens]))],
+  );
+  return {
+    ...summary,
+    titleTokens,
+    tokens,
+    translations: JSON.parse(row.translations),
+    meanings: new Map(meanings.map(({ key, meaning }) => [key, meaning])),
+    sourceUrl: row.sourceUrl,
+  };
+}

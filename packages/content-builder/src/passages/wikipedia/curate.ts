@@ -1,6 +1,7 @@
 import { hanGlyphs } from '@mandarin/content/text';
 import { uniqueBy } from '../../collections';
 import { sha256 } from '../../pipeline/fingerprint';
+import { isUnsuitable } from '../../text/unsuitable';
 import { textOf, type Draft } from '../draft';
 import { percentKnown, tierOf, type LevelOf } from '../grade';
 import type { Article } from './articles';
@@ -15,7 +16,6 @@ export interface Vocabulary {
   levelOf: LevelOf;
   /** Of a simplified word; null when the dictionary lacks it. */
   frequencyOf(word: string): number | null;
-  isUnsuitable(simplified: string): boolean;
 }
 
 /** Past this many, what is left is about subjects that few have heard of. */
@@ -49,7 +49,7 @@ const hasRealTitle = ({ simpleTitle }: Subject) =>
   !NOT_A_SUBJECT.test(simpleTitle) && simpleTitle.length <= LONGEST_TITLE && hanGlyphs(simpleTitle).length > 0;
 
 function draftsOf({ article, title, simpleTitle, qualifier }: Subject, vocabulary: Vocabulary): Draft[] {
-  const { simplify, levelOf, isUnsuitable } = vocabulary;
+  const { simplify, levelOf } = vocabulary;
   const opening = simplify(tidyParagraph(article.paragraphs.find(({ number }) => number === 1)?.text ?? ''));
   const [definition] = opening.split('。');
   // An article that opens on such a subject is about it throughout, whatever words the excerpt happens to use.

@@ -1,0 +1,50 @@
+import type { Passage, TranslatedSentence } from '@mandarin/content/passages';
+import { hanGlyphs, type Script, type Spelling, type Token } from '@mandarin/content/text';
+import type { Annotator } from '../annotate/annotator';
+import { textOf, type Draft } from './draft';
+
+export type AnnotatedPassage = Omit<Passage, 'meanings'>;
+
+/** Enough to fill a card's line on a phone. */
+const OPENING_LENGTH = 24;
+const QUOTES: Record<Script, string> = { simplified: '“”‘’', traditional: '「」『』' };
+
+function withQuotesOf(script: Script, text: string): string {
+  const others = QUOTES[script === 'simplified' ? 'traditional' : 'simplified'];
+  return Array.from(text, (glyph) => QUOTES[script][others.indexOf(glyph)] ?? glyph).join('');
+}
+
+/** Each script has its own quotation marks. */
+const quoted = (token: Token): Token => ({
+  ...token,
+  simplified: withQuotesOf('simplified', token.simplified),
+  traditional: withQuotesOf('traditional', token.traditional),
+});
+
+function spellingOf(tokens: readonly Token[], length?: number): Spelling {
+  const spelled = (script: Script) => [...tokens.map((token) => token[script]).join('')].slice(0, length).join('');
+  return { simplified: spelled('simplified'), traditional: spelled('traditional') };
+}
+
+export function annotateDraft(draft: Draft, annotate: Annotator): AnnotatedPassage {
+  const { title, sentences, ...facts } = draft;
+  // Text without a translation is annotated whole, since its script is surer from more of it.
+  const runs = sentences.every(({ english }) => english) ? sentences : [{ chinese: textOf(draft), english: null }];
+  const tokens: Token[] = [];
+  const translations: TranslatedSentence[] = [];
+  for (const { chinese, english } of runs) {
+    const start = tokens.length;
+    tokens.push(...annotate(chinese).map(quoted));
+    if (english) translations.push({ start, end: tokens.length, english });
+  }
+  const titleTokens = annotate(title).map(quoted);
+  return {
+    ...facts,
+    title: spellingOf(titleTokens),
+    opening: spellingOf(tokens, OPENING_LENGTH),
+    characterCount: hanGlyphs(textOf(draft)).length,
+    titleTokens,
+    tokens,
+    translations,
+  };
+}

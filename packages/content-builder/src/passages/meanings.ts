@@ -1,0 +1,54 @@
+import type { Entry } from '@mandarin/content/dictionary';
+import { charactersOf, meaningKey } from '@mandarin/content/passages';
+import { toneless } from '@mandarin/content/pinyin';
+import type { Token } from '@mandarin/content/text';
+import { groupBy } from '../collections';
+import { isSingleGlyph } from '../lexicon/draft';
+import { isFragment, isMarginal, isSurname, shortMeaning } from '../lexicon/senses';
+
+/** About two lines of a popover. */
+const LONGEST_MEANING = 64;
+
+/** As many of the everyday senses as fit. */
+function meaningOf({ senses }: Entry): string {
+  const [first, ...others] = senses.map((sense) => sense.replace(/^\(bound form\) /, ''));
+  if (first.length > 2 * LONGEST_MEANING) return shortMeaning(senses);
+  const shown = [first];
+  for (const sense of others) {
+    if (isSurname(sense) || isFragment(sense) || isMarginal(sense)) break;
+    if ([...shown, sense].join('; ').length > LONGEST_MEANING) break;
+    shown.push(sense);
+  }
+  return shown.join('; ');
+}
+
+/** Makes a function that gives the meanings of some tokens' words and characters, sorted by `meaningKey`. */
+export function createGlossary(entries: readonly Entry[]): (tokens: readonly Token[]) => [string, string][] {
+  const byId = new Map(entries.map((entry) => [entry.id, entry]));
+  const singles = entries.filter(isSingleGlyph);
+  const byGlyph = { traditional: groupBy(singles, (entry) => entry.traditional), simplified: groupBy(singles, (entry) => entry.simplified) };
+
+  function characterEntry({ simplified, traditional, pinyin }: ReturnType<typeof charactersOf>[number]) {
+    const own = byGlyph.traditional.get(traditional) ?? byGlyph.simplified.get(simplified) ?? [];
+    const syllable = pinyin ?? '';
+    return (
+      own.find((entry) => entry.pinyin === syllable) ??
+      own.find((entry) => entry.pinyin.toLowerCase() === syllable) ??
+      // A character keeps its meaning where it loses its tone: 友 in 朋友.
+      own.find((entry) => toneless(entry.pinyin) === toneless(syllable)) ??
+      own.at(0)
+    );
+  }
+
+  return (tokens) => {
+    const found = new Map<string, Entry | undefined>();
+    for (const token of tokens) {
+      if (!token.pinyin || found.has(meaningKey(token))) continue;
+      for (const character of charactersOf(token)) found.set(meaningKey(character), characterEntry(character));
+      if (!found.has(meaningKey(token))) found.set(meaningKey(token), byId.get(token.entryId ?? ''));
+    }
+    return [...found]
+      .flatMap(([key, entry]): [string, string][] => (entry ? [[key, meaningOf(entry)]] : []))
+      .sort(([a], [b]) => (a < b ? -1 : 1));
+  };
+}

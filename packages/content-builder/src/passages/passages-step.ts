@@ -1,0 +1,55 @@
+import { join } from 'node:path';
+import {
+  CATALOGUE_PART,
+  CATALOGUE_SCHEMA,
+  catalogueRow,
+  textRow,
+  TIER_SCHEMA,
+  tierPart,
+  TIERS,
+} from '@mandarin/content/passages';
+import { createAnnotator } from '../annotate/annotator';
+import { glyphsStep } from '../lexicon/glyphs-step';
+import { lexiconStep } from '../lexicon/lexicon-step';
+import { WRITTEN_FOLDER } from '../paths';
+import type { Part, Step } from '../pipeline/step';
+import { writeDatabase } from '../sqlite';
+import { annotateDraft } from './annotate-draft';
+import { createGlossary } from './meanings';
+import { wikipediaStep } from './wikipedia-step';
+import { checkTiers, readWritten } from './written';
+
+const PASSAGES_FOLDER = join(WRITTEN_FOLDER, 'passages');
+const LAST_BUNDLED_TIER = 2;
+
+export const passagesStep: Step<null> = {
+  name: 'passages',
+  module: import.meta.url,
+  needs: [lexiconStep, glyphsStep, wikipediaStep],
+  inputs: [PASSAGES_FOLDER],
+  async run({ dataOf }) {
+    const { glyphs, levelsEstimated } = dataOf(glyphsStep);
+    const written = readWritten(PASSAGES_FOLDER);
+    if (!levelsEstimated) checkTiers(written, (glyph) => glyphs.get(glyph)?.level ?? null);
+
+    const { entries } = dataOf(lexiconStep);
+    const annotate = createAnnotator(entries);
+    const glossaryOf = createGlossary(entries);
+    const passages = [...written, ...dataOf(wikipediaStep)].map((draft) => annotateDraft(draft, annotate));
+    const inTier = (tier: number) => passages.filter((passage) => passage.tier === tier);
+
+    const catalogue = await writeDatabase(CATALOGUE_SCHEMA, { passage: passages.map(catalogueRow) });
+    const parts: Part[] = [{ file: `${CATALOGUE_PART}.db`, bytes: catalogue, bundled: true }];
+    for (const tier of TIERS) {
+      const meaning = glossaryOf(inTier(tier).flatMap(({ titleTokens, tokens }) => [...titleTokens, ...tokens]));
+      const bytes = await writeDatabase(TIER_SCHEMA, { text: inTier(tier).map(textRow), meaning });
+      parts.push({ file: `${tierPart(tier)}.db`, bytes, bundled: tier <= LAST_BUNDLED_TIER });
+    }
+    const counts = {
+      passages: passages.length,
+      passagesByTier: TIERS.map((tier) => inTier(tier).length),
+      topics: new Set(passages.map(({ topic }) => topic)).size,
+    };
+    return { data: null, parts, counts };
+  },
+};

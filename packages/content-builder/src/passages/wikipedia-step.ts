@@ -1,0 +1,30 @@
+import { glyphsStep } from '../lexicon/glyphs-step';
+import { lexiconStep } from '../lexicon/lexicon-step';
+import type { Step } from '../pipeline/step';
+import type { Draft } from './draft';
+import { readArticles, WIKIPEDIA_CORPORA } from './wikipedia/articles';
+import { curate } from './wikipedia/curate';
+
+export const wikipediaStep: Step<Draft[]> = {
+  name: 'wikipedia',
+  module: import.meta.url,
+  needs: [lexiconStep, glyphsStep],
+  corpora: WIKIPEDIA_CORPORA,
+  async run({ dataOf, corpusFolder }) {
+    const articles = readArticles(corpusFolder);
+    if (articles.length === 0) return { data: [] };
+    const { glyphs } = dataOf(glyphsStep);
+    // Entries come commonest first, and a later one replaces an earlier one here.
+    const frequencies = new Map(
+      dataOf(lexiconStep)
+        .entries.toReversed()
+        .map((entry) => [entry.simplified, entry.frequency]),
+    );
+    const data = curate(articles, {
+      simplify: (text) => Array.from(text, (glyph) => glyphs.get(glyph)?.simplified ?? glyph).join(''),
+      levelOf: (glyph) => glyphs.get(glyph)?.level ?? null,
+      frequencyOf: (word) => frequencies.get(word) ?? null,
+    });
+    return { data };
+  },
+};
