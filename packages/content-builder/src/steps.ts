@@ -1,9 +1,11 @@
 import { dictionaryStep } from './dictionary/dictionary-step';
 import { glyphsStep } from './lexicon/glyphs-step';
 import { lexiconStep } from './lexicon/lexicon-step';
+import { passagesStep } from './passages/passages-step';
+import { wikipediaStep } from './passages/wikipedia-step';
 import type { Step } from './pipeline/step';
 import { strokesStep } from './strokes/strokes-step';
 import { VOICE_STEPS } from './voices/steps';
 
 /** Every step of the build. Their order here is the order of the credits. */
-export const STEPS: readonly Step[] = [lexiconStep, glyphsStep, dictionaryStep, strokesStep, ...VOICE_STEPS];
+export const STEPS: readonly Step[] = [lexiconStep, glyphsStep, dictionaryStep, strokesStep, wikipediaStep, passagesStep];

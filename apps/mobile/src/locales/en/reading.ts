@@ -1,6 +1,6 @@
 export const reading = {
   tier: 'Tier {{tier}}',
-  tierNames: { 1: 'Beginner', 2: 'Elementary', 3: 'Intermediate', 4: 'Advanced', 5: 'Expert' },
+  tierNames: { '1': 'Beginner', '2': 'Elementary', '3': 'Intermediate', '4': 'Advanced', '5': 'Expert' },
   topics: {
     animals: 'Animals',
     arts: 'Arts',
@@ -55,7 +55,7 @@ export const reading = {
   rating: {
     title: 'Passage rating',
     question: 'How much did you understand?',
-    scores: { 0: 'Nothing', 25: 'A little', 50: 'About half', 75: 'Most of it', 100: 'All of it' },
+    scores: { '0': 'Nothing', '25': 'A little', '50': 'About half', '75': 'Most of it', '100': 'All of it' },
     choose: 'Choose a score to go on.',
     tapped: 'Characters you tapped',
     noneTapped: 'You tapped no characters. Those that you tap while reading are listed here, to save for review.',
