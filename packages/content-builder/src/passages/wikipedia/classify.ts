@@ -12,7 +12,7 @@ export interface Subject {
   text: string;
 }
 
-const WEIGHT = { qualifier: 5, title: 4, firstClause: 6, laterClause: 3, word: 1 };
+const WEIGHT = { qualifier: 5, title: 3, firstClause: 6, laterClause: 3, word: 1 };
 /** Lower values keep more passages, and file more of them wrongly. */
 const LEAST_SCORE = 4;
 const LEAST_LEAD = 2;

@@ -22,7 +22,7 @@ export const PassageCard = memo(function PassageCard({ passage, lastRating, lock
   const { t } = useTranslation();
   const script = useScript();
   return (
-    <RaisedCard testID="passage-card" onPress={() => router.push(locked ? routes.paywall : routes.passage(passage.id))}>
+    <RaisedCard testID="passage-card" onPress={() => router.push(routes.passage(passage.id))}>
       <View>
         <View style={styles.head}>
           <HanText style={styles.title}>{passage.title[script]}</HanText>
