@@ -8,4 +8,11 @@ import { strokesStep } from './strokes/strokes-step';
 import { VOICE_STEPS } from './voices/steps';
 
 /** Every step of the build. Their order here is the order of the credits. */
-export const STEPS: readonly Step[] = [lexiconStep, glyphsStep, dictionaryStep, strokesStep, wikipediaStep, passagesStep];
+export const STEPS: readonly Step[] = [
+  lexiconStep,
+  glyphsStep,
+  dictionaryStep,
+  strokesStep,
+  wikipediaStep,
+  passagesStep,
+];

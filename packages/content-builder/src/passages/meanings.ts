@@ -26,7 +26,10 @@ function meaningOf({ senses }: Entry): string {
 export function createGlossary(entries: readonly Entry[]): (tokens: readonly Token[]) => [string, string][] {
   const byId = new Map(entries.map((entry) => [entry.id, entry]));
   const singles = entries.filter(isSingleGlyph);
-  const byGlyph = { traditional: groupBy(singles, (entry) => entry.traditional), simplified: groupBy(singles, (entry) => entry.simplified) };
+  const byGlyph = {
+    traditional: groupBy(singles, (entry) => entry.traditional),
+    simplified: groupBy(singles, (entry) => entry.simplified),
+  };
 
   function characterEntry({ simplified, traditional, pinyin }: ReturnType<typeof charactersOf>[number]) {
     const own = byGlyph.traditional.get(traditional) ?? byGlyph.simplified.get(simplified) ?? [];

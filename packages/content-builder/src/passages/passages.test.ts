@@ -1,11 +1,4 @@
-import {
-  listPassages,
-  lookUpCharacter,
-  readPassage,
-  TIERS,
-  tierPart,
-  type Passage,
-} from '@mandarin/content/passages';
+import { listPassages, lookUpCharacter, readPassage, TIERS, tierPart, type Passage } from '@mandarin/content/passages';
 import { hanGlyphs, type Script } from '@mandarin/content/text';
 import { expect, test } from 'vitest';
 import { openBuiltPack } from '../open-pack';
@@ -15,7 +8,9 @@ const pack = await openBuiltPack();
 const byTier = await Promise.all(TIERS.map((tier) => listPassages(pack, tier)));
 const passages = (await Promise.all(byTier.flat().map(({ id }) => readPassage(pack, id)))) as Passage[];
 const fromWikipedia = passages.filter(({ sourceUrl }) => sourceUrl !== null);
-const hasEveryCorpus = ['CMRC', 'DRCD'].every((name) => pack.manifest.credits.some(({ credit }) => credit.includes(name)));
+const hasEveryCorpus = ['CMRC', 'DRCD'].every((name) =>
+  pack.manifest.credits.some(({ credit }) => credit.includes(name)),
+);
 
 const textIn = (script: Script, { tokens }: Passage) => tokens.map((token) => token[script]).join('');
 const idsWhere = (isWrong: (passage: Passage) => boolean) => passages.filter(isWrong).map(({ id }) => id);

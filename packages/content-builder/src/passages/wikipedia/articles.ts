@@ -63,17 +63,16 @@ const readDrcd = (file: string): Article[] =>
 const LAST_EARLY_PAGE = 10_000;
 
 const readExtract = (file: string): Article[] =>
-  readJsonLines(file, extractSchema)
-    .map(({ id, title, text }) => ({
-      name: title,
-      // The first line repeats the title.
-      paragraphs: text
-        .split(/\n+/)
-        .slice(1)
-        .map((paragraph, index) => ({ number: index + 1, text: paragraph })),
-      runsOn: false,
-      prominent: id <= LAST_EARLY_PAGE,
-    }));
+  readJsonLines(file, extractSchema).map(({ id, title, text }) => ({
+    name: title,
+    // The first line repeats the title.
+    paragraphs: text
+      .split(/\n+/)
+      .slice(1)
+      .map((paragraph, index) => ({ number: index + 1, text: paragraph })),
+    runsOn: false,
+    prominent: id <= LAST_EARLY_PAGE,
+  }));
 
 const READERS = {
   'wikipedia-drcd': readDrcd,

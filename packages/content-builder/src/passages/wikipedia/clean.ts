@@ -85,10 +85,17 @@ const followedByStop = (...patterns: RegExp[]) => new RegExp(`(?:${anyOf(...patt
 /** They see both scripts. Each look-behind names the whole words that end in the same character. */
 const FAULTS = {
   /** Markup, formulas and other scripts. */
-  foreign: anyOf(/[^\u4e00-\u9fffA-Za-z\d〇，。、；：！？（）《》〈〉「」『』“”‘’·—－…%℃／.,\- ]/, /(?<!\d)[.,]|\.(?!\d)/),
+  foreign: anyOf(
+    /[^\u4e00-\u9fffA-Za-z\d〇，。、；：！？（）《》〈〉「」『』“”‘’·—－…%℃／.,\- ]/,
+    /(?<!\d)[.,]|\.(?!\d)/,
+  ),
   foreignPhrase: anyOf(/[A-Za-z]+ [A-Za-z]+ [A-Za-z]/, /[a-z]{9}/, /[A-Za-z]-|-[A-Za-z]/, /(?<![A-Za-z\d])[a-z]/),
   /** Subscripts and superscripts were stripped too, so Fe₂O₃ reads FeO. */
-  formula: anyOf(/(?:化[学學]|分子|[结結][构構]|通)式/, /(?:[A-Z][a-z]){2}|[A-Z][a-z][A-Z](?![a-z])/, /\d ?[ck]?m(?![a-z])/),
+  formula: anyOf(
+    /(?:化[学學]|分子|[结結][构構]|通)式/,
+    /(?:[A-Z][a-z]){2}|[A-Z][a-z][A-Z](?![a-z])/,
+    /\d ?[ck]?m(?![a-z])/,
+  ),
   emptyMarks: anyOf(/^[，。、；：）·—－%-]/, /[，、；：（《〈「『“·－][，。、；：）》〉」』”·－]/),
   /** A word that needs something after it has nothing. */
   openEnd: followedByStop(
@@ -107,7 +114,10 @@ const FAULTS = {
   ),
   /** A sentence may end in 的 only to close a 是. */
   lostNoun: /^[^是为為]*(?<!目)的。|[，、][^，、是]{2,5}(?<![目样樣])的。/,
-  pointsAway: anyOf(/如下|如上|[上下左右][图圖]|[上下][表文]|[上前]述|下列|以下[是为為的几幾列]/, /[参參详詳另请請][见見阅閱]|本文|[条條]目/),
+  pointsAway: anyOf(
+    /如下|如上|[上下左右][图圖]|[上下][表文]|[上前]述|下列|以下[是为為的几幾列]/,
+    /[参參详詳另请請][见見阅閱]|本文|[条條]目/,
+  ),
   stutter: /([是了在为為于於和])\1|(\p{Script=Han}{3,8})(?:\2|或\2[是，。])/u,
   numbered: anyOf(/^\d+[、）]|^[一二三四五]、/, /：.*：/, /^[^，]{1,6}：/),
 };

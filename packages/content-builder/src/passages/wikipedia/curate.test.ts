@@ -38,7 +38,8 @@ const VOCABULARY: Vocabulary = {
   levelOf: () => 4,
   frequencyOf: (word) => (word === '家猫' ? 5000 : null),
 };
-const BODY = '它们栖息在温暖的森林里，白天休息，到了晚上才出来觅食。每年春天是繁殖的季节，幼小的孩子要跟着母亲生活大半年才会离开。';
+const BODY =
+  '它们栖息在温暖的森林里，白天休息，到了晚上才出来觅食。每年春天是繁殖的季节，幼小的孩子要跟着母亲生活大半年才会离开。';
 
 function article(name: string, rest = BODY): Article {
   const text = `${name.replace(/ .*/, '')}（学名：）是一种小型动物。${rest}`;

@@ -43,7 +43,9 @@ export function excerptOf(paragraph: string, title: string, runsOn: boolean, lev
     .filter((start) => start.length > 1 && !LEADS_ON.test(start[start.length - 1]))
     .map((start) => ({ start, text: start.join('') }))
     .filter(({ text }) => isReadable(text, title, levelOf));
-  const easiest = maxBy(starts, ({ text }) => (text.length < SHORTEST_EASIER_START ? -Infinity : -tierOf(text, levelOf)));
+  const easiest = maxBy(starts, ({ text }) =>
+    text.length < SHORTEST_EASIER_START ? -Infinity : -tierOf(text, levelOf),
+  );
   return easiest?.start ?? [];
 }
 

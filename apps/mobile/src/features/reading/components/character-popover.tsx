@@ -61,7 +61,13 @@ export function CharacterPopover({ lookUp: { character, word }, placement, onClo
         <ScrollView contentContainerStyle={styles.content}>
           <View aria-live="polite" style={styles.head}>
             <GlossLine gloss={character} large />
-            <IconAction icon="close" color="softText" label={t('common.close')} onPress={onClose} style={styles.close} />
+            <IconAction
+              icon="close"
+              color="softText"
+              label={t('common.close')}
+              onPress={onClose}
+              style={styles.close}
+            />
           </View>
           {word && <WordRow word={word} />}
           <View style={styles.actions}>

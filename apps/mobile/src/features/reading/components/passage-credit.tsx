@@ -8,7 +8,8 @@ import { layout, space } from '@/theme';
 
 export function PassageCredit({ sourceUrl }: { sourceUrl: string | null }) {
   const { t } = useTranslation();
-  const open = (url: string) => Linking.openURL(url).catch(() => showNotice({ text: t('reading.reader.sourceFailed') }));
+  const open = (url: string) =>
+    Linking.openURL(url).catch(() => showNotice({ text: t('reading.reader.sourceFailed') }));
   return (
     <View>
       <AppText variant="caption" color="softText">

@@ -25,7 +25,9 @@ export function TrendChart({ trend }: { trend: readonly TrendPoint[] }) {
   const x = (index: number) => MARGIN.left + ((width - MARGIN.left - MARGIN.right) * index) / last;
   const y = (percent: number) => MARGIN.top + (HEIGHT - MARGIN.top - MARGIN.bottom) * (1 - percent / 100);
   const dots = trend.flatMap(({ day, comprehension }, index) =>
-    comprehension === null ? [] : [{ day, index, percent: Math.round(comprehension), x: x(index), y: y(comprehension) }],
+    comprehension === null
+      ? []
+      : [{ day, index, percent: Math.round(comprehension), x: x(index), y: y(comprehension) }],
   );
   const dates = [
     { index: 0, anchor: 'start', text: dateOf(trend[0].day) },
@@ -55,7 +57,13 @@ export function TrendChart({ trend }: { trend: readonly TrendPoint[] }) {
             </Fragment>
           ))}
           {dates.map(({ index, anchor, text }) => (
-            <SvgText key={index} {...lettering} x={x(index)} y={y(0) + LABEL_GAP + textSize.caption} textAnchor={anchor}>
+            <SvgText
+              key={index}
+              {...lettering}
+              x={x(index)}
+              y={y(0) + LABEL_GAP + textSize.caption}
+              textAnchor={anchor}
+            >
               {text}
             </SvgText>
           ))}
