@@ -80,7 +80,8 @@ export function planSpeech(tokens: readonly SpeechToken[], voice: Voice): Speech
     const said = sayPhrase(words);
     words.forEach((word, index) => {
       const syllables = said[index];
-      const leansBack = syllables[0]?.tone === 5;
+      if (syllables.length === 0) return;
+      const leansBack = syllables[0].tone === 5;
       if (index > 0 && !leansBack) add(pause(BETWEEN_WORDS_MS));
       if (plan.timings.at(-1)?.tokenIndex !== word.tokenIndex) {
         plan.timings.push({ tokenIndex: word.tokenIndex, ms: plan.durationMs + LEAD_IN_MS });

@@ -13,10 +13,11 @@ export interface Syllable {
 
 const NUMERALS = '〇零一二三四五六七八九十';
 /** 一 keeps its first tone in ordinals, among other digits, and in dates. */
-const KEEPS_YI_AFTER = new Set(`第${NUMERALS}`);
+const KEEPS_YI_AFTER = new Set('第十零〇');
 const KEEPS_YI_BEFORE = new Set(`月号${NUMERALS}`);
 /** And where it closes a word inside a longer one: 统一体, 唯一性, 星期一早上. */
 const YI_ENDS_WORD_AFTER = new Set('统唯惟单划专初周期之');
+const DECIMAL = new RegExp(`^一点[${NUMERALS}]+$`);
 
 export const isErhua = ({ letters, tone }: Syllable): boolean => letters === 'r' && tone === 5;
 
@@ -38,7 +39,7 @@ function toneOfYi(word: Syllable[], index: number, previous: Syllable | undefine
   const endsWord = index > 0 && (index === word.length - 1 || YI_ENDS_WORD_AFTER.has(word[index - 1].glyph));
   const isDigit = KEEPS_YI_AFTER.has(previous?.glyph ?? '') || KEEPS_YI_BEFORE.has(next.glyph);
   const isDayOfMonth = previous?.glyph === '月' && next.glyph === '日';
-  const isDecimal = next.glyph === '点' && NUMERALS.includes(word[index + 2]?.glyph || '?');
+  const isDecimal = DECIMAL.test(word.map(({ glyph }) => glyph).join(''));
   if (endsWord || isDigit || isDayOfMonth || isDecimal) return 1;
   // The neutral 个 of 一个 is a fourth tone underneath.
   return next.tone === 4 || next.tone === 5 ? 2 : 4;
