@@ -5,6 +5,7 @@ import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
+import { PlayButton } from '@/features/audio/components/play-button';
 import { AddToPackButton } from '@/features/packs/components/add-to-pack-button';
 import { StrokeOrder } from '@/features/strokes/components/stroke-order';
 import { useLearnedIds } from '@/features/study/queries';
@@ -22,6 +23,7 @@ export function CharacterHero({ info }: { info: GlyphInfo }) {
         glyph={info.glyph}
         actions={
           <>
+            <PlayButton speech={{ simplified: info.glyph, pinyin: reading.pinyin }} />
             <AddToPackButton glyphs={[info.glyph]} style={styles.add} />
           </>
         }

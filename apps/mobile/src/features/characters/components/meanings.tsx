@@ -6,13 +6,22 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
+import { PlayButton } from '@/features/audio/components/play-button';
 import { MoreButton } from '@/features/links/components/more-button';
 import { useScript } from '@/hooks/use-script';
 import { space } from '@/theme';
 
 const FIRST_MEANINGS = 4;
 
-function Reading({ reading, showsAll }: { reading: GlyphReading; showsAll: boolean }) {
+interface ReadingProps {
+  glyph: string;
+  reading: GlyphReading;
+  showsAll: boolean;
+  /** The button beside the glyph is enough for a sole reading. */
+  isPlayable: boolean;
+}
+
+function Reading({ glyph, reading, showsAll, isPlayable }: ReadingProps) {
   const { t } = useTranslation();
   const script = useScript();
   const { pinyin, meanings, measureWords, taiwanPinyin } = reading;
@@ -35,6 +44,12 @@ function Reading({ reading, showsAll }: { reading: GlyphReading; showsAll: boole
           </AppText>
         )}
       </View>
+      {isPlayable && (
+        <PlayButton
+          speech={{ simplified: glyph, pinyin }}
+          label={t('audio.playText', { text: markedPinyin(pinyin) })}
+        />
+      )}
     </View>
   );
 }
@@ -63,7 +78,13 @@ export function Meanings({ info }: { info: GlyphInfo }) {
       }
     >
       {readings.map((reading) => (
-        <Reading key={reading.pinyin} reading={reading} showsAll={showsAll} />
+        <Reading
+          key={reading.pinyin}
+          glyph={info.glyph}
+          isPlayable={readings.length > 1}
+          reading={reading}
+          showsAll={showsAll}
+        />
       ))}
     </RaisedCard>
   );

@@ -7,6 +7,8 @@ import { AppText } from '@/components/app-text';
 import { ExerciseBar } from '@/components/exercise-bar';
 import { RaisedButton } from '@/components/raised-button';
 import { Screen } from '@/components/screen';
+import { PassagePlayer } from '@/features/audio/components/passage-player';
+import { usePassageAudio } from '@/features/audio/use-passage-audio';
 import { lightTap } from '@/lib/haptics';
 import { goBack } from '@/lib/routes';
 import { space } from '@/theme';
@@ -21,6 +23,7 @@ export function Reader({ passage }: { passage: Passage }) {
   const { t } = useTranslation();
   const { areaRef, scrollProps, percentSeen, selection, select, dismiss, reveal } = useReaderView();
   const [translated, setTranslated] = useState(false);
+  const audio = usePassageAudio(passage.tokens);
   const tapped = useRef<Place[]>([]);
   const lookUp = selection && lookUpPlace(passage, selection.place);
 
@@ -51,18 +54,21 @@ export function Reader({ passage }: { passage: Passage }) {
     />
   );
   const footer = (
-    <View style={styles.actions}>
-      {passage.translations.length > 0 && (
-        <RaisedButton
-          kind="plain"
-          iconOnly
-          icon={translated ? 'translate-off' : 'translate'}
-          label={t(translated ? 'reading.reader.hideTranslation' : 'reading.reader.showTranslation')}
-          onPress={toggleTranslation}
-        />
-      )}
-      <RaisedButton label={t('reading.reader.finish')} onPress={finish} style={styles.fill} />
-    </View>
+    <>
+      <PassagePlayer audio={audio} />
+      <View style={styles.actions}>
+        {passage.translations.length > 0 && (
+          <RaisedButton
+            kind="plain"
+            iconOnly
+            icon={translated ? 'translate-off' : 'translate'}
+            label={t(translated ? 'reading.reader.hideTranslation' : 'reading.reader.showTranslation')}
+            onPress={toggleTranslation}
+          />
+        )}
+        <RaisedButton label={t('reading.reader.finish')} onPress={finish} style={styles.fill} />
+      </View>
+    </>
   );
   return (
     <Screen scrolls={false} bar={bar} footer={footer}>
@@ -71,7 +77,7 @@ export function Reader({ passage }: { passage: Passage }) {
           <Pressable accessible={false} tabIndex={-1} onPress={dismiss} style={styles.page}>
             <PassageText
               passage={passage}
-              spokenToken={null}
+              spokenToken={audio.spokenToken}
               translated={translated}
               selected={selection?.place ?? null}
               onTap={tap}
@@ -80,6 +86,11 @@ export function Reader({ passage }: { passage: Passage }) {
             <AppText variant="small" color="softText">
               {t('reading.reader.hint')}
             </AppText>
+            {!audio.isUnavailable && (
+              <AppText variant="caption" color="softText">
+                {t('audio.assembled')}
+              </AppText>
+            )}
             <PassageCredit sourceUrl={passage.sourceUrl} />
           </Pressable>
         </ScrollView>
