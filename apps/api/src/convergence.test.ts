@@ -8,7 +8,7 @@ import { newCredentials } from './test-support/api-user';
 import { ENGINES } from './test-support/databases';
 import { byKey, Device } from './test-support/device';
 import { FAULTS, Network } from './test-support/network';
-import { useStandIn, type StandIn } from './test-support/stand-in';
+import { standInOn, type StandIn } from './test-support/stand-in';
 
 /** Every device studies these, and none drops them. */
 const SHARED = [...'好学水火'];
@@ -104,7 +104,7 @@ class Learner {
 }
 
 describe.each(ENGINES)('three devices on $engine', ({ open }) => {
-  const api = useStandIn(open);
+  const api = standInOn(open);
 
   async function converges(skews: number[], steps: Step[]): Promise<void> {
     const clock = (skewMs: number) => () => api.services.now().getTime() + skewMs;

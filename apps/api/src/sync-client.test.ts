@@ -8,9 +8,9 @@ import { newCredentials, reviewLogs } from './test-support/api-user';
 import { openPglite } from './test-support/databases';
 import { Device } from './test-support/device';
 import { Network } from './test-support/network';
-import { useStandIn } from './test-support/stand-in';
+import { standInOn } from './test-support/stand-in';
 
-const api = useStandIn(openPglite);
+const api = standInOn(openPglite);
 
 const newDevice = (choices?: Partial<OnboardingChoices>, skewMs = 0) =>
   Device.onboarded(new Network(api.send), () => api.services.now().getTime() + skewMs, choices);

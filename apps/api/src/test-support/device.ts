@@ -4,8 +4,7 @@ import { newProfile, type OnboardingChoices } from '@mandarin/study/profile';
 import { cardId, READING_PACK_ID, recordKey, type Grade, type StudyRecord } from '@mandarin/study/records';
 import { gradeCard, newCard } from '@mandarin/study/review';
 import { memoryKeyValue, openStudyStore, type StudyStore } from '@mandarin/study/store';
-import { openSyncClient, type Connection, type Credentials, type HeldTokens, type Kept } from '@mandarin/study/sync';
-import type { Link, SyncClient } from '@mandarin/study/sync';
+import { openSyncClient, type Connection, type Credentials, type HeldTokens, type Kept, type WayIn , Link, SyncClient } from '@mandarin/study/sync';
 
 const CHOICES: OnboardingChoices = { script: 'simplified', startLevel: 1, dailyGoal: 20, timezone: 'UTC' };
 
@@ -49,7 +48,7 @@ export class Device<Line extends Connection = Connection> {
   }
 
   /** Resolves when the sync that follows is over too. */
-  async enter(way: 'sign-in' | 'sign-up', credentials: Credentials): Promise<void> {
+  async enter(way: WayIn, credentials: Credentials): Promise<void> {
     await this.client.enter(way, credentials);
     await this.idle();
   }

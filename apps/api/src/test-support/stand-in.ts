@@ -16,7 +16,7 @@ export interface StandIn {
 }
 
 /** The real API, in this process, on a database that lasts for the enclosing `describe`. */
-export function useStandIn(open: () => Promise<OpenDatabase>): StandIn {
+export function standInOn(open: () => Promise<OpenDatabase>): StandIn {
   let database: OpenDatabase;
   let services: Services;
   let now = Date.UTC(2027, 0, 1);

@@ -11,6 +11,8 @@ import { watchStore } from './watch-store';
 /** An export may hold years of logs, and comes as one reply. */
 const EXPORT_TIMEOUT_MS = 120_000;
 
+export type WayIn = 'sign-in' | 'sign-up';
+
 export type SyncFault = 'unreachable' | 'refused' | 'storage';
 
 export interface SyncState {
@@ -35,7 +37,7 @@ export interface SyncClient {
   state(): SyncState;
   subscribe(listener: () => void): () => void;
   /** Resolves with null once signed in. A refusal changes nothing here. The first sync follows in the background. */
-  enter(way: 'sign-in' | 'sign-up', credentials: Credentials): Promise<HeldSignIn | null>;
+  enter(way: WayIn, credentials: Credentials): Promise<HeldSignIn | null>;
   /** Does nothing for a guest. The outcome shows in `state`, so this never rejects. */
   sync(): Promise<void>;
   /** Takes effect here at once, and tells the server in the background. The records stay. */

@@ -4,7 +4,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { accounts, attempts, sessions } from '../../db/schema';
 import { bearer, newCredentials, post, signUp } from '../../test-support/api-user';
 import { ENGINES } from '../../test-support/databases';
-import { FROM, useStandIn } from '../../test-support/stand-in';
+import { FROM, standInOn } from '../../test-support/stand-in';
 import { hashPassword, isPassword, PASSWORD_COST } from './passwords';
 import { loadTokenKey } from './tokens';
 
@@ -19,7 +19,7 @@ it('salts a password, and takes it however its letters were composed', async () 
 });
 
 describe.each(ENGINES)('accounts on $engine', ({ open }) => {
-  const api = useStandIn(open);
+  const api = standInOn(open);
   const { send } = api;
   const signIn = (credentials: unknown, from?: string) =>
     post(send, '/auth/sign-in', credentials, from ? { [FROM]: from } : {});

@@ -5,15 +5,14 @@ import { PAGE_LIMIT } from '@mandarin/study/sync';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { records, sessions } from '../../db/schema';
-import { bearer, idsOf, newCredentials, post, pullAll, reviewLog, reviewLogs } from '../../test-support/api-user';
-import { signUp, syncPage } from '../../test-support/api-user';
+import { bearer, idsOf, newCredentials, post, pullAll, reviewLog, reviewLogs , signUp, syncPage } from '../../test-support/api-user';
 import { ENGINES } from '../../test-support/databases';
-import { useStandIn } from '../../test-support/stand-in';
+import { standInOn } from '../../test-support/stand-in';
 
 const pack = (name: string, updatedAt: number): Pack => ({ type: 'pack', id: 'food', name, updatedAt, deleted: false });
 
 describe.each(ENGINES)('records on $engine', ({ open }) => {
-  const api = useStandIn(open);
+  const api = standInOn(open);
   const { send } = api;
 
   it('returns what others changed, and not what was just sent', async () => {
