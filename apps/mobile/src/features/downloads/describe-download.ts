@@ -15,3 +15,5 @@ export function nextStep({ status, received }: PartsDownload) {
   if (status === 'failed') return 'retry';
   return received > 0 ? 'resume' : 'download';
 }
+
+export const STEP_ICONS = { download: 'download', resume: 'download', pause: 'pause', retry: 'refresh' } as const;

@@ -5,7 +5,7 @@ import { AppText } from '@/components/app-text';
 import { RaisedButton } from '@/components/raised-button';
 import { StatePanel } from '@/components/state-panel';
 import { space } from '@/theme';
-import { describeSize, nextStep } from '../describe-download';
+import { describeSize, nextStep, STEP_ICONS } from '../describe-download';
 import { usePartsDownload } from '../use-parts';
 import { DownloadStatus } from './download-status';
 
@@ -36,7 +36,7 @@ export function DownloadGate({ parts, what, inCard, children }: DownloadGateProp
       <DownloadStatus what={what} download={download} centered={!inCard} />
       <RaisedButton
         kind={inCard || step === 'pause' ? 'plain' : 'primary'}
-        icon={step === 'pause' ? 'pause' : 'download'}
+        icon={STEP_ICONS[step]}
         label={t(`downloads.step.${step}`)}
         onPress={step === 'pause' ? download.pause : download.start}
       />
