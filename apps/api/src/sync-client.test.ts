@@ -247,7 +247,7 @@ describe('leaving', () => {
     await phone.client.sync();
     await phone.client.deleteAccount();
     await expect(onServer()).rejects.toThrow('The email or password is wrong.');
-    expect(phone.client.state()).toMatchObject({ status: 'guest', email: null });
+    expect(phone.client.state()).toMatchObject({ status: 'guest', email: '' });
     expect(phone.store.snapshot().profile?.accountId).toBeNull();
 
     await phone.enter('sign-up', newCredentials());

@@ -4,7 +4,16 @@ import { newProfile, type OnboardingChoices } from '@mandarin/study/profile';
 import { cardId, READING_PACK_ID, recordKey, type Grade, type StudyRecord } from '@mandarin/study/records';
 import { gradeCard, newCard } from '@mandarin/study/review';
 import { memoryKeyValue, openStudyStore, type StudyStore } from '@mandarin/study/store';
-import { openSyncClient, type Connection, type Credentials, type HeldTokens, type Kept, type WayIn , Link, SyncClient } from '@mandarin/study/sync';
+import {
+  openSyncClient,
+  type Connection,
+  type Credentials,
+  type HeldTokens,
+  type Kept,
+  type WayIn,
+  Link,
+  SyncClient,
+} from '@mandarin/study/sync';
 
 const CHOICES: OnboardingChoices = { script: 'simplified', startLevel: 1, dailyGoal: 20, timezone: 'UTC' };
 

@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
+import { SyncTriggers } from '@/features/account/components/sync-triggers';
 import { PlanChecker } from '@/features/billing/components/plan-checker';
+import { DownloadResumer } from '@/features/downloads/components/download-resumer';
 import { Onboarding } from '@/features/onboarding/components/onboarding';
 import { ContentGate } from '@/features/shell/components/content-gate';
 import { SoleWindowGate } from '@/features/shell/components/sole-window-gate';
@@ -13,6 +15,8 @@ export default function AppLayout() {
       <ContentGate>
         <StudyGate onboarding={<Onboarding />}>
           <PlanChecker />
+          <SyncTriggers />
+          <DownloadResumer />
           <Stack screenOptions={{ headerShown: false }} />
         </StudyGate>
       </ContentGate>

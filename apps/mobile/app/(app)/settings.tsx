@@ -4,8 +4,10 @@ import { LinkRow } from '@/components/link-row';
 import { RaisedCard } from '@/components/raised-card';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
+import { AccountRow } from '@/features/account/components/account-row';
 import { VoiceRow } from '@/features/audio/components/voice-row';
 import { PlanRow } from '@/features/billing/components/plan-row';
+import { DownloadsRow } from '@/features/downloads/components/downloads-row';
 import { DataSettings } from '@/features/settings/components/data-settings';
 import { StudySettings } from '@/features/settings/components/study-settings';
 import { ZoneSettings } from '@/features/settings/components/zone-settings';
@@ -19,6 +21,10 @@ export default function SettingsRoute() {
       <RaisedCard>
         <VoiceRow />
         <PlanRow />
+      </RaisedCard>
+      <RaisedCard>
+        <AccountRow />
+        <DownloadsRow />
       </RaisedCard>
       <ZoneSettings />
       <DataSettings />

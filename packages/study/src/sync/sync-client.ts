@@ -17,8 +17,8 @@ export type SyncFault = 'unreachable' | 'refused' | 'storage';
 
 export interface SyncState {
   status: 'guest' | 'signed-in' | 'sign-in-again';
-  /** Whose records this device holds, after a sign-out too. */
-  email: string | null;
+  /** Whose records this device holds, after a sign-out too. Empty if they are a guest's. */
+  email: string;
   lastSyncedAt: number | null;
   isSyncing: boolean;
   /** Why the last sync failed. */
@@ -76,12 +76,12 @@ export async function openSyncClient(options: SyncOptions): Promise<SyncClient> 
   const listeners = new Set<() => void>();
   let link = await keptLink.read();
   let active: Active | null = null;
-  let state: SyncState = { status: 'guest', email: null, lastSyncedAt: null, isSyncing: false, fault: null };
+  let state: SyncState = { status: 'guest', email: '', lastSyncedAt: null, isSyncing: false, fault: null };
 
   function publish(change: Partial<SyncState> = {}): void {
     const withoutSession = link && !link.isSignedOut ? 'sign-in-again' : 'guest';
     const status = active ? 'signed-in' : withoutSession;
-    state = { ...state, ...change, status, email: link?.email ?? null, lastSyncedAt: link?.lastSyncedAt ?? null };
+    state = { ...state, ...change, status, email: link?.email ?? '', lastSyncedAt: link?.lastSyncedAt ?? null };
     for (const listener of [...listeners]) listener();
   }
 

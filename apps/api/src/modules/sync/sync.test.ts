@@ -5,7 +5,17 @@ import { PAGE_LIMIT } from '@mandarin/study/sync';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { records, sessions } from '../../db/schema';
-import { bearer, idsOf, newCredentials, post, pullAll, reviewLog, reviewLogs , signUp, syncPage } from '../../test-support/api-user';
+import {
+  bearer,
+  idsOf,
+  newCredentials,
+  post,
+  pullAll,
+  reviewLog,
+  reviewLogs,
+  signUp,
+  syncPage,
+} from '../../test-support/api-user';
 import { ENGINES } from '../../test-support/databases';
 import { standInOn } from '../../test-support/stand-in';
 

@@ -8,7 +8,10 @@ import { getSyncClient } from './client';
 /** Returns at once. What comes of it shows in `useSyncState`. */
 export function syncNow(): void {
   // Storage that can't be read has its own screen, and the next trigger tries again.
-  getSyncClient().then((client) => client.sync(), () => undefined);
+  getSyncClient().then(
+    (client) => client.sync(),
+    () => undefined,
+  );
 }
 
 /** A server on the embedded database starts it on first use, which can happen while the learner types. */

@@ -1,5 +1,4 @@
 import { TIERS, tierPart } from '@mandarin/content/passages';
-import { sentencesPart } from '@mandarin/content/sentences';
 import { VOICE_STYLES, voicePart } from '@mandarin/content/speech';
 import type { Lockable } from '@mandarin/study/entitlement';
 import { LEVELS } from '@mandarin/study/records';
@@ -21,7 +20,7 @@ export function useDownloadGroups(): { title: string; items: Downloadable[] }[] 
     items: items.filter(({ part }) => parts[part]?.bundled === false),
   });
   const sentences = LEVELS.map((level) => ({
-    part: sentencesPart(level),
+    part: `sentences-${level}`,
     title: t('common.level', { level }),
     content: { level },
   }));

@@ -1,6 +1,7 @@
 import { readBackup, writeBackup } from '@mandarin/study/backup';
 import { dayOf } from '@mandarin/study/days';
 import { router } from 'expo-router';
+import { forgetAccount } from '@/features/account/actions';
 import { getStudyStore } from '@/features/study/store';
 import { deviceZone } from '@/lib/device-zone';
 import { queryClient } from '@/lib/query-client';
@@ -26,6 +27,7 @@ export async function importRecords(): Promise<number | null> {
 
 /** Leads to Onboarding, and from there to Home. */
 export async function resetApp(): Promise<void> {
+  await forgetAccount();
   await getStudyStore().reset();
   router.dismissTo(routes.home);
   queryClient.removeQueries({

@@ -19,7 +19,9 @@ export function AccountRow() {
   }
   if (state?.status === 'sign-in-again') {
     const warning = <Icon name="alert-circle-outline" color="danger" />;
-    return <LinkRow title={t('account.signInAgain')} detail={t('account.syncPaused')} leading={warning} onPress={open} />;
+    return (
+      <LinkRow title={t('account.signInAgain')} detail={t('account.syncPaused')} leading={warning} onPress={open} />
+    );
   }
   return <LinkRow title={t('account.signInOrCreate')} detail={t('account.benefit')} onPress={open} />;
 }

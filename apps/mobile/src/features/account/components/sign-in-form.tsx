@@ -2,13 +2,13 @@ import { PASSWORD_LENGTH } from '@mandarin/study/sync';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { AppText } from '@/components/app-text';
 import { ChoicePills } from '@/components/choice-pills';
 import { ErrorText } from '@/components/error-text';
-import { RaisedButton } from '@/components/raised-button';
-import { TextField } from '@/components/text-field';
-import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
+import { RaisedButton } from '@/components/raised-button';
 import { Tappable } from '@/components/tappable';
+import { TextField } from '@/components/text-field';
 import { layout, space } from '@/theme';
 import { wakeServer } from '../actions';
 import { describeFailure } from '../describe-failure';
@@ -17,9 +17,9 @@ import { ReplaceProgressSheet } from './replace-progress-sheet';
 
 const WAYS = ['sign-in', 'sign-up'] as const;
 
-export function SignInForm({ knownEmail }: { knownEmail?: string | null }) {
+export function SignInForm({ knownEmail = '' }: { knownEmail?: string }) {
   const { t } = useTranslation();
-  const form = useSignInForm(knownEmail ?? '');
+  const form = useSignInForm(knownEmail);
   const [showsPassword, setShowsPassword] = useState(false);
   const passwordField = useRef<TextInput>(null);
   const isNew = form.way === 'sign-up';

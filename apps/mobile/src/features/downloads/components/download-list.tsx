@@ -15,8 +15,11 @@ function DownloadAllButton({ parts }: { parts: readonly string[] }) {
   const { t } = useTranslation();
   const { status, bytes, received, start, pause } = usePartsDownload(parts);
   if (status === 'present') return null;
-  if (status === 'running') return <RaisedButton kind="plain" icon="pause" label={t('downloads.pauseAll')} onPress={pause} />;
-  return <RaisedButton icon="download" label={t('downloads.all', { size: megabytes(bytes - received) })} onPress={start} />;
+  if (status === 'running')
+    return <RaisedButton kind="plain" icon="pause" label={t('downloads.pauseAll')} onPress={pause} />;
+  return (
+    <RaisedButton icon="download" label={t('downloads.all', { size: megabytes(bytes - received) })} onPress={start} />
+  );
 }
 
 export function DownloadList() {

@@ -10,6 +10,7 @@ import { ErrorText } from '@/components/error-text';
 import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
 import { Screen } from '@/components/screen';
+import { ReturningLearnerRow } from '@/features/account/components/returning-learner-row';
 import { DailyGoalField } from '@/features/settings/components/daily-goal-field';
 import { ImportRow } from '@/features/settings/components/import-row';
 import { ScriptChoice } from '@/features/settings/components/script-choice';
@@ -56,6 +57,7 @@ export function Onboarding() {
           onSubmitEditing={start}
         />
         <RaisedCard>
+          <ReturningLearnerRow />
           <ImportRow title={t('onboarding.restore')} detail={t('onboarding.restoreDetail')} />
         </RaisedCard>
       </View>
