@@ -15,4 +15,5 @@ export const STEPS: readonly Step[] = [
   strokesStep,
   wikipediaStep,
   passagesStep,
+  ...VOICE_STEPS,
 ];

@@ -1,4 +1,16 @@
 import type { Step } from '../pipeline/step';
+import { chenWangStep } from './chen-wang-step';
+import { gcinStep } from './gcin-step';
 import { voicesStep } from './voices-step';
+import { yaLiStep } from './ya-li-step';
+import { yueTanFirstStep } from './yue-tan-first-step';
+import { yueTanSecondStep } from './yue-tan-second-step';
 
-export const VOICE_STEPS: readonly Step[] = [...(voicesStep.needs ?? []), voicesStep];
+export const VOICE_STEPS: readonly Step[] = [
+  chenWangStep,
+  yaLiStep,
+  gcinStep,
+  yueTanFirstStep,
+  yueTanSecondStep,
+  voicesStep,
+];

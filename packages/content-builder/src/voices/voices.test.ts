@@ -52,7 +52,9 @@ describe.each(VOICE_STYLES)('style %i', (style) => {
     expect(Math.abs(durationMs(sound) - plan.durationMs)).toBeLessThan(50);
 
     const curve = loudnessCurve(sound, WINDOW_MS);
-    const onsets = curve.flatMap((loudness, at) => (loudness > AUDIBLE && curve[at - 1] <= AUDIBLE ? at * WINDOW_MS : []));
+    const onsets = curve.flatMap((loudness, at) =>
+      loudness > AUDIBLE && curve[at - 1] <= AUDIBLE ? at * WINDOW_MS : [],
+    );
     let elapsed = 0;
     const pauses = plan.segments.flatMap(({ frames, mp3 }) => {
       const from = elapsed;
