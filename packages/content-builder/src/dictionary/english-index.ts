@@ -1,4 +1,4 @@
-import type { Entry } from '@mandarin/content/dictionary';
+import { packRanks, type Entry } from '@mandarin/content/dictionary';
 import { skeletonOf, type Marker } from '@mandarin/content/search';
 import { groupBy, uniqueBy } from '../collections';
 import type { EnglishData } from './english-data';
@@ -18,6 +18,9 @@ export type TranslationCounts = ReadonlyMap<string, ReadonlyMap<string, number>>
 /** Whole senses of unheard-of words stay ahead of mentions only while there are this few whole senses before them. */
 const OBSCURE = { fromRank: 80_000, leadingRows: 3 };
 const BORROWED = { rows: 5, penalty: 1.2 };
+const LONGEST_LIST = 2000;
+/** A phrase that only rarer words have takes no room here: it is found by the words in it. */
+const PHRASE_REACH = 50_000;
 const MARKER_BONUS = 2;
 const SKELETONS = { terms: 25_000, perKey: 12 };
 
@@ -85,6 +88,7 @@ function listsOf(matches: readonly Match[]) {
 export function englishTables(ranked: readonly Entry[], english: EnglishData, counts: TranslationCounts) {
   const byTerm = matchesByTerm(ranked, english, counts);
   const plain = [...byTerm]
+    .filter(([term, [commonest]]) => !term.includes(' ') || commonest.rank <= PHRASE_REACH)
     .map(([term, matches]) => ({ term, ...listsOf([...matches, ...borrowedFromBases(term, byTerm, english)]) }))
     .sort((a, b) => b.score - a.score);
   const marked = [...byTerm]
@@ -92,18 +96,18 @@ export function englishTables(ranked: readonly Entry[], english: EnglishData, co
     .filter(([term]) => !byTerm.has(term))
     .map(([term, matches]) => ({ term, ...listsOf(matches) }));
 
-  const json = (matches: Match[]) => (matches.length ? JSON.stringify(matches.map(({ rank }) => rank)) : null);
+  const packed = (matches: Match[]) => packRanks(matches.slice(0, LONGEST_LIST).map(({ rank }) => rank));
   const words = plain.map(({ term }) => term).filter((term) => /^[a-z]{4,}$/.test(term));
   return {
     english: [...plain, ...marked].map(({ term, senses, mentions }, at) => [
       term,
       at + 1,
-      json(senses),
-      json(mentions),
+      packed(senses),
+      packed(mentions),
     ]),
     skeleton: [...groupBy(words.slice(0, SKELETONS.terms), skeletonOf)].map(([key, terms]) => [
       key,
-      JSON.stringify(terms.slice(0, SKELETONS.perKey)),
+      terms.slice(0, SKELETONS.perKey).join(' '),
     ]),
   };
 }

@@ -1,4 +1,4 @@
-import type { Entry } from '@mandarin/content/dictionary';
+import { packRanks, type Entry } from '@mandarin/content/dictionary';
 import { readingKey } from '@mandarin/content/search';
 import { uniqueBy } from '../collections';
 import type { Glyphs } from '../lexicon/glyphs-step';
@@ -91,7 +91,7 @@ export function readingTables(ranked: readonly Entry[], glyphs: Glyphs) {
   });
   const initials = [...ranksByKey(ranked.slice(0, INITIALS.reach), initialsOf)].map(([key, ranks]) => [
     key,
-    JSON.stringify(ranks.slice(0, INITIALS.perKey)),
+    packRanks(ranks.slice(0, INITIALS.perKey)),
   ]);
   return { reading, initials };
 }

@@ -1,4 +1,4 @@
-import { spellingKey, type Entry } from '@mandarin/content/dictionary';
+import { packRanks, spellingKey, type Entry } from '@mandarin/content/dictionary';
 import { hanGlyphs } from '@mandarin/content/text';
 import { groupBy } from '../collections';
 import type { Glyphs } from '../lexicon/glyphs-step';
@@ -24,6 +24,6 @@ export function spellingTables(ranked: readonly Entry[], simplified: ReadonlyMap
   const glyphs = ranksByKey(ranked, (entry) => hanGlyphs(keysOf(entry).join('')));
   return {
     spelling: [...words].flatMap(([key, ranks]) => ranks.map((rank) => [key, rank])),
-    glyph: [...glyphs].map(([key, ranks]) => [key, ranks.length, JSON.stringify(ranks)]),
+    glyph: [...glyphs].map(([key, ranks]) => [key, packRanks(ranks)]),
   };
 }

@@ -1,4 +1,6 @@
 import type { ContentPack } from '../pack';
+import { toneless } from '../pinyin';
+import { isHan } from '../text';
 import { parseEntryId, type Entry, type WordReference } from './entry';
 import { entriesByRank, openDictionary } from './open-dictionary';
 import { entriesKeyedAs, ranksContaining } from './spellings';
@@ -20,17 +22,38 @@ export async function entriesSpelled(pack: ContentPack, spelling: string): Promi
   return found.map(({ entry }) => entry).filter((entry) => [entry.simplified, entry.traditional].includes(spelling));
 }
 
+/** Narrows the candidates by each test in turn, and passes over a test that would leave none. */
+const narrowed = (candidates: Entry[], tests: readonly ((entry: Entry) => boolean)[]) =>
+  tests.reduce((left, test) => (left.some(test) ? left.filter(test) : left), candidates);
+
 /** The entry that each reference points at, in their order. One that points at nothing is left out. */
 export async function referredEntries(pack: ContentPack, references: readonly WordReference[]): Promise<Entry[]> {
   const spellings = references.map(({ simplified }) => simplified);
   const entries = (await entriesKeyedAs(await openDictionary(pack), spellings)).map(({ entry }) => entry);
-  const referred = references.flatMap(({ simplified, traditional, pinyin }) => {
-    const spelled = entries.filter((entry) => entry.simplified === simplified);
-    const read = spelled.filter((entry) => entry.pinyin.toLowerCase() === pinyin?.toLowerCase());
-    const candidates = read.length ? read : spelled;
-    return candidates.find((entry) => entry.traditional === traditional) ?? candidates.at(0) ?? [];
-  });
+  const referred = references.flatMap(({ simplified, traditional, pinyin }) =>
+    narrowed(
+      entries.filter((entry) => entry.simplified === simplified),
+      [
+        (entry) => entry.traditional === traditional,
+        // The 发 of 头发 is neutral there, and fà in the dictionary.
+        (entry) => toneless(entry.pinyin) === toneless(pinyin ?? ''),
+        (entry) => entry.pinyin.toLowerCase() === pinyin?.toLowerCase(),
+      ],
+    ).slice(0, 1),
+  );
   return [...new Set(referred)];
+}
+
+/** The characters of a word, each with the form and the reading that it has there. */
+export function charactersOf(word: Entry): WordReference[] {
+  const [simplified, traditional, syllables] = [[...word.simplified], [...word.traditional], word.pinyin.split(' ')];
+  return simplified
+    .map((glyph, at) => ({
+      simplified: glyph,
+      traditional: traditional[at],
+      pinyin: syllables.length === simplified.length ? syllables[at] : null,
+    }))
+    .filter((character) => isHan(character.simplified));
 }
 
 /** The commonest longer words that contain a glyph or a word of either script. */

@@ -1,6 +1,7 @@
 import { oncePerPack, type ContentDatabase, type SqlValue } from '../pack';
 import type { Entry } from './entry';
-import { DICTIONARY_PART, fromEntryRecord, type EntryRecord, type WordLists } from './schema';
+import { fromEntryRecord, type EntryRecord } from './entry-record';
+import { DICTIONARY_PART, type WordLists } from './schema';
 
 export interface Dictionary {
   database: ContentDatabase;

@@ -1,5 +1,3 @@
-import { entryId, type Entry } from './entry';
-
 export const DICTIONARY_PART = 'dictionary';
 
 /** The entries up to this rank are everyday words: about the HSK lists and as many more. */
@@ -7,15 +5,15 @@ export const EVERYDAY_RANK = 16_000;
 
 /*
  * An entry's rank is its place among all entries, the commonest first, and is what every index holds. So "best first"
- * is an index's own order, and a query can stop after one page. A list of ranks is a JSON array.
+ * is an index's own order, and a query can stop after one page. Lists of ranks are packed as in ranks.ts.
  */
 export const DICTIONARY_SCHEMA = `
   CREATE TABLE entry (
     rank INTEGER PRIMARY KEY, simplified TEXT, traditional TEXT, pinyin TEXT, senses TEXT,
-    level INTEGER, frequency INTEGER, source INTEGER, extras TEXT
+    level INTEGER, frequency INTEGER, source INTEGER, classes TEXT, extras TEXT
   );
   CREATE TABLE spelling (key TEXT, rank INTEGER, PRIMARY KEY (key, rank)) WITHOUT ROWID;
-  CREATE TABLE glyph (key TEXT PRIMARY KEY, words INTEGER, ranks TEXT);
+  CREATE TABLE glyph (key TEXT PRIMARY KEY, ranks TEXT) WITHOUT ROWID;
   CREATE TABLE reading (
     letters TEXT, shape TEXT, rank INTEGER, handicap INTEGER, PRIMARY KEY (letters, shape, rank, handicap)
   ) WITHOUT ROWID;
@@ -34,61 +32,6 @@ export interface WordLists {
   usSpellings: [string, string][];
   /** Each irregular English form with its base forms. */
   irregularForms: [string, string[]][];
-}
-
-export interface EntryRecord {
-  rank: number;
-  simplified: string;
-  /** Null where it is the simplified spelling. */
-  traditional: string | null;
-  pinyin: string;
-  senses: string;
-  level: number | null;
-  frequency: number;
-  source: number;
-  extras: string | null;
-}
-
-const SOURCES: readonly Entry['source'][] = ['cedict', 'wiktionary', 'unihan'];
-const SENSE_SEPARATOR = '\n';
-
-export function toEntryRecord(entry: Entry, rank: number): EntryRecord {
-  const { measureWords, variantOf, seeAlso, taiwanPinyin, otherPinyin } = entry;
-  const extras = Object.entries({ measureWords, variantOf, seeAlso, taiwanPinyin, otherPinyin }).filter(
-    ([, value]) => value?.length,
-  );
-  return {
-    rank,
-    simplified: entry.simplified,
-    traditional: entry.traditional === entry.simplified ? null : entry.traditional,
-    pinyin: entry.pinyin,
-    senses: entry.senses.join(SENSE_SEPARATOR),
-    level: entry.hskLevel,
-    frequency: Math.round(entry.frequency),
-    source: SOURCES.indexOf(entry.source),
-    extras: extras.length ? JSON.stringify(Object.fromEntries(extras)) : null,
-  };
-}
-
-export function fromEntryRecord(record: EntryRecord): Entry {
-  const { simplified, pinyin } = record;
-  const traditional = record.traditional ?? simplified;
-  return {
-    id: entryId({ simplified, traditional, pinyin }),
-    simplified,
-    traditional,
-    pinyin,
-    senses: record.senses ? record.senses.split(SENSE_SEPARATOR) : [],
-    measureWords: [],
-    variantOf: [],
-    seeAlso: [],
-    taiwanPinyin: null,
-    otherPinyin: [],
-    hskLevel: record.level,
-    frequency: record.frequency,
-    source: SOURCES[record.source],
-    ...(record.extras ? JSON.parse(record.extras) : null),
-  };
 }
 
 /** One key for a word in either script, or in a mix of both: 學习 and 学习 are 学习. Punctuation and case are dropped. */

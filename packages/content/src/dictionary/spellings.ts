@@ -1,7 +1,9 @@
 import { hanGlyphs } from '../text';
 import type { Entry } from './entry';
+import { fromEntryRecord, type EntryRecord } from './entry-record';
 import { selectRanks, type Dictionary } from './open-dictionary';
-import { fromEntryRecord, spellingKey, type EntryRecord } from './schema';
+import { commonRanks, unpackRanks } from './ranks';
+import { EVERYDAY_RANK, spellingKey } from './schema';
 
 export interface RankedEntry {
   rank: number;
@@ -22,41 +24,53 @@ export async function entriesKeyedAs(dictionary: Dictionary, spellings: readonly
 export interface SpellingPattern {
   /** Characters, with * for any run and ? for any one. */
   glob: string;
-  /** A GLOB that the word's pinyin, in lower case and with u for ü, must also match. */
-  pinyinGlob?: string;
+  /** A GLOB that the bare letters of the word's pinyin must also match, with u for ü. */
+  lettersGlob?: string;
   /** In characters. */
   leastLength?: number;
 }
 
-/** A pattern without characters has no index to use, so it looks through this many of the commonest entries. */
-const UNANCHORED_REACH = 40_000;
+const BARE_LETTERS = [' ', '1', '2', '3', '4', '5', ',', '·'].reduce(
+  (sql, sign) => `replace(${sql}, '${sign}', '')`,
+  "replace(lower(pinyin), 'ü', 'u')",
+);
 
 const PATTERN_TEST = `
-  length(simplified) >= ?5 AND (lower(simplified) GLOB ?1 OR lower(traditional) GLOB ?1 OR simplified GLOB ?2)
-  AND (?3 IS NULL OR replace(lower(pinyin), 'ü', 'u') GLOB ?3)`;
+  length(simplified) >= ?1
+  AND (lower(simplified) GLOB ?2 OR lower(traditional) GLOB ?2 OR simplified GLOB ?3)
+  AND (?4 IS NULL OR ${BARE_LETTERS} GLOB ?4)`;
 
-/** The commonest entries whose spelling, in either script or a mix, matches a pattern. */
-export function ranksMatching(dictionary: Dictionary, pattern: SpellingPattern, limit: number): Promise<number[]> {
-  const { glob, pinyinGlob = null, leastLength = 1 } = pattern;
+/** The entries that have all these glyphs, in rank order. */
+async function ranksWithGlyphs({ database }: Dictionary, glyphs: readonly string[]): Promise<number[]> {
+  const lists = await database.all<{ ranks: string | null }>(
+    'SELECT ranks FROM json_each(?) AS wanted LEFT JOIN glyph ON glyph.key = wanted.value',
+    [JSON.stringify([...new Set(glyphs)])],
+  );
+  return commonRanks(lists.map(({ ranks }) => unpackRanks(ranks ?? '')));
+}
+
+/**
+ * The commonest entries whose spelling, in either script or a mix, matches a pattern. A pattern without characters
+ * has no index to use, so it looks only through the everyday words.
+ */
+export async function ranksMatching(dictionary: Dictionary, pattern: SpellingPattern, limit: number) {
+  const { glob, lettersGlob = null, leastLength = 1 } = pattern;
   const simplify = (glyph: string) => dictionary.simplifiedGlyphs.get(glyph) ?? glyph;
   const glyphs = hanGlyphs(glob).map(simplify);
   // A lone 髮 must not bring up the words of 發, which share its simplified form.
   const mixedGlob = glyphs.length > 1 ? [...glob].map(simplify).join('') : null;
-  const test = [glob, mixedGlob, pinyinGlob, limit, leastLength];
+  const params = [leastLength, glob, mixedGlob, lettersGlob, limit];
   if (!glyphs.length) {
-    const sql = `SELECT rank FROM entry WHERE rank <= ${UNANCHORED_REACH} AND ${PATTERN_TEST} ORDER BY rank LIMIT ?4`;
-    return selectRanks(dictionary, sql, test);
+    const sql = `SELECT rank FROM entry WHERE rank <= ${EVERYDAY_RANK} AND ${PATTERN_TEST} ORDER BY rank LIMIT ?5`;
+    return selectRanks(dictionary, sql, params);
   }
-  // Walks the words of the pattern's rarest character. CROSS JOIN keeps their order, which is by rank.
+  const candidates = await ranksWithGlyphs(dictionary, glyphs);
+  if (!candidates.length) return [];
+  // CROSS JOIN keeps the candidates' order, so the walk stops at the limit.
   return selectRanks(
     dictionary,
-    `SELECT rank FROM json_each((
-       SELECT ranks FROM glyph WHERE key = (
-         SELECT value FROM json_each(?6) AS wanted LEFT JOIN glyph ON glyph.key = wanted.value ORDER BY words LIMIT 1
-       )
-     )) AS word CROSS JOIN entry ON entry.rank = word.value
-     WHERE ${PATTERN_TEST} LIMIT ?4`,
-    [...test, JSON.stringify(glyphs)],
+    `SELECT rank FROM json_each(?6) AS word CROSS JOIN entry ON entry.rank = word.value WHERE ${PATTERN_TEST} LIMIT ?5`,
+    [...params, JSON.stringify(candidates)],
   );
 }
 

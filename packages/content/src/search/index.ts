@@ -1,4 +1,6 @@
 export * from './english-words';
 export * from './excerpt';
-export * from './query';
-export * from './reading-key';
+export type { GroupKind } from './found';
+export { isTooLong, MAX_QUERY_LENGTH, parseQuery } from './query';
+export { readingKey } from './reading-key';
+export * from './search';

@@ -7,6 +7,9 @@ import { typedPinyin, type TypedPinyin } from './reading-key';
 /** In code points. */
 export const MAX_QUERY_LENGTH = 500;
 
+export const isTooLong = (text: string): boolean =>
+  text.length > 2 * MAX_QUERY_LENGTH || [...text].length > MAX_QUERY_LENGTH;
+
 /** No headword has more characters, syllables or pattern pieces than this. */
 export const LONGEST_WORD = 24;
 
@@ -73,7 +76,7 @@ function parseLatin(text: string, isZhuyin: boolean): Query {
 
 /** Decides what a text can mean, without the dictionary. */
 export function parseQuery(typed: string): Query {
-  if (typed.length > 2 * MAX_QUERY_LENGTH || [...typed].length > MAX_QUERY_LENGTH) return { kind: 'too-long' };
+  if (isTooLong(typed)) return { kind: 'too-long' };
   const isZhuyin = ZHUYIN.test(typed);
   // Zhuyin comes first, because cleaning takes its tone signs apart.
   const text = cleanText(isZhuyin ? zhuyinToPinyin(typed) : typed);

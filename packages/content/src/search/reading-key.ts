@@ -35,8 +35,8 @@ export function readingKey(numbered: string): ReadingKey {
 
 export interface TypedPinyin {
   letters: string;
-  /** Matches the shapes that have the typed tones and syllable breaks. */
-  shapeGlob: string;
+  /** For each letter, a GLOB of the shapes that its typed tone and syllable break allow. */
+  shapeGlobs: string[];
   hasTones: boolean;
   /** The last letter carries a tone digit, so that syllable is whole. */
   isFinished: boolean;
@@ -53,7 +53,7 @@ export function typedPinyin(typed: readonly PinyinLetter[]): TypedPinyin {
   return {
     // After j, q, x and y the ü is written u.
     letters: indexLetters(typed.map(({ letter }) => letter).join('')).replace(/([jqxy])v/g, '$1u'),
-    shapeGlob: typed.map((letter, index) => letterGlob(letter, typed[index - 1])).join(''),
+    shapeGlobs: typed.map((letter, index) => letterGlob(letter, typed[index - 1])),
     hasTones: typed.some(({ tone }) => tone !== null),
     isFinished: last.endsSyllable && last.tone !== null,
   };

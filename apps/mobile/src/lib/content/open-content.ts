@@ -12,6 +12,8 @@ interface ContentState {
 
 export const useContentState = create<ContentState>(() => ({ pack: null, fault: null }));
 
+const preloading = new Set<string>();
+
 function reportFault(error: unknown, name: string): void {
   const fault = error instanceof ContentPackError ? error : new ContentPackError('damaged', name, { cause: error });
   useContentState.setState({ fault });
@@ -25,7 +27,7 @@ const watched =
   <Value>(load: (name: string, part: PartInfo) => Promise<Value>) =>
   (name: string, part: PartInfo) =>
     load(name, part).catch((error: unknown) => {
-      if (part.bundled && !isVoicePart(name)) reportFault(error, name);
+      if (part.bundled && !isVoicePart(name) && !preloading.has(name)) reportFault(error, name);
       if (!part.bundled && error instanceof ContentPackError) void discardUnusable(name, part);
       throw error;
     });
@@ -42,4 +44,11 @@ export async function openContent(): Promise<void> {
   } catch (error) {
     reportFault(error, 'manifest');
   }
+}
+
+/** Opens a database ahead of need. If that fails nobody is told, and the first real use tries again. */
+export async function preloadDatabase(pack: ContentPack, name: string): Promise<void> {
+  preloading.add(name);
+  await pack.database(name).catch(() => undefined);
+  preloading.delete(name);
 }

@@ -1,0 +1,58 @@
+import { PAGE_ROWS, type GroupLengths, type ResultGroup } from '@mandarin/content/search';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { QueryView } from '@/components/query-view';
+import { StatePanel } from '@/components/state-panel';
+import { useSearchResults } from '../queries';
+import { rememberSearch } from '../recent-searches';
+import { ResultList } from './result-list';
+import { SearchStart } from './search-start';
+
+const FIRST_LENGTHS: GroupLengths = {};
+
+interface SearchResultsProps {
+  text: string;
+  onChoose: (text: string) => void;
+}
+
+/** All that is below the field. Whatever shows stays until the answer to the next text is there. */
+export function SearchResults({ text, onChoose }: SearchResultsProps) {
+  const { t } = useTranslation();
+  const [grown, setGrown] = useState({ text, lengths: FIRST_LENGTHS });
+  const query = useSearchResults(text, grown.text === text ? grown.lengths : FIRST_LENGTHS);
+  const shownText = query.data?.text ?? '';
+
+  const showMore = useCallback(
+    ({ kind, entries }: ResultGroup) =>
+      setGrown((before) => ({
+        text: shownText,
+        lengths: { ...(before.text === shownText && before.lengths), [kind]: entries.length + PAGE_ROWS },
+      })),
+    [shownText],
+  );
+  const remember = useCallback(() => void rememberSearch(shownText), [shownText]);
+
+  const isOpening = query.data === undefined;
+  if (!text.trim() || (!isOpening && !shownText.trim())) return <SearchStart onChoose={onChoose} />;
+  return (
+    <QueryView query={query}>
+      {(results) =>
+        results.groups.length > 0 ? (
+          <ResultList results={results} onMore={showMore} onOpen={remember} />
+        ) : (
+          <ScrollView role="status" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fills}>
+            <StatePanel glyph="找" accent="meaning" message={t('search.noMatches')}>
+              <AppText color="softText" centered>
+                {t('search.noMatchesHint')}
+              </AppText>
+            </StatePanel>
+          </ScrollView>
+        )
+      }
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({ fills: { flexGrow: 1 } });

@@ -1,0 +1,74 @@
+import { entryId, type Entry, type WordReference } from './entry';
+
+/** A row of the entry table, in column order. */
+export interface EntryRecord {
+  rank: number;
+  simplified: string;
+  /** Null where it is the simplified spelling. */
+  traditional: string | null;
+  pinyin: string;
+  senses: string;
+  level: number | null;
+  frequency: number;
+  source: number;
+  classes: string;
+  /** The fields that most entries lack, a line each. */
+  extras: string;
+}
+
+const SOURCES: readonly Entry['source'][] = ['cedict', 'wiktionary', 'unihan'];
+const LINE = '\n';
+const ITEM = '\t';
+const FIELD = '|';
+
+const packReference = ({ simplified, traditional, pinyin }: WordReference) =>
+  [simplified, traditional === simplified ? '' : traditional, pinyin].join(FIELD);
+
+function unpackReference(packed: string): WordReference {
+  const [simplified, traditional, pinyin] = packed.split(FIELD);
+  return { simplified, traditional: traditional || simplified, pinyin: pinyin || null };
+}
+
+const split = (text: string | undefined, separator: string) => (text ? text.split(separator) : []);
+
+export function toEntryRecord(entry: Entry, rank: number): EntryRecord {
+  const references = [entry.measureWords, entry.variantOf, entry.seeAlso].map((words) => words.map(packReference));
+  const extras = [...references, [entry.taiwanPinyin], entry.otherPinyin];
+  return {
+    rank,
+    simplified: entry.simplified,
+    traditional: entry.traditional === entry.simplified ? null : entry.traditional,
+    pinyin: entry.pinyin,
+    senses: entry.senses.join(LINE),
+    level: entry.hskLevel,
+    frequency: Math.round(entry.frequency),
+    source: SOURCES.indexOf(entry.source),
+    classes: entry.wordClasses,
+    extras: extras
+      .map((items) => items.join(ITEM))
+      .join(LINE)
+      .trimEnd(),
+  };
+}
+
+export function fromEntryRecord(record: EntryRecord): Entry {
+  const { simplified, pinyin } = record;
+  const traditional = record.traditional ?? simplified;
+  const [measureWords, variantOf, seeAlso, taiwanPinyin, otherPinyin] = split(record.extras, LINE);
+  return {
+    id: entryId({ simplified, traditional, pinyin }),
+    simplified,
+    traditional,
+    pinyin,
+    senses: split(record.senses, LINE),
+    measureWords: split(measureWords, ITEM).map(unpackReference),
+    variantOf: split(variantOf, ITEM).map(unpackReference),
+    seeAlso: split(seeAlso, ITEM).map(unpackReference),
+    taiwanPinyin: taiwanPinyin || null,
+    otherPinyin: split(otherPinyin, ITEM),
+    hskLevel: record.level,
+    frequency: record.frequency,
+    wordClasses: record.classes,
+    source: SOURCES[record.source],
+  };
+}

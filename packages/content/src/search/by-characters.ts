@@ -1,0 +1,45 @@
+import { entriesKeyedAs, ranksContaining, readWithEntries, spellingKey, type Dictionary } from '../dictionary';
+import { hanGlyphs } from '../text';
+import type { Found } from './found';
+import { LONGEST_WORD } from './query';
+
+const AS_WRITTEN = new Map<string, string>();
+
+/** The entries that are written just so, or failing that in a mix of the scripts. */
+export async function ranksSpelled(dictionary: Dictionary, text: string): Promise<number[]> {
+  const written = spellingKey(text, AS_WRITTEN);
+  const keyed = await entriesKeyedAs(dictionary, [written]);
+  const literal = keyed.filter(({ entry }) =>
+    [entry.simplified, entry.traditional].some((spelling) => spellingKey(spelling, AS_WRITTEN) === written),
+  );
+  return (literal.length ? literal : keyed).map(({ rank }) => rank);
+}
+
+/** The word itself, then the words that contain it. */
+export async function byCharacters(dictionary: Dictionary, text: string, limit: number): Promise<Found> {
+  const written = spellingKey(text, AS_WRITTEN);
+  if ([...written].length > LONGEST_WORD) return { kind: 'characters', ranks: [], exactCount: 0 };
+  const [exact, containing] = await Promise.all([
+    ranksSpelled(dictionary, written),
+    ranksContaining(dictionary, written, limit),
+  ]);
+  return { kind: 'characters', ranks: [...exact, ...containing], exactCount: exact.length };
+}
+
+/** The words of a sentence in their order, each with the reading that it has there. */
+export async function bySentence(dictionary: Dictionary, text: string): Promise<Found> {
+  const { tokens, weighed } = await readWithEntries(dictionary, text);
+  const rankById = new Map(weighed.map(({ rank, entry }) => [entry.id, rank]));
+  const rankOfGlyph = (glyph: string, syllable: string | undefined) => {
+    const spelled = weighed.filter(({ entry }) => entry.simplified === glyph);
+    return (spelled.find(({ entry }) => entry.pinyin === syllable) ?? spelled.at(0))?.rank ?? [];
+  };
+  const ranks = tokens.flatMap(({ entryId, simplified, pinyin }) => {
+    // A name or a long number has no entry, so its characters stand for it.
+    const syllables = pinyin?.toLowerCase().split(' ');
+    return (
+      rankById.get(entryId ?? '') ?? hanGlyphs(simplified).flatMap((glyph, at) => rankOfGlyph(glyph, syllables?.[at]))
+    );
+  });
+  return { kind: 'sentence', ranks, exactCount: ranks.length };
+}

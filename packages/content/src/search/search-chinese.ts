@@ -1,0 +1,43 @@
+import type { Dictionary } from '../dictionary';
+import { hanGlyphs } from '../text';
+import { byCharacters, bySentence, ranksSpelled } from './by-characters';
+import { byPattern } from './by-pattern';
+import type { Found, Plan } from './found';
+import type { ChineseQuery, PatternPiece } from './query';
+import { byWrongCharacter } from './wrong-character';
+
+/** The words that the text spells without its pattern, if they should come before the pattern's best word. */
+async function literalRanks(dictionary: Dictionary, query: ChineseQuery, pattern: PatternPiece[], best: number) {
+  // T恤 and 卡拉OK have letters of their own.
+  if (pattern.every(({ kind }) => kind === 'glyphs' || kind === 'pinyin')) return ranksSpelled(dictionary, query.text);
+  // The question mark of 你好? is punctuation, and that of 图书? a wildcard. The commoner word settles which.
+  const isQuestion = /^[^*?]+\?+$/.test(query.text) && hanGlyphs(query.text).length > 1;
+  return isQuestion ? (await ranksSpelled(dictionary, query.text)).filter((rank) => rank < best) : [];
+}
+
+async function asPattern(dictionary: Dictionary, query: ChineseQuery, limit: number): Promise<Found | null> {
+  if (!query.pattern) return null;
+  const found = await byPattern(dictionary, query.pattern, limit);
+  if (!found.ranks.length) return null;
+  return {
+    ...found,
+    ranks: [...(await literalRanks(dictionary, query, query.pattern, found.ranks[0])), ...found.ranks],
+  };
+}
+
+/** Text with characters in it is a pattern, a word, part of one, a sentence, or a word with a mistake: in that order. */
+export async function planChinese(dictionary: Dictionary, query: ChineseQuery, limit: number): Promise<Plan> {
+  const pattern = await asPattern(dictionary, query, limit);
+  if (pattern) return { rivals: [pattern] };
+  const words = await byCharacters(dictionary, query.text, limit);
+  if (words.exactCount > 0) return { rivals: [words] };
+
+  const [sentence, wrong] = await Promise.all([
+    bySentence(dictionary, query.text),
+    byWrongCharacter(dictionary, query.text),
+  ]);
+  if (!wrong) return { rivals: [words, sentence] };
+  return wrong.isLikely
+    ? { rivals: [words, wrong.found, sentence] }
+    : { rivals: [words, sentence], afterwards: [wrong.found] };
+}
