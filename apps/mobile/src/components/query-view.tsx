@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +21,7 @@ export function NotFound({ message }: { message?: string }) {
 }
 
 interface QueryViewProps<Data> {
-  query: UseQueryResult<Data | null>;
+  query: { data: Data | null | undefined; isError: boolean; refetch: () => unknown };
   /** What to say when the query finds nothing (null). */
   notFound?: string;
   children: (data: Data) => ReactNode;

@@ -4,6 +4,8 @@ export interface Notice {
   text: string;
   /** A notice with an action stays until it is used or closed. */
   action?: { label: string; onPress: () => void };
+  /** Makes it go by itself even so, as suits an undo. */
+  passes?: boolean;
 }
 
 export const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }));

@@ -18,6 +18,12 @@ export const routes = {
   character: (glyph: string): Href => ({ pathname: '/character/[glyph]', params: { glyph } }),
   level: (level: number): Href => ({ pathname: '/level/[level]', params: { level } }),
   word: (id: string): Href => ({ pathname: '/word/[id]', params: { id } }),
+  pack: (id: string): Href => ({ pathname: '/packs/[id]', params: { id } }),
+  /** Without parameters it takes everything that is due. */
+  reviewSession: (params: { mode?: string; pack?: string; limit?: number } = {}): Href => ({
+    pathname: '/review/session',
+    params,
+  }),
   passage: (id: string): Href => ({ pathname: '/passage/[id]', params: { id } }),
 } as const;
 

@@ -1,5 +1,5 @@
 import { levelOfPack, savedMemberships } from '../packs/contents';
-import { cardId, withoutDeleted, type Card, type Mode, type Snapshot } from '../records';
+import { cardId, withoutDeleted, type Card, type Mode, type Profile, type Snapshot } from '../records';
 import { newCard } from './stages';
 
 /** What the content pack and the plan offer a learner. */
@@ -23,12 +23,26 @@ export const EVERYTHING_DUE: Quiz = { mode: 'all', packId: null, limit: null };
 /** All that a queue depends on. */
 export interface StudyDay extends Pick<Snapshot, 'cards' | 'packs' | 'memberships'> {
   course: Course;
+  reviewsToday: number;
   /** How many new cards may still be introduced today. */
   newAllowance: number;
   now: number;
 }
 
-export const newAllowance = (dailyGoal: number, reviewsToday: number): number => Math.max(0, dailyGoal - reviewsToday);
+export const studyDay = (
+  { cards, packs, memberships }: Snapshot,
+  { dailyGoal, startLevel }: Profile,
+  { reviewsToday, ...offer }: Omit<Course, 'startLevel'> & { reviewsToday: number },
+  now: number,
+): StudyDay => ({
+  cards,
+  packs,
+  memberships,
+  course: { ...offer, startLevel },
+  reviewsToday,
+  newAllowance: Math.max(0, dailyGoal - reviewsToday),
+  now,
+});
 
 /** The level at which new cards begin: the chosen one, or the highest that is open. */
 export const firstLevel = ({ startLevel, openLevels }: Omit<Course, 'characters'>): number =>
@@ -63,7 +77,7 @@ export function currentLevel(cards: Snapshot['cards'], course: Course): number {
 }
 
 /** The characters of a pack, in the order in which they are introduced. Without a pack: saved ones, then level order. */
-export function charactersOf(day: Omit<StudyDay, 'newAllowance' | 'now'>, packId: string | null): string[] {
+function charactersOf(day: StudyDay, packId: string | null): string[] {
   const level = packId === null ? null : levelOfPack(packId);
   if (level !== null) return day.course.characters.filter((item) => item.level === level).map(({ id }) => id);
   const saved = savedMemberships(day, packId).map(({ characterId }) => characterId);

@@ -1,4 +1,4 @@
-import type { Card, Grade, ReviewLog, Snapshot, StudyRecord } from '../records';
+import type { Card, Grade, ReviewLog, SessionLog, Snapshot } from '../records';
 import { gradeCard } from './stages';
 
 /** A review that is under way. Its queue is fixed at the start, so nothing is reviewed twice or early. */
@@ -50,16 +50,16 @@ export function answerRecords(
   { id, queue, answers }: Session,
   grade: Grade,
   now: number,
-): { answer: ReviewLog; records: StudyRecord[] } {
+): [Card, ReviewLog, ...SessionLog[]] {
   const queued = queue[answers.length];
   const held = cards.get(queued.id);
   // A sync may have brought a later version since the queue was made.
   const latest = held && !held.deleted ? held : { ...queued, updatedAt: held?.updatedAt ?? queued.updatedAt };
   const cardsReviewed = answers.length + 1;
-  const [card, answer] = gradeCard(latest, grade, `${id}.${cardsReviewed}`, now);
-  const records: StudyRecord[] = [card, answer];
-  if (cardsReviewed === queue.length) records.push({ type: 'sessionLog', id, finishedAt: now, cardsReviewed });
-  return { answer, records };
+  const graded = gradeCard(latest, grade, `${id}.${cardsReviewed}`, now);
+  return cardsReviewed < queue.length
+    ? graded
+    : [...graded, { type: 'sessionLog', id, finishedAt: now, cardsReviewed }];
 }
 
 export interface SessionSummary {

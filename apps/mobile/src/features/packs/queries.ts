@@ -1,9 +1,12 @@
-import { ownPacks, savedByPack } from '@mandarin/study/packs';
-import { READING_PACK_ID } from '@mandarin/study/records';
+import { lookUpGlyph, taughtCharacters } from '@mandarin/content/characters';
+import { levelPackId, ownPacks, savedByPack } from '@mandarin/study/packs';
+import { LEVELS, READING_PACK_ID } from '@mandarin/study/records';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '@/features/study/store';
-import type { SavedPack } from './types';
+import { useContentQuery } from '@/hooks/use-content';
+import { useScript } from '@/hooks/use-script';
+import type { LevelPack, SavedPack } from './types';
 
 /** "Saved from reading", then the learner's own packs by name. */
 export function useSavedPacks(): SavedPack[] {
@@ -18,4 +21,26 @@ export function useSavedPacks(): SavedPack[] {
       characterIds: byPack.get(id) ?? [],
     }));
   }, [packs, memberships, t]);
+}
+
+/** The nine level packs. They come from the content pack, and are never stored. */
+export function useLevelPacks() {
+  const { t } = useTranslation();
+  return useContentQuery(['level-packs'], async (content): Promise<LevelPack[]> => {
+    const characters = await taughtCharacters(content);
+    return LEVELS.map((level) => ({
+      id: levelPackId(level),
+      name: t('common.level', { level }),
+      level,
+      characterIds: characters.filter((character) => character.level === level).map(({ id }) => id),
+    }));
+  });
+}
+
+/** How a pack lists a character: in the form that was saved, or else in the learner's script. */
+export function useListedCharacter(characterId: string, form: string | null) {
+  const script = useScript();
+  return useContentQuery(['listed-character', characterId, form, script], async (content) =>
+    lookUpGlyph(content, form ?? (await lookUpGlyph(content, characterId))?.[script] ?? characterId),
+  );
 }

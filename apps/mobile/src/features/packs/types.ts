@@ -5,3 +5,7 @@ export interface SavedPack {
   /** In the order of saving. */
   characterIds: readonly string[];
 }
+
+export interface LevelPack extends SavedPack {
+  level: number;
+}

@@ -5,7 +5,7 @@ export const packs = {
   levels: 'HSK levels',
   characterCount_one: '{{count}} character',
   characterCount_other: '{{count}} characters',
-  learnedOf: '{{learned}} of {{total}} learned',
+  withLearned: '{{size}} · {{learned}} learned',
   addToPack: 'Add to pack',
   saveAsPack: 'Save as pack',
   saveTo: 'Pack to save to',
@@ -43,6 +43,4 @@ export const packs = {
   addedCount_zero: 'Those are already in this pack',
   remove: 'Remove {{glyph}}',
   undo: 'Undo',
-  stage: 'Stage {{stage}}',
-  new: 'New',
 } as const;

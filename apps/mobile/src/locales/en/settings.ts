@@ -7,7 +7,6 @@ export const settings = {
     hint: 'New cards begin here. HSK 1 is for complete beginners.',
     paid: 'HSK {{level}}, paid plan',
     locked: 'HSK {{level}} is part of the paid plan, so your new cards begin at HSK {{open}}.',
-    seePlans: 'See plans',
   },
   dailyGoal: {
     label: 'Daily goal',

@@ -1,8 +1,13 @@
 import { LEVELS } from '@mandarin/study/records';
+import { firstLevel } from '@mandarin/study/review';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { ChoicePills, type Choice } from '@/components/choice-pills';
+import { RaisedButton } from '@/components/raised-button';
+import { Sheet } from '@/components/sheet';
+import { Paywall } from '@/features/billing/components/paywall';
 import { useLocks } from '@/features/billing/use-locks';
 import { space } from '@/theme';
 
@@ -15,6 +20,7 @@ interface StartLevelChoiceProps {
 export function StartLevelChoice({ chosen, onChoose }: StartLevelChoiceProps) {
   const { t } = useTranslation();
   const { isLocked, openLevels } = useLocks();
+  const [showsPlans, setShowsPlans] = useState(false);
   const choices = LEVELS.map((level): Choice<number> => {
     const locked = isLocked({ level });
     return {
@@ -30,9 +36,18 @@ export function StartLevelChoice({ chosen, onChoose }: StartLevelChoiceProps) {
       <ChoicePills label={t('settings.startLevel.label')} choices={choices} chosen={chosen} onChoose={onChoose} />
       <AppText variant="small" color="softText" aria-live="polite">
         {isLocked({ level: chosen })
-          ? t('settings.startLevel.locked', { level: chosen, open: Math.max(...openLevels) })
+          ? t('settings.startLevel.locked', { level: chosen, open: firstLevel({ startLevel: chosen, openLevels }) })
           : t('settings.startLevel.hint')}
       </AppText>
+      {isLocked({ level: chosen }) && (
+        <RaisedButton kind="plain" label={t('billing.seePlans')} onPress={() => setShowsPlans(true)} />
+      )}
+      {/* A sheet and not the Paywall's screen, since Onboarding comes before the app has any screens. */}
+      {showsPlans && (
+        <Sheet title={t('billing.title')} onClose={() => setShowsPlans(false)}>
+          <Paywall onUnlocked={() => setShowsPlans(false)} />
+        </Sheet>
+      )}
     </View>
   );
 }

@@ -27,7 +27,7 @@ export function NoticeHost() {
       visible
       role="status"
       elevation={0}
-      duration={action ? Infinity : SHOWN_FOR_MS}
+      duration={action && !notice.passes ? Infinity : SHOWN_FOR_MS}
       onDismiss={dismissNotice}
       action={action}
       icon={() => <Icon name="close" color="surface" />}

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { QuizSetup } from '@/features/review/components/quiz-setup';
+
+export default function QuizSetupRoute() {
+  const { pack } = useLocalSearchParams<{ pack?: string }>();
+  return <QuizSetup packId={pack ?? null} />;
+}

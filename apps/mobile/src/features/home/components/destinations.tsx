@@ -1,0 +1,94 @@
+import type { Spelling } from '@mandarin/content/text';
+import { rollingComprehension } from '@mandarin/study/reading';
+import { router, type Href } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { HanText } from '@/components/han-text';
+import { LinkRow } from '@/components/link-row';
+import { useLearnedIds, useReadingLogs } from '@/features/study/queries';
+import { useScript } from '@/hooks/use-script';
+import { routes } from '@/lib/routes';
+import { corner, layout, raisedSurface, space, sunk, themedStyles, usePalette, type Accent } from '@/theme';
+
+interface DestinationProps {
+  title: string;
+  detail: string;
+  glyph: Spelling;
+  accent: Accent;
+  href: Href;
+}
+
+function Destination({ glyph, accent, href, ...words }: DestinationProps) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const script = useScript();
+  const plaque = (
+    <View aria-hidden style={[styles.plaque, { backgroundColor: palette[`${accent}Tint`] }]}>
+      <HanText color={accent} allowFontScaling={false}>
+        {glyph[script]}
+      </HanText>
+    </View>
+  );
+  return (
+    <LinkRow
+      {...words}
+      leading={plaque}
+      onPress={() => router.navigate(href)}
+      style={styles.card}
+      pressedStyle={sunk}
+    />
+  );
+}
+
+const written = (simplified: string, traditional = simplified): Spelling => ({ simplified, traditional });
+
+export function Destinations() {
+  const { t } = useTranslation();
+  const logs = useReadingLogs();
+  const percent = useMemo(() => rollingComprehension(logs), [logs]);
+  const learned = useLearnedIds().size;
+  const destinations: DestinationProps[] = [
+    {
+      title: t('shell.tabs.read'),
+      detail: percent === null ? t('home.readFirst') : t('home.comprehension', { percent }),
+      glyph: written('读', '讀'),
+      accent: 'reading',
+      href: routes.read,
+    },
+    {
+      title: t('shell.tabs.characters'),
+      detail: t('home.learned', { learned }),
+      glyph: written('字'),
+      accent: 'meaning',
+      href: routes.characters,
+    },
+    {
+      title: t('shell.tabs.search'),
+      detail: t('home.search'),
+      glyph: written('查'),
+      accent: 'sound',
+      href: routes.search,
+    },
+    {
+      title: t('home.quiz'),
+      detail: t('home.quizDetail'),
+      glyph: written('练', '練'),
+      accent: 'primary',
+      href: routes.quizSetup,
+    },
+    { title: t('packs.title'), detail: t('home.packs'), glyph: written('卡'), accent: 'reading', href: routes.packs },
+  ];
+  return destinations.map((destination) => <Destination key={destination.title} {...destination} />);
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { ...raisedSurface(palette), padding: space.md, borderRadius: corner.card },
+  plaque: {
+    width: layout.touchTarget + space.xs,
+    height: layout.touchTarget + space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.tile,
+  },
+}));

@@ -1,0 +1,114 @@
+import { levelOfPack } from '@mandarin/study/packs';
+import { READING_PACK_ID } from '@mandarin/study/records';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { AppText } from '@/components/app-text';
+import { NotFound, QueryView } from '@/components/query-view';
+import { RaisedButton } from '@/components/raised-button';
+import { Screen } from '@/components/screen';
+import { StatePanel } from '@/components/state-panel';
+import { TitleBar } from '@/components/title-bar';
+import { LockGate } from '@/features/billing/components/lock-gate';
+import { routes } from '@/lib/routes';
+import { space } from '@/theme';
+import { useLevelPacks, useSavedPacks } from '../queries';
+import type { SavedPack } from '../types';
+import { useRemoval } from '../use-removal';
+import { AddCharactersSheet } from './add-characters-sheet';
+import { OwnPackActions } from './own-pack-actions';
+import { PackCharacterRow } from './pack-character-row';
+
+export function PackScreen({ packId }: { packId: string }) {
+  const { t } = useTranslation();
+  const saved = useSavedPacks().find(({ id }) => id === packId);
+  const level = levelOfPack(packId);
+  if (saved) return <SavedPackScreen pack={saved} />;
+  if (level !== null) return <LevelPackScreen packId={packId} level={level} />;
+  return (
+    <Screen bar={<TitleBar title={t('packs.title')} />}>
+      <NotFound message={t('packs.notFound')} />
+    </Screen>
+  );
+}
+
+function LevelPackScreen({ packId, level }: { packId: string; level: number }) {
+  const { t } = useTranslation();
+  const query = useLevelPacks();
+  return (
+    <LockGate content={{ level }}>
+      <Screen
+        scrolls={false}
+        bar={<TitleBar title={t('common.level', { level })} />}
+        footer={<ReviewButton packId={packId} />}
+      >
+        <QueryView query={query}>{(packs) => <Characters characterIds={packs[level - 1].characterIds} />}</QueryView>
+      </Screen>
+    </LockGate>
+  );
+}
+
+function SavedPackScreen({ pack }: { pack: SavedPack }) {
+  const { t } = useTranslation();
+  const [isAdding, setIsAdding] = useState(false);
+  const remove = useRemoval(pack);
+  const add = { label: t('packs.add'), onPress: () => setIsAdding(true) };
+  const isEmpty = pack.characterIds.length === 0;
+  const bar = <TitleBar title={pack.name}>{pack.id !== READING_PACK_ID && <OwnPackActions pack={pack} />}</TitleBar>;
+  const footer = !isEmpty && (
+    <View style={styles.buttons}>
+      <RaisedButton kind="plain" icon="plus" {...add} style={styles.button} />
+      <ReviewButton packId={pack.id} />
+    </View>
+  );
+  return (
+    <Screen scrolls={isEmpty} bar={bar} footer={footer}>
+      {isEmpty ? (
+        <StatePanel glyph="卡" message={t('packs.empty')} action={add} />
+      ) : (
+        <Characters characterIds={pack.characterIds} onRemove={remove} />
+      )}
+      {isAdding && <AddCharactersSheet pack={pack} onClose={() => setIsAdding(false)} />}
+    </Screen>
+  );
+}
+
+function ReviewButton({ packId }: { packId: string }) {
+  const { t } = useTranslation();
+  const setup = { pathname: routes.quizSetup, params: { pack: packId } };
+  return <RaisedButton label={t('packs.review')} onPress={() => router.push(setup)} style={styles.button} />;
+}
+
+interface CharactersProps {
+  characterIds: readonly string[];
+  onRemove?: ReturnType<typeof useRemoval>;
+}
+
+function Characters({ characterIds, onRemove }: CharactersProps) {
+  const { t } = useTranslation();
+  return (
+    <FlatList
+      data={characterIds}
+      keyExtractor={(characterId) => characterId}
+      initialNumToRender={14}
+      windowSize={5}
+      ListHeaderComponent={
+        <AppText variant="overline" color="softText">
+          {t('packs.characterCount', { count: characterIds.length })}
+        </AppText>
+      }
+      ItemSeparatorComponent={Separator}
+      renderItem={({ item }) => <PackCharacterRow characterId={item} onRemove={onRemove} />}
+    />
+  );
+}
+
+// The list hands its separator props that Paper's would pass on to the page.
+const Separator = () => <Divider />;
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+});

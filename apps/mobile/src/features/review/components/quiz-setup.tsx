@@ -1,0 +1,108 @@
+import { levelPackId } from '@mandarin/study/packs';
+import { LEVELS, MODES } from '@mandarin/study/records';
+import { dueCards, newCards, queueFor, type Quiz, type StudyDay } from '@mandarin/study/review';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { ChoicePills } from '@/components/choice-pills';
+import { QueryView } from '@/components/query-view';
+import { RadioRow } from '@/components/radio-row';
+import { RaisedButton } from '@/components/raised-button';
+import { RaisedCard } from '@/components/raised-card';
+import { Screen } from '@/components/screen';
+import { TitleBar } from '@/components/title-bar';
+import { LockBadge } from '@/features/billing/components/lock-badge';
+import { useLocks } from '@/features/billing/use-locks';
+import { useSavedPacks } from '@/features/packs/queries';
+import { routes } from '@/lib/routes';
+import { useStudyDay } from '../queries';
+import { quizAddress } from '../quiz-address';
+
+const LIMITS = [10, 20, 50, 100, null];
+
+/** `packId` is the pack that is chosen at first. */
+export function QuizSetup({ packId }: { packId: string | null }) {
+  const { t } = useTranslation();
+  const [quiz, setQuiz] = useState<Quiz>({ mode: 'recognise', packId, limit: 20 });
+  const query = useStudyDay();
+  const count = query.data ? queueFor(query.data, quiz).length : 0;
+  const footer = query.data && (
+    <>
+      {query.data.newAllowance === 0 && count === 0 && (
+        <AppText variant="small" color="softText" centered>
+          {t('review.setup.goalMet')}
+        </AppText>
+      )}
+      <RaisedButton
+        label={t('review.setup.start', { count })}
+        disabled={count === 0}
+        onPress={() => router.replace(quizAddress(quiz))}
+      />
+    </>
+  );
+  return (
+    <Screen bar={<TitleBar title={t('review.setup.title')} />} footer={footer}>
+      <QueryView query={query}>{(day) => <QuizChoices day={day} quiz={quiz} onChange={setQuiz} />}</QueryView>
+    </Screen>
+  );
+}
+
+function QuizChoices({ day, quiz, onChange }: { day: StudyDay; quiz: Quiz; onChange: (quiz: Quiz) => void }) {
+  const { t } = useTranslation();
+  const { isLocked } = useLocks();
+  const packs = [
+    { id: null, name: t('review.setup.allDue'), locked: false },
+    ...useSavedPacks().map(({ id, name }) => ({ id, name, locked: false })),
+    ...LEVELS.map((level) => ({
+      id: levelPackId(level),
+      name: t('common.level', { level }),
+      locked: isLocked({ level }),
+    })),
+  ];
+  const holdings = (choice: Quiz) => (
+    <AppText variant="small" color="softText">
+      {t('review.setup.holds', { due: dueCards(day, choice).length, fresh: newCards(day, choice).length })}
+    </AppText>
+  );
+  return (
+    <>
+      <RaisedCard title={t('review.setup.mode')}>
+        <View role="radiogroup" aria-label={t('review.setup.mode')}>
+          {[...MODES, 'all' as const].map((mode) => (
+            <RadioRow
+              key={mode}
+              title={t(`review.mode.${mode}.name`)}
+              detail={t(`review.mode.${mode}.task`)}
+              trailing={holdings({ ...quiz, mode })}
+              isChosen={mode === quiz.mode}
+              onPress={() => onChange({ ...quiz, mode })}
+            />
+          ))}
+        </View>
+      </RaisedCard>
+      <RaisedCard title={t('review.setup.limit')}>
+        <ChoicePills
+          label={t('review.setup.limit')}
+          choices={LIMITS.map((value) => ({ value, label: value ? String(value) : t('review.setup.noLimit') }))}
+          chosen={quiz.limit}
+          onChoose={(limit) => onChange({ ...quiz, limit })}
+        />
+      </RaisedCard>
+      <RaisedCard title={t('review.setup.cards')}>
+        <View role="radiogroup" aria-label={t('review.setup.cards')}>
+          {packs.map(({ id: packId, name, locked }) => (
+            <RadioRow
+              key={packId}
+              title={name}
+              trailing={locked ? <LockBadge /> : holdings({ ...quiz, packId })}
+              isChosen={packId === quiz.packId}
+              onPress={() => (locked ? router.push(routes.paywall) : onChange({ ...quiz, packId }))}
+            />
+          ))}
+        </View>
+      </RaisedCard>
+    </>
+  );
+}

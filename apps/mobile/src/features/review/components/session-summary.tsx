@@ -1,0 +1,114 @@
+import type { Card, ReviewLog } from '@mandarin/study/records';
+import { summarise, type Session } from '@mandarin/study/review';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { FactRow } from '@/components/fact-row';
+import { HanText } from '@/components/han-text';
+import { LinkRow } from '@/components/link-row';
+import { RaisedButton } from '@/components/raised-button';
+import { RaisedCard } from '@/components/raised-card';
+import { Screen } from '@/components/screen';
+import { TitleBar } from '@/components/title-bar';
+import { useDayStreak, useProfile, useToday } from '@/features/study/queries';
+import { useContentPack } from '@/hooks/use-content';
+import { useScript } from '@/hooks/use-script';
+import { routes } from '@/lib/routes';
+import { space, textSize, type Accent } from '@/theme';
+import { describeDueTime } from '../describe-time';
+import { flashcardQuery, useDue } from '../queries';
+
+export function SessionSummary({ session: { queue, answers } }: { session: Session }) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      scrolls={false}
+      bar={<TitleBar topLevel title={t('review.summary.title')} />}
+      footer={<RaisedButton label={t('review.summary.done')} onPress={() => router.dismissTo(routes.home)} />}
+    >
+      <FlatList
+        data={answers}
+        ListHeaderComponent={<Figures answers={answers} />}
+        renderItem={({ item, index }) => <AnswerRow card={queue[index]} answer={item} />}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+function Figures({ answers }: { answers: readonly ReviewLog[] }) {
+  const { t } = useTranslation();
+  const { timezone } = useProfile();
+  const today = useToday();
+  const streak = useDayStreak();
+  const { dueCount, nextDueAt } = useDue();
+  const { cardsReviewed, accuracy, ...changes } = summarise(answers);
+  const nextDue =
+    dueCount > 0 || nextDueAt === null
+      ? t('review.summary.dueNow', { count: dueCount })
+      : describeDueTime(t, nextDueAt, today, timezone);
+  return (
+    <View style={styles.figures}>
+      <View style={styles.row}>
+        <Figure
+          accent="meaning"
+          value={String(cardsReviewed)}
+          name={t('review.summary.reviewed', { count: cardsReviewed })}
+        />
+        <Figure
+          accent="primary"
+          value={t('review.summary.percent', { accuracy })}
+          name={t('review.summary.accuracy')}
+        />
+        <Figure accent="sound" value={String(streak)} name={t('review.summary.streak')} />
+      </View>
+      <RaisedCard>
+        <FactRow name={t('review.summary.nextDue')} value={nextDue} />
+      </RaisedCard>
+      <View>
+        <AppText variant="heading" role="heading" aria-level={2}>
+          {t('review.summary.stageChanges')}
+        </AppText>
+        <AppText variant="small" color="softText">
+          {t('review.summary.changes', changes)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+function Figure({ value, name, accent }: { value: string; name: string; accent: Accent }) {
+  return (
+    <RaisedCard accessible style={styles.figure}>
+      <AppText variant="title" color={accent}>
+        {value}
+      </AppText>
+      <AppText variant="caption" color="softText" centered>
+        {name}
+      </AppText>
+    </RaisedCard>
+  );
+}
+
+function AnswerRow({ card, answer: { grade, stageBefore, stageAfter } }: { card: Card; answer: ReviewLog }) {
+  const { t } = useTranslation();
+  const { data } = useQuery(flashcardQuery(useContentPack(), useScript(), card));
+  const glyph = data?.glyph ?? card.characterId;
+  return (
+    <LinkRow
+      leading={<HanText size={textSize.display}>{glyph}</HanText>}
+      title={t(stageBefore === 0 ? 'review.summary.fromNew' : 'review.summary.fromStage', { stageBefore, stageAfter })}
+      detail={[t(`review.grade.${grade}`), data?.readings.at(0)?.meaning].filter(Boolean).join(' · ')}
+      onPress={() => router.push(routes.character(glyph))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm, paddingBottom: space.lg },
+  figures: { gap: space.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  figure: { flexGrow: 1, minWidth: '30%', alignItems: 'center', gap: 0, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,32 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+const WAYS = { Again: [-1, 0], Good: [1, 0], Easy: [0, -1] };
+const SWIPE_PIXELS = 160;
+
+export type GradeName = keyof typeof WAYS;
+
+export const reviewCard = (page: Page): Locator => page.getByTestId('review-card');
+
+export const gradeButton = (page: Page, grade: GradeName): Locator =>
+  page.getByRole('button', { name: new RegExp(`^${grade}, `) });
+
+/** Taps the card, and waits until it has turned over. */
+export async function reveal(page: Page): Promise<void> {
+  await reviewCard(page).click({ position: { x: 30, y: 30 } });
+  await gradeButton(page, 'Good').click({ trial: true });
+}
+
+/** Presses on the card and drags it without letting go. */
+export async function drag(page: Page, grade: GradeName, pixels = SWIPE_PIXELS): Promise<void> {
+  const box = await reviewCard(page).boundingBox();
+  expect(box).not.toBeNull();
+  const [x, y] = [box!.x + box!.width / 2, box!.y + box!.height - 30];
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + WAYS[grade][0] * pixels, y + WAYS[grade][1] * pixels, { steps: 10 });
+}
+
+export async function swipe(page: Page, grade: GradeName): Promise<void> {
+  await drag(page, grade);
+  await page.mouse.up();
+}

@@ -1,0 +1,2 @@
+export * from './flashcard';
+export type * from './types';

@@ -1,0 +1,36 @@
+import { wordsWith, type Entry } from '../dictionary';
+import { openDictionary } from '../dictionary/open-dictionary';
+import { entriesKeyedAs } from '../dictionary/spellings';
+import type { ContentPack } from '../pack';
+import { toneless } from '../pinyin';
+import type { Script } from '../text';
+
+const WORDS_CONSIDERED = 24;
+const WORDS_OFFERED = 4;
+const LONGEST_WORD = 4;
+
+/** The commonest short words in which `glyph` has this reading: HSK words if there are any, and names last. */
+export async function wordsUsing(pack: ContentPack, glyph: string, script: Script, pinyin: string): Promise<Entry[]> {
+  const readings = [pinyin, `${toneless(pinyin)}5`];
+  const fitting = (await wordsWith(pack, glyph, WORDS_CONSIDERED)).filter((entry) => {
+    const glyphs = [...entry[script]];
+    const syllable = entry.pinyin.toLowerCase().split(' ')[glyphs.indexOf(glyph)];
+    return glyphs.length <= LONGEST_WORD && glyphs.some((other) => other !== glyph) && readings.includes(syllable);
+  });
+  const inSyllabus = fitting.filter(({ hskLevel }) => hskLevel !== null);
+  const isName = (entry: Entry) => Number(entry.pinyin !== entry.pinyin.toLowerCase());
+  return (inSyllabus.length > 0 ? inSyllabus : fitting).sort((a, b) => isName(a) - isName(b)).slice(0, WORDS_OFFERED);
+}
+
+/** The first word whose blank no rival fills too: ＿们 suits 他, 她 and 它 alike, and ＿人 only 他. */
+export async function tellingWord(
+  pack: ContentPack,
+  words: readonly Entry[],
+  characterId: string,
+  rivals: readonly string[],
+): Promise<Entry | undefined> {
+  const withRivals = (word: Entry) => rivals.map((rival) => word.simplified.replaceAll(characterId, rival));
+  const found = await entriesKeyedAs(await openDictionary(pack), words.flatMap(withRivals));
+  const existing = new Set(found.map(({ entry }) => entry.simplified));
+  return words.find((word) => !withRivals(word).some((other) => existing.has(other)));
+}
