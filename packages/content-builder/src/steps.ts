@@ -4,11 +4,13 @@ import { lexiconStep } from './lexicon/lexicon-step';
 import { passagesStep } from './passages/passages-step';
 import { wikipediaStep } from './passages/wikipedia-step';
 import type { Step } from './pipeline/step';
+import { pairsStep } from './sentences/pairs-step';
 import { strokesStep } from './strokes/strokes-step';
 import { VOICE_STEPS } from './voices/steps';
 
 /** Every step of the build. Their order here is the order of the credits. */
 export const STEPS: readonly Step[] = [
+  pairsStep,
   lexiconStep,
   glyphsStep,
   dictionaryStep,

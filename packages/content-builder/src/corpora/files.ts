@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { prettifyError, type ZodType } from 'zod';
 import { CorpusError } from './corpus-error';
 
@@ -37,3 +38,30 @@ export function parseJson<Value>(text: string, schema: ZodType<Value>, file: str
 
 export const readJsonLines = <Row>(file: string, schema: ZodType<Row>): Row[] =>
   readLines(file).map((text, index) => parseJson(text, schema, file, index + 1));
+
+/** The rows of a file of tab-separated fields without a header or quoting. */
+export const readColumns = (file: string, count: number): string[][] =>
+  readLines(file).map((line, index) => {
+    const fields = line.split('\t');
+    if (fields.length < count) throw new CorpusError(file, index + 1, `expected ${count} fields`);
+    return fields;
+  });
+
+/** Each line of one file with the same line of the other. */
+export function readAlignedLines(first: string, second: string): [string, string][] {
+  const [lines, partners] = [readLines(first), readLines(second)];
+  if (lines.length !== partners.length) {
+    throw new CorpusError(second, Math.min(lines.length, partners.length), `expected ${lines.length} lines`);
+  }
+  return lines.map((line, index) => [line, partners[index]]);
+}
+
+/** An XML file's elements and their text, without attributes. */
+export function readXml<Document>(file: string, schema: ZodType<Document>): Document {
+  const text = readFileSync(file, 'utf8');
+  const validity = XMLValidator.validate(text);
+  if (validity !== true) throw new CorpusError(file, validity.err.line, validity.err.msg);
+  const document = schema.safeParse(new XMLParser({ parseTagValue: false }).parse(text));
+  if (!document.success) throw new CorpusError(file, 1, prettifyError(document.error));
+  return document.data;
+}

@@ -1,8 +1,9 @@
 import type { Entry } from '@mandarin/content/dictionary';
+import { inStandardForms } from '@mandarin/content/text';
 import { addTo, groupBy, sum } from '../collections';
 import { glyphUses, isSingleGlyph, type Draft, type Standing } from './draft';
 import type { UnihanGlyph } from './unihan';
-import { PREFERRED_FORMS, USUAL_FORMS } from './usual-forms';
+import { USUAL_FORMS } from './usual-forms';
 
 /** An entry's claim on the uses of its spelling, beside an ordinary word's. */
 const STANDING_WEIGHT: Record<Standing, number> = {
@@ -18,6 +19,8 @@ const STANDING_WEIGHT: Record<Standing, number> = {
 const LEVEL_WEIGHT = [1, 60, 40, 30, 20, 15, 12, 8];
 const LEVEL_FLOOR = [0, 60_000, 30_000, 15_000, 7_000, 3_000, 1_500, 400];
 
+export const leastFrequency = ({ hskLevel }: Entry): number => LEVEL_FLOOR[hskLevel ?? 0];
+
 export interface FrequencyEvidence {
   /** Uses per billion words of a simplified spelling, whatever its reading. */
   ofSpelling(simplified: string): number;
@@ -28,12 +31,14 @@ function shareOut(drafts: readonly Draft[], total: number, weightOf: (draft: Dra
   const weights = drafts.map(weightOf);
   const whole = sum(weights);
   drafts.forEach(({ entry }, at) => {
-    entry.frequency = Math.max(Math.round((total * weights[at]) / whole), LEVEL_FLOOR[entry.hskLevel ?? 0]);
+    entry.frequency = Math.max(Math.ceil((total * weights[at]) / whole), leastFrequency(entry));
   });
 }
 
 const claimOf = ({ entry, standing }: Draft) =>
   entry.hskLevel === null ? STANDING_WEIGHT[standing] : LEVEL_WEIGHT[entry.hskLevel];
+
+const isSpelledAlike = (entry: Entry) => entry.simplified === entry.traditional;
 
 const formKey = (simplified: string, traditional: string, syllable: string) => simplified + traditional + syllable;
 
@@ -42,8 +47,12 @@ export function assignFrequencies(drafts: readonly Draft[], { ofSpelling, unihan
   const groups = [...groupBy(drafts, ({ entry }) => entry.simplified).values()];
   const usesInWords = new Map<string, number>();
   for (const group of groups.filter(([{ entry }]) => !isSingleGlyph(entry))) {
-    // With nothing else to go by, the reading with more senses is the commoner one.
-    shareOut(group, ofSpelling(group[0].entry.simplified), (draft) => claimOf(draft) * draft.entry.senses.length);
+    // With nothing else to go by, the reading with more senses is the commoner one, and then the plainer form.
+    shareOut(
+      group,
+      ofSpelling(group[0].entry.simplified),
+      (draft) => claimOf(draft) * (draft.entry.senses.length + (isSpelledAlike(draft.entry) ? 0.5 : 0)),
+    );
     for (const { entry } of group) {
       for (const { simplified, traditional, syllable } of glyphUses(entry)) {
         addTo(usesInWords, formKey(simplified, traditional, syllable), entry.frequency + 10);
@@ -66,7 +75,7 @@ export function assignFrequencies(drafts: readonly Draft[], { ofSpelling, unihan
       return 0.8 * counted + 0.2 * fromWords;
     };
     const formShare = (entry: Entry) => {
-      if (entry.traditional in PREFERRED_FORMS) return 0.001;
+      if (inStandardForms(entry.traditional) !== entry.traditional) return 0.001;
       if (USUAL_FORMS.has(entry.traditional)) return 4;
       const rivals = readings.get(entry.pinyin.toLowerCase()) ?? [];
       return Math.sqrt(inWords(entry) / Math.max(...rivals.map((rival) => inWords(rival.entry))));
@@ -84,5 +93,8 @@ export function assignFrequencies(drafts: readonly Draft[], { ofSpelling, unihan
 
 /** CC-CEDICT files 台 and 濕 as variants of forms that fewer people write. */
 const isUsual = ({ traditional, pinyin, variantOf }: Entry) =>
-  (USUAL_FORMS.has(traditional) || Object.values(PREFERRED_FORMS).includes(traditional)) &&
-  variantOf.some((word) => word.pinyin === pinyin && !USUAL_FORMS.has(word.traditional));
+  variantOf.some(
+    (word) =>
+      inStandardForms(word.traditional) === traditional ||
+      (USUAL_FORMS.has(traditional) && word.pinyin === pinyin && !USUAL_FORMS.has(word.traditional)),
+  );

@@ -1,10 +1,12 @@
 import type { GlyphInfo, GlyphReading } from '@mandarin/content/characters';
 import type { Entry } from '@mandarin/content/dictionary';
-import { isHan } from '@mandarin/content/text';
+import { inStandardForms, isHan } from '@mandarin/content/text';
 import { addTo, groupBy, uniqueBy } from '../collections';
+import type { CoreMeaning } from './core-meanings';
 import { glyphUses } from './draft';
-import { everydayFirst, shortMeaning } from './senses';
-import { PREFERRED_FORMS } from './usual-forms';
+import { everydayFirst } from './senses';
+import { shortMeaning } from './short-meaning';
+import type { UnihanGlyph } from './unihan';
 
 /** A form in fewer of its character's uses than this is a rare variant, not a sibling. */
 const SIBLING_SHARE = 0.002;
@@ -14,21 +16,19 @@ export interface GlyphUsage {
   ofGlyph: Map<string, number>;
   /** The same for simplified text alone. */
   ofSimplified: Map<string, number>;
-  /** By simplified glyph + traditional glyph, and by those + the syllable. */
+  /** By simplified glyph + traditional glyph. */
   ofForm: Map<string, number>;
 }
 
 export function measureUsage(entries: readonly Entry[]): GlyphUsage {
   const usage: GlyphUsage = { ofGlyph: new Map(), ofSimplified: new Map(), ofForm: new Map() };
   for (const entry of entries) {
-    for (const { simplified, traditional, syllable } of glyphUses(entry)) {
+    for (const { simplified, traditional } of glyphUses(entry)) {
       if (!isHan(simplified)) continue;
       addTo(usage.ofSimplified, simplified, entry.frequency);
       addTo(usage.ofGlyph, simplified, entry.frequency);
-      if (traditional !== simplified)
-        addTo(usage.ofGlyph, PREFERRED_FORMS[traditional] ?? traditional, entry.frequency);
+      if (traditional !== simplified) addTo(usage.ofGlyph, inStandardForms(traditional), entry.frequency);
       addTo(usage.ofForm, simplified + traditional, entry.frequency);
-      addTo(usage.ofForm, simplified + traditional + syllable, entry.frequency);
     }
   }
   return usage;
@@ -47,16 +47,28 @@ function readingsOf(entries: readonly Entry[]): GlyphReading[] {
   }));
 }
 
+const commonestFirst = (...lists: Entry[][]) => lists.flat().sort((a, b) => b.frequency - a.frequency);
+
+interface GlyphEvidence {
+  levels: ReadonlyMap<string, number>;
+  usage: GlyphUsage;
+  unihan: ReadonlyMap<string, UnihanGlyph>;
+  core: ReadonlyMap<string, CoreMeaning>;
+}
+
 /** Describes every glyph that has an entry of its own. `entries` come commonest first. */
 export function describeGlyphs(
   entries: readonly Entry[],
-  levels: ReadonlyMap<string, number>,
-  { ofForm, ofSimplified }: GlyphUsage,
+  { levels, usage, unihan, core }: GlyphEvidence,
 ): Map<string, GlyphInfo> {
-  const singles = entries.filter((entry) => isHan(entry.simplified) && isHan(entry.traditional));
+  const { ofForm, ofSimplified } = usage;
+  const isCore = (entry: Entry) => core.get(entry.simplified)?.entry === entry;
+  const singles = entries
+    .filter((entry) => isHan(entry.simplified) && isHan(entry.traditional))
+    .sort((a, b) => Number(isCore(b)) - Number(isCore(a)));
   const bySimplified = groupBy(singles, (entry) => entry.simplified);
   const byTraditional = groupBy(singles, (entry) => entry.traditional);
-  const formOf = ({ traditional }: Entry) => PREFERRED_FORMS[traditional] ?? traditional;
+  const formOf = ({ traditional }: Entry) => inStandardForms(traditional);
 
   function everydayForms(id: string): string[] {
     const own = bySimplified.get(id) ?? [];
@@ -72,12 +84,14 @@ export function describeGlyphs(
     // 著 is taught for itself though it also writes 着, while 乾 is mostly a way to write 干.
     const [main] = levels.has(glyph)
       ? asSimplified
-      : [...asSimplified, ...asTraditional].sort((a, b) => b.frequency - a.frequency);
+      : commonestFirst(asSimplified.slice(0, 1), asTraditional.slice(0, 1));
     const id = main.simplified;
     const all = id === glyph ? [...asSimplified, ...asTraditional] : [...asTraditional, ...asSimplified];
     const readings = readingsOf([...new Set(all)]);
     const inTraditional = readingsOf(asTraditional);
-    const isNarrower = asTraditional.length > 0 && asSimplified.some((entry) => entry.traditional !== glyph);
+    const differs =
+      asTraditional.length > 0 &&
+      (asTraditional[0] !== all[0] || asSimplified.some((entry) => entry.traditional !== glyph));
     return {
       glyph,
       id,
@@ -86,8 +100,9 @@ export function describeGlyphs(
       level: levels.get(id) ?? null,
       siblings: everydayForms(id).filter((form) => form !== glyph),
       readings,
-      traditionalReadings: isNarrower ? inTraditional : null,
-      meaning: shortMeaning(readings[0].meanings),
+      traditionalReadings: differs ? inTraditional : null,
+      meaning:
+        (isCore(all[0]) && core.get(id)?.meaning) || shortMeaning(readings[0].meanings, unihan.get(glyph)?.definition),
     };
   }
 

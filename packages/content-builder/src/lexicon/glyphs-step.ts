@@ -9,11 +9,13 @@ import type { Entry } from '@mandarin/content/dictionary';
 import { hanGlyphs } from '@mandarin/content/text';
 import type { Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
+import { CORE_MEANINGS_FILE, readCoreMeanings } from './core-meanings';
 import { isSingleGlyph } from './draft';
 import { describeGlyphs, measureUsage } from './glyph-info';
 import { ADVANCED_BAND, characters2021, characters2025 } from './hsk';
 import { estimatedLevels, teachingOrder } from './levels';
 import { lexiconStep } from './lexicon-step';
+import { readUnihan } from './unihan';
 
 export interface Glyphs {
   /** In teaching order: by level, then by frequency. */
@@ -40,6 +42,7 @@ export const glyphsStep: Step<Glyphs> = {
   name: 'glyphs',
   module: import.meta.url,
   needs: [lexiconStep],
+  inputs: [CORE_MEANINGS_FILE],
   corpora: ['hsk-2025', 'hsk-2021'],
   async run({ dataOf, corpusFolder }) {
     const { entries } = dataOf(lexiconStep);
@@ -54,7 +57,12 @@ export const glyphsStep: Step<Glyphs> = {
       ? new Map([...(hsk2021 ? characters2021(hsk2021) : []), ...characters2025(hsk2025)])
       : estimatedLevels(byEasiestWord(commonestFirst, entries));
     const levels = teachingOrder(listed, commonestFirst);
-    const glyphs = describeGlyphs(entries, levels, usage);
+    const glyphs = describeGlyphs(entries, {
+      levels,
+      usage,
+      unihan: await readUnihan(),
+      core: readCoreMeanings(entries),
+    });
     const characters = [...levels].flatMap(([id, level]): TaughtCharacter[] => {
       const info = glyphs.get(id);
       if (!info) return [];

@@ -2,14 +2,19 @@ import type { Entry } from '@mandarin/content/dictionary';
 import { groupBy } from '../collections';
 import { requireData } from '../package-files';
 import type { Step } from '../pipeline/step';
+import { pairsStep } from '../sentences/pairs-step';
 import { parseCedict } from './cedict';
+import { CORE_MEANINGS_FILE, leadWithCoreMeaning, readCoreMeanings } from './core-meanings';
 import { isSingleGlyph } from './draft';
+import { blendFrequencies, observeEverydayUse } from './everyday-use';
 import { assignFrequencies } from './frequency';
 import { assignWordLevels, olderWords, words2021, words2025 } from './hsk';
 import { readJieba } from './jieba';
+import { orderSensesByUse } from './sense-order';
 import { readUnihan, unihanDrafts } from './unihan';
 import { wiktionaryDrafts } from './wiktionary';
 import { wordClassesOf } from './word-classes';
+import { preferWrittenForms } from './written-forms';
 
 export interface Lexicon {
   /** The commonest first. */
@@ -30,8 +35,10 @@ const CREDITS = [
 export const lexiconStep: Step<Lexicon> = {
   name: 'lexicon',
   module: import.meta.url,
+  needs: [pairsStep],
+  inputs: [CORE_MEANINGS_FILE],
   corpora: ['hsk-2025', 'hsk-2021', 'wiktionary'],
-  async run({ corpusFolder }) {
+  async run({ corpusFolder, dataOf }) {
     const drafts = parseCedict(requireData('hanzi/lib/data/cedict_ts.u8.js'));
     const entriesSoFar = () => drafts.map(({ entry }) => entry);
 
@@ -57,6 +64,17 @@ export const lexiconStep: Step<Lexicon> = {
       const tag = jieba.get(group[0].simplified)?.tag;
       group.forEach((entry, at) => (entry.wordClasses = wordClassesOf(entry, at === 0 ? tag : undefined)));
     }
+
+    const { pairs, tatoeba } = dataOf(pairsStep);
+    preferWrittenForms(
+      entries,
+      tatoeba.map(({ text }) => text),
+    );
+    const everyday = observeEverydayUse(entries, pairs);
+    blendFrequencies(entries, everyday);
+    orderSensesByUse(entries, everyday.translations);
+    entries.sort((a, b) => b.frequency - a.frequency);
+    readCoreMeanings(entries).forEach(leadWithCoreMeaning);
     return { data: { entries }, counts: { entries: entries.length }, credits: CREDITS };
   },
 };

@@ -7,7 +7,9 @@ export const isSurname = (sense: string): boolean => SURNAME.test(sense);
 export const isFragment = (sense: string): boolean => FRAGMENT.test(sense);
 export const isMarginal = (sense: string): boolean => DATED_OR_LOCAL.test(sense) || COARSE.test(sense);
 
-const rarity = (sense: string) => (isSurname(sense) ? 3 : isFragment(sense) ? 2 : isMarginal(sense) ? 1 : 0);
+/** 0 for an everyday sense, and more for those that a learner needs less. */
+export const rarity = (sense: string): number =>
+  isSurname(sense) ? 3 : isFragment(sense) ? 2 : isMarginal(sense) ? 1 : 0;
 
 /** Without repeats, and with everyday senses before literary ones and surnames. */
 export const everydayFirst = (senses: readonly string[]): string[] =>
@@ -24,37 +26,10 @@ export const phrasesOf = (sense: string): string[] =>
     .split(/\s*;\s*/)
     .filter(Boolean);
 
-const SHORT_MEANING_LENGTH = 30;
-const LONGEST_PHRASE = 48;
+const FILLERS = new Set("a an the to be sb sth sb's one's oneself of etc".split(' '));
 
-function shortened(phrase: string): string {
-  if (phrase.length <= LONGEST_PHRASE) return phrase;
-  const [clause] = phrase.split(/[,:] /);
-  return clause.length <= LONGEST_PHRASE ? clause : `${clause.slice(0, clause.lastIndexOf(' ', LONGEST_PHRASE))}…`;
-}
-
-/** A few words from the first senses, for a tile or a card. No Chinese is left in it to give a quiz's answer away. */
-export function shortMeaning(senses: readonly string[]): string {
-  const leading = senses.filter((sense) => rarity(sense) === rarity(senses[0]));
-  const phrases = leading.flatMap((sense) => {
-    const quoted = isFragment(sense) && /“(.+?)”/.exec(sense);
-    if (quoted) return [`(in “${quoted[1]}”)`];
-    // Some senses are nothing but a description: "(completed action marker)".
-    const plain = phrasesOf(sense);
-    return plain.length > 0 ? plain : [sense.replace(/^\((.*)\)$/, '$1')];
-  });
-  const [first, ...others] = new Set(
-    phrases.map((phrase) => shortened(withoutChinese(phrase))).filter((phrase) => /\w/.test(phrase)),
-  );
-  const chosen = [first ?? senses[0]];
-  for (const phrase of others) {
-    if (chosen.length === 3 || [...chosen, phrase].join('; ').length > SHORT_MEANING_LENGTH) break;
-    chosen.push(phrase);
-  }
-  return chosen.join('; ');
-}
-
-const withoutChinese = (phrase: string) =>
-  phrase
-    .replace(/(?:,? (?:as in|in|e\.g\.|of|for|with))?\s*\p{Script=Han}+(?: \([^)]*\))?/gu, '')
-    .replace(/^[\s,]+|[\s,]+$/g, '');
+/** Crude, but the same for a word and its regular inflections: live, lives, lived, living. */
+export const stemsOf = (english: string): string[] =>
+  (english.toLowerCase().match(/[a-z']+/g) ?? [])
+    .filter((word) => !FILLERS.has(word))
+    .map((word) => word.replace(/(?<=...)(?:ing|ed|es|s|e|ly)$/, '').replace(/(.)\1$/, '$1'));

@@ -4,7 +4,8 @@ import { toneless } from '@mandarin/content/pinyin';
 import type { Token } from '@mandarin/content/text';
 import { groupBy } from '../collections';
 import { isSingleGlyph } from '../lexicon/draft';
-import { isFragment, isMarginal, isSurname, shortMeaning } from '../lexicon/senses';
+import { isFragment, isMarginal, isSurname } from '../lexicon/senses';
+import { shortMeaning } from '../lexicon/short-meaning';
 
 /** About two lines of a popover. */
 const LONGEST_MEANING = 64;

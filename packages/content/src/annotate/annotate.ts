@@ -1,4 +1,4 @@
-import type { Token } from '../text';
+import { inStandardForms, type Token } from '../text';
 import { pick, surnameAt } from './names';
 import { PARTICLE_CASES } from './particle-cases';
 import { FORM_CASES, READING_CASES } from './reading-cases';
@@ -7,8 +7,8 @@ import { LONGEST_WORD, segment } from './segment';
 import { toTokens } from './tokens';
 import { simplifiedOf, type Piece, type Word, type WordLookup } from './word';
 
-/** Splitting by it gives other text at the even places and runs of Chinese characters at the odd ones. */
-const HAN_RUN = /(\p{Script=Han}+)/u;
+/** Other text at the even places, and runs of Chinese characters at the odd ones. */
+const runsOf = (text: string) => inStandardForms(text).split(/(\p{Script=Han}+)/u);
 /** A number or a Latin word stays whole, apart from the punctuation around it. */
 const OTHER_RUN = /[\p{L}\p{N}]+(?:[.,:'’-][\p{L}\p{N}]+)*%?|[^\p{L}\p{N}]+/gu;
 
@@ -36,7 +36,7 @@ export function annotatorOver(lookUp: WordLookup): (text: string) => Token[] {
   }
 
   return (text) => {
-    const runs = text.split(HAN_RUN);
+    const runs = runsOf(text);
     const script = mainScript([...runs.filter((_, at) => at % 2 === 1).join('')].map(scriptOf));
     const pieces = runs.flatMap((run, at): Piece[] => {
       if (at % 2 === 0) return (run.match(OTHER_RUN) ?? []).map((written) => ({ written, candidates: [], word: null }));
@@ -79,7 +79,7 @@ function spellingsIn(glyphs: readonly string[]): string[] {
  * traditional glyphs, whose words may be listed under another variant.
  */
 export async function annotateWith(text: string, fetchWords: FetchWords): Promise<Token[]> {
-  const runs = text.split(HAN_RUN).flatMap((run, at) => (at % 2 === 1 ? [[...run]] : []));
+  const runs = runsOf(text).flatMap((run, at) => (at % 2 === 1 ? [[...run]] : []));
   const asWritten = new Set(runs.flatMap(spellingsIn));
   const words = await fetchWords([...asWritten]);
   let index = indexWords(words);

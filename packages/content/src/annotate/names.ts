@@ -2,12 +2,15 @@ import { isProperNoun, simplifiedOf, type Piece, type Word } from './word';
 
 /** The characters that spell foreign names by sound. */
 const SOUND_GLYPHS = new Set(
-  '阿埃艾爱安昂奥巴芭拜班邦保鲍贝本比彼毕宾波伯勃博卜布查茨达戴黛丹道德登迪狄蒂丁杜顿多厄恩尔法凡范菲费芬丰佛夫弗福芙富盖甘冈戈哥格根贡古瓜圭哈海罕汉豪赫黑亨胡华霍基吉姬加贾嘉杰捷金喀卡凯坎康考柯科可克肯库夸奎昆拉莱赖兰朗劳勒雷蕾黎里理利莉丽连莲列烈林琳隆卢鲁露路伦罗洛萝吕马玛迈麦曼芒梅门蒙米蜜密敏摩莫默姆穆纳娜奈南内尼妮涅宁纽努诺欧帕潘庞培佩彭皮珀普齐奇琪恰乔切琴琼丘屈让茹瑞若撒萨塞赛桑瑟森沙莎珊尚绍舍什圣施诗史舒丝司思斯松苏索塔泰坦汤唐特提廷图托妥瓦万旺威韦维薇卫温文翁沃乌伍西希锡夏肖谢辛欣休逊雅亚扬耶叶伊依因尤约泽扎詹珍芝朱兹佐干',
+  '阿埃艾爱安昂奥巴芭拜班邦保鲍贝本比彼毕宾波伯勃博卜布查茨达戴黛丹道德登迪狄蒂丁杜顿多厄恩尔法凡范菲费芬丰佛夫弗福芙富盖甘冈戈哥格根贡古瓜圭哈海罕汉豪何惠赫黑亨胡华霍基吉姬加贾嘉杰捷金喀卡凯坎康考柯科可克肯库夸奎昆拉莱赖兰朗劳勒雷蕾黎里理利莉丽连莲列烈林琳隆卢鲁露路伦罗洛萝吕马玛迈麦曼芒梅门蒙米蜜密敏摩莫默姆穆纳娜奈南内尼妮涅宁纽努诺欧帕潘庞培佩彭皮珀普齐奇琪恰乔切琴琼丘屈让茹瑞若撒萨塞赛桑瑟森沙莎珊尚绍舍什圣施诗史舒丝司思斯松苏索塔泰坦汤唐特提廷图托妥瓦万旺威韦维薇卫温文翁沃乌伍西希锡夏肖谢辛欣休逊雅亚扬耶叶伊依因尤约泽扎詹珍芝朱兹佐干',
 );
 /** Sound glyphs that are also everyday words, which don't belong to a name at its edges. */
 const EVERYDAY = new Set(
-  '爱本比道多可里连路让万因干提门加黑海拉查切撒班保盖根连米马密内皮蒙依约舍拜登托扎夸康理列古松华',
+  '何爱本比道多可里连路让万因干提门加黑海拉查切撒班保盖根连米马密内皮蒙依约舍拜登托扎夸康理列古松华',
 );
+
+/** Those among them that often stand right before a name. */
+const GRAMMATICAL = new Set('爱本比道多可里连路让万因干提门内约夸');
 
 /** How a name reads or writes a glyph, where that isn't its commonest way. */
 const IN_NAMES: Readonly<Record<string, string>> = {
@@ -72,19 +75,16 @@ const isSoundPiece = (piece: Piece | undefined) => {
 /** How many pieces from here spell a foreign name that the dictionary lacks (瑞克); 0 when they don't. */
 export function foreignNameLength(pieces: readonly Piece[], at: number): number {
   const isEdge = (index: number) => isSoundPiece(pieces[index]) && !EVERYDAY.has(simplifiedOf(pieces[index]));
-  // 里 and 拉 start many names, but after a noun 里 is "in".
-  const canStart =
-    isEdge(at) ||
-    (isSoundPiece(pieces[at]) && !pieces[at - 1]?.word && isEdge(at + 1) && simplifiedOf(pieces[at + 1]).length === 1);
+  const isLone = (index: number) => simplifiedOf(pieces[index]).length === 1;
+  // 里 starts many names, but after a word it is "in".
+  const canLead = () => !pieces[at - 1]?.word || !GRAMMATICAL.has(simplifiedOf(pieces[at]));
+  const canStart = isEdge(at) || (isSoundPiece(pieces[at]) && isEdge(at + 1) && isLone(at + 1) && canLead());
   if (!canStart) return 0;
   let end = at + 1;
   while (isSoundPiece(pieces[end])) end++;
   // After a known name 里 and 比 are words, but after a lone sound glyph they end the name: 加里, 托比.
   const canEnd = (index: number) =>
-    isEdge(index) ||
-    (/^[里比拉米马]$/.test(simplifiedOf(pieces[index])) &&
-      simplifiedOf(pieces[index - 1]).length === 1 &&
-      isEdge(index - 1));
+    isEdge(index) || (/^[里比拉米马]$/.test(simplifiedOf(pieces[index])) && isLone(index - 1) && isEdge(index - 1));
   while (end > at + 1 && !canEnd(end - 1)) end--;
   const hasLoneGlyph = pieces.slice(at, end).some((piece) => simplifiedOf(piece).length === 1);
   return end - at >= 2 && hasLoneGlyph ? end - at : 0;

@@ -14,7 +14,7 @@ import {
 } from './place';
 
 const MODAL = afterWord(
-  '[要想会能该就还也都可总又才只不没别先再真必]|可以|可能|应该|必须|打算|希望|觉得|认为|知道|恐怕|需要|准备|喜欢|怎么|如何|一起|是',
+  '[要想会能该就还也都可总又才只不没别先再真必]|可以|可能|应该|必须|打算|希望|觉得|认为|恐怕|需要|准备|喜欢|怎么|如何|一起|是',
 );
 const afterVerb = all(afterClass('v'), not(MODAL));
 /** What stands before can take a complement: 跑得快, 好得多. */
@@ -35,17 +35,18 @@ export const PARTICLE_CASES: Cases = {
     [
       'de2',
       all(
-        before('[了过]'),
+        before('了(?!解)|过'),
         not(afterWord('[吃喝做去来走跑受忍管帮干办拿用买装放治救改瞒骗少免搬坐住写看赢活救]|解决|承受|负担|应付|处理')),
       ),
     ],
     ['de5', afterPredicate],
     ['de2', any(before(`第|[奖分病]|冠军|满分|癌|感冒|流感|${NUMERAL}+分|$`), after('所|[可应非]'))],
     ['de5', all(before(`${DEGREE}|像|如此|厉害|要命|怎么样`), not(afterClass('rd')), not(MODAL), not(after('^')))],
-    ['dei3', any(afterClass('rdcN'), MODAL, after('^'), beforeClass('vpd'))],
+    ['dei3', any(afterClass('rdcN'), MODAL, after('^'), all(afterClass('n'), beforeClass('vpd')))],
     ['de5', otherwise],
   ],
   地: [
+    ['de5', all(afterWord('.{4}|(.)\\1'), not(afterClass('nN')))],
     [
       'di4',
       any(
@@ -74,17 +75,17 @@ export const PARTICLE_CASES: Cases = {
       'guo4',
       any(afterWord('[走跑跳飞游穿越爬开驶流划掠路转翻绕渡跨胜躲逃放接回滑闪飘擦熬挺盖高多好]'), before('[来去]$')),
     ],
-    ['guo5', all(afterVerb, not(before('[得着]|生日|年|日子|马路')))],
+    ['guo5', all(any(afterVerb, afterWord('想|喜欢|打算')), not(before('[得着]|生日|年|日子|马路')))],
     ['guo4', otherwise],
   ],
   还: [
-    ['huan2', before('了|[钱债书款清账]|回[去来]|贷款|你的?钱|我的?钱|不[起清]|得[起清]')],
+    ['huan2', before('了|[钱债书款清账]|回[去来]|贷款|你的?钱|我的?钱|[不得](?:起|清(?!楚))')],
     ['huan2', all(before(`${PRONOUN}?(?:$|[吧吗的])`), not(after('^')))],
     ['huan2', all(before('给'), after('把.+'))],
     ['hai2', otherwise],
   ],
   都: [
-    ['du1', afterWord('[之建定迁国古]')],
+    ['du1', afterWord('[之建定迁]')],
     ['dou1', otherwise],
   ],
   只: [
@@ -99,11 +100,13 @@ export const PARTICLE_CASES: Cases = {
     [
       'wei2',
       after(
-        '[称视选改变分列定译誉评升转化命名封立尊奉聘沦合划归缩降增减达约则即均皆多亦更最较极颇广尤甚大略身作成]|描述|翻译|理解|解释|发展|调整|确认|表现|任命',
+        '[称视选改变分列定译誉评升转化命名封立尊奉聘沦合划归缩降增减达约则即均皆多亦更最较极颇广尤甚大略身作成现原共]|分别|描述|翻译|理解|解释|发展|调整|确认|表现|任命',
       ),
     ],
     ['wei2', any(after('(?<![可所难足予加得])以(?![后前及来为]).+'), before('.{1,8}所(?![有以])'))],
     ['wei4', before(`${PRONOUN}|[此谁啥]|.+而|.+(?:感到|骄傲|自豪|高兴|难过|担心|服务|提供|做准备)`)],
+    ['wei2', after('[称视].+')],
+    ['wei4', any(afterWord(`${PRONOUN}|[在来要能想去会]|正在`), all(after('^'), beforeClass('v')))],
     ['wei2', before(NUMERAL + '(?![个家位名些])')],
     ['wei4', verbFollows],
     ['wei2', otherwise],

@@ -31,7 +31,7 @@ export const READING_CASES: Cases = {
       'chang2',
       any(all(graded, not(after('不'))), before(`约|达|${NUMERAL}|度|时间|头发`), after('[米里尺寸]|头发(?:变|留)?')),
     ],
-    ['zhang3', before('[得着出高大满胖成在到有过草毛牙]|了(?!$)|不[大高出]|起|什么样|这样|啥样|知识|见识')],
+    ['zhang3', before('[得着出高大满胖成在到有过草毛牙]|了(?!$)|不[大高出]|起|什么样|[这那]么大|这样|啥样|知识|见识')],
     [
       'zhang3',
       any(afterWord('[会在能没新刚]|开始'), after('[科处局厅所部司院站团营连排队组乡镇县州村]|委员|参谋|检察|理事')),
@@ -59,7 +59,7 @@ export const READING_CASES: Cases = {
   ],
   教: except('jiao4', any(after('[信传入该国邪新]'), all(afterClass('N'), before('$|[的徒派义]'))), 'jiao1'),
   数: [
-    ['shu4', any(counted, after('[个的]'))],
+    ['shu4', any(counted, after('[个的]'), before('[次十百千万月年天日周]|小时'))],
     [
       'shu3',
       any(
@@ -78,7 +78,7 @@ export const READING_CASES: Cases = {
         before(
           `(?:了|[点些]|${NUMERAL}|[杯碗])*[杯碗水茶酒油]|垃圾|咖啡|牛奶|[是进入掉出满车着不也很挺还没有想觉]|过来|${NUMERAL}`,
         ),
-        after('把.*[水茶酒奶油汤].*|给.{1,3}'),
+        after('把.*[水茶酒奶油汤].*|给.{1,3}|[往向].+里'),
       ),
     ],
     ['dao3', otherwise],
@@ -91,11 +91,11 @@ export const READING_CASES: Cases = {
         before('毛巾|衣服|[布柴果粮货花面]|辣椒|透'),
       ),
     ],
-    ['乾', all(after('是'), before('的$'))],
+    ['乾', any(all(after('是'), before('的$')), all(afterClass('n'), before('了$')))],
     ['gan4', otherwise],
   ],
   发: except('fa4', all(afterWord('[金白黑长短卷红假染秀棕直银灰毛脱]|.色'), not(beforeClass('a'))), 'fa1'),
-  觉: except('jiao4', any(after('睡.{0,5}'), afterWord('[一个午]|一个')), 'jue2'),
+  觉: except('jiao4', any(after('睡.{0,5}'), afterWord('[一个午好]|一个')), 'jue2'),
   空: except('kong4', any(afterWord('[有没抽]|没有|有没有'), before('出')), 'kong1'),
   假: except('jia4', any(after('[请放休度].{0,6}|[天周月年]的?|个')), 'jia3'),
   差: [
@@ -103,7 +103,11 @@ export const READING_CASES: Cases = {
     ['cha1', all(after('之|温度|时间|高度'), before('$|[是为]'))],
     ['cha4', otherwise],
   ],
-  弹: except('dan4', any(after('[颗枚发中]|[榴光雾泪烧]'), all(afterClass('n'), before('$'))), 'tan2'),
+  弹: except(
+    'dan4',
+    any(after('[颗枚发中]|[榴光雾泪烧]'), all(afterClass('n'), not(afterClass('v')), before('$'))),
+    'tan2',
+  ),
   调: except(
     'tiao2',
     any(before('[高低大小成好慢快亮暗准]|一下|音|[到至](?:最|静|\\d)|得'), after('把.*(?:音|钟|表|温度|电视).*')),
@@ -117,7 +121,7 @@ export const READING_CASES: Cases = {
   背: except(
     'bei1',
     all(
-      before(`[着起上负]|${PRONOUN}|了?.?个?(?:书包|包|行李|孩子|黑锅)`),
+      before(`[着起负]|上(?:了|书包|包)|${PRONOUN}|了?.?个?(?:书包|包|行李|孩子|黑锅)`),
       not(after('[的在]|[马牛驼]')),
       not(before(`着${PRONOUN}`)),
     ),
@@ -133,13 +137,13 @@ export const READING_CASES: Cases = {
   待: except('dai1', any(before(`[在了着过上到会]|${NUMERAL}|下去|多[久长]|不住|得|很久`)), 'dai4'),
   卷: except('juan4', any(after(`第.{1,4}|[上下全本]|\\d`), all(counted, not(beforeClass('n')))), 'juan3'),
   吐: except('tu4', any(after('[想要快又]'), before('了?$|血|得')), 'tu3'),
-  炸: except('zha2', before('[鸡鱼虾肉薯]|土豆|豆腐|洋葱|春卷|丸子|食'), 'zha4'),
+  炸: except('zha2', before('.{0,2}(?:[鸡鱼虾肉薯饼圈]|土豆|豆腐|洋葱|春卷|丸子|食)'), 'zha4'),
   系: [
     ['ji4', any(before('[上好着紧]|了?.{0,3}(?:安全带|鞋带|领带|围裙|腰带|绳)'), after('把.+'))],
     ['系', otherwise],
   ],
   率: except('shuai4', before('[军兵部队众团领师]|大军|.{0,4}(?:军队|部队|代表团)'), 'lü4'),
-  划: except('hua2', before('[船破伤了着过水桨到开]|火柴|一'), 'hua4'),
+  划: except('hua2', before('[船破伤了着过水桨到开]|火柴|独木舟|一|\\d'), 'hua4'),
   钉: except('ding4', any(inflected, before('[在上到好住死]|钉子')), 'ding1'),
   缝: except('feng4', any(counted, after('[条道门墙石的]')), 'feng2'),
   中: except(
@@ -170,6 +174,16 @@ export const READING_CASES: Cases = {
     'wei4',
   ),
   啊: except('a1', after('^[“"「]?'), 'a5'),
+  哦: except('o5', all(not(after('^[“"「]?')), before('$')), 'o4'),
+  哪: except('na5', all(after('天'), before('$')), 'na3'),
+  落: except('la4', all(after('把.+'), before('[在了下]|家')), 'luo4'),
+  教会: except('jiao1 hui4', before(`了|${PRONOUN}`), 'jiao4 hui4'),
+  背着: except('bei4 zhe5', before(`${PRONOUN}(?!的)|手`), 'bei1 zhe5'),
+  说道: [['shuo1 dao4', otherwise]],
+  大都: [['da4 dou1', otherwise]],
+  明朝: [['Ming2 chao2', otherwise]],
+  花儿: [['hua1 r5', otherwise]],
+  尽可能: [['jin3 ke3 neng2', otherwise]],
   子: except('zi3', any(after('^|[之其长次幼独生有的]'), afterWord(NUMERAL)), 'zi5'),
 };
 
@@ -190,7 +204,7 @@ export const FORM_CASES: Cases = {
   制: [['製', any(before('[的成]'), after('[木铁钢铜纸皮金银石竹土自]|[中美日德英法]国?'))]],
   刮: [['颳', any(before('[着了起过]?.{0,2}风'), after('风.{0,3}'))]],
   困: [['睏', all(any(graded, before('了|得|死')), not(after('被')))]],
-  游: [['遊', any(afterClass('N'), after('[日地]'))]],
+  游: [['遊', any(after('日|自助|自由'), all(afterClass('N'), before('$')))]],
   周: [['周', after('[绕转].{0,6}一')]],
   脏: [['zang1', otherwise]],
   签: [['籤', after('[抽求支根]|抽.{1,2}')]],

@@ -1,14 +1,19 @@
-import type { Token } from '../text';
+import { inStandardForms, type Token } from '../text';
 import { asNamePart, foreignNameLength } from './names';
 import { simplifiedOf, type Piece } from './word';
 
 const NUMBER = /^[〇零一二两三四五六七八九十百千万亿]+$/;
 /** Before these 儿 is a child, not a suffix. */
-const NO_ERHUA = /[的和与有无生养育妻小男女孙侄幼婴孤胎健宠患]$/;
+const NO_ERHUA = /[的和与我你他她大将有无生养育妻小男女孙侄幼婴孤胎健宠患]$/;
 
 const tokenOf = ({ word, written }: Piece): Token =>
   word
-    ? { simplified: word.simplified, traditional: word.traditional, pinyin: word.pinyin, entryId: word.id }
+    ? {
+        simplified: word.simplified,
+        traditional: inStandardForms(word.traditional),
+        pinyin: word.pinyin,
+        entryId: word.id,
+      }
     : { simplified: written, traditional: written, pinyin: null, entryId: null };
 
 /** One token for pieces that make a word which the dictionary lacks. */

@@ -38,7 +38,7 @@ export interface GlyphInfo extends Spelling {
   siblings: string[];
   /** The commonest first, and true to this form: 麵 is only noodles. Never empty. */
   readings: GlyphReading[];
-  /** Its readings in traditional text, where they are fewer: there 面 is never noodles, and 后 only an empress. */
+  /** Its readings in traditional text, where they differ: there 面 is never noodles, and 著 is mostly zhe. */
   traditionalReadings: GlyphReading[] | null;
   /** A few words on its main reading. */
   meaning: string;

@@ -1,2 +1,3 @@
 export * from './types';
 export * from './han';
+export * from './standard-forms';

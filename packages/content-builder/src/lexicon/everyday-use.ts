@@ -1,0 +1,62 @@
+import type { Entry } from '@mandarin/content/dictionary';
+import type { SentenceCorpus } from '@mandarin/content/sentences';
+import { createAnnotator } from '../annotate/annotator';
+import { uniqueBy } from '../collections';
+import type { CorpusPair } from '../sentences/pairs-step';
+import { leastFrequency } from './frequency';
+
+/** The corpora of conversation and daily life, which make up for jieba's newspapers. */
+const EVERYDAY_CORPORA: readonly SentenceCorpus[] = [
+  'tatoeba-manythings',
+  'tatoeba-challenge',
+  'tatoeba-2025',
+  'wiktionary-examples',
+  'xcopa',
+  'xstorycloze',
+  'jec',
+];
+const EVERYDAY_SHARE = 0.5;
+/** Taken off each count, since one sighting in a small corpus overstates a rare word. */
+const DISCOUNT = 0.75;
+/** The same few names fill these corpora (汤姆 is in one sentence in twenty). */
+const MOST_NAME_GAIN = 3;
+
+export interface EverydayUse {
+  /** By entry id, the translations of the sentences that use it, once for each use. */
+  translations: Map<string, string[]>;
+  wordCount: number;
+}
+
+export function observeEverydayUse(entries: readonly Entry[], pairs: readonly CorpusPair[]): EverydayUse {
+  const annotate = createAnnotator(entries);
+  const use: EverydayUse = { translations: new Map(), wordCount: 0 };
+  const sentences = uniqueBy(
+    pairs.filter(({ corpus }) => EVERYDAY_CORPORA.includes(corpus)),
+    ({ chinese }) => chinese,
+  ).map((pair) => ({ ...pair, tokens: annotate(pair.chinese) }));
+
+  const simplifiedText = ({ tokens }: (typeof sentences)[number]) => tokens.map((token) => token.simplified).join('');
+  for (const sentence of uniqueBy(sentences, simplifiedText)) {
+    for (const { entryId } of sentence.tokens) {
+      if (!entryId) continue;
+      use.wordCount++;
+      const translations = use.translations.get(entryId);
+      if (translations) translations.push(sentence.english);
+      else use.translations.set(entryId, [sentence.english]);
+    }
+  }
+  return use;
+}
+
+/** Makes each frequency the mean of the written one and the everyday one. */
+export function blendFrequencies(entries: readonly Entry[], { translations, wordCount }: EverydayUse): void {
+  if (wordCount === 0) return;
+  for (const entry of entries) {
+    const count = Math.max(0, (translations.get(entry.id)?.length ?? 0) - DISCOUNT);
+    const seen = (count / wordCount) * 1e9;
+    const isCapped = entry.wordClasses === 'N' && entry.hskLevel === null;
+    const everyday = isCapped ? Math.min(seen, MOST_NAME_GAIN * entry.frequency + 2000) : seen;
+    const blended = Math.ceil(EVERYDAY_SHARE * everyday + (1 - EVERYDAY_SHARE) * entry.frequency);
+    entry.frequency = Math.max(blended, leastFrequency(entry));
+  }
+}

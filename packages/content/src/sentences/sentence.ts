@@ -1,0 +1,32 @@
+import type { Token } from '../text';
+
+/** In order of trust: where two have the same sentence, the earlier one's translation is kept. */
+export const SENTENCE_CORPORA = [
+  'tatoeba-manythings',
+  'tatoeba-challenge',
+  'tatoeba-2025',
+  'wiktionary-examples',
+  'xcopa',
+  'xstorycloze',
+  'jec',
+  'flores',
+  'ntrex',
+  'ud-pud',
+  'wmt24pp',
+  'tico-19',
+  'covost',
+] as const;
+export type SentenceCorpus = (typeof SENTENCE_CORPORA)[number];
+
+export interface Sentence {
+  /** Its simplified text, which outlives a rebuild. */
+  id: string;
+  tokens: Token[];
+  translation: string;
+  /** That of its hardest character, and 9 if one is untaught. */
+  level: number;
+  source: 'news' | 'community';
+  corpus: SentenceCorpus;
+  /** Its number at Tatoeba, and who wrote it there, as far as they are known. */
+  tatoeba: { id: number; author: string | null } | null;
+}
