@@ -46,16 +46,18 @@ export const voicesStep: Step<null> = {
   async run({ dataOf }) {
     const { entries } = dataOf(lexiconStep);
     const syllables = syllablesInUse(entries);
-    const inUse = (step: Step<Clips>) => new Map([...dataOf(step)].filter(([syllable]) => syllables.has(syllable)));
+    // Clips are dropped last, since a tone that no word has may be the source of one that is needed: mè for 什么.
+    const syllablesOf = async (step: Step<Clips>) =>
+      new Map([...(await withNeutralTones(dataOf(step), syllables))].filter(([syllable]) => syllables.has(syllable)));
     const words = keyedBySound(new Map([...dataOf(yueTanFirstStep), ...dataOf(yueTanSecondStep)]), entries);
 
-    const first = await withNeutralTones(inUse(chenWangStep), syllables);
+    const first = await syllablesOf(chenWangStep);
     // The fourth speaker lacks a quarter of the syllables, so she is offered only where the first can fill them in.
     const canFillIn = first.size > 0 && words.size > 0;
     const clipsOf: Record<VoiceStyle, Clips> = {
       1: first,
-      2: await withNeutralTones(inUse(yaLiStep), syllables),
-      3: await withNeutralTones(inUse(gcinStep), syllables),
+      2: await syllablesOf(yaLiStep),
+      3: await syllablesOf(gcinStep),
       4: new Map(canFillIn ? [...first, ...(await withNeutralTones(words, syllables))] : []),
     };
 

@@ -39,7 +39,7 @@ describe.each(VOICE_STYLES)('style %i', (style) => {
 
   withVoice('has the common neutral tones and the erhua ending (needs its corpus)', async () => {
     const { clips } = await loadVoice(pack, style);
-    const wanted = ['de5', 'le5', 'men5', 'zi5', 'ma5', 'ne5', 'zhe5', 'tou5', 'shang5', 'r5'];
+    const wanted = ['de5', 'le5', 'men5', 'me5', 'zi5', 'ma5', 'ne5', 'zhe5', 'tou5', 'shang5', 'r5'];
     expect(wanted.filter((key) => !clips.has(key))).toEqual([]);
   });
 
