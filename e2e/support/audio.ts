@@ -1,0 +1,54 @@
+import type { Page } from '@playwright/test';
+
+declare global {
+  /** Every audio element that the app has made, with the furthest second that it reached. */
+  var sounds: { element: HTMLAudioElement; url: string; reached: number }[];
+}
+
+/** expo-av's audio elements are not in the document, so they are collected as they are made. Call it before `goto`. */
+export async function watchSounds(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    globalThis.sounds = [];
+    globalThis.Audio = class extends Audio {
+      constructor(url = '') {
+        super(url);
+        const sound = { element: this, url, reached: 0 };
+        this.addEventListener('timeupdate', () => (sound.reached = Math.max(sound.reached, this.currentTime)));
+        sounds.push(sound);
+      }
+    };
+  });
+}
+
+export const secondsPlayed = (page: Page): Promise<number> => page.evaluate(() => sounds.at(-1)?.reached ?? 0);
+
+export const soundsPlaying = (page: Page): Promise<number> =>
+  page.evaluate(() => sounds.filter(({ element }) => !element.paused).length);
+
+export interface Highlight {
+  text: string;
+  /** The audio element's own clock when the highlight moved there. */
+  ms: number;
+}
+
+/** Resolves with the next `count` words that the Reader highlights. */
+export const nextHighlights = (page: Page, count: number): Promise<Highlight[]> =>
+  page.evaluate(
+    (wanted) =>
+      new Promise((resolve) => {
+        const seen: Highlight[] = [];
+        let last: Element | undefined;
+        const observer = new MutationObserver(() => {
+          const spoken = [...document.querySelectorAll('[data-testid=spoken]')];
+          if (!spoken[0] || spoken[0] === last) return;
+          last = spoken[0];
+          const text = spoken.map(({ textContent }) => textContent).join('');
+          seen.push({ text, ms: 1000 * (sounds.at(-1)?.element.currentTime ?? NaN) });
+          if (seen.length < wanted) return;
+          observer.disconnect();
+          resolve(seen);
+        });
+        observer.observe(document.body, { subtree: true, attributeFilter: ['data-testid'] });
+      }),
+    count,
+  );
