@@ -121,7 +121,10 @@ test.describe('without a usable bank', () => {
   test.use({ expectedLogs: /Failed to load resource/ });
   const bytes = style ? pack.manifest.parts[`voice-${style}`].bytes : 0;
 
-  for (const [fault, answer] of Object.entries({ missing: { status: 404 }, damaged: { body: Buffer.alloc(bytes, 7) } })) {
+  for (const [fault, answer] of Object.entries({
+    missing: { status: 404 },
+    damaged: { body: Buffer.alloc(bytes, 7) },
+  })) {
     test(`a ${fault} bank disables the buttons and leaves the rest working`, async ({ page }) => {
       await page.route('**/voice-*.bin', (route) => route.fulfill(answer));
       await seedLearner(page, { at: '/character/我' });

@@ -2,6 +2,7 @@ import { DAY_MS } from '@mandarin/study/days';
 import type { Page } from '@playwright/test';
 import { reviewedCard, seedLearner, storedRecords, subscription } from './support/learner';
 import { installAndGoOffline } from './support/offline';
+import { gradeButton, reveal } from './support/review';
 import { subscribe } from './support/subscriber';
 import { expect, test } from './support/test';
 
@@ -104,9 +105,9 @@ test.describe('offline', () => {
 
     await page.goto('/');
     await button(page, 'Review').click();
-    await button(page, /^(Start|Show answer)/).click();
+    await reveal(page);
     await expect(page.getByText('豫').first()).toBeVisible();
-    await button(page, /^Good/).click();
+    await gradeButton(page, 'Good').click();
     await expect.poll(() => storedRecords(page, 'card')).toMatchObject([{ characterId: '豫', stage: 3 }]);
 
     await page.goto('/settings');

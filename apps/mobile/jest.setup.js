@@ -5,4 +5,4 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock.js'));
 // Importing expo-av needs its native module. The player's own test gives it a fuller stand-in.
-jest.mock('expo-av', () => ({}));
+jest.mock('expo-av/build/Audio', () => ({}));

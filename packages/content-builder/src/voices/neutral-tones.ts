@@ -18,7 +18,9 @@ interface Recipe {
 
 /** The erhua ending is the curled end of èr. */
 const recipeFor = (syllable: string): Recipe =>
-  syllable === 'r5' ? { letters: 'er', skipped: 0.45, ms: 130 } : { letters: syllable.slice(0, -1), skipped: 0, ms: 200 };
+  syllable === 'r5'
+    ? { letters: 'er', skipped: 0.45, ms: 130 }
+    : { letters: syllable.slice(0, -1), skipped: 0, ms: 200 };
 
 function soften(clip: Sound, { skipped, ms }: Recipe): Sound {
   const speech = clip.samples.subarray(samplesIn(clip, LEAD_IN_MS));

@@ -1,4 +1,7 @@
-import { Audio, InterruptionModeIOS, type AVPlaybackStatus } from 'expo-av';
+import type { AVPlaybackStatus } from 'expo-av';
+// The package's index also loads its video player, and logs a deprecation warning at every launch.
+import * as Audio from 'expo-av/build/Audio';
+import { InterruptionModeIOS } from 'expo-av/build/Audio.types';
 import { createSoundFile } from './sound-file';
 import type { Ending, Playback, PlayOptions, SoundFile } from './types';
 
