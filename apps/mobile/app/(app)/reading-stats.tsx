@@ -9,11 +9,9 @@ import { routes } from '@/lib/routes';
 export default function ReadingStatsRoute() {
   const { t } = useTranslation();
   return (
-    <Screen
-      bar={<TitleBar title={t('reading.stats.title')} />}
-      footer={<RaisedButton label={t('reading.stats.read')} onPress={() => router.dismissTo(routes.read)} />}
-    >
+    <Screen bar={<TitleBar title={t('reading.stats.title')} />}>
       <ReadingStats />
+      <RaisedButton label={t('reading.stats.read')} onPress={() => router.dismissTo(routes.read)} />
     </Screen>
   );
 }

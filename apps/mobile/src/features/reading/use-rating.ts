@@ -2,7 +2,7 @@ import type { Gloss } from '@mandarin/content/passages';
 import { READING_PACK_ID } from '@mandarin/study/records';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { savedCharactersOf } from '@/features/packs/saved-characters';
 import { logReading } from '@/features/study/actions';
 import { useContentPack } from '@/hooks/use-content';
@@ -20,6 +20,8 @@ export function useRating(passageId: string, tapped: readonly Gloss[]) {
   const toggle = ({ simplified }: Gloss) =>
     setUnticked((ids) => (ids.includes(simplified) ? ids.filter((id) => id !== simplified) : [...ids, simplified]));
 
+  // The button is disabled only a moment after a tap, which a double tap beats.
+  const isSubmitted = useRef(false);
   const saving = useMutation({
     async mutationFn(comprehension: number) {
       const glyphs = ticked.map((character) => character[script]);
@@ -27,11 +29,17 @@ export function useRating(passageId: string, tapped: readonly Gloss[]) {
       const tappedCharacterIds = tapped.map(({ simplified }) => simplified);
       await logReading({ passageId, comprehension, tappedCharacterIds }, { packId, characters });
     },
+    onError: () => (isSubmitted.current = false),
     onSuccess() {
       // Back from the stats leads to the library, not to a rating that could be saved twice.
       router.dismissTo(routes.read);
       router.push(routes.readingStats);
     },
   });
-  return { score, setScore, packId, setPackId, ticked, toggle, saving };
+  function save() {
+    if (score === null || isSubmitted.current) return;
+    isSubmitted.current = true;
+    saving.mutate(score);
+  }
+  return { score, setScore, packId, setPackId, ticked, toggle, save, status: saving.status };
 }

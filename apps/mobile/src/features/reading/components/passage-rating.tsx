@@ -17,15 +17,15 @@ import { ScorePicker } from './score-picker';
 export function PassageRating({ passage, tapped }: { passage: Passage; tapped: readonly Gloss[] }) {
   const { t } = useTranslation();
   const script = useScript();
-  const { score, setScore, packId, setPackId, ticked, toggle, saving } = useRating(passage.id, tapped);
+  const { score, setScore, packId, setPackId, ticked, toggle, save, status } = useRating(passage.id, tapped);
   const footer = (
     <>
-      {saving.isError && <ErrorText>{t('common.saveFailed')}</ErrorText>}
+      {status === 'error' && <ErrorText>{t('common.saveFailed')}</ErrorText>}
       <RaisedButton
         label={ticked.length > 0 ? t('reading.rating.saveWith', { count: ticked.length }) : t('reading.rating.save')}
         disabled={score === null}
-        busy={saving.isPending || saving.isSuccess}
-        onPress={() => score !== null && saving.mutate(score)}
+        busy={status === 'pending' || status === 'success'}
+        onPress={save}
       />
     </>
   );
