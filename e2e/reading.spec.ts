@@ -74,6 +74,19 @@ test('on a small screen the popover stays in view and off the tapped line, where
   }
 });
 
+test('the popover works from the keyboard, and a second tap closes it', async ({ page }) => {
+  await seedLearner(page, { at: CATS });
+  await character(page, '睡').press('Enter');
+  await expect(popover(page).locator(':focus')).toContainText('shuì');
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+  await expect(character(page, '睡')).toBeFocused();
+  await character(page, '睡').click();
+  await popover(page).waitFor();
+  await character(page, '睡').click();
+  await expect(popover(page)).toBeHidden();
+});
+
 test('a model-written passage says so, and shows its translation on request', async ({ page }) => {
   await seedLearner(page, { at: CATS });
   await expect(page.getByText('Model-written for this app.')).toBeVisible();
@@ -93,7 +106,7 @@ test('acceptance 7: a rating of 75% with 3 saved characters makes 3 cards and sh
   await expect(save).toBeDisabled();
   await expect(page.getByRole('radio', { name: 'Saved from reading' })).toBeChecked();
   await page.getByRole('radio', { name: '75%' }).click();
-  await save.dblclick();
+  await save.evaluate((element: HTMLElement) => [element.click(), element.click()]);
 
   await expect(figure(page, 'Comprehension')).toContainText('75%');
   await expect(figure(page, 'Reading streak')).toContainText('1day');
@@ -139,12 +152,12 @@ test('the chart joins neighbouring days and leaves a gap for the others', async 
 
 test('the library filters by tier and topic, marks locks, and leads to empty stats', async ({ page }) => {
   await seedLearner(page, { at: '/read', profile: { startLevel: 6 } });
-  await expect(page.getByRole('radio', { name: '2 Elementary' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Tier 2, Elementary' })).toBeChecked();
   await page.getByRole('radio', { name: 'Food' }).click();
   await expect(cards(page).first()).toHaveText(/^豆腐TofuTier 2Food · \d+ characters$/);
   await expect(cards(page).filter({ hasNotText: 'Food' })).toHaveCount(0);
 
-  await page.getByRole('radio', { name: '4 Advanced, locked' }).click();
+  await page.getByRole('radio', { name: 'Tier 4, Advanced, locked' }).click();
   await expect(cards(page).first()).toContainText('Paid');
   await cards(page).first().click();
   await expect(page).toHaveURL(/\/paywall/);

@@ -10,8 +10,3 @@ export interface Frame {
   width: number;
   height: number;
 }
-
-/** A `Text` or a `View` on screen. */
-export interface Measurable {
-  measureInWindow(report: (x: number, y: number, width: number, height: number) => void): void;
-}

@@ -1,8 +1,16 @@
 import { useCallback, useRef, useState } from 'react';
-import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent, ScrollView, View } from 'react-native';
+import type {
+  HostInstance,
+  LayoutChangeEvent,
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+  ScrollView,
+  View,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { moveFocusTo } from '@/lib/focus';
 import { placePopover, type Placement } from './popover-placement';
-import type { Frame, Measurable, Place } from './types';
+import type { Frame, Place } from './types';
 
 /** A spoken word that leaves the view is brought back this far down it. */
 const FOLLOW_AT = 0.3;
@@ -14,34 +22,43 @@ interface Selection {
   placement: Placement;
 }
 
-const frameOf = (view: Measurable) =>
+const frameOf = (view: HostInstance) =>
   new Promise<Frame>((resolve) => view.measureInWindow((x, y, width, height) => resolve({ x, y, width, height })));
 
 /** The Reader's window on its text: how far it is scrolled, the open popover, and following the spoken word. */
 export function useReaderView() {
   const areaRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
-  const scroll = useRef({ y: 0, height: 0, contentHeight: 0, selectedAt: null as number | null });
+  const scroll = useRef({ y: 0, width: 0, height: 0, contentHeight: 0 });
+  const anchor = useRef<{ glyph: HostInstance; y: number } | null>(null);
   const [selection, setSelection] = useState<Selection | null>(null);
   const [percentSeen, setPercentSeen] = useState(0);
   const reducedMotion = useReducedMotion();
 
   const dismiss = useCallback(() => {
-    scroll.current.selectedAt = null;
+    anchor.current = null;
     setSelection(null);
   }, []);
 
-  const select = useCallback(async (place: Place, glyph: Measurable) => {
-    if (!areaRef.current) return;
-    const [target, area] = await Promise.all([frameOf(glyph), frameOf(areaRef.current)]);
-    scroll.current.selectedAt = scroll.current.y;
-    setSelection({ place, placement: placePopover(target, area) });
-  }, []);
+  const close = () => {
+    if (anchor.current) moveFocusTo(anchor.current.glyph);
+    dismiss();
+  };
+
+  const select = useCallback(
+    async (place: Place, glyph: HostInstance) => {
+      if (!areaRef.current || anchor.current?.glyph === glyph) return dismiss();
+      const [target, area] = await Promise.all([frameOf(glyph), frameOf(areaRef.current)]);
+      anchor.current = { glyph, y: target.y };
+      setSelection({ place, placement: placePopover(target, area) });
+    },
+    [dismiss],
+  );
 
   const reveal = useCallback(
-    async (word: Measurable) => {
+    async (word: HostInstance) => {
       // Someone who is reading a popover is not to have it scrolled away.
-      if (!areaRef.current || scroll.current.selectedAt !== null) return;
+      if (!areaRef.current || anchor.current) return;
       const [target, area] = await Promise.all([frameOf(word), frameOf(areaRef.current)]);
       const top = target.y - area.y;
       if (top >= 0 && top + 2 * target.height <= area.height) return;
@@ -50,6 +67,14 @@ export function useReaderView() {
     },
     [reducedMotion],
   );
+
+  // The character is measured, since a scroll event may be a late one from before the tap.
+  async function dismissIfMoved() {
+    const tapped = anchor.current;
+    if (!tapped) return;
+    const { y } = await frameOf(tapped.glyph);
+    if (anchor.current === tapped && Math.abs(y - tapped.y) > SCROLL_SLACK) dismiss();
+  }
 
   const track = (change: Partial<typeof scroll.current>) => {
     const { y, height, contentHeight } = Object.assign(scroll.current, change);
@@ -61,16 +86,15 @@ export function useReaderView() {
     scrollEventThrottle: 32,
     onScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>) {
       track({ y: contentOffset.y });
-      const { selectedAt } = scroll.current;
-      if (selectedAt !== null && Math.abs(contentOffset.y - selectedAt) > SCROLL_SLACK) dismiss();
+      void dismissIfMoved();
     },
     onContentSizeChange: (_width: number, contentHeight: number) => track({ contentHeight }),
     onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-      // The window was resized or turned, so the text has moved.
-      if (scroll.current.height > 0) dismiss();
-      track({ height: layout.height });
+      // A new width moves the text. A new height may only be the keyboard, over the popover's own sheet.
+      if (layout.width !== scroll.current.width) dismiss();
+      track({ width: layout.width, height: layout.height });
     },
   };
 
-  return { areaRef, scrollProps, percentSeen, selection, select, dismiss, reveal };
+  return { areaRef, scrollProps, percentSeen, selection, select, close, dismiss, reveal };
 }

@@ -1,5 +1,6 @@
 import type { LookUp } from '@mandarin/content/passages';
 import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/app-text';
@@ -11,6 +12,7 @@ import { RaisedButton } from '@/components/raised-button';
 import { Tappable } from '@/components/tappable';
 import { AddToPackButton } from '@/features/packs/components/add-to-pack-button';
 import { useScript } from '@/hooks/use-script';
+import { moveFocusTo } from '@/lib/focus';
 import { routes } from '@/lib/routes';
 import { corner, layout, raised, space, textSize, themedStyles } from '@/theme';
 import { POPOVER_GAP, type Placement } from '../popover-placement';
@@ -48,6 +50,11 @@ export function CharacterPopover({ lookUp: { character, word }, placement, onClo
   const { t } = useTranslation();
   const styles = useStyles();
   const glyph = character[useScript()];
+  const gloss = useRef<View>(null);
+  // Hundreds of characters lie between the tapped one and the popover, too many to step through.
+  useEffect(() => {
+    if (gloss.current) moveFocusTo(gloss.current);
+  }, [placement]);
   return (
     <View
       role="dialog"
@@ -59,8 +66,10 @@ export function CharacterPopover({ lookUp: { character, word }, placement, onClo
       <View style={[styles.pointer, styles[placement.side], { left: placement.pointsAt - POPOVER_GAP }]} />
       <View style={styles.card}>
         <ScrollView contentContainerStyle={styles.content}>
-          <View aria-live="polite" style={styles.head}>
-            <GlossLine gloss={character} large />
+          <View style={styles.head}>
+            <View ref={gloss} accessible tabIndex={-1} style={styles.gloss}>
+              <GlossLine gloss={character} large />
+            </View>
             <IconAction
               icon="close"
               color="softText"
@@ -104,6 +113,7 @@ const useStyles = themedStyles((palette) => ({
   below: { top: -POPOVER_GAP / 2 },
   content: { padding: space.md, paddingTop: space.sm, gap: space.sm },
   head: { flexDirection: 'row', alignItems: 'flex-start' },
+  gloss: { flex: 1, flexDirection: 'row', outlineStyle: 'solid', outlineWidth: 0 },
   close: { marginTop: -space.xs, marginRight: -space.sm },
   word: {
     minHeight: layout.touchTarget,

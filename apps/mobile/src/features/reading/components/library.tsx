@@ -18,9 +18,14 @@ export function Library() {
   const query = usePassageList(tier, topic);
 
   const tiers = TIERS.map((value): Choice<Tier> => {
-    const label = t('reading.library.tierChoice', { tier: value, name: t(`reading.tierNames.${value}`) });
-    if (!locks.isLocked({ tier: value })) return { value, label };
-    return { value, label, icon: 'lock', spokenLabel: t('reading.library.lockedTier', { label }) };
+    const locked = locks.isLocked({ tier: value });
+    const name = t(`reading.tierNames.${value}`);
+    return {
+      value,
+      label: t('reading.tier', { tier: value }),
+      icon: locked ? 'lock' : undefined,
+      spokenLabel: t(locked ? 'reading.library.lockedTier' : 'reading.library.openTier', { tier: value, name }),
+    };
   });
   const topics: Choice<Topic | null>[] = [
     { value: null, label: t('reading.library.allTopics') },
@@ -30,7 +35,7 @@ export function Library() {
   return (
     <>
       <View style={styles.filters}>
-        <ChoicePills scrolls label={t('reading.library.tiers')} choices={tiers} chosen={tier} onChoose={setTier} />
+        <ChoicePills fills label={t('reading.library.tiers')} choices={tiers} chosen={tier} onChoose={setTier} />
         <ChoicePills scrolls label={t('reading.library.topics')} choices={topics} chosen={topic} onChoose={setTopic} />
       </View>
       <QueryView query={query}>

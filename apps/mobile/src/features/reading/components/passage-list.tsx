@@ -9,6 +9,7 @@ import { useReadingLogs } from '@/features/study/queries';
 import { space } from '@/theme';
 import { PassageCard } from './passage-card';
 
+/** One or more passages, all of one tier. */
 export function PassageList({ passages }: { passages: readonly PassageSummary[] }) {
   const { t } = useTranslation();
   const locks = useLocks();
@@ -25,7 +26,7 @@ export function PassageList({ passages }: { passages: readonly PassageSummary[] 
       contentContainerStyle={styles.cards}
       ListHeaderComponent={
         <AppText variant="overline" color="softText" aria-live="polite">
-          {t('reading.library.count', { count: passages.length })}
+          {t('reading.library.count', { name: t(`reading.tierNames.${passages[0].tier}`), count: passages.length })}
         </AppText>
       }
       renderItem={({ item }) => (

@@ -2,7 +2,7 @@ import type { Passage } from '@mandarin/content/passages';
 import { router } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View, type HostInstance } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { ExerciseBar } from '@/components/exercise-bar';
 import { RaisedButton } from '@/components/raised-button';
@@ -13,7 +13,7 @@ import { lightTap } from '@/lib/haptics';
 import { goBack } from '@/lib/routes';
 import { space } from '@/theme';
 import { encodePlaces, lookUpPlace } from '../tapped';
-import type { Measurable, Place } from '../types';
+import type { Place } from '../types';
 import { useReaderView } from '../use-reader-view';
 import { CharacterPopover } from './character-popover';
 import { PassageCredit } from './passage-credit';
@@ -21,14 +21,14 @@ import { PassageText } from './passage-text';
 
 export function Reader({ passage }: { passage: Passage }) {
   const { t } = useTranslation();
-  const { areaRef, scrollProps, percentSeen, selection, select, dismiss, reveal } = useReaderView();
+  const { areaRef, scrollProps, percentSeen, selection, select, close, dismiss, reveal } = useReaderView();
   const [translated, setTranslated] = useState(false);
   const audio = usePassageAudio(passage.tokens);
   const tapped = useRef<Place[]>([]);
   const lookUp = selection && lookUpPlace(passage, selection.place);
 
   const tap = useCallback(
-    (place: Place, glyph: Measurable) => {
+    (place: Place, glyph: HostInstance) => {
       lightTap();
       tapped.current.push(place);
       void select(place, glyph);
@@ -94,7 +94,7 @@ export function Reader({ passage }: { passage: Passage }) {
             <PassageCredit sourceUrl={passage.sourceUrl} />
           </Pressable>
         </ScrollView>
-        {selection && lookUp && <CharacterPopover lookUp={lookUp} placement={selection.placement} onClose={dismiss} />}
+        {selection && lookUp && <CharacterPopover lookUp={lookUp} placement={selection.placement} onClose={close} />}
       </View>
     </Screen>
   );

@@ -1,8 +1,8 @@
 import type { Piece } from '@mandarin/content/passages';
 import { isHan } from '@mandarin/content/text';
 import { memo, useEffect, useRef } from 'react';
-import { StyleSheet, Text, View, type TextProps, type TextStyle } from 'react-native';
-import type { Measurable, Place } from '../types';
+import { StyleSheet, Text, View, type TextProps, type TextStyle, type HostInstance } from 'react-native';
+import type { Place } from '../types';
 
 /** Made once for a run of text, since it is shared by hundreds of characters. */
 export interface Lettering {
@@ -14,7 +14,7 @@ export interface Lettering {
 
 interface CharacterProps extends TextProps {
   piece: Piece;
-  onTap: (place: Place, glyph: Measurable) => void;
+  onTap: (place: Place, glyph: HostInstance) => void;
 }
 
 function Character({ piece: { token, offset, text }, onTap, ...rest }: CharacterProps) {
@@ -33,7 +33,7 @@ export interface WordGroupProps {
   selected: Place | null;
   onTap: CharacterProps['onTap'];
   /** Called when one of its tokens starts to be spoken. */
-  onSpoken: (word: Measurable) => void;
+  onSpoken: (word: HostInstance) => void;
 }
 
 /** A word with its punctuation. It moves to the next line whole, and breaks only when it is wider than a line. */

@@ -1,0 +1,1 @@
+export const moveFocusTo = (view: HTMLElement): void => view.focus({ preventScroll: true });
