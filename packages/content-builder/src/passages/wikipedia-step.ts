@@ -1,15 +1,22 @@
+import { join } from 'node:path';
+import { readLines } from '../corpora/files';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
+import { WRITTEN_FOLDER } from '../paths';
 import type { Step } from '../pipeline/step';
 import type { Draft } from './draft';
 import { readArticles, WIKIPEDIA_CORPORA } from './wikipedia/articles';
 import { curate } from './wikipedia/curate';
+import { parseFilings } from './wikipedia/filings';
+
+const FILINGS_FILE = join(WRITTEN_FOLDER, 'wikipedia-topics.txt');
 
 export const wikipediaStep: Step<Draft[]> = {
   name: 'wikipedia',
   module: import.meta.url,
   needs: [lexiconStep, glyphsStep],
   corpora: WIKIPEDIA_CORPORA,
+  inputs: [FILINGS_FILE],
   async run({ dataOf, corpusFolder }) {
     const articles = readArticles(corpusFolder);
     if (articles.length === 0) return { data: [] };
@@ -24,6 +31,7 @@ export const wikipediaStep: Step<Draft[]> = {
       simplify: (text) => Array.from(text, (glyph) => glyphs.get(glyph)?.simplified ?? glyph).join(''),
       levelOf: (glyph) => glyphs.get(glyph)?.level ?? null,
       frequencyOf: (word) => frequencies.get(word) ?? null,
+      filings: parseFilings(readLines(FILINGS_FILE), FILINGS_FILE),
     });
     return { data };
   },

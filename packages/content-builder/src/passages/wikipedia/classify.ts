@@ -26,7 +26,7 @@ const PATTERNS = TOPICS.map((topic) => ({
 
 /** A courtesy name, a birth or a home town: only a life opens with these. */
 const BIOGRAPHY =
-  /^[^是]{2,20}，(?:字|号|本名|小字|谥)[^是]{1,4}[，。]|[，。年](?:出生|生)[于在]?[^，。存长活产物命成]*[，。]|祖籍|籍贯|原籍|^[^，是]{2,4}[，。][^，。是的一称]{2,18}(?<![器中华国])人[，。]|(?:[长次之][子女]|第.子)[，。、]/;
+  /^[^是]{2,20}，(?:字|号|本名|小字|谥)[^是]{1,4}[，。]|[，。年]出生|[，。年]生于[^，。]*[年市县国]|\d[年日]生[，。]|毕业于|祖籍|籍贯|原籍|^[^，是]{2,4}[，。][^，。是的一称]{2,18}(?<![器中华国])人[，。]|(?:[长次之][子女]|第.子)[，。、]/;
 /** Clauses that give another name, a place or a maker, and so don't say what the subject is. */
 const ASIDE = /^(?:[又亦也或俗简全旧古通原别]+[称名译叫]|位于|座落|坐落|在|于|由)(?!.*[是为的])/;
 
@@ -51,7 +51,7 @@ function definedTopics({ title, opening }: Subject): Topic[] {
   return first.length > 0 ? first : second;
 }
 
-/** The topic of a passage, or null when no topic clearly leads. */
+/** The topic of an article, or null when no topic clearly leads. */
 export function classify(subject: Subject): Topic | null {
   const [first, ...later] = definedTopics(subject);
   const ofTitle = topicOfKind(subject.title);

@@ -29,6 +29,9 @@ test.each([
   ['诸葛亮南<nowiki>征</nowiki>，讨伐当地的首领雍闿。', 'foreign'],
   ['如下图所示，两者来自同一个祖先。', 'pointsAway'],
   ['分布于东非、南非、红海、香港、日本、韩国、越南、印尼、泰国、澳洲。', 'list'],
+  ['冬季的平均气温约为左右。', 'openStart'],
+  ['万民福音部是罗马教廷的之一。', 'closedGap'],
+  ['它们覆盖者六角形鳞片。', 'slip'],
   ['她完成了完成了这个过渡。', 'stutter'],
 ])('%s is refused: %s', (sentence, fault) => {
   expect(sentenceFault(sentence)).toBe(fault);
@@ -49,8 +52,9 @@ test('a sentence ends outside quotes, and an unfinished one is dropped', () => {
   expect(splitSentences('他说：“好。走吧！”大家走了。后来')).toEqual(['他说：“好。走吧！”', '大家走了。']);
 });
 
-test('a passage ends at the first hole or repeat', () => {
-  expect(soundOpening('这是小岛。面积约为。岛上有鸟。')).toEqual(['这是小岛。']);
+test('a passage ends at the first faulty or repeated sentence, and a hole spoils the whole paragraph', () => {
+  expect(soundOpening('这是小岛。如下图所示。岛上有鸟。')).toEqual(['这是小岛。']);
+  expect(soundOpening('这是小岛。岛上有鸟。面积约为。')).toEqual([]);
   expect(soundOpening('这是小岛。岛上有鸟。这是小岛。那里很美。')).toEqual(['这是小岛。', '岛上有鸟。']);
 });
 

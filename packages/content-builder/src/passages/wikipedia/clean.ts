@@ -2,7 +2,7 @@ import { hanGlyphs } from '@mandarin/content/text';
 
 /*
  * The corpora were stripped of templates, which leaves holes where a foreign name, a date or a formula stood. Asides
- * with a hole are removed. A sentence with a hole anywhere else can't be mended, so it ends the passage.
+ * with a hole are removed. A sentence with a hole anywhere else can't be mended, so its paragraph is left out.
  */
 
 const FULL_WIDTH: Record<string, string> = { ',': '，', ';': '；', ':': '：', '!': '！', '?': '？' };
@@ -42,6 +42,8 @@ export function tidyParagraph(paragraph: string): string {
       .replace(/^([^，。是为為]+)，，/, '$1，')
       .replace(/(?<!目)的的(?![确確士])/g, '的')
       .replaceAll('牠', '它')
+      // Wikipedia's own conversion takes 明了 for a word in 證明了.
+      .replace(/(?<=[證說表發]明)瞭/g, '了')
   );
 }
 
@@ -80,7 +82,7 @@ const MOST_LIST_ITEMS = 9;
 const LEAST_CHINESE_SHARE = 0.35;
 
 const anyOf = (...patterns: RegExp[]) => new RegExp(patterns.map(({ source }) => source).join('|'), 'u');
-const followedByStop = (...patterns: RegExp[]) => new RegExp(`(?:${anyOf(...patterns).source})[，。、；]`, 'u');
+const followedByStop = (...patterns: RegExp[]) => new RegExp(`(?:${anyOf(...patterns).source})[，。、；）]`, 'u');
 
 /** They see both scripts. Each look-behind names the whole words that end in the same character. */
 const FAULTS = {
@@ -102,15 +104,20 @@ const FAULTS = {
     /(?<![认認行作以所人有无無])[为為]/,
     /(?<![但于於可就而凡即亦也的])是/,
     /(?<![属屬至在])[于於]|(?<![甚冬夏而以乃])至|(?<![参參普埃涉提])[与與及]|[或把]/,
-    /(?<![现現存所实實自内內外潜潛正健])在|(?<![自理原缘緣路])由/,
-    /[积積度大高长長重口][约約]|[全总總][长長]|[高可长長][达達]|[源来來]自/,
+    /(?<![现現存所实實自内內外潜潛正健])在|(?<![自理原缘緣路为為])由/,
+    /[积積度大高长長重口][约約]|[全总總][长長]|[高可长長][达達]|[源来來]自|包括|[乘除]以/,
     /[称稱记記读讀译譯又亦]作|(?<![是的])[简簡又亦俗全][称稱]/,
   ),
   /** A word that needs something before it has nothing. */
   openStart: anyOf(
     /(?:^|[，、；])(?:的(?![确確士])|等(?![到待于於同级級])|之[间間]|是指?的|年[，至]|[米吨噸]，|[与與和及]、)/,
     /(?<![人行作认認存内內外所现現潜潛实實自理原参參普涉提饱飽温溫柔])[为為在于於从從由与與和及或](?:的(?![确確士])|[开開]始，)/,
-    /[为為是约約达達有](?:公里|公尺|平方|千米|厘米|毫米)/,
+    /[为為是约約达達有](?:公里|公尺|平方|千米|厘米|毫米)|[为為约約达達至在到]左右|[由从從至到](?:降低|增加|提高|升至|增至|降至)/,
+  ),
+  /** Two small words meet where a noun stood between them. */
+  closedGap: anyOf(
+    /(?<![目是有真])的(?:已[^知故]|都[可是会會有能]|之[一间間]|所[经經属屬]|[与與及或并並](?![会會格行列购購])|[为為于於](?![人了期数數首]))/,
+    /[于於从從由][与與及或]|[种種个個位座][并並与與及]以|[与與和及、][与與及]/,
   ),
   /** A sentence may end in 的 only to close a 是. */
   lostNoun: /^[^是为為]*(?<!目)的。|[，、][^，、是]{2,5}(?<![目样樣])的。/,
@@ -118,7 +125,15 @@ const FAULTS = {
     /如下|如上|[上下左右][图圖]|[上下][表文]|[上前]述|下列|以下[是为為的几幾列]/,
     /[参參详詳另请請][见見阅閱]|本文|[条條]目/,
   ),
-  stutter: /([是了在为為于於和])\1|(\p{Script=Han}{3,8})(?:\2|或\2[是，。])/u,
+  stutter:
+    /([是了在为為于於和])\1|(\p{Script=Han}{3,8})(?:\2|或\2[是，。])|(?<=[、的为為])(\p{Script=Han}{4,16})[、和]\3[、和，。]/u,
+  /** A clause this long has lost a full stop, or has a heading stuck to it. */
+  breathless: /[^，。、；：！？（）《》「」“”]{42}/,
+  /** Slips that are common on Wikipedia: 者 for 着, and the dot of foreign names for a full stop. */
+  slip: anyOf(
+    /(?:覆[盖蓋]|意味|伴?[随隨]|沿|朝|[围圍][绕繞])者|(?<![所持拥擁享私占佔])有者|被受[争爭]/,
+    /·[当當这這在是而但其]/,
+  ),
   numbered: anyOf(/^\d+[、）]|^[一二三四五]、/, /：.*：/, /^[^，]{1,6}：/),
 };
 
@@ -132,11 +147,14 @@ export function sentenceFault(sentence: string): string | null {
   return Object.entries(FAULTS).find(([, pattern]) => pattern.test(sentence))?.[0] ?? null;
 }
 
+const HOLES: readonly (string | null)[] = ['openEnd', 'openStart', 'closedGap', 'lostNoun'];
+
 /** The sound sentences that a paragraph starts with. It never skips one, since the next may lean on it. */
 export function soundOpening(paragraph: string): string[] {
   const sentences = splitSentences(tidyParagraph(paragraph));
-  const end = sentences.findIndex(
-    (sentence, index) => sentenceFault(sentence) !== null || sentences.indexOf(sentence) < index,
-  );
+  const faults = sentences.map(sentenceFault);
+  // A paragraph with a hole that can be seen is likely to have one that can't.
+  if (faults.some((fault) => HOLES.includes(fault))) return [];
+  const end = sentences.findIndex((sentence, index) => faults[index] !== null || sentences.indexOf(sentence) < index);
   return end < 0 ? sentences : sentences.slice(0, end);
 }

@@ -6,6 +6,7 @@ import { readArticles, type Article } from './articles';
 import { classify } from './classify';
 import { curate, type Vocabulary } from './curate';
 import { standsAlone } from './excerpt';
+import { parseFilings } from './filings';
 
 test.each([
   ['红狐', '红狐是一种犬科动物。', 'animals'],
@@ -16,6 +17,7 @@ test.each([
   ['越南语', '越南语是越南的官方语言。', 'language'],
   ['固始站', '固始站位于固始县，是一座车站。', 'transport'],
   ['民族', '民族，又称人，简称民。民族的文化和传统各不相同。', 'culture'],
+  ['青蒿', '青蒿是一种植物。二年生草本。', 'nature'],
   ['偶然性', '偶然性很难说清楚。', null],
 ])('%s, “%s”, is filed under %s', (title, text, topic) => {
   expect(classify({ title, qualifier: '', opening: text, text })).toBe(topic);
@@ -37,6 +39,7 @@ const VOCABULARY: Vocabulary = {
   simplify: (text) => text.replaceAll('貓', '猫'),
   levelOf: () => 4,
   frequencyOf: (word) => (word === '家猫' ? 5000 : null),
+  filings: parseFilings(['# Exceptions', '', 'food: 果子猫', 'left-out: 灵猫 | 夜猫'], 'topics.txt'),
 };
 const BODY =
   '它们栖息在温暖的森林里，白天休息，到了晚上才出来觅食。每年春天是繁殖的季节，幼小的孩子要跟着母亲生活大半年才会离开。';
@@ -68,6 +71,12 @@ test('lists, stubs, gory text and a second copy in the other script are left out
     article('野猫', `${BODY}猎人常常将它们肢解。`),
   ];
   expect(curate(articles, VOCABULARY).map(({ title }) => title)).toEqual(['云猫']);
+});
+
+test('the list of exceptions overrules the classifier, and is refused when it is malformed', () => {
+  expect(curate([article('果子貓'), article('夜猫')], VOCABULARY)).toMatchObject([{ title: '果子貓', topic: 'food' }]);
+  expect(() => parseFilings(['pets: 猫'], 'topics.txt')).toThrow('topics.txt:1: expected one of these');
+  expect(() => parseFilings(['food: 猫', 'arts: 狗 | 猫'], 'topics.txt')).toThrow('topics.txt:2: 猫 is listed twice');
 });
 
 test('a malformed corpus is refused with its file and line', () => {

@@ -7,7 +7,8 @@ import { percentKnown, tierOf, type LevelOf } from '../grade';
 import type { Article } from './articles';
 import { classify } from './classify';
 import { tidyParagraph } from './clean';
-import { excerptOf, standsAlone } from './excerpt';
+import { excerptOf, longestExcerpt, standsAlone } from './excerpt';
+import type { Filing } from './filings';
 import { countMentions, renownOf } from './renown';
 
 export interface Vocabulary {
@@ -16,16 +17,20 @@ export interface Vocabulary {
   levelOf: LevelOf;
   /** Of a simplified word; null when the dictionary lacks it. */
   frequencyOf(word: string): number | null;
+  /** Exceptions to the classifier, by the article's name in simplified script. */
+  filings: ReadonlyMap<string, Filing>;
 }
 
 /** Past this many, what is left is about subjects that few have heard of. */
-const LIBRARY_SIZE = 2850;
+const LIBRARY_SIZE = 2800;
 const MOST_FROM_ONE_ARTICLE = 8;
 /** Each further passage of an article counts as this much less well known, which spreads them through the list. */
 const REPEAT_PENALTY = 3.5;
 /** Among subjects equally well known, plain prose goes first: this many points for all of it within level 6. */
 const PLAINNESS_POINTS = 10;
 const LONGEST_TITLE = 16;
+/** The start of an article says what it is about. The rest wanders into every topic. */
+const TELLING_LENGTH = 400;
 
 const NOT_A_SUBJECT = /列表|年表|索引|消歧义|^\d+年\d+月|\d+[A-Z]?号?线$|巴士.*线|[^\p{Script=Han}A-Za-z\d·，]/u;
 const LISTS_NAMESAKES = /可以指|可能指|可指|可能是指/;
@@ -48,21 +53,25 @@ function subjectOf(article: Article, { simplify }: Vocabulary): Subject {
 const hasRealTitle = ({ simpleTitle }: Subject) =>
   !NOT_A_SUBJECT.test(simpleTitle) && simpleTitle.length <= LONGEST_TITLE && hanGlyphs(simpleTitle).length > 0;
 
-function draftsOf({ article, title, simpleTitle, qualifier }: Subject, vocabulary: Vocabulary): Draft[] {
+function draftsOf({ article, title, simpleTitle, qualifier, simpleText }: Subject, vocabulary: Vocabulary): Draft[] {
   const { simplify, levelOf } = vocabulary;
   const opening = simplify(tidyParagraph(article.paragraphs.find(({ number }) => number === 1)?.text ?? ''));
   const [definition] = opening.split('。');
   // An article that opens on such a subject is about it throughout, whatever words the excerpt happens to use.
   if (isUnsuitable(`${simpleTitle}。${definition}`) || LISTS_NAMESAKES.test(definition)) return [];
 
+  const topic =
+    vocabulary.filings.get(simplify(article.name)) ??
+    classify({ title: simpleTitle, qualifier, opening, text: simpleText.slice(0, TELLING_LENGTH) });
+  if (!topic || topic === 'left-out') return [];
+
   const drafts: Draft[] = [];
   for (const { number, text: paragraph } of article.paragraphs) {
     if (drafts.length === MOST_FROM_ONE_ARTICLE) break;
-    const sentences = excerptOf(paragraph, title, article.runsOn, levelOf);
+    const sentences = excerptOf(paragraph, title, longestExcerpt(article, number), levelOf);
     if (sentences.length === 0 || !standsAlone(simplify(sentences[0]), simpleTitle, number === 1)) continue;
     const text = simplify(sentences.join(''));
-    const topic = classify({ title: simpleTitle, qualifier, opening, text });
-    if (!topic || isUnsuitable(text)) continue;
+    if (isUnsuitable(text)) continue;
     drafts.push({
       id: `wiki-${sha256(article.name).slice(0, 10)}-${number}`,
       tier: tierOf(text, levelOf),

@@ -2,10 +2,13 @@ import { hanGlyphs } from '@mandarin/content/text';
 import { maxBy } from '../../collections';
 import { PASSAGE_LENGTH } from '../draft';
 import { percentKnown, tierOf, type LevelOf } from '../grade';
+import type { Article } from './articles';
 import { soundOpening } from './clean';
 
 /** A passage from a corpus that ran sections together stops early, before the subject changes too often. */
-const LONGEST_RUN_ON = 190;
+const LONGEST_RUN_ON = 160;
+/** Slips gather with length, and only the openings of much-read articles have had most of theirs corrected. */
+const LONGEST_LITTLE_READ = 220;
 const SHORTEST_EASIER_START = 90;
 const TOP_LEVEL = 9;
 /** With fewer taught characters, its title aside, a text is a string of rare names or terms. */
@@ -18,8 +21,14 @@ const CROWDING = [
   { pattern: /[·《]/g, most: 5 },
 ];
 
-/** A question, or a count of things to come, leads into the text after it. */
-const LEADS_ON = /？$|[两兩二三四五六七八九几幾多]大?[种種类類个個点點](?:\p{Script=Han}{2})?。$/u;
+/** A question, the start of an example or a count of things to come leads into the text after it. */
+const LEADS_ON =
+  /^[譬比例假]如.{0,40}$|？$|[两兩二三四五六七八九几幾多]大?[种種类類个個点點](?:\p{Script=Han}{2})?。$/u;
+
+export function longestExcerpt({ runsOn, prominent }: Article, paragraphNumber: number): number {
+  if (runsOn) return LONGEST_RUN_ON;
+  return prominent && paragraphNumber === 1 ? PASSAGE_LENGTH.most : LONGEST_LITTLE_READ;
+}
 
 function isReadable(text: string, title: string, levelOf: LevelOf): boolean {
   const chinese = hanGlyphs(text).length;
@@ -34,8 +43,7 @@ function isReadable(text: string, title: string, levelOf: LevelOf): boolean {
  * The longest start of a paragraph that reads well and ends well: two sentences or more, or none. Easy text is scarce,
  * so a shorter start is taken when it is a tier easier than the whole.
  */
-export function excerptOf(paragraph: string, title: string, runsOn: boolean, levelOf: LevelOf): string[] {
-  const longest = runsOn ? LONGEST_RUN_ON : PASSAGE_LENGTH.most;
+export function excerptOf(paragraph: string, title: string, longest: number, levelOf: LevelOf): string[] {
   let length = 0;
   const sentences = soundOpening(paragraph).filter((sentence) => (length += [...sentence].length) <= longest);
   const starts = sentences
