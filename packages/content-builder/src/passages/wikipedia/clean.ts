@@ -8,6 +8,9 @@ import { hanGlyphs } from '@mandarin/content/text';
 const FULL_WIDTH: Record<string, string> = { ',': '，', ';': '；', ':': '：', '!': '！', '?': '？' };
 /** Wikipedia's markup for words that differ by region, -{zh-cn:软件;zh-tw:軟體}-, or are not to be converted, -{里}-. */
 const SCRIPT_VARIANTS = /-\{\s*(?:zh[a-z-]*\s*:)?([^{};|]*)[^{}|]*\}-/g;
+/** Text that was converted to simplified script kept 著 for 着. It is right only in words about writing and fame. */
+const UNCONVERTED_ZHE =
+  /(?<![显顯昭卓名原巨鉅专專论論编編译譯合所土遗遺撰共史人])著(?![名作称稱述书書有录錄者《文于於])/g;
 const INNERMOST_ASIDE = /（([^（）]*)）/g;
 /** An aside is kept when it is short, Chinese and whole, as a year or a modern place name is. */
 const WHOLE_ASIDE = /^(?!.*[为為称稱作写寫名即语語文或]$)[\p{Script=Han}\d][\p{Script=Han}\d－]{1,12}\p{Script=Han}$/u;
@@ -42,6 +45,7 @@ export function tidyParagraph(paragraph: string): string {
       .replace(/^([^，。是为為]+)，，/, '$1，')
       .replace(/(?<!目)的的(?![确確士])/g, '的')
       .replaceAll('牠', '它')
+      .replace(UNCONVERTED_ZHE, '着')
       // Wikipedia's own conversion takes 明了 for a word in 證明了.
       .replace(/(?<=[證說表發]明)瞭/g, '了')
   );
@@ -117,7 +121,7 @@ const FAULTS = {
   /** Two small words meet where a noun stood between them. */
   closedGap: anyOf(
     /(?<![目是有真])的(?:已[^知故]|都[可是会會有能]|之[一间間]|所[经經属屬]|[与與及或并並](?![会會格行列购購])|[为為于於](?![人了期数數首]))/,
-    /[于於从從由][与與及或]|[种種个個位座][并並与與及]以|[与與和及、][与與及]/,
+    /[于於从從由][与與及或]|[种種个個位座][并並与與及]以|[与與和及、][与與及]|(?:^|，)[与與和跟](?:同[样樣]|一[样樣]|相[同比似]|不同|[类類]似)，/,
   ),
   /** A sentence may end in 的 only to close a 是. */
   lostNoun: /^[^是为為]*(?<!目)的。|[，、][^，、是]{2,5}(?<![目样樣])的。/,
@@ -128,7 +132,7 @@ const FAULTS = {
   stutter:
     /([是了在为為于於和])\1|(\p{Script=Han}{3,8})(?:\2|或\2[是，。])|(?<=[、的为為])(\p{Script=Han}{4,16})[、和]\3[、和，。]/u,
   /** A clause this long has lost a full stop, or has a heading stuck to it. */
-  breathless: /[^，。、；：！？（）《》「」“”]{42}/,
+  breathless: /[^，。、；：！？（）《》「」“”]{42}|引种栽培(?![，。；])/,
   /** Slips that are common on Wikipedia: 者 for 着, and the dot of foreign names for a full stop. */
   slip: anyOf(
     /(?:覆[盖蓋]|意味|伴?[随隨]|沿|朝|[围圍][绕繞])者|(?<![所持拥擁享私占佔])有者|被受[争爭]/,
