@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
 import { LinkRow } from '@/components/link-row';
 import { RaisedCard } from '@/components/raised-card';
 import { Screen } from '@/components/screen';
@@ -20,10 +21,12 @@ export default function SettingsRoute() {
       <StudySettings />
       <RaisedCard>
         <VoiceRow />
+        <Divider />
         <PlanRow />
       </RaisedCard>
       <RaisedCard>
         <AccountRow />
+        <Divider />
         <DownloadsRow />
       </RaisedCard>
       <ZoneSettings />

@@ -14,8 +14,8 @@ interface GradeLook {
 
 export const GRADE_LOOKS: Record<Grade, GradeLook> = {
   again: { accent: 'danger', icon: 'arrow-left', x: -1, y: 0, keys: ['ArrowLeft', '1'] },
-  good: { accent: 'primary', icon: 'arrow-right', x: 1, y: 0, keys: ['ArrowRight', '3'] },
-  easy: { accent: 'meaning', icon: 'arrow-up', x: 0, y: -1, keys: ['ArrowUp', '2'] },
+  good: { accent: 'primary', icon: 'arrow-right', x: 1, y: 0, keys: ['ArrowRight', '2'] },
+  easy: { accent: 'meaning', icon: 'arrow-up', x: 0, y: -1, keys: ['ArrowUp', '3'] },
 };
 
 /** A drag this long grades the card. */

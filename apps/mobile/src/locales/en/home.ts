@@ -18,7 +18,4 @@ export const home = {
   comprehension: '{{percent}}% comprehension',
   learned: '{{learned}} learned',
   search: 'Type, paste or draw',
-  quiz: 'Quiz',
-  quizDetail: 'Choose a mode and a pack',
-  packs: 'What you saved, and the HSK levels',
 } as const;

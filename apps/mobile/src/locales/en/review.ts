@@ -22,6 +22,7 @@ export const review = {
   },
   progress: 'Cards reviewed',
   position: '{{position}} / {{total}}',
+  hint: { asking: 'Think of the answer, then tap the card', revealed: 'Swipe the card, or choose a grade' },
   showAnswer: 'Show answer',
   openDetail: 'Open detail',
   playPrompt: 'Play the sound',

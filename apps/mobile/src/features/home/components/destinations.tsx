@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HanText } from '@/components/han-text';
 import { LinkRow } from '@/components/link-row';
+import { RaisedButton } from '@/components/raised-button';
 import { useLearnedIds, useReadingLogs } from '@/features/study/queries';
 import { useScript } from '@/hooks/use-script';
 import { routes } from '@/lib/routes';
@@ -45,6 +46,7 @@ const written = (simplified: string, traditional = simplified): Spelling => ({ s
 
 export function Destinations() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const logs = useReadingLogs();
   const percent = useMemo(() => rollingComprehension(logs), [logs]);
   const learned = useLearnedIds().size;
@@ -70,20 +72,36 @@ export function Destinations() {
       accent: 'sound',
       href: routes.search,
     },
-    {
-      title: t('home.quiz'),
-      detail: t('home.quizDetail'),
-      glyph: written('练', '練'),
-      accent: 'primary',
-      href: routes.quizSetup,
-    },
-    { title: t('packs.title'), detail: t('home.packs'), glyph: written('卡'), accent: 'reading', href: routes.packs },
   ];
-  return destinations.map((destination) => <Destination key={destination.title} {...destination} />);
+  return (
+    <>
+      {destinations.map((destination) => (
+        <Destination key={destination.title} {...destination} />
+      ))}
+      <View style={styles.buttons}>
+        <RaisedButton
+          kind="plain"
+          icon="tune-variant"
+          label={t('review.setup.title')}
+          onPress={() => router.push(routes.quizSetup)}
+          style={styles.button}
+        />
+        <RaisedButton
+          kind="plain"
+          icon="cards-outline"
+          label={t('packs.title')}
+          onPress={() => router.push(routes.packs)}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
 }
 
 const useStyles = themedStyles((palette) => ({
   card: { ...raisedSurface(palette), padding: space.md, borderRadius: corner.card },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  button: { flexGrow: 1, minWidth: '45%' },
   plaque: {
     width: layout.touchTarget + space.xs,
     height: layout.touchTarget + space.xs,

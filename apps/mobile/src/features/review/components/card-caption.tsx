@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: space.sm,
   },
   link: { minHeight: layout.touchTarget, marginLeft: 'auto', justifyContent: 'center' },

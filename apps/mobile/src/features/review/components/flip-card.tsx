@@ -30,11 +30,7 @@ export function FlipCard({ flipped, front, back }: { flipped: boolean; front: Re
   const turning = useAnimatedStyle(() => ({
     transform: [{ perspective: PERSPECTIVE }, { rotateY: `${degrees.get()}deg` }],
   }));
-  return (
-    <Animated.View aria-live="polite" style={[styles.card, turning]}>
-      {showsBack ? back : front}
-    </Animated.View>
-  );
+  return <Animated.View style={[styles.card, turning]}>{showsBack ? back : front}</Animated.View>;
 }
 
 const useStyles = themedStyles((palette) => ({

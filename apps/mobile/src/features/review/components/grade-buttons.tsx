@@ -1,4 +1,4 @@
-import type { Grade } from '@mandarin/study/records';
+import { GRADES, type Grade } from '@mandarin/study/records';
 import { intervalAfter } from '@mandarin/study/review';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,15 +10,13 @@ import { describeInterval } from '../describe-time';
 import { GRADE_LOOKS } from '../grades';
 
 export const GRADE_BUTTON_HEIGHT = 64;
-/** Each on the side that its swipe goes to. */
-const ORDER: readonly Grade[] = ['again', 'easy', 'good'];
 
 export function GradeButtons({ stage, onGrade }: { stage: number; onGrade: (grade: Grade) => void }) {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
     <View style={styles.row}>
-      {ORDER.map((grade) => {
+      {GRADES.map((grade) => {
         const { accent, icon } = GRADE_LOOKS[grade];
         const ink = accent === 'primary' ? 'primaryInk' : accent;
         const [name, interval] = [t(`review.grade.${grade}`), describeInterval(t, intervalAfter(stage, grade))];

@@ -53,7 +53,7 @@ export function RunningSession({ session, reveal, grade }: RunningSessionProps) 
     >
       <View style={styles.stage}>
         <CardCaption card={queue[position]} revealed={revealed} />
-        <View style={[styles.deck, isPreviousLeaving && styles.untouchable]}>
+        <View aria-live="polite" style={[styles.deck, isPreviousLeaving && styles.untouchable]}>
           {/* A graded card keeps its key, and so its motion, while it flies off over the next one. */}
           {[
             <View key={position} style={styles.deck}>

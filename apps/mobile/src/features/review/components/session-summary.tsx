@@ -19,6 +19,7 @@ import { routes } from '@/lib/routes';
 import { space, textSize, type Accent } from '@/theme';
 import { describeDueTime } from '../describe-time';
 import { flashcardQuery, useDue } from '../queries';
+import { SettlingView } from './settling-view';
 
 export function SessionSummary({ session: { queue, answers } }: { session: Session }) {
   const { t } = useTranslation();
@@ -26,7 +27,11 @@ export function SessionSummary({ session: { queue, answers } }: { session: Sessi
     <Screen
       scrolls={false}
       bar={<TitleBar topLevel title={t('review.summary.title')} />}
-      footer={<RaisedButton label={t('review.summary.done')} onPress={() => router.dismissTo(routes.home)} />}
+      footer={
+        <SettlingView>
+          <RaisedButton label={t('review.summary.done')} onPress={() => router.dismissTo(routes.home)} />
+        </SettlingView>
+      }
     >
       <FlatList
         data={answers}

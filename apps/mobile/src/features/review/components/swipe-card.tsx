@@ -50,21 +50,22 @@ export function SwipeCard({ revealed, leavesAs, sidewaysOnly, onReveal, onGrade,
 
   const pan = useMemo(() => {
     const gesture = Gesture.Pan()
+      .withTestId('card-swipe')
       .enabled(leavesAs === null)
       .onUpdate(({ translationX, translationY }) => {
         x.set(translationX * (revealed ? 1 : RESISTED_SHARE));
         y.set(translationY * (revealed && translationY < 0 ? 1 : RESISTED_SHARE));
       })
       .onEnd(({ translationX, translationY, velocityX, velocityY }, wasReleased) => {
-        const grade = revealed && wasReleased ? gradeOfSwipe(translationX, translationY, velocityX, velocityY) : null;
-        if (grade) {
-          scheduleOnRN(lightTap);
-          scheduleOnRN(onGrade, grade);
-          return;
-        }
+        // Even a graded card heads home until `leavesAs` sends it off, so a failed save can't strand it.
         x.set(withSpring(0, SNAP_BACK));
         y.set(withSpring(0, SNAP_BACK));
-        if (wasReleased) scheduleOnRN(onReveal);
+        if (!wasReleased) return;
+        if (!revealed) return scheduleOnRN(onReveal);
+        const grade = gradeOfSwipe(translationX, translationY, velocityX, velocityY);
+        if (!grade) return;
+        scheduleOnRN(lightTap);
+        scheduleOnRN(onGrade, grade);
       });
     return sidewaysOnly ? gesture.activeOffsetX([-SIDEWAYS_SLOP, SIDEWAYS_SLOP]) : gesture;
   }, [leavesAs, revealed, sidewaysOnly, onGrade, onReveal, x, y]);

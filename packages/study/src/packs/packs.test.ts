@@ -1,0 +1,80 @@
+import { expect, test } from 'vitest';
+import { EMPTY_SNAPSHOT, snapshotWith, withoutDeleted, type Snapshot, type StudyRecord } from '../records';
+import { cardAt, NOW, snapshotOf } from '../test-support/records';
+import { addToPack, deletePack, namePack, PackNameError, removeFromPack, savedByPack } from '.';
+
+type Edit = (snapshot: Snapshot) => StudyRecord[];
+
+const edited = (start: Snapshot, ...edits: Edit[]) => edits.reduce((now, edit) => snapshotWith(now, edit(now)), start);
+const isTaught = (characterId: string) => characterId === '好';
+const create =
+  (id: string, name = id): Edit =>
+  (now) => [namePack(now, { id, name }, ['Saved from reading'], NOW)];
+const add =
+  (id: string, glyphs: string, form: string | null = null): Edit =>
+  (now) =>
+    addToPack(
+      now,
+      id,
+      [...glyphs].map((characterId) => ({ characterId, form })),
+      NOW,
+    );
+const discard =
+  (id: string): Edit =>
+  (now) =>
+    deletePack(now, id, isTaught, NOW);
+const cardIds = ({ cards }: Snapshot) => withoutDeleted(cards).map(({ id }) => id);
+
+test('saving three characters makes three new recognise cards, and keeps their order', () => {
+  const snapshot = edited(EMPTY_SNAPSHOT, add('reading', '猫狗猫鱼'));
+  expect(withoutDeleted(snapshot.cards)).toMatchObject(
+    [...'猫狗鱼'].map((id) => ({ id: `${id}:recognise`, stage: 0 })),
+  );
+  expect(savedByPack(snapshot).get('reading')).toEqual([...'猫狗鱼']);
+});
+
+test('saving again changes nothing, except to remember another form', () => {
+  const snapshot = edited(snapshotOf(cardAt('面', 4)), add('reading', '面', '麵'));
+  expect(snapshot.cards.get('面:recognise')).toMatchObject({ stage: 4, form: '麵' });
+  expect(add('reading', '面')(snapshot)).toEqual([]);
+});
+
+test('deleting a pack drops only the cards that no other pack holds, level packs included', () => {
+  const start = snapshotOf(cardAt('龘', 3, { mode: 'recall' }));
+  const snapshot = edited(start, create('a'), create('b'), add('a', '好龘鱻'), add('b', '鱻'), discard('a'));
+  expect(cardIds(snapshot)).toEqual(['好:recognise', '鱻:recognise']);
+  expect([...savedByPack(snapshot)]).toEqual([['b', ['鱻']]]);
+});
+
+test('a character that is removed and saved again has its old stage', () => {
+  const remove: Edit = (now) => removeFromPack(now, 'reading', ['龘'], isTaught, NOW);
+  const removed = edited(snapshotOf(cardAt('龘', 4)), add('reading', '龘'), remove);
+  expect(cardIds(removed)).toEqual([]);
+  expect(edited(removed, add('reading', '龘')).cards.get('龘:recognise')).toMatchObject({ stage: 4, deleted: false });
+});
+
+test('what another device added to a deleted pack is not listed', () => {
+  expect(savedByPack(edited(EMPTY_SNAPSHOT, create('a'), discard('a'), add('a', '好'))).size).toBe(0);
+});
+
+const withFood = edited(EMPTY_SNAPSHOT, create('food', 'Café Straße'), create('old', 'Old'), discard('old'));
+
+test.each([
+  ['', 'empty'],
+  [' \u3000 ', 'empty'],
+  ['\u200b', 'empty'],
+  ['x'.repeat(41), 'tooLong'],
+  ['a\0b', 'unprintable'],
+  [' CAFE\u0301  STRASSE ', 'taken'],
+  ['saved from reading', 'taken'],
+] as const)('the name %j is refused as %s', (name, fault) => {
+  expect(() => create('new', name)(withFood)).toThrow(new PackNameError(fault));
+});
+
+test.each([
+  ['new', '  Old ', 'Old'],
+  ['new', '𠮷'.repeat(40), '𠮷'.repeat(40)],
+  ['food', 'café straße', 'café straße'],
+])('the pack %s can be named %j', (id, typed, name) => {
+  expect(create(id, typed)(withFood)).toMatchObject([{ id, name }]);
+});
