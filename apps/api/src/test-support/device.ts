@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { addToPack } from '@mandarin/study/packs';
 import { newProfile, type OnboardingChoices } from '@mandarin/study/profile';
 import { cardId, READING_PACK_ID, recordKey, type Grade, type StudyRecord } from '@mandarin/study/records';
@@ -11,8 +12,8 @@ import {
   type HeldTokens,
   type Kept,
   type WayIn,
-  Link,
-  SyncClient,
+  type Link,
+  type SyncClient,
 } from '@mandarin/study/sync';
 
 const CHOICES: OnboardingChoices = { script: 'simplified', startLevel: 1, dailyGoal: 20, timezone: 'UTC' };
@@ -62,9 +63,13 @@ export class Device<Line extends Connection = Connection> {
     await this.idle();
   }
 
+  /** Resolves once no sync is under way, nor about to start. */
   async idle(): Promise<void> {
-    do await new Promise((resolve) => setImmediate(resolve));
-    while (this.client.state().isSyncing);
+    for (await setImmediate(); this.client.state().isSyncing; await setImmediate()) {
+      await new Promise<void>((resolve) => {
+        const stop = this.client.subscribe(() => (stop(), resolve()));
+      });
+    }
   }
 
   save(characterId: string, packId = READING_PACK_ID): Promise<void> {

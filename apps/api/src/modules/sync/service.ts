@@ -5,6 +5,9 @@ import { HttpError, notSignedIn } from '../../common/http-error';
 import type { Database } from '../../db/database';
 import { accounts, records } from '../../db/schema';
 
+/** Bounds the work of one page whatever plan the database picks. Replaced versions leave gaps, so it is several pages wide. */
+const REVISIONS_PER_PAGE = 5 * PAGE_LIMIT.records;
+
 export interface Changes {
   /** Each record as JSON. */
   records: string[];
@@ -35,11 +38,14 @@ async function lastRevision(db: Database, accountId: string): Promise<number> {
   return account.revision;
 }
 
+/** One index look-up a key. Given `key = any(...)`, the planner takes a large account for a small one and scans it all. */
 async function heldVersions(db: Database, accountId: string, keys: string[]): Promise<Map<string, StudyRecord>> {
   const rows = await db
-    .select({ key: records.key, json: records.json })
-    .from(records)
-    .where(and(eq(records.accountId, accountId), sql`${records.key} = any(${textArray(keys)})`));
+    .select({ key: sql<string>`sent.key`, json: sql<string>`held.json` })
+    .from(
+      sql`unnest(${textArray(keys)}) as sent (key),
+        lateral (select json from ${records} where account_id = ${accountId} and key = sent.key limit 1) as held`,
+    );
   return new Map(rows.map(({ key, json }) => [key, JSON.parse(json)]));
 }
 
@@ -60,15 +66,16 @@ async function storeWinners(db: Database, accountId: string, incoming: StudyReco
 async function changesBetween(db: Database, accountId: string, cursor: number, last: number): Promise<Changes> {
   if (cursor > last) throw new HttpError(409, UNKNOWN_CURSOR, 'This cursor was never given out. Start again from 0.');
   if (cursor === last) return { records: [], cursor, more: false };
+  const until = Math.min(last, cursor + REVISIONS_PER_PAGE);
   const rows = await db
     .select({ revision: records.revision, json: records.json })
     .from(records)
-    .where(and(eq(records.accountId, accountId), gt(records.revision, cursor), lte(records.revision, last)))
+    .where(and(eq(records.accountId, accountId), gt(records.revision, cursor), lte(records.revision, until)))
     .orderBy(records.revision)
     .limit(PAGE_LIMIT.records + 1);
   const page = firstPage(rows, (row) => row.json);
-  const more = page.length < rows.length;
-  return { records: page.map((row) => row.json), cursor: more ? page[page.length - 1].revision : last, more };
+  const reached = page.length < rows.length ? page[page.length - 1].revision : until;
+  return { records: page.map((row) => row.json), cursor: reached, more: reached < last };
 }
 
 /** Merges a device's records into the account, and returns a page of what others changed since its cursor. */

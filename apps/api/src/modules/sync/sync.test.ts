@@ -69,6 +69,14 @@ describe.each(ENGINES)('records on $engine', ({ open }) => {
     expect(idsOf([...first.records, ...rest])).toEqual(idsOf([...pages.flat(), own]));
   });
 
+  it('pages across a long run of revisions that hold nothing', async () => {
+    const user = await signUp(send);
+    const [repeated, last] = [reviewLogs(1000), reviewLogs(1)];
+    for (let count = 0; count < 12; count++) await syncPage(send, user, count * 1000, repeated);
+    await syncPage(send, user, 0, last);
+    expect(await pullAll(send, user)).toEqual([...repeated, ...last]);
+  });
+
   it('cuts a page short when its records are large', async () => {
     const user = await signUp(send);
     const tappedCharacterIds = Array<string>(1000).fill('好');
