@@ -84,7 +84,8 @@ test('two browsers study offline on one account, sync, and end with the same rec
   const reviews = (await reviewOffline(phone, 'Good')) + (await reviewOffline(tablet, 'Again'));
   for (const device of [phone, tablet]) await device.context().setOffline(false);
   // Reconnecting sends each one's work. Whichever was first gets the other's at its next launch.
-  const logCounts = () => Promise.all([phone, tablet].map(async (device) => (await storedRecords(device, 'reviewLog')).length));
+  const logCounts = () =>
+    Promise.all([phone, tablet].map(async (device) => (await storedRecords(device, 'reviewLog')).length));
   await expect.poll(async () => Math.max(...(await logCounts()))).toBe(reviews);
   for (const device of [phone, tablet]) await device.goto('/account');
   await expect.poll(logCounts).toEqual([reviews, reviews]);
@@ -133,7 +134,10 @@ test('an account can be exported and deleted, and the progress stays on the devi
   await createAccount(page, email);
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export account data').click()]);
   const exported = JSON.parse(await readFile(await download.path(), 'utf8'));
-  expect([exported.account.email, exported.records.map(recordKey)]).toEqual([email, expect.arrayContaining(['card/好:recognise'])]);
+  expect([exported.account.email, exported.records.map(recordKey)]).toEqual([
+    email,
+    expect.arrayContaining(['card/好:recognise']),
+  ]);
 
   await button(page, 'Delete account').click();
   await button(page, 'Delete for good').click();
@@ -148,12 +152,17 @@ test('another account gets the device only once it is cleared, and a reset signs
   await submit(page, 'Create account', `other-${email}`);
   await expect(page.getByText(`belongs to ${email}`)).toBeVisible();
   await button(page, 'Remove and switch').click();
+  await expect(page.getByText('You have switched accounts.')).toBeVisible();
+  await page.goto('/account');
   await expectSynced(page);
   expect(await storedRecords(page, 'card')).toEqual([]);
 
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Reset the app' }).click();
-  const [signOut] = await Promise.all([page.waitForResponse('**/auth/sign-out'), button(page, 'Delete everything').click()]);
+  const [signOut] = await Promise.all([
+    page.waitForResponse('**/auth/sign-out'),
+    button(page, 'Delete everything').click(),
+  ]);
   expect(signOut.status()).toBe(204);
   await page.getByRole('button', { name: 'I have an account' }).click();
   await submit(page, 'Sign in', email);

@@ -108,4 +108,7 @@ export class File {
   }
 }
 
-export const Paths = { document: new Directory('file:///My%20App/documents'), cache: new Directory('file:///My%20App/cache') };
+export const Paths = {
+  document: new Directory('file:///My%20App/documents'),
+  cache: new Directory('file:///My%20App/cache'),
+};

@@ -40,12 +40,10 @@ async function lastRevision(db: Database, accountId: string): Promise<number> {
 
 /** One index look-up a key. Given `key = any(...)`, the planner takes a large account for a small one and scans it all. */
 async function heldVersions(db: Database, accountId: string, keys: string[]): Promise<Map<string, StudyRecord>> {
-  const rows = await db
-    .select({ key: sql<string>`sent.key`, json: sql<string>`held.json` })
-    .from(
-      sql`unnest(${textArray(keys)}) as sent (key),
+  const rows = await db.select({ key: sql<string>`sent.key`, json: sql<string>`held.json` }).from(
+    sql`unnest(${textArray(keys)}) as sent (key),
         lateral (select json from ${records} where account_id = ${accountId} and key = sent.key limit 1) as held`,
-    );
+  );
   return new Map(rows.map(({ key, json }) => [key, JSON.parse(json)]));
 }
 

@@ -34,6 +34,7 @@ export const account = {
     consequence:
       'The progress on this device belongs to {{email}}, so it will be removed from here. What that account has synced stays in it. To keep the rest, cancel and sign in as {{email}} first.',
     confirm: 'Remove and switch',
+    done: 'You have switched accounts.',
   },
   signedIn: 'Signed in',
   syncNow: 'Sync now',
