@@ -75,7 +75,7 @@ test.describe('with a voice', () => {
     await page.getByRole('radio', { name: '1.25×' }).click();
     await expect.poll(() => page.evaluate(() => sounds[1]?.element.playbackRate)).toBe(1.25);
     await hears(page);
-    expect(await page.evaluate(() => sounds[1].element.played.start(0))).toBeGreaterThan(0.5);
+    expect(await page.evaluate(() => sounds[1].from)).toBeGreaterThan(0.5);
 
     await button(page, 'Finish').click();
     await expect.poll(() => soundsPlaying(page)).toBe(0);

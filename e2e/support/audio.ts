@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 declare global {
-  /** Every audio element that the app has made, with the furthest second that it reached. */
-  var sounds: { element: HTMLAudioElement; url: string; reached: number }[];
+  /** Every audio element that the app has made: the seconds that it has played, and when on the page's clock it began. */
+  var sounds: { element: HTMLAudioElement; from: number; to: number; soundedAt: number }[];
 }
 
 /** expo-av's audio elements are not in the document, so they are collected as they are made. Call it before `goto`. */
@@ -12,15 +12,16 @@ export async function watchSounds(page: Page): Promise<void> {
     globalThis.Audio = class extends Audio {
       constructor(url = '') {
         super(url);
-        const sound = { element: this, url, reached: 0 };
-        this.addEventListener('timeupdate', () => (sound.reached = Math.max(sound.reached, this.currentTime)));
+        const sound = { element: this, from: NaN, to: NaN, soundedAt: NaN };
+        this.addEventListener('playing', () => Object.assign(sound, { from: this.currentTime, soundedAt: performance.now() }), { once: true });
+        this.addEventListener('timeupdate', () => (sound.to = this.currentTime || sound.to));
         sounds.push(sound);
       }
     };
   });
 }
 
-export const secondsPlayed = (page: Page): Promise<number> => page.evaluate(() => sounds.at(-1)?.reached ?? 0);
+export const secondsPlayed = (page: Page): Promise<number> => page.evaluate(() => sounds.map(({ from, to }) => to - from).at(-1) ?? 0);
 
 export const soundsPlaying = (page: Page): Promise<number> =>
   page.evaluate(() => sounds.filter(({ element }) => !element.paused).length);

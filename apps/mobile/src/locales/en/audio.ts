@@ -9,7 +9,7 @@ export const audio = {
   rate: '{{rate}}×',
   unavailable: 'Audio unavailable',
   style: 'Audio style',
-  assembled: 'Sentences and passages are assembled from recorded syllables and words, not read as a whole.',
+  assembled: 'The audio is assembled from recorded syllables and words. Nobody read the sentences aloud as a whole.',
   notInPack: 'Not in this copy of the app',
   sample: 'Play a sample',
   licence: 'Credits and licence',
