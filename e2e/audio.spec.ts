@@ -28,6 +28,9 @@ test.describe('offline', () => {
     await installAndGoOffline(page);
     await onboard(page);
     await page.getByRole('tab', { name: 'Characters' }).click();
+    await button(page, /^HSK 1.*learned/)
+      .last()
+      .click();
     await button(page, /^我, wǒ/).click();
 
     const diagram = page.getByRole('img', { name: 'Stroke order of 我' });

@@ -13,7 +13,11 @@ export async function watchSounds(page: Page): Promise<void> {
       constructor(url = '') {
         super(url);
         const sound = { element: this, from: NaN, to: NaN, soundedAt: NaN };
-        this.addEventListener('playing', () => Object.assign(sound, { from: this.currentTime, soundedAt: performance.now() }), { once: true });
+        this.addEventListener(
+          'playing',
+          () => Object.assign(sound, { from: this.currentTime, soundedAt: performance.now() }),
+          { once: true },
+        );
         this.addEventListener('timeupdate', () => (sound.to = this.currentTime || sound.to));
         sounds.push(sound);
       }
@@ -21,7 +25,8 @@ export async function watchSounds(page: Page): Promise<void> {
   });
 }
 
-export const secondsPlayed = (page: Page): Promise<number> => page.evaluate(() => sounds.map(({ from, to }) => to - from).at(-1) ?? 0);
+export const secondsPlayed = (page: Page): Promise<number> =>
+  page.evaluate(() => sounds.map(({ from, to }) => to - from).at(-1) ?? 0);
 
 export const soundsPlaying = (page: Page): Promise<number> =>
   page.evaluate(() => sounds.filter(({ element }) => !element.paused).length);
