@@ -30,3 +30,13 @@ export const sum = (values: readonly number[]): number => values.reduce((total, 
 export function addTo<Key>(totals: Map<Key, number>, key: Key, amount = 1): void {
   totals.set(key, (totals.get(key) ?? 0) + amount);
 }
+
+/** Works out the value for each key only once. */
+export function memoized<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    const value = known.get(key) ?? compute(key);
+    known.set(key, value);
+    return value;
+  };
+}

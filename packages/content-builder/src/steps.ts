@@ -1,4 +1,5 @@
 import { dictionaryStep } from './dictionary/dictionary-step';
+import { renderingsStep } from './dictionary/renderings-step';
 import { glyphsStep } from './lexicon/glyphs-step';
 import { lexiconStep } from './lexicon/lexicon-step';
 import { passagesStep } from './passages/passages-step';
@@ -13,6 +14,7 @@ export const STEPS: readonly Step[] = [
   pairsStep,
   lexiconStep,
   glyphsStep,
+  renderingsStep,
   dictionaryStep,
   strokesStep,
   wikipediaStep,

@@ -6,17 +6,21 @@ import { writeDatabase } from '../sqlite';
 import { inRankOrder, withCharacterLevel } from './commonness';
 import { ENGLISH_CREDITS, readEnglishData } from './english-data';
 import { englishTables } from './english-index';
+import { meaningsReader } from './meanings';
 import { readingTables } from './reading-index';
+import { renderingsStep } from './renderings-step';
 import { simplifiedGlyphs, spellingTables } from './spelling-index';
 
 export const dictionaryStep: Step<null> = {
   name: 'dictionary',
   module: import.meta.url,
-  needs: [lexiconStep, glyphsStep],
-  async run({ dataOf }) {
+  needs: [lexiconStep, glyphsStep, renderingsStep],
+  corpora: ['wiktionary'],
+  async run({ dataOf, corpusFolder }) {
     const glyphs = dataOf(glyphsStep);
     const ranked = inRankOrder(dataOf(lexiconStep).entries, glyphs);
     const english = readEnglishData();
+    const meaningsOf = meaningsReader(ranked, english, corpusFolder('wiktionary'));
     const simplified = simplifiedGlyphs(glyphs);
     const wordLists: WordLists = {
       simplifiedGlyphs: [...simplified],
@@ -27,7 +31,7 @@ export const dictionaryStep: Step<null> = {
       entry: ranked.map((entry, index) => Object.values(toEntryRecord(withCharacterLevel(entry, glyphs), index + 1))),
       ...spellingTables(ranked, simplified),
       ...readingTables(ranked, glyphs),
-      ...englishTables(ranked, english, new Map()),
+      ...englishTables(ranked, { english, meaningsOf, renderings: dataOf(renderingsStep) }),
       word_list: Object.entries(wordLists).map(([name, list]) => [name, JSON.stringify(list)]),
     });
     return { data: null, parts: [{ file: `${DICTIONARY_PART}.db`, bytes, bundled: true }], credits: ENGLISH_CREDITS };

@@ -1,6 +1,6 @@
 import type { Credit } from '@mandarin/content/pack';
 import { baseForms } from '@mandarin/content/search';
-import { groupBy } from '../collections';
+import { groupBy, memoized } from '../collections';
 import { requireData } from '../package-files';
 
 export interface EnglishData {
@@ -8,6 +8,10 @@ export interface EnglishData {
   irregularForms: Map<string, string[]>;
   /** The real words that a word is an inflection of. */
   basesOf(word: string): readonly string[];
+  /** True of "books", but not of "building", which is a word in its own right. */
+  isMereInflection(word: string): boolean;
+  /** The words of other classes that are made from a word, or that it is made from. */
+  relativesOf(word: string): readonly string[];
   /** Whether running text mostly uses a word as a verb. Undefined for a word that is too rare to tell. */
   isMostlyVerb(word: string): boolean | undefined;
 }
@@ -39,12 +43,47 @@ interface WinkLexicon {
   wnAdjectiveExceptions: Record<string, string>;
 }
 
-/** Which word class takes which ending: "corner" is not more "corn". */
+/** Which word class takes which ending: "news" is not several "new". */
 const CLASS_BY_ENDING: readonly [RegExp, RegExp][] = [
   [/s$/, /^(noun|verb)/],
   [/(ed|ing)$/, /^verb/],
-  [/(er|est)$/, /^adj/],
 ];
+/** Pairs of endings that turn one word class into another, each with the shortest stem that is safe for it. */
+const DERIVATIONS: readonly [string, string, number][] = [
+  ['', 'ness', 3],
+  ['y', 'iness', 3],
+  ['', 'ly', 5],
+  ['y', 'ily', 4],
+  ['le', 'ly', 5],
+  ['', 'ity', 5],
+  ['e', 'ity', 5],
+  ['ous', 'ity', 5],
+  ['le', 'ility', 4],
+  ['nt', 'nce', 5],
+  ['nt', 'ncy', 4],
+  ['te', 'tion', 4],
+  ['te', 'cy', 5],
+  ['t', 'tion', 5],
+  ['de', 'sion', 3],
+  ['ess', 'ession', 3],
+  ['e', 'ation', 4],
+  ['', 'ation', 5],
+  ['fy', 'fication', 4],
+  ['', 'ment', 5],
+  ['', 'ance', 5],
+  ['e', 'al', 5],
+  ['', 'al', 6],
+  ['', 'ful', 5],
+  ['', 'ous', 5],
+  ['y', 'ious', 4],
+  ['y', 'ic', 5],
+  ['y', 'ical', 5],
+  ['ion', 'ive', 6],
+  ['ion', 'ious', 5],
+  ['', 'ty', 5],
+  ['', 'y', 6],
+];
+const LONGEST_COMPARED = 6;
 const NO_IRREGULARS = new Map<string, string[]>();
 /** British words that the list of spellings lacks. */
 const MORE_SPELLINGS = { mum: 'mom', maths: 'math', okay: 'ok' };
@@ -57,8 +96,16 @@ export function readEnglishData(): EnglishData {
   const classesOf = (word: string) =>
     Object.hasOwn(wink.wnWords, word) ? wink.wnWordSenses[wink.wnWords[word]].map((at) => wink.wnSenses[at]) : [];
 
+  // Comparatives are listed and not guessed, since most words in -er are none.
+  const comparatives = Object.keys(wink.lexicon)
+    .filter((word) => word.length <= LONGEST_COMPARED && wink.lexicon[word]?.includes('JJ'))
+    .flatMap((word) => ['er', 'est'].map((ending): [string, string] => [word.replace(/e$/, '') + ending, word]))
+    .filter(
+      ([form]) => classesOf(form).every((name) => !name.startsWith('noun')) || wink.lexicon[form]?.includes('JJR'),
+    );
   const exceptions = [wink.wnVerbExceptions, wink.wnNounExceptions, wink.wnAdjectiveExceptions]
     .flatMap((forms) => Object.entries(forms))
+    .concat(comparatives)
     .filter(([form, base]) => /^[a-z]+$/.test(form + base) && form !== base);
   const irregularForms = new Map(
     [...groupBy(exceptions, ([form]) => form)]
@@ -66,11 +113,23 @@ export function readEnglishData(): EnglishData {
       .filter(([form, bases]) => !bases.every((base) => baseForms(form, NO_IRREGULARS).includes(base))),
   );
 
-  const bases = new Map<string, readonly string[]>();
   function findBases(word: string): readonly string[] {
     const wordClass = CLASS_BY_ENDING.find(([ending]) => ending.test(word))?.[1];
     const takesEnding = (base: string) => classesOf(base).some((name) => wordClass?.test(name));
     return irregularForms.get(word) ?? baseForms(word, NO_IRREGULARS).filter(takesEnding).slice(0, 1);
+  }
+
+  const basesOf = memoized(findBases);
+
+  function findRelatives(word: string): string[] {
+    const swapped = (from: string, to: string, leastStem: number) => {
+      const stem = word.slice(0, word.length - from.length);
+      return word.endsWith(from) && stem.length >= leastStem ? [stem + to] : [];
+    };
+    return DERIVATIONS.flatMap(([a, b, leastStem]) => [
+      ...swapped(a, b, leastStem),
+      ...swapped(b, a, leastStem),
+    ]).filter((relative) => classesOf(relative).length > 0);
   }
 
   return {
@@ -78,11 +137,9 @@ export function readEnglishData(): EnglishData {
       Object.entries({ ...british, ...MORE_SPELLINGS }).filter((pair) => /^[a-z]+$/.test(pair.join(''))),
     ),
     irregularForms,
-    basesOf(word) {
-      const found = bases.get(word) ?? findBases(word);
-      bases.set(word, found);
-      return found;
-    },
+    basesOf,
+    isMereInflection: (word) => basesOf(word).length > 0 && classesOf(word).length === 0,
+    relativesOf: memoized(findRelatives),
     isMostlyVerb: (word) => (Object.hasOwn(wink.lexicon, word) ? wink.lexicon[word]?.[0].startsWith('VB') : undefined),
   };
 }

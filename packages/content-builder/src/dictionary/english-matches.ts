@@ -1,39 +1,53 @@
-import type { Entry } from '@mandarin/content/dictionary';
 import { FILLER_WORDS, LONGEST_TERM } from '@mandarin/content/search';
 import type { EnglishData } from './english-data';
-import { glossesOf, type Gloss } from './glosses';
+import type { Gloss } from './glosses';
 
-/** How an English term occurs in a gloss, the closest first. The first three are whole senses. */
-export type Closeness = 'whole' | 'paraphrase' | 'inflected' | 'mention' | 'aside';
+/** How an English term occurs in a gloss, the closest first. Within a tier, the earlier gloss wins. */
+const TIERS = [['whole', 'paraphrase', 'singular'], ['derived'], ['mention'], ['aside']] as const;
+export type Closeness = (typeof TIERS)[number][number];
 
 export interface Occurrence {
-  term: string;
   closeness: Closeness;
   gloss: Gloss;
+  /** Among the glosses of which the term is a whole sense. */
+  isEverVerb: boolean;
 }
 
-export const isWholeSense = (closeness: Closeness): boolean => closeness !== 'mention' && closeness !== 'aside';
+export const isWholeSense = (occurrence: Occurrence | undefined): boolean =>
+  occurrence !== undefined && occurrence.closeness !== 'mention' && occurrence.closeness !== 'aside';
 
-function occurrencesIn(gloss: Gloss, english: EnglishData): Occurrence[] {
-  const { words, paraphrases, asides } = gloss;
-  const mentioned = (all: string[]) =>
-    all.filter((word) => !FILLER_WORDS.has(word)).flatMap((word) => [word, ...english.basesOf(word)]);
-  // "noodle" should find "noodles", but "interest" is not "interesting".
-  const singulars = words.length === 1 && words[0].endsWith('s') ? english.basesOf(words[0]) : [];
-  const terms: [Closeness, readonly string[]][] = [
-    ['whole', words.length ? [words.join(' ')] : []],
-    ['paraphrase', paraphrases],
-    ['inflected', singulars],
-    ['mention', mentioned(words)],
-    ['aside', mentioned(asides)],
-  ];
-  return terms.flatMap(([closeness, found]) =>
-    found.filter((term) => term.split(' ').length <= LONGEST_TERM).map((term) => ({ term, closeness, gloss })),
-  );
+function termsIn({ words, paraphrases, asides }: Gloss, closeness: Closeness, english: EnglishData): readonly string[] {
+  switch (closeness) {
+    case 'whole':
+      return words.length && words.length <= LONGEST_TERM ? [words.join(' ')] : [];
+    case 'paraphrase':
+      return paraphrases.filter((other) => other.length <= LONGEST_TERM).map((other) => other.join(' '));
+    case 'singular':
+      // "noodle" should find "noodles", but "interest" is not "interesting".
+      return words.length === 1 && words[0].endsWith('s') ? english.basesOf(words[0]) : [];
+    case 'derived':
+      // Chinese doesn't change a word's form for its class, so 傲慢, "arrogant", is also "arrogance".
+      return words.length === 1 ? english.relativesOf(words[0]) : [];
+    default:
+      return (closeness === 'mention' ? words : asides)
+        .filter((word) => !FILLER_WORDS.has(word))
+        .flatMap((word) => [...(english.isMereInflection(word) ? [] : [word]), ...english.basesOf(word)]);
+  }
 }
 
-/** Every English term that should find an entry, with where it occurs. A term may occur several times. */
-export function occurrencesOf(entry: Entry, english: EnglishData): { glossCount: number; occurrences: Occurrence[] } {
-  const glosses = glossesOf(entry, english.usSpellings);
-  return { glossCount: glosses.length, occurrences: glosses.flatMap((gloss) => occurrencesIn(gloss, english)) };
+/** Every English term that some glosses should be found by, with its first and closest occurrence. */
+export function occurrencesIn(glosses: readonly Gloss[], english: EnglishData): Map<string, Occurrence> {
+  const occurrences = new Map<string, Occurrence>();
+  for (const closenesses of TIERS) {
+    for (const gloss of glosses) {
+      for (const closeness of closenesses) {
+        for (const term of termsIn(gloss, closeness, english)) {
+          const occurrence = occurrences.get(term) ?? { closeness, gloss, isEverVerb: false };
+          occurrence.isEverVerb ||= gloss.marker === 'to' && closeness === 'whole';
+          occurrences.set(term, occurrence);
+        }
+      }
+    }
+  }
+  return occurrences;
 }

@@ -1,52 +1,88 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { isName } from './commonness';
-import { isWholeSense, type Closeness, type Occurrence } from './english-matches';
-import type { Gloss } from './glosses';
+import { isWholeSense, type Occurrence } from './english-matches';
+import type { Meanings } from './meanings';
+import type { Renderings } from './translation-counts';
 
-/* Every part of a score is in powers of ten: a point is worth as much as being ten times commoner. */
-
-const CLOSENESS: Record<Closeness, number> = { whole: 0, paraphrase: -0.3, inflected: -0.5, mention: -2.5, aside: -4 };
-const USAGE: Record<Gloss['usage'], number> = { everyday: 0, restricted: -0.5, marginal: -1.5 };
-const SOURCE: Record<Entry['source'], number> = { cedict: 0, wiktionary: -0.6, unihan: -1.2 };
-/** By HSK level, 0 for none. */
-const LEVEL = [0, 0.9, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4];
-/** Beyond this, more uses come from grammar and not from the meaning that is asked for. */
-const FREQUENCY_CEILING = 300_000;
-
-export interface Evidence {
+/** An entry as the translation of one English term. */
+export interface Candidate {
+  term: string;
   entry: Entry;
-  glossCount: number;
+  meanings: Meanings;
+  /** The closest place where the term occurs: in the entry's own senses, or failing that in Wiktionary's. */
+  occurrence: Occurrence;
+  renderings: Renderings | undefined;
   /** Whether English mostly uses the term as a verb. */
   isMostlyVerb: boolean | undefined;
-  /** In how many translated sentences the entry stands for the term. */
-  translations: number;
 }
 
-/** How often the word is met, as a word by itself. */
-function familiarity({ entry }: Evidence): number {
-  const isBoundCharacter = entry.hskLevel === null && [...entry.simplified].length === 1;
-  const frequency = Math.log10(Math.min(entry.frequency, FREQUENCY_CEILING) + 30);
-  return 0.7 * frequency + LEVEL[entry.hskLevel ?? 0] + SOURCE[entry.source] + (isBoundCharacter ? -0.8 : 0);
+/** Beyond this, more uses come from grammar and not from the meaning that is asked for. */
+const FREQUENCY_CEILING = 300_000;
+/** A mention counts as a whole sense when translators use it this often: "Chinese" for 中文, "Chinese language". */
+const USUAL_RENDERING = { leastCount: 1.5, leastShare: 0.35 };
+
+const renderedCount = ({ renderings, term }: Candidate) => renderings?.byTerm.get(term) ?? 0;
+const secondOpinion = ({ meanings, term }: Candidate) => meanings.second?.get(term);
+const lengthOf = ({ entry }: Candidate) => [...entry.simplified].length;
+const placeOf = ({ gloss }: Occurrence) => 1 + gloss.senseIndex + gloss.index / 2;
+
+export function isTranslation(candidate: Candidate): boolean {
+  const needed = Math.max(USUAL_RENDERING.leastCount, USUAL_RENDERING.leastShare * (candidate.renderings?.uses ?? 0));
+  return isWholeSense(candidate.occurrence) || renderedCount(candidate) >= needed;
 }
 
-/** How much of the word's meaning this gloss is: the first of a few, or the last of many. */
-function prominence({ gloss, closeness }: Occurrence, { glossCount }: Evidence): number {
-  const position = 1.1 * Math.log10(1 + gloss.senseIndex + 0.5 * gloss.index);
-  const dilution = isWholeSense(closeness) ? 0 : 1.5 * Math.log10(gloss.words.length + gloss.asides.length / 2);
-  return -position - 0.6 * Math.log10(glossCount) - dilution - (gloss.isNarrowed ? 0.2 : 0);
-}
+type Signal = [weight: number, measure: (candidate: Candidate) => number | boolean];
 
-/** Whether the gloss uses the term as English mostly does: "book" is seldom a verb or a name. */
-function agreement({ gloss }: Occurrence, { entry, isMostlyVerb }: Evidence): number {
-  const differsInClass = isMostlyVerb !== undefined && isMostlyVerb !== (gloss.marker === 'to');
-  return (differsInClass ? -0.4 : 0) + (gloss.isCapitalised && isName(entry) ? -0.3 : 0);
-}
+/** What speaks for and against a translation. The weights were fitted to the model-written English test cases. */
+export const SIGNALS: Record<string, Signal> = {
+  // The word
+  frequency: [0.6, ({ entry }) => Math.log10(Math.min(entry.frequency, FREQUENCY_CEILING) + 30)],
+  listed: [0.5, ({ entry }) => entry.hskLevel !== null],
+  elementary: [0.3, ({ entry }) => (7 - (entry.hskLevel ?? 7)) / 6],
+  oneCharacter: [-0.3, (candidate) => lengthOf(candidate) === 1],
+  basicCharacter: [0.4, (candidate) => lengthOf(candidate) === 1 && candidate.entry.hskLevel === 1],
+  boundCharacter: [-1, (candidate) => lengthOf(candidate) === 1 && candidate.entry.hskLevel === null],
+  saying: [-0.2, (candidate) => lengthOf(candidate) > 3],
+  addition: [-0.8, ({ entry }) => entry.source !== 'cedict'],
+  variant: [-0.2, ({ entry }) => entry.variantOf.length > 0],
+  name: [-0.2, ({ entry }) => isName(entry)],
 
-/** How well an entry translates a term, given one place where the term occurs in its senses. */
-export const translationScore = (occurrence: Occurrence, evidence: Evidence): number =>
-  CLOSENESS[occurrence.closeness] +
-  USAGE[occurrence.gloss.usage] +
-  familiarity(evidence) +
-  prominence(occurrence, evidence) +
-  agreement(occurrence, evidence) +
-  Math.log10(1 + evidence.translations);
+  // The gloss
+  paraphrased: [-0.4, ({ occurrence }) => occurrence.closeness !== 'whole'],
+  derived: [-1, ({ occurrence }) => occurrence.closeness === 'derived'],
+  narrowed: [-0.1, ({ occurrence }) => occurrence.gloss.isNarrowed],
+  restricted: [-0.5, ({ occurrence }) => occurrence.gloss.usage === 'restricted'],
+  marginal: [-1.5, ({ occurrence }) => occurrence.gloss.usage === 'marginal'],
+  lateSense: [-0.7, ({ occurrence }) => Math.log10(1 + occurrence.gloss.senseIndex)],
+  lateInSense: [-0.5, ({ occurrence }) => Math.log10(1 + occurrence.gloss.index)],
+  manyGlosses: [-0.2, ({ meanings }) => Math.log10(Math.max(1, meanings.glossCount))],
+  otherWordClass: [-0.6, ({ isMostlyVerb, occurrence }) => isMostlyVerb === (occurrence.gloss.marker !== 'to')],
+  amongOtherWords: [
+    -1.5,
+    (candidate) => (isTranslation(candidate) ? 0 : Math.log10(1 + candidate.occurrence.gloss.words.length)),
+  ],
+  inBrackets: [-1.5, ({ occurrence }) => occurrence.closeness === 'aside'],
+
+  // Wiktionary
+  seconded: [0.5, (candidate) => secondOpinion(candidate) !== undefined],
+  secondedEarly: [
+    1,
+    (candidate) => {
+      const second = secondOpinion(candidate);
+      return second ? 1 / placeOf(second) : 0;
+    },
+  ],
+  adopted: [-1, ({ meanings, term }) => !isWholeSense(meanings.own.get(term))],
+
+  // Translated sentences
+  rendered: [2, (candidate) => Math.log10(1 + renderedCount(candidate))],
+  renderedShare: [
+    0.9,
+    (candidate) => Math.log10((renderedCount(candidate) + 0.5) / ((candidate.renderings?.uses ?? 0) / 4 + 0.5)),
+  ],
+};
+
+const ALL_SIGNALS = Object.values(SIGNALS);
+
+export const translationScore = (candidate: Candidate): number =>
+  ALL_SIGNALS.reduce((score, [weight, measure]) => score + weight * Number(measure(candidate)), 0);

@@ -8,7 +8,7 @@ export interface Gloss {
   /** Without the marker or anything in brackets, in US spelling. */
   words: string[];
   /** Other phrases that it amounts to: "to be afraid" is also "afraid", and "(mobile) phone" "mobile phone". */
-  paraphrases: string[];
+  paraphrases: string[][];
   /** What its brackets say. */
   asides: string[];
   senseIndex: number;
@@ -29,18 +29,22 @@ const LEAD_IN = /^(?:fig\.|lit\.|by extension,?|also|esp\.) /;
 const REFERENCE = /\p{Script=Han}[^\s(]*(?: \([^)]*\))?/gu;
 const OUTSIDE_BRACKETS = { semicolon: /;\s*(?![^(]*\))/, comma: /[;,]\s+(?![^(]*\))/ };
 
-function paraphrasesOf(text: string, bare: string, words: string[], wordsOf: (text: string) => string[]): string[] {
+const LINKING_VERB = /^(?:to )?(?:be|become|feel) /;
+const TRAILING_PREPOSITION = /^(?:to|at|of|with)$/;
+
+function paraphrasesOf(text: string, bare: string, words: string[], wordsOf: (text: string) => string[]): string[][] {
   const others = [
-    words[0] === 'be' ? words.slice(1) : [],
+    LINKING_VERB.test(bare) ? words.slice(1) : [],
+    TRAILING_PREPOSITION.test(words.at(-1) ?? '') ? words.slice(0, -1) : [],
     text.includes('(') ? wordsOf(text.replace(LABELS, '').replace(/[()]/g, '')) : [],
     // "Beijing, capital of China"
     /[,:] /.test(bare) ? wordsOf(bare.split(/[,:] /)[0]) : [],
     words.length === 2 && bare.includes('-') ? [words.join('')] : [],
   ];
-  return others.map((other) => other.join(' ')).filter((other) => other && other !== words.join(' '));
+  return others.filter((other) => other.length > 0 && String(other) !== String(words));
 }
 
-export function glossesOf(entry: Entry, usSpellings: ReadonlyMap<string, string>): Gloss[] {
+export function glossesOf(entry: Pick<Entry, 'senses' | 'source'>, usSpellings: ReadonlyMap<string, string>): Gloss[] {
   const inUsSpelling = (words: string[]) => words.map((word) => usSpellings.get(word) ?? word);
   const wordsOf = (text: string) => inUsSpelling(englishPhrase(text).words);
   // Only CC-CEDICT keeps the comma for the inside of a gloss.

@@ -1,6 +1,7 @@
 import { packRanks, spellingKey, type Entry } from '@mandarin/content/dictionary';
 import { hanGlyphs } from '@mandarin/content/text';
 import { groupBy } from '../collections';
+import { isSingleGlyph } from '../lexicon/draft';
 import type { Glyphs } from '../lexicon/glyphs-step';
 
 /** Each key with the ranks of the entries that have it, in rank order. */
@@ -21,7 +22,7 @@ export const simplifiedGlyphs = ({ glyphs }: Glyphs): Map<string, string> =>
 export function spellingTables(ranked: readonly Entry[], simplified: ReadonlyMap<string, string>) {
   const keysOf = (entry: Entry) => [entry.simplified, entry.traditional].map((text) => spellingKey(text, simplified));
   const words = ranksByKey(ranked, keysOf);
-  const glyphs = ranksByKey(ranked, (entry) => hanGlyphs(keysOf(entry).join('')));
+  const glyphs = ranksByKey(ranked, (entry) => (isSingleGlyph(entry) ? [] : hanGlyphs(keysOf(entry).join(''))));
   return {
     spelling: [...words].flatMap(([key, ranks]) => ranks.map((rank) => [key, rank])),
     glyph: [...glyphs].map(([key, ranks]) => [key, packRanks(ranks)]),

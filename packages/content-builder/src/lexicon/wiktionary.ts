@@ -14,7 +14,7 @@ const CROSS_REFERENCE =
   /^(?:\([^)]*\) )?(?:(?:[\w-]+ ){1,3}(?:form|spelling|name) (?:of|for)|Synonym of|Short for|Abbreviation of|Only used in|Used in|See|Misspelling of) \p{Script=Han}[^“]*$/u;
 const UNFINISHED = /\{\{|rfdef|needs a translation|Used other than figuratively|[<>|[\]]/;
 
-const dictionaryPath = (folder: string, language: string) =>
+export const dictionaryPath = (folder: string, language: string) =>
   join(folder, `${language}-English Wiktionary dictionary stardict`, `${language}-English Wiktionary dictionary`);
 
 /** The Mandarin senses of an article, as plain text. */

@@ -6,8 +6,10 @@ export const EVERYDAY_RANK = 16_000;
 /*
  * An entry's rank is its place among all entries, the commonest first, and is what every index holds. So "best first"
  * is an index's own order, and a query can stop after one page. Lists of ranks are packed as in ranks.ts.
+ * Large pages hold those lists with a megabyte less slack.
  */
 export const DICTIONARY_SCHEMA = `
+  PRAGMA page_size = 16384;
   CREATE TABLE entry (
     rank INTEGER PRIMARY KEY, simplified TEXT, traditional TEXT, pinyin TEXT, senses TEXT,
     level INTEGER, frequency INTEGER, source INTEGER, classes TEXT, extras TEXT

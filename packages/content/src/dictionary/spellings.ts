@@ -40,7 +40,7 @@ const PATTERN_TEST = `
   AND (lower(simplified) GLOB ?2 OR lower(traditional) GLOB ?2 OR simplified GLOB ?3)
   AND (?4 IS NULL OR ${BARE_LETTERS} GLOB ?4)`;
 
-/** The entries that have all these glyphs, in rank order. */
+/** The words of two or more characters that have all these glyphs, in rank order. */
 async function ranksWithGlyphs({ database }: Dictionary, glyphs: readonly string[]): Promise<number[]> {
   const lists = await database.all<{ ranks: string | null }>(
     'SELECT ranks FROM json_each(?) AS wanted LEFT JOIN glyph ON glyph.key = wanted.value',

@@ -67,7 +67,10 @@ export async function byEnglish(
     termsAmong(dictionary, isPhrase ? [...readings, ...forms.flat()] : readings),
     termsStarting(dictionary, phrase.words.join(' ')),
   ]);
-  const meant = terms.filter(({ term }) => readings.includes(term));
+  // The index has settled what a word that it knows is a form of, so "herring" is not taken for a form of "her".
+  const [typed] = forms[0];
+  const isKnownWord = !isPhrase && terms.some(({ term, senses }) => term === typed && senses);
+  const meant = terms.filter(({ term }) => (isKnownWord ? term.split(' ').at(-1) === typed : readings.includes(term)));
   const inPhrases = isPhrase ? await phraseMatches(dictionary, forms, terms) : { whole: [], mentions: [] };
 
   const whole = [...meant.flatMap(({ senses }) => unpackRanks(senses, limit)), ...inPhrases.whole];

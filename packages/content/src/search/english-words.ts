@@ -21,6 +21,9 @@ const CONTRACTIONS: readonly [RegExp, string][] = [
   [/'ll\b/g, ' will'],
   [/\b(it|that|what|where|who|how|there|he|she)'s\b/g, '$1 is'],
 ];
+const WORD = /[a-z\d]+/g;
+/** Most text has no accent, dot or contraction, and the builder reads half a million glosses. */
+const NEEDS_CARE = /[^a-z ;()-]|nt\b|cannot|(?:you|they)re|\bim\b/;
 const MARKERS = new Map<string, Marker>([
   ['to', 'to'],
   ['a', 'a'],
@@ -39,9 +42,11 @@ export const FILLER_WORDS: ReadonlySet<string> = new Set(
 
 /** The words of an English text in lower case, without accents or apostrophes. */
 export function englishWords(text: string): string[] {
-  const plain = text.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '').replace(/[’‘`]/g, "'");
+  const lower = text.toLowerCase();
+  if (!NEEDS_CARE.test(lower)) return lower.match(WORD) ?? [];
+  const plain = lower.normalize('NFD').replace(/\p{M}/gu, '').replace(/[’‘`]/g, "'");
   const expanded = CONTRACTIONS.reduce((result, [short, full]) => result.replace(short, full), plain);
-  return expanded.replace(/'|\.(?=[a-z]\b)|,(?=\d{3})/g, '').match(/[a-z\d]+/g) ?? [];
+  return expanded.replace(/'|\.(?=[a-z]\b)|,(?=\d{3})/g, '').match(WORD) ?? [];
 }
 
 /** Reads a gloss or a query the same way: "to look after sb" is the verb "look after". */
@@ -54,13 +59,13 @@ export function englishPhrase(text: string): EnglishPhrase {
 }
 
 const SUFFIX_RULES: readonly [RegExp, string][] = [
-  [/(..)i(?:es|ed|er|est)$/, '$1y'],
+  [/(..)i(?:es|ed)$/, '$1y'],
   [/(.[^su])s$/, '$1'],
   [/(.(?:s|x|z|ch|sh|o))es$/, '$1'],
-  [/(..[^e]|.[^e]|.ee)(?:ed|ing|er|est)$/, '$1e'],
+  [/(..[^e]|.[^e]|.ee)(?:ed|ing)$/, '$1e'],
   [/(.ee)d$/, '$1'],
-  [/(..)(?:ed|ing|er|est)$/, '$1'],
-  [/(..([bdglmnprt]))\2(?:ed|ing|er|est)$/, '$1'],
+  [/(..)(?:ed|ing)$/, '$1'],
+  [/(..([bdglmnprt]))\2(?:ed|ing)$/, '$1'],
 ];
 
 /** What a word would be an inflection of. Regular endings are only guessed, so some guesses are no words. */

@@ -17,12 +17,21 @@ export interface Highlight {
 const EXCERPT_LENGTH = 140;
 /** A match that lies further into its gloss than this would fall off the row's first line. */
 const LONGEST_LEAD_IN = 36;
+const LEAST_STEM = 6;
 const WORD = /([\p{Script=Latin}\d]+(?:['’][a-z]+)?)/u;
 const NO_IRREGULARS = new Map<string, string[]>();
 
+/** True of "arrogant" and "arrogance", which the index also takes for each other. */
+function sharesStem(a: string, b: string): boolean {
+  const stem = Math.max(LEAST_STEM, Math.min(a.length, b.length) - 2);
+  return a === b || (a.length >= stem && a.slice(0, stem) === b.slice(0, stem));
+}
+
 function isMatch(text: string, { words, beginning }: Highlight): boolean {
   const forms = englishWords(text).flatMap((word) => [word, ...baseForms(word, NO_IRREGULARS)]);
-  return forms.some((form) => words.includes(form) || (beginning !== undefined && form.startsWith(beginning)));
+  return forms.some(
+    (form) => words.some((word) => sharesStem(word, form)) || (beginning !== undefined && form.startsWith(beginning)),
+  );
 }
 
 /** A gloss that is the query beats one that mentions it, which beats one that has it only in brackets. */

@@ -32,6 +32,8 @@ export interface LatinQuery {
   text: string;
   pinyin: TypedPinyin | null;
   english: EnglishPhrase | null;
+  /** It has tones, ü or a syllable's apostrophe. So have "mp3" and "café", but those spell no Chinese word. */
+  looksLikePinyin: boolean;
 }
 
 export type Query =
@@ -69,9 +71,9 @@ function parseLatin(text: string, isZhuyin: boolean): Query {
 
   const pinyin = parsePinyin(text);
   const english = englishPhrase(text);
-  // "mp3" and "café" read as toned letters too, so only the marks that English never has rule it out.
-  const isEnglish = !isZhuyin && english.words.length > 0 && !/[\u0304\u030c\u0306]/.test(text.normalize('NFD'));
-  return { kind: 'latin', text, pinyin, english: isEnglish ? english : null };
+  const isEnglish = !isZhuyin && english.words.length > 0;
+  const looksLikePinyin = pinyin !== null && (pinyin.hasTones || /ü|u:|['’][aeo]/i.test(text));
+  return { kind: 'latin', text, pinyin, english: isEnglish ? english : null, looksLikePinyin };
 }
 
 /** Decides what a text can mean, without the dictionary. */

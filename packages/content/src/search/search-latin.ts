@@ -8,9 +8,11 @@ import { isEveryday, type Found, type Plan } from './found';
 import type { LatinQuery } from './query';
 
 /** A match that is commoner than this is taken at its word, with no search for a typo. */
-const TRUSTED_RANK = 5000;
-/** A correction must be this many times likelier than what was really found, and than the other language's. */
-const CORRECTION_MARGIN = { overMatch: 2, betweenLanguages: 8 };
+const TRUSTED_RANK = { english: 30_000, other: 5000 };
+/** The most that a correction may cost, to be shown beside a rare English word or ahead of a split into words. */
+const LIKELY_COST = { overEnglishWord: 8000, overSplit: 10_000 };
+/** A correction in one language hides one in the other that is this many times less likely. */
+const LANGUAGE_MARGIN = 8;
 /** Up to this length, a text is more likely a beginning than a rare word. */
 const BEGINNING_LETTERS = 2;
 
@@ -37,30 +39,52 @@ function likeliestFirst(readings: readonly Found[], query: LatinQuery, english: 
     .map(({ found }) => found);
 }
 
+function isOnlyPinyin(query: LatinQuery, pinyin: Found, english: Found | undefined): boolean {
+  // "Beijing" and "baozi" are English only in that a definition spells out the word's own pinyin.
+  const isTransliterated = isExact(pinyin) && english !== undefined && pinyin.ranks.includes(english.ranks[0]);
+  return isTransliterated || (query.looksLikePinyin && pinyin.ranks.length > 0);
+}
+
 /** Leaves out a reading that only repeats the best one, or is mere noise beside it. */
 function isWorthShowing(other: Found, best: Found): boolean {
-  // "Beijing" and "baozi" are the same word in both languages.
   if (other.ranks[0] === best.ranks[0]) return false;
   return (
     !isExact(best) || isExact(other) || (strengthOf(other) > 0 && (other.kind === 'pinyin' || strengthOf(best) < 2))
   );
 }
 
-async function corrections(dictionary: Dictionary, { pinyin, english }: LatinQuery, bestRank: number) {
+async function corrections(dictionary: Dictionary, query: LatinQuery, mostCost: number) {
+  const { pinyin, english } = query;
   const all = await Promise.all([
     pinyin && byPinyinTypo(dictionary, pinyin.letters),
-    english && byEnglishTypo(dictionary, english.words.join(' ')),
+    english && !query.looksLikePinyin ? byEnglishTypo(dictionary, english.words.join(' ')) : null,
   ]);
   const likely = all
     .filter((correction) => correction !== null)
-    .filter(({ found }) => found.ranks[0] * CORRECTION_MARGIN.overMatch < bestRank)
+    .filter(({ cost }) => cost < mostCost)
     .sort((a, b) => a.cost - b.cost);
-  return likely
-    .filter(({ cost }) => cost <= likely[0].cost * CORRECTION_MARGIN.betweenLanguages)
-    .map(({ found }) => found);
+  return likely.filter(({ cost }) => cost <= likely[0].cost * LANGUAGE_MARGIN);
 }
 
-/** Text without characters is tried as pinyin, English and initials at once. Only a poor result is corrected. */
+/** What else a text that found little may mean: a word with a mistake in it, or several words. */
+async function guesses(dictionary: Dictionary, query: LatinQuery, readings: readonly Found[], wordByWord?: Found) {
+  const bestRank = Math.min(...readings.flatMap(({ ranks }) => ranks.slice(0, 2)));
+  const exact = readings.find(isExact);
+  // A learner who types a real English word nearly always means it, though not with "calender".
+  const isEnglishWord = exact?.kind === 'english';
+  if (bestRank <= (isEnglishWord ? TRUSTED_RANK.english : TRUSTED_RANK.other)) return [];
+
+  const [corrected, sentence] = await Promise.all([
+    corrections(dictionary, query, isEnglishWord ? LIKELY_COST.overEnglishWord : bestRank),
+    query.pinyin && !exact ? byPinyinSentence(dictionary, query.pinyin) : null,
+  ]);
+  const split = sentence?.ranks.length ? sentence : exact ? undefined : wordByWord;
+  // "zongguo" is more likely 中国 than 总 and 过, but "henhao" is 很 and 好 before it is 封号.
+  const likely = corrected.filter(({ cost }) => !split?.ranks.length || cost <= LIKELY_COST.overSplit);
+  return [...likely.map(({ found }) => found), ...(split ? [split] : [])];
+}
+
+/** Text without characters is tried as pinyin, English and initials at once. Only a poor result leads to guesses. */
 export async function planLatin(dictionary: Dictionary, query: LatinQuery, limit: number): Promise<Plan> {
   const [pinyin, english, initials, spelled] = await Promise.all([
     query.pinyin && byPinyin(dictionary, query.pinyin, limit),
@@ -70,21 +94,18 @@ export async function planLatin(dictionary: Dictionary, query: LatinQuery, limit
     query.pinyin ? [] : ranksSpelled(dictionary, query.text),
   ]);
   const literal: Found = { kind: 'characters', ranks: spelled, exactCount: spelled.length };
-  const readings = [pinyin, english?.found, initials, literal].flatMap((found) => (found?.ranks.length ? [found] : []));
-  const [best, ...others] = likeliestFirst(readings, query, english);
-  const shown = others.filter((other) => isWorthShowing(other, best));
-  const isRival = (other: Found) => (isExact(other) && isExact(best)) || strengthOf(other) >= strengthOf(best);
-  const rivals = readings.length ? [best, ...shown.filter(isRival)] : [];
-  const afterwards = shown.filter((other) => !isRival(other));
-
-  const bestRank = Math.min(...readings.flatMap(({ ranks }) => ranks.slice(0, 2)));
-  if (bestRank <= TRUSTED_RANK || (english && isExact(english.found))) return { rivals, afterwards };
-
-  const isWord = readings.some(isExact);
-  const [corrected, sentence] = await Promise.all([
-    corrections(dictionary, query, bestRank),
-    query.pinyin && !isWord ? byPinyinSentence(dictionary, query.pinyin) : null,
-  ]);
-  const wordByWord = sentence?.ranks.length ? sentence : isWord ? null : english?.wordByWord;
-  return { rivals: [...rivals, ...corrected, ...(wordByWord ? [wordByWord] : [])], afterwards };
+  const all =
+    pinyin && isOnlyPinyin(query, pinyin, english?.found) ? [pinyin] : [pinyin, english?.found, initials, literal];
+  const readings = likeliestFirst(
+    all.flatMap((found) => (found?.ranks.length ? [found] : [])),
+    query,
+    english,
+  );
+  const [best] = readings;
+  const shown = readings.filter((found) => found === best || isWorthShowing(found, best));
+  const isRival = (found: Found) => (isExact(found) && isExact(best)) || strengthOf(found) >= strengthOf(best);
+  return {
+    rivals: [...shown.filter(isRival), ...(await guesses(dictionary, query, readings, english?.wordByWord))],
+    afterwards: shown.filter((found) => !isRival(found)),
+  };
 }

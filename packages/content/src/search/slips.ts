@@ -64,7 +64,7 @@ const SOUND = new RegExp(
 const MOST_SOUND_CHANGES = 2;
 
 /** The letters with one or two sounds changed for ones that are easily mistaken for them: "zongguo" gives "zhongguo". */
-export function soundAlikesOf(letters: string): string[] {
+export function soundAlikesOf(letters: string): { text: string; changes: number }[] {
   let variants = [{ text: '', changes: 0 }];
   letters.split(SOUND).forEach((piece, index) => {
     const alikes = index % 2 === 1 ? (SOUND_ALIKES[piece] ?? []) : [];
@@ -73,5 +73,5 @@ export function soundAlikesOf(letters: string): string[] {
       ...(changes < MOST_SOUND_CHANGES ? alikes.map((alike) => ({ text: text + alike, changes: changes + 1 })) : []),
     ]);
   });
-  return variants.filter(({ changes }) => changes > 0).map(({ text }) => text);
+  return variants.filter(({ changes }) => changes > 0);
 }

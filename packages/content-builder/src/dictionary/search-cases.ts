@@ -1,0 +1,25 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, parse } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { parse as parseTable } from 'csv-parse/sync';
+
+const FOLDER = fileURLToPath(new URL('../../test-cases/search', import.meta.url));
+
+/** A model-written query. It passes when one of the expected words is within so many different words from the top. */
+export interface SearchCase {
+  query: string;
+  within: number;
+  expected: string[];
+}
+
+function readCases(file: string): SearchCase[] {
+  const rows: string[][] = parseTable(readFileSync(join(FOLDER, file)), { delimiter: '\t', quote: false });
+  return rows.map(([query, within, expected]) => ({ query, within: Number(within), expected: expected.split(' ') }));
+}
+
+/** The cases of the tests and the benchmark, by the name of their file. */
+export const readSearchCases = (): Map<string, SearchCase[]> =>
+  new Map(readdirSync(FOLDER).map((file) => [parse(file).name, readCases(file)]));
+
+export const passes = ({ within, expected }: SearchCase, words: readonly string[]): boolean =>
+  [...new Set(words)].slice(0, within).some((word) => expected.includes(word));
