@@ -1,5 +1,7 @@
 import { dictionaryStep } from './dictionary/dictionary-step';
 import { renderingsStep } from './dictionary/renderings-step';
+import { handwritingStep } from './handwriting/handwriting-step';
+import { handwritingTrainingStep } from './handwriting/training-step';
 import { glyphsStep } from './lexicon/glyphs-step';
 import { lexiconStep } from './lexicon/lexicon-step';
 import { passagesStep } from './passages/passages-step';
@@ -17,6 +19,8 @@ export const STEPS: readonly Step[] = [
   renderingsStep,
   dictionaryStep,
   strokesStep,
+  handwritingTrainingStep,
+  handwritingStep,
   wikipediaStep,
   passagesStep,
   ...VOICE_STEPS,

@@ -2,6 +2,7 @@ import { readText } from '@mandarin/content/dictionary';
 import type { ContentPack } from '@mandarin/content/pack';
 import { z } from 'zod';
 import { answerSearch } from './search';
+import { answerStrokes } from './strokes';
 
 /** Answers one kind of request, given the value under its key. It throws when that value has the wrong shape. */
 export type Answerer = (pack: ContentPack, value: unknown) => Promise<object>;
@@ -9,5 +10,6 @@ export type Answerer = (pack: ContentPack, value: unknown) => Promise<object>;
 export const ANSWERERS: Record<string, Answerer> = {
   search: answerSearch,
   read: async (pack, text) => ({ tokens: await readText(pack, z.string().parse(text)) }),
+  strokes: answerStrokes,
   stats: async (pack) => pack.manifest.counts,
 };

@@ -20,7 +20,10 @@ export interface Box {
 }
 
 export function boxAround(lines: readonly (readonly Point[])[]): Box {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
   for (const line of lines) {
     for (const point of line) {
       left = Math.min(left, point[0]);

@@ -10,13 +10,15 @@ interface SearchFieldProps {
   text: SearchText;
   /** While the pad stands in for the keyboard, the field only shows its text. */
   isDrawing: boolean;
+  /** Whether the keyboard comes up when the field starts to take text. */
+  autoFocus: boolean;
   isInvalid: boolean;
   onSubmit: () => void;
   /** The button that swaps the keyboard for the pad. */
   children?: ReactNode;
 }
 
-export function SearchField({ text, isDrawing, isInvalid, onSubmit, children }: SearchFieldProps) {
+export function SearchField({ text, isDrawing, autoFocus, isInvalid, onSubmit, children }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
@@ -44,6 +46,7 @@ export function SearchField({ text, isDrawing, isInvalid, onSubmit, children }: 
           value={text.typed}
           onChangeText={text.replace}
           onSubmitEditing={onSubmit}
+          autoFocus={autoFocus}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
@@ -51,7 +54,7 @@ export function SearchField({ text, isDrawing, isInvalid, onSubmit, children }: 
           style={styles.input}
         />
       )}
-      {text.typed ? <IconAction icon="close" label={t('search.clear')} onPress={clear} /> : null}
+      {text.typed || text.previewed ? <IconAction icon="close" label={t('search.clear')} onPress={clear} /> : null}
       {children}
     </View>
   );

@@ -1,21 +1,39 @@
 import { isTooLong, MAX_QUERY_LENGTH } from '@mandarin/content/search';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ErrorText } from '@/components/error-text';
+import { HandwritingPad } from '@/features/handwriting/components/handwriting-pad';
+import { PadToggle } from '@/features/handwriting/components/pad-toggle';
 import { rememberSearch } from '../recent-searches';
 import { useSearchText } from '../use-search-text';
 import { SearchField } from './search-field';
 import { SearchResults } from './search-results';
 
-/** The search field with its results. */
+/** The search field with its results, and the pad that can stand in for the keyboard. */
 export function SearchView() {
   const { t } = useTranslation();
   const text = useSearchText();
   const searched = text.typed + text.previewed;
   const isInvalid = isTooLong(searched);
+  const [input, setInput] = useState<'keyboard' | 'pad' | null>(null);
+  const isDrawing = input === 'pad';
+  const swapInput = () => {
+    // As with an input method, leaving the pad accepts its best guess.
+    text.append(text.previewed);
+    setInput(isDrawing ? 'keyboard' : 'pad');
+  };
   return (
     <>
-      <SearchField text={text} isDrawing={false} isInvalid={isInvalid} onSubmit={() => void rememberSearch(searched)} />
+      <SearchField
+        text={text}
+        isDrawing={isDrawing}
+        autoFocus={input === 'keyboard'}
+        isInvalid={isInvalid}
+        onSubmit={() => void rememberSearch(searched)}
+      >
+        <PadToggle isDrawing={isDrawing} onPress={swapInput} />
+      </SearchField>
       <View style={styles.results}>
         {isInvalid ? (
           <ErrorText>{t('search.tooLong', { most: MAX_QUERY_LENGTH })}</ErrorText>
@@ -23,6 +41,14 @@ export function SearchView() {
           <SearchResults text={searched} onChoose={text.replace} />
         )}
       </View>
+      {isDrawing && (
+        <HandwritingPad
+          key={text.replacements}
+          onPreview={text.preview}
+          onChoose={text.append}
+          onDelete={text.typed ? text.deleteLast : undefined}
+        />
+      )}
     </>
   );
 }

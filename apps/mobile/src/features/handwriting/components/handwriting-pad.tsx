@@ -1,0 +1,86 @@
+import { memo, startTransition, useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { RaisedButton } from '@/components/raised-button';
+import { space } from '@/theme';
+import { useHandwriting } from '../use-handwriting';
+import { CandidateGrid } from './candidate-grid';
+import { InkSurface } from './ink-surface';
+
+const PAPER_HEIGHT = { least: 160, most: 272, shareOfWindow: 0.31 };
+const CANDIDATES_HEIGHT = 112;
+const PAD_MAX_WIDTH = 420;
+
+interface HandwritingPadProps {
+  /** Gets the best guess whenever it changes, and null when the pad is blank. */
+  onPreview: (glyph: string | null) => void;
+  onChoose: (glyph: string) => void;
+  /** Deletes the last character of the text. Left out when there is none. */
+  onDelete?: () => void;
+}
+
+/** Takes the keyboard's place: candidates above, the paper and its buttons below. */
+export const HandwritingPad = memo(function HandwritingPad({ onPreview, onChoose, onDelete }: HandwritingPadProps) {
+  const { t } = useTranslation();
+  const { drawing, candidates, failed, retry, addStroke, undo, clear } = useHandwriting();
+  const { least, most, shareOfWindow } = PAPER_HEIGHT;
+  const height = Math.max(least, Math.min(most, useWindowDimensions().height * shareOfWindow));
+  const isBlank = drawing.length === 0;
+
+  const best = candidates.at(0)?.glyph ?? null;
+  // What the preview sets off must not hold up the candidates or the next stroke.
+  useEffect(() => startTransition(() => onPreview(best)), [best, onPreview]);
+  const choose = useCallback(
+    (glyph: string) => {
+      clear();
+      onChoose(glyph);
+    },
+    [clear, onChoose],
+  );
+
+  return (
+    <View style={styles.pad}>
+      {candidates.length > 0 ? (
+        <CandidateGrid candidates={candidates} onChoose={choose} />
+      ) : (
+        <View style={styles.message}>
+          <AppText variant="small" color={failed ? 'danger' : 'softText'} role={failed ? 'alert' : undefined} centered>
+            {t(failed ? 'handwriting.failed' : 'handwriting.hint')}
+          </AppText>
+          {failed && <RaisedButton kind="plain" label={t('common.retry')} onPress={retry} />}
+        </View>
+      )}
+      <View style={[styles.desk, { minHeight: height }]}>
+        <InkSurface drawing={drawing} onStroke={addStroke} />
+        <View style={styles.buttons}>
+          <RaisedButton kind="plain" label={t('handwriting.undo')} disabled={isBlank} onPress={undo} />
+          <RaisedButton kind="plain" label={t('handwriting.clear')} disabled={isBlank} onPress={clear} />
+          <RaisedButton
+            kind="plain"
+            iconOnly
+            icon="backspace-outline"
+            label={t('handwriting.deleteLast')}
+            disabled={!onDelete}
+            onPress={onDelete}
+            style={styles.last}
+          />
+        </View>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  pad: { width: '100%', maxWidth: PAD_MAX_WIDTH, alignSelf: 'center', gap: space.sm, paddingBottom: space.md },
+  message: {
+    minHeight: CANDIDATES_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xxl,
+  },
+  desk: { flexDirection: 'row', gap: space.sm },
+  buttons: { gap: space.sm },
+  last: { marginTop: 'auto' },
+});
