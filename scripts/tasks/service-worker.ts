@@ -9,8 +9,12 @@ import { log } from './shell';
  * The worker precaches the app with the manifest and the bundled parts. It installs only once it has all of them, so
  * an update can never leave an app beside the wrong content pack.
  */
-export async function writeServiceWorker(webFolder: string, outputFolder: string): Promise<void> {
-  const { manifest } = await openBuiltPack();
+export async function writeServiceWorker(
+  webFolder: string,
+  contentFolder: string,
+  outputFolder: string,
+): Promise<void> {
+  const { manifest } = await openBuiltPack(contentFolder);
   const bundledParts = Object.values(manifest.parts)
     .filter((part) => part.bundled)
     .map((part) => ({

@@ -23,6 +23,6 @@ export async function ensureWebApp(): Promise<void> {
   const inputs = [WEB_FOLDER, join(CONTENT_FOLDER, 'manifest.json'), fromRoot('scripts/tasks/service-worker.ts')];
   await whenStale({ name: 'service-worker', inputs, output: WORKER_FOLDER }, async () => {
     const { writeServiceWorker } = await import('./service-worker');
-    await writeServiceWorker(WEB_FOLDER, WORKER_FOLDER);
+    await writeServiceWorker(WEB_FOLDER, CONTENT_FOLDER, WORKER_FOLDER);
   });
 }
