@@ -1,7 +1,7 @@
 import type { PartInfo } from '@mandarin/content/pack';
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 // React Native's own fetch can't stream, so a broken connection would lose all that had come.
 import { fetch } from 'expo/fetch';
+import { matchesPart } from './part-hash';
 import { partShelf } from './part-shelf';
 
 /** A connection that brings nothing for this long counts as broken. */
@@ -64,19 +64,13 @@ async function receiveFrom(offset: number, { url, part, connection, onProgress }
   }
 }
 
-/** expo-crypto hashes natively on phones, which have no WebCrypto. */
-async function sha256(bytes: Uint8Array<ArrayBuffer>): Promise<string> {
-  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
-  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
-}
-
 /** Brings a part onto the shelf, going on from whatever an earlier try left there. Rejects with a `DownloadError`. */
 export async function fetchPart(transfer: Transfer): Promise<void> {
   const { part } = transfer;
   try {
     const offset = await partShelf.partialSize(part);
     if (offset < part.bytes) await receiveFrom(offset, transfer);
-    if (await partShelf.finish(part, async (bytes) => (await sha256(bytes)) === part.sha256)) return;
+    if (await partShelf.finish(part, (bytes) => matchesPart(bytes, part))) return;
     await partShelf.remove(part);
     throw new DownloadError('damaged');
   } catch (error) {

@@ -1,6 +1,7 @@
 import { ContentPackError, parseManifest, partPath } from '@mandarin/content/pack';
 import type { Manifest, PartInfo, PartLoader } from '@mandarin/content/pack';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
+import { matchesPart } from './part-hash';
 import { shelvedBytes } from './part-shelf.web';
 import { asContentDatabase } from './sqlite-database';
 
@@ -26,10 +27,12 @@ export function partLoader(manifest: Manifest): PartLoader {
   }
 
   async function readBytes(name: string, part: PartInfo): Promise<Uint8Array> {
-    const bytes = await (part.bundled ? bundledBytes(name, part) : shelvedBytes(part));
-    if (bytes === undefined) throw new ContentPackError('missing', name);
-    if (bytes?.byteLength !== part.bytes) throw new ContentPackError('damaged', name);
-    return new Uint8Array(bytes);
+    const buffer = await (part.bundled ? bundledBytes(name, part) : shelvedBytes(part));
+    if (buffer === undefined) throw new ContentPackError('missing', name);
+    const bytes = buffer && new Uint8Array(buffer);
+    // SQLite opens any bytes without complaint, and would fail only at some later query.
+    if (!bytes || !(await matchesPart(bytes, part))) throw new ContentPackError('damaged', name);
+    return bytes;
   }
 
   return {
