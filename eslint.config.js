@@ -26,6 +26,8 @@ export default defineConfig([
     },
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  // Playwright reads a fixture's needs from this pattern, so it must be there even when empty.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['warn', { allowObjectPatternsAsParameters: true }] } },
   { files: ['apps/mobile/jest.*.js'], languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -13,7 +13,7 @@ export async function loadManifest(): Promise<Manifest> {
 }
 
 /** expo-asset never removes what it unpacked for an earlier version of the app. */
-function removeOlderUnpackedParts(assets: readonly Asset[]): void {
+async function removeOlderUnpackedParts(assets: readonly Asset[]): Promise<void> {
   for (const entry of Paths.cache.list()) {
     const [, hash] = UNPACKED_ASSET.exec(entry.name) ?? [];
     if (hash && !assets.some((asset) => asset.hash === hash)) entry.delete();
@@ -27,7 +27,8 @@ function removeOlderUnpackedParts(assets: readonly Asset[]): void {
 export function partLoader(_manifest: Manifest): PartLoader {
   // One Asset for each part, because only calls on the same Asset share one unpacking.
   const assets = new Map(Object.entries(bundledAssets).map(([name, id]) => [name, Asset.fromModule(id)]));
-  removeOlderUnpackedParts([...assets.values()]);
+  // Only space is at stake, and the next launch tries again.
+  removeOlderUnpackedParts([...assets.values()]).catch(() => undefined);
 
   async function bundledFile(name: string): Promise<File> {
     const asset = await assets.get(name)?.downloadAsync();

@@ -12,6 +12,7 @@ export const account = {
   signInAgain: 'Sign in again',
   syncPaused: 'Sync is paused. Your progress is safe on this device.',
   lapsed: 'Your session has ended. Your progress is safe on this device, and will sync once you sign in.',
+  stayGuest: 'Continue as a guest',
   sessionEnded: 'Your session has ended. Sign in again.',
   unreachable: 'The server could not be reached. Check your connection and try again.',
   form: {

@@ -8,18 +8,14 @@ import { ErrorText } from '@/components/error-text';
 import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
 import { showNotice } from '@/lib/notices';
-import { deleteAccount, exportAccount, signOut, syncNow } from '../actions';
+import { deleteAccount, exportAccount, syncNow } from '../actions';
 import { describeFailure } from '../describe-failure';
 import { useLastSync } from '../use-last-sync';
+import { SignOutButton } from './sign-out-button';
 
 function SyncCard({ state }: { state: SyncState }) {
   const { t } = useTranslation();
   const lastSync = useLastSync(state.lastSyncedAt);
-  const signingOut = useMutation({
-    mutationFn: signOut,
-    onSuccess: () => showNotice({ text: t('account.signedOut') }),
-    onError: () => showNotice({ text: t('common.saveFailed') }),
-  });
   return (
     <RaisedCard title={t('account.signedIn')}>
       <AppText variant="strong">{state.email}</AppText>
@@ -28,7 +24,7 @@ function SyncCard({ state }: { state: SyncState }) {
       </AppText>
       {state.fault && <ErrorText>{t(`account.syncFault.${state.fault}`)}</ErrorText>}
       <RaisedButton icon="sync" label={t('account.syncNow')} busy={state.isSyncing} onPress={syncNow} />
-      <RaisedButton kind="plain" label={t('account.signOut')} onPress={() => signingOut.mutate()} />
+      <SignOutButton label={t('account.signOut')} />
     </RaisedCard>
   );
 }

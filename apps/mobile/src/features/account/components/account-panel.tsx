@@ -7,6 +7,7 @@ import { API_ADDRESS } from '@/lib/api-address';
 import { useSyncState } from '../client';
 import { AccountDetails } from './account-details';
 import { SignInForm } from './sign-in-form';
+import { SignOutButton } from './sign-out-button';
 
 export function AccountPanel() {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function AccountPanel() {
       <RaisedCard>
         <SignInForm knownEmail={state.email} />
       </RaisedCard>
+      {hasLapsed && <SignOutButton label={t('account.stayGuest')} />}
     </>
   );
 }

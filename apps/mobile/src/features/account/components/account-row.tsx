@@ -11,17 +11,17 @@ export function AccountRow() {
   const { t } = useTranslation();
   const { state } = useSyncState();
   const lastSync = useLastSync(state?.lastSyncedAt ?? null);
-  const open = () => router.push(routes.account);
-
-  if (state?.status === 'signed-in') {
-    const detail = `${state.email}\n${lastSync}`;
-    return <LinkRow title={t('account.title')} detail={detail} onPress={open} />;
-  }
-  if (state?.status === 'sign-in-again') {
-    const warning = <Icon name="alert-circle-outline" color="danger" />;
-    return (
-      <LinkRow title={t('account.signInAgain')} detail={t('account.syncPaused')} leading={warning} onPress={open} />
+  const status = state?.status ?? 'guest';
+  const words = {
+    guest: { title: t('account.signInOrCreate'), detail: t('account.benefit') },
+    'signed-in': { title: t('account.title'), detail: `${state?.email}\n${lastSync}` },
+    'sign-in-again': { title: t('account.signInAgain'), detail: t('account.syncPaused') },
+  };
+  const icon =
+    status === 'sign-in-again' ? (
+      <Icon name="alert-circle-outline" color="danger" />
+    ) : (
+      <Icon name="account-outline" color="softText" />
     );
-  }
-  return <LinkRow title={t('account.signInOrCreate')} detail={t('account.benefit')} onPress={open} />;
+  return <LinkRow {...words[status]} leading={icon} onPress={() => router.push(routes.account)} />;
 }
