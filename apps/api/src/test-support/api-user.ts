@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ReviewLog, StudyRecord } from '@mandarin/study/records';
 import { signedInSchema, syncReplySchema, type Credentials, type SignedIn } from '@mandarin/study/sync';
+import { logAt } from '@mandarin/study/test-support';
 
 /** Sends a request to a path of the API, wherever that API is. */
 export type Send = (path: string, init?: RequestInit) => Response | Promise<Response>;
@@ -40,15 +41,7 @@ export async function pullAll(send: Send, user: SignedIn, cursor = 0): Promise<S
   return page.more ? page.records.concat(await pullAll(send, user, page.cursor)) : page.records;
 }
 
-export const reviewLog = (id: string = randomUUID(), reviewedAt = 1_700_000_000_000): ReviewLog => ({
-  type: 'reviewLog',
-  id,
-  cardId: '好:recognise',
-  grade: 'good',
-  reviewedAt,
-  stageBefore: 1,
-  stageAfter: 2,
-});
+export const reviewLog = (id: string = randomUUID(), reviewedAt = 1_700_000_000_000) => logAt(id, reviewedAt);
 
 export const reviewLogs = (count: number): ReviewLog[] => Array.from({ length: count }, () => reviewLog());
 

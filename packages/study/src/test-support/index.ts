@@ -1,0 +1,1 @@
+export { logAt, nthGlyph } from './records';
