@@ -4,10 +4,12 @@ import { handwritingStep } from './handwriting/handwriting-step';
 import { handwritingTrainingStep } from './handwriting/training-step';
 import { glyphsStep } from './lexicon/glyphs-step';
 import { lexiconStep } from './lexicon/lexicon-step';
+import { notesStep } from './notes/notes-step';
 import { passagesStep } from './passages/passages-step';
 import { wikipediaStep } from './passages/wikipedia-step';
 import type { Step } from './pipeline/step';
 import { pairsStep } from './sentences/pairs-step';
+import { sentencesStep } from './sentences/sentences-step';
 import { strokesStep } from './strokes/strokes-step';
 import { VOICE_STEPS } from './voices/steps';
 
@@ -17,6 +19,8 @@ export const STEPS: readonly Step[] = [
   lexiconStep,
   glyphsStep,
   renderingsStep,
+  sentencesStep,
+  notesStep,
   dictionaryStep,
   strokesStep,
   handwritingTrainingStep,

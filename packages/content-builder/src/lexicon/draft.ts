@@ -41,7 +41,7 @@ export interface GlyphUse extends Spelling {
 }
 
 /** Each character of a word with its syllable; nothing where they don't pair up (21三体综合症). */
-export function glyphUses(entry: Entry): GlyphUse[] {
+export function glyphUses(entry: Spelling & { pinyin: string }): GlyphUse[] {
   const [simplified, traditional] = [[...entry.simplified], [...entry.traditional]];
   const syllables = entry.pinyin.toLowerCase().split(' ');
   if (syllables.length !== simplified.length || traditional.length !== simplified.length) return [];

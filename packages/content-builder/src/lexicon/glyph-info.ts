@@ -78,6 +78,14 @@ export function describeGlyphs(
     return [...new Set([id, ...own.filter((entry, at) => at === 0 || isEveryday(entry)).map(formOf)])];
   }
 
+  function usedAs(glyph: string, uses: readonly Entry[]) {
+    const [main] = uses;
+    const readings = readingsOf(uses);
+    const written = isCore(main) ? core.get(main.simplified)?.meaning : undefined;
+    const meaning = written ?? shortMeaning(readings[0].meanings, unihan.get(glyph)?.definition);
+    return { id: main.simplified, level: levels.get(main.simplified) ?? null, meaning, readings };
+  }
+
   function describe(glyph: string): GlyphInfo {
     const asSimplified = bySimplified.get(glyph) ?? [];
     const asTraditional = byTraditional.get(glyph) ?? [];
@@ -86,23 +94,15 @@ export function describeGlyphs(
       ? asSimplified
       : commonestFirst(asSimplified.slice(0, 1), asTraditional.slice(0, 1));
     const id = main.simplified;
-    const all = id === glyph ? [...asSimplified, ...asTraditional] : [...asTraditional, ...asSimplified];
-    const readings = readingsOf([...new Set(all)]);
-    const inTraditional = readingsOf(asTraditional);
-    const differs =
-      asTraditional.length > 0 &&
-      (asTraditional[0] !== all[0] || asSimplified.some((entry) => entry.traditional !== glyph));
+    const all = [...new Set(id === glyph ? [...asSimplified, ...asTraditional] : [...asTraditional, ...asSimplified])];
+    const differs = asTraditional.length > 0 && (asTraditional[0] !== all[0] || asTraditional.length < all.length);
     return {
       glyph,
-      id,
+      ...usedAs(glyph, all),
       simplified: id,
       traditional: id === glyph ? formOf(main) : glyph,
-      level: levels.get(id) ?? null,
       siblings: everydayForms(id).filter((form) => form !== glyph),
-      readings,
-      traditionalReadings: differs ? inTraditional : null,
-      meaning:
-        (isCore(all[0]) && core.get(id)?.meaning) || shortMeaning(readings[0].meanings, unihan.get(glyph)?.definition),
+      inTraditional: differs ? usedAs(glyph, asTraditional) : null,
     };
   }
 

@@ -28,9 +28,12 @@ const COUNTED = `${NUMERAL}|[这那哪每某整]`;
 /** Dictionary words that are more often, or in some places, two words that happen to meet. */
 const VETOES: readonly (readonly [words: string, veto: Veto])[] = [
   // Rare words that look like a word and its particle, with another reading: 到了 dàoliǎo, 中的 zhòngdì.
-  ['到了 中的 面的 了了 的的 都会 着了 不着 了得 得着 地将 了当 了断 的当 没过 会要 要得 上好 多会 一着 人中', always],
+  [
+    '到了 美的 端的 花都 中的 面的 了了 的的 都会 着了 不着 了得 得着 地将 了当 了断 的当 没过 会要 要得 上好 多会 一着 人中',
+    always,
+  ],
   // A preposition or a verb and its object, or a noun and its place word.
-  ['把门 在读 他家 想见 买点 湖里 汤里 村里 汉语学 甲第', always],
+  ['把门 把头 不想 喂狗 学好 加点 大鱼 大树 山上 市里 在读 他家 想见 买点 湖里 汤里 村里 汉语学 甲第', always],
   ['把手', unless(after(`[门车的]|${COUNTED}个`))],
   ['海里 华里', unless(after(NUMERAL))],
   ['属下', before('的一')],
@@ -38,12 +41,18 @@ const VETOES: readonly (readonly [words: string, veto: Veto])[] = [
   ['早点', unless(after('[吃买卖的]|吃[了过]'))],
   ['人才', before('[能会是可知有懂]')],
   ['会见', before('[到面]')],
+  ['穿着', unless(either(before('打扮|得体|讲究|时髦|朴素|整齐|$'), after('的')))],
+  ['总会', unless(before('$'))],
   ['得了', unless(before('吧'))],
   ['打的', unless(before('去|回|来|过[去来]'))],
   ['大都', after(`${DEGREE}|[长再]`)],
   ['着手 着眼 着装 着地 着色 着力 着想 着实 着落', after('[拿拉牵举握挥伸闭睁眯瞪红含背拍搓摆看盯望穿带跟接]')],
   // A measure word and what it counts: 一个人, 两只有斑点的狗.
   ['个人 个中 个头 个数 个位 本书 种地 种花 种菜 种树 张大', after(COUNTED)],
+  ['一本 二本 三本 一部 一声 一则 一套 一门 几号 匹马 颗星', always],
+  ['一家', unless(before(`人|${NUMERAL}口|[都老]|$`))],
+  ['三分', before('[之钟]')],
+  ['大一 大二 大三 大四', before('[岁点些倍号]')],
   ['只有 只是 只要 只能 只会 只好 只见 只身 只得', after(`(?<![唯第之统万])${NUMERAL}|每`)],
   ['天才 天下 天生 天真', after(`${NUMERAL}|[今明昨每那]`)],
   ['十分', either(before('钟|之'), after(`${NUMERAL}|点`))],

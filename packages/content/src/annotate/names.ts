@@ -6,7 +6,7 @@ const SOUND_GLYPHS = new Set(
 );
 /** Sound glyphs that are also everyday words, which don't belong to a name at its edges. */
 const EVERYDAY = new Set(
-  '何爱本比道多可里连路让万因干提门加黑海拉查切撒班保盖根连米马密内皮蒙依约舍拜登托扎夸康理列古松华',
+  '何汤爱本比道多可里连路让万因干提门加黑海拉查切撒班保盖根连米马密内皮蒙依约舍拜登托扎夸康理列古松华',
 );
 
 /** Those among them that often stand right before a name. */

@@ -1,4 +1,4 @@
-import { DEGREE, NUMERAL, PRONOUN } from './patterns';
+import { NUMERAL, PRONOUN } from './patterns';
 import {
   after,
   afterClass,
@@ -19,6 +19,8 @@ const MODAL = afterWord(
 const afterVerb = all(afterClass('v'), not(MODAL));
 /** What stands before can take a complement: 跑得快, 好得多. */
 const afterPredicate = all(afterClass('va'), not(MODAL), not(afterWord('一定|肯定|确实|绝对|最好|首先|现在|最后')));
+
+const isWriting = any(after('[所编合译专原撰]'), before('有(?![一点些])|《|书立说'));
 
 /** The grammatical words whose reading turns on the classes of their neighbours. */
 export const PARTICLE_CASES: Cases = {
@@ -41,7 +43,10 @@ export const PARTICLE_CASES: Cases = {
     ],
     ['de5', afterPredicate],
     ['de2', any(before(`第|[奖分病]|冠军|满分|癌|感冒|流感|${NUMERAL}+分|$`), after('所|[可应非]'))],
-    ['de5', all(before(`${DEGREE}|像|如此|厉害|要命|怎么样`), not(afterClass('rd')), not(MODAL), not(after('^')))],
+    [
+      'de5',
+      all(before('[很太真像比]|非常|特别|如此|厉害|要命|怎么样'), not(afterClass('rd')), not(MODAL), not(after('^'))),
+    ],
     ['dei3', any(afterClass('rdcN'), MODAL, after('^'), all(afterClass('n'), beforeClass('vpd')))],
     ['de5', otherwise],
   ],
@@ -60,6 +65,7 @@ export const PARTICLE_CASES: Cases = {
     ['di4', otherwise],
   ],
   着: [
+    ['zhu4', all(isWriting, not(afterWord('[看拿读带抱捧写背]')))],
     [
       'zhao2',
       any(
@@ -70,6 +76,8 @@ export const PARTICLE_CASES: Cases = {
     ['zhao2', all(before('了?[火凉迷魔]'), not(afterVerb))],
     ['zhe5', otherwise],
   ],
+  // Simplified text keeps 著 for zhù, but a short traditional sentence may have no glyph that shows its script.
+  著: [['zhe5', all(afterVerb, not(isWriting))]],
   过: [
     [
       'guo4',

@@ -19,7 +19,7 @@ type PackedGlyph = [
   /** Empty when it is the first meaning, as it is for most rare characters. */
   meaning: string,
   readings: PackedReading[],
-  traditionalReadings?: PackedReading[],
+  inTraditional?: [id: string, level: number | null, meaning: string, readings: PackedReading[]],
 ];
 
 function packReading({ pinyin, meanings, entryIds, measureWords, taiwanPinyin }: GlyphReading): PackedReading {
@@ -45,15 +45,15 @@ const codeOf = (glyph: string) => glyph.codePointAt(0) ?? 0;
 
 /** A row of the glyph table. */
 export function packGlyph(info: GlyphInfo): SqlValue[] {
-  const { id, traditional, level, siblings, readings, traditionalReadings } = info;
+  const { id, traditional, level, siblings, readings, inTraditional: other } = info;
   const meaning = info.meaning === readings[0].meanings[0] ? '' : info.meaning;
   const facts: PackedGlyph = [id, traditional, level, siblings.join(''), meaning, readings.map(packReading)];
-  if (traditionalReadings) facts.push(traditionalReadings.map(packReading));
+  if (other) facts[6] = [other.id, other.level, other.meaning, other.readings.map(packReading)];
   return [codeOf(info.glyph), JSON.stringify(facts)];
 }
 
 function unpackGlyph(glyph: string, facts: PackedGlyph): GlyphInfo {
-  const [id, traditional, level, siblings, meaning, packedReadings, traditionalReadings] = facts;
+  const [id, traditional, level, siblings, meaning, packedReadings, other] = facts;
   const readings = packedReadings.map(unpackReading);
   return {
     glyph,
@@ -63,7 +63,9 @@ function unpackGlyph(glyph: string, facts: PackedGlyph): GlyphInfo {
     level,
     siblings: [...siblings],
     readings,
-    traditionalReadings: traditionalReadings?.map(unpackReading) ?? null,
+    inTraditional: other
+      ? { id: other[0], level: other[1], meaning: other[2], readings: other[3].map(unpackReading) }
+      : null,
     meaning: meaning || readings[0].meanings[0],
   };
 }
@@ -87,6 +89,10 @@ export async function lookUpGlyphs(pack: ContentPack, glyphs: readonly string[])
 export const lookUpGlyph = async (pack: ContentPack, glyph: string): Promise<GlyphInfo | null> =>
   (await lookUpGlyphs(pack, [glyph])).get(glyph) ?? null;
 
-/** The readings that a glyph has in text of this script. */
-export const readingsIn = (info: GlyphInfo, script: Script): GlyphReading[] =>
-  (script === 'traditional' && info.traditionalReadings) || info.readings;
+/** A glyph as text of this script uses it. */
+export function inScript(info: GlyphInfo, script: Script): GlyphInfo {
+  const other = script === 'traditional' && info.inTraditional;
+  return other ? { ...info, ...other, simplified: other.id } : info;
+}
+
+export const readingsIn = (info: GlyphInfo, script: Script): GlyphReading[] => inScript(info, script).readings;

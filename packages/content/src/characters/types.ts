@@ -38,8 +38,8 @@ export interface GlyphInfo extends Spelling {
   siblings: string[];
   /** The commonest first, and true to this form: 麵 is only noodles. Never empty. */
   readings: GlyphReading[];
-  /** Its readings in traditional text, where they differ: there 面 is never noodles, and 著 is mostly zhe. */
-  traditionalReadings: GlyphReading[] | null;
+  /** What differs in traditional text, where 面 is never noodles, 后 is an empress, and 著 mostly stands for 着. */
+  inTraditional: Pick<GlyphInfo, 'id' | 'level' | 'meaning' | 'readings'> | null;
   /** A few words on its main reading. */
   meaning: string;
 }

@@ -3,3 +3,4 @@ export * from './letters';
 export * from './numbered';
 export * from './syllables';
 export * from './zhuyin';
+export * from './running';

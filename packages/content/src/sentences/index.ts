@@ -1,1 +1,4 @@
+export * from './examples';
+export * from './schema';
 export * from './sentence';
+export * from './highlight';

@@ -1,6 +1,7 @@
-import { lookUpGlyph, taughtCharacters, type TaughtCharacter } from '@mandarin/content/characters';
+import { inScript, lookUpGlyph, taughtCharacters, type TaughtCharacter } from '@mandarin/content/characters';
 import { LEVELS } from '@mandarin/study/records';
 import { useContentQuery } from '@/hooks/use-content';
+import { useScript } from '@/hooks/use-script';
 
 export interface LevelList {
   level: number;
@@ -13,5 +14,10 @@ export const useLevelLists = () =>
     return LEVELS.map((level) => ({ level, characters: all.filter((character) => character.level === level) }));
   });
 
-export const useCharacter = (glyph: string) =>
-  useContentQuery(['character', glyph], (pack) => lookUpGlyph(pack, glyph));
+export function useCharacter(glyph: string) {
+  const script = useScript();
+  return useContentQuery(['character', glyph, script], async (pack) => {
+    const info = await lookUpGlyph(pack, glyph);
+    return info && inScript(info, script);
+  });
+}

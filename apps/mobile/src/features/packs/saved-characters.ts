@@ -1,4 +1,4 @@
-import { lookUpGlyphs } from '@mandarin/content/characters';
+import { inScript, lookUpGlyphs } from '@mandarin/content/characters';
 import type { ContentPack } from '@mandarin/content/pack';
 import { isHan, type Script } from '@mandarin/content/text';
 import type { SavedCharacter } from '@mandarin/study/packs';
@@ -12,7 +12,8 @@ export async function savedCharactersOf(
   const han = glyphs.filter(isHan);
   const known = await lookUpGlyphs(content, han);
   return han.map((glyph) => {
-    const characterId = known.get(glyph)?.id ?? glyph;
+    const info = known.get(glyph);
+    const characterId = info ? inScript(info, script).id : glyph;
     return { characterId, form: glyph !== characterId || script === 'traditional' ? glyph : null };
   });
 }

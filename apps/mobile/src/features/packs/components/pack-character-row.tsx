@@ -1,4 +1,4 @@
-import { readingsIn } from '@mandarin/content/characters';
+import { inScript } from '@mandarin/content/characters';
 import type { SavedCharacter } from '@mandarin/study/packs';
 import { cardId } from '@mandarin/study/records';
 import { router } from 'expo-router';
@@ -31,14 +31,14 @@ export const PackCharacterRow = memo(function PackCharacterRow({ characterId, on
   const { data: info } = useListedCharacter(characterId, form);
   const source = form ?? info?.glyph ?? characterId;
   const glyph = script === 'traditional' ? source : characterId;
-  const reading = info && readingsIn(info, form === null ? script : 'traditional')[0];
+  const used = info && inScript(info, form === null ? script : 'traditional');
   return (
     <View style={styles.row}>
       <Tappable style={[styles.row, styles.link]} onPress={() => router.push(routes.character(source))}>
         <HanText size={textSize.display}>{glyph}</HanText>
         <View style={styles.words}>
           <View style={styles.reading}>
-            {reading && <PinyinText pinyin={reading.pinyin} />}
+            {used && <PinyinText pinyin={used.readings[0].pinyin} />}
             {source !== glyph && (
               <HanText script="traditional" size={textSize.body} color="softText">
                 {source}
@@ -46,7 +46,7 @@ export const PackCharacterRow = memo(function PackCharacterRow({ characterId, on
             )}
           </View>
           <AppText variant="small" color="softText" numberOfLines={1}>
-            {reading === info?.readings[0] ? info?.meaning : reading?.meanings[0]}
+            {used?.meaning}
           </AppText>
         </View>
         {card && !card.deleted && <StageBadge stage={card.stage} />}

@@ -1,6 +1,7 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { useTranslation } from 'react-i18next';
 import { RaisedCard } from '@/components/raised-card';
+import { ExampleSentences } from '@/features/sentences/components/example-sentences';
 import { useScript } from '@/hooks/use-script';
 import type { WordDetails } from '../types';
 import { EntryList } from './entry-list';
@@ -26,6 +27,11 @@ export function WordView({ word: { entry, characters, related } }: { word: WordD
       <EntriesCard title={t('search.word.otherReadings')} entries={related.otherReadings} />
       <EntriesCard title={t('search.word.variantOf')} entries={related.variantOf} />
       <EntriesCard title={t('search.word.characters')} entries={characters} />
+      <ExampleSentences
+        key={`sentences ${entry.id}`}
+        subject={{ simplified: entry.simplified }}
+        readings={[entry.pinyin]}
+      />
       <EntriesCard title={t('search.word.measureWords')} entries={related.measureWords} />
       <EntriesCard title={t('search.word.seeAlso')} entries={related.seeAlso} />
       <WordsWith key={entry.id} text={entry[script]} />

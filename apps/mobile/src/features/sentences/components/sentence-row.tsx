@@ -1,0 +1,61 @@
+import { runningPinyin } from '@mandarin/content/pinyin';
+import { highlightedText, type Sentence, type Subject } from '@mandarin/content/sentences';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { HanText } from '@/components/han-text';
+import { PlayButton } from '@/features/audio/components/play-button';
+import { useScript } from '@/hooks/use-script';
+import { relief, space, textSize, themedStyles } from '@/theme';
+
+export function SentenceRow({ sentence, subject }: { sentence: Sentence; subject: Subject }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const runs = highlightedText(sentence.tokens, subject, useScript());
+  const { tatoeba, level, source, corpus } = sentence;
+  const credit = tatoeba
+    ? t(tatoeba.author ? 'sentences.tatoebaAuthor' : 'sentences.tatoebaNumber', {
+        id: tatoeba.id,
+        author: tatoeba.author ?? '',
+      })
+    : t(`sentences.corpus.${corpus}`);
+  return (
+    <View testID="sentence" style={styles.row}>
+      <View style={styles.words}>
+        <HanText size={textSize.heading}>
+          {runs.map(({ text, isSubject }, index) => (
+            <Text key={index} style={isSubject && styles.subject}>
+              {text}
+            </Text>
+          ))}
+        </HanText>
+        <AppText variant="small" color="softText" style={styles.pinyin}>
+          {runningPinyin(sentence.tokens)}
+        </AppText>
+        <AppText>{sentence.translation}</AppText>
+        <AppText variant="caption" color="softText">
+          {[t('common.level', { level }), t(`sentences.source.${source}`), credit].join(' · ')}
+        </AppText>
+      </View>
+      <PlayButton
+        speech={sentence.tokens}
+        label={t('audio.playText', { text: runs.map(({ text }) => text).join('') })}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    paddingTop: space.sm,
+    borderTopWidth: relief.border / 2,
+    borderTopColor: palette.border,
+  },
+  words: { flex: 1, gap: space.xs / 2 },
+  subject: { color: palette.primary, fontWeight: '700' },
+  // Nunito lacks ǐ, ǒ and ǚ.
+  pinyin: { fontFamily: 'System' },
+}));

@@ -1,0 +1,11 @@
+import { examplesOf, levelsWithExamples, type Subject } from '@mandarin/content/sentences';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useContentQuery } from '@/hooks/use-content';
+
+export const useLevelsWithExamples = (subject: Subject) =>
+  useContentQuery(['example-levels', subject], (pack) => levelsWithExamples(pack, subject));
+
+export const useExamples = (subject: Subject, levels: readonly number[], most: number) =>
+  useContentQuery(['examples', subject, levels, most], (pack) => examplesOf(pack, subject, levels, most), {
+    placeholderData: keepPreviousData,
+  });

@@ -1,0 +1,61 @@
+import { openBuiltPack } from '@mandarin/content-builder/open-pack';
+import type { Page } from '@playwright/test';
+import { seedLearner, subscription } from './support/learner';
+import { expect, test } from './support/test';
+
+const { manifest } = await openBuiltPack();
+const sentences = (page: Page) => page.getByTestId('sentence').filter({ visible: true });
+
+test('notes explain a character in the chosen script, and lead to its words', async ({ page }) => {
+  await seedLearner(page, { at: '/character/長', profile: { script: 'traditional' } });
+  await expect(page.getByRole('button', { name: /cháng and zhǎng.*Model-written/ })).toBeVisible();
+  await expect(page.getByText('Zhè tiáo lù hěn cháng.')).toBeVisible();
+  await expect(page.getByText('這條路很長。').first()).toBeVisible();
+
+  await page.getByRole('button', { name: /^Vocabulary/ }).click();
+  await page.getByRole('link', { name: /^校長/ }).first().click();
+  await expect(page).toHaveURL(/\/word\//);
+});
+
+test('the notes of a paid level are locked, and lead to the Paywall', async ({ page }) => {
+  await seedLearner(page, { at: '/character/酷' });
+  await expect(page.getByRole('heading', { name: 'Notes' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Vocabulary/ })).toBeHidden();
+  await page.getByRole('button', { name: 'See plans' }).first().click();
+  await expect(page).toHaveURL(/paywall/);
+});
+
+test('a word that no sentence uses says so', async ({ page }) => {
+  await seedLearner(page, { at: `/word/${encodeURIComponent('鲯鳅|鯕鰍|qi2 qiu1')}` });
+  await expect(page.getByText('There are no example sentences for this yet.')).toBeVisible();
+});
+
+test.describe('with the sentence corpora', () => {
+  test.skip(manifest.counts.sentences < 90_000, 'Needs the sentence corpora');
+
+  test('examples follow the chosen reading, and more load on request', async ({ page }) => {
+    await seedLearner(page, { at: '/character/行' });
+    await expect(sentences(page)).toHaveCount(3);
+    await expect(sentences(page).first()).toContainText(/xíng.*HSK 3 · Community/i);
+
+    await page.getByRole('radio', { name: 'háng' }).click();
+    await expect(sentences(page).first()).toContainText(/háng/i);
+    await page.getByRole('button', { name: 'More sentences' }).click();
+    await expect(sentences(page)).toHaveCount(10);
+  });
+
+  test('a free learner is told where the examples of a harder word are', async ({ page }) => {
+    await seedLearner(page, { at: `/word/${encodeURIComponent('经济|經濟|jing1 ji4')}` });
+    await expect(
+      page.getByText('Its examples start among the HSK 4 sentences. They come with the paid plan.'),
+    ).toBeVisible();
+    await expect(sentences(page)).toHaveCount(0);
+  });
+
+  test('a subscriber downloads them in the card', async ({ page }) => {
+    await seedLearner(page, { at: `/word/${encodeURIComponent('经济|經濟|jing1 ji4')}`, records: [subscription()] });
+    await page.getByRole('button', { name: 'Download', exact: true }).click();
+    await expect(sentences(page)).toHaveCount(3);
+    await expect(sentences(page).first()).toContainText('经济');
+  });
+});

@@ -1,0 +1,129 @@
+import { packTokens, unpackTokens } from '@mandarin/content/annotate';
+import { readText } from '@mandarin/content/dictionary';
+import { hanGlyphs, type Script, type Token } from '@mandarin/content/text';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { newEntry } from '../lexicon/draft';
+import { openBuiltPack } from '../open-pack';
+import { createAnnotator } from './annotator';
+
+const pack = await openBuiltPack();
+const read = (text: string) => readText(pack, text);
+const spelled = (tokens: readonly Token[], script: Script) => tokens.map((token) => token[script]).join('');
+
+describe('the reading of the character in brackets', () => {
+  test.each(
+    [
+      ['le5', '他还[了]书 你迟到[了] 时间到[了] 我受不了[了]'],
+      ['liao3', '我吃不[了]这么多 你吃得[了]吗 我受不[了]了'],
+      ['de5', '她唱[得]很好 他汉语学[得]比我快 你知道[得]比我清楚 他认真[地]学习 他慢慢[地]走 我[的]目的'],
+      ['dei3', '我[得]走了 你[得]多喝水 这件事[得]好好想想 你[得]了解他'],
+      ['de2', '他[得]了第一名 我们[得]到了帮助'],
+      ['di4', '[地]上有水 这块[地]很大 我的目[的]'],
+      ['zhe5', '他看[着]我 她穿[着]红裙子 他穿[著]外套'],
+      ['zhao2', '我睡不[着] 书找[着]了 别[着]急'],
+      ['zhu4', '這是他所[著]的書 [著]名的作家'],
+      ['hai2', '他[还]没来 他[还]给我买了礼物 现在[还]不清楚'],
+      ['huan2', '他还没[还]钱 请[还]给我 我明天[还]你'],
+      ['chang2', '这条路很[长] 桥[长]三百米 头发太[长]了'],
+      ['zhang3', '孩子[长]高了 他[长]得像妈妈 他[长]大了'],
+      ['hang2', '我去银[行] 第二[行]写错了'],
+      ['xing2', '这样也[行] 那[行]，走吧'],
+      ['zhi1', '我有一[只]猫 两[只]有斑点的狗 这[只]猫很小'],
+      ['zhi3', '我[只]想睡觉 这[只]是开始'],
+      ['dou1', '我们[都]会去 北京是首都，我们[都]喜欢'],
+      ['wei4', '他[为]我做了饭 大家都在[为]考试做准备'],
+      ['wei2', '以米饭[为]主食 病死率约[为]10%'],
+      ['zhong4', '她在花园里[种]了玫瑰 箱子太[重]了 他[中]了头奖'],
+      ['chong2', '请[重]写一遍'],
+      ['jiao1', '他[教]我数学'],
+      ['shu3', '他在[数]钱'],
+      ['dao4', '请给我[倒]杯茶'],
+      ['dao3', '一棵树[倒]了'],
+      ['gan1', '衣服[干]了'],
+      ['gan4', '你[干]得好'],
+      ['guo5', '我去[过]北京'],
+      ['guo4', '时间[过]得真快'],
+      ['jiao4', '睡个好[觉]'],
+      ['bei1', '他[背]着书包'],
+      ['zeng1', '[曾]先生曾经来过'],
+      ['shan4', '我姓[单]'],
+      ['r5', '他喜欢闻香味[儿]'],
+    ].flatMap(([syllable, texts]) => texts.split(' ').map((text) => [text, syllable])),
+  )('%s is %s', async (marked, syllable) => {
+    const at = hanGlyphs(marked.slice(0, marked.indexOf('['))).length;
+    const tokens = await read(marked.replace(/[[\]]/g, ''));
+    expect(tokens.flatMap((token) => token.pinyin?.toLowerCase().split(' ') ?? [])[at]).toBe(syllable);
+  });
+});
+
+test.each([
+  ['皮肤发炎', '皮膚發炎'],
+  ['她的头发很长', '她的頭髮很長'],
+  ['美国历史和日历', '美國歷史和日曆'],
+  ['一个中年人', '一個中年人'],
+  ['皇后走在后面', '皇后走在後面'],
+  ['这里离那里五公里', '這裡離那裡五公里'],
+  ['鱼在海里', '魚在海裡'],
+  ['我们见了面，吃了一碗面', '我們見了面，吃了一碗麵'],
+  ['干部吃饼干', '幹部吃餅乾'],
+  ['茶几上有几本书', '茶几上有幾本書'],
+  ['乾隆皇帝很干净', '乾隆皇帝很乾淨'],
+  ['著名的作家看着我', '著名的作家看著我'],
+  ['空气污染', '空氣污染'],
+  ['加里森来了', '加里森來了'],
+])('%s is %s, and back', async (simplified, traditional) => {
+  expect(spelled(await read(simplified), 'traditional')).toBe(traditional);
+  expect(spelled(await read(traditional), 'simplified')).toBe(simplified);
+});
+
+test.each([
+  '研究 生命 的 起源',
+  '结婚 的 和 尚未 结婚 的',
+  '请 把 手 举起 来',
+  '我 买 了 三 本 书',
+  '他 比 我 大 三 岁',
+  '三百五十二 个 学生',
+  '瑞克 花 了 3.5 元 。',
+])('cuts %s', async (cut) => {
+  const tokens = await read(cut.replaceAll(' ', ''));
+  expect(tokens.map((token) => token.simplified).join(' ')).toBe(cut);
+});
+
+test('reads mixed scripts and variant glyphs as the usual words', async () => {
+  const tokens = await read('這裏爲什麽有头髮');
+  expect([spelled(tokens, 'simplified'), spelled(tokens, 'traditional')]).toEqual([
+    '这里为什么有头发',
+    '這裡為什麼有頭髮',
+  ]);
+});
+
+const anyText = fc.string({
+  unit: fc.constantFrom(...'我们了得地着还长一二儿里克瑞乾髮𠮷，。 a3|😀\ud800'),
+  maxLength: 20,
+});
+
+test('any text keeps its length, with a syllable for each character of a word, and survives storage', async () => {
+  await fc.assert(
+    fc.asyncProperty(anyText, async (text) => {
+      const tokens = await read(text);
+      expect([spelled(tokens, 'simplified').length, spelled(tokens, 'traditional').length]).toEqual([
+        text.length,
+        text.length,
+      ]);
+      for (const { pinyin, simplified } of tokens)
+        if (pinyin) expect(pinyin.split(' ')).toHaveLength([...simplified].length);
+      expect(unpackTokens(packTokens(tokens))).toEqual(tokens);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+test('the in-memory annotator finds a word whose start is no word', () => {
+  const word = newEntry({ simplified: '巧克力', traditional: '巧克力', pinyin: 'qiao3 ke4 li4' }, 'cedict');
+  expect(createAnnotator([word])('巧克力巧克').map((token) => [token.simplified, token.entryId])).toEqual([
+    ['巧克力', word.id],
+    ['巧', null],
+    ['克', null],
+  ]);
+});

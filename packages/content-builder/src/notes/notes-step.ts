@@ -1,0 +1,49 @@
+import { NOTE_KINDS, NOTES_PART, NOTES_SCHEMA, type Note } from '@mandarin/content/notes';
+import type { SqlValue } from '@mandarin/content/pack';
+import { createAnnotator } from '../annotate/annotator';
+import { glyphsStep } from '../lexicon/glyphs-step';
+import { lexiconStep } from '../lexicon/lexicon-step';
+import type { Step } from '../pipeline/step';
+import { writeDatabase } from '../sqlite';
+import { grammarNotes, readPatterns } from './grammar-notes';
+import { NOTES_FOLDER, readUsageNotes } from './usage-notes';
+import { vocabularyWriter } from './vocabulary-notes';
+
+export const notesStep: Step<null> = {
+  name: 'notes',
+  module: import.meta.url,
+  needs: [lexiconStep, glyphsStep],
+  corpora: ['grammar-patterns'],
+  inputs: [NOTES_FOLDER],
+  async run({ dataOf, corpusFolder }) {
+    const { entries } = dataOf(lexiconStep);
+    const { characters, glyphs } = dataOf(glyphsStep);
+    const annotate = createAnnotator(entries);
+    const patterns = corpusFolder('grammar-patterns');
+    const usage = readUsageNotes(annotate).map((note) => ({ ...note, kind: 'usage' as const }));
+    const grammar = grammarNotes(patterns ? readPatterns(patterns) : [], annotate);
+    const vocabularyOf = vocabularyWriter(entries, glyphs);
+
+    function notesOf(id: string): Note[] {
+      const [info, markdown] = [glyphs.get(id), grammar.get(id)];
+      // A note that leads with this character is more about it than one that only compares it.
+      const notes: Note[] = usage
+        .filter((note) => note.characters.includes(id))
+        .sort((a, b) => a.characters.indexOf(id) - b.characters.indexOf(id));
+      if (markdown) notes.push({ kind: 'grammar', title: null, markdown });
+      if (info) notes.push({ kind: 'vocabulary', title: null, markdown: vocabularyOf(info) });
+      return notes;
+    }
+
+    const noteIds = new Map<Note, number>();
+    const attachment = characters.flatMap(({ id }) =>
+      notesOf(id).map((note, place): SqlValue[] => {
+        if (!noteIds.has(note)) noteIds.set(note, noteIds.size);
+        return [id, place, noteIds.get(note) ?? null];
+      }),
+    );
+    const note = [...noteIds].map(([{ kind, title, markdown }, id]) => [id, NOTE_KINDS.indexOf(kind), title, markdown]);
+    const bytes = await writeDatabase(NOTES_SCHEMA, { note, attachment });
+    return { data: null, parts: [{ file: `${NOTES_PART}.db`, bytes, bundled: true }] };
+  },
+};

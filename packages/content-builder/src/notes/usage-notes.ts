@@ -1,0 +1,44 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { hanGlyphs } from '@mandarin/content/text';
+import type { Annotator } from '../annotate/annotator';
+import { CorpusError } from '../corpora/corpus-error';
+import { readLines } from '../corpora/files';
+import { WRITTEN_FOLDER } from '../paths';
+import { convertProse, example } from './markdown';
+
+export const NOTES_FOLDER = join(WRITTEN_FOLDER, 'notes');
+
+const HEADING = /^## ([\p{Script=Han} ]+) \| (.+)$/u;
+const EXAMPLE = /^- (.+) \| (.+)$/;
+
+export interface UsageNote {
+  characters: string[];
+  title: string;
+  markdown: string;
+}
+
+/** A note is a heading (`## 的 得 地 | Title`), paragraphs of one line each, and examples (`- 中文 | English`). */
+export function parseUsageNotes(lines: readonly string[], file: string, annotate: Annotator): UsageNote[] {
+  const notes: (Omit<UsageNote, 'markdown'> & { blocks: string[] })[] = [];
+  lines.forEach((line, index) => {
+    if (!line.trim()) return;
+    const [heading, bullet, note] = [HEADING.exec(line), EXAMPLE.exec(line), notes.at(-1)];
+    if (heading) {
+      notes.push({ characters: hanGlyphs(heading[1]), title: convertProse(heading[2], annotate), blocks: [] });
+    } else if (!note || line.startsWith('#')) {
+      throw new CorpusError(file, index + 1, 'expected a heading such as "## 的 得 地 | Title"');
+    } else if (line.startsWith('-') && !bullet) {
+      throw new CorpusError(file, index + 1, 'expected an example such as "- 你好。 | Hello."');
+    } else {
+      note.blocks.push(bullet ? example(bullet[1], bullet[2], annotate) : convertProse(line, annotate));
+    }
+  });
+  return notes.map(({ blocks, ...note }) => ({ ...note, markdown: blocks.join('\n\n') }));
+}
+
+export const readUsageNotes = (annotate: Annotator): UsageNote[] =>
+  readdirSync(NOTES_FOLDER)
+    .sort()
+    .map((name) => join(NOTES_FOLDER, name))
+    .flatMap((file) => parseUsageNotes(readLines(file), file, annotate));

@@ -1,0 +1,62 @@
+import type { GlyphInfo } from '@mandarin/content/characters';
+import { parseEntryId, type Entry } from '@mandarin/content/dictionary';
+import { storedForm, type Place, type Sentence } from '@mandarin/content/sentences';
+import { inStandardForms, type Spelling, type Token } from '@mandarin/content/text';
+import { glyphUses, isSingleGlyph } from '../lexicon/draft';
+import { ownReading } from '../lexicon/glyph-readings';
+import { hostCost, inVariedOrder, sentenceCost, type Candidate } from './usefulness';
+
+const LAST_ORDER = 255;
+
+export type UsageKey = [word: string, form: string, pinyin: string];
+
+export interface IndexedLevel {
+  /** By rank. */
+  sentences: Sentence[];
+  usages: { key: UsageKey; places: Place[] }[];
+}
+
+const keyOf = ({ simplified, traditional }: Spelling, pinyin: string) =>
+  [simplified, storedForm(simplified, inStandardForms(traditional)), pinyin.toLowerCase()].join('|');
+
+/** Ranks the sentences of one level, and lists for each character and word those that use it, the best first. */
+export function indexLevel(
+  sentences: readonly Sentence[],
+  entries: ReadonlyMap<string, Entry>,
+  glyphs: ReadonlyMap<string, GlyphInfo>,
+): IndexedLevel {
+  function subjectsOf(token: Token): [key: string, cost: number][] {
+    if (!token.pinyin) return [];
+    const cost = hostCost(token, entries);
+    const characters = glyphUses({ ...token, pinyin: token.pinyin });
+    const word = token.entryId ? parseEntryId(token.entryId) : null;
+    const subjects = characters.map((use): [string, number] => [keyOf(use, ownReading(use, glyphs)), cost]);
+    return word && !isSingleGlyph(word) ? [...subjects, [keyOf(word, word.pinyin), 0]] : subjects;
+  }
+
+  const ranked = sentences
+    .map((sentence) => ({ sentence, cost: sentenceCost(sentence, entries) }))
+    .sort((a, b) => a.cost - b.cost);
+  const lists = new Map<string, Candidate[]>();
+  ranked.forEach(({ sentence: { tokens, translation }, cost }, rank) => {
+    tokens.forEach((token, at) => {
+      const setting = (tokens[at - 1]?.simplified ?? '') + token.simplified;
+      for (const [key, extra] of subjectsOf(token)) {
+        const list = lists.get(key) ?? [];
+        lists.set(key, list);
+        if (list.at(-1)?.rank !== rank)
+          list.push({ rank, cost: cost + extra, setting, host: token.simplified, translation });
+      }
+    });
+  });
+
+  const usages = [...lists].map(([joined, candidates]) => {
+    const [word, form, pinyin] = joined.split('|');
+    const places = inVariedOrder(candidates).map(({ rank, cost }) => ({
+      rank,
+      order: Math.min(LAST_ORDER, Math.round(2 * cost)),
+    }));
+    return { key: [word, form, pinyin] satisfies UsageKey, places };
+  });
+  return { sentences: ranked.map(({ sentence }) => sentence), usages };
+}

@@ -1,0 +1,57 @@
+import {
+  MOST_SENTENCES_IN_LEVEL,
+  packPlaces,
+  packSentence,
+  SENTENCE_LEVELS_PART,
+  SENTENCE_LEVELS_SCHEMA,
+  SENTENCES_SCHEMA,
+  sentencesPart,
+} from '@mandarin/content/sentences';
+import { createAnnotator } from '../annotate/annotator';
+import { addTo } from '../collections';
+import { glyphsStep } from '../lexicon/glyphs-step';
+import { lexiconStep } from '../lexicon/lexicon-step';
+import type { Part, Step } from '../pipeline/step';
+import { writeDatabase } from '../sqlite';
+import { collectSentences, HARDEST_LEVEL } from './collect';
+import { indexLevel } from './index-level';
+import { pairsStep } from './pairs-step';
+
+const LAST_BUNDLED_LEVEL = 3;
+
+export const sentencesStep: Step<null> = {
+  name: 'sentences',
+  module: import.meta.url,
+  needs: [pairsStep, lexiconStep, glyphsStep],
+  async run({ dataOf, log }) {
+    const { entries } = dataOf(lexiconStep);
+    const { glyphs } = dataOf(glyphsStep);
+    const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+    const { sentences, dropped } = collectSentences(dataOf(pairsStep), createAnnotator(entries), glyphs, entriesById);
+    if (dropped.size > 0) log(`left out ${[...dropped].map(([reason, rows]) => `${rows} ${reason}`).join(', ')}`);
+
+    const levelBits = new Map<string, number>();
+    const parts: Part[] = [];
+    for (let level = 1; level <= HARDEST_LEVEL; level++) {
+      const ofLevel = sentences.filter((sentence) => sentence.level === level);
+      if (ofLevel.length === 0) continue;
+      if (ofLevel.length > MOST_SENTENCES_IN_LEVEL)
+        throw new Error(`Level ${level} has more sentences than a part holds`);
+      const indexed = indexLevel(ofLevel, entriesById, glyphs);
+      for (const { key } of indexed.usages) addTo(levelBits, key.join('|'), 2 ** level);
+      const bytes = await writeDatabase(SENTENCES_SCHEMA, {
+        sentence: indexed.sentences.map(packSentence),
+        usage: indexed.usages.map(({ key, places }) => [...key, packPlaces(places)]),
+      });
+      parts.push({ file: `${sentencesPart(level)}.db`, bytes, bundled: level <= LAST_BUNDLED_LEVEL });
+    }
+
+    const usage = [...levelBits].map(([key, bits]) => [...key.split('|'), bits]);
+    parts.push({
+      file: `${SENTENCE_LEVELS_PART}.db`,
+      bytes: await writeDatabase(SENTENCE_LEVELS_SCHEMA, { usage }),
+      bundled: true,
+    });
+    return { data: null, parts, counts: { sentences: sentences.length } };
+  },
+};

@@ -1,0 +1,86 @@
+import type { Entry } from '@mandarin/content/dictionary';
+import type { Sentence, SentenceCorpus } from '@mandarin/content/sentences';
+import { hanGlyphs, type Token } from '@mandarin/content/text';
+import { sum } from '../collections';
+
+// Each cost is in characters of extra length that a learner would rather read instead.
+
+const CORPUS_COST: Partial<Record<SentenceCorpus, number>> = {
+  'tatoeba-manythings': 0,
+  'tatoeba-challenge': 1,
+  'tatoeba-2025': 2,
+  xcopa: 3,
+  xstorycloze: 4,
+  jec: 5,
+  // It quotes the classics and other Chinese languages too.
+  'wiktionary-examples': 8,
+  covost: 14,
+};
+const OTHER_CORPUS_COST = 5;
+/** Shorter than this says too little to show how a word is used. */
+const BEST_LENGTH = 7;
+const NAME_COST = 3;
+const FOREIGN_TEXT_COST = 4;
+const UNLISTED_WORD_COST = 1.5;
+const GRIM_COST = 10;
+/** Allowed, but no first example of a word that needn't be about it. */
+const GRIM = /死|杀|尸|枪|恨|蠢|笨|傻|胖|丑|闭嘴|滚/;
+
+/** How much less useful a sentence is than a short, plain one made of listed words. */
+export function sentenceCost(sentence: Sentence, entries: ReadonlyMap<string, Entry>): number {
+  const length = hanGlyphs(sentence.id).length;
+  const tokenCost = ({ simplified, pinyin, entryId }: Token) => {
+    if (!pinyin) return /[A-Za-z\d]/.test(simplified) ? FOREIGN_TEXT_COST : 0;
+    if (entryId && entries.get(entryId)?.hskLevel) return 0;
+    return /^[A-Z]/.test(pinyin) ? NAME_COST : UNLISTED_WORD_COST;
+  };
+  return (
+    (length < BEST_LENGTH ? 1.5 * (BEST_LENGTH - length) : length - BEST_LENGTH) +
+    sum(sentence.tokens.map(tokenCost)) +
+    (CORPUS_COST[sentence.corpus] ?? OTHER_CORPUS_COST) +
+    (GRIM.test(sentence.id) ? GRIM_COST : 0)
+  );
+}
+
+/** What it costs to meet a character inside this word, rather than alone or in a listed word. */
+export function hostCost({ simplified, pinyin, entryId }: Token, entries: ReadonlyMap<string, Entry>): number {
+  const entry = entryId ? entries.get(entryId) : undefined;
+  if (entry?.hskLevel) return simplified.length === 1 ? 0 : 2;
+  // A character that only spells a name teaches nothing of its meaning.
+  return /^[A-Z]/.test(pinyin ?? '') ? 25 : 5;
+}
+
+export interface Candidate {
+  rank: number;
+  cost: number;
+  /** The word that holds the subject, with its neighbours. */
+  setting: string;
+  host: string;
+  translation: string;
+}
+
+const SAME_SETTING_COST = 4;
+const SAME_HOST_COST = 1;
+const SAME_TRANSLATION_COST = 30;
+
+/** The cheapest first, each paying for the earlier ones that it repeats, so that the first few differ. */
+export function inVariedOrder(candidates: readonly Candidate[]): Candidate[] {
+  const cheapestFirst = (a: Candidate, b: Candidate) => a.cost - b.cost || a.rank - b.rank;
+  const seen = new Map<string, number>();
+  const earlier = (key: string) => {
+    const times = seen.get(key) ?? 0;
+    seen.set(key, times + 1);
+    return Math.min(times, 3);
+  };
+  return candidates
+    .toSorted(cheapestFirst)
+    .map((candidate) => ({
+      ...candidate,
+      cost:
+        candidate.cost +
+        SAME_SETTING_COST * earlier(`setting ${candidate.setting}`) +
+        SAME_HOST_COST * earlier(`host ${candidate.host}`) +
+        SAME_TRANSLATION_COST * earlier(candidate.translation),
+    }))
+    .sort(cheapestFirst);
+}

@@ -1,0 +1,44 @@
+import type { ContentPack } from '../pack';
+import type { Script, Spelling } from '../text';
+
+/** Usage notes are model-written. Grammar comes from a corpus of patterns, and vocabulary from the dictionary. */
+export const NOTE_KINDS = ['usage', 'grammar', 'vocabulary'] as const;
+export type NoteKind = (typeof NOTE_KINDS)[number];
+
+export interface Note {
+  kind: NoteKind;
+  /** Only a usage note has one. */
+  title: string | null;
+  /** Paragraphs, lists, emphasis, examples as quotations of three lines, and words as links to their entry ids. */
+  markdown: string;
+}
+
+export const NOTES_PART = 'notes';
+
+/** A character's notes are in the order of `place`. */
+export const NOTES_SCHEMA = `
+  CREATE TABLE note (id INTEGER PRIMARY KEY, kind INTEGER, title TEXT, markdown TEXT);
+  CREATE TABLE attachment (character TEXT, place INTEGER, note INTEGER, PRIMARY KEY (character, place)) WITHOUT ROWID`;
+
+/** A note is stored once for both scripts, with {发|髮} wherever they differ. */
+export const inBothScripts = ({ simplified, traditional }: Spelling): string =>
+  simplified === traditional ? simplified : `{${simplified}|${traditional}}`;
+
+export const SCRIPT_CHOICE = /\{([^{}|]+)\|([^{}|]+)\}/g;
+
+const inOneScript = (text: string, script: Script) =>
+  text.replace(SCRIPT_CHOICE, script === 'simplified' ? '$1' : '$2');
+
+/** The notes on a character, given its id, in the learner's script. */
+export async function notesOn(pack: ContentPack, characterId: string, script: Script): Promise<Note[]> {
+  const database = await pack.database(NOTES_PART);
+  const rows = await database.all<{ kind: number; title: string | null; markdown: string }>(
+    'SELECT kind, title, markdown FROM attachment JOIN note ON note.id = note WHERE character = ? ORDER BY place',
+    [characterId],
+  );
+  return rows.map(({ kind, title, markdown }) => ({
+    kind: NOTE_KINDS[kind],
+    title: title && inOneScript(title, script),
+    markdown: inOneScript(markdown, script),
+  }));
+}
