@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { recordKey } from '@mandarin/study/records';
 import type { Page } from '@playwright/test';
 import { PHONE } from './support/chromium';
+import { button } from './support/controls';
 import { reviewedCard, seedLearner, storedRecords } from './support/learner';
 import { gradeButton, reveal } from './support/review';
 import { startApp, type RunningApp } from './support/server';
@@ -32,8 +33,6 @@ const test = base.extend<{ email: string; tablet: Page }, { app: RunningApp }>({
 
 test.describe.configure({ mode: 'default' });
 test.use({ expectedLogs: /Failed to load resource/ });
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function submit(page: Page, action: 'Sign in' | 'Create account', email: string, password = PASSWORD) {
   await page.getByRole('radio', { name: action === 'Sign in' ? 'I have an account' : 'New account' }).click();

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import type { Manifest } from '@mandarin/content/pack';
 import type { Page } from '@playwright/test';
+import { button } from './support/controls';
 import { seedLearner, subscription } from './support/learner';
 import { test as base, expect } from './support/test';
 
@@ -58,7 +59,6 @@ const test = base.extend<{ line: Line }>({
 
 test.use({ expectedLogs: /Failed to load resource/ });
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const progress = (page: Page) => page.getByRole('progressbar', { name: `Download of ${VOICE}` });
 
 async function cutAtHalf(page: Page, line: Line): Promise<void> {
