@@ -101,3 +101,15 @@ export const subscription = (now = Date.now()): RecordOf<'entitlement'> => ({
   checkedAt: now,
   updatedAt: now,
 });
+
+/** Makes the app's storage act full, until the returned function is called. */
+export async function failWrites(page: Page): Promise<() => Promise<void>> {
+  const working = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full', 'QuotaExceededError');
+    };
+    return put;
+  });
+  return () => working.evaluate((put) => void (IDBObjectStore.prototype.put = put));
+}

@@ -1,0 +1,83 @@
+import type { Page } from '@playwright/test';
+import { seedLearner, storedRecords } from './support/learner';
+import { expect, test } from './support/test';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+async function submitName(page: Page, name: string) {
+  await page.getByLabel('Pack name').fill(name);
+  await page.keyboard.press('Enter');
+}
+
+test('a pack is created, filled, renamed and deleted, and a bad name is refused in words', async ({ page }) => {
+  await seedLearner(page);
+  await button(page, 'Packs').click();
+  await expect(button(page, /^HSK \d/)).toHaveCount(9);
+  await button(page, 'New pack').click();
+  for (const [name, message] of [
+    ['  ', 'Give the pack a name.'],
+    ['字'.repeat(41), 'A name can have at most 40 characters.'],
+    ['saved FROM reading', 'Another pack has this name.'],
+  ]) {
+    await submitName(page, name);
+    await expect(page.getByRole('alert')).toHaveText(message);
+  }
+  await submitName(page, ' Food ');
+
+  await button(page, 'Add characters').click();
+  await page.getByRole('textbox', { name: 'Characters' }).fill('rice');
+  await button(page, 'Add').click();
+  await expect(page.getByRole('alert')).toHaveText('There is no Chinese character in this text.');
+  await page.getByRole('textbox', { name: 'Characters' }).fill('米饭, 米饕!');
+  await button(page, 'Add').click();
+  await expect(button(page, /^Remove /)).toHaveCount(3);
+  await button(page, 'Remove 饭').click();
+  await expect(button(page, /^Remove /)).toHaveCount(2);
+  await button(page, 'Undo').click();
+  await expect(button(page, /^Remove /)).toHaveCount(3);
+
+  await button(page, 'Rename pack').click();
+  await submitName(page, '<b>食物</b>');
+  await expect(page.getByRole('heading', { name: '<b>食物</b>' })).toBeVisible();
+  await button(page, 'Delete pack').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete pack' }).click();
+  await expect(button(page, 'New pack')).toBeVisible();
+  await expect(button(page, /食物/)).toBeHidden();
+  const kept = (await storedRecords(page, 'card')).filter(({ deleted }) => !deleted);
+  expect(kept.map(({ characterId }) => characterId).sort()).toEqual(['米', '饭']);
+});
+
+test('麵, 髮 and 後 are saved and listed as themselves, and the script applies at once', async ({ page }) => {
+  await seedLearner(page, { at: null, profile: { script: 'traditional' } });
+  for (const glyph of '麵髮後') {
+    await page.goto(`/character/${glyph}`);
+    await expect(button(page, 'Replay strokes')).toBeVisible();
+    await button(page, 'Add to pack').click();
+    await button(page, /^Saved from reading/).click();
+    await expect(page.getByText(`Added ${glyph} to Saved from reading`)).toBeVisible();
+  }
+  const saved = (await storedRecords(page, 'card')).map(({ characterId, form }) => characterId + form);
+  expect(saved.sort()).toEqual(['发髮', '后後', '面麵']);
+
+  await page.goto('/packs/reading');
+  await expect(button(page, /^髮 fà hair/)).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Settings').click();
+  await page.getByRole('radio', { name: 'Simplified' }).click();
+  await button(page, 'Back').click();
+  await button(page, 'Packs').click();
+  await button(page, /^Saved from reading/).click();
+  await expect(button(page, /^发 fà 髮 hair/)).toBeVisible();
+});
+
+test('a level pack opens a quiz of its own, a locked one the Paywall, and an unknown one says so', async ({ page }) => {
+  await seedLearner(page, { at: '/packs/level-2' });
+  await button(page, 'Review').click();
+  await expect(page.getByRole('radio', { name: 'HSK 2 0 due · 20 new' })).toBeChecked();
+  await page.getByRole('radio', { name: '10', exact: true }).click();
+  await expect(button(page, 'Start · 10 cards')).toBeEnabled();
+  await page.goto('/packs/level-4');
+  await expect(page).toHaveURL(/paywall/);
+  await page.goto('/packs/gone');
+  await expect(page.getByText('There is no such pack.')).toBeVisible();
+});

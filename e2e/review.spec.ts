@@ -1,0 +1,147 @@
+import { addToPack } from '@mandarin/study/packs';
+import { EMPTY_SNAPSHOT, READING_PACK_ID, type Card } from '@mandarin/study/records';
+import type { Page } from '@playwright/test';
+import { failWrites, reviewedCard, seedLearner, storedRecords } from './support/learner';
+import { drag, gradeButton, reveal, reviewCard, swipe } from './support/review';
+import { expect, test } from './support/test';
+
+const HOUR_MS = 3_600_000;
+const DUE_ONLY = (count: number) => `/review/session?limit=${count}`;
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const summary = (page: Page) => page.getByRole('heading', { name: 'Session summary' });
+const inOrder = (...cards: Card[]) => cards.map((card, index) => ({ ...card, dueAt: 1000 + index }));
+const grades = async (page: Page) =>
+  (await storedRecords(page, 'reviewLog')).sort((a, b) => a.reviewedAt - b.reviewedAt).map(({ grade }) => grade);
+
+/** Reviews one card from Home with a swipe, and resolves with it as stored and the hours until it is due. */
+async function swipeFromHome(page: Page, card: Card, grade: 'Again' | 'Good') {
+  await seedLearner(page, { records: [card] });
+  await button(page, 'Review').click();
+  await expect(reviewCard(page)).toContainText(card.characterId);
+  await reveal(page);
+  const before = Date.now();
+  await swipe(page, grade);
+  await expect(page.getByText('2 / 21')).toBeVisible();
+  const [stored] = await storedRecords(page, 'card');
+  expect(stored.lastReviewedAt).toBeGreaterThanOrEqual(before);
+  expect(stored.lastReviewedAt).toBeLessThanOrEqual(Date.now());
+  return { ...stored, hoursUntilDue: (stored.dueAt - stored.lastReviewedAt!) / HOUR_MS };
+}
+
+test('acceptance 2: Good takes a card from stage 2 to 3, due in 3 days', async ({ page }) => {
+  expect(await swipeFromHome(page, reviewedCard('好', 2), 'Good')).toMatchObject({ stage: 3, hoursUntilDue: 72 });
+});
+
+test('acceptance 3: Again takes a card from stage 5 to 1 with one more lapse, due in 4 h', async ({ page }) => {
+  const card = await swipeFromHome(page, reviewedCard('好', 5, { lapses: 2 }), 'Again');
+  expect(card).toMatchObject({ stage: 1, lapses: 3, hoursUntilDue: 4 });
+});
+
+test('swipes, buttons and keys clear due cards of every mode, and the summary adds them up', async ({ page }) => {
+  const records = inOrder(
+    reviewedCard('好', 2),
+    reviewedCard('猫', 4, { mode: 'recall' }),
+    reviewedCard('\u{3134a}', 6, { mode: 'listening' }),
+    reviewedCard('水', 1, { mode: 'pinyin' }),
+  );
+  await seedLearner(page, { at: DUE_ONLY(4), records });
+  await reveal(page);
+  await expect(page.getByRole('button', { name: /^(Again, 4 hours|Good, 3 days|Easy, 7 days)$/ })).toHaveCount(3);
+  await drag(page, 'Easy');
+  await expect(page.getByTestId('easy-stamp')).toHaveCSS('opacity', '1');
+  await expect(page.getByTestId('good-stamp')).toHaveCSS('opacity', '0');
+  await page.mouse.up();
+
+  await button(page, 'Show answer').click();
+  await gradeButton(page, 'Again').click();
+  for (const [position, key] of [
+    ['3 / 4', 'ArrowRight'],
+    ['4 / 4', '2'],
+  ]) {
+    await expect(page.getByText(position)).toBeVisible();
+    await page.keyboard.press('Space');
+    await page.keyboard.press(key);
+  }
+
+  await expect(summary(page)).toBeVisible();
+  const figures = [/^4cards reviewed$/, /^75%accuracy$/, /^1day streak$/, /^Next review(today|tomorrow) at \d\d:\d\d$/];
+  for (const text of [...figures, '2 up · 1 down · 1 unchanged', 'Stage 2 → 4']) {
+    await expect(page.getByText(text)).toBeVisible();
+  }
+  expect(await grades(page)).toEqual(['easy', 'again', 'good', 'good']);
+  await button(page, 'Done').click();
+  await expect(page.getByText('All caught up')).toBeVisible();
+  await expect(page.getByText('4 / 20')).toBeVisible();
+});
+
+const MODES = [
+  { mode: 'Recognise', shows: /她/, hides: /she|tā/ },
+  { mode: 'Recall', shows: /she/, hides: /她|tā/ },
+  { mode: 'Pinyin', shows: /How is it read\?她/, hides: /she|tā/ },
+  { mode: 'Listening', shows: /＿们/, hides: /她/ },
+];
+
+for (const { mode, shows, hides } of MODES) {
+  test(`the ${mode} mode asks without giving its answer away, and has a card of its own`, async ({ page }) => {
+    const records = addToPack(EMPTY_SNAPSHOT, READING_PACK_ID, [{ characterId: '她', form: null }], Date.now());
+    await seedLearner(page, { records });
+    await button(page, 'Quiz setup').click();
+    await page.getByRole('radio', { name: new RegExp(`^${mode}`) }).click();
+    await page.getByRole('radio', { name: 'Saved from reading 0 due · 1 new' }).click();
+    await button(page, 'Start · 1 card').click();
+
+    await expect(reviewCard(page)).toContainText(shows);
+    expect(await reviewCard(page).ariaSnapshot()).not.toMatch(hides);
+    await expect(reviewCard(page).getByRole('button')).toHaveCount(mode === 'Listening' ? 1 : 0);
+    await reveal(page);
+    await expect(reviewCard(page)).toContainText(/她tā.*she/s);
+    await swipe(page, 'Good');
+    await expect(summary(page)).toBeVisible();
+    const reviewed = (await storedRecords(page, 'card')).filter(({ stage }) => stage > 0);
+    expect(reviewed).toMatchObject([{ id: `她:${mode.toLowerCase()}`, stage: 1 }]);
+  });
+}
+
+test('a double tap grades once, a blind swipe only reveals, and leaving early keeps the answers', async ({ page }) => {
+  await seedLearner(page, { at: DUE_ONLY(3), records: inOrder(...[...'一二三'].map((id) => reviewedCard(id, 1))) });
+  await expect(reviewCard(page)).toContainText('一');
+  await swipe(page, 'Again');
+  await gradeButton(page, 'Good').dblclick();
+  await expect(page.getByText('2 / 3')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(page.getByText('2 cards due')).toBeVisible();
+  expect(await grades(page)).toEqual(['good']);
+  expect(await storedRecords(page, 'sessionLog')).toEqual([]);
+});
+
+test('an answer that can’t be stored says so, and counts once after a retry', async ({ page }) => {
+  await seedLearner(page, { at: DUE_ONLY(1), records: [reviewedCard('好', 2)] });
+  await reveal(page);
+  const repair = await failWrites(page);
+  await swipe(page, 'Good');
+  await expect(page.getByRole('alert')).toContainText('Your answer could not be saved');
+  await expect(reviewCard(page)).toBeInViewport({ ratio: 0.9 });
+  await repair();
+  await button(page, 'Try again').click();
+  await expect(summary(page)).toBeVisible();
+  expect(await storedRecords(page, 'card')).toMatchObject([{ stage: 3 }]);
+  expect(await grades(page)).toEqual(['good']);
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true, isMobile: true });
+
+  test('a finger swipes the card up', async ({ page }) => {
+    await seedLearner(page, { at: DUE_ONLY(1), records: [reviewedCard('好', 2)] });
+    await reveal(page);
+    const devTools = await page.context().newCDPSession(page);
+    for (let y = 650; y >= 450; y -= 20) {
+      const type = y === 650 ? 'touchStart' : 'touchMove';
+      await devTools.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 195, y }] });
+    }
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect(summary(page)).toBeVisible();
+    expect(await grades(page)).toEqual(['easy']);
+  });
+});
