@@ -27,6 +27,8 @@ const SAME_SHAPES: Readonly<Record<string, string>> = {
   釒: '金',
   靑: '青',
   爲: '為',
+  // chinese-lexicon writes this for the right of 澤.
+  睾: '睪',
 };
 
 /** Shapes that a source tells apart by their origin, and the character that each comes from. */

@@ -1,4 +1,10 @@
+export { linkCatalogue, partMeaning, scriptFor, type LinkCatalogue } from './catalogue';
+export * from './character-links';
+export * from './find-by-parts';
+export * from './neighbours';
 export * from './parts';
+export * from './radicals';
 export * from './rows';
+export * from './series';
 export * from './syllable-closeness';
 export * from './types';

@@ -130,3 +130,12 @@ export function unpackStructure(row: ReturnType<typeof packStructure>): GlyphStr
     divergentForm: divergentForm || null,
   };
 }
+
+/** `bare_radical` holds all that is known of the glyphs without strokes. */
+export const LINKS_SCHEMA = `
+  CREATE TABLE catalogue (glyphs TEXT NOT NULL, radicals TEXT NOT NULL);
+  CREATE TABLE structure (code INTEGER PRIMARY KEY, facts TEXT NOT NULL);
+  CREATE TABLE bare_radical (code INTEGER PRIMARY KEY, radical TEXT NOT NULL, form TEXT NOT NULL)`;
+
+/** The key of a glyph's row. Text that isn't one glyph gets one that no row has. */
+export const codeOfGlyph = (glyph: string): number => ([...glyph].length === 1 && glyph.codePointAt(0)) || 0;

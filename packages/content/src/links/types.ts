@@ -84,7 +84,7 @@ export interface Radical {
   glyph: string;
   name: string;
   /** The forms that some character uses, the commonest first. */
-  forms: { glyph: string; strokeCount: number }[];
+  forms: string[];
 }
 
 export interface Resemblance {

@@ -1,5 +1,6 @@
 import { allParts, type GlyphPart } from '@mandarin/content/links';
 import { partName } from '../part-names';
+import { radicalOfForm } from '../radical-table';
 import { pick, sameStrokes, without, type Line } from '../shapes';
 import { piecesWithin } from '../sources/decompositions';
 import type { Sources } from '../sources/read-sources';
@@ -23,6 +24,10 @@ export interface Subject {
   classmates: readonly string[];
 }
 
+/** Smaller shapes, and 日 or 口 above all, turn up inside other parts by chance. */
+const LEAST_STROKES = 3;
+const LEAST_RADICAL_STROKES = 5;
+
 const pieceOf = (strokes: number[], glyph: string | null): Piece => ({
   glyph,
   source: glyph,
@@ -44,6 +49,8 @@ export function regroupings(
     ((/\d/.test(name) || classmates.includes(name)) &&
       Boolean(sources.decompositions.get(name)?.pieces.every(isAllHere)));
 
+  const isUnnamed = (strokes: number[]) => parts.some((part) => !part.glyph && sameStrokes(part.strokes, strokes));
+
   const radicalShares = [
     sources.drawings.get(glyph)?.radicalStrokes ?? [],
     ...nested.filter((part) => radicalForms.includes(part.glyph ?? '')).map(({ strokes }) => strokes),
@@ -53,11 +60,11 @@ export function regroupings(
     .filter((strokes) => strokes.length > 1 && strokes.length < lines.length)
     .flatMap((strokes) =>
       classmates
-        .filter((name) => surelyIs(sources, name, pick(lines, strokes)) && isAllHere(name))
+        .filter((name) => surelyIs(sources, name, pick(lines, strokes)) && (isUnnamed(strokes) || isAllHere(name)))
         .map((name) => pieceOf(strokes, name)),
     );
   const inner = nested
-    .filter((part) => part.glyph && part.strokes.length > 2)
+    .filter((part) => part.glyph && part.strokes.length >= (radicalOfForm(part.glyph) ? LEAST_RADICAL_STROKES : LEAST_STROKES))
     .map((part) => pieceOf(part.strokes, part.glyph));
 
   return [...remainders, ...inner]

@@ -1,5 +1,6 @@
 // Where simplification put another shape in the place of a sound part.
 import { groupBy } from '../../collections';
+import { radicalOfForm } from '../radical-table';
 import { traditionalOf, simplifiedOf, type Sources } from '../sources/read-sources';
 import { soundsOf, type Piece, type Split } from '../structure/split';
 
@@ -13,6 +14,8 @@ interface Replacement {
   piece: Piece;
   /** The sound part of the traditional form. */
   lost: string;
+  /** The traditional form writes it with as many strokes, so it is worn in both and not replaced. */
+  isUnchanged: boolean;
 }
 
 function replacementIn(
@@ -25,10 +28,13 @@ function replacementIn(
   const [lost] = soundsOf(traditional?.pieces);
   if (!traditional || !lost || soundsOf(split.pieces).length || split.pieces.length !== 2) return [];
   const kept = traditional.pieces.flatMap(({ glyph: name, role }) =>
-    name && role !== 'sound' ? [name, simplifiedOf(sources, name)] : [],
+    name && role !== 'sound' ? [name, simplifiedOf(sources, name), ...(radicalOfForm(name)?.forms ?? [])] : [],
   );
   const changed = split.pieces.filter((piece) => piece.role !== 'meaning' && !kept.includes(piece.glyph ?? ''));
-  return changed.length === 1 ? [{ glyph, split, piece: changed[0], lost }] : [];
+  if (changed.length !== 1) return [];
+  const [piece] = changed;
+  const isUnchanged = traditional.pieces.some((old) => old.role === 'sound' && old.glyph === piece.glyph && old.strokes.length === piece.strokes.length);
+  return [{ glyph, split, piece, lost, isUnchanged }];
 }
 
 /**
@@ -39,11 +45,11 @@ export function settleReplacedSounds(sources: Sources, splits: Map<string, Split
   const replacements = [...splits].flatMap(([glyph, split]) => replacementIn(sources, splits, glyph, split));
   const byShape = groupBy(replacements, ({ piece }) => piece.glyph);
   for (const group of groupBy(replacements, ({ lost, piece }) => lost + piece.strokes.length).values()) {
-    for (const { glyph, split, piece, lost } of group) {
+    for (const { glyph, split, piece, lost, isUnchanged } of group) {
       const uses = byShape.get(piece.glyph) ?? [];
       const isFaithful =
         uses.filter((use) => use.lost === lost).length >= Math.max(LEAST_FAITHFUL_USES, FAITHFUL_SHARE * uses.length);
-      const stillPredicts = sources.drawings.has(piece.glyph ?? '') ? isFaithful : group.length > 1;
+      const stillPredicts = isUnchanged || (sources.drawings.has(piece.glyph ?? '') ? isFaithful : group.length > 1);
       const head = sources.drawings.has(simplifiedOf(sources, lost)) ? simplifiedOf(sources, lost) : lost;
       const settled: Piece = stillPredicts
         ? { ...piece, role: 'sound', standsFor: head }

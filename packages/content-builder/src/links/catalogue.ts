@@ -1,0 +1,77 @@
+import { allParts, type Excerpt, type GlyphPart, type LinkedGlyph, type Radical } from '@mandarin/content/links';
+import { groupBy } from '../collections';
+import { shortMeaning } from '../lexicon/senses';
+import { PIECE_MEANINGS } from './part-names';
+import { KANGXI_RADICALS, radicalOfForm } from './radical-table';
+import type { Roster } from './roster-step';
+import { readingsOf, type Sources } from './sources/read-sources';
+import type { Anatomy } from './structure-step';
+import { chooseRadical } from './structure/radical-choice';
+import { soundsOf } from './structure/split';
+
+/** A rare glyph needs only enough of its meaning for a tile. */
+const firstPhrase = (meaning: string) => meaning.split('; ')[0];
+
+function meaningOf({ glyphs, etymologies }: Sources, glyph: string, isListed: boolean): string {
+  const ofPart = PIECE_MEANINGS[glyph] ?? (isListed ? undefined : radicalOfForm(glyph)?.name);
+  const told = etymologies.get(glyph)?.meaning.replace(/^\[.*\]$/, '');
+  return ofPart ?? glyphs.get(glyph)?.meaning ?? (told ? shortMeaning([told]) : '');
+}
+
+/** For each name that parts go by, where it is first written: that draws a part which has no strokes of its own. */
+function firstAppearances(ordered: readonly string[], anatomies: ReadonlyMap<string, Anatomy>): Map<string, Excerpt> {
+  const uses = ordered.flatMap((glyph) => allParts(anatomies.get(glyph)?.parts ?? []).map((part) => ({ glyph, part })));
+  const found = new Map<string, Excerpt>();
+  for (const nameOf of [(part: GlyphPart) => part.glyph, (part: GlyphPart) => part.standsFor]) {
+    for (const { glyph, part } of uses) {
+      const name = nameOf(part);
+      if (name && !found.has(name)) found.set(name, { glyph, strokes: part.strokes });
+    }
+  }
+  return found;
+}
+
+/** An entry for every glyph with strokes and every named part, in the order that lists show them. */
+export function linkedGlyphs(sources: Sources, roster: Roster, anatomies: ReadonlyMap<string, Anatomy>): LinkedGlyph[] {
+  const drawn = [...new Set([...roster.keys(), ...anatomies.keys()])];
+  const appearances = firstAppearances(drawn, anatomies);
+  const radicalForms = [...anatomies.values()].flatMap(({ radical }) => (radical ? [radical.radical, radical.form] : []));
+
+  const countStrokes = (glyph: string) =>
+    sources.drawings.get(glyph)?.lines.length ?? sources.unihan.get(glyph)?.strokeCount ?? appearances.get(glyph)?.strokes.length ?? 0;
+
+  return [...new Set([...drawn, ...appearances.keys(), ...radicalForms])].map((glyph): LinkedGlyph => {
+    const { layout = 'single', parts = [], radical = chooseRadical(sources, glyph, []) } = anatomies.get(glyph) ?? {};
+    const { id = glyph, level = null, common = false, scripts = [] } = roster.get(glyph) ?? {};
+    const meaning = meaningOf(sources, glyph, common);
+    const meaningPart = parts.find((part) => part.role === 'meaning' && part.glyph);
+    return {
+      glyph,
+      id,
+      readings: readingsOf(sources, glyph),
+      meaning: common ? meaning : firstPhrase(meaning),
+      level,
+      common,
+      scripts,
+      strokeCount: countStrokes(glyph),
+      radical: radical?.radical ?? '',
+      radicalForm: radical?.form ?? '',
+      remainingStrokes: Math.max(0, countStrokes(glyph) - (radical ? radical.strokes.length || countStrokes(radical.form) : 0)),
+      layout,
+      sounds: soundsOf(parts),
+      meaningPart: meaningPart?.glyph ? { glyph: meaningPart.glyph, standsFor: meaningPart.standsFor } : null,
+      components: allParts(parts).flatMap((part) => part.glyph ?? []).join(''),
+      excerpt: anatomies.has(glyph) ? null : (appearances.get(glyph) ?? null),
+    };
+  });
+}
+
+/** The radicals that have any characters, in the order of the Kangxi dictionary. */
+export function radicalsInUse(entries: readonly LinkedGlyph[]): Radical[] {
+  const byRadical = groupBy(entries, ({ radical }) => radical);
+  return KANGXI_RADICALS.flatMap(({ glyph, name }) => {
+    const byForm = [...groupBy(byRadical.get(glyph) ?? [], ({ radicalForm }) => radicalForm)];
+    const forms = byForm.sort(([, a], [, b]) => b.length - a.length).map(([form]) => form);
+    return forms.length ? { glyph, name, forms } : [];
+  });
+}

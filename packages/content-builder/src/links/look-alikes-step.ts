@@ -1,0 +1,50 @@
+import type { Resemblance } from '@mandarin/content/links';
+import type { Script } from '@mandarin/content/text';
+import { groupBy } from '../collections';
+import type { Step } from '../pipeline/step';
+import { strokesStep } from '../strokes/strokes-step';
+import { closestTo, confusablePairs } from './look-alikes/closest';
+import { differenceBetween, unitsOf, type Figure } from './look-alikes/comparison';
+import { distinctiveInk } from './look-alikes/ink';
+import { rosterStep } from './roster-step';
+import { readDrawings } from './sources/read-sources';
+import { structureStep } from './structure-step';
+
+const SCRIPTS: readonly Script[] = ['simplified', 'traditional'];
+
+/** The glyphs that each glyph is easily taken for, in each script that writes it. */
+export const lookAlikesStep: Step<Map<string, Resemblance[]>> = {
+  name: 'look-alikes',
+  module: import.meta.url,
+  needs: [rosterStep, strokesStep, structureStep],
+  async run({ dataOf }) {
+    const [roster, strokes, anatomies] = [dataOf(rosterStep), dataOf(strokesStep), dataOf(structureStep)];
+    const drawings = [...readDrawings(strokes)].filter(([glyph]) => roster.has(glyph));
+    const inks = distinctiveInk(drawings.map(([glyph]) => strokes.get(glyph)?.strokes ?? []));
+    const figures = drawings.map(([glyph, { lines, shape }], index): Figure => {
+      const units = unitsOf(glyph, lines.length, anatomies.get(glyph)?.parts ?? []);
+      return { glyph, lines, shape, ink: inks[index], units };
+    });
+
+    const isCommon = (glyph: string) => Boolean(roster.get(glyph)?.common);
+    const levelOf = (glyph: string) => roster.get(glyph)?.level ?? null;
+    const [common, rare] = [true, false].map((wanted) => figures.filter(({ glyph }) => isCommon(glyph) === wanted));
+    // Two ways to write one character are not a confusion, and 汙 is even drawn as 污.
+    const pairs = confusablePairs(common, rare, levelOf).filter(({ one, other }) => roster.get(one.glyph)?.id !== roster.get(other.glyph)?.id);
+
+    const links = SCRIPTS.flatMap((script) => {
+      const isWritten = ({ glyph }: Figure) => roster.get(glyph)?.scripts.includes(script);
+      const lists = closestTo(pairs.filter(({ one, other }) => isWritten(one) && isWritten(other)), isCommon);
+      return [...lists].flatMap(([owner, others]) => others.map((other, place) => ({ owner, other, place, script })));
+    });
+    const data = new Map<string, Resemblance[]>();
+    for (const [owner, own] of groupBy(links, (link) => link.owner)) {
+      const resemblances = [...groupBy(own.sort((a, b) => a.place - b.place), (link) => link.other)].map(([other, inScripts]): Resemblance => {
+        const { strokes: [ownStrokes, otherStrokes], otherPart } = differenceBetween(owner, other);
+        return { glyph: other.glyph, scripts: inScripts.map(({ script }) => script), ownStrokes, otherStrokes, otherPart };
+      });
+      data.set(owner.glyph, resemblances);
+    }
+    return { data };
+  },
+};

@@ -1,0 +1,72 @@
+import { groupBy } from '../../collections';
+import { confusability, type Figure, type Unit } from './comparison';
+import { inkLikeness } from './ink';
+
+const MOST_LOOK_ALIKES = 8;
+/** Below this a glyph is a stranger, and a list stays short. Lower is more lenient. */
+const LEAST_CONFUSABILITY = 0.55;
+/** From here on a pair is listed on both sides or on neither. */
+const CLOSE = 1.5;
+/** What a pair loses for each level of its harder glyph: the learner meets 找 beside 我 long before 峨. */
+const LEVEL_HANDICAP = 0.035;
+/** The level of a glyph that isn't taught. */
+const UNTAUGHT = 13;
+
+/** Only glyphs with this much ink in common, or with a unit that makes up this share of both, are compared in full. */
+const SHORTLIST = { ink: 0.66, inkBesidePart: 0.45, unitShare: 0.4, strokeGap: 3 };
+/** A part counts in full when this few glyphs have it, and least when this many do. */
+const PART_USERS = { few: 25, many: 120 };
+const LEAST_RARITY = 0.35;
+
+export interface Pair {
+  one: Figure;
+  other: Figure;
+  score: number;
+}
+
+/** Every pair that could be confused in which `other` is common, the closest first. Each pair comes once. */
+export function confusablePairs(common: readonly Figure[], rare: readonly Figure[], levelOf: (glyph: string) => number | null): Pair[] {
+  const uses = groupBy(common.flatMap((figure) => figure.units.map((unit) => ({ figure, unit }))), ({ unit }) => unit.key);
+  const rarityOf = (key: string) => {
+    const users = Math.min(Math.max(uses.get(key)?.length ?? 0, PART_USERS.few), PART_USERS.many);
+    return 1 - ((1 - LEAST_RARITY) * Math.log(users / PART_USERS.few)) / Math.log(PART_USERS.many / PART_USERS.few);
+  };
+  const isMainUnit = ({ key, strokes, givesSound }: Unit, { lines }: Figure) => key !== null && (givesSound || strokes.length >= SHORTLIST.unitShare * lines.length);
+  const places = new Map(common.map((figure, place) => [figure, place]));
+
+  return [...common, ...rare]
+    .flatMap((one, place) => {
+      const shortlist = new Set<Figure>();
+      for (let earlier = 0; earlier < Math.min(place, common.length); earlier++) {
+        const other = common[earlier];
+        const isNear = Math.abs(one.lines.length - other.lines.length) <= SHORTLIST.strokeGap;
+        if (isNear && inkLikeness(one.ink, other.ink) >= SHORTLIST.ink) shortlist.add(other);
+      }
+      for (const own of one.units.filter((unit) => isMainUnit(unit, one))) {
+        const isRare = rarityOf(own.key ?? '') === 1;
+        for (const { figure, unit } of uses.get(own.key) ?? []) {
+          if ((places.get(figure) ?? place) >= place || !isMainUnit(unit, figure)) continue;
+          const isTelling = isRare || (own.givesSound && unit.givesSound);
+          if (isTelling || inkLikeness(one.ink, figure.ink) >= SHORTLIST.inkBesidePart) shortlist.add(figure);
+        }
+      }
+      return [...shortlist].flatMap((other) => {
+        const score = confusability(one, other, rarityOf);
+        const handicap = LEVEL_HANDICAP * Math.max(levelOf(one.glyph) ?? UNTAUGHT, levelOf(other.glyph) ?? UNTAUGHT);
+        return score >= LEAST_CONFUSABILITY ? { one, other, score: score - handicap } : [];
+      });
+    })
+    .sort((a, b) => b.score - a.score);
+}
+
+/** Each glyph's look-alikes among `pairs`. A rare glyph is warned of common ones, but not the other way round. */
+export function closestTo(pairs: readonly Pair[], isCommon: (glyph: string) => boolean): Map<Figure, Figure[]> {
+  const lists = new Map<Figure, Figure[]>();
+  for (const { one, other, score } of pairs) {
+    const owners = isCommon(one.glyph) ? [one, other] : [one];
+    const withRoom = owners.filter((owner) => (lists.get(owner)?.length ?? 0) < MOST_LOOK_ALIKES);
+    if (score >= CLOSE && withRoom.length < owners.length) continue;
+    for (const owner of withRoom) lists.set(owner, [...(lists.get(owner) ?? []), owner === one ? other : one]);
+  }
+  return lists;
+}

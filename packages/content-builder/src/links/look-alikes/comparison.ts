@@ -1,0 +1,114 @@
+import { allParts, type GlyphPart, type PartName } from '@mandarin/content/links';
+import { distanceBetween } from '@mandarin/content/strokes';
+import { maxBy, sum } from '../../collections';
+import { pairStrokes, pick, sameStrokes, shapeOf, without, type Line, type Shape } from '../shapes';
+import { inkLikeness } from './ink';
+
+/** A glyph, ready to be compared. */
+export interface Figure {
+  glyph: string;
+  lines: readonly Line[];
+  shape: Shape;
+  ink: Float32Array;
+  /** The glyph itself and its parts at every depth, the largest first. */
+  units: Unit[];
+}
+
+export interface Unit extends Pick<GlyphPart, 'glyph' | 'standsFor' | 'strokes'> {
+  /** Equal for units that look the same: the name, or for a shape without one the names within it. */
+  key: string | null;
+  /** It is the sound part, or the whole glyph. */
+  givesSound: boolean;
+}
+
+/** Strokes further apart than this, in a unit square, are different strokes. */
+const SAME_STROKE = 0.2;
+/** When this share of what is left pairs up, single strokes are marked (体 and 休) instead of whole parts (清 and 请). */
+const NEARLY_SAME = 0.7;
+
+export function unitsOf(glyph: string, strokeCount: number, parts: readonly GlyphPart[]): Unit[] {
+  const keyOf = (part: GlyphPart): string | null => {
+    const within = part.parts.flatMap((inner) => inner.glyph ?? []).join('');
+    return part.glyph ?? (part.role === 'sound' || within ? `${part.strokes.length}${within || part.standsFor}` : null);
+  };
+  const whole: Unit = { glyph, standsFor: null, key: glyph, givesSound: true, strokes: Array.from({ length: strokeCount }, (_, stroke) => stroke) };
+  return [whole, ...allParts(parts).map((part) => ({ ...part, key: keyOf(part), givesSound: part.role === 'sound' }))].sort((a, b) => b.strokes.length - a.strokes.length);
+}
+
+/** The largest units that two glyphs have in common, none within another. */
+function sharedUnits(one: Figure, other: Figure): [Unit, Unit][] {
+  const pairs: [Unit, Unit][] = [];
+  const isFree = (unit: Unit, side: 0 | 1) => !pairs.some((pair) => pair[side].strokes.includes(unit.strokes[0]));
+  for (const unit of one.units) {
+    if (!unit.key || unit.strokes.length < 2 || !isFree(unit, 0)) continue;
+    const twin = other.units.find((candidate) => candidate.key === unit.key && isFree(candidate, 1));
+    if (twin) pairs.push([unit, twin]);
+  }
+  return pairs;
+}
+
+/** Ink and strokes together, from where two glyphs are strangers to where they are twins. */
+const LOOK = { inkShare: 0.65, strangers: 0.55, twins: 0.87 };
+/** Strokes crowd as they multiply, so how far one may lie from its twin shrinks with the root of their number. */
+const LONE_STROKE_REACH = 0.62;
+/** A shared sound part makes two glyphs sound alike as well, which is how most wrong characters get written. */
+const SAME_SOUND_BONUS = 0.18;
+
+/** How alike two glyphs are as wholes (己 and 已), from 0 to about 1.4. */
+function overallLikeness(one: Figure, other: Figure): number {
+  const ink = inkLikeness(one.ink, other.ink);
+  if (LOOK.inkShare * ink + (1 - LOOK.inkShare) <= LOOK.strangers) return 0;
+  const meanCount = (one.lines.length + other.lines.length) / 2;
+  const reach = LONE_STROKE_REACH / Math.sqrt(meanCount);
+  const strokes = sum(pairStrokes(one.shape, other.shape, reach).map(({ distance }) => 1 - (distance / reach) ** 2)) / meanCount;
+  const look = LOOK.inkShare * ink + (1 - LOOK.inkShare) * strokes;
+  return Math.max(0, (look - LOOK.strangers) / (LOOK.twins - LOOK.strangers));
+}
+
+/**
+ * How easily two glyphs are taken for each other, from 0 to about 2: their overall likeness, plus the share of their
+ * strokes that is in shared parts. `rarityOf` discounts a part such as 氵, which hundreds share without being confused.
+ */
+export function confusability(one: Figure, other: Figure, rarityOf: (key: string) => number): number {
+  const shared = sharedUnits(one, other);
+  const sharedStrokes = sum(shared.map(([a, b]) => (a.strokes.length + b.strokes.length) * (a.givesSound && b.givesSound ? 1 : rarityOf(a.key ?? ''))));
+  const soundBonus = shared.some(([a, b]) => a.givesSound && b.givesSound) ? SAME_SOUND_BONUS : 0;
+  return overallLikeness(one, other) + sharedStrokes / (one.lines.length + other.lines.length) + soundBonus;
+}
+
+export interface Difference {
+  strokes: [number[], number[]];
+  /** Set where the difference in the second glyph is one whole part. */
+  otherPart: PartName | null;
+}
+
+function differingStrokes(one: Figure, other: Figure): [number[], number[]] {
+  const shared = sharedUnits(one, other);
+  const [left, otherLeft] = [one, other].map(({ lines }, side) => without(lines.keys(), shared.flatMap((pair) => pair[side].strokes)));
+  // The same parts in other places, as in 陪 and 部: the smallest is the one that seems to move.
+  if (!left.length && !otherLeft.length) return [shared[shared.length - 1][0].strokes, shared[shared.length - 1][1].strokes];
+  if (!left.length || !otherLeft.length) return [left, otherLeft];
+
+  const [shape, otherShape] = [shapeOf(pick(one.lines, left)), shapeOf(pick(other.lines, otherLeft))];
+  const pairs = pairStrokes(shape, otherShape, SAME_STROKE);
+  const unpaired: [number[], number[]] = [
+    without(left, pairs.map((pair) => left[pair.one])),
+    without(otherLeft, pairs.map((pair) => otherLeft[pair.other])),
+  ];
+  const longest = Math.max(left.length, otherLeft.length);
+  if (shared.length && (longest <= 3 || pairs.length < NEARLY_SAME * longest)) return [left, otherLeft];
+  if (unpaired.some((strokes) => strokes.length)) return unpaired;
+
+  // Every stroke has a twin, so the glyphs differ in where some stroke starts or ends: 己 and 已, 土 and 士.
+  const shiftOf = (pair: (typeof pairs)[number]) =>
+    Math.max(...shape[pair.one].map((point, index) => distanceBetween(point, otherShape[pair.other][index])));
+  const largest = shiftOf(maxBy(pairs, shiftOf) ?? pairs[0]);
+  const shifted = pairs.filter((pair) => shiftOf(pair) >= NEARLY_SAME * largest);
+  return [shifted.map((pair) => left[pair.one]), shifted.map((pair) => otherLeft[pair.other])];
+}
+
+export function differenceBetween(one: Figure, other: Figure): Difference {
+  const strokes = differingStrokes(one, other);
+  const part = other.units.slice(1).find((unit) => unit.strokes.length > 1 && sameStrokes(unit.strokes, strokes[1]));
+  return { strokes, otherPart: part?.glyph ? { glyph: part.glyph, standsFor: part.standsFor } : null };
+}

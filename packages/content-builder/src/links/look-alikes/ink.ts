@@ -1,0 +1,54 @@
+// A glyph's overall look: how much ink runs in each direction in each region of its square.
+import { distanceBetween, GLYPH_SIDE, lengthOfLine, type Stroke } from '@mandarin/content/strokes';
+import { evenLine } from '../shapes';
+
+const GRID = 6;
+const DIRECTIONS = 4;
+const INK_LENGTH = GRID * GRID * DIRECTIONS;
+const STEP = GLYPH_SIDE / 24;
+/** How far ink spreads, in cells. More forgives more shifting. */
+const BLUR = 0.55;
+
+function spread(position: number): number[] {
+  const cell = (position / GLYPH_SIDE) * GRID - 0.5;
+  return Array.from({ length: GRID }, (_, index) => Math.exp(-((index - cell) ** 2) / (2 * BLUR ** 2)));
+}
+
+function inkOf(strokes: readonly Stroke[]): Float32Array {
+  const ink = new Float32Array(INK_LENGTH);
+  for (const { median } of strokes) {
+    const line = evenLine(median, 2 + Math.floor(lengthOfLine(median) / STEP));
+    for (let index = 1; index < line.length; index++) {
+      const [from, to] = [line[index - 1], line[index]];
+      const turn = (Math.atan2(to[1] - from[1], to[0] - from[0]) / Math.PI + 1) * DIRECTIONS;
+      const [first, second] = [Math.floor(turn) % DIRECTIONS, (Math.floor(turn) + 1) % DIRECTIONS];
+      const [across, down] = [spread((from[0] + to[0]) / 2), spread((from[1] + to[1]) / 2)];
+      const length = distanceBetween(from, to);
+      for (let cell = 0; cell < GRID * GRID; cell++) {
+        const amount = length * across[cell % GRID] * down[Math.floor(cell / GRID)];
+        ink[cell * DIRECTIONS + first] += amount * (1 - (turn % 1));
+        ink[cell * DIRECTIONS + second] += amount * (turn % 1);
+      }
+    }
+  }
+  return unit(ink.map(Math.sqrt));
+}
+
+/** From -1 to 1, and about 0 between strangers. */
+export function inkLikeness(one: Float32Array, other: Float32Array): number {
+  let product = 0;
+  for (let index = 0; index < INK_LENGTH; index++) product += one[index] * other[index];
+  return product;
+}
+
+function unit(vector: Float32Array): Float32Array {
+  const length = Math.sqrt(inkLikeness(vector, vector));
+  return vector.map((value) => value / length);
+}
+
+/** The ink of each glyph, less what all glyphs have in common. */
+export function distinctiveInk(glyphs: readonly (readonly Stroke[])[]): Float32Array[] {
+  const inks = glyphs.map(inkOf);
+  const mean = new Float32Array(INK_LENGTH).map((_, index) => inks.reduce((sum, ink) => sum + ink[index], 0) / inks.length);
+  return inks.map((ink) => unit(ink.map((value, index) => value - mean[index])));
+}

@@ -1,0 +1,80 @@
+import type { ContentPack } from '../pack';
+import type { Script } from '../text';
+import { linkCatalogue, scriptFor, type LinkCatalogue } from './catalogue';
+import { codeOfGlyph, unpackStructure } from './rows';
+import { soundFamily, type SoundFamily } from './series';
+import { POSITIONS, type GlyphPart, type LinkedGlyph, type Position, type Radical, type Resemblance } from './types';
+
+export interface LookAlike extends Omit<Resemblance, 'glyph' | 'scripts'> {
+  entry: LinkedGlyph;
+}
+
+export interface ContainerGroup {
+  position: Position;
+  members: LinkedGlyph[];
+}
+
+/** Everything that links a glyph to others. */
+export interface CharacterLinks {
+  glyph: string;
+  /** The script of every list here. */
+  script: Script;
+  catalogue: LinkCatalogue;
+  /** Null for a glyph without strokes, of which only the radical is known. */
+  entry: LinkedGlyph | null;
+  radical: { radical: Radical; form: LinkedGlyph; strokes: number[] } | null;
+  parts: GlyphPart[];
+  origin: string | null;
+  /** Those that it belongs to, then the one that it heads. */
+  families: SoundFamily[];
+  /** Its form in the other script, where that takes its sound from elsewhere (鸡 and 雞). */
+  divergentForm: LinkedGlyph | null;
+  lookAlikes: LookAlike[];
+  appearsIn: ContainerGroup[];
+}
+
+function radicalLink(catalogue: LinkCatalogue, fullForm: string, formGlyph: string, strokes: number[]): CharacterLinks['radical'] {
+  const radical = catalogue.radicals.get(fullForm);
+  const form = catalogue.byGlyph.get(formGlyph) ?? catalogue.byGlyph.get(fullForm);
+  return radical && form ? { radical, form, strokes } : null;
+}
+
+async function bareLinks(pack: ContentPack, catalogue: LinkCatalogue, glyph: string, script: Script): Promise<CharacterLinks | null> {
+  const database = await pack.database('links');
+  const [row] = await database.all<{ radical: string; form: string }>('SELECT radical, form FROM bare_radical WHERE code = ?', [codeOfGlyph(glyph)]);
+  if (!row) return null;
+  const radical = radicalLink(catalogue, row.radical, row.form, []);
+  return { glyph, script, catalogue, entry: null, radical, parts: [], origin: null, families: [], divergentForm: null, lookAlikes: [], appearsIn: [] };
+}
+
+/** Null for text that is no known glyph or part. */
+export async function characterLinks(pack: ContentPack, glyph: string, preferredScript: Script): Promise<CharacterLinks | null> {
+  const [catalogue, database] = await Promise.all([linkCatalogue(pack), pack.database('links')]);
+  const entry = catalogue.byGlyph.get(glyph);
+  if (!entry) return bareLinks(pack, catalogue, glyph, preferredScript);
+
+  const [{ facts }] = await database.all<{ facts: string }>('SELECT facts FROM structure WHERE code = ?', [codeOfGlyph(glyph)]);
+  const { parts, radicalStrokes, origin, resemblances, containers, divergentForm } = unpackStructure(JSON.parse(facts));
+  const script = scriptFor(entry, preferredScript);
+  const membersAt = (position: Position) =>
+    [...(containers[position] ?? '')].flatMap((container) => {
+      const member = catalogue.byGlyph.get(container);
+      return member?.scripts.includes(script) ? member : [];
+    });
+  return {
+    glyph,
+    script,
+    catalogue,
+    entry,
+    radical: radicalLink(catalogue, entry.radical, entry.radicalForm, radicalStrokes),
+    parts,
+    origin,
+    families: [...entry.sounds, glyph].flatMap((head) => soundFamily(catalogue, head, script) ?? []),
+    divergentForm: catalogue.byGlyph.get(divergentForm ?? '') ?? null,
+    lookAlikes: resemblances.flatMap(({ glyph: other, scripts, ...difference }) => {
+      const lookAlike = catalogue.byGlyph.get(other);
+      return lookAlike && scripts.includes(script) ? { entry: lookAlike, ...difference } : [];
+    }),
+    appearsIn: POSITIONS.map((position) => ({ position, members: membersAt(position) })).filter(({ members }) => members.length > 0),
+  };
+}

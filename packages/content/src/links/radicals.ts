@@ -1,0 +1,41 @@
+import type { Script } from '../text';
+import { fileUnder, writtenIn, type LinkCatalogue } from './catalogue';
+import type { LinkedGlyph, Radical } from './types';
+
+/** One form of a radical, with the characters of one script that show it in that form. */
+export interface RadicalForm {
+  radical: Radical;
+  form: LinkedGlyph;
+  members: LinkedGlyph[];
+}
+
+export const radicalMembers = (catalogue: LinkCatalogue, radical: string, script: Script): LinkedGlyph[] =>
+  writtenIn(script, catalogue.byRadical.get(radical));
+
+/** The forms that a radical takes in a script, the commonest first. */
+export function radicalForms(catalogue: LinkCatalogue, radical: Radical, script: Script): RadicalForm[] {
+  const all = radicalMembers(catalogue, radical.glyph, script);
+  return radical.forms.flatMap((glyph) => {
+    const form = catalogue.byGlyph.get(glyph);
+    const members = all.filter(({ radicalForm }) => radicalForm === glyph);
+    return form && members.length ? { radical, form, members } : [];
+  });
+}
+
+export interface Group<Item> {
+  value: number;
+  items: Item[];
+}
+
+/** Groups items by a number, the lowest first. Each group keeps their order. */
+export function groupedBy<Item>(items: readonly Item[], valueOf: (item: Item) => number): Group<Item>[] {
+  const groups = new Map<number, Item[]>();
+  for (const item of items) fileUnder(groups, valueOf(item), item);
+  return [...groups].map(([value, own]) => ({ value, items: own })).sort((a, b) => a.value - b.value);
+}
+
+/** Every form of every radical by its stroke count, as in a dictionary: 氵 is under three and 水 under four. */
+export function radicalIndex(catalogue: LinkCatalogue, script: Script): Group<RadicalForm>[] {
+  const forms = [...catalogue.radicals.values()].flatMap((radical) => radicalForms(catalogue, radical, script));
+  return groupedBy(forms.sort((a, b) => b.members.length - a.members.length), ({ form }) => form.strokeCount);
+}
