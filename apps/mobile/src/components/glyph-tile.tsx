@@ -8,7 +8,7 @@ import { Icon } from './icon';
 import { PinyinText } from './pinyin-text';
 import { Tappable } from './tappable';
 
-export const GLYPH_TILE_WIDTH = 60;
+export const GLYPH_TILE_WIDTH = 58;
 
 interface GlyphTileProps {
   glyph: string;

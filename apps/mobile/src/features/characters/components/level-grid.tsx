@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { GlyphTile } from '@/components/glyph-tile';
 import { RaisedCard } from '@/components/raised-card';
 import { GridList } from '@/features/links/components/grid-list';
-import { openCharacter } from '@/features/links/open-character';
+import { openCharacter } from '@/features/links/navigation';
 import { useLearnedIds } from '@/features/study/queries';
 import { useScript } from '@/hooks/use-script';
 import type { LevelList } from '../queries';

@@ -1,0 +1,19 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { TitleBar } from '@/components/title-bar';
+import { MapView } from '@/features/links/components/map-view';
+import { useCharacterLinks } from '@/features/links/queries';
+
+export default function MapRoute() {
+  const { t } = useTranslation();
+  const { glyph } = useLocalSearchParams<{ glyph: string }>();
+  return (
+    <Screen bar={<TitleBar title={t('links.map.title')} />}>
+      <QueryView query={useCharacterLinks(glyph)} notFound={t('links.map.notFound')}>
+        {(links) => <MapView links={links} onRecentre={(neighbour) => router.setParams({ glyph: neighbour })} />}
+      </QueryView>
+    </Screen>
+  );
+}

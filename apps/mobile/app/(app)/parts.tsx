@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { TitleBar } from '@/components/title-bar';
+import { PartsFinder } from '@/features/links/components/parts-finder';
+import { useLinkCatalogue } from '@/features/links/queries';
+
+export default function FindByPartsRoute() {
+  const { t } = useTranslation();
+  return (
+    <Screen scrolls={false} bar={<TitleBar title={t('links.parts.title')} />}>
+      <QueryView query={useLinkCatalogue()}>{(catalogue) => <PartsFinder catalogue={catalogue} />}</QueryView>
+    </Screen>
+  );
+}

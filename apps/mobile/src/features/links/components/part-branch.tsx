@@ -1,0 +1,80 @@
+import { isInSystemFonts, type CharacterLinks, type GlyphPart } from '@mandarin/content/links';
+import type { TFunction } from 'i18next';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GlyphDrawing } from '@/features/strokes/components/glyph-drawing';
+import { relief, space, themedStyles, type ColorName } from '@/theme';
+import { openCharacter, openRadical } from '../navigation';
+import { colorStrokes } from '../stroke-colors';
+import { describePart, joined, printable } from '../wording';
+import { PartRow } from './part-row';
+
+export const PART_SIZE = 40;
+
+export interface Lighting {
+  lit: readonly number[] | undefined;
+  onLight: (strokes: readonly number[] | undefined) => void;
+}
+
+interface PartBranchProps extends Lighting {
+  links: CharacterLinks;
+  part: GlyphPart;
+  color: ColorName;
+  isNested?: boolean;
+}
+
+export const isRadicalPart = ({ radical }: CharacterLinks, part: GlyphPart): boolean =>
+  part.glyph === radical?.form.glyph && part.strokes.join() === radical.strokes.join();
+
+export function radicalLink(t: TFunction, { radical, script }: CharacterLinks) {
+  if (!radical) return undefined;
+  const name = t('links.radical.named', { name: joined(' ', printable(radical.form.glyph), radical.radical.name) });
+  return { label: t('links.open', { name }), onPress: () => openRadical(radical.radical.glyph, radical.form.glyph, script) };
+}
+
+/** One part of a glyph, which opens to the parts within it. */
+export function PartBranch({ links, part, color, isNested, lit, onLight }: PartBranchProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  // A part that the learner can't name is explained by what is within it.
+  const [isOpen, setIsOpen] = useState(part.role !== 'shorthand' && !isInSystemFonts(part.glyph ?? '') && !part.standsFor);
+  const isLit = lit === part.strokes;
+  const role = t(`links.role.${part.role}`);
+  const description = describePart(t, links.catalogue, part);
+  const isRadical = !isNested && isRadicalPart(links, part);
+  const target = (part.role === 'sound' ? part.standsFor : null) ?? part.glyph ?? part.standsFor;
+  const link = target ? { label: t('links.open', { name: printable(target) || description }), onPress: () => openCharacter(target) } : undefined;
+
+  function toggle() {
+    const lights = part.parts.length ? !isOpen || !isLit : !isLit;
+    onLight(lights ? part.strokes : undefined);
+    setIsOpen(lights);
+  }
+
+  return (
+    <>
+      <PartRow
+        drawing={<GlyphDrawing glyph={links.glyph} only={part.strokes} colors={colorStrokes(part.strokes, color)} size={PART_SIZE} label={printable(part.glyph) || undefined} />}
+        title={isNested ? description : isRadical ? t('links.alsoRadical', { role }) : role}
+        detail={isNested ? undefined : description}
+        color={isNested ? 'softText' : color}
+        isLit={isLit}
+        isOpen={part.parts.length ? isOpen : undefined}
+        onPress={toggle}
+        link={isRadical ? radicalLink(t, links) : link}
+      />
+      {isOpen && part.parts.length > 0 && (
+        <View style={styles.inner}>
+          {part.parts.map((inner) => (
+            <PartBranch key={inner.strokes[0]} {...{ links, color, lit, onLight }} part={inner} isNested />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  inner: { gap: space.xs, marginLeft: space.md, paddingLeft: space.xs, borderLeftWidth: relief.border, borderLeftColor: palette.border },
+}));

@@ -1,0 +1,89 @@
+import { findByParts, groupedBy, partsNamed, type Layout, type LinkCatalogue, type LinkedGlyph } from '@mandarin/content/links';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChoicePills } from '@/components/choice-pills';
+import { RaisedCard } from '@/components/raised-card';
+import { StatePanel } from '@/components/state-panel';
+import { TextField } from '@/components/text-field';
+import { useLearnedIds } from '@/features/study/queries';
+import { useScript } from '@/hooks/use-script';
+import { space } from '@/theme';
+import { CardGrid } from './card-grid';
+import { GridList } from './grid-list';
+import { tileFor } from './linked-tile';
+import { MoreButton } from './more-button';
+import { OfferedPart, PickedPart } from './part-buttons';
+
+/** How many parts are offered before one is named. The most used come first of all. */
+const OFFERED = { all: 300, first: 15 };
+const PREVIEW = { rows: 2, surelyShown: 8 };
+const LONGEST_FILTER = 30;
+
+function usePartSections(catalogue: LinkCatalogue, parts: readonly LinkedGlyph[], filter: string) {
+  const { t } = useTranslation();
+  return useMemo(() => {
+    const offered = partsNamed(catalogue, parts, filter).slice(0, OFFERED.all);
+    const mostUsed = { key: 'most used', title: t('links.parts.showParts'), items: offered.slice(0, OFFERED.first) };
+    if (offered.length <= OFFERED.first) return [mostUsed];
+    const byStrokes = groupedBy(offered, ({ strokeCount }) => strokeCount);
+    return [mostUsed, ...byStrokes.map(({ value: count, items }) => ({ key: String(count), title: t('links.parts.section', { count }), items }))];
+  }, [catalogue, parts, filter, t]);
+}
+
+/** Narrows the characters down part by part. Only parts and layouts that still leave a match are offered. */
+export function PartsFinder({ catalogue }: { catalogue: LinkCatalogue }) {
+  const { t } = useTranslation();
+  const script = useScript();
+  const tile = tileFor(useLearnedIds());
+  const [picked, setPicked] = useState<LinkedGlyph[]>([]);
+  const [layout, setLayout] = useState<Layout | null>(null);
+  const [filter, setFilter] = useState('');
+  const [listsMatches, setListsMatches] = useState(false);
+  const { matches, furtherParts, layouts } = useMemo(
+    () => findByParts(catalogue, script, { parts: picked.map(({ glyph }) => glyph), layout }),
+    [catalogue, script, picked, layout],
+  );
+  const sections = usePartSections(catalogue, furtherParts, useDeferredValue(filter));
+
+  function pick(parts: LinkedGlyph[]) {
+    setPicked(parts);
+    setFilter('');
+    setListsMatches(false);
+  }
+
+  const toggleLabel = t(listsMatches ? 'links.parts.showParts' : 'links.parts.showAll');
+  const toggle = <MoreButton label={toggleLabel} spokenLabel={toggleLabel} onPress={() => setListsMatches(!listsMatches)} />;
+  const layoutChoices = [{ value: null, label: t('links.parts.anyLayout') }, ...layouts.map((value) => ({ value, label: t(`links.layout.${value}`) }))];
+  const header = (
+    <>
+      {picked.length > 0 && (
+        <RaisedCard title={t('links.parts.matches', { count: matches.length })} aside={matches.length > PREVIEW.surelyShown && toggle} aria-live="polite">
+          <View style={styles.picked}>
+            {picked.map((part, index) => (
+              <PickedPart key={index} catalogue={catalogue} part={part} onPress={() => pick(picked.filter((_part, at) => at !== index))} />
+            ))}
+          </View>
+          {!listsMatches && <CardGrid items={matches} renderItem={tile} mostRows={matches.length > PREVIEW.surelyShown ? PREVIEW.rows : undefined} />}
+        </RaisedCard>
+      )}
+      <ChoicePills scrolls label={t('links.parts.layout')} choices={layoutChoices} chosen={layout} onChoose={setLayout} />
+      {!listsMatches && furtherParts.length > 0 && (
+        <TextField label={t('links.parts.filter')} placeholder={t('links.parts.filterExample')} value={filter} onChangeText={setFilter} maxLength={LONGEST_FILTER} autoCapitalize="none" autoCorrect={false} />
+      )}
+    </>
+  );
+  if (listsMatches) return <GridList key="matches" header={header} sections={[{ key: 'matches', items: matches }]} renderItem={tile} />;
+  return (
+    <GridList
+      // A new pick starts the list from the top, where its matches are.
+      key={picked.length}
+      header={header}
+      sections={sections}
+      empty={filter ? <StatePanel glyph="空" accent="meaning" message={t('links.parts.noPart')} /> : undefined}
+      renderItem={(part) => <OfferedPart catalogue={catalogue} part={part} onPress={() => pick([...picked, part])} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ picked: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

@@ -1,0 +1,27 @@
+import { radicalIndex, type LinkCatalogue, type RadicalForm } from '@mandarin/content/links';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useScript } from '@/hooks/use-script';
+import { space } from '@/theme';
+import { openRadical } from '../navigation';
+import { firstMeaning, joined, printable } from '../wording';
+import { CaptionTile } from './caption-tile';
+import { GridList } from './grid-list';
+import { PartGlyph } from './part-glyph';
+
+const CELL_WIDTH = 64;
+
+export function RadicalIndex({ catalogue }: { catalogue: LinkCatalogue }) {
+  const { t } = useTranslation();
+  const script = useScript();
+  const sections = useMemo(
+    () => radicalIndex(catalogue, script).map(({ value: count, items }) => ({ key: String(count), title: t('links.radical.strokes', { count }), items })),
+    [catalogue, script, t],
+  );
+  const tile = ({ radical, form }: RadicalForm) => (
+    <CaptionTile label={joined(', ', printable(form.glyph), radical.name)} caption={firstMeaning(radical.name)} onPress={() => openRadical(radical.glyph, form.glyph, script)}>
+      <PartGlyph entry={form} size={space.section + space.xs} />
+    </CaptionTile>
+  );
+  return <GridList sections={sections} renderItem={tile} cellWidth={CELL_WIDTH} />;
+}
