@@ -4,6 +4,7 @@ import { handwritingStep } from './handwriting/handwriting-step';
 import { handwritingTrainingStep } from './handwriting/training-step';
 import { glyphsStep } from './lexicon/glyphs-step';
 import { lexiconStep } from './lexicon/lexicon-step';
+import { LINK_STEPS } from './links/steps';
 import { notesStep } from './notes/notes-step';
 import { passagesStep } from './passages/passages-step';
 import { wikipediaStep } from './passages/wikipedia-step';
@@ -25,6 +26,7 @@ export const STEPS: readonly Step[] = [
   strokesStep,
   handwritingTrainingStep,
   handwritingStep,
+  ...LINK_STEPS,
   wikipediaStep,
   passagesStep,
   ...VOICE_STEPS,

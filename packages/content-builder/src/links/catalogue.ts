@@ -1,6 +1,5 @@
 import { allParts, type Excerpt, type GlyphPart, type LinkedGlyph, type Radical } from '@mandarin/content/links';
 import { groupBy } from '../collections';
-import { shortMeaning } from '../lexicon/senses';
 import { PIECE_MEANINGS } from './part-names';
 import { KANGXI_RADICALS, radicalOfForm } from './radical-table';
 import type { Roster } from './roster-step';
@@ -15,7 +14,7 @@ const firstPhrase = (meaning: string) => meaning.split('; ')[0];
 function meaningOf({ glyphs, etymologies }: Sources, glyph: string, isListed: boolean): string {
   const ofPart = PIECE_MEANINGS[glyph] ?? (isListed ? undefined : radicalOfForm(glyph)?.name);
   const told = etymologies.get(glyph)?.meaning.replace(/^\[.*\]$/, '');
-  return ofPart ?? glyphs.get(glyph)?.meaning ?? (told ? shortMeaning([told]) : '');
+  return ofPart ?? glyphs.get(glyph)?.meaning ?? told ?? '';
 }
 
 /** For each name that parts go by, where it is first written: that draws a part which has no strokes of its own. */
@@ -35,10 +34,15 @@ function firstAppearances(ordered: readonly string[], anatomies: ReadonlyMap<str
 export function linkedGlyphs(sources: Sources, roster: Roster, anatomies: ReadonlyMap<string, Anatomy>): LinkedGlyph[] {
   const drawn = [...new Set([...roster.keys(), ...anatomies.keys()])];
   const appearances = firstAppearances(drawn, anatomies);
-  const radicalForms = [...anatomies.values()].flatMap(({ radical }) => (radical ? [radical.radical, radical.form] : []));
+  const radicalForms = [...anatomies.values()].flatMap(({ radical }) =>
+    radical ? [radical.radical, radical.form] : [],
+  );
 
   const countStrokes = (glyph: string) =>
-    sources.drawings.get(glyph)?.lines.length ?? sources.unihan.get(glyph)?.strokeCount ?? appearances.get(glyph)?.strokes.length ?? 0;
+    sources.drawings.get(glyph)?.lines.length ??
+    sources.unihan.get(glyph)?.strokeCount ??
+    appearances.get(glyph)?.strokes.length ??
+    0;
 
   return [...new Set([...drawn, ...appearances.keys(), ...radicalForms])].map((glyph): LinkedGlyph => {
     const { layout = 'single', parts = [], radical = chooseRadical(sources, glyph, []) } = anatomies.get(glyph) ?? {};
@@ -56,11 +60,16 @@ export function linkedGlyphs(sources: Sources, roster: Roster, anatomies: Readon
       strokeCount: countStrokes(glyph),
       radical: radical?.radical ?? '',
       radicalForm: radical?.form ?? '',
-      remainingStrokes: Math.max(0, countStrokes(glyph) - (radical ? radical.strokes.length || countStrokes(radical.form) : 0)),
+      remainingStrokes: Math.max(
+        0,
+        countStrokes(glyph) - (radical ? radical.strokes.length || countStrokes(radical.form) : 0),
+      ),
       layout,
       sounds: soundsOf(parts),
       meaningPart: meaningPart?.glyph ? { glyph: meaningPart.glyph, standsFor: meaningPart.standsFor } : null,
-      components: allParts(parts).flatMap((part) => part.glyph ?? []).join(''),
+      components: allParts(parts)
+        .flatMap((part) => part.glyph ?? [])
+        .join(''),
       excerpt: anatomies.has(glyph) ? null : (appearances.get(glyph) ?? null),
     };
   });

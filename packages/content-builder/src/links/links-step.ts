@@ -13,9 +13,24 @@ import { chooseRadical } from './structure/radical-choice';
 import { glyphStructures } from './structures';
 
 const CREDITS: Credit[] = [
-  { what: 'Parts of characters', credit: 'Gavin Grover and Aaron Madlon-Kay, cjk-decomp', licence: 'MIT', url: 'https://github.com/amake/cjk-decomp' },
-  { what: 'Roles of parts and origin notes', credit: 'Peter Olson, chinese-lexicon', licence: 'ISC', url: 'https://github.com/peterolson/chinese-lexicon' },
-  { what: 'Kangxi radicals and sound classes', credit: 'Unicode, Inc., the Unihan database', licence: 'Unicode licence', url: 'https://www.unicode.org/charts/unihan.html' },
+  {
+    what: 'Parts of characters',
+    credit: 'Gavin Grover and Aaron Madlon-Kay, cjk-decomp',
+    licence: 'MIT',
+    url: 'https://github.com/amake/cjk-decomp',
+  },
+  {
+    what: 'Roles of parts and origin notes',
+    credit: 'Peter Olson, chinese-lexicon',
+    licence: 'ISC',
+    url: 'https://github.com/peterolson/chinese-lexicon',
+  },
+  {
+    what: 'Kangxi radicals and sound classes',
+    credit: 'Unicode, Inc., the Unihan database',
+    licence: 'Unicode licence',
+    url: 'https://www.unicode.org/charts/unihan.html',
+  },
   { what: 'Mainland radicals', credit: 'theajack, cnchar', licence: 'MIT', url: 'https://github.com/theajack/cnchar' },
 ];
 
@@ -32,7 +47,10 @@ export const linksStep: Step<null> = {
 
     const bytes = await writeDatabase(LINKS_SCHEMA, {
       catalogue: [[JSON.stringify(entries.map(packLinkedGlyph)), JSON.stringify(radicalsInUse(entries))]],
-      structure: [...structures].map(([glyph, structure]) => [codeOfGlyph(glyph), JSON.stringify(packStructure(structure))]),
+      structure: [...structures].map(([glyph, structure]) => [
+        codeOfGlyph(glyph),
+        JSON.stringify(packStructure(structure)),
+      ]),
       bare_radical: undrawn.flatMap((glyph) => {
         const choice = chooseRadical(sources, glyph, []);
         return choice ? [[codeOfGlyph(glyph), choice.radical, choice.form]] : [];

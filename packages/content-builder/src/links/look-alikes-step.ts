@@ -30,18 +30,37 @@ export const lookAlikesStep: Step<Map<string, Resemblance[]>> = {
     const levelOf = (glyph: string) => roster.get(glyph)?.level ?? null;
     const [common, rare] = [true, false].map((wanted) => figures.filter(({ glyph }) => isCommon(glyph) === wanted));
     // Two ways to write one character are not a confusion, and 汙 is even drawn as 污.
-    const pairs = confusablePairs(common, rare, levelOf).filter(({ one, other }) => roster.get(one.glyph)?.id !== roster.get(other.glyph)?.id);
+    const pairs = confusablePairs(common, rare, levelOf).filter(
+      ({ one, other }) => roster.get(one.glyph)?.id !== roster.get(other.glyph)?.id,
+    );
 
     const links = SCRIPTS.flatMap((script) => {
       const isWritten = ({ glyph }: Figure) => roster.get(glyph)?.scripts.includes(script);
-      const lists = closestTo(pairs.filter(({ one, other }) => isWritten(one) && isWritten(other)), isCommon);
+      const lists = closestTo(
+        pairs.filter(({ one, other }) => isWritten(one) && isWritten(other)),
+        isCommon,
+      );
       return [...lists].flatMap(([owner, others]) => others.map((other, place) => ({ owner, other, place, script })));
     });
     const data = new Map<string, Resemblance[]>();
     for (const [owner, own] of groupBy(links, (link) => link.owner)) {
-      const resemblances = [...groupBy(own.sort((a, b) => a.place - b.place), (link) => link.other)].map(([other, inScripts]): Resemblance => {
-        const { strokes: [ownStrokes, otherStrokes], otherPart } = differenceBetween(owner, other);
-        return { glyph: other.glyph, scripts: inScripts.map(({ script }) => script), ownStrokes, otherStrokes, otherPart };
+      const resemblances = [
+        ...groupBy(
+          own.sort((a, b) => a.place - b.place),
+          (link) => link.other,
+        ),
+      ].map(([other, inScripts]): Resemblance => {
+        const {
+          strokes: [ownStrokes, otherStrokes],
+          otherPart,
+        } = differenceBetween(owner, other);
+        return {
+          glyph: other.glyph,
+          scripts: inScripts.map(({ script }) => script),
+          ownStrokes,
+          otherStrokes,
+          otherPart,
+        };
       });
       data.set(owner.glyph, resemblances);
     }

@@ -37,7 +37,8 @@ export const rosterStep: Step<Roster> = {
     const listings = known.map(({ glyph, id, traditional, level }): [string, Listing] => {
       // 裏 and 爲 write taught characters, but they aren't the forms that are taught.
       const isEveryday = glyph === id || Boolean(glyphs.get(id)?.siblings.includes(glyph));
-      const isTraditional = traditional === glyph || (traditionalUses.get(glyph) ?? 0) > TRADITIONAL_SHARE * usesOf(glyph);
+      const isTraditional =
+        traditional === glyph || (traditionalUses.get(glyph) ?? 0) > TRADITIONAL_SHARE * usesOf(glyph);
       const scripts: Script[] = glyph === id ? ['simplified'] : [];
       if (isTraditional) scripts.push('traditional');
       const common = isEveryday && (level !== null || commonIds.has(id));

@@ -1,4 +1,10 @@
-import { allParts, type GlyphStructure, type LinkedGlyph, type Position, type Resemblance } from '@mandarin/content/links';
+import {
+  allParts,
+  type GlyphStructure,
+  type LinkedGlyph,
+  type Position,
+  type Resemblance,
+} from '@mandarin/content/links';
 import { groupBy, uniqueBy } from '../collections';
 import { simplifiedOf, traditionalOf, type Sources } from './sources/read-sources';
 import type { Anatomy } from './structure-step';
@@ -6,7 +12,10 @@ import type { Anatomy } from './structure-step';
 type Containers = GlyphStructure['containers'];
 
 /** For each part, the listed glyphs that hold it, each under the position of its first appearance. */
-function containersByPart(entries: readonly LinkedGlyph[], anatomies: ReadonlyMap<string, Anatomy>): Map<string | null, Containers> {
+function containersByPart(
+  entries: readonly LinkedGlyph[],
+  anatomies: ReadonlyMap<string, Anatomy>,
+): Map<string | null, Containers> {
   const uses = entries.flatMap(({ glyph, scripts }) => {
     const { parts = [], positions = [] } = (scripts.length > 0 && anatomies.get(glyph)) || {};
     const own = allParts(parts).map((part, index) => {
@@ -18,7 +27,10 @@ function containersByPart(entries: readonly LinkedGlyph[], anatomies: ReadonlyMa
   return new Map(
     [...groupBy(uses, ({ part }) => part)].map(([part, own]) => {
       const byPosition = [...groupBy(own, ({ position }) => position)];
-      return [part, Object.fromEntries(byPosition.map(([position, group]) => [position, group.map(({ glyph }) => glyph).join('')]))];
+      return [
+        part,
+        Object.fromEntries(byPosition.map(([position, group]) => [position, group.map(({ glyph }) => glyph).join('')])),
+      ];
     }),
   );
 }
@@ -30,7 +42,9 @@ function divergentForm(sources: Sources, entries: ReadonlyMap<string, LinkedGlyp
   const [own, others] = [entry, other].map(({ sounds }) => sounds.map((head) => simplifiedOf(sources, head)));
   // 发 and 髮 are different words, and a simplified form that is its own old sound part (云 for 雲) has lost nothing.
   const isSameWord = entry.readings[0] === other.readings[0] && ![...own, ...others].includes(entry.id);
-  return isSameWord && own.length + others.length > 0 && !own.some((head) => others.includes(head)) ? other.glyph : null;
+  return isSameWord && own.length + others.length > 0 && !own.some((head) => others.includes(head))
+    ? other.glyph
+    : null;
 }
 
 export function glyphStructures(

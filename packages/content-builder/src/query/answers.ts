@@ -1,6 +1,7 @@
 import { readText } from '@mandarin/content/dictionary';
 import type { ContentPack } from '@mandarin/content/pack';
 import { z } from 'zod';
+import { answerCharacter } from './character';
 import { answerSearch } from './search';
 import { answerStrokes } from './strokes';
 
@@ -11,5 +12,6 @@ export const ANSWERERS: Record<string, Answerer> = {
   search: answerSearch,
   read: async (pack, text) => ({ tokens: await readText(pack, z.string().parse(text)) }),
   strokes: answerStrokes,
+  character: answerCharacter,
   stats: async (pack) => pack.manifest.counts,
 };

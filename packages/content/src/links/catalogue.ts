@@ -33,7 +33,13 @@ export const linkCatalogue = oncePerPack(async (pack): Promise<LinkCatalogue> =>
     fileUnder(byRadical, entry.radical, entry);
     entry.sounds.forEach((head) => fileUnder(bySound, head, entry));
   });
-  return { entries, byGlyph, bySound, byRadical, radicals: new Map(radicals.map((radical) => [radical.glyph, radical])) };
+  return {
+    entries,
+    byGlyph,
+    bySound,
+    byRadical,
+    radicals: new Map(radicals.map((radical) => [radical.glyph, radical])),
+  };
 });
 
 export const writtenIn = (script: Script, entries: readonly LinkedGlyph[] = []): LinkedGlyph[] =>

@@ -33,27 +33,58 @@ export interface CharacterLinks {
   appearsIn: ContainerGroup[];
 }
 
-function radicalLink(catalogue: LinkCatalogue, fullForm: string, formGlyph: string, strokes: number[]): CharacterLinks['radical'] {
+function radicalLink(
+  catalogue: LinkCatalogue,
+  fullForm: string,
+  formGlyph: string,
+  strokes: number[],
+): CharacterLinks['radical'] {
   const radical = catalogue.radicals.get(fullForm);
   const form = catalogue.byGlyph.get(formGlyph) ?? catalogue.byGlyph.get(fullForm);
   return radical && form ? { radical, form, strokes } : null;
 }
 
-async function bareLinks(pack: ContentPack, catalogue: LinkCatalogue, glyph: string, script: Script): Promise<CharacterLinks | null> {
+async function bareLinks(
+  pack: ContentPack,
+  catalogue: LinkCatalogue,
+  glyph: string,
+  script: Script,
+): Promise<CharacterLinks | null> {
   const database = await pack.database('links');
-  const [row] = await database.all<{ radical: string; form: string }>('SELECT radical, form FROM bare_radical WHERE code = ?', [codeOfGlyph(glyph)]);
+  const [row] = await database.all<{ radical: string; form: string }>(
+    'SELECT radical, form FROM bare_radical WHERE code = ?',
+    [codeOfGlyph(glyph)],
+  );
   if (!row) return null;
   const radical = radicalLink(catalogue, row.radical, row.form, []);
-  return { glyph, script, catalogue, entry: null, radical, parts: [], origin: null, families: [], divergentForm: null, lookAlikes: [], appearsIn: [] };
+  return {
+    glyph,
+    script,
+    catalogue,
+    entry: null,
+    radical,
+    parts: [],
+    origin: null,
+    families: [],
+    divergentForm: null,
+    lookAlikes: [],
+    appearsIn: [],
+  };
 }
 
 /** Null for text that is no known glyph or part. */
-export async function characterLinks(pack: ContentPack, glyph: string, preferredScript: Script): Promise<CharacterLinks | null> {
+export async function characterLinks(
+  pack: ContentPack,
+  glyph: string,
+  preferredScript: Script,
+): Promise<CharacterLinks | null> {
   const [catalogue, database] = await Promise.all([linkCatalogue(pack), pack.database('links')]);
   const entry = catalogue.byGlyph.get(glyph);
   if (!entry) return bareLinks(pack, catalogue, glyph, preferredScript);
 
-  const [{ facts }] = await database.all<{ facts: string }>('SELECT facts FROM structure WHERE code = ?', [codeOfGlyph(glyph)]);
+  const [{ facts }] = await database.all<{ facts: string }>('SELECT facts FROM structure WHERE code = ?', [
+    codeOfGlyph(glyph),
+  ]);
   const { parts, radicalStrokes, origin, resemblances, containers, divergentForm } = unpackStructure(JSON.parse(facts));
   const script = scriptFor(entry, preferredScript);
   const membersAt = (position: Position) =>
@@ -75,6 +106,8 @@ export async function characterLinks(pack: ContentPack, glyph: string, preferred
       const lookAlike = catalogue.byGlyph.get(other);
       return lookAlike && scripts.includes(script) ? { entry: lookAlike, ...difference } : [];
     }),
-    appearsIn: POSITIONS.map((position) => ({ position, members: membersAt(position) })).filter(({ members }) => members.length > 0),
+    appearsIn: POSITIONS.map((position) => ({ position, members: membersAt(position) })).filter(
+      ({ members }) => members.length > 0,
+    ),
   };
 }

@@ -29,7 +29,9 @@ function componentsBesides({ components }: LinkedGlyph, parts: readonly string[]
 }
 
 export function findByParts(catalogue: LinkCatalogue, script: Script, { parts, layout }: PartsQuestion): PartsAnswer {
-  const holders = writtenIn(script, catalogue.entries).filter((entry) => entry.components && componentsBesides(entry, parts) !== null);
+  const holders = writtenIn(script, catalogue.entries).filter(
+    (entry) => entry.components && componentsBesides(entry, parts) !== null,
+  );
   const matches = holders.filter((entry) => layout === null || entry.layout === layout);
   const uses = new Map<string, number>();
   for (const match of matches) {
@@ -45,15 +47,24 @@ export function findByParts(catalogue: LinkCatalogue, script: Script, { parts, l
 }
 
 /** The parts that some typed text points at: by English name, by pinyin, as themselves, or as parts of a character. */
-export function partsNamed(catalogue: LinkCatalogue, parts: readonly LinkedGlyph[], text: string): readonly LinkedGlyph[] {
+export function partsNamed(
+  catalogue: LinkCatalogue,
+  parts: readonly LinkedGlyph[],
+  text: string,
+): readonly LinkedGlyph[] {
   const wanted = text.trim().toLowerCase();
   if (!wanted) return parts;
   const typed = [...wanted].flatMap((glyph) => catalogue.byGlyph.get(glyph) ?? []);
   const syllable = toneless(numberedPinyin(wanted, 1) ?? wanted);
   const isTyped = ({ glyph, radical, radicalForm }: LinkedGlyph) =>
-    typed.some((entry) => entry.glyph === glyph || entry.components.includes(glyph) || (glyph === radicalForm && entry.glyph === radical));
+    typed.some(
+      (entry) =>
+        entry.glyph === glyph || entry.components.includes(glyph) || (glyph === radicalForm && entry.glyph === radical),
+    );
   const isNamed = (part: LinkedGlyph) =>
     part.readings.some((reading) => toneless(reading) === syllable) ||
-    ` ${partMeaning(catalogue, { glyph: part.glyph, standsFor: null })} ${part.meaning}`.toLowerCase().includes(` ${wanted}`);
+    ` ${partMeaning(catalogue, { glyph: part.glyph, standsFor: null })} ${part.meaning}`
+      .toLowerCase()
+      .includes(` ${wanted}`);
   return parts.filter(typed.length ? isTyped : isNamed);
 }

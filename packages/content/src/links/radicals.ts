@@ -37,5 +37,8 @@ export function groupedBy<Item>(items: readonly Item[], valueOf: (item: Item) =>
 /** Every form of every radical by its stroke count, as in a dictionary: 氵 is under three and 水 under four. */
 export function radicalIndex(catalogue: LinkCatalogue, script: Script): Group<RadicalForm>[] {
   const forms = [...catalogue.radicals.values()].flatMap((radical) => radicalForms(catalogue, radical, script));
-  return groupedBy(forms.sort((a, b) => b.members.length - a.members.length), ({ form }) => form.strokeCount);
+  return groupedBy(
+    forms.sort((a, b) => b.members.length - a.members.length),
+    ({ form }) => form.strokeCount,
+  );
 }

@@ -40,7 +40,8 @@ function coreOf(members: LinkedGlyph[]): LinkedGlyph[] {
 
 function reliabilityOf(core: readonly LinkedGlyph[], readings: readonly string[]): Reliability {
   const grades = core.map((member) => closeness(mainReading(member), readings));
-  const mostAre = (...wanted: Closeness[]) => grades.filter((grade) => wanted.includes(grade)).length >= RELIABLE_SHARE * core.length;
+  const mostAre = (...wanted: Closeness[]) =>
+    grades.filter((grade) => wanted.includes(grade)).length >= RELIABLE_SHARE * core.length;
   if (mostAre('same')) return 'strong';
   return mostAre('same', 'rhyme') ? 'fair' : 'weak';
 }
@@ -72,12 +73,19 @@ export interface FamilyOffer {
 const LEAST_UNLOCKED = 2;
 
 /** The families that give away most of the characters up to a level that are still to be learned, the best first. */
-export function bestFamilies(catalogue: LinkCatalogue, script: Script, upToLevel: number, learnedIds: ReadonlySet<string>): FamilyOffer[] {
+export function bestFamilies(
+  catalogue: LinkCatalogue,
+  script: Script,
+  upToLevel: number,
+  learnedIds: ReadonlySet<string>,
+): FamilyOffer[] {
   const isAhead = ({ level, id }: LinkedGlyph) => level !== null && level <= upToLevel && !learnedIds.has(id);
   const offers = [...catalogue.bySound].flatMap(([head, members]) => {
     const family = members.filter(isAhead).length >= LEAST_UNLOCKED && soundFamily(catalogue, head, script);
     if (!family) return [];
-    const unlocks = family.members.filter((member) => isAhead(member) && closeness(mainReading(member), family.readings) !== 'drifted');
+    const unlocks = family.members.filter(
+      (member) => isAhead(member) && closeness(mainReading(member), family.readings) !== 'drifted',
+    );
     return unlocks.length >= LEAST_UNLOCKED ? { family, unlocks } : [];
   });
   return offers.sort((a, b) => b.unlocks.length - a.unlocks.length || b.family.core.length - a.family.core.length);

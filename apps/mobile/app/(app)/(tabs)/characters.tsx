@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { LevelCards } from '@/features/characters/components/level-cards';
+import { CharacterBrowser } from '@/features/characters/components/character-browser';
 
 export default function CharactersTab() {
   const { t } = useTranslation();
   return (
     <Screen scrolls={false} bar={<TitleBar topLevel title={t('shell.tabs.characters')} />}>
-      <LevelCards />
+      <CharacterBrowser />
     </Screen>
   );
 }

@@ -11,11 +11,11 @@ export default function CharacterRoute() {
   const { t } = useTranslation();
   const { glyph } = useLocalSearchParams<{ glyph: string }>();
   const character = useCharacter(glyph);
-  const level = character.data?.level;
+  const level = character.data?.info?.level;
   return (
     <Screen bar={<TitleBar title={t('characters.title')}>{level ? <LevelBadge level={level} /> : null}</TitleBar>}>
       <QueryView query={character} notFound={t('characters.notFound')}>
-        {(info) => <CharacterDetail key={glyph} info={info} />}
+        {(found) => <CharacterDetail key={glyph} {...found} />}
       </QueryView>
     </Screen>
   );

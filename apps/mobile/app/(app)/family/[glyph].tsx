@@ -11,7 +11,9 @@ export default function FamilyRoute() {
   const { glyph } = useLocalSearchParams<{ glyph: string }>();
   return (
     <Screen scrolls={false} bar={<TitleBar title={t('links.family.title')} />}>
-      <QueryView query={useLinkCatalogue()}>{(catalogue) => <FamilyView catalogue={catalogue} glyph={glyph} />}</QueryView>
+      <QueryView query={useLinkCatalogue()}>
+        {(catalogue) => <FamilyView catalogue={catalogue} glyph={glyph} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -8,10 +8,14 @@ export const openCharacter = (glyph: string): void => router.push(routes.charact
 export const openRadical = (radical: string, form: string, script: Script): void =>
   router.push({ pathname: '/radical/[glyph]', params: { glyph: radical, form, script } });
 
-export const openFamily = (glyph: string, script: Script): void => router.push({ pathname: '/family/[glyph]', params: { glyph, script } });
+export const openFamily = (glyph: string, script: Script): void =>
+  router.push({ pathname: '/family/[glyph]', params: { glyph, script } });
 
-export const openAppearances = (glyph: string, script: Script): void => router.push({ pathname: '/appears-in/[glyph]', params: { glyph, script } });
+export const openAppearances = (glyph: string, script: Script): void =>
+  router.push({ pathname: '/appears-in/[glyph]', params: { glyph, script } });
 
-export const openComparison = (glyph: string, script: Script): void => router.push({ pathname: '/compare/[glyph]', params: { glyph, script } });
+export const openComparison = (glyph: string, script: Script): void =>
+  router.push({ pathname: '/compare/[glyph]', params: { glyph, script } });
 
-export const openMap = (glyph: string, script: Script): void => router.push({ pathname: '/map/[glyph]', params: { glyph, script } });
+export const openMap = (glyph: string, script: Script): void =>
+  router.push({ pathname: '/map/[glyph]', params: { glyph, script } });

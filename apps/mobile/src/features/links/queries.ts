@@ -17,5 +17,7 @@ export function useListScript(): Script {
 /** While one glyph's links load, those of the glyph before it stay. */
 export function useCharacterLinks(glyph: string) {
   const script = useListScript();
-  return useContentQuery(['links', glyph, script], (pack) => characterLinks(pack, glyph, script), { placeholderData: keepPreviousData });
+  return useContentQuery(['links', glyph, script], (pack) => characterLinks(pack, glyph, script), {
+    placeholderData: keepPreviousData,
+  });
 }

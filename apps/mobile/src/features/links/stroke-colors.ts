@@ -10,11 +10,17 @@ export function partColors(parts: readonly GlyphPart[]): ColorName[] {
   let spares = 0;
   return parts.map(({ role }, index) => {
     const isFirstOfRole = parts.findIndex((part) => part.role === role) === index;
-    return isFirstOfRole && (role === 'meaning' || role === 'sound') ? role : SPARE_COLORS[spares++ % SPARE_COLORS.length];
+    return isFirstOfRole && (role === 'meaning' || role === 'sound')
+      ? role
+      : SPARE_COLORS[spares++ % SPARE_COLORS.length];
   });
 }
 
-export function colorStrokes(strokes: readonly number[], color: ColorName, colors: (ColorName | undefined)[] = []): StrokeColors {
+export function colorStrokes(
+  strokes: readonly number[],
+  color: ColorName,
+  colors: (ColorName | undefined)[] = [],
+): StrokeColors {
   for (const stroke of strokes) colors[stroke] = color;
   return colors;
 }

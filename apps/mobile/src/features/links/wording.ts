@@ -1,16 +1,26 @@
-import { isInSystemFonts, partMeaning, type GlyphPart, type LinkCatalogue, type LinkedGlyph, type PartName, type SoundFamily } from '@mandarin/content/links';
+import {
+  isInSystemFonts,
+  partMeaning,
+  type GlyphPart,
+  type LinkCatalogue,
+  type LinkedGlyph,
+  type PartName,
+  type SoundFamily,
+} from '@mandarin/content/links';
 import { markedPinyin } from '@mandarin/content/pinyin';
 import type { TFunction } from 'i18next';
 
 /** A glyph for use in a sentence, or nothing where a phone might show an empty box for it. */
 export const printable = (glyph: string | null): string => (glyph !== null && isInSystemFonts(glyph) ? glyph : '');
 
-export const joined = (separator: string, ...phrases: (string | false | null | undefined)[]): string => phrases.filter(Boolean).join(separator);
+export const joined = (separator: string, ...phrases: (string | false | null | undefined)[]): string =>
+  phrases.filter(Boolean).join(separator);
 
 export const firstMeaning = (meaning: string): string => meaning.split(/[;,] /)[0];
 
 /** "qīng, blue-green". */
-export const readingAndMeaning = ({ readings, meaning }: LinkedGlyph): string => joined(', ', markedPinyin(readings[0] ?? ''), meaning);
+export const readingAndMeaning = ({ readings, meaning }: LinkedGlyph): string =>
+  joined(', ', markedPinyin(readings[0] ?? ''), meaning);
 
 /** "青 qīng": a series head, which may have no printable glyph or no reading. */
 export const headName = (t: TFunction, { glyph, readings }: LinkedGlyph): string =>
@@ -25,7 +35,10 @@ export function describePart(t: TFunction, catalogue: LinkCatalogue, { glyph, st
   const name = standsFor ?? glyph;
   const entry = catalogue.byGlyph.get(name ?? '');
   if (!name || !entry) return t(role === 'shorthand' ? 'links.newShape' : 'links.unnamedPart');
-  const gist = role === 'sound' || role === 'shorthand' ? readingAndMeaning(entry) : partMeaning(catalogue, { glyph: name, standsFor: null });
+  const gist =
+    role === 'sound' || role === 'shorthand'
+      ? readingAndMeaning(entry)
+      : partMeaning(catalogue, { glyph: name, standsFor: null });
   const source = printable(standsFor);
   if (role === 'shorthand' && standsFor) return t('links.inPlaceOf', { part: joined(' ', source, gist) });
   return joined(' · ', gist, source && t('links.formOf', { glyph: source })) || t('links.onlyAPart');
@@ -38,7 +51,13 @@ export function describeFamily(t: TFunction, { core, members, syllables }: Sound
   if (core.length === 1) return t('links.family.sole', { syllable: first.syllable });
   if (!second) return t('links.family.allRead', { scope, syllable: first.syllable });
   if (first.count === 1) return t('links.family.allDiffer', { scope });
-  const values = { scope, first: first.syllable, firstCount: first.count, second: second.syllable, secondCount: second.count };
+  const values = {
+    scope,
+    first: first.syllable,
+    firstCount: first.count,
+    second: second.syllable,
+    secondCount: second.count,
+  };
   return t(second.count > 1 || syllables.length === 2 ? 'links.family.twoRead' : 'links.family.oneRead', values);
 }
 

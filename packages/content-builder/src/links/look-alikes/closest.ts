@@ -4,7 +4,7 @@ import { inkLikeness } from './ink';
 
 const MOST_LOOK_ALIKES = 8;
 /** Below this a glyph is a stranger, and a list stays short. Lower is more lenient. */
-const LEAST_CONFUSABILITY = 0.55;
+const LEAST_CONFUSABILITY = 0.5;
 /** From here on a pair is listed on both sides or on neither. */
 const CLOSE = 1.5;
 /** What a pair loses for each level of its harder glyph: the learner meets 找 beside 我 long before 峨. */
@@ -13,7 +13,7 @@ const LEVEL_HANDICAP = 0.035;
 const UNTAUGHT = 13;
 
 /** Only glyphs with this much ink in common, or with a unit that makes up this share of both, are compared in full. */
-const SHORTLIST = { ink: 0.66, inkBesidePart: 0.45, unitShare: 0.4, strokeGap: 3 };
+const SHORTLIST = { ink: 0.62, inkBesidePart: 0.45, unitShare: 0.4, strokeGap: 3 };
 /** A part counts in full when this few glyphs have it, and least when this many do. */
 const PART_USERS = { few: 25, many: 120 };
 const LEAST_RARITY = 0.35;
@@ -25,13 +25,21 @@ export interface Pair {
 }
 
 /** Every pair that could be confused in which `other` is common, the closest first. Each pair comes once. */
-export function confusablePairs(common: readonly Figure[], rare: readonly Figure[], levelOf: (glyph: string) => number | null): Pair[] {
-  const uses = groupBy(common.flatMap((figure) => figure.units.map((unit) => ({ figure, unit }))), ({ unit }) => unit.key);
+export function confusablePairs(
+  common: readonly Figure[],
+  rare: readonly Figure[],
+  levelOf: (glyph: string) => number | null,
+): Pair[] {
+  const uses = groupBy(
+    common.flatMap((figure) => figure.units.map((unit) => ({ figure, unit }))),
+    ({ unit }) => unit.key,
+  );
   const rarityOf = (key: string) => {
     const users = Math.min(Math.max(uses.get(key)?.length ?? 0, PART_USERS.few), PART_USERS.many);
     return 1 - ((1 - LEAST_RARITY) * Math.log(users / PART_USERS.few)) / Math.log(PART_USERS.many / PART_USERS.few);
   };
-  const isMainUnit = ({ key, strokes, givesSound }: Unit, { lines }: Figure) => key !== null && (givesSound || strokes.length >= SHORTLIST.unitShare * lines.length);
+  const isMainUnit = ({ key, strokes, givesSound }: Unit, { lines }: Figure) =>
+    key !== null && (givesSound || strokes.length >= SHORTLIST.unitShare * lines.length);
   const places = new Map(common.map((figure, place) => [figure, place]));
 
   return [...common, ...rare]
@@ -46,7 +54,7 @@ export function confusablePairs(common: readonly Figure[], rare: readonly Figure
         const isRare = rarityOf(own.key ?? '') === 1;
         for (const { figure, unit } of uses.get(own.key) ?? []) {
           if ((places.get(figure) ?? place) >= place || !isMainUnit(unit, figure)) continue;
-          const isTelling = isRare || (own.givesSound && unit.givesSound);
+          const isTelling = isRare || (own.givesSound && unit.givesSound) || own.key === one.glyph || own.key === figure.glyph;
           if (isTelling || inkLikeness(one.ink, figure.ink) >= SHORTLIST.inkBesidePart) shortlist.add(figure);
         }
       }

@@ -28,11 +28,21 @@ const NEARLY_SAME = 0.7;
 
 export function unitsOf(glyph: string, strokeCount: number, parts: readonly GlyphPart[]): Unit[] {
   const keyOf = (part: GlyphPart): string | null => {
-    const within = part.parts.flatMap((inner) => inner.glyph ?? []).join('');
-    return part.glyph ?? (part.role === 'sound' || within ? `${part.strokes.length}${within || part.standsFor}` : null);
+    if (part.glyph) return part.glyph;
+    const within = part.role === 'sound' ? part.standsFor : part.parts.flatMap((inner) => inner.glyph ?? []).join('');
+    return within ? `${part.strokes.length}${within}` : null;
   };
-  const whole: Unit = { glyph, standsFor: null, key: glyph, givesSound: true, strokes: Array.from({ length: strokeCount }, (_, stroke) => stroke) };
-  return [whole, ...allParts(parts).map((part) => ({ ...part, key: keyOf(part), givesSound: part.role === 'sound' }))].sort((a, b) => b.strokes.length - a.strokes.length);
+  const whole: Unit = {
+    glyph,
+    standsFor: null,
+    key: glyph,
+    givesSound: true,
+    strokes: Array.from({ length: strokeCount }, (_, stroke) => stroke),
+  };
+  return [
+    whole,
+    ...allParts(parts).map((part) => ({ ...part, key: keyOf(part), givesSound: part.role === 'sound' })),
+  ].sort((a, b) => b.strokes.length - a.strokes.length);
 }
 
 /** The largest units that two glyphs have in common, none within another. */
@@ -48,30 +58,38 @@ function sharedUnits(one: Figure, other: Figure): [Unit, Unit][] {
 }
 
 /** Ink and strokes together, from where two glyphs are strangers to where they are twins. */
-const LOOK = { inkShare: 0.65, strangers: 0.55, twins: 0.87 };
+const LOOK = { inkShare: 0.65, strangers: 0.55, twins: 0.95, slope: 0.75 };
 /** Strokes crowd as they multiply, so how far one may lie from its twin shrinks with the root of their number. */
 const LONE_STROKE_REACH = 0.62;
 /** A shared sound part makes two glyphs sound alike as well, which is how most wrong characters get written. */
 const SAME_SOUND_BONUS = 0.18;
+const TELLING_WEIGHT = 0.75;
 
-/** How alike two glyphs are as wholes (己 and 已), from 0 to about 1.4. */
+/** How alike two glyphs are as wholes (己 and 已), from 0 to about 2. */
 function overallLikeness(one: Figure, other: Figure): number {
   const ink = inkLikeness(one.ink, other.ink);
   if (LOOK.inkShare * ink + (1 - LOOK.inkShare) <= LOOK.strangers) return 0;
   const meanCount = (one.lines.length + other.lines.length) / 2;
   const reach = LONE_STROKE_REACH / Math.sqrt(meanCount);
-  const strokes = sum(pairStrokes(one.shape, other.shape, reach).map(({ distance }) => 1 - (distance / reach) ** 2)) / meanCount;
+  const strokes =
+    sum(pairStrokes(one.shape, other.shape, reach).map(({ distance }) => 1 - (distance / reach) ** 2)) / meanCount;
   const look = LOOK.inkShare * ink + (1 - LOOK.inkShare) * strokes;
-  return Math.max(0, (look - LOOK.strangers) / (LOOK.twins - LOOK.strangers));
+  const nearness = Math.max(0, (look - LOOK.strangers) / (LOOK.twins - LOOK.strangers));
+  // It rises ever faster, so that a twin outranks the glyphs that merely hold the same part.
+  return nearness * (LOOK.slope + nearness);
 }
 
 /**
- * How easily two glyphs are taken for each other, from 0 to about 2: their overall likeness, plus the share of their
+ * How easily two glyphs are taken for each other, from 0 to about 3: their overall likeness, plus the share of their
  * strokes that is in shared parts. `rarityOf` discounts a part such as 氵, which hundreds share without being confused.
  */
 export function confusability(one: Figure, other: Figure, rarityOf: (key: string) => number): number {
   const shared = sharedUnits(one, other);
-  const sharedStrokes = sum(shared.map(([a, b]) => (a.strokes.length + b.strokes.length) * (a.givesSound && b.givesSound ? 1 : rarityOf(a.key ?? ''))));
+  // Even a commonplace part tells when it comes with another (班 and 斑), or is all of one glyph (弓 and 引).
+  const isTelling = ([a, b]: [Unit, Unit]) => shared.length > 1 || a.key === one.glyph || b.key === other.glyph;
+  const weightOf = (pair: [Unit, Unit]) =>
+    pair.every((unit) => unit.givesSound) ? 1 : Math.max(rarityOf(pair[0].key ?? ''), isTelling(pair) ? TELLING_WEIGHT : 0);
+  const sharedStrokes = sum(shared.map((pair) => (pair[0].strokes.length + pair[1].strokes.length) * weightOf(pair)));
   const soundBonus = shared.some(([a, b]) => a.givesSound && b.givesSound) ? SAME_SOUND_BONUS : 0;
   return overallLikeness(one, other) + sharedStrokes / (one.lines.length + other.lines.length) + soundBonus;
 }
@@ -84,16 +102,28 @@ export interface Difference {
 
 function differingStrokes(one: Figure, other: Figure): [number[], number[]] {
   const shared = sharedUnits(one, other);
-  const [left, otherLeft] = [one, other].map(({ lines }, side) => without(lines.keys(), shared.flatMap((pair) => pair[side].strokes)));
+  const [left, otherLeft] = [one, other].map(({ lines }, side) =>
+    without(
+      lines.keys(),
+      shared.flatMap((pair) => pair[side].strokes),
+    ),
+  );
   // The same parts in other places, as in 陪 and 部: the smallest is the one that seems to move.
-  if (!left.length && !otherLeft.length) return [shared[shared.length - 1][0].strokes, shared[shared.length - 1][1].strokes];
+  if (!left.length && !otherLeft.length)
+    return [shared[shared.length - 1][0].strokes, shared[shared.length - 1][1].strokes];
   if (!left.length || !otherLeft.length) return [left, otherLeft];
 
   const [shape, otherShape] = [shapeOf(pick(one.lines, left)), shapeOf(pick(other.lines, otherLeft))];
   const pairs = pairStrokes(shape, otherShape, SAME_STROKE);
   const unpaired: [number[], number[]] = [
-    without(left, pairs.map((pair) => left[pair.one])),
-    without(otherLeft, pairs.map((pair) => otherLeft[pair.other])),
+    without(
+      left,
+      pairs.map((pair) => left[pair.one]),
+    ),
+    without(
+      otherLeft,
+      pairs.map((pair) => otherLeft[pair.other]),
+    ),
   ];
   const longest = Math.max(left.length, otherLeft.length);
   if (shared.length && (longest <= 3 || pairs.length < NEARLY_SAME * longest)) return [left, otherLeft];

@@ -49,6 +49,8 @@ function unit(vector: Float32Array): Float32Array {
 /** The ink of each glyph, less what all glyphs have in common. */
 export function distinctiveInk(glyphs: readonly (readonly Stroke[])[]): Float32Array[] {
   const inks = glyphs.map(inkOf);
-  const mean = new Float32Array(INK_LENGTH).map((_, index) => inks.reduce((sum, ink) => sum + ink[index], 0) / inks.length);
+  const mean = new Float32Array(INK_LENGTH).map(
+    (_, index) => inks.reduce((sum, ink) => sum + ink[index], 0) / inks.length,
+  );
   return inks.map((ink) => unit(ink.map((value, index) => value - mean[index])));
 }

@@ -64,7 +64,10 @@ export function regroupings(
         .map((name) => pieceOf(strokes, name)),
     );
   const inner = nested
-    .filter((part) => part.glyph && part.strokes.length >= (radicalOfForm(part.glyph) ? LEAST_RADICAL_STROKES : LEAST_STROKES))
+    .filter(
+      (part) =>
+        part.glyph && part.strokes.length >= (radicalOfForm(part.glyph) ? LEAST_RADICAL_STROKES : LEAST_STROKES),
+    )
     .map((part) => pieceOf(part.strokes, part.glyph));
 
   return [...remainders, ...inner]

@@ -33,7 +33,9 @@ function replacementIn(
   const changed = split.pieces.filter((piece) => piece.role !== 'meaning' && !kept.includes(piece.glyph ?? ''));
   if (changed.length !== 1) return [];
   const [piece] = changed;
-  const isUnchanged = traditional.pieces.some((old) => old.role === 'sound' && old.glyph === piece.glyph && old.strokes.length === piece.strokes.length);
+  const isUnchanged = traditional.pieces.some(
+    (old) => old.role === 'sound' && (piece.glyph === null || old.glyph === piece.glyph) && old.strokes.length === piece.strokes.length,
+  );
   return [{ glyph, split, piece, lost, isUnchanged }];
 }
 
@@ -43,6 +45,7 @@ function replacementIn(
  */
 export function settleReplacedSounds(sources: Sources, splits: Map<string, Split>): void {
   const replacements = [...splits].flatMap(([glyph, split]) => replacementIn(sources, splits, glyph, split));
+  const strokeCount = (glyph: string) => sources.drawings.get(glyph)?.lines.length ?? NaN;
   const byShape = groupBy(replacements, ({ piece }) => piece.glyph);
   for (const group of groupBy(replacements, ({ lost, piece }) => lost + piece.strokes.length).values()) {
     for (const { glyph, split, piece, lost, isUnchanged } of group) {
@@ -50,7 +53,7 @@ export function settleReplacedSounds(sources: Sources, splits: Map<string, Split
       const isFaithful =
         uses.filter((use) => use.lost === lost).length >= Math.max(LEAST_FAITHFUL_USES, FAITHFUL_SHARE * uses.length);
       const stillPredicts = isUnchanged || (sources.drawings.has(piece.glyph ?? '') ? isFaithful : group.length > 1);
-      const head = sources.drawings.has(simplifiedOf(sources, lost)) ? simplifiedOf(sources, lost) : lost;
+      const head = strokeCount(simplifiedOf(sources, lost)) < strokeCount(lost) ? simplifiedOf(sources, lost) : lost;
       const settled: Piece = stillPredicts
         ? { ...piece, role: 'sound', standsFor: head }
         : { ...piece, role: 'shorthand', standsFor: lost };

@@ -128,6 +128,7 @@ export function firstSplit(sources: Sources, glyph: string, lines: readonly Line
   const isNamed = (piece: Piece) => piece.glyph !== null;
   if (byOrigin && (byOrigin.pieces.every(isNamed) || byOrigin.pieces.some(({ role }) => role === 'sound')))
     return byOrigin;
-  const isOnePicture = isPicture || Boolean(radicalOfForm(glyph));
-  return [byLook, byOrigin].find((split) => split && isHelpful(sources, split, isOnePicture)) ?? WHOLE;
+  const isRadical = Boolean(radicalOfForm(glyph));
+  if (byLook && isHelpful(sources, byLook, isPicture || isRadical)) return byLook;
+  return byOrigin && isHelpful(sources, byOrigin, isRadical) ? byOrigin : WHOLE;
 }

@@ -1,4 +1,6 @@
 import { readingsIn, type GlyphInfo } from '@mandarin/content/characters';
+import { markedPinyin } from '@mandarin/content/pinyin';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
@@ -13,13 +15,16 @@ import { useScript } from '@/hooks/use-script';
 import { space, textSize } from '@/theme';
 import { SiblingForms } from './sibling-forms';
 
-export function CharacterHero({ info }: { info: GlyphInfo }) {
+export type StrokeLook = Pick<ComponentProps<typeof StrokeOrder>, 'colors' | 'lit'>;
+
+export function CharacterHero({ info, ...look }: StrokeLook & { info: GlyphInfo }) {
   const { t } = useTranslation();
-  const [reading] = readingsIn(info, useScript());
+  const [reading, ...others] = readingsIn(info, useScript());
   const isLearned = useLearnedIds().has(info.id);
   return (
     <RaisedCard>
       <StrokeOrder
+        {...look}
         glyph={info.glyph}
         actions={
           <>
@@ -33,6 +38,11 @@ export function CharacterHero({ info }: { info: GlyphInfo }) {
           <SiblingForms info={info} />
         </View>
         <AppText variant="strong">{info.meaning}</AppText>
+        {others.length > 0 && (
+          <AppText variant="small" color="softText">
+            {t('characters.alsoRead', { readings: others.map(({ pinyin }) => markedPinyin(pinyin)).join(', ') })}
+          </AppText>
+        )}
         {isLearned && (
           <View style={styles.line}>
             <Badge icon="check-circle" label={t('characters.learned')} />

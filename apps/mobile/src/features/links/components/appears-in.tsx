@@ -22,10 +22,22 @@ export function AppearsInCard({ links: { glyph, script, appearsIn } }: { links: 
   return (
     <RaisedCard
       title={t('links.appears.title')}
-      aside={<MoreButton label={t('links.all', { count })} spokenLabel={t('links.appears.seeAll', { count })} onPress={() => openAppearances(glyph, script)} />}
+      aside={
+        <MoreButton
+          label={t('links.all', { count })}
+          spokenLabel={t('links.appears.seeAll', { count })}
+          onPress={() => openAppearances(glyph, script)}
+        />
+      }
     >
       {appearsIn.slice(0, MOST_POSITIONS).map(({ position, members }) => (
-        <CardGrid key={position} title={t(`links.appears.position.${position}`)} items={members} renderItem={tile} mostRows={1} />
+        <CardGrid
+          key={position}
+          title={t(`links.appears.position.${position}`)}
+          items={members}
+          renderItem={tile}
+          mostRows={1}
+        />
       ))}
     </RaisedCard>
   );
@@ -37,17 +49,27 @@ export function AppearsInList({ links: { appearsIn } }: { links: CharacterLinks 
   const [chosen, setChosen] = useState<Position | null>(null);
   const shown = appearsIn.find(({ position }) => position === chosen);
   const sections = useMemo(
-    () => (shown ? [shown] : appearsIn).map(({ position, members }) => ({ key: position, title: t(`links.appears.position.${position}`), items: members })),
+    () =>
+      (shown ? [shown] : appearsIn).map(({ position, members }) => ({
+        key: position,
+        title: t(`links.appears.position.${position}`),
+        items: members,
+      })),
     [appearsIn, shown, t],
   );
   if (!appearsIn.length) return <NotFound message={t('links.appears.notFound')} />;
   const choices = [
     { value: null, label: t('links.appears.anywhere') },
-    ...appearsIn.map(({ position, members }) => ({ value: position, label: `${t(`links.appears.position.${position}`)} · ${members.length}` })),
+    ...appearsIn.map(({ position, members }) => ({
+      value: position,
+      label: `${t(`links.appears.position.${position}`)} · ${members.length}`,
+    })),
   ];
   return (
     <>
-      {appearsIn.length > 1 && <ChoicePills scrolls label={t('links.appears.where')} choices={choices} chosen={chosen} onChoose={setChosen} />}
+      {appearsIn.length > 1 && (
+        <ChoicePills scrolls label={t('links.appears.where')} choices={choices} chosen={chosen} onChoose={setChosen} />
+      )}
       <GridList key={chosen} sections={sections} renderItem={tile} />
     </>
   );

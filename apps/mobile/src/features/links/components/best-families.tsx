@@ -26,7 +26,11 @@ function OfferCard({ family: { head, readings, script }, unlocks }: FamilyOffer)
   const offer = t('links.family.unlocks', { count: unlocks.length });
   const glyphs = unlocks.map(({ glyph }) => glyph).join(' ');
   return (
-    <RaisedCard aria-label={joined(', ', printable(head.glyph), markedPinyin(readings[0]), offer, glyphs)} onPress={() => openFamily(head.glyph, script)} style={styles.card}>
+    <RaisedCard
+      aria-label={joined(', ', printable(head.glyph), markedPinyin(readings[0]), offer, glyphs)}
+      onPress={() => openFamily(head.glyph, script)}
+      style={styles.card}
+    >
       <View style={styles.head}>
         <PartGlyph entry={head} size={space.page} color="sound" />
         <PinyinText pinyin={readings[0]} size={textSize.small} />
@@ -49,7 +53,10 @@ export function BestFamilies({ catalogue, learnerLevel }: { catalogue: LinkCatal
   const learnedIds = useLearnedIds();
   const [chosenLevel, setChosenLevel] = useState<number>();
   const level = chosenLevel ?? learnerLevel;
-  const sections = useMemo(() => [{ key: 'offers', items: bestFamilies(catalogue, script, level, learnedIds) }], [catalogue, script, level, learnedIds]);
+  const sections = useMemo(
+    () => [{ key: 'offers', items: bestFamilies(catalogue, script, level, learnedIds) }],
+    [catalogue, script, level, learnedIds],
+  );
   const levels = LEVELS.map((value) => ({ value, label: t('common.level', { level: value }) }));
   return (
     <GridList
@@ -60,7 +67,13 @@ export function BestFamilies({ catalogue, learnerLevel }: { catalogue: LinkCatal
           <AppText variant="small" color="softText">
             {t('links.family.intro', { level })}
           </AppText>
-          <ChoicePills scrolls label={t('links.family.upToLevel')} choices={levels} chosen={level} onChoose={setChosenLevel} />
+          <ChoicePills
+            scrolls
+            label={t('links.family.upToLevel')}
+            choices={levels}
+            chosen={level}
+            onChoose={setChosenLevel}
+          />
         </>
       }
       empty={<StatePanel glyph="音" accent="sound" message={t('links.family.noneLeft')} />}

@@ -19,7 +19,12 @@ export function CaptionTile({ label, caption, learned, children, style, ...rest 
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Tappable {...rest} aria-label={joined(', ', label, learned && t('common.learned'))} style={[styles.tile, learned && styles.learned, style]} pressedStyle={sunk}>
+    <Tappable
+      {...rest}
+      aria-label={joined(', ', label, learned && t('common.learned'))}
+      style={[styles.tile, learned && styles.learned, style]}
+      pressedStyle={sunk}
+    >
       {children}
       {caption !== undefined && (
         <AppText variant="caption" color="softText" centered numberOfLines={1} style={styles.caption}>
@@ -36,7 +41,13 @@ export function CaptionTile({ label, caption, learned, children, style, ...rest 
 }
 
 const useStyles = themedStyles((palette) => ({
-  tile: { ...raisedSurface(palette), flexGrow: 1, alignItems: 'center', paddingVertical: space.xs, borderRadius: corner.tile },
+  tile: {
+    ...raisedSurface(palette),
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderRadius: corner.tile,
+  },
   learned: raisedTint(palette),
   caption: { alignSelf: 'stretch', paddingHorizontal: space.xs / 2 },
   tick: { position: 'absolute', top: space.xs / 2, right: space.xs / 2 },

@@ -14,7 +14,13 @@ interface CardGridProps<Item> {
 }
 
 /** A short grid inside a card. */
-export function CardGrid<Item>({ title, items, renderItem, cellWidth = GLYPH_TILE_WIDTH, mostRows = Infinity }: CardGridProps<Item>) {
+export function CardGrid<Item>({
+  title,
+  items,
+  renderItem,
+  cellWidth = GLYPH_TILE_WIDTH,
+  mostRows = Infinity,
+}: CardGridProps<Item>) {
   const columns = useColumnCount(cellWidth, space.md + relief.border);
   return (
     <>

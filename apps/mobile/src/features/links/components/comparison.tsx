@@ -79,7 +79,10 @@ export function Comparison({ links: { glyph, entry, lookAlikes } }: { links: Cha
           </View>
         </RaisedCard>
       )}
-      <SaveAsPackButton name={t('links.confuse.pack', { glyph })} glyphs={[glyph, ...others.map((other) => other.glyph)]} />
+      <SaveAsPackButton
+        name={t('links.confuse.pack', { glyph })}
+        glyphs={[glyph, ...others.map((other) => other.glyph)]}
+      />
     </>
   );
 }

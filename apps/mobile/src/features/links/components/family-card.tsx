@@ -21,12 +21,28 @@ export function FamilyCard({ family, glyph }: { family: SoundFamily; glyph: stri
   if (!relatives.length) return null;
   return (
     <RaisedCard
-      title={head.glyph === glyph ? t('links.family.headed') : t('links.family.titled', { glyph: printable(head.glyph) }).trim()}
-      aside={<MoreButton label={t('links.all', { count })} spokenLabel={t('links.family.seeAll', { count, name: headName(t, head) })} onPress={() => openFamily(head.glyph, script)} />}
+      title={
+        head.glyph === glyph
+          ? t('links.family.headed')
+          : t('links.family.titled', { glyph: printable(head.glyph) }).trim()
+      }
+      aside={
+        <MoreButton
+          label={t('links.all', { count })}
+          spokenLabel={t('links.family.seeAll', { count, name: headName(t, head) })}
+          onPress={() => openFamily(head.glyph, script)}
+        />
+      }
     >
       <Reliability family={family} />
       {byCloseness(family, relatives).map((group) => (
-        <CardGrid key={group.closeness} title={t(`links.family.closeness.${group.closeness}`)} items={group.members} renderItem={tile} mostRows={MOST_ROWS} />
+        <CardGrid
+          key={group.closeness}
+          title={t(`links.family.closeness.${group.closeness}`)}
+          items={group.members}
+          renderItem={tile}
+          mostRows={MOST_ROWS}
+        />
       ))}
     </RaisedCard>
   );

@@ -1,4 +1,11 @@
-import { byCloseness, scriptFor, soundFamily, type LinkCatalogue, type LinkedGlyph, type SoundFamily } from '@mandarin/content/links';
+import {
+  byCloseness,
+  scriptFor,
+  soundFamily,
+  type LinkCatalogue,
+  type LinkedGlyph,
+  type SoundFamily,
+} from '@mandarin/content/links';
 import { markedPinyin } from '@mandarin/content/pinyin';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,13 +30,25 @@ import { SubjectRow } from './subject-row';
 
 const ROW_WIDTH = 300;
 
-function MemberRow({ member, catalogue, learned }: { member: LinkedGlyph; catalogue: LinkCatalogue; learned: boolean }) {
+function MemberRow({
+  member,
+  catalogue,
+  learned,
+}: {
+  member: LinkedGlyph;
+  catalogue: LinkCatalogue;
+  learned: boolean;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { glyph, readings, meaning, meaningPart, level } = member;
   const part = meaningPart && partCaption(catalogue, meaningPart);
   return (
-    <Tappable onPress={() => openCharacter(glyph)} style={[styles.member, learned && styles.learned]} pressedStyle={sunk}>
+    <Tappable
+      onPress={() => openCharacter(glyph)}
+      style={[styles.member, learned && styles.learned]}
+      pressedStyle={sunk}
+    >
       <HanText size={textSize.display}>{glyph}</HanText>
       <View style={styles.words}>
         <View style={styles.line}>
@@ -56,10 +75,18 @@ function FamilyHeader({ family, catalogue }: { family: SoundFamily; catalogue: L
   const parent = catalogue.byGlyph.get(head.sounds[0] ?? '');
   return (
     <RaisedCard>
-      <SubjectRow entry={head} accent="sound" title={joined(', ', ...readings.map(markedPinyin))} detail={head.meaning || t('links.onlyAPart')} />
+      <SubjectRow
+        entry={head}
+        accent="sound"
+        title={joined(', ', ...readings.map(markedPinyin))}
+        detail={head.meaning || t('links.onlyAPart')}
+      />
       <Reliability family={family} />
       {parent && soundFamily(catalogue, parent.glyph, script) && (
-        <LinkRow title={t('links.family.parent', { name: headName(t, parent) })} onPress={() => openFamily(parent.glyph, script)} />
+        <LinkRow
+          title={t('links.family.parent', { name: headName(t, parent) })}
+          onPress={() => openFamily(parent.glyph, script)}
+        />
       )}
       <SaveAsPackButton name={t('links.family.pack', { name: headName(t, head) })} glyphs={glyphsToSave(members)} />
     </RaisedCard>
@@ -72,7 +99,9 @@ export function FamilyView({ catalogue, glyph }: { catalogue: LinkCatalogue; gly
   const learnedIds = useLearnedIds();
   const script = useListScript();
   const family = useMemo(
-    () => soundFamily(catalogue, glyph, script) ?? soundFamily(catalogue, glyph, scriptFor(catalogue.byGlyph.get(glyph), script)),
+    () =>
+      soundFamily(catalogue, glyph, script) ??
+      soundFamily(catalogue, glyph, scriptFor(catalogue.byGlyph.get(glyph), script)),
     [catalogue, glyph, script],
   );
   if (!family) return <NotFound message={t('links.family.notFound')} />;

@@ -9,7 +9,12 @@ export function FindByPartsCard() {
   const { t } = useTranslation();
   return (
     <RaisedCard>
-      <LinkRow leading={<Icon name="puzzle-outline" color="primary" />} title={t('links.parts.title')} detail={t('links.parts.detail')} onPress={() => router.push(routes.findByParts)} />
+      <LinkRow
+        leading={<Icon name="puzzle-outline" color="primary" />}
+        title={t('links.parts.title')}
+        detail={t('links.parts.detail')}
+        onPress={() => router.push(routes.findByParts)}
+      />
     </RaisedCard>
   );
 }

@@ -26,7 +26,12 @@ export function LookAlikeCard({ links: { glyph, script, catalogue, lookAlikes } 
     const [reading = ''] = entry.readings;
     const caption = (otherPart && partCaption(catalogue, otherPart)) || firstMeaning(entry.meaning);
     return (
-      <CaptionTile label={joined(', ', entry.glyph, markedPinyin(reading), caption)} caption={caption} learned={learnedIds.has(entry.id)} onPress={() => openCharacter(entry.glyph)}>
+      <CaptionTile
+        label={joined(', ', entry.glyph, markedPinyin(reading), caption)}
+        caption={caption}
+        learned={learnedIds.has(entry.id)}
+        onPress={() => openCharacter(entry.glyph)}
+      >
         <GlyphDrawing glyph={entry.glyph} colors={colorStrokes(otherStrokes, 'danger')} size={DRAWING_SIZE} />
         <PinyinText pinyin={reading} size={textSize.caption} numberOfLines={1} />
       </CaptionTile>
@@ -36,7 +41,13 @@ export function LookAlikeCard({ links: { glyph, script, catalogue, lookAlikes } 
   return (
     <RaisedCard
       title={t('links.confuse.title')}
-      aside={<MoreButton label={t('links.confuse.compare')} spokenLabel={t('links.confuse.seeAll', { glyph })} onPress={() => openComparison(glyph, script)} />}
+      aside={
+        <MoreButton
+          label={t('links.confuse.compare')}
+          spokenLabel={t('links.confuse.seeAll', { glyph })}
+          onPress={() => openComparison(glyph, script)}
+        />
+      }
     >
       <CardGrid items={lookAlikes} renderItem={tile} cellWidth={CELL_WIDTH} />
     </RaisedCard>

@@ -23,7 +23,11 @@ function RadicalRow({ links, lit, onLight }: MadeOfProps) {
     <PartRow
       drawing={<PartGlyph entry={form} size={PART_SIZE} />}
       title={t('links.radical.title')}
-      detail={joined(' · ', radical.name, form.glyph !== radical.glyph && t('links.formOf', { glyph: printable(radical.glyph) }))}
+      detail={joined(
+        ' · ',
+        radical.name,
+        form.glyph !== radical.glyph && t('links.formOf', { glyph: printable(radical.glyph) }),
+      )}
       color="text"
       isLit={lit === strokes}
       onPress={() => onLight(lit === strokes ? undefined : strokes)}

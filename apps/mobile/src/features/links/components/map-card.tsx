@@ -10,7 +10,12 @@ export function MapCard({ links: { glyph, script, entry } }: { links: CharacterL
   if (!entry) return null;
   return (
     <RaisedCard>
-      <LinkRow leading={<Icon name="graph-outline" color="primary" />} title={t('links.map.title')} detail={t('links.map.detail')} onPress={() => openMap(glyph, script)} />
+      <LinkRow
+        leading={<Icon name="graph-outline" color="primary" />}
+        title={t('links.map.title')}
+        detail={t('links.map.detail')}
+        onPress={() => openMap(glyph, script)}
+      />
     </RaisedCard>
   );
 }

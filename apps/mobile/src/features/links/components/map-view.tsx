@@ -23,7 +23,10 @@ function legendOf(t: TFunction, { glyph, script, radical, families: [family], lo
       onPress: () => openRadical(radical.radical.glyph, radical.form.glyph, script),
     },
     sound: family && { detail: headName(t, family.head), onPress: () => openFamily(family.head.glyph, script) },
-    shape: lookAlikes.length > 0 && { detail: lookAlikes.map(({ entry }) => entry.glyph).join(' '), onPress: () => openComparison(glyph, script) },
+    shape: lookAlikes.length > 0 && {
+      detail: lookAlikes.map(({ entry }) => entry.glyph).join(' '),
+      onPress: () => openComparison(glyph, script),
+    },
   };
 }
 
@@ -33,7 +36,15 @@ function LineSample({ kind }: { kind: LinkKind }) {
   return (
     <View aria-hidden>
       <Svg width={space.section} height={space.sm}>
-        <Line x1={0} y1={space.xs} x2={space.section} y2={space.xs} stroke={palette[accent]} strokeWidth={relief.edge} strokeDasharray={dashes} />
+        <Line
+          x1={0}
+          y1={space.xs}
+          x2={space.section}
+          y2={space.xs}
+          stroke={palette[accent]}
+          strokeWidth={relief.edge}
+          strokeDasharray={dashes}
+        />
       </Svg>
     </View>
   );
@@ -51,8 +62,23 @@ export function MapView({ links, onRecentre }: { links: CharacterLinks; onRecent
         {t('links.map.hint')}
       </AppText>
       <RaisedCard aria-live="polite">
-        <SubjectRow entry={entry} accent="primary" title={markedPinyin(entry.readings[0] ?? '') || t('links.role.shape')} detail={entry.meaning || t('links.onlyAPart')} />
-        {LINK_KINDS.map((kind) => legend[kind] && <LinkRow key={kind} leading={<LineSample kind={kind} />} title={t(`links.map.kind.${kind}`)} {...legend[kind]} />)}
+        <SubjectRow
+          entry={entry}
+          accent="primary"
+          title={markedPinyin(entry.readings[0] ?? '') || t('links.role.shape')}
+          detail={entry.meaning || t('links.onlyAPart')}
+        />
+        {LINK_KINDS.map(
+          (kind) =>
+            legend[kind] && (
+              <LinkRow
+                key={kind}
+                leading={<LineSample kind={kind} />}
+                title={t(`links.map.kind.${kind}`)}
+                {...legend[kind]}
+              />
+            ),
+        )}
       </RaisedCard>
     </>
   );

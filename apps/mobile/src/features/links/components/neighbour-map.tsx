@@ -35,8 +35,15 @@ export function NeighbourMap({ centre, neighbours, onRecentre }: NeighbourMapPro
   const learnedIds = useLearnedIds();
   const side = Math.min(LARGEST_SIDE, useWindowDimensions().width - 2 * space.lg);
   const [middle, size] = [side / 2, nodeSizeIn(side)];
-  const nodes = LINK_KINDS.flatMap((kind) => neighbours[kind].map((entry, index) => ({ kind, entry, ...placeOf(kind, index, side) })));
-  const box = (x: number, y: number, width: number) => ({ left: x - width / 2, top: y - width / 2, width, height: width });
+  const nodes = LINK_KINDS.flatMap((kind) =>
+    neighbours[kind].map((entry, index) => ({ kind, entry, ...placeOf(kind, index, side) })),
+  );
+  const box = (x: number, y: number, width: number) => ({
+    left: x - width / 2,
+    top: y - width / 2,
+    width,
+    height: width,
+  });
 
   return (
     <View style={[styles.map, { width: side, height: side }]}>
@@ -45,12 +52,34 @@ export function NeighbourMap({ centre, neighbours, onRecentre }: NeighbourMapPro
           const { accent, dashes } = KIND_LOOKS[kind];
           return (
             <Fragment key={entry.glyph}>
-              <Line x1={middle} y1={middle} x2={x} y2={y} stroke={palette[accent]} strokeWidth={relief.border} strokeDasharray={dashes} />
-              <Circle cx={x} cy={y} r={size / 2} fill={palette[`${accent}Tint`]} stroke={palette[accent]} strokeWidth={relief.border} />
+              <Line
+                x1={middle}
+                y1={middle}
+                x2={x}
+                y2={y}
+                stroke={palette[accent]}
+                strokeWidth={relief.border}
+                strokeDasharray={dashes}
+              />
+              <Circle
+                cx={x}
+                cy={y}
+                r={size / 2}
+                fill={palette[`${accent}Tint`]}
+                stroke={palette[accent]}
+                strokeWidth={relief.border}
+              />
             </Fragment>
           );
         })}
-        <Circle cx={middle} cy={middle} r={(CENTRE_SCALE * size) / 2} fill={palette.surface} stroke={palette.text} strokeWidth={relief.border} />
+        <Circle
+          cx={middle}
+          cy={middle}
+          r={(CENTRE_SCALE * size) / 2}
+          fill={palette.surface}
+          stroke={palette.text}
+          strokeWidth={relief.border}
+        />
       </Svg>
       {/* Screen readers and keyboards can't reach shapes in a drawing, so the glyphs are buttons laid over it. */}
       <View style={[styles.node, box(middle, middle, CENTRE_SCALE * size)]}>
@@ -58,9 +87,20 @@ export function NeighbourMap({ centre, neighbours, onRecentre }: NeighbourMapPro
       </View>
       {nodes.map(({ kind, entry, x, y }) => {
         const isLearned = learnedIds.has(entry.id);
-        const label = joined(', ', printable(entry.glyph), markedPinyin(entry.readings[0] ?? ''), t(`links.map.kind.${kind}`), isLearned && t('common.learned'));
+        const label = joined(
+          ', ',
+          printable(entry.glyph),
+          markedPinyin(entry.readings[0] ?? ''),
+          t(`links.map.kind.${kind}`),
+          isLearned && t('common.learned'),
+        );
         return (
-          <Tappable key={entry.glyph} aria-label={label} onPress={() => onRecentre(entry.glyph)} style={[styles.node, box(x, y, size)]}>
+          <Tappable
+            key={entry.glyph}
+            aria-label={label}
+            onPress={() => onRecentre(entry.glyph)}
+            style={[styles.node, box(x, y, size)]}
+          >
             <PartGlyph entry={entry} size={GLYPH_SHARE * size} />
             {isLearned && (
               <View style={[styles.tick, { backgroundColor: palette.surface }]}>

@@ -30,7 +30,10 @@ export const isRadicalPart = ({ radical }: CharacterLinks, part: GlyphPart): boo
 export function radicalLink(t: TFunction, { radical, script }: CharacterLinks) {
   if (!radical) return undefined;
   const name = t('links.radical.named', { name: joined(' ', printable(radical.form.glyph), radical.radical.name) });
-  return { label: t('links.open', { name }), onPress: () => openRadical(radical.radical.glyph, radical.form.glyph, script) };
+  return {
+    label: t('links.open', { name }),
+    onPress: () => openRadical(radical.radical.glyph, radical.form.glyph, script),
+  };
 }
 
 /** One part of a glyph, which opens to the parts within it. */
@@ -38,13 +41,17 @@ export function PartBranch({ links, part, color, isNested, lit, onLight }: PartB
   const { t } = useTranslation();
   const styles = useStyles();
   // A part that the learner can't name is explained by what is within it.
-  const [isOpen, setIsOpen] = useState(part.role !== 'shorthand' && !isInSystemFonts(part.glyph ?? '') && !part.standsFor);
+  const [isOpen, setIsOpen] = useState(
+    part.role !== 'shorthand' && !isInSystemFonts(part.glyph ?? '') && !part.standsFor,
+  );
   const isLit = lit === part.strokes;
   const role = t(`links.role.${part.role}`);
   const description = describePart(t, links.catalogue, part);
   const isRadical = !isNested && isRadicalPart(links, part);
   const target = (part.role === 'sound' ? part.standsFor : null) ?? part.glyph ?? part.standsFor;
-  const link = target ? { label: t('links.open', { name: printable(target) || description }), onPress: () => openCharacter(target) } : undefined;
+  const link = target
+    ? { label: t('links.open', { name: printable(target) || description }), onPress: () => openCharacter(target) }
+    : undefined;
 
   function toggle() {
     const lights = part.parts.length ? !isOpen || !isLit : !isLit;
@@ -55,7 +62,15 @@ export function PartBranch({ links, part, color, isNested, lit, onLight }: PartB
   return (
     <>
       <PartRow
-        drawing={<GlyphDrawing glyph={links.glyph} only={part.strokes} colors={colorStrokes(part.strokes, color)} size={PART_SIZE} label={printable(part.glyph) || undefined} />}
+        drawing={
+          <GlyphDrawing
+            glyph={links.glyph}
+            only={part.strokes}
+            colors={colorStrokes(part.strokes, color)}
+            size={PART_SIZE}
+            label={printable(part.glyph) || undefined}
+          />
+        }
         title={isNested ? description : isRadical ? t('links.alsoRadical', { role }) : role}
         detail={isNested ? undefined : description}
         color={isNested ? 'softText' : color}
@@ -76,5 +91,11 @@ export function PartBranch({ links, part, color, isNested, lit, onLight }: PartB
 }
 
 const useStyles = themedStyles((palette) => ({
-  inner: { gap: space.xs, marginLeft: space.md, paddingLeft: space.xs, borderLeftWidth: relief.border, borderLeftColor: palette.border },
+  inner: {
+    gap: space.xs,
+    marginLeft: space.md,
+    paddingLeft: space.xs,
+    borderLeftWidth: relief.border,
+    borderLeftColor: palette.border,
+  },
 }));

@@ -15,7 +15,8 @@ interface PartProps {
   onPress: () => void;
 }
 
-const meaningOf = ({ catalogue, part }: PartProps) => firstMeaning(partMeaning(catalogue, { glyph: part.glyph, standsFor: null }));
+const meaningOf = ({ catalogue, part }: PartProps) =>
+  firstMeaning(partMeaning(catalogue, { glyph: part.glyph, standsFor: null }));
 
 function useName(props: PartProps): string {
   const { t } = useTranslation();
@@ -26,7 +27,11 @@ function useName(props: PartProps): string {
 export function OfferedPart(props: PartProps) {
   const { t } = useTranslation();
   return (
-    <CaptionTile label={t('links.parts.add', { name: useName(props) })} caption={meaningOf(props)} onPress={props.onPress}>
+    <CaptionTile
+      label={t('links.parts.add', { name: useName(props) })}
+      caption={meaningOf(props)}
+      onPress={props.onPress}
+    >
       <PartGlyph entry={props.part} size={GLYPH_SIZE} color="meaning" />
     </CaptionTile>
   );
@@ -36,9 +41,14 @@ export function PickedPart(props: PartProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Tappable aria-label={t('links.parts.remove', { name: useName(props) })} onPress={props.onPress} style={styles.picked} pressedStyle={sunk}>
+    <Tappable
+      aria-label={t('links.parts.remove', { name: useName(props) })}
+      onPress={props.onPress}
+      style={styles.picked}
+      pressedStyle={sunk}
+    >
       <PartGlyph entry={props.part} size={GLYPH_SIZE} color="primaryInk" />
-        <Icon name="close" color="primaryInk" size={space.lg} />
+      <Icon name="close" color="primaryInk" size={space.lg} />
     </Tappable>
   );
 }

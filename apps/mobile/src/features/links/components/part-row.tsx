@@ -23,7 +23,11 @@ export function PartRow({ drawing, title, detail, color, isLit, isOpen, onPress,
   const palette = usePalette();
   return (
     <View style={styles.row}>
-      <Tappable aria-expanded={isOpen} onPress={onPress} style={[styles.part, isLit && { backgroundColor: palette.background }]}>
+      <Tappable
+        aria-expanded={isOpen}
+        onPress={onPress}
+        style={[styles.part, isLit && { backgroundColor: palette.background }]}
+      >
         {drawing}
         <View style={styles.words}>
           <AppText variant="smallStrong" color={color}>

@@ -1,4 +1,11 @@
-import { findByParts, groupedBy, partsNamed, type Layout, type LinkCatalogue, type LinkedGlyph } from '@mandarin/content/links';
+import {
+  findByParts,
+  groupedBy,
+  partsNamed,
+  type Layout,
+  type LinkCatalogue,
+  type LinkedGlyph,
+} from '@mandarin/content/links';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,7 +34,14 @@ function usePartSections(catalogue: LinkCatalogue, parts: readonly LinkedGlyph[]
     const mostUsed = { key: 'most used', title: t('links.parts.showParts'), items: offered.slice(0, OFFERED.first) };
     if (offered.length <= OFFERED.first) return [mostUsed];
     const byStrokes = groupedBy(offered, ({ strokeCount }) => strokeCount);
-    return [mostUsed, ...byStrokes.map(({ value: count, items }) => ({ key: String(count), title: t('links.parts.section', { count }), items }))];
+    return [
+      mostUsed,
+      ...byStrokes.map(({ value: count, items }) => ({
+        key: String(count),
+        title: t('links.parts.section', { count }),
+        items,
+      })),
+    ];
   }, [catalogue, parts, filter, t]);
 }
 
@@ -53,27 +67,62 @@ export function PartsFinder({ catalogue }: { catalogue: LinkCatalogue }) {
   }
 
   const toggleLabel = t(listsMatches ? 'links.parts.showParts' : 'links.parts.showAll');
-  const toggle = <MoreButton label={toggleLabel} spokenLabel={toggleLabel} onPress={() => setListsMatches(!listsMatches)} />;
-  const layoutChoices = [{ value: null, label: t('links.parts.anyLayout') }, ...layouts.map((value) => ({ value, label: t(`links.layout.${value}`) }))];
+  const toggle = (
+    <MoreButton label={toggleLabel} spokenLabel={toggleLabel} onPress={() => setListsMatches(!listsMatches)} />
+  );
+  const layoutChoices = [
+    { value: null, label: t('links.parts.anyLayout') },
+    ...layouts.map((value) => ({ value, label: t(`links.layout.${value}`) })),
+  ];
   const header = (
     <>
       {picked.length > 0 && (
-        <RaisedCard title={t('links.parts.matches', { count: matches.length })} aside={matches.length > PREVIEW.surelyShown && toggle} aria-live="polite">
+        <RaisedCard
+          title={t('links.parts.matches', { count: matches.length })}
+          aside={matches.length > PREVIEW.surelyShown && toggle}
+          aria-live="polite"
+        >
           <View style={styles.picked}>
             {picked.map((part, index) => (
-              <PickedPart key={index} catalogue={catalogue} part={part} onPress={() => pick(picked.filter((_part, at) => at !== index))} />
+              <PickedPart
+                key={index}
+                catalogue={catalogue}
+                part={part}
+                onPress={() => pick(picked.filter((_part, at) => at !== index))}
+              />
             ))}
           </View>
-          {!listsMatches && <CardGrid items={matches} renderItem={tile} mostRows={matches.length > PREVIEW.surelyShown ? PREVIEW.rows : undefined} />}
+          {!listsMatches && (
+            <CardGrid
+              items={matches}
+              renderItem={tile}
+              mostRows={matches.length > PREVIEW.surelyShown ? PREVIEW.rows : undefined}
+            />
+          )}
         </RaisedCard>
       )}
-      <ChoicePills scrolls label={t('links.parts.layout')} choices={layoutChoices} chosen={layout} onChoose={setLayout} />
+      <ChoicePills
+        scrolls
+        label={t('links.parts.layout')}
+        choices={layoutChoices}
+        chosen={layout}
+        onChoose={setLayout}
+      />
       {!listsMatches && furtherParts.length > 0 && (
-        <TextField label={t('links.parts.filter')} placeholder={t('links.parts.filterExample')} value={filter} onChangeText={setFilter} maxLength={LONGEST_FILTER} autoCapitalize="none" autoCorrect={false} />
+        <TextField
+          label={t('links.parts.filter')}
+          placeholder={t('links.parts.filterExample')}
+          value={filter}
+          onChangeText={setFilter}
+          maxLength={LONGEST_FILTER}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
       )}
     </>
   );
-  if (listsMatches) return <GridList key="matches" header={header} sections={[{ key: 'matches', items: matches }]} renderItem={tile} />;
+  if (listsMatches)
+    return <GridList key="matches" header={header} sections={[{ key: 'matches', items: matches }]} renderItem={tile} />;
   return (
     <GridList
       // A new pick starts the list from the top, where its matches are.

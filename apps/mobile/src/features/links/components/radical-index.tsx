@@ -15,11 +15,20 @@ export function RadicalIndex({ catalogue }: { catalogue: LinkCatalogue }) {
   const { t } = useTranslation();
   const script = useScript();
   const sections = useMemo(
-    () => radicalIndex(catalogue, script).map(({ value: count, items }) => ({ key: String(count), title: t('links.radical.strokes', { count }), items })),
+    () =>
+      radicalIndex(catalogue, script).map(({ value: count, items }) => ({
+        key: String(count),
+        title: t('links.radical.strokes', { count }),
+        items,
+      })),
     [catalogue, script, t],
   );
   const tile = ({ radical, form }: RadicalForm) => (
-    <CaptionTile label={joined(', ', printable(form.glyph), radical.name)} caption={firstMeaning(radical.name)} onPress={() => openRadical(radical.glyph, form.glyph, script)}>
+    <CaptionTile
+      label={joined(', ', printable(form.glyph), radical.name)}
+      caption={firstMeaning(radical.name)}
+      onPress={() => openRadical(radical.glyph, form.glyph, script)}
+    >
       <PartGlyph entry={form} size={space.section + space.xs} />
     </CaptionTile>
   );

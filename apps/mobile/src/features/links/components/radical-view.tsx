@@ -1,4 +1,11 @@
-import { groupedBy, radicalForms, radicalMembers, type LinkCatalogue, type LinkedGlyph, type Radical } from '@mandarin/content/links';
+import {
+  groupedBy,
+  radicalForms,
+  radicalMembers,
+  type LinkCatalogue,
+  type LinkedGlyph,
+  type Radical,
+} from '@mandarin/content/links';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoicePills } from '@/components/choice-pills';
@@ -24,10 +31,18 @@ interface RadicalViewProps {
 function useSections(members: readonly LinkedGlyph[], order: (typeof ORDERS)[number]) {
   const { t } = useTranslation();
   return useMemo(() => {
-    const levelTitle = (level: number) => (level === UNTAUGHT ? t('links.radical.untaught') : t('common.level', { level }));
-    const strokesTitle = (count: number) => (count ? t('links.radical.remaining', { count }) : t('links.radical.itself'));
-    const groups = groupedBy(members, (member) => (order === 'byLevel' ? (member.level ?? UNTAUGHT) : member.remainingStrokes));
-    return groups.map(({ value, items }) => ({ key: `${order} ${value}`, title: (order === 'byLevel' ? levelTitle : strokesTitle)(value), items }));
+    const levelTitle = (level: number) =>
+      level === UNTAUGHT ? t('links.radical.untaught') : t('common.level', { level });
+    const strokesTitle = (count: number) =>
+      count ? t('links.radical.remaining', { count }) : t('links.radical.itself');
+    const groups = groupedBy(members, (member) =>
+      order === 'byLevel' ? (member.level ?? UNTAUGHT) : member.remainingStrokes,
+    );
+    return groups.map(({ value, items }) => ({
+      key: `${order} ${value}`,
+      title: (order === 'byLevel' ? levelTitle : strokesTitle)(value),
+      items,
+    }));
   }, [members, order, t]);
 }
 
@@ -40,7 +55,10 @@ export function RadicalView({ catalogue, radical, firstForm }: RadicalViewProps)
   const [order, setOrder] = useState<(typeof ORDERS)[number]>('byLevel');
   const forms = useMemo(() => radicalForms(catalogue, radical, script), [catalogue, radical, script]);
   const chosen = forms.find(({ form }) => form.glyph === formGlyph);
-  const members = useMemo(() => chosen?.members ?? radicalMembers(catalogue, radical.glyph, script), [chosen, catalogue, radical, script]);
+  const members = useMemo(
+    () => chosen?.members ?? radicalMembers(catalogue, radical.glyph, script),
+    [chosen, catalogue, radical, script],
+  );
   const sections = useSections(members, order);
 
   const shown = chosen?.form ?? catalogue.byGlyph.get(radical.glyph);
@@ -58,13 +76,27 @@ export function RadicalView({ catalogue, radical, firstForm }: RadicalViewProps)
       <RaisedCard>
         {shown && <SubjectRow entry={shown} accent="meaning" title={radical.name} detail={joined(' · ', ...facts)} />}
         {forms.length > 1 && (
-          <ChoicePills label={t('links.radical.form')} choices={[...formChoices, { value: undefined, label: t('links.radical.anyForm') }]} chosen={chosen?.form.glyph} onChoose={setFormGlyph} />
+          <ChoicePills
+            label={t('links.radical.form')}
+            choices={[...formChoices, { value: undefined, label: t('links.radical.anyForm') }]}
+            chosen={chosen?.form.glyph}
+            onChoose={setFormGlyph}
+          />
         )}
         {members.length > 0 && (
-          <SaveAsPackButton name={t('links.radical.pack', { name: joined(' ', printable(shown?.glyph ?? null), radical.name) })} glyphs={glyphsToSave(members)} />
+          <SaveAsPackButton
+            name={t('links.radical.pack', { name: joined(' ', printable(shown?.glyph ?? null), radical.name) })}
+            glyphs={glyphsToSave(members)}
+          />
         )}
       </RaisedCard>
-      <ChoicePills fills label={t('links.radical.order')} choices={ORDERS.map((value) => ({ value, label: t(`links.radical.${value}`) }))} chosen={order} onChoose={setOrder} />
+      <ChoicePills
+        fills
+        label={t('links.radical.order')}
+        choices={ORDERS.map((value) => ({ value, label: t(`links.radical.${value}`) }))}
+        chosen={order}
+        onChoose={setOrder}
+      />
     </>
   );
   return <GridList sections={sections} header={header} renderItem={tile} />;

@@ -5,6 +5,7 @@ import { HanText } from '@/components/han-text';
 import { Icon } from '@/components/icon';
 import { RaisedCard } from '@/components/raised-card';
 import { Tappable } from '@/components/tappable';
+import { FindByPartsCard } from '@/features/links/components/find-by-parts-card';
 import { useScript } from '@/hooks/use-script';
 import { showNotice } from '@/lib/notices';
 import { corner, layout, raisedSurface, space, sunk, textSize, themedStyles } from '@/theme';
@@ -71,6 +72,7 @@ export function SearchStart({ onChoose }: { onChoose: (text: string) => void }) 
           })}
         </View>
       </RaisedCard>
+      <FindByPartsCard />
     </ScrollView>
   );
 }

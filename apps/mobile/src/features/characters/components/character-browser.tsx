@@ -1,0 +1,38 @@
+import { currentLevel } from '@mandarin/study/review';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoicePills } from '@/components/choice-pills';
+import { QueryView } from '@/components/query-view';
+import { BestFamilies } from '@/features/links/components/best-families';
+import { RadicalIndex } from '@/features/links/components/radical-index';
+import { useLinkCatalogue } from '@/features/links/queries';
+import { useStudyDay } from '@/features/review/queries';
+import { LevelCards } from './level-cards';
+
+const VIEWS = ['levels', 'radicals', 'sounds'] as const;
+
+/** The Characters tab: by level, by radical, or by the sound families that help most. */
+export function CharacterBrowser() {
+  const { t } = useTranslation();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('levels');
+  // Asked for under Levels too, so that it is ready before the first character is opened.
+  const catalogue = useLinkCatalogue();
+  const day = useStudyDay();
+  const choices = VIEWS.map((value) => ({ value, label: t(`characters.views.${value}`) }));
+  return (
+    <>
+      <ChoicePills fills label={t('characters.browse')} choices={choices} chosen={view} onChoose={setView} />
+      {view === 'levels' && <LevelCards />}
+      {view === 'radicals' && <QueryView query={catalogue}>{(links) => <RadicalIndex catalogue={links} />}</QueryView>}
+      {view === 'sounds' && (
+        <QueryView query={day}>
+          {({ cards, course }) => (
+            <QueryView query={catalogue}>
+              {(links) => <BestFamilies catalogue={links} learnerLevel={currentLevel(cards, course)} />}
+            </QueryView>
+          )}
+        </QueryView>
+      )}
+    </>
+  );
+}
