@@ -54,7 +54,8 @@ export function confusablePairs(
         const isRare = rarityOf(own.key ?? '') === 1;
         for (const { figure, unit } of uses.get(own.key) ?? []) {
           if ((places.get(figure) ?? place) >= place || !isMainUnit(unit, figure)) continue;
-          const isTelling = isRare || (own.givesSound && unit.givesSound) || own.key === one.glyph || own.key === figure.glyph;
+          const isTelling =
+            isRare || (own.givesSound && unit.givesSound) || own.key === one.glyph || own.key === figure.glyph;
           if (isTelling || inkLikeness(one.ink, figure.ink) >= SHORTLIST.inkBesidePart) shortlist.add(figure);
         }
       }

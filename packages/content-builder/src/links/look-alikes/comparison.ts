@@ -88,7 +88,9 @@ export function confusability(one: Figure, other: Figure, rarityOf: (key: string
   // Even a commonplace part tells when it comes with another (班 and 斑), or is all of one glyph (弓 and 引).
   const isTelling = ([a, b]: [Unit, Unit]) => shared.length > 1 || a.key === one.glyph || b.key === other.glyph;
   const weightOf = (pair: [Unit, Unit]) =>
-    pair.every((unit) => unit.givesSound) ? 1 : Math.max(rarityOf(pair[0].key ?? ''), isTelling(pair) ? TELLING_WEIGHT : 0);
+    pair.every((unit) => unit.givesSound)
+      ? 1
+      : Math.max(rarityOf(pair[0].key ?? ''), isTelling(pair) ? TELLING_WEIGHT : 0);
   const sharedStrokes = sum(shared.map((pair) => (pair[0].strokes.length + pair[1].strokes.length) * weightOf(pair)));
   const soundBonus = shared.some(([a, b]) => a.givesSound && b.givesSound) ? SAME_SOUND_BONUS : 0;
   return overallLikeness(one, other) + sharedStrokes / (one.lines.length + other.lines.length) + soundBonus;

@@ -34,7 +34,10 @@ function replacementIn(
   if (changed.length !== 1) return [];
   const [piece] = changed;
   const isUnchanged = traditional.pieces.some(
-    (old) => old.role === 'sound' && (piece.glyph === null || old.glyph === piece.glyph) && old.strokes.length === piece.strokes.length,
+    (old) =>
+      old.role === 'sound' &&
+      (piece.glyph === null || old.glyph === piece.glyph) &&
+      old.strokes.length === piece.strokes.length,
   );
   return [{ glyph, split, piece, lost, isUnchanged }];
 }
