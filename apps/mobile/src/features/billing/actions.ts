@@ -5,8 +5,14 @@ import { saveEntitlement } from '@/features/study/actions';
 import { queryClient } from '@/lib/query-client';
 import { billing, localBehaviour, storedEntitlement } from './service';
 
-/** When this run of the app last finished a check, answered or not. */
-export const useLastCheck = create<{ at: number | null }>(() => ({ at: null }));
+interface LastCheck {
+  /** When this run of the app last finished a check, answered or not. */
+  at: number | null;
+  /** The `updatedAt` of the record that was checked. */
+  of: number | null;
+}
+
+export const useLastCheck = create<LastCheck>(() => ({ at: null, of: null }));
 
 /** A learner who never had a plan needs no record. */
 async function keep(entitlement: Entitlement): Promise<Entitlement> {
@@ -23,10 +29,11 @@ export const restorePlan = (): Promise<Entitlement> => billing.restore().then(ke
 export const cancelPlan = (): Promise<Entitlement> => billing.cancel().then(keepAnswer);
 
 export async function checkPlan(): Promise<void> {
-  const checked = await checkEntitlement(billing, storedEntitlement(), () => Date.now());
+  const held = storedEntitlement();
+  const checked = await checkEntitlement(billing, held, () => Date.now());
   // A result that can't be stored counts as no answer: the grace of the stored record runs on.
   await keep(checked).catch(() => undefined);
-  useLastCheck.setState({ at: Date.now() });
+  useLastCheck.setState({ at: Date.now(), of: held.updatedAt });
 }
 
 export async function setLocalBehaviour(behaviour: LocalBehaviour): Promise<void> {

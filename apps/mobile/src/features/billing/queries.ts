@@ -10,10 +10,11 @@ export function useEntitlementStatus(): EntitlementStatus {
   return useClock((now) => statusAt(entitlement, now));
 }
 
-/** True from launch, and again each day, until that check has finished. */
+/** True until a check has finished: from launch, each day, and when a sync or an import brings another plan. */
 export function useCheckIsDue(): boolean {
-  const { at } = useLastCheck();
-  return useClock((now) => at === null || Math.abs(now - at) >= CHECK_INTERVAL_MS);
+  const { at, of } = useLastCheck();
+  const { updatedAt } = useEntitlement();
+  return useClock((now) => at === null || of !== updatedAt || Math.abs(now - at) >= CHECK_INTERVAL_MS);
 }
 
 export const usePlanOffers = () =>
