@@ -1,3 +1,4 @@
+import { exportHeader } from '@mandarin/study/backup';
 import { DAY_MS } from '@mandarin/study/days';
 import type { Page } from '@playwright/test';
 import { reviewedCard, seedLearner, storedRecords, subscription } from './support/learner';
@@ -74,6 +75,14 @@ test('a purchase that is cancelled, refused or unreachable says so and unlocks n
 test('a subscriber who comes back online after a month is not turned away', async ({ page }) => {
   await seedLearner(page, { at: TIER_4_PASSAGE, records: [subscription(Date.now() - 30 * DAY_MS)] });
   await expect(passageDownload(page)).toBeVisible();
+});
+
+test('a plan that arrives with an old check is checked at once', async ({ page }) => {
+  await seedLearner(page, { at: '/settings' });
+  const backup = { ...exportHeader(Date.now()), records: [subscription(Date.now() - 30 * DAY_MS)] };
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, /^Import a file/).click()]);
+  await chooser.setFiles({ name: 'a.json', mimeType: 'application/json', buffer: Buffer.from(JSON.stringify(backup)) });
+  await expect(planRow(page)).toContainText('active');
 });
 
 test('an app that stays open checks again each day', async ({ page, context }) => {

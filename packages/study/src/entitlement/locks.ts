@@ -1,8 +1,8 @@
 import type { EntitlementStatus } from './entitlement';
 import { givesAccess } from './status';
 
-export const LAST_FREE_LEVEL = 3;
-export const LAST_FREE_TIER = 2;
+const LAST_FREE_LEVEL = 3;
+const LAST_FREE_TIER = 2;
 const LEVELS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 
 /**
