@@ -26,7 +26,7 @@ export async function watchSounds(page: Page): Promise<void> {
 }
 
 export const secondsPlayed = (page: Page): Promise<number> =>
-  page.evaluate(() => sounds.map(({ from, to }) => to - from).at(-1) ?? 0);
+  page.evaluate(() => sounds.at(-1)?.to ?? 0);
 
 export const soundsPlaying = (page: Page): Promise<number> =>
   page.evaluate(() => sounds.filter(({ element }) => !element.paused).length);
