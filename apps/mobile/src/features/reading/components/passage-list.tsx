@@ -7,12 +7,15 @@ import { AppText } from '@/components/app-text';
 import { useLocks } from '@/features/billing/use-locks';
 import { useReadingLogs } from '@/features/study/queries';
 import { space } from '@/theme';
+import { useTierOpenedEarly } from '../queries';
 import { PassageCard } from './passage-card';
 
 /** One or more passages, all of one tier. */
 export function PassageList({ passages }: { passages: readonly PassageSummary[] }) {
   const { t } = useTranslation();
-  const locks = useLocks();
+  const [{ tier }] = passages;
+  useTierOpenedEarly(tier);
+  const locked = useLocks().isLocked({ tier });
   const logs = useReadingLogs();
   const ratings = useMemo(() => lastRatings(logs), [logs]);
   const list = useRef<FlatList<PassageSummary>>(null);
@@ -26,12 +29,10 @@ export function PassageList({ passages }: { passages: readonly PassageSummary[] 
       contentContainerStyle={styles.cards}
       ListHeaderComponent={
         <AppText variant="overline" color="softText" aria-live="polite">
-          {t('reading.library.count', { name: t(`reading.tierNames.${passages[0].tier}`), count: passages.length })}
+          {t('reading.library.count', { name: t(`reading.tierNames.${tier}`), count: passages.length })}
         </AppText>
       }
-      renderItem={({ item }) => (
-        <PassageCard passage={item} lastRating={ratings.get(item.id)} locked={locks.isLocked({ tier: item.tier })} />
-      )}
+      renderItem={({ item }) => <PassageCard passage={item} lastRating={ratings.get(item.id)} locked={locked} />}
     />
   );
 }

@@ -2,11 +2,15 @@ import { unbreakableGroups, type Passage } from '@mandarin/content/passages';
 import type { Script } from '@mandarin/content/text';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AfterFirstPaint } from '@/components/after-first-paint';
 import { AppText } from '@/components/app-text';
 import { hanTextProps } from '@/components/han-text';
 import { useScript } from '@/hooks/use-script';
 import { corner, layout, space, textSize, usePalette, type Palette } from '@/theme';
 import { WordGroup, type Lettering, type WordGroupProps } from './word-group';
+
+/** About what a tall phone shows. A long passage opens with these, and the rest follow a frame later. */
+const FIRST_GROUPS = 110;
 
 function letteringFor(script: Script, palette: Palette, size: number): Lettering {
   const han = hanTextProps(script, size, palette.text);
@@ -77,7 +81,12 @@ export const PassageText = memo(function PassageText(props: PassageTextProps) {
       <View testID="passage-text" style={styles.passage}>
         {blocks.map(({ groups, english }, index) => (
           <View key={index}>
-            <View style={styles.lines}>{drawn(groups, bodyLettering)}</View>
+            <View style={styles.lines}>
+              {drawn(groups.slice(0, FIRST_GROUPS), bodyLettering)}
+              {groups.length > FIRST_GROUPS && (
+                <AfterFirstPaint>{drawn(groups.slice(FIRST_GROUPS), bodyLettering)}</AfterFirstPaint>
+              )}
+            </View>
             {english !== null && <AppText color="softText">{english}</AppText>}
           </View>
         ))}
