@@ -1,13 +1,13 @@
 import { READING_PACK_ID, type ReadingLog } from '@mandarin/study/records';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { timeToPaint } from '../bench/support/browser';
+import { button } from './support/controls';
 import { seedLearner, storedRecords, subscription } from './support/learner';
 import { expect, test } from './support/test';
 
 const CATS = '/passage/written-1-cats';
 const MANY_READINGS = '/passage/written-2-characters-with-many-readings';
 
-const button = (within: Page | Locator, name: string | RegExp) => within.getByRole('button', { name, exact: true });
 const text = (page: Page) => page.getByTestId('passage-text');
 const character = (page: Page, glyph: string) => button(text(page), glyph).first();
 const popover = (page: Page) => page.getByRole('dialog', { name: /^Meaning of/ });
@@ -63,12 +63,13 @@ test('on a small screen the popover stays in view and off the tapped line, where
   await page.setViewportSize({ width: 320, height: 568 });
   await seedLearner(page, { at: MANY_READINGS });
   const glyphs = text(page).getByRole('button');
-  await glyphs.first().waitFor();
+  await expect(text(page)).toContainText('一起记');
   for (let index = 0; index < (await glyphs.count()); index += 9) {
     await glyphs.nth(index).click();
     await popover(page).waitFor();
     const [glyph, box] = [(await glyphs.nth(index).boundingBox())!, (await popover(page).boundingBox())!];
     expect(Math.min(box.x, box.y, 320 - box.x - box.width, 568 - box.y - box.height)).toBeGreaterThanOrEqual(0);
+    await expect(button(popover(page), 'Open detail')).toBeInViewport({ ratio: 0.9 });
     expect(box.y >= glyph.y + glyph.height || box.y + box.height <= glyph.y).toBe(true);
     await button(popover(page), 'Close').click();
   }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Checkbox } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import { layout, space } from '@/theme';
+import { Icon } from './icon';
 import { Tappable } from './tappable';
 
 interface CheckRowProps {
@@ -15,14 +15,11 @@ export function CheckRow({ checked, onPress, children }: CheckRowProps) {
   return (
     <Tappable role="checkbox" aria-checked={checked} onPress={onPress} style={styles.row}>
       {children}
-      <View aria-hidden style={styles.box}>
-        <Checkbox.Android status={checked ? 'checked' : 'unchecked'} />
-      </View>
+      <Icon name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'} color={checked ? 'primary' : 'softText'} />
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: layout.touchTarget, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  box: { pointerEvents: 'none' },
 });

@@ -9,6 +9,8 @@ interface ScreenProps {
   bar?: ReactNode;
   /** Stays below the content, above the keyboard. */
   footer?: ReactNode;
+  /** Lies over the whole safe area. Touches beside its children pass through. */
+  overlay?: ReactNode;
   /** False where the content scrolls itself, as a list does. */
   scrolls?: boolean;
   scrollProps?: ScrollViewProps & { ref?: Ref<ScrollView> };
@@ -16,7 +18,7 @@ interface ScreenProps {
 }
 
 /** The frame of every screen: safe areas, the keyboard, side margins and a maximum width. */
-export function Screen({ bar, footer, scrolls = true, scrollProps, children }: ScreenProps) {
+export function Screen({ bar, footer, overlay, scrolls = true, scrollProps, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isInTabs = use(BottomTabBarHeightContext) !== undefined;
@@ -44,12 +46,14 @@ export function Screen({ bar, footer, scrolls = true, scrollProps, children }: S
         )}
         {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </View>
+      {overlay && <View style={[styles.overlay, safeArea]}>{overlay}</View>}
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   fill: { flex: 1 },
   column: {
     width: '100%',

@@ -27,7 +27,8 @@ const frameOf = (view: HostInstance) =>
 
 /** The Reader's window on its text: how far it is scrolled, the open popover, and following the spoken word. */
 export function useReaderView() {
-  const areaRef = useRef<View>(null);
+  const textAreaRef = useRef<View>(null);
+  const overlayRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
   const scroll = useRef({ y: 0, width: 0, height: 0, contentHeight: 0 });
   const anchor = useRef<{ glyph: HostInstance; y: number } | null>(null);
@@ -47,8 +48,8 @@ export function useReaderView() {
 
   const select = useCallback(
     async (place: Place, glyph: HostInstance) => {
-      if (!areaRef.current || anchor.current?.glyph === glyph) return dismiss();
-      const [target, area] = await Promise.all([frameOf(glyph), frameOf(areaRef.current)]);
+      if (!overlayRef.current || anchor.current?.glyph === glyph) return dismiss();
+      const [target, area] = await Promise.all([frameOf(glyph), frameOf(overlayRef.current)]);
       anchor.current = { glyph, y: target.y };
       setSelection({ place, placement: placePopover(target, area) });
     },
@@ -58,8 +59,8 @@ export function useReaderView() {
   const reveal = useCallback(
     async (word: HostInstance) => {
       // Someone who is reading a popover is not to have it scrolled away.
-      if (!areaRef.current || anchor.current) return;
-      const [target, area] = await Promise.all([frameOf(word), frameOf(areaRef.current)]);
+      if (!textAreaRef.current || anchor.current) return;
+      const [target, area] = await Promise.all([frameOf(word), frameOf(textAreaRef.current)]);
       const top = target.y - area.y;
       if (top >= 0 && top + 2 * target.height <= area.height) return;
       const y = Math.max(0, scroll.current.y + top - area.height * FOLLOW_AT);
@@ -96,5 +97,5 @@ export function useReaderView() {
     },
   };
 
-  return { areaRef, scrollProps, percentSeen, selection, select, close, dismiss, reveal };
+  return { textAreaRef, overlayRef, scrollProps, percentSeen, selection, select, close, dismiss, reveal };
 }

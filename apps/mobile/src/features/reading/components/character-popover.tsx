@@ -122,11 +122,11 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: space.xs,
     paddingHorizontal: space.sm,
     borderRadius: corner.tile,
-    backgroundColor: palette.readingTint,
+    backgroundColor: palette.background,
   },
   headword: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   grows: { flex: 1 },
   shrinks: { flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: space.xs },
 }));

@@ -21,7 +21,8 @@ import { PassageText } from './passage-text';
 
 export function Reader({ passage }: { passage: Passage }) {
   const { t } = useTranslation();
-  const { areaRef, scrollProps, percentSeen, selection, select, close, dismiss, reveal } = useReaderView();
+  const { textAreaRef, overlayRef, scrollProps, percentSeen, selection, select, close, dismiss, reveal } =
+    useReaderView();
   const [translated, setTranslated] = useState(false);
   const audio = usePassageAudio(passage.tokens);
   const tapped = useRef<Place[]>([]);
@@ -70,9 +71,15 @@ export function Reader({ passage }: { passage: Passage }) {
       </View>
     </>
   );
+  // The popover may cover the bars, since a small phone leaves too little room between them.
+  const overlay = (
+    <View ref={overlayRef} collapsable={false} style={styles.overlay}>
+      {selection && lookUp && <CharacterPopover lookUp={lookUp} placement={selection.placement} onClose={close} />}
+    </View>
+  );
   return (
-    <Screen scrolls={false} bar={bar} footer={footer}>
-      <View ref={areaRef} collapsable={false} style={styles.fill}>
+    <Screen scrolls={false} bar={bar} footer={footer} overlay={overlay}>
+      <View ref={textAreaRef} collapsable={false} style={styles.fill}>
         <ScrollView {...scrollProps} contentContainerStyle={styles.scrolled}>
           <Pressable accessible={false} tabIndex={-1} onPress={dismiss} style={styles.page}>
             <PassageText
@@ -94,7 +101,6 @@ export function Reader({ passage }: { passage: Passage }) {
             <PassageCredit sourceUrl={passage.sourceUrl} />
           </Pressable>
         </ScrollView>
-        {selection && lookUp && <CharacterPopover lookUp={lookUp} placement={selection.placement} onClose={close} />}
       </View>
     </Screen>
   );
@@ -102,6 +108,7 @@ export function Reader({ passage }: { passage: Passage }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  overlay: { flex: 1, marginHorizontal: space.lg, marginVertical: space.xs, pointerEvents: 'box-none' },
   scrolled: { flexGrow: 1 },
   page: { flexGrow: 1, gap: space.md, paddingVertical: space.sm, cursor: 'auto' },
   actions: { flexDirection: 'row', gap: space.sm },
