@@ -1,11 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { button } from './support/controls';
 import { seedLearner } from './support/learner';
 import { installAndGoOffline } from './support/offline';
 import { candidatesOf, DRAWINGS, drawWithMouse, onPad, padOf } from './support/pad';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const resultFor = (page: Page, word: string) =>
   page.getByTestId('search-results').getByRole('link').filter({ hasText: word }).first();
 

@@ -14,7 +14,7 @@ const ROUNDS: Rounds = [
 
 /**
  * The common glyphs whose first strokes look like the drawing, each cut down to those strokes. A beginning is placed
- * on a few axes only, and for the rest it is taken to be as near as `like`.
+ * on a few axes only, so the rest of its distances are estimated from those of the whole glyph `like`.
  */
 export function beginningsLike(sketch: Sketch, { templates, usage }: HandwritingModel, like: Suspect): Suspect[] {
   const count = sketch.strokes.length;
@@ -37,11 +37,8 @@ export function beginningsLike(sketch: Sketch, { templates, usage }: Handwriting
     const { lines, aspect } = normalised(asWritten);
     const strokes = lines.map((line) => shapeOf(line.flat()));
     const inkDistance = distanceTo(sketch.places.ink, places, at, 0, BEGINNING_AXES) + otherAxes;
-    return {
-      row,
-      strokes,
-      prior: usage.rarities[row] + UNFINISHED_COST,
-      likeness: { ...like.likeness, inkDistance, aspectError: sketch.aspect - aspect },
-    };
+    const pathDistance = (like.likeness.pathDistance * inkDistance) / like.likeness.inkDistance;
+    const likeness = { inkDistance, pathDistance, aspectError: sketch.aspect - aspect };
+    return { row, strokes, likeness, prior: usage.rarities[row] + UNFINISHED_COST };
   });
 }

@@ -17,6 +17,11 @@ interface Playback {
 
 type PlaybackEvent = 'replay' | 'next' | 'previous' | 'stroke-ended' | 'finish';
 
+const within = (total: number, playback: Playback): Playback => ({
+  ...playback,
+  shown: Math.min(total, playback.shown),
+});
+
 function advance({ shown, brush, run }: Playback, event: PlaybackEvent, total: number): Playback {
   switch (event) {
     case 'replay':
@@ -34,19 +39,23 @@ function advance({ shown, brush, run }: Playback, event: PlaybackEvent, total: n
   }
 }
 
-/** Plays a glyph's strokes once when it appears, unless the learner has asked for less motion. */
+const PLAYING: Playback = { shown: 1, brush: 'to-the-end', run: 0 };
+/** The strokes may not have loaded yet, so this is however many there are. */
+const WHOLE: Playback = { shown: Infinity, brush: 'lifted', run: 0 };
+
+/** Plays a glyph's strokes once when they have loaded, unless the learner has asked for less motion. */
 export function useStrokePlayback(strokes: readonly Stroke[]) {
   const total = strokes.length;
-  const start: Playback = useReducedMotion()
-    ? { shown: total, brush: 'lifted', run: 0 }
-    : { shown: 1, brush: 'to-the-end', run: 0 };
-  const [playback, send] = useReducer((state: Playback, event: PlaybackEvent) => advance(state, event, total), start);
+  const [playback, send] = useReducer(
+    (state: Playback, event: PlaybackEvent) => (total > 0 ? advance(within(total, state), event, total) : state),
+    useReducedMotion() ? WHOLE : PLAYING,
+  );
 
   useEffect(() => {
-    if (playback.brush === 'lifted') return undefined;
+    if (playback.brush === 'lifted' || strokes.length === 0) return undefined;
     const timer = setTimeout(() => send('stroke-ended'), brushMs(strokes[playback.shown - 1]) + PAUSE_MS);
     return () => clearTimeout(timer);
   }, [playback, strokes]);
 
-  return { ...playback, send };
+  return { ...within(total, playback), send };
 }

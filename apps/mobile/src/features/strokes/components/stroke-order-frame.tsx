@@ -44,5 +44,5 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.tile,
   },
   beside: { flexGrow: 1, flexShrink: 1, flexBasis: 2 * space.page, gap: space.xs },
-  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, columnGap: space.xs },
 }));

@@ -1,4 +1,4 @@
-import { GLYPH_SIDE, type GlyphStrokes } from '@mandarin/content/strokes';
+import { GLYPH_SIDE, type Stroke } from '@mandarin/content/strokes';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
@@ -13,6 +13,7 @@ import { GlyphDrawing } from './glyph-drawing';
 import { GRID_SIDE, StrokeOrderFrame } from './stroke-order-frame';
 
 const FAINT_OPACITY = 0.2;
+const NO_STROKES: readonly Stroke[] = [];
 const CONTROLS = [
   { event: 'previous', icon: 'chevron-left' },
   { event: 'replay', icon: 'replay' },
@@ -30,10 +31,11 @@ interface StrokeOrderProps {
   actions?: ReactNode;
 }
 
-function StrokePlayer({ drawing, colors, lit, children, actions }: StrokeOrderProps & { drawing: GlyphStrokes }) {
+function StrokePlayer({ glyph, colors, lit, children, actions }: StrokeOrderProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { glyph, strokes, drawnAs } = drawing;
+  const { data } = useGlyphStrokes(glyph);
+  const strokes = data?.strokes ?? NO_STROKES;
   const { shown, brush, run, send } = useStrokePlayback(strokes);
   const total = strokes.length;
   const dry = brush === 'lifted' ? shown : shown - 1;
@@ -42,69 +44,56 @@ function StrokePlayer({ drawing, colors, lit, children, actions }: StrokeOrderPr
 
   const litKey = lit?.join();
   useEffect(() => {
-    if (litKey) send('finish');
-  }, [litKey, send]);
+    if (litKey && total > 0) send('finish');
+  }, [litKey, send, total]);
 
+  const progress = dry === total ? t('strokes.count', { count: total }) : t('strokes.position', { shown, total });
   const beside = (
     <>
       {children}
-      <AppText variant="small" color="softText" aria-live={brush === 'to-the-end' ? 'off' : 'polite'}>
-        {dry === total ? t('strokes.count', { count: total }) : t('strokes.position', { shown, total })}
-      </AppText>
-      {drawnAs && (
+      {data !== undefined && (
+        <AppText variant="small" color="softText" aria-live={brush === 'to-the-end' ? 'off' : 'polite'}>
+          {data ? progress : t('strokes.none')}
+        </AppText>
+      )}
+      {data?.drawnAs && (
         <AppText variant="caption" color="softText">
-          {t('strokes.variant', { form: drawnAs })}
+          {t('strokes.variant', { form: data.drawnAs })}
         </AppText>
       )}
     </>
   );
   const controls = (
     <>
-      {CONTROLS.map(({ event, icon }) => (
-        <RaisedButton
-          key={event}
-          kind="plain"
-          iconOnly
-          icon={icon}
-          label={t(`strokes.${event}`)}
-          onPress={() => send(event)}
-        />
-      ))}
+      {data !== null &&
+        CONTROLS.map(({ event, icon }) => (
+          <RaisedButton
+            key={event}
+            kind="plain"
+            iconOnly
+            icon={icon}
+            label={t(`strokes.${event}`)}
+            onPress={() => send(event)}
+          />
+        ))}
       {actions}
     </>
   );
   return (
     <StrokeOrderFrame label={t('strokes.diagram', { glyph })} beside={beside} controls={controls}>
-      <Svg width={GRID_SIDE} height={GRID_SIDE} viewBox={`0 0 ${GLYPH_SIDE} ${GLYPH_SIDE}`}>
-        {strokes.map(({ outline }, index) => (
-          <Path key={index} d={outline} fill={colorOf(index)} fillOpacity={isInked(index) ? 1 : FAINT_OPACITY} />
-        ))}
-        {dry < shown && <BrushedStroke key={`${run} ${dry}`} stroke={strokes[dry]} color={colorOf(dry)} />}
-      </Svg>
+      {data ? (
+        <Svg width={GRID_SIDE} height={GRID_SIDE} viewBox={`0 0 ${GLYPH_SIDE} ${GLYPH_SIDE}`}>
+          {strokes.map(({ outline }, index) => (
+            <Path key={index} d={outline} fill={colorOf(index)} fillOpacity={isInked(index) ? 1 : FAINT_OPACITY} />
+          ))}
+          {dry < shown && <BrushedStroke key={`${run} ${dry}`} stroke={strokes[dry]} color={colorOf(dry)} />}
+        </Svg>
+      ) : (
+        <GlyphDrawing glyph={glyph} size={GRID_SIDE} />
+      )}
     </StrokeOrderFrame>
   );
 }
 
 /** A glyph on a practice grid, written stroke by stroke, with controls to replay it and to step through it. */
-export function StrokeOrder(props: StrokeOrderProps) {
-  const { t } = useTranslation();
-  const { glyph, children, actions } = props;
-  const { data } = useGlyphStrokes(glyph);
-  if (data) return <StrokePlayer key={glyph} {...props} drawing={data} />;
-
-  const beside = (
-    <>
-      {children}
-      {data === null && (
-        <AppText variant="small" color="softText">
-          {t('strokes.none')}
-        </AppText>
-      )}
-    </>
-  );
-  return (
-    <StrokeOrderFrame label={glyph} beside={beside} controls={actions}>
-      <GlyphDrawing glyph={glyph} size={GRID_SIDE} />
-    </StrokeOrderFrame>
-  );
-}
+export const StrokeOrder = (props: StrokeOrderProps) => <StrokePlayer key={props.glyph} {...props} />;
