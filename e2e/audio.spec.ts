@@ -3,6 +3,7 @@ import { readPassage } from '@mandarin/content/passages';
 import { bundledStyle, loadVoice, planSpeech } from '@mandarin/content/speech';
 import type { Page } from '@playwright/test';
 import { nextHighlights, secondsPlayed, soundsPlaying, watchSounds } from './support/audio';
+import { button, openTab } from './support/controls';
 import { onboard, seedLearner, storedRecords, subscription } from './support/learner';
 import { installAndGoOffline } from './support/offline';
 import { expect, test } from './support/test';
@@ -14,7 +15,6 @@ const pack = await openBuiltPack();
 const style = bundledStyle(pack.manifest);
 const NO_VOICE = 'This content pack has no voice: it needs a voice corpus or Debian’s gcin-voice';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const spoken = (page: Page) => page.getByTestId('spoken');
 const hears = (page: Page) => expect.poll(() => secondsPlayed(page)).toBeGreaterThan(0.2);
 
@@ -27,7 +27,7 @@ test.describe('offline', () => {
     test.skip(!style, NO_VOICE);
     await installAndGoOffline(page);
     await onboard(page);
-    await page.getByRole('tab', { name: 'Characters' }).click();
+    await openTab(page, 'Characters');
     await button(page, /^HSK 1.*learned/)
       .last()
       .click();

@@ -1,6 +1,7 @@
 import { exportHeader } from '@mandarin/study/backup';
 import { DAY_MS } from '@mandarin/study/days';
 import type { Page } from '@playwright/test';
+import { button } from './support/controls';
 import { reviewedCard, seedLearner, storedRecords, subscription } from './support/learner';
 import { installAndGoOffline } from './support/offline';
 import { gradeButton, reveal } from './support/review';
@@ -9,7 +10,6 @@ import { expect, test } from './support/test';
 
 const TIER_4_PASSAGE = '/passage/written-4-tofu';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const paywall = (page: Page) => page.getByRole('heading', { name: 'Unlock everything' });
 const planRow = (page: Page) => button(page, /^Subscription/);
 const passageDownload = (page: Page) => page.getByText('Tier 4 passages');
