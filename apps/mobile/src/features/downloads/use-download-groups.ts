@@ -1,4 +1,5 @@
 import { TIERS, tierPart } from '@mandarin/content/passages';
+import { sentencesPart } from '@mandarin/content/sentences';
 import { VOICE_STYLES, voicePart } from '@mandarin/content/speech';
 import type { Lockable } from '@mandarin/study/entitlement';
 import { LEVELS } from '@mandarin/study/records';
@@ -20,7 +21,7 @@ export function useDownloadGroups(): { title: string; items: Downloadable[] }[] 
     items: items.filter(({ part }) => parts[part]?.bundled === false),
   });
   const sentences = LEVELS.map((level) => ({
-    part: `sentences-${level}`,
+    part: sentencesPart(level),
     title: t('common.level', { level }),
     content: { level },
   }));
