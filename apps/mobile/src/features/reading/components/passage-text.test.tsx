@@ -3,7 +3,12 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ScriptContext } from '@/hooks/use-script';
 import { PassageText } from './passage-text';
 
-const token = (simplified: string, traditional = simplified) => ({ simplified, traditional, pinyin: null, entryId: null });
+const token = (simplified: string, traditional = simplified) => ({
+  simplified,
+  traditional,
+  pinyin: null,
+  entryId: null,
+});
 const TITLE = { simplified: '钱', traditional: '錢' };
 const PASSAGE: Passage = {
   id: 'money',
