@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
+import { button } from './support/controls';
 import { seedLearner, storedRecords } from './support/learner';
 import { expect, test } from './support/test';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 async function submitName(page: Page, name: string) {
   await page.getByLabel('Pack name').fill(name);

@@ -1,6 +1,7 @@
 import { addToPack } from '@mandarin/study/packs';
 import { EMPTY_SNAPSHOT, READING_PACK_ID, type Card } from '@mandarin/study/records';
 import type { Page } from '@playwright/test';
+import { button } from './support/controls';
 import { failWrites, reviewedCard, seedLearner, storedRecords } from './support/learner';
 import { drag, gradeButton, reveal, reviewCard, swipe } from './support/review';
 import { expect, test } from './support/test';
@@ -8,7 +9,6 @@ import { expect, test } from './support/test';
 const HOUR_MS = 3_600_000;
 const DUE_ONLY = (count: number) => `/review/session?limit=${count}`;
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const summary = (page: Page) => page.getByRole('heading', { name: 'Session summary' });
 const inOrder = (...cards: Card[]) => cards.map((card, index) => ({ ...card, dueAt: 1000 + index }));
 const grades = async (page: Page) =>

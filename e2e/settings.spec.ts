@@ -3,17 +3,17 @@ import { addToPack } from '@mandarin/study/packs';
 import { EMPTY_SNAPSHOT, READING_PACK_ID, recordKey } from '@mandarin/study/records';
 import { gradeCard } from '@mandarin/study/review';
 import type { Page } from '@playwright/test';
+import { button } from './support/controls';
 import { failWrites, reviewedCard, seedLearner, storedRecords } from './support/learner';
 import { expect, test } from './support/test';
 
 test.use({ timezoneId: 'America/New_York' });
 
-const button = (page: Page, name: string) => page.getByRole('button', { name });
 const profile = async (page: Page) => (await storedRecords(page, 'profile'))[0];
 const allRecords = async (page: Page) =>
   new Map((await storedRecords(page)).map((record) => [recordKey(record), record]));
 
-async function importFile(page: Page, row: string, text: string) {
+async function importFile(page: Page, row: RegExp, text: string) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, row).click()]);
   await chooser.setFiles({ name: 'progress.json', mimeType: 'application/json', buffer: Buffer.from(text) });
 }
@@ -24,7 +24,7 @@ test('export, reset and import gives back the same records, and a wrong file cha
     ...addToPack(EMPTY_SNAPSHOT, READING_PACK_ID, [{ characterId: '面', form: '麵' }], Date.now()),
   ];
   await seedLearner(page, { at: '/settings', profile: { dailyGoal: 35 }, records });
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export to a file').click()]);
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, /^Export to a file/).click()]);
   expect(download.suggestedFilename()).toMatch(/^mandarin-reading-study-\d{4}-\d\d-\d\d\.json$/);
   const exported = await readFile(await download.path(), 'utf8');
   const before = await allRecords(page);
@@ -34,19 +34,19 @@ test('export, reset and import gives back the same records, and a wrong file cha
     [exported.replace('"version":1', '"version":2'), 'This file comes from a newer version of the app'],
     [exported.replace('"dailyGoal":35', '"dailyGoal":5'), /^Record \d of this file is damaged/],
   ] as const) {
-    await importFile(page, 'Import a file', text);
+    await importFile(page, /^Import a file/, text);
     await expect(page.getByRole('alert')).toContainText(message);
   }
   expect(await allRecords(page)).toEqual(before);
 
-  await button(page, 'Reset the app').click();
+  await button(page, /^Reset the app/).click();
   await button(page, 'Delete everything').click();
   await expect(page.getByRole('heading', { name: 'Welcome' })).toBeVisible();
   expect(await storedRecords(page)).toEqual([]);
 
   await importFile(
     page,
-    'Restore from a file',
+    /^Restore from a file/,
     `\ufeff${JSON.stringify(JSON.parse(exported), null, 1).replaceAll('\n', '\r\n')}`,
   );
   await expect(page.getByText('1 / 35')).toBeVisible();

@@ -20,7 +20,7 @@ export async function reveal(page: Page): Promise<void> {
 export async function drag(page: Page, grade: GradeName, pixels = SWIPE_PIXELS): Promise<void> {
   const box = await reviewCard(page).boundingBox();
   expect(box).not.toBeNull();
-  const [x, y] = [box!.x + box!.width / 2, box!.y + box!.height - 30];
+  const [x, y] = [box!.x + box!.width / 2, box!.y + SWIPE_PIXELS];
   await page.mouse.move(x, y);
   await page.mouse.down();
   await page.mouse.move(x + WAYS[grade][0] * pixels, y + WAYS[grade][1] * pixels, { steps: 10 });

@@ -1,10 +1,11 @@
-import { lookUpGlyph, readingsIn, type GlyphInfo, type GlyphReading } from '../characters';
+import type { GlyphInfo, GlyphReading } from '../characters';
 import type { Entry } from '../dictionary';
 import type { ContentPack } from '../pack';
 import type { Script } from '../text';
 import { BLANK, blankGlyphs, safeSenses, type Answer } from './conceal';
 import { rivalsOf } from './rivals';
 import { briefMeaning, glossesOf } from './senses';
+import { studiedForm } from './studied-form';
 import type { Cue, Flashcard, FlashcardRequest, Prompt } from './types';
 import { tellingWord, wordsUsing } from './words';
 
@@ -14,7 +15,7 @@ const SENSES_OF_A_WORD = 1;
 
 interface Subject {
   info: GlyphInfo;
-  reading: GlyphReading;
+  reading: Pick<GlyphReading, 'pinyin' | 'meanings'>;
   words: readonly Entry[];
   script: Script;
 }
@@ -46,23 +47,19 @@ async function promptFor(
 }
 
 /** A character that the content pack lacks still gets a card, so that it can be cleared when it is due. */
-export async function flashcardFor(
-  pack: ContentPack,
-  { characterId, form, shows }: FlashcardRequest,
-  script: Script,
-): Promise<Flashcard> {
-  const character = await lookUpGlyph(pack, characterId);
-  const source = form ?? character?.[script] ?? characterId;
-  const glyph = script === 'traditional' ? source : characterId;
-  const info = (source === characterId ? null : await lookUpGlyph(pack, source)) ?? character;
+export async function flashcardFor(pack: ContentPack, request: FlashcardRequest, script: Script): Promise<Flashcard> {
+  const { glyph, source, sourceScript, info } = await studiedForm(pack, request, script);
   if (!info) return { prompt: { shows: 'glyph' }, glyph, readings: [], example: null };
 
-  const sourceScript = form === null ? script : 'traditional';
-  const readings = readingsIn(info, sourceScript)
-    .filter(({ meanings }, index) => index === 0 || !MARGINAL_SENSE.test(meanings[0]))
-    .slice(0, MOST_READINGS);
-  const words = await wordsUsing(pack, source, sourceScript, readings[0].pinyin);
-  const { prompt, word } = await promptFor(pack, shows, { info, reading: readings[0], words, script });
+  const [{ pinyin }, ...others] = info.readings;
+  // A character's own short meaning teaches better than the first senses of its dictionary entry.
+  const reading = { pinyin, meanings: info.meaning.split('; ') };
+  const readings = [reading, ...others.filter(({ meanings }) => !MARGINAL_SENSE.test(meanings[0]))].slice(
+    0,
+    MOST_READINGS,
+  );
+  const words = await wordsUsing(pack, source, sourceScript, pinyin);
+  const { prompt, word } = await promptFor(pack, request.shows, { info, reading, words, script });
   const example = word ?? words.at(0);
   return {
     prompt,

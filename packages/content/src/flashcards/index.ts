@@ -1,2 +1,3 @@
 export * from './flashcard';
+export * from './studied-form';
 export type * from './types';

@@ -1,5 +1,6 @@
-import { lookUpGlyph, taughtCharacters } from '@mandarin/content/characters';
-import { levelPackId, ownPacks, savedByPack } from '@mandarin/study/packs';
+import { taughtCharacters } from '@mandarin/content/characters';
+import { studiedForm } from '@mandarin/content/flashcards';
+import { levelPackId, ownPacks, savedByPack, type SavedCharacter } from '@mandarin/study/packs';
 import { LEVELS, READING_PACK_ID } from '@mandarin/study/records';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,10 +38,7 @@ export function useLevelPacks() {
   });
 }
 
-/** How a pack lists a character: in the form that was saved, or else in the learner's script. */
-export function useListedCharacter(characterId: string, form: string | null) {
+export function useStudiedForm(character: SavedCharacter) {
   const script = useScript();
-  return useContentQuery(['listed-character', characterId, form, script], async (content) =>
-    lookUpGlyph(content, form ?? (await lookUpGlyph(content, characterId))?.[script] ?? characterId),
-  );
+  return useContentQuery(['studied-form', character, script], (content) => studiedForm(content, character, script));
 }

@@ -8,7 +8,7 @@ import { countDue, dueTimes, savedForm, studyDay } from '@mandarin/study/review'
 import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useLocks } from '@/features/billing/use-locks';
-import { useCards, useProfile, useToday } from '@/features/study/queries';
+import { useCards, useProfile, useScreenSnapshot, useToday } from '@/features/study/queries';
 import { getStudyStore, useSnapshot } from '@/features/study/store';
 import { useClock } from '@/hooks/use-clock';
 import { useContentPack } from '@/hooks/use-content';
@@ -39,7 +39,7 @@ export function useStudyDay() {
   const content = useContentPack();
   const profile = useProfile();
   const { openLevels } = useLocks();
-  const snapshot = useSnapshot();
+  const snapshot = useScreenSnapshot((whole) => whole);
   const today = useToday();
   // Between two due times the same cards are due, so this stands for the present and changes far less often.
   const { latestDueAt } = useDue();

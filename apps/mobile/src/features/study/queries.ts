@@ -1,7 +1,8 @@
 import { dayOf, streakOn, type Day } from '@mandarin/study/days';
 import { NO_ENTITLEMENT, type Entitlement } from '@mandarin/study/entitlement';
-import type { Profile, ReadingLog } from '@mandarin/study/records';
+import type { Profile, ReadingLog, Snapshot } from '@mandarin/study/records';
 import { learnedIds } from '@mandarin/study/review';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useMemo } from 'react';
 import { useClock } from '@/hooks/use-clock';
 import { useSnapshot } from './store';
@@ -17,7 +18,14 @@ export function useProfile(): Profile {
 /** As stored: `statusAt` says what it amounts to now. It is there before onboarding too. */
 export const useEntitlement = (): Entitlement => useSnapshot(({ entitlement }) => entitlement ?? NO_ENTITLEMENT);
 
-export const useCards = () => useSnapshot(({ cards }) => cards);
+/** Holds still while its screen is covered, so that a grade doesn't make Home count thousands of cards again. */
+export function useScreenSnapshot<Selected>(select: (snapshot: Snapshot) => Selected): Selected {
+  const isFocused = useIsFocused();
+  const held = useMemo(() => (isFocused ? null : useSnapshot.getState()), [isFocused]);
+  return useSnapshot((latest) => select(held ?? latest));
+}
+
+export const useCards = () => useScreenSnapshot(({ cards }) => cards);
 
 /** The simplified glyphs of the characters that count as learned. */
 export function useLearnedIds(): ReadonlySet<string> {

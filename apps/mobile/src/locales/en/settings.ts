@@ -33,7 +33,7 @@ export const settings = {
     importFailed: 'The import did not finish. Check that the device has free space, and import the file again.',
     refused: {
       tooLarge: 'This file is over {{max}} MB, which is too large to import. Nothing was changed.',
-      wrongFile: 'This is not an export from this app, or it is cut short. Nothing was changed.',
+      wrongFile: 'This is not an export from this app, or it has been edited or cut short. Nothing was changed.',
       newerFormat: 'This file comes from a newer version of the app. Update the app first. Nothing was changed.',
       damaged: 'Record {{record}} of this file is damaged. Nothing was changed.',
     },

@@ -1,4 +1,3 @@
-import { inScript } from '@mandarin/content/characters';
 import type { SavedCharacter } from '@mandarin/study/packs';
 import { cardId } from '@mandarin/study/records';
 import { router } from 'expo-router';
@@ -12,10 +11,9 @@ import { PinyinText } from '@/components/pinyin-text';
 import { Tappable } from '@/components/tappable';
 import { StageBadge } from '@/features/study/components/stage-badge';
 import { useSnapshot } from '@/features/study/store';
-import { useScript } from '@/hooks/use-script';
 import { routes } from '@/lib/routes';
 import { space, textSize } from '@/theme';
-import { useListedCharacter } from '../queries';
+import { useStudiedForm } from '../queries';
 
 interface PackCharacterRowProps {
   characterId: string;
@@ -25,20 +23,16 @@ interface PackCharacterRowProps {
 
 export const PackCharacterRow = memo(function PackCharacterRow({ characterId, onRemove }: PackCharacterRowProps) {
   const { t } = useTranslation();
-  const script = useScript();
   const card = useSnapshot(({ cards }) => cards.get(cardId(characterId, 'recognise')));
   const form = card?.form ?? null;
-  const { data: info } = useListedCharacter(characterId, form);
-  const source = form ?? info?.glyph ?? characterId;
-  const glyph = script === 'traditional' ? source : characterId;
-  const used = info && inScript(info, form === null ? script : 'traditional');
+  const { glyph = characterId, source = characterId, info } = useStudiedForm({ characterId, form }).data ?? {};
   return (
     <View style={styles.row}>
       <Tappable style={[styles.row, styles.link]} onPress={() => router.push(routes.character(source))}>
         <HanText size={textSize.display}>{glyph}</HanText>
         <View style={styles.words}>
           <View style={styles.reading}>
-            {used && <PinyinText pinyin={used.readings[0].pinyin} />}
+            {info && <PinyinText pinyin={info.readings[0].pinyin} />}
             {source !== glyph && (
               <HanText script="traditional" size={textSize.body} color="softText">
                 {source}
@@ -46,7 +40,7 @@ export const PackCharacterRow = memo(function PackCharacterRow({ characterId, on
             )}
           </View>
           <AppText variant="small" color="softText" numberOfLines={1}>
-            {used?.meaning}
+            {info?.meaning}
           </AppText>
         </View>
         {card && !card.deleted && <StageBadge stage={card.stage} />}

@@ -2,7 +2,7 @@ import type { Cue, Flashcard } from '@mandarin/content/flashcards';
 import type { Card } from '@mandarin/study/records';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
 import { PinyinText } from '@/components/pinyin-text';
@@ -10,7 +10,9 @@ import { PlayButton } from '@/features/audio/components/play-button';
 import { useSpeechPlan } from '@/features/audio/queries';
 import { corner, space, textSize, themedStyles } from '@/theme';
 
-const GLYPH_SIZE = { front: 144, back: 96 };
+const GLYPH_SIZE = { front: 144, back: 96, backInShortWindow: 56 };
+// A card that scrolls can't be swiped up, so in a short window the back gives up size, and then its example.
+const WINDOW_HEIGHT_FOR = { largeGlyph: 780, example: 640 };
 
 interface FaceProps {
   card: Card;
@@ -69,10 +71,14 @@ function SoundPrompt({ characterId, pinyin }: { characterId: string; pinyin: str
 export function CardBack({ card, flashcard: { glyph, readings, example } }: FaceProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const [main, ...others] = readings;
   return (
     <>
-      <HanText size={GLYPH_SIZE.back} allowFontScaling={false}>
+      <HanText
+        size={height < WINDOW_HEIGHT_FOR.largeGlyph ? GLYPH_SIZE.backInShortWindow : GLYPH_SIZE.back}
+        allowFontScaling={false}
+      >
         {glyph}
       </HanText>
       {readings.length === 0 ? (
@@ -98,7 +104,7 @@ export function CardBack({ card, flashcard: { glyph, readings, example } }: Face
           <PinyinText pinyin={pinyin} size={textSize.small} /> {meaning}
         </AppText>
       ))}
-      {example && <WordNote {...example} />}
+      {example && height >= WINDOW_HEIGHT_FOR.example && <WordNote {...example} />}
     </>
   );
 }

@@ -40,7 +40,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.md,
-    padding: space.xl,
+    padding: space.lg,
     borderRadius: corner.sheet,
   },
 }));

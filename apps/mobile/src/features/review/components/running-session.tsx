@@ -1,9 +1,9 @@
 import type { Grade } from '@mandarin/study/records';
 import type { Session } from '@mandarin/study/review';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { ExerciseBar } from '@/components/exercise-bar';
 import { Screen } from '@/components/screen';
 import { useContentPack } from '@/hooks/use-content';
@@ -34,6 +34,8 @@ export function RunningSession({ session, reveal, grade }: RunningSessionProps) 
   const isPreviousLeaving = useLagging(position, LEAVING_MS) !== position;
   const [heights, setHeights] = useState({ window: 0, content: 0 });
   const overflows = heights.content > heights.window + 1;
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [position]);
   useReviewKeys(reveal, grade);
   useReadAhead(session);
 
@@ -46,6 +48,7 @@ export function RunningSession({ session, reveal, grade }: RunningSessionProps) 
       }
       footer={<SessionFooter session={session} onReveal={reveal} onGrade={grade} />}
       scrollProps={{
+        ref: scroller,
         scrollEnabled: overflows,
         onLayout: ({ nativeEvent: { layout } }) => setHeights((known) => ({ ...known, window: layout.height })),
         onContentSizeChange: (_width, content) => setHeights((known) => ({ ...known, content })),

@@ -1,7 +1,7 @@
 import { GRADES, type Grade } from '@mandarin/study/records';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -67,7 +67,8 @@ export function SwipeCard({ revealed, leavesAs, sidewaysOnly, onReveal, onGrade,
         scheduleOnRN(lightTap);
         scheduleOnRN(onGrade, grade);
       });
-    return sidewaysOnly ? gesture.activeOffsetX([-SIDEWAYS_SLOP, SIDEWAYS_SLOP]) : gesture;
+    // A browser takes the scrolling touches itself, through `touchAction`, and leaves a mouse free to drag up.
+    return sidewaysOnly && Platform.OS !== 'web' ? gesture.activeOffsetX([-SIDEWAYS_SLOP, SIDEWAYS_SLOP]) : gesture;
   }, [leavesAs, revealed, sidewaysOnly, onGrade, onReveal, x, y]);
 
   const following = useAnimatedStyle(() => ({
