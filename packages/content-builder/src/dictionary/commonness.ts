@@ -1,7 +1,6 @@
 import type { GlyphInfo } from '@mandarin/content/characters';
 import type { Entry } from '@mandarin/content/dictionary';
 import type { Glyphs } from '../lexicon/glyphs-step';
-import { ADVANCED_BAND } from '../lexicon/hsk';
 
 /** By HSK level, 0 for none: a learner looks up 你好 more often than its share of written text suggests. */
 const LEVEL_WEIGHT = [1, 8, 6, 4.5, 3.5, 2.8, 2.3, 2];
@@ -31,8 +30,7 @@ export const inRankOrder = (entries: readonly Entry[], glyphs: Glyphs): Entry[] 
     .sort((a, b) => b.commonness - a.commonness)
     .map(({ entry }) => entry);
 
-/** A taught character that is no HSK word by itself shows the level at which it is taught. */
-export function withCharacterLevel(entry: Entry, glyphs: Glyphs): Entry {
-  const level = entry.hskLevel === null && leadingGlyph(entry, glyphs)?.level;
-  return level ? { ...entry, hskLevel: Math.min(level, ADVANCED_BAND) } : entry;
-}
+export const withCharacterLevel = (entry: Entry, glyphs: Glyphs): Entry => ({
+  ...entry,
+  characterLevel: leadingGlyph(entry, glyphs)?.level ?? undefined,
+});

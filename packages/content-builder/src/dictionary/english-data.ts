@@ -81,6 +81,12 @@ const DERIVATIONS: readonly [string, string, number][] = [
   ['ion', 'ive', 6],
   ['ion', 'ious', 5],
   ['', 'ty', 5],
+  ['', 'ish', 4],
+  ['e', 'ion', 5],
+  ['', 'ence', 5],
+  ['', 'ure', 4],
+  ['ize', '', 5],
+  ['end', 'ent', 3],
   ['', 'y', 6],
 ];
 const LONGEST_COMPARED = 6;

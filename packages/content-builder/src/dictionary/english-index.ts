@@ -1,4 +1,4 @@
-import { packRanks, type Entry } from '@mandarin/content/dictionary';
+import { isEveryday, packRanks, type Entry } from '@mandarin/content/dictionary';
 import { skeletonOf, type Marker } from '@mandarin/content/search';
 import { groupBy, uniqueBy } from '../collections';
 import type { EnglishData } from './english-data';
@@ -71,8 +71,9 @@ function matchesByTerm(ranked: readonly Entry[], sources: EnglishSources) {
 function withBorrowed(term: string, own: Match[], byTerm: ReadonlyMap<string, Match[]>, english: EnglishData) {
   const bases = term.includes(' ') ? [] : english.basesOf(term);
   if (!bases.length) return own;
-  // "left" and "drunk" are words in their own right, so their own best translation stays first.
-  const keepsLead = own[0].isWhole && !english.isMereInflection(term);
+  // "left" and "goods" are words in their own right, so an everyday translation of their own stays first.
+  const keepsLead =
+    own[0].isWhole && isEveryday(own[0].rank) && (term.endsWith('s') || !english.isMereInflection(term));
   const ceiling = keepsLead ? own[0].score - BORROWED.belowOwn : Infinity;
   const borrowed = bases.flatMap((base) =>
     translationsAmong(byTerm.get(base))

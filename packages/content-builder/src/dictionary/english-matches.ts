@@ -27,7 +27,9 @@ function termsIn({ words, paraphrases, asides }: Gloss, closeness: Closeness, en
       return words.length === 1 && words[0].endsWith('s') ? english.basesOf(words[0]) : [];
     case 'derived':
       // Chinese doesn't change a word's form for its class, so 傲慢, "arrogant", is also "arrogance".
-      return words.length === 1 ? english.relativesOf(words[0]) : [];
+      if (words.length === 1) return [words[0], ...english.basesOf(words[0])].flatMap(english.relativesOf);
+      // "neat and tidy" is each of them.
+      return words.length === 3 && /^(?:and|or)$/.test(words[1]) ? [words[0], words[2]] : [];
     default:
       return (closeness === 'mention' ? words : asides)
         .filter((word) => !FILLER_WORDS.has(word))

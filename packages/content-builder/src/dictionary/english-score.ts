@@ -18,18 +18,25 @@ export interface Candidate {
 
 /** Beyond this, more uses come from grammar and not from the meaning that is asked for. */
 const FREQUENCY_CEILING = 300_000;
-/** A mention counts as a whole sense when translators use it this often: "Chinese" for 中文, "Chinese language". */
-const USUAL_RENDERING = { leastCount: 1.5, leastShare: 0.35 };
+/** A mention counts as a whole sense when translators use it this often. */
+const USUAL_RENDERING = { leastCount: 2, leastShare: 0.35 };
 
 const renderedCount = ({ renderings, term }: Candidate) => renderings?.byTerm.get(term) ?? 0;
 const secondOpinion = ({ meanings, term }: Candidate) => meanings.second?.get(term);
 const lengthOf = ({ entry }: Candidate) => [...entry.simplified].length;
 const placeOf = ({ gloss }: Occurrence) => 1 + gloss.senseIndex + gloss.index / 2;
 
-export function isTranslation(candidate: Candidate): boolean {
-  const needed = Math.max(USUAL_RENDERING.leastCount, USUAL_RENDERING.leastShare * (candidate.renderings?.uses ?? 0));
-  return isWholeSense(candidate.occurrence) || renderedCount(candidate) >= needed;
+/** True of "Chinese" for 中文, but not of "driving" for 驾校, which is only ever part of "driving school". */
+function isUsualRendering(candidate: Candidate): boolean {
+  const { renderings, term } = candidate;
+  if (!renderings || renderedCount(candidate) < USUAL_RENDERING.leastCount) return false;
+  const inPhrases = [...renderings.byTerm].filter(([other]) => other !== term && ` ${other} `.includes(` ${term} `));
+  const alone = renderedCount(candidate) - Math.max(0, ...inPhrases.map(([, count]) => count));
+  return alone >= Math.max(USUAL_RENDERING.leastCount, USUAL_RENDERING.leastShare * renderings.uses);
 }
+
+export const isTranslation = (candidate: Candidate): boolean =>
+  isWholeSense(candidate.occurrence) || isUsualRendering(candidate);
 
 type Signal = [weight: number, measure: (candidate: Candidate) => number | boolean];
 
@@ -72,7 +79,10 @@ export const SIGNALS: Record<string, Signal> = {
       return second ? 1 / placeOf(second) : 0;
     },
   ],
-  adopted: [-1, ({ meanings, term }) => !isWholeSense(meanings.own.get(term))],
+  adopted: [
+    -1,
+    (candidate) => !isWholeSense(candidate.meanings.own.get(candidate.term)) && !isUsualRendering(candidate),
+  ],
 
   // Translated sentences
   rendered: [2, (candidate) => Math.log10(1 + renderedCount(candidate))],

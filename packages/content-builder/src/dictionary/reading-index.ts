@@ -1,7 +1,9 @@
 import { packRanks, type Entry } from '@mandarin/content/dictionary';
 import { readingKey } from '@mandarin/content/search';
 import { uniqueBy } from '../collections';
+import { isSingleGlyph } from '../lexicon/draft';
 import type { Glyphs } from '../lexicon/glyphs-step';
+import { ADVANCED_BAND } from '../lexicon/hsk';
 import { ranksByKey } from './spelling-index';
 
 /** A way to type a word. Its handicap multiplies the word's rank, so that a dictionary reading wins a close call. */
@@ -60,7 +62,12 @@ function typingsOf(entry: Entry, glyphs: Glyphs): Typing[] {
     handicap,
   });
   const others = [entry.taiwanPinyin ?? [], entry.otherPinyin].flat();
-  const typings = [typing(entry.pinyin, HANDICAP.none), ...others.map((pinyin) => typing(pinyin, HANDICAP.heavy))];
+  // Dozens of characters share a syllable, and those that are HSK 1-6 words by themselves should lead.
+  const isMinorCharacter = isSingleGlyph(entry) && (entry.hskLevel ?? ADVANCED_BAND) === ADVANCED_BAND;
+  const typings = [
+    typing(entry.pinyin, isMinorCharacter ? HANDICAP.slight : HANDICAP.none),
+    ...others.map((pinyin) => typing(pinyin, HANDICAP.heavy)),
+  ];
   for (const [handicap, respell] of respellings(entry, glyphs)) {
     for (const known of [...typings]) {
       const syllables = known.syllables.map(respell);

@@ -33,7 +33,7 @@ const split = (text: string | undefined, separator: string) => (text ? text.spli
 
 export function toEntryRecord(entry: Entry, rank: number): EntryRecord {
   const references = [entry.measureWords, entry.variantOf, entry.seeAlso].map((words) => words.map(packReference));
-  const extras = [...references, [entry.taiwanPinyin], entry.otherPinyin];
+  const extras = [...references, [entry.taiwanPinyin], entry.otherPinyin, [entry.characterLevel]];
   return {
     rank,
     simplified: entry.simplified,
@@ -54,7 +54,7 @@ export function toEntryRecord(entry: Entry, rank: number): EntryRecord {
 export function fromEntryRecord(record: EntryRecord): Entry {
   const { simplified, pinyin } = record;
   const traditional = record.traditional ?? simplified;
-  const [measureWords, variantOf, seeAlso, taiwanPinyin, otherPinyin] = split(record.extras, LINE);
+  const [measureWords, variantOf, seeAlso, taiwanPinyin, otherPinyin, characterLevel] = split(record.extras, LINE);
   return {
     id: entryId({ simplified, traditional, pinyin }),
     simplified,
@@ -67,6 +67,7 @@ export function fromEntryRecord(record: EntryRecord): Entry {
     taiwanPinyin: taiwanPinyin || null,
     otherPinyin: split(otherPinyin, ITEM),
     hskLevel: record.level,
+    characterLevel: characterLevel ? Number(characterLevel) : undefined,
     frequency: record.frequency,
     wordClasses: record.classes,
     source: SOURCES[record.source],

@@ -20,6 +20,8 @@ export interface Entry extends Spelling {
   otherPinyin: string[];
   /** Of this reading: 1 to 6, or 7 for the band 7-9. */
   hskLevel: number | null;
+  /** In the dictionary part, on the main entry of a taught character: the level, 1 to 9, at which it is taught. */
+  characterLevel?: number;
   /** Estimated uses per billion words of this reading and traditional form; 0 when never seen. */
   frequency: number;
   /**

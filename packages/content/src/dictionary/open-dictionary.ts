@@ -1,9 +1,10 @@
-import { oncePerPack, type ContentDatabase, type SqlValue } from '../pack';
+import { oncePerPack, type ContentDatabase, type ContentPack, type SqlValue } from '../pack';
 import type { Entry } from './entry';
 import { fromEntryRecord, type EntryRecord } from './entry-record';
 import { DICTIONARY_PART, type WordLists } from './schema';
 
 export interface Dictionary {
+  pack: ContentPack;
   database: ContentDatabase;
   simplifiedGlyphs: ReadonlyMap<string, string>;
   usSpellings: ReadonlyMap<string, string>;
@@ -16,6 +17,7 @@ export const openDictionary = oncePerPack(async (pack): Promise<Dictionary> => {
   const list = <Name extends keyof WordLists>(name: Name): WordLists[Name] =>
     JSON.parse(rows.find((row) => row.name === name)?.json ?? '[]');
   return {
+    pack,
     database,
     simplifiedGlyphs: new Map(list('simplifiedGlyphs')),
     usSpellings: new Map(list('usSpellings')),

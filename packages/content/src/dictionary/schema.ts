@@ -3,6 +3,8 @@ export const DICTIONARY_PART = 'dictionary';
 /** The entries up to this rank are everyday words: about the HSK lists and as many more. */
 export const EVERYDAY_RANK = 16_000;
 
+export const isEveryday = (rank: number | undefined): boolean => rank !== undefined && rank <= EVERYDAY_RANK;
+
 /*
  * An entry's rank is its place among all entries, the commonest first, and is what every index holds. So "best first"
  * is an index's own order, and a query can stop after one page. Lists of ranks are packed as in ranks.ts.

@@ -72,20 +72,25 @@ async function bareLinks(
   };
 }
 
+async function structureOf(pack: ContentPack, glyph: string) {
+  const database = await pack.database('links');
+  const [row] = await database.all<{ facts: string }>('SELECT facts FROM structure WHERE code = ?', [
+    codeOfGlyph(glyph),
+  ]);
+  return row ? unpackStructure(JSON.parse(row.facts)) : null;
+}
+
 /** Null for text that is no known glyph or part. */
 export async function characterLinks(
   pack: ContentPack,
   glyph: string,
   preferredScript: Script,
 ): Promise<CharacterLinks | null> {
-  const [catalogue, database] = await Promise.all([linkCatalogue(pack), pack.database('links')]);
+  const [catalogue, structure] = await Promise.all([linkCatalogue(pack), structureOf(pack, glyph)]);
   const entry = catalogue.byGlyph.get(glyph);
-  if (!entry) return bareLinks(pack, catalogue, glyph, preferredScript);
+  if (!entry || !structure) return bareLinks(pack, catalogue, glyph, preferredScript);
 
-  const [{ facts }] = await database.all<{ facts: string }>('SELECT facts FROM structure WHERE code = ?', [
-    codeOfGlyph(glyph),
-  ]);
-  const { parts, radicalStrokes, origin, resemblances, containers, divergentForm } = unpackStructure(JSON.parse(facts));
+  const { parts, radicalStrokes, origin, resemblances, containers, divergentForm } = structure;
   const script = scriptFor(entry, preferredScript);
   const membersAt = (position: Position) =>
     [...(containers[position] ?? '')].flatMap((container) => {
@@ -110,4 +115,9 @@ export async function characterLinks(
       ({ members }) => members.length > 0,
     ),
   };
+}
+
+/** The glyphs, of either script, that are easily mistaken for this one. */
+export async function lookAlikeGlyphs(pack: ContentPack, glyph: string): Promise<string[]> {
+  return ((await structureOf(pack, glyph))?.resemblances ?? []).map((resemblance) => resemblance.glyph);
 }

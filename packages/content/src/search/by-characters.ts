@@ -9,6 +9,8 @@ const AS_WRITTEN = new Map<string, string>();
 export async function ranksSpelled(dictionary: Dictionary, text: string): Promise<number[]> {
   const written = spellingKey(text, AS_WRITTEN);
   const keyed = await entriesKeyedAs(dictionary, [written]);
+  // A few entries, such as %, are nothing but a sign, and every sign has the same empty key.
+  if (!written) return keyed.filter(({ entry }) => entry.simplified === text).map(({ rank }) => rank);
   const literal = keyed.filter(({ entry }) =>
     [entry.simplified, entry.traditional].some((spelling) => spellingKey(spelling, AS_WRITTEN) === written),
   );

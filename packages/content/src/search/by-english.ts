@@ -1,7 +1,7 @@
-import { commonRanks, entriesByRank, unpackRanks, type Dictionary } from '../dictionary';
+import { commonRanks, entriesByRank, isEveryday, unpackRanks, type Dictionary } from '../dictionary';
 import { termsAmong, termsStarting, type Term } from './english-terms';
 import { baseForms, englishPhrase, FILLER_WORDS, type EnglishPhrase } from './english-words';
-import { isEveryday, type Found } from './found';
+import type { Found } from './found';
 
 const ROWS_PER_COMPLETION = 2;
 /** Of the entries that have every word of a phrase, so many of the commonest are read to see how they have them. */

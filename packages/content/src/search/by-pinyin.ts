@@ -1,18 +1,32 @@
-import { EVERYDAY_RANK, selectRanks, unpackRanks, type Dictionary } from '../dictionary';
-import { afterAllStartingWith, isEveryday, type Found } from './found';
+import { EVERYDAY_RANK, isEveryday, selectRanks, unpackRanks, type Dictionary } from '../dictionary';
+import { afterAllStartingWith, type Found } from './found';
 import type { TypedPinyin } from './reading-key';
 
 /** So many everyday words that the text begins may come before the rare words that it spells in full. */
 const PROMOTED_COMPLETIONS = 3;
 /** Where tones are typed, a syllable without one is probably neutral: "yǎnjing" is 眼睛 before 眼镜. */
 const NOT_NEUTRAL_HANDICAP = 3;
+const OTHER_SPLITS = { fromRow: 40, toRow: 4 };
 const SENTENCE = { leastLetters: 4, mostLetters: 120, longestWord: 18, wordCost: 3 };
 
+interface Reading {
+  rank: number;
+  shape: string;
+}
+
+/** Brings the best everyday word of each other split into view: "xian" has a dozen commoner words than 西安. */
+function withEverySplit(readings: readonly Reading[]): number[] {
+  const breaksOf = ({ shape }: Reading) => shape.replace(/\d/g, '|').replace(/\w/g, '.');
+  const ranks = readings.map(({ rank }) => rank);
+  const breaks = readings.slice(0, OTHER_SPLITS.fromRow).map(breaksOf);
+  const firstOfSplit = ranks.filter((rank, at) => isEveryday(rank) && breaks.indexOf(breaks[at]) === at);
+  return [...new Set([...ranks.slice(0, OTHER_SPLITS.toRow), ...firstOfSplit, ...ranks])];
+}
+
 /** The words with just these letters. The typed tones come first, and within them the commonest word. */
-const spelledInFull = (dictionary: Dictionary, pinyin: TypedPinyin, limit: number) =>
-  selectRanks(
-    dictionary,
-    `SELECT rank FROM reading WHERE letters = ?1
+const spelledInFull = ({ database }: Dictionary, pinyin: TypedPinyin, limit: number) =>
+  database.all<Reading>(
+    `SELECT rank, shape FROM reading WHERE letters = ?1
      ORDER BY shape GLOB ?2 DESC, rank * handicap * iif(instr(shape, '5'), 1, ?3) LIMIT ?4`,
     [pinyin.letters, pinyin.shapeGlobs.join(''), pinyin.hasTones ? NOT_NEUTRAL_HANDICAP : 1, limit],
   );
@@ -32,10 +46,11 @@ const completions = (dictionary: Dictionary, { letters, shapeGlobs }: TypedPinyi
 
 export async function byPinyin(dictionary: Dictionary, pinyin: TypedPinyin, limit: number): Promise<Found> {
   // A word can be typed in several ways, and so be listed twice.
-  const [full, longer] = await Promise.all([
+  const [readings, longer] = await Promise.all([
     spelledInFull(dictionary, pinyin, 2 * limit),
     completions(dictionary, pinyin, 2 * limit),
   ]);
+  const full = pinyin.hasTones ? readings.map(({ rank }) => rank) : withEverySplit(readings);
   const firstRare = full.findIndex((rank, at) => at > 0 && !isEveryday(rank));
   const leading = pinyin.hasTones || firstRare < 0 ? full : full.slice(0, firstRare);
   const promoted = longer.slice(0, PROMOTED_COMPLETIONS).filter(isEveryday);

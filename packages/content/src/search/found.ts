@@ -1,4 +1,3 @@
-import { EVERYDAY_RANK } from '../dictionary';
 import type { Highlight } from './excerpt';
 
 /** How the text was understood for a group of results. */
@@ -24,8 +23,6 @@ export interface Found {
   exactCount: number;
   highlight?: Highlight;
 }
-
-export const isEveryday = (rank: number | undefined): boolean => rank !== undefined && rank <= EVERYDAY_RANK;
 
 /** Sorts after every term or reading that starts with the text. */
 export const afterAllStartingWith = (text: string): string => `${text}~`;

@@ -30,14 +30,15 @@ export interface ChineseQuery {
 export interface LatinQuery {
   kind: 'latin';
   text: string;
+  /** Set when the text has wildcards. */
+  pattern: PatternPiece[] | null;
   pinyin: TypedPinyin | null;
   english: EnglishPhrase | null;
   /** It has tones, ü or a syllable's apostrophe. So have "mp3" and "café", but those spell no Chinese word. */
   looksLikePinyin: boolean;
 }
 
-export type Query =
-  { kind: 'blank' } | { kind: 'too-long' } | { kind: 'pattern'; pattern: PatternPiece[] } | ChineseQuery | LatinQuery;
+export type Query = { kind: 'blank' } | { kind: 'too-long' } | ChineseQuery | LatinQuery;
 
 const ZHUYIN = /[ㄅ-ㄩ]/;
 const PIECE = /\*+|\?|\p{Script=Han}+|[\p{Script=Latin}\d][\p{Script=Latin}\d\p{M}\s:'’-]*/gu;
@@ -63,17 +64,15 @@ function parsePattern(text: string): PatternPiece[] | null {
   return isPattern && pieces.every((piece) => piece !== null) ? pieces : null;
 }
 
-function parseLatin(text: string, isZhuyin: boolean): Query {
+function parseLatin(text: string, isZhuyin: boolean): LatinQuery {
   // The question mark of "how much?" is punctuation, and "tele*" is just unfinished.
   const hasWildcard = /[*?]/.test(text.replace(/(?<=[^*?])(\*+|\?+)\W*$/, ''));
   const pattern = hasWildcard ? parsePattern(text) : null;
-  if (pattern?.some(({ kind }) => kind === 'pinyin')) return { kind: 'pattern', pattern };
-
   const pinyin = parsePinyin(text);
   const english = englishPhrase(text);
   const isEnglish = !isZhuyin && english.words.length > 0;
   const looksLikePinyin = pinyin !== null && (pinyin.hasTones || /ü|u:|['’][aeo]/i.test(text));
-  return { kind: 'latin', text, pinyin, english: isEnglish ? english : null, looksLikePinyin };
+  return { kind: 'latin', text, pattern, pinyin, english: isEnglish ? english : null, looksLikePinyin };
 }
 
 /** Decides what a text can mean, without the dictionary. */

@@ -38,8 +38,6 @@ export interface TypedPinyin {
   /** For each letter, a GLOB of the shapes that its typed tone and syllable break allow. */
   shapeGlobs: string[];
   hasTones: boolean;
-  /** The last letter carries a tone digit, so that syllable is whole. */
-  isFinished: boolean;
 }
 
 function letterGlob({ letter, tone, endsSyllable }: PinyinLetter, previous: PinyinLetter | undefined): string {
@@ -49,12 +47,10 @@ function letterGlob({ letter, tone, endsSyllable }: PinyinLetter, previous: Piny
 }
 
 export function typedPinyin(typed: readonly PinyinLetter[]): TypedPinyin {
-  const last = typed[typed.length - 1];
   return {
     // After j, q, x and y the ü is written u.
     letters: indexLetters(typed.map(({ letter }) => letter).join('')).replace(/([jqxy])v/g, '$1u'),
     shapeGlobs: typed.map((letter, index) => letterGlob(letter, typed[index - 1])),
     hasTones: typed.some(({ tone }) => tone !== null),
-    isFinished: last.endsSyllable && last.tone !== null,
   };
 }

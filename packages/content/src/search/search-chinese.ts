@@ -1,10 +1,13 @@
-import type { Dictionary } from '../dictionary';
+import { isEveryday, type Dictionary } from '../dictionary';
 import { hanGlyphs } from '../text';
 import { byCharacters, bySentence, ranksSpelled } from './by-characters';
 import { byPattern } from './by-pattern';
 import type { Found, Plan } from './found';
 import type { ChineseQuery, PatternPiece } from './query';
 import { byWrongCharacter } from './wrong-character';
+
+/** A word is taken for a slip only when the other is this many times higher in rank. */
+const SLIP_MARGIN = 20;
 
 /** The words that the text spells without its pattern, if they should come before the pattern's best word. */
 async function literalRanks(dictionary: Dictionary, query: ChineseQuery, pattern: PatternPiece[], best: number) {
@@ -30,7 +33,12 @@ export async function planChinese(dictionary: Dictionary, query: ChineseQuery, l
   const pattern = await asPattern(dictionary, query, limit);
   if (pattern) return { rivals: [pattern] };
   const words = await byCharacters(dictionary, query.text, limit);
-  if (words.exactCount > 0) return { rivals: [words] };
+  if (words.exactCount > 0) {
+    // 自已 is a word, but far more often a slip for 自己.
+    const wrong = isEveryday(words.ranks[0]) ? null : await byWrongCharacter(dictionary, query.text);
+    const [meant] = wrong?.isLikely ? wrong.found.ranks : [];
+    return { rivals: wrong && meant * SLIP_MARGIN < words.ranks[0] ? [words, wrong.found] : [words] };
+  }
 
   const [sentence, wrong] = await Promise.all([
     bySentence(dictionary, query.text),

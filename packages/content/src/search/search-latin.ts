@@ -1,10 +1,11 @@
-import type { Dictionary } from '../dictionary';
+import { isEveryday, type Dictionary } from '../dictionary';
 import { SYLLABLES } from '../pinyin';
 import { ranksSpelled } from './by-characters';
 import { byEnglish, type EnglishFindings } from './by-english';
+import { byPattern } from './by-pattern';
 import { byInitials, byPinyin, byPinyinSentence } from './by-pinyin';
 import { byEnglishTypo, byPinyinTypo } from './by-typo';
-import { isEveryday, type Found, type Plan } from './found';
+import type { Found, Plan } from './found';
 import type { LatinQuery } from './query';
 
 /** A match that is commoner than this is taken at its word, with no search for a typo. */
@@ -16,6 +17,10 @@ const LANGUAGE_MARGIN = 8;
 /** Up to this length, a text is more likely a beginning than a rare word. */
 const BEGINNING_LETTERS = 2;
 
+const BORROWED_WORD_MARGIN = 3;
+const GLANCED_ROWS = 5;
+
+const isSyllable = ({ pinyin }: LatinQuery) => SYLLABLES.has(pinyin?.letters ?? '');
 const isExact = (found: Found) => found.exactCount > 0;
 
 /** 2 for an everyday word matched in full, 1 for a rare one or part of an everyday one, 0 for part of a rare one. */
@@ -25,7 +30,7 @@ const strengthOf = (found: Found) => Number(isExact(found)) + Number(isEveryday(
 function likeliestFirst(readings: readonly Found[], query: LatinQuery, english: EnglishFindings | null): Found[] {
   const isBeginning = query.text.length <= BEGINNING_LETTERS;
   // That "name" and "like" also split into syllables is chance, whereas every syllable is a word.
-  const isPlainEnglish = english?.isBaseForm && !SYLLABLES.has(query.pinyin?.letters ?? '');
+  const isPlainEnglish = english?.isBaseForm && !isSyllable(query);
   const keysOf = (found: Found) => [
     -strengthOf(found),
     isBeginning ? 0 : -Number(isExact(found)),
@@ -39,10 +44,16 @@ function likeliestFirst(readings: readonly Found[], query: LatinQuery, english: 
     .map(({ found }) => found);
 }
 
-function isOnlyPinyin(query: LatinQuery, pinyin: Found, english: Found | undefined): boolean {
+/** The pinyin reading, where it is the only one that makes sense. */
+function onlyPinyin(query: LatinQuery, pinyin: Found | null, english: Found | undefined): Found | null {
+  if (!pinyin?.ranks.length) return null;
+  if (query.looksLikePinyin) return pinyin;
   // "Beijing" and "baozi" are English only in that a definition spells out the word's own pinyin.
-  const isTransliterated = isExact(pinyin) && english !== undefined && pinyin.ranks.includes(english.ranks[0]);
-  return isTransliterated || (query.looksLikePinyin && pinyin.ranks.length > 0);
+  const borrowed = english?.ranks.at(0);
+  if (borrowed === undefined || !isExact(pinyin) || !pinyin.ranks.includes(borrowed)) return null;
+  // Being known in English is enough to put 上海 before 伤害, but not 燕京 before 眼睛.
+  const leads = !isSyllable(query) && borrowed < pinyin.ranks[0] * BORROWED_WORD_MARGIN;
+  return leads ? { ...pinyin, ranks: [borrowed, ...pinyin.ranks] } : pinyin;
 }
 
 /** Leaves out a reading that only repeats the best one, or is mere noise beside it. */
@@ -68,7 +79,7 @@ async function corrections(dictionary: Dictionary, query: LatinQuery, mostCost: 
 
 /** What else a text that found little may mean: a word with a mistake in it, or several words. */
 async function guesses(dictionary: Dictionary, query: LatinQuery, readings: readonly Found[], wordByWord?: Found) {
-  const bestRank = Math.min(...readings.flatMap(({ ranks }) => ranks.slice(0, 2)));
+  const bestRank = Math.min(...readings.flatMap(({ ranks }) => ranks.slice(0, GLANCED_ROWS)));
   const exact = readings.find(isExact);
   // A learner who types a real English word nearly always means it, though not with "calender".
   const isEnglishWord = exact?.kind === 'english';
@@ -86,6 +97,9 @@ async function guesses(dictionary: Dictionary, query: LatinQuery, readings: read
 
 /** Text without characters is tried as pinyin, English and initials at once. Only a poor result leads to guesses. */
 export async function planLatin(dictionary: Dictionary, query: LatinQuery, limit: number): Promise<Plan> {
+  const patterned = query.pattern && (await byPattern(dictionary, query.pattern, limit));
+  if (patterned?.ranks.length) return { rivals: [patterned] };
+
   const [pinyin, english, initials, spelled] = await Promise.all([
     query.pinyin && byPinyin(dictionary, query.pinyin, limit),
     query.english && byEnglish(dictionary, query.english, limit),
@@ -94,8 +108,8 @@ export async function planLatin(dictionary: Dictionary, query: LatinQuery, limit
     query.pinyin ? [] : ranksSpelled(dictionary, query.text),
   ]);
   const literal: Found = { kind: 'characters', ranks: spelled, exactCount: spelled.length };
-  const all =
-    pinyin && isOnlyPinyin(query, pinyin, english?.found) ? [pinyin] : [pinyin, english?.found, initials, literal];
+  const sole = onlyPinyin(query, pinyin, english?.found);
+  const all = sole ? [sole] : [pinyin, english?.found, initials, literal];
   const readings = likeliestFirst(
     all.flatMap((found) => (found?.ranks.length ? [found] : [])),
     query,
@@ -103,7 +117,10 @@ export async function planLatin(dictionary: Dictionary, query: LatinQuery, limit
   );
   const [best] = readings;
   const shown = readings.filter((found) => found === best || isWorthShowing(found, best));
-  const isRival = (found: Found) => (isExact(found) && isExact(best)) || strengthOf(found) >= strengthOf(best);
+  const isRival = (found: Found) =>
+    found === best ||
+    (isExact(found) && isExact(best)) ||
+    (found.kind !== 'initials' && strengthOf(found) >= strengthOf(best));
   return {
     rivals: [...shown.filter(isRival), ...(await guesses(dictionary, query, readings, english?.wordByWord))],
     afterwards: shown.filter((found) => !isRival(found)),

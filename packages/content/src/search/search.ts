@@ -1,6 +1,5 @@
 import { entriesByRank, openDictionary, type Dictionary, type Entry } from '../dictionary';
 import type { ContentPack } from '../pack';
-import { byPattern } from './by-pattern';
 import type { Highlight } from './excerpt';
 import type { Found, GroupKind, Plan } from './found';
 import { parseQuery, type Query } from './query';
@@ -33,12 +32,14 @@ async function planOf(dictionary: Dictionary, query: Query, limit: number): Prom
       return planChinese(dictionary, query, limit);
     case 'latin':
       return planLatin(dictionary, query, limit);
-    case 'pattern':
-      return { rivals: [await byPattern(dictionary, query.pattern, limit)] };
     default:
       return { rivals: [] };
   }
 }
+
+/** The words that one reading only begins don't push down those that the next matches in full. */
+const rivalRows = (found: Found, next: Found) =>
+  found.exactCount && next.exactCount ? Math.min(found.exactCount, RIVAL_ROWS) : RIVAL_ROWS;
 
 /** Cuts each group to its length. A word shows once, in the first group that has it, but a sentence keeps its words. */
 function pageOf(rivals: readonly Found[], afterwards: readonly Found[], lengths: GroupLengths) {
@@ -46,8 +47,7 @@ function pageOf(rivals: readonly Found[], afterwards: readonly Found[], lengths:
   const shown = new Set<number>();
   for (const [index, found] of [...rivals, ...afterwards].entries()) {
     const isCutShort = index < rivals.length - 1;
-    const length =
-      lengths[found.kind] ?? (isCutShort ? Math.min(found.exactCount || RIVAL_ROWS, RIVAL_ROWS) : PAGE_ROWS);
+    const length = lengths[found.kind] ?? (isCutShort ? rivalRows(found, rivals[index + 1]) : PAGE_ROWS);
     const unseen = [...new Set(found.ranks)].filter((rank) => !shown.has(rank) || found.kind.endsWith('sentence'));
     const ranks = unseen.slice(0, length);
     const hasMore = unseen.length > length;

@@ -1,7 +1,8 @@
-import { entriesByRank, entriesKeyedAs, ranksMatching, type Dictionary, type Entry } from '../dictionary';
+import { entriesByRank, entriesKeyedAs, isEveryday, ranksMatching, type Dictionary, type Entry } from '../dictionary';
+import { lookAlikeGlyphs } from '../links';
 import { toneless } from '../pinyin';
 import { hanGlyphs } from '../text';
-import { isEveryday, type Found } from './found';
+import type { Found } from './found';
 
 const LENGTH = { least: 2, most: 7 };
 const CANDIDATES_PER_PLACE = 40;
@@ -9,7 +10,7 @@ const SUGGESTIONS = 5;
 
 export interface WrongCharacter {
   found: Found;
-  /** The best suggestion explains the text better than a split into words does. */
+  /** The wrong character sounds or looks like the right one, which explains the text better than a split does. */
   isLikely: boolean;
 }
 
@@ -23,23 +24,27 @@ export async function byWrongCharacter(dictionary: Dictionary, text: string): Pr
   const ranksByPlace = await Promise.all(patterns.map((one) => ranksMatching(dictionary, one, CANDIDATES_PER_PLACE)));
   if (!ranksByPlace.flat().length) return null;
 
-  const [entries, typed] = await Promise.all([
+  const [entries, typed, lookAlikes] = await Promise.all([
     entriesByRank(dictionary, ranksByPlace.flat()),
     entriesKeyedAs(dictionary, glyphs),
+    Promise.all(glyphs.map((glyph) => lookAlikeGlyphs(dictionary.pack, glyph))),
   ]);
-  const soundsAlike = (word: Entry | undefined, at: number) =>
+  const soundsAlike = (word: Entry, at: number) =>
     typed.some(
       ({ entry }) =>
         [entry.simplified, entry.traditional].includes(glyphs[at]) &&
-        toneless(entry.pinyin) === toneless(word?.pinyin ?? '').split(' ')[at],
+        toneless(entry.pinyin) === toneless(word.pinyin).split(' ')[at],
     );
-  const suggestions = ranksByPlace
-    .flatMap((ranks, at) => ranks.map((rank) => ({ rank, isSlip: soundsAlike(entries.get(rank), at) })))
-    .sort((a, b) => Number(b.isSlip) - Number(a.isSlip) || a.rank - b.rank)
-    .slice(0, SUGGESTIONS);
-  const [best] = suggestions;
-  return {
-    found: { kind: 'wrong-character', ranks: suggestions.map(({ rank }) => rank), exactCount: 0 },
-    isLikely: best.isSlip && (isEveryday(best.rank) || glyphs.length > LENGTH.least),
+  const looksAlike = (word: Entry, at: number) =>
+    [word.simplified, word.traditional].some((spelling) => lookAlikes[at].includes([...spelling][at]));
+  // Two characters are one away from many rare words by chance.
+  const isLikely = (rank: number, at: number) => {
+    const word = entries.get(rank);
+    return (
+      word && (isEveryday(rank) || glyphs.length > LENGTH.least) && (soundsAlike(word, at) || looksAlike(word, at))
+    );
   };
+  const likely = ranksByPlace.flatMap((ranks, at) => ranks.filter((rank) => isLikely(rank, at)));
+  const ranks = (likely.length ? likely : ranksByPlace.flat()).sort((a, b) => a - b).slice(0, SUGGESTIONS);
+  return { found: { kind: 'wrong-character', ranks, exactCount: 0 }, isLikely: likely.length > 0 };
 }

@@ -12,9 +12,7 @@ export default function WordScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const details = useWordDetails(id);
   const bar = (
-    <TitleBar title={t('search.word.title')}>
-      <WordLevel level={details.data?.entry.hskLevel ?? null} />
-    </TitleBar>
+    <TitleBar title={t('search.word.title')}>{details.data && <WordLevel entry={details.data.entry} />}</TitleBar>
   );
   return (
     <Screen bar={bar}>

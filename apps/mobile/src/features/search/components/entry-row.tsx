@@ -57,7 +57,7 @@ export const EntryRow = memo(function EntryRow({ entry, highlight, onOpen }: Ent
           )}
         </AppText>
       </View>
-      <WordLevel level={entry.hskLevel} />
+      <WordLevel entry={entry} />
     </Tappable>
   );
 });

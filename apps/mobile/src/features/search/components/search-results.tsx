@@ -1,7 +1,7 @@
 import { PAGE_ROWS, type GroupLengths, type ResultGroup } from '@mandarin/content/search';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { QueryView } from '@/components/query-view';
 import { StatePanel } from '@/components/state-panel';
@@ -34,25 +34,30 @@ export function SearchResults({ text, onChoose }: SearchResultsProps) {
   );
   const remember = useCallback(() => void rememberSearch(shownText), [shownText]);
 
-  const isOpening = query.data === undefined;
-  if (!text.trim() || (!isOpening && !shownText.trim())) return <SearchStart onChoose={onChoose} />;
+  const isBlank = !text.trim() || query.data?.text.trim() === '';
   return (
-    <QueryView query={query}>
-      {(results) =>
-        results.groups.length > 0 ? (
-          <ResultList results={results} onMore={showMore} onOpen={remember} />
-        ) : (
-          <ScrollView role="status" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fills}>
-            <StatePanel glyph="找" accent="meaning" message={t('search.noMatches')}>
-              <AppText color="softText" centered>
-                {t('search.noMatchesHint')}
-              </AppText>
-            </StatePanel>
-          </ScrollView>
-        )
-      }
-    </QueryView>
+    <View testID="search-answer" aria-busy={shownText !== text} style={styles.answer}>
+      {isBlank ? (
+        <SearchStart onChoose={onChoose} />
+      ) : (
+        <QueryView query={query}>
+          {(results) =>
+            results.groups.length > 0 ? (
+              <ResultList results={results} onMore={showMore} onOpen={remember} />
+            ) : (
+              <ScrollView role="status" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fills}>
+                <StatePanel glyph="找" accent="meaning" message={t('search.noMatches')}>
+                  <AppText color="softText" centered>
+                    {t('search.noMatchesHint')}
+                  </AppText>
+                </StatePanel>
+              </ScrollView>
+            )
+          }
+        </QueryView>
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ fills: { flexGrow: 1 } });
+const styles = StyleSheet.create({ answer: { flex: 1 }, fills: { flexGrow: 1 } });

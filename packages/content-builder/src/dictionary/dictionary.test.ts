@@ -1,0 +1,54 @@
+import {
+  charactersOf,
+  entriesSpelled,
+  entryById,
+  fromEntryRecord,
+  openDictionary,
+  referredEntries,
+  wordsWith,
+  type EntryRecord,
+} from '@mandarin/content/dictionary';
+import { markedPinyin } from '@mandarin/content/pinyin';
+import { expect, test } from 'vitest';
+import { openBuiltPack } from '../open-pack';
+
+const pack = await openBuiltPack();
+
+test('it holds every entry within its budget, and no markup is left to show', async () => {
+  const { database } = await openDictionary(pack);
+  const entries = (await database.all<EntryRecord>('SELECT * FROM entry')).map(fromEntryRecord);
+  expect(entries).toHaveLength(pack.manifest.counts.entries);
+  expect(pack.manifest.parts.dictionary.bytes).toBeLessThanOrEqual(33e6);
+
+  const hasMarkup = (text: string) => /CL:|\[[a-z:]+[1-5]|\br5\b|\p{Script=Han}\|/u.test(text);
+  const marked = entries.filter(({ senses, pinyin }) => [...senses, markedPinyin(pinyin)].some(hasMarkup));
+  expect(marked.map(({ id }) => id)).toEqual([]);
+});
+
+test('an entry keeps its measure words and its Taiwan reading', async () => {
+  expect((await entryById(pack, '电脑|電腦|dian4 nao3'))?.measureWords).toEqual([
+    { simplified: '台', traditional: expect.stringMatching(/台|臺/), pinyin: 'tai2' },
+  ]);
+  expect(await entriesSpelled(pack, '垃圾')).toMatchObject([{ pinyin: 'la1 ji1', taiwanPinyin: 'le4 se4' }]);
+});
+
+test.each(['', '电脑', '电脑|電腦|dian1 nao1', "'|'|'"])('the id "%s" finds nothing', async (id) => {
+  expect(await entryById(pack, id)).toBeNull();
+});
+
+test.each([
+  ['头发', ['頭 tou2', '髮 fa4']],
+  ['银行', ['銀 yin2', '行 hang2']],
+  ['T恤', ['恤 xu4']],
+])('the characters of %s have the form and reading that they have there', async (word, expected) => {
+  const [entry] = await entriesSpelled(pack, word);
+  const characters = await referredEntries(pack, charactersOf(entry));
+  expect(characters.map(({ traditional, pinyin }) => `${traditional} ${pinyin}`)).toEqual(expected);
+});
+
+test('the words with a text are longer than it, and the commonest come first', async () => {
+  const words = (await wordsWith(pack, '學生', 5)).map(({ simplified }) => simplified);
+  expect(words).toContain('大学生');
+  expect(words.filter((word) => word === '学生' || !word.includes('学生'))).toEqual([]);
+  expect(await wordsWith(pack, '*', 5)).toEqual([]);
+});

@@ -1,0 +1,149 @@
+import { fromEntryRecord, openDictionary, type EntryRecord } from '@mandarin/content/dictionary';
+import { MAX_QUERY_LENGTH, PAGE_ROWS, search, type GroupLengths } from '@mandarin/content/search';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { openBuiltPack } from '../open-pack';
+import { passes, readSearchCases } from './search-cases';
+
+const pack = await openBuiltPack();
+const hasCorpora = !pack.manifest.levelsEstimated;
+
+const groupsOf = async (text: string, lengths?: GroupLengths) => (await search(pack, text, lengths)).groups;
+const entriesOf = async (text: string, lengths?: GroupLengths) =>
+  (await groupsOf(text, lengths)).flatMap(({ entries }) => entries);
+const wordsOf = async (text: string) => (await entriesOf(text)).map(({ simplified }) => simplified);
+
+/** The least share that must pass, with the corpora and without. Any list of right translations lacks some. */
+const PASS_MARKS: Partial<Record<string, [number, number]>> = {
+  'english-everyday': [0.94, 0.78],
+  'english-wider': [0.94, 0.7],
+  'english-advanced': [0.8, 0.65],
+};
+const USUAL_PASS_MARK = [0.96, 0.85];
+
+test.each([...readSearchCases()])('the %s queries find their words', async (name, cases) => {
+  const missed: string[] = [];
+  for (const one of cases) if (!passes(one, await wordsOf(one.query))) missed.push(one.query);
+  const mark = (PASS_MARKS[name] ?? USUAL_PASS_MARK)[hasCorpora ? 0 : 1];
+  expect(1 - missed.length / cases.length, `Missed: ${missed.join(', ')}`).toBeGreaterThanOrEqual(mark);
+});
+
+describe('the words of HSK 1 to 6', async () => {
+  const { database } = await openDictionary(pack);
+  const words = (await database.all<EntryRecord>('SELECT * FROM entry WHERE level <= 6')).map(fromEntryRecord);
+
+  async function missedAmong(texts: readonly [string, string][], within: number): Promise<string[]> {
+    const missed: string[] = [];
+    for (const [query, word] of texts) {
+      if (!passes({ query, within, expected: [word] }, await wordsOf(query))) missed.push(`${query} ${word}`);
+    }
+    return missed;
+  }
+
+  test('are in the top 3 for their toned pinyin', async () => {
+    const missed = await missedAmong(
+      words.map(({ pinyin, simplified }) => [pinyin, simplified]),
+      3,
+    );
+    expect(1 - missed.length / words.length, `Missed: ${missed.join(', ')}`).toBeGreaterThanOrEqual(0.99);
+  });
+
+  test('come first for their characters in either script', async () => {
+    const spellings = words.flatMap(({ simplified, traditional }) =>
+      [...new Set([simplified, traditional])].map((text): [string, string] => [text, simplified]),
+    );
+    expect(await missedAmong(spellings, 1)).toEqual([]);
+  });
+});
+
+describe('ranking', () => {
+  test('goes by reading, not by spelling', async () => {
+    expect((await entriesOf('hao'))[0]).toMatchObject({ simplified: '好', pinyin: 'hao3', hskLevel: 1 });
+    expect((await entriesOf('hao4'))[0]).toMatchObject({ simplified: '号', pinyin: 'hao4' });
+  });
+
+  test('puts every exact tone before any other tone', async () => {
+    const readings = (await entriesOf('mai3', { pinyin: 60 })).map(({ pinyin }) => pinyin.toLowerCase());
+    expect(readings.indexOf('mai4')).toBeGreaterThan(readings.lastIndexOf('mai3'));
+  });
+
+  test('lets no rare word crowd out an everyday one', async () => {
+    for (const text of ['water', 'yi', '学', 'zh']) {
+      expect((await entriesOf(text)).slice(0, 3).map(({ source }) => source)).toEqual(['cedict', 'cedict', 'cedict']);
+    }
+  });
+
+  test('keeps the words of one traditional form apart from those of its siblings', async () => {
+    expect((await entriesOf('髮')).filter(({ traditional }) => !traditional.includes('髮'))).toEqual([]);
+  });
+});
+
+describe('groups', () => {
+  test.each(['long', 'can', 'she', 'women'])('"%s" has both languages in its first five rows', async (text) => {
+    const rows = (await groupsOf(text)).flatMap(({ kind, entries }) => entries.map(() => kind));
+    expect(new Set(rows.slice(0, 5))).toEqual(new Set(['english', 'pinyin']));
+  });
+
+  test.each([
+    ['ni hao', ['pinyin']],
+    ['Beijing', ['pinyin']],
+    ['water', ['english']],
+    ['freind', ['english-typo']],
+    ['laosi', ['pinyin', 'pinyin-typo']],
+    ['xsh', ['initials']],
+    ['在见', ['wrong-character', 'sentence']],
+    ['woxiangqubeijing', ['pinyin-sentence']],
+    ['qqqqzzzz', []],
+    ['%_%', []],
+    ['_', []],
+    ['😀', []],
+  ])('"%s" is understood as %j', async (text, kinds) => {
+    expect((await groupsOf(text)).map(({ kind }) => kind)).toEqual(kinds);
+  });
+
+  test('a sentence gives each word the reading that it has there', async () => {
+    const [{ entries }] = await groupsOf('他在銀行工作，長得很高。');
+    expect(entries.map(({ pinyin }) => pinyin)).toEqual(expect.arrayContaining(['yin2 hang2', 'zhang3', 'de5']));
+  });
+
+  test.each(['yi', 'sh', 'good', '子', '*子'])('more rows for "%s" leave the first in place', async (text) => {
+    const first = await groupsOf(text);
+    const { kind, hasMore } = first[first.length - 1];
+    const [before, after] = [await entriesOf(text), await entriesOf(text, { [kind]: 5 * PAGE_ROWS })];
+    expect(hasMore).toBe(true);
+    expect(after.slice(0, before.length)).toEqual(before);
+    expect(new Set(after.map(({ id }) => id)).size).toBeGreaterThanOrEqual(5 * PAGE_ROWS);
+  });
+});
+
+test('no input throws or takes over 100 ms', async () => {
+  const pieces = [
+    ...['a', 'e', 'n', 'zh', 'shi', 'hao3', 'ǚ', 'ㄋ', 'ㄧˇ', 'the ', 'to ', 'make ', 'constructor', '__proto__'],
+    ...['的', '一', '是', '中國', '学生', '𠀀', '⻔', '，', '😀', '\ud800', '\udc00', '\u0000', '\u200b', '\u0301'],
+    ...['*', '?', '%', '_', '"', "'", '[', ']', '\\', ' ', '1', ':', "'; DROP TABLE entry; --"],
+  ];
+  const mixed = fc
+    .subarray(pieces, { minLength: 1, maxLength: 5 })
+    .chain((some) =>
+      fc.oneof(
+        fc.string({ unit: fc.constantFrom(...some), maxLength: 8 }),
+        fc.string({ unit: fc.constantFrom(...some), maxLength: MAX_QUERY_LENGTH / 2, size: 'max' }),
+      ),
+    );
+  const prose = fc.string({
+    unit: fc.integer({ min: 0x4e00, max: 0x9fa5 }).map((code) => String.fromCodePoint(code)),
+    maxLength: MAX_QUERY_LENGTH,
+    size: 'max',
+  });
+  // Processor time, and the best of three, so that a busy machine or a collection doesn't fail it.
+  async function isQuick(text: string, triesLeft = 3): Promise<boolean> {
+    const before = process.cpuUsage();
+    await search(pack, text);
+    return process.cpuUsage(before).user < 100_000 || (triesLeft > 1 && isQuick(text, triesLeft - 1));
+  }
+  const anyText = fc.oneof({ arbitrary: mixed, weight: 8 }, fc.string({ unit: 'binary' }), prose);
+  await fc.assert(
+    fc.asyncProperty(anyText, (text) => isQuick(text)),
+    { seed: 3, numRuns: 600 },
+  );
+});
