@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 const WAYS = { Again: [-1, 0], Good: [1, 0], Easy: [0, -1] };
 const SWIPE_PIXELS = 160;
 
-export type GradeName = keyof typeof WAYS;
+type GradeName = keyof typeof WAYS;
 
 export const reviewCard = (page: Page): Locator => page.getByTestId('review-card');
 

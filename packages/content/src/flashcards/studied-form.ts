@@ -3,7 +3,7 @@ import type { ContentPack } from '../pack';
 import type { Script } from '../text';
 import type { FlashcardRequest } from './types';
 
-export interface StudiedForm {
+interface StudiedForm {
   /** What the learner sees. */
   glyph: string;
   /** The form whose readings and meanings are studied, and its script: 麵 for a 面 that was saved as noodles. */

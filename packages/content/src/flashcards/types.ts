@@ -11,7 +11,7 @@ export type Prompt =
   /** `meaning` is given where no word tells the character from others of the same sound. */
   | { shows: 'sound'; pinyin: string; cue: Cue | null; meaning: string | null };
 
-export interface ExampleWord {
+interface ExampleWord {
   word: string;
   pinyin: string;
   meaning: string;

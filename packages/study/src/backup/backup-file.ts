@@ -6,7 +6,7 @@ const VERSION = 1;
 
 export const BACKUP_MAX_MB = 50;
 
-export type BackupFault = 'tooLarge' | 'wrongFile' | 'newerFormat' | 'damaged';
+type BackupFault = 'tooLarge' | 'wrongFile' | 'newerFormat' | 'damaged';
 
 export class BackupError extends Error {
   constructor(
@@ -32,7 +32,7 @@ export function writeBackup(records: readonly StudyRecord[], now: number): strin
   return JSON.stringify({ ...exportHeader(now), records: keyed.map(({ record }) => record) });
 }
 
-export interface BackupSource {
+interface BackupSource {
   bytes: number;
   text(): Promise<string>;
 }

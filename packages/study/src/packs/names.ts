@@ -1,6 +1,6 @@
 import { PACK_NAME_MAX_LENGTH, packNameSchema } from '../records';
 
-export type PackNameFault = 'empty' | 'tooLong' | 'unprintable' | 'taken';
+type PackNameFault = 'empty' | 'tooLong' | 'unprintable' | 'taken';
 
 export class PackNameError extends Error {
   constructor(readonly fault: PackNameFault) {

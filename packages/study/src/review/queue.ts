@@ -3,7 +3,7 @@ import { cardId, withoutDeleted, type Card, type Mode, type Profile, type Snapsh
 import { newCard } from './stages';
 
 /** What the content pack and the plan offer a learner. */
-export interface Course {
+interface Course {
   /** In teaching order. */
   characters: readonly { id: string; level: number }[];
   startLevel: number;

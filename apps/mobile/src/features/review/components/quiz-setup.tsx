@@ -4,7 +4,7 @@ import { dueCards, newCards, queueFor, type Quiz, type StudyDay } from '@mandari
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { ChoicePills } from '@/components/choice-pills';
 import { QueryView } from '@/components/query-view';
@@ -17,6 +17,7 @@ import { LockBadge } from '@/features/billing/components/lock-badge';
 import { useLocks } from '@/features/billing/use-locks';
 import { useSavedPacks } from '@/features/packs/queries';
 import { routes } from '@/lib/routes';
+import { space } from '@/theme';
 import { useStudyDay } from '../queries';
 import { quizAddress } from '../quiz-address';
 
@@ -69,7 +70,7 @@ function QuizChoices({ day, quiz, onChange }: { day: StudyDay; quiz: Quiz; onCha
   return (
     <>
       <RaisedCard title={t('review.setup.mode')}>
-        <View role="radiogroup" aria-label={t('review.setup.mode')}>
+        <View role="radiogroup" aria-label={t('review.setup.mode')} style={styles.modes}>
           {[...MODES, 'all' as const].map((mode) => (
             <RadioRow
               key={mode}
@@ -106,3 +107,5 @@ function QuizChoices({ day, quiz, onChange }: { day: StudyDay; quiz: Quiz; onCha
     </>
   );
 }
+
+const styles = StyleSheet.create({ modes: { gap: space.sm } });
