@@ -16,7 +16,7 @@ function isCorner(line: Line, point: number): boolean {
 }
 
 /** What goes wrong with the order, the direction and the number of strokes. */
-export const SLIPS = {
+const SLIPS = {
   shuffled: (lines, chance) =>
     lines
       .map((line) => ({ line, rank: chance.between(0, 1) }))

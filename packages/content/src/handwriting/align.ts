@@ -34,9 +34,12 @@ export interface Alignment {
 /** Joins successive strokes of the side that has more, for as long as that fits the other side better. */
 function joinedToFit(strokes: readonly StrokeShape[], others: readonly StrokeShape[]): readonly StrokeShape[] {
   if (strokes.length <= others.length) return strokes;
-  const fitted = (shape: StrokeShape) => ({ shape, cost: capped(leastCost(shape, others), PAIR_CEILING) });
+  const fitted = (shape: StrokeShape, order: number) => ({
+    shape,
+    cost: capped(leastCost(shape, order, others), PAIR_CEILING),
+  });
   const singles = strokes.map(fitted);
-  const withNext = (index: number) => fitted(joined(singles[index].shape, singles[index + 1].shape));
+  const withNext = (index: number) => fitted(joined(singles[index].shape, singles[index + 1].shape), index);
   const doubles = singles.slice(1).map((_, index) => withNext(index));
 
   while (singles.length > others.length) {
@@ -56,15 +59,15 @@ interface Drift {
   y: number;
 }
 
-/** For each stroke of the model, the mean displacement of the paired strokes around it, leaving out its own. */
-function driftsOf(drawn: readonly StrokeShape[], model: readonly StrokeShape[], pairing: readonly number[]): Drift[] {
+/** For each stroke of the model, the mean displacement of the strokes around it, leaving out its own. */
+function driftsOf(drawn: readonly StrokeShape[], model: readonly StrokeShape[], partners: readonly number[]): Drift[] {
   return model.map((stroke, order) => {
     let x = 0;
     let y = 0;
     let total = DRIFT_DOUBT;
     for (let index = 0; index < drawn.length; index++) {
-      if (pairing[index] === UNPAIRED || pairing[index] === order) continue;
-      const neighbour = model[pairing[index]];
+      if (partners[index] === order) continue;
+      const neighbour = model[partners[index]];
       const dx = neighbour.x - stroke.x;
       const dy = neighbour.y - stroke.y;
       const remoteness = 1 + (dx * dx + dy * dy) / (DRIFT_REACH * DRIFT_REACH);
@@ -79,23 +82,25 @@ function driftsOf(drawn: readonly StrokeShape[], model: readonly StrokeShape[], 
 
 /**
  * Pairs the strokes of a drawing with those of a glyph, whatever their order and direction. Writers misplace whole
- * parts more than single strokes, so the pairing is done again once it is known how each region has drifted.
+ * parts more than single strokes, so each stroke's likeliest partner first shows how its region has drifted.
  */
 export function align(drawing: readonly StrokeShape[], glyph: readonly StrokeShape[]): Alignment {
   const drawn = joinedToFit(drawing, glyph);
   const model = joinedToFit(glyph, drawing);
   const forms = drawn.map((a) => model.map((b) => formCost(a, b)));
-  const pairedAfter = (drifts: readonly Drift[]) =>
-    cheapestPairing(
-      drawn.map((a, row) =>
-        model.map((b, column) => {
-          const place = placeCost(a.x - b.x - drifts[column].x, a.y - b.y - drifts[column].y);
-          return capped(forms[row][column] + place, PAIR_CEILING);
-        }),
-      ),
-    );
-  const drifts = driftsOf(drawn, model, pairedAfter(model.map(() => ({ x: 0, y: 0 }))));
-  const pairing = pairedAfter(drifts);
+  const likeliest = drawn.map((a, row) => {
+    const costs = model.map((b, column) => forms[row][column] + placeCost(a.x - b.x, a.y - b.y));
+    return costs.indexOf(Math.min(...costs));
+  });
+  const drifts = driftsOf(drawn, model, likeliest);
+  const pairing = cheapestPairing(
+    drawn.map((a, row) =>
+      model.map((b, column) => {
+        const place = placeCost(a.x - b.x - drifts[column].x, a.y - b.y - drifts[column].y);
+        return capped(forms[row][column] + place, PAIR_CEILING);
+      }),
+    ),
+  );
 
   const pairs: Pair[] = [];
   pairing.forEach((order, index) => {

@@ -1,7 +1,7 @@
 import { BEGINNING_AXES, strokeShapesOf, STEPS_PER_UNIT, type HandwritingModel } from './model';
 import { normalised } from './normalise';
 import type { Suspect } from './rank';
-import { RARITY_COST, type Sketch } from './sketch';
+import type { Sketch } from './sketch';
 import { AXES, distanceTo, nearestRows, type Rounds } from './space';
 import { lineOf, shapeOf } from './stroke-shape';
 
@@ -22,13 +22,13 @@ export function beginningsLike(sketch: Sketch, { templates, usage }: Handwriting
   const [from, to] = [usage.beginningEnds[count - 1], usage.beginningEnds[count]];
   const rows = usage.beginningRows.subarray(from, to);
   const coordinates = usage.beginningCoordinates.subarray(from * BEGINNING_AXES, to * BEGINNING_AXES);
-  const handicaps = new Float32Array(rows.length);
-  for (let at = 0; at < to - from; at++) handicaps[at] = RARITY_COST * usage.rarities[rows[at]];
+  const rarities = new Float32Array(rows.length);
+  for (let at = 0; at < to - from; at++) rarities[at] = usage.rarities[rows[at]];
 
   const places = { coordinates, axes: BEGINNING_AXES };
   const otherAxes = distanceTo(sketch.places.ink, templates.views.ink.places, like.row, BEGINNING_AXES, AXES);
 
-  return nearestRows(sketch.places.ink, places, handicaps, ROUNDS).map((at) => {
+  return nearestRows(sketch.places.ink, places, rarities, ROUNDS).map((at) => {
     const row = rows[at];
     const widening = Math.exp(templates.aspects[row] / STEPS_PER_UNIT);
     const asWritten = strokeShapesOf(templates, row)

@@ -25,7 +25,7 @@ const viewEvidence = ({ inkDistance, pathDistance }: Likeness) => ({
 const sizeOf = (strokes: readonly StrokeShape[]) => strokes.reduce((sum, { size }) => sum + size, 0);
 
 const costOfNearest = (strokes: readonly StrokeShape[], others: readonly StrokeShape[]) =>
-  strokes.reduce((sum, stroke) => sum + capped(leastCost(stroke, others), STROKE_CEILING), 0);
+  strokes.reduce((sum, stroke, order) => sum + capped(leastCost(stroke, order, others), STROKE_CEILING), 0);
 
 /** A quick look, in which each stroke takes its nearest on the other side without a contest. */
 export function glanceEvidence(drawing: readonly StrokeShape[], glyph: readonly StrokeShape[], likeness: Likeness) {

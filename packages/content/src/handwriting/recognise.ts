@@ -11,6 +11,8 @@ export const CANDIDATE_COUNT = 10;
 const MOST_COMPLETIONS = 5;
 /** A glyph that is this far behind the leader at a glance hardly ever catches up, so it gets no close look. */
 const OUT_OF_REACH = 8;
+/** Close looks stop after about this many strokes in all, which bounds their time for the most intricate glyphs. */
+const STROKES_LOOKED_AT = 140;
 
 export const loadHandwritingModel = oncePerPack(async (pack) => unpackModel(await pack.bytes('handwriting')));
 
@@ -31,9 +33,10 @@ export function recognise(model: HandwritingModel, drawing: Drawing): string[] {
   const closeCost = ({ strokes, likeness, prior }: Suspect) =>
     prior + weighed(closeEvidence(sketch.strokes, strokes, likeness), weights.close);
   const leaderCost = closeCost(leader.suspect);
-  const lookedAtClosely = ({ suspect, cost }: Verdict): Verdict => {
+  const lookedAtClosely = ({ suspect, cost }: Verdict, rank: number): Verdict => {
     const behind = cost - leader.cost;
-    const isSettled = suspect === leader.suspect || behind > OUT_OF_REACH;
+    const isSettled =
+      suspect === leader.suspect || behind > OUT_OF_REACH || rank * sketch.strokes.length > STROKES_LOOKED_AT;
     return { suspect, cost: isSettled ? leaderCost + behind : closeCost(suspect) };
   };
 

@@ -8,6 +8,7 @@ export interface Projection {
 export const AXES = 48;
 /** Places are stored as bytes: this many steps make one standard deviation of a glyph's distortions. */
 export const STEPS_PER_DEVIATION = 8;
+const SQUARED_STEPS = STEPS_PER_DEVIATION * STEPS_PER_DEVIATION;
 
 export function project({ weights, origin }: Projection, features: Float32Array): Float32Array {
   const place = origin.map((value) => -value);
@@ -36,7 +37,7 @@ export function distanceTo(place: Float32Array, places: Places, row: number, fro
     const d = place[axis + 3] - coordinates[at + 3];
     sum += a * a + b * b + c * c + d * d;
   }
-  return sum / (STEPS_PER_DEVIATION * STEPS_PER_DEVIATION);
+  return sum / SQUARED_STEPS;
 }
 
 /** The indexes of the `count` lowest costs, in no order. A heap with the worst on top skips most of them at a glance. */
@@ -62,33 +63,52 @@ export function lowest(costs: readonly number[], count: number): number[] {
   return heap;
 }
 
-/** Each round adds the axes up to `axes` and keeps about that many of the nearest rows. */
-export type Rounds = readonly { axes: number; keep: number }[];
+/** Each round adds the axes up to `axes` and keeps about that many of the nearest rows. The first round has 8 axes. */
+export type Rounds = readonly [{ axes: 8; keep: number }, ...{ axes: number; keep: number }[]];
 
+/** A squared distance is twice a negative log likelihood, and real hands stray further than the distortions do. */
+const RARITY_COST = 3;
 /** The first round sets its bar by one row in this many, which is much quicker than ranking them all. */
 const SAMPLE_STEP = 16;
 
-/** The rows nearest to a place. `costs` has a handicap for each row, and the distances are added to it. */
-export function nearestRows(place: Float32Array, places: Places, costs: Float32Array, rounds: Rounds): number[] {
-  const total = costs.length;
-  const firstAxes = rounds[0].axes;
-  const sample: number[] = [];
-  for (let row = 0; row < total; row += SAMPLE_STEP) {
-    sample.push(Math.fround(costs[row] + distanceTo(place, places, row, 0, firstAxes)));
+/** The rows that cost no more than `bar` on the first 8 axes. It visits every row, so it is written out for Hermes. */
+function rowsWithin(bar: number, place: Float32Array, { coordinates, axes }: Places, rarities: Float32Array): number[] {
+  const [p0, p1, p2, p3, p4, p5, p6, p7] = place.subarray(0, 8);
+  const allowance = bar * SQUARED_STEPS;
+  const rarityCost = RARITY_COST * SQUARED_STEPS;
+  const rows: number[] = [];
+  for (let row = 0, at = 0, total = rarities.length; row < total; row++, at += axes) {
+    let a = p0 - coordinates[at];
+    let b = p1 - coordinates[at + 1];
+    let left = allowance - rarityCost * rarities[row] - a * a - b * b;
+    if (left < 0) continue;
+    a = p2 - coordinates[at + 2];
+    b = p3 - coordinates[at + 3];
+    if ((left -= a * a + b * b) < 0) continue;
+    a = p4 - coordinates[at + 4];
+    b = p5 - coordinates[at + 5];
+    if ((left -= a * a + b * b) < 0) continue;
+    a = p6 - coordinates[at + 6];
+    b = p7 - coordinates[at + 7];
+    if (left >= a * a + b * b) rows.push(row);
   }
-  const bar = Math.max(...lowest(sample, Math.ceil(rounds[0].keep / SAMPLE_STEP)).map((index) => sample[index]));
-
-  let rows: number[] = [];
-  for (let row = 0; row < total; row++) {
-    if (costs[row] > bar) continue;
-    costs[row] += distanceTo(place, places, row, 0, firstAxes);
-    if (costs[row] <= bar) rows.push(row);
-  }
-  rounds.slice(1).forEach(({ axes, keep }, before) => {
-    const from = rounds[before].axes;
-    const kept = rows;
-    const sums = kept.map((row) => (costs[row] += distanceTo(place, places, row, from, axes)));
-    rows = lowest(sums, keep).map((index) => kept[index]);
-  });
   return rows;
+}
+
+/** The rows nearest to a place, with a head start for the common ones. */
+export function nearestRows(place: Float32Array, places: Places, rarities: Float32Array, rounds: Rounds): number[] {
+  const costOn = (axes: number, row: number) => RARITY_COST * rarities[row] + distanceTo(place, places, row, 0, axes);
+  const [first, ...later] = rounds;
+  const sample: number[] = [];
+  for (let row = 0; row < rarities.length; row += SAMPLE_STEP) sample.push(costOn(first.axes, row));
+  const bar = Math.max(...lowest(sample, Math.ceil(first.keep / SAMPLE_STEP)).map((index) => sample[index]));
+
+  return later.reduce(
+    (rows, { axes, keep }) =>
+      lowest(
+        rows.map((row) => costOn(axes, row)),
+        keep,
+      ).map((index) => rows[index]),
+    rowsWithin(bar, place, places, rarities),
+  );
 }

@@ -53,12 +53,15 @@ export const placeCost = (dx: number, dy: number): number => PLACE * (dx * dx + 
 /** Strokes that cost more than this have nothing to do with each other. */
 const UNRELATED = 30;
 
-/** The cost of a stroke against the one of `others` that is most like it. */
-export function leastCost(stroke: StrokeShape, others: readonly StrokeShape[]): number {
+/**
+ * The cost of a stroke against the one of `others` that is most like it. The search starts at the stroke's own place
+ * in the order, which is usually right and lets the rest be dismissed by position alone.
+ */
+export function leastCost(stroke: StrokeShape, order: number, others: readonly StrokeShape[]): number {
   const { x, y } = stroke;
   let least = UNRELATED;
   for (let index = 0, count = others.length; index < count; index++) {
-    const other = others[index];
+    const other = others[(order + index) % count];
     const place = PLACE * ((x - other.x) * (x - other.x) + (y - other.y) * (y - other.y));
     if (place >= least) continue;
     const cost = place + formCost(stroke, other);
