@@ -27,6 +27,7 @@ const SAME_SHAPES: Readonly<Record<string, string>> = {
   釒: '金',
   靑: '青',
   爲: '為',
+  𢦔: '𢦏',
   // chinese-lexicon writes this for the right of 澤.
   睾: '睪',
 };
@@ -52,4 +53,6 @@ export const PIECE_MEANINGS: Readonly<Record<string, string>> = {
   龸: 'top of 尚',
   𧘇: 'hem',
   吅: 'two mouths',
+  龹: 'two hands holding',
+  龺: 'sun in the grass',
 };

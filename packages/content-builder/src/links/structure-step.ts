@@ -2,6 +2,7 @@ import type { GlyphPart, Layout, Position } from '@mandarin/content/links';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import type { Step } from '../pipeline/step';
 import { strokesStep } from '../strokes/strokes-step';
+import { correctDoubtfulSounds } from './sound/doubtful-sounds';
 import { findSoundParts } from './sound/find-sound-parts';
 import { settleReplacedSounds } from './sound/simplified-sounds';
 import { readSources } from './sources/read-sources';
@@ -30,6 +31,7 @@ export const structureStep: Step<Map<string, Anatomy>> = {
     const splits = new Map(
       [...sources.drawings].map(([glyph, { lines }]) => [glyph, firstSplit(sources, glyph, lines)]),
     );
+    correctDoubtfulSounds(sources, splits);
     for (let pass = 0; pass < SOUND_PASSES; pass++) findSoundParts(sources, splits);
     settleReplacedSounds(sources, splits);
 

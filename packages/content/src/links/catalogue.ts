@@ -49,9 +49,10 @@ export const writtenIn = (script: Script, entries: readonly LinkedGlyph[] = []):
 export const scriptFor = (entry: LinkedGlyph | undefined, preferred: Script): Script =>
   entry?.scripts.length === 1 ? entry.scripts[0] : preferred;
 
-/** What a part means as a part: 页 is a head there, though it is a page alone. */
+/** What a part means as a part: 页 is a head there, though it is a page alone, and the 月 of 肚 is flesh. */
 export function partMeaning({ radicals, byGlyph }: LinkCatalogue, { glyph, standsFor }: PartName): string {
-  const entry = byGlyph.get(standsFor ?? glyph);
-  const radical = entry && entry.radicalForm === entry.glyph ? radicals.get(entry.radical) : undefined;
-  return radical?.name ?? entry?.meaning ?? '';
+  const entry = byGlyph.get(glyph);
+  const named = radicals.get(standsFor ?? '');
+  const own = entry?.radicalForm === glyph ? radicals.get(entry.radical) : undefined;
+  return (named?.forms.includes(glyph) ? named : own)?.name ?? entry?.meaning ?? '';
 }

@@ -25,7 +25,7 @@ export interface CharacterLinks {
   radical: { radical: Radical; form: LinkedGlyph; strokes: number[] } | null;
   parts: GlyphPart[];
   origin: string | null;
-  /** Those that it belongs to, then the one that it heads. */
+  /** Those that it belongs to and the one that it heads, the largest first. */
   families: SoundFamily[];
   /** Its form in the other script, where that takes its sound from elsewhere (鸡 and 雞). */
   divergentForm: LinkedGlyph | null;
@@ -105,7 +105,7 @@ export async function characterLinks(
     radical: radicalLink(catalogue, entry.radical, entry.radicalForm, radicalStrokes),
     parts,
     origin,
-    families: [...entry.sounds, glyph].flatMap((head) => soundFamily(catalogue, head, script) ?? []),
+    families: [...entry.sounds, glyph].flatMap((head) => soundFamily(catalogue, head, script) ?? []).sort((a, b) => b.core.length - a.core.length),
     divergentForm: catalogue.byGlyph.get(divergentForm ?? '') ?? null,
     lookAlikes: resemblances.flatMap(({ glyph: other, scripts, ...difference }) => {
       const lookAlike = catalogue.byGlyph.get(other);

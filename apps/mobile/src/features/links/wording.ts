@@ -41,6 +41,7 @@ export function describePart(t: TFunction, catalogue: LinkCatalogue, { glyph, st
       : partMeaning(catalogue, { glyph: name, standsFor: null });
   const source = printable(standsFor);
   if (role === 'shorthand' && standsFor) return t('links.inPlaceOf', { part: joined(' ', source, gist) });
+  if (role === 'sound' && source) return t('links.formOf', { glyph: joined(' ', source, gist) });
   return joined(' · ', gist, source && t('links.formOf', { glyph: source })) || t('links.onlyAPart');
 }
 

@@ -13,10 +13,16 @@ const LEVEL_HANDICAP = 0.035;
 const UNTAUGHT = 13;
 
 /** Only glyphs with this much ink in common, or with a unit that makes up this share of both, are compared in full. */
-const SHORTLIST = { ink: 0.62, inkBesidePart: 0.45, unitShare: 0.4, strokeGap: 3 };
+const SHORTLIST = { ink: 0.62, inkWhenSimple: 0.5, inkBesidePart: 0.45, unitShare: 0.4, strokeGap: 3 };
 /** A part counts in full when this few glyphs have it, and least when this many do. */
 const PART_USERS = { few: 25, many: 120 };
 const LEAST_RARITY = 0.35;
+
+/** A simple glyph leaves places for its own look-alikes, or 自 would lose out to 怕, 拍 and 伯 beside 白. */
+const SIMPLE = { strokes: 7, firstHolders: 4 };
+
+const isSimple = ({ lines }: Figure) => lines.length <= SIMPLE.strokes;
+const holds = (holder: Figure, { glyph }: Figure) => holder.units.some(({ key }) => key === glyph);
 
 export interface Pair {
   one: Figure;
@@ -45,10 +51,11 @@ export function confusablePairs(
   return [...common, ...rare]
     .flatMap((one, place) => {
       const shortlist = new Set<Figure>();
+      const leastInk = isSimple(one) ? SHORTLIST.inkWhenSimple : SHORTLIST.ink;
       for (let earlier = 0; earlier < Math.min(place, common.length); earlier++) {
         const other = common[earlier];
         const isNear = Math.abs(one.lines.length - other.lines.length) <= SHORTLIST.strokeGap;
-        if (isNear && inkLikeness(one.ink, other.ink) >= SHORTLIST.ink) shortlist.add(other);
+        if (isNear && inkLikeness(one.ink, other.ink)   >= leastInk) shortlist.add(other);
       }
       for (const own of one.units.filter((unit) => isMainUnit(unit, one))) {
         const isRare = rarityOf(own.key ?? '') === 1;
@@ -68,14 +75,25 @@ export function confusablePairs(
     .sort((a, b) => b.score - a.score);
 }
 
-/** Each glyph's look-alikes among `pairs`. A rare glyph is warned of common ones, but not the other way round. */
+/** Each glyph's look-alikes among `pairs`. A rare glyph is listed only where it is close: 嬴 beside 赢. */
 export function closestTo(pairs: readonly Pair[], isCommon: (glyph: string) => boolean): Map<Figure, Figure[]> {
-  const lists = new Map<Figure, Figure[]>();
-  for (const { one, other, score } of pairs) {
-    const owners = isCommon(one.glyph) ? [one, other] : [one];
-    const withRoom = owners.filter((owner) => (lists.get(owner)?.length ?? 0) < MOST_LOOK_ALIKES);
-    if (score >= CLOSE && withRoom.length < owners.length) continue;
-    for (const owner of withRoom) lists.set(owner, [...(lists.get(owner) ?? []), owner === one ? other : one]);
+  const chosen = new Map<Figure, Pair[]>();
+  const partnerIn = ({ one, other }: Pair, owner: Figure) => (owner === one ? other : one);
+  for (const mostHolders of [SIMPLE.firstHolders, MOST_LOOK_ALIKES]) {
+    for (const pair of pairs) {
+      const isClose = pair.score >= CLOSE;
+      const sides = isCommon(pair.one.glyph) || isClose ? [pair.one, pair.other] : [pair.one];
+      const owners = sides.filter((owner) => !chosen.get(owner)?.includes(pair));
+      const withRoom = owners.filter((owner) => {
+        const list = chosen.get(owner) ?? [];
+        const isHolder = (one: Pair) => holds(partnerIn(one, owner), owner);
+        const mustWait = !isClose && isSimple(owner) && isHolder(pair) && list.filter(isHolder).length >= mostHolders;
+        return list.length < MOST_LOOK_ALIKES && !mustWait;
+      });
+      if (isClose && withRoom.length < owners.length) continue;
+      for (const owner of withRoom) chosen.set(owner, [...(chosen.get(owner) ?? []), pair]);
+    }
   }
-  return lists;
+  const closestFirst = (a: Pair, b: Pair) => b.score - a.score;
+  return new Map([...chosen].map(([owner, list]) => [owner, list.sort(closestFirst).map((pair) => partnerIn(pair, owner))]));
 }

@@ -57,8 +57,10 @@ function sharedUnits(one: Figure, other: Figure): [Unit, Unit][] {
   return pairs;
 }
 
-/** Ink and strokes together, from where two glyphs are strangers to where they are twins. */
-const LOOK = { inkShare: 0.65, strangers: 0.55, twins: 0.95, slope: 0.75 };
+/** Ink and strokes together, up to where two glyphs are twins. */
+const LOOK = { inkShare: 0.65, twins: 0.95, slope: 0.75 };
+/** Where they are strangers. Crowded glyphs all look somewhat alike, so this rises with each stroke. */
+const STRANGERS = { least: 0.36, perStroke: 0.02, most: 0.55 };
 /** Strokes crowd as they multiply, so how far one may lie from its twin shrinks with the root of their number. */
 const LONE_STROKE_REACH = 0.62;
 /** A shared sound part makes two glyphs sound alike as well, which is how most wrong characters get written. */
@@ -67,14 +69,15 @@ const TELLING_WEIGHT = 0.75;
 
 /** How alike two glyphs are as wholes (己 and 已), from 0 to about 2. */
 function overallLikeness(one: Figure, other: Figure): number {
-  const ink = inkLikeness(one.ink, other.ink);
-  if (LOOK.inkShare * ink + (1 - LOOK.inkShare) <= LOOK.strangers) return 0;
   const meanCount = (one.lines.length + other.lines.length) / 2;
+  const strangers = Math.min(STRANGERS.most, STRANGERS.least + STRANGERS.perStroke * meanCount);
+  const ink = inkLikeness(one.ink, other.ink);
+  if (LOOK.inkShare * ink + (1 - LOOK.inkShare) <= strangers) return 0;
   const reach = LONE_STROKE_REACH / Math.sqrt(meanCount);
   const strokes =
     sum(pairStrokes(one.shape, other.shape, reach).map(({ distance }) => 1 - (distance / reach) ** 2)) / meanCount;
   const look = LOOK.inkShare * ink + (1 - LOOK.inkShare) * strokes;
-  const nearness = Math.max(0, (look - LOOK.strangers) / (LOOK.twins - LOOK.strangers));
+  const nearness = Math.max(0, (look - strangers) / (LOOK.twins - strangers));
   // It rises ever faster, so that a twin outranks the glyphs that merely hold the same part.
   return nearness * (LOOK.slope + nearness);
 }

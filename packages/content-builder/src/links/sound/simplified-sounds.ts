@@ -7,6 +7,8 @@ import { soundsOf, type Piece, type Split } from '../structure/split';
 /** A character that replaces one sound part this often, and seldom another, has taken over its series: 亦 in 弯 and 恋. */
 const LEAST_FAITHFUL_USES = 4;
 const FAITHFUL_SHARE = 0.8;
+/** A shape without a name that has this share of the sound part's strokes is that part, cut short: 鸟 in 岛. */
+const TRIMMED_SHARE = 0.65;
 
 interface Replacement {
   glyph: string;
@@ -52,11 +54,12 @@ export function settleReplacedSounds(sources: Sources, splits: Map<string, Split
   const byShape = groupBy(replacements, ({ piece }) => piece.glyph);
   for (const group of groupBy(replacements, ({ lost, piece }) => lost + piece.strokes.length).values()) {
     for (const { glyph, split, piece, lost, isUnchanged } of group) {
+      const head = strokeCount(simplifiedOf(sources, lost)) < strokeCount(lost) ? simplifiedOf(sources, lost) : lost;
+      const isTrimmed = piece.strokes.length >= TRIMMED_SHARE * strokeCount(head);
       const uses = byShape.get(piece.glyph) ?? [];
       const isFaithful =
         uses.filter((use) => use.lost === lost).length >= Math.max(LEAST_FAITHFUL_USES, FAITHFUL_SHARE * uses.length);
-      const stillPredicts = isUnchanged || (sources.drawings.has(piece.glyph ?? '') ? isFaithful : group.length > 1);
-      const head = strokeCount(simplifiedOf(sources, lost)) < strokeCount(lost) ? simplifiedOf(sources, lost) : lost;
+      const stillPredicts = isUnchanged || (sources.drawings.has(piece.glyph ?? '') ? isFaithful : group.length > 1 || isTrimmed);
       const settled: Piece = stillPredicts
         ? { ...piece, role: 'sound', standsFor: head }
         : { ...piece, role: 'shorthand', standsFor: lost };

@@ -13,6 +13,7 @@ const WHOLE: Split = { layout: 'single', pieces: [] };
 const UNTOLD: ToldPart = { source: null, role: 'shape', ranges: [] };
 /** A glyph of this many strokes is easier to learn in pieces, even if none of them has a name. */
 const TOO_MANY_STROKES = 9;
+const LEAST_TRIMMED_STROKES = 4;
 
 function strokesIn(ranges: readonly number[], count: number): number[] {
   const bounds = ranges.map((index) => (index < 0 ? count + index : index));
@@ -58,6 +59,10 @@ function toldPiece(
     surelyIs(sources, nearest, own) || (!hasRival && strokeCount === own.length && resembles(sources, nearest, own));
   const form = forms.find((glyph) => glyph === twin?.glyph) ?? (isThere ? nearest : null);
   if (form) return { glyph: form, standsFor: partName(source).standsFor, source: form, role, strokes };
+  // Squeezed or trimmed by a stroke, it is still the part: 令 in 领, 良 in 朗.
+  if (!hasRival && role === 'sound' && Math.abs((strokeCount ?? 0) - own.length) <= 1 && own.length >= LEAST_TRIMMED_STROKES) {
+    return { glyph: nearest, standsFor: null, source: nearest, role, strokes };
+  }
   // The part has worn down to another shape, as 棗 has to the 十 of 早.
   return { ...asSeen, standsFor: role === 'sound' || role === 'meaning' ? characterOf(partName(source)) : null };
 }
@@ -89,9 +94,14 @@ export function arranged(pieces: readonly Piece[], lines: readonly Line[], seen:
 
 /** Gives the pieces of a division by look the roles of the told parts that they are. */
 function withToldRoles(sources: Sources, seen: Split, parts: readonly ToldPart[]): Piece[] {
-  return seen.pieces.map((piece): Piece => {
-    const told = parts.find(({ source }) => source && piece.glyph && formsOf(sources, source).includes(piece.glyph));
-    return told?.source ? { ...piece, role: told.role, standsFor: partName(told.source).standsFor } : piece;
+  const tellings = seen.pieces.map(({ glyph }) => parts.find(({ source }) => source && glyph && formsOf(sources, source).includes(glyph)));
+  // What faces the meaning part of a phono-semantic character is its sound part, however worn: 卓 in 桌.
+  const isOneUntold = seen.pieces.length === 2 && tellings.filter((told) => told?.role === 'meaning').length === 1;
+  const wornSound = isOneUntold ? parts.find(({ role }) => role === 'sound') : undefined;
+  return seen.pieces.map((piece, index): Piece => {
+    const told = tellings[index];
+    if (told?.source) return { ...piece, role: told.role, standsFor: partName(told.source).standsFor };
+    return wornSound?.source && !sources.drawings.has(piece.glyph ?? '') ? { ...piece, role: 'sound', standsFor: characterOf(partName(wornSound.source)) } : piece;
   });
 }
 
@@ -107,28 +117,24 @@ function isHelpful(sources: Sources, { layout, pieces }: Split, isPicture: boole
 
 export function firstSplit(sources: Sources, glyph: string, lines: readonly Line[]): Split {
   const { parts = [], isPicture = false } = sources.etymologies.get(glyph) ?? {};
-  const seen = visualSplit(sources, glyph, lines, [...lines.keys()]);
-  const byLook = seen && arranged(withToldRoles(sources, seen, parts), lines, seen);
   const toldForms = parts.flatMap(({ source }) => (source ? formsOf(sources, source) : []));
   const isShown = (piece: Piece) => toldForms.includes(piece.glyph ?? '');
+  // The sound part of a traditional form counts for the simplified one only where it is still there.
+  const isLost = (piece: Piece) => piece.role === 'sound' && !isShown(piece) && traditionalOf(sources, glyph) !== glyph;
+  const asWritten = (split: Split | null): Split | null =>
+    split && { ...split, pieces: split.pieces.map((piece) => (isLost(piece) ? { ...piece, role: 'shorthand' } : piece)) };
+
+  const seen = visualSplit(sources, glyph, lines, [...lines.keys()]);
+  const byLook = asWritten(seen && arranged(withToldRoles(sources, seen, parts), lines, seen));
+  const byOrigin = asWritten(toldSplit(sources, parts, lines, seen));
+  const soundIn = (split: Split | null) => split?.pieces.find(({ role }) => role === 'sound');
   const showsSound = (split: Split | null) => split?.pieces.some((piece) => piece.role === 'sound' && isShown(piece));
   const shownCount = (split: Split | null) => split?.pieces.filter(isShown).length ?? 0;
 
-  const told = toldSplit(sources, parts, lines, seen);
-  // The sound part of a traditional form counts for the simplified one only where it is still there.
-  const isLost = (piece: Piece) => piece.role === 'sound' && !isShown(piece) && traditionalOf(sources, glyph) !== glyph;
-  const byOrigin = told && {
-    ...told,
-    pieces: told.pieces.map((piece): Piece => (isLost(piece) ? { ...piece, role: 'shorthand' } : piece)),
-  };
-
   // Stroke ranges are sometimes wrong, which shows when the division by look finds more of the told parts.
-  if (byLook && showsSound(byLook) && (shownCount(byLook) > shownCount(byOrigin) || !showsSound(byOrigin)))
-    return byLook;
-  const isNamed = (piece: Piece) => piece.glyph !== null;
-  if (byOrigin && (byOrigin.pieces.every(isNamed) || byOrigin.pieces.some(({ role }) => role === 'sound')))
-    return byOrigin;
+  if (byLook && showsSound(byLook) && (shownCount(byLook) > shownCount(byOrigin) || !showsSound(byOrigin))) return byLook;
+  if (byOrigin && (soundIn(byOrigin) || byOrigin.pieces.every((piece) => piece.glyph !== null))) return byOrigin;
   const isRadical = Boolean(radicalOfForm(glyph));
-  if (byLook && isHelpful(sources, byLook, isPicture || isRadical)) return byLook;
+  if (byLook && (soundIn(byLook) || isHelpful(sources, byLook, isPicture || isRadical))) return byLook;
   return byOrigin && isHelpful(sources, byOrigin, isRadical) ? byOrigin : WHOLE;
 }

@@ -24,6 +24,9 @@ export function partTree(
       Boolean(radicalOfForm(name)) ||
       (role === 'sound' && !standsFor));
 
+  /** Within another part, such a one is skipped for its own parts: 赢 has 亡 and 口, not 吂. */
+  const isObscure = ({ glyph: name }: GlyphPart) => name === null || !(sources.glyphs.has(name) || radicalOfForm(name));
+
   function innerPieces({ glyph: name, source, strokes }: Piece): Piece[] {
     const drawing = name === null ? undefined : sources.drawings.get(name);
     const own = name === null ? undefined : splits.get(name);
@@ -45,7 +48,7 @@ export function partTree(
   function open(piece: Piece): GlyphPart {
     const inner = innerPieces(piece)
       .map(open)
-      .flatMap((part) => (part.glyph === null && part.parts.length ? part.parts : part))
+      .flatMap((part) => (isObscure(part) && part.parts.length ? part.parts : part))
       .sort((a, b) => a.strokes[0] - b.strokes[0]);
     const name = isKnown(piece) && piece.glyph !== glyph ? piece.glyph : null;
     const isSubstantial = (part: GlyphPart) => part.strokes.length > 1;

@@ -1,13 +1,10 @@
 import { allParts, type GlyphPart } from '@mandarin/content/links';
 import { partName } from '../part-names';
 import { piecesWithin } from '../sources/decompositions';
-import { KANGXI_RADICALS, radicalOfForm, type KangxiRadical } from '../radical-table';
+import { isBoundForm, KANGXI_RADICALS, radicalOfForm, type KangxiRadical } from '../radical-table';
 import { pick, sameStrokes } from '../shapes';
 import { traditionalOf, type Sources } from '../sources/read-sources';
 import { distanceFrom, resembles } from './visual-split';
-
-/** Forms that only ever stand for one radical. */
-const BOUND_FORMS = '亻刂忄扌氵灬爫犭礻衤纟糹耂艹讠钅饣飠辶攵牜⺮⺗';
 
 export interface RadicalChoice {
   radical: string;
@@ -62,7 +59,7 @@ export function withFullForms(parts: readonly GlyphPart[], choice: RadicalChoice
     const isRadical =
       choice !== null && part.glyph === choice.form && part.role !== 'sound' && part.role !== 'shorthand';
     const usual =
-      part.glyph && !part.standsFor && BOUND_FORMS.includes(part.glyph) ? radicalOfForm(part.glyph)?.glyph : null;
+      part.glyph && !part.standsFor && isBoundForm(part.glyph) ? radicalOfForm(part.glyph)?.glyph : null;
     const fullForm = isRadical ? choice.radical : usual;
     const standsFor = fullForm && fullForm !== part.glyph ? fullForm : part.standsFor;
     return { ...part, standsFor, parts: withFullForms(part.parts, choice) };

@@ -55,5 +55,6 @@ export function CharacterHero({ info, ...look }: StrokeLook & { info: GlyphInfo 
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
-  add: { flexGrow: 1 },
+  // Slim enough to share a row with the stroke controls on most phones.
+  add: { flexGrow: 1, paddingHorizontal: space.xs },
 });

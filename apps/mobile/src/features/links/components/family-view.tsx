@@ -105,11 +105,13 @@ export function FamilyView({ catalogue, glyph }: { catalogue: LinkCatalogue; gly
     [catalogue, glyph, script],
   );
   if (!family) return <NotFound message={t('links.family.notFound')} />;
-  const sections = byCloseness(family, family.members).map(({ closeness, members }) => ({
-    key: closeness,
-    title: t(`links.family.closeness.${closeness}`),
-    items: members,
-  }));
+  // Rare characters would otherwise push the common ones that merely rhyme far down the page.
+  const sections = [true, false].flatMap((isCommon) =>
+    byCloseness(family, family.members.filter(({ common }) => common === isCommon)).map(({ closeness, members }) => {
+      const grade = t(`links.family.closeness.${closeness}`);
+      return { key: `${isCommon} ${closeness}`, title: isCommon ? grade : t('links.family.rare', { grade }), items: members };
+    }),
+  );
   return (
     <GridList
       sections={sections}

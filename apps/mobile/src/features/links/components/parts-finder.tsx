@@ -78,7 +78,7 @@ export function PartsFinder({ catalogue }: { catalogue: LinkCatalogue }) {
     <>
       {picked.length > 0 && (
         <RaisedCard
-          title={t('links.parts.matches', { count: matches.length })}
+          title={t('characters.count', { count: matches.length })}
           aside={matches.length > PREVIEW.surelyShown && toggle}
           aria-live="polite"
         >

@@ -65,7 +65,6 @@ export function RadicalView({ catalogue, radical, firstForm }: RadicalViewProps)
   const facts = [
     shown?.glyph !== radical.glyph && t('links.radical.fullForm', { glyph: radical.glyph }),
     shown && t('links.radical.strokes', { count: shown.strokeCount }),
-    t('links.parts.matches', { count: members.length }),
   ];
   const formChoices = forms.map(({ form }) => ({
     value: form.glyph,
@@ -74,7 +73,7 @@ export function RadicalView({ catalogue, radical, firstForm }: RadicalViewProps)
   const header = (
     <>
       <RaisedCard>
-        {shown && <SubjectRow entry={shown} accent="meaning" title={radical.name} detail={joined(' · ', ...facts)} />}
+        {shown && <SubjectRow entry={shown} accent="meaning" title={radical.name} detail={joined('\n', joined(' · ', ...facts), t('characters.count', { count: members.length }))} />}
         {forms.length > 1 && (
           <ChoicePills
             label={t('links.radical.form')}

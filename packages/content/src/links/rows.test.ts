@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import type { Script } from '../text';
+import { packLinkedGlyph, packStructure, unpackLinkedGlyph, unpackStructure } from './rows';
+import { LAYOUTS, PART_ROLES, type GlyphPart, type GlyphStructure, type LinkedGlyph } from './types';
+
+const record = <Value>(model: { [Key in keyof Value]: fc.Arbitrary<Value[Key]> }) => fc.record<Value>(model, { noNullPrototype: true });
+const glyph = fc.constantFrom('请', '氵', '⺮', '𥁕');
+const strokes = fc.subarray([...Array(40).keys()]);
+const scripts = fc.subarray<Script>(['simplified', 'traditional']);
+const name = fc.option(record({ glyph, standsFor: fc.option(glyph) }));
+const partWith = (parts: fc.Arbitrary<GlyphPart[]>) =>
+  record<GlyphPart>({ glyph: fc.option(glyph), standsFor: fc.option(glyph), role: fc.constantFrom(...PART_ROLES), strokes, parts });
+const stored = <Row>(row: Row): Row => JSON.parse(JSON.stringify(row));
+
+test('a catalogue entry survives storage', () => {
+  const entry = record<LinkedGlyph>({
+    glyph,
+    id: glyph,
+    readings: fc.subarray(['qing3', 'lü4']),
+    meaning: fc.string(),
+    level: fc.option(fc.integer({ min: 1, max: 9 })),
+    common: fc.boolean(),
+    scripts,
+    strokeCount: fc.nat(40),
+    radical: glyph,
+    radicalForm: glyph,
+    remainingStrokes: fc.nat(40),
+    layout: fc.constantFrom(...LAYOUTS),
+    sounds: fc.array(glyph),
+    meaningPart: name,
+    components: fc.string({ unit: glyph }),
+    excerpt: fc.option(record({ glyph, strokes })),
+  });
+  fc.assert(
+    fc.property(entry, (one) => void expect(unpackLinkedGlyph(stored(packLinkedGlyph(one)))).toEqual(one)),
+    { seed: 1 },
+  );
+});
+
+test('a structure survives storage, beyond 32 strokes too', () => {
+  const structure = record<GlyphStructure>({
+    parts: fc.array(partWith(fc.array(partWith(fc.constant([])), { maxLength: 3 })), { maxLength: 3 }),
+    radicalStrokes: strokes,
+    origin: fc.option(fc.string({ minLength: 1 })),
+    resemblances: fc.array(record({ glyph, scripts, ownStrokes: strokes, otherStrokes: strokes, otherPart: name })),
+    containers: fc.constant({ left: '请清' }),
+    divergentForm: fc.option(glyph),
+  });
+  fc.assert(
+    fc.property(structure, (one) => void expect(unpackStructure(stored(packStructure(one)))).toEqual(one)),
+    { seed: 1, numRuns: 50 },
+  );
+});
