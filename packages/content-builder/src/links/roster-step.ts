@@ -5,6 +5,7 @@ import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
 import type { Step } from '../pipeline/step';
 import { strokesStep } from '../strokes/strokes-step';
+import { piecesWithin, readDecompositions } from './sources/decompositions';
 
 export type Listing = Pick<LinkedGlyph, 'id' | 'level' | 'common' | 'scripts'>;
 
@@ -15,6 +16,9 @@ export type Roster = Map<string, Listing>;
 const COMMON_UNTAUGHT = 1200;
 /** A simplified glyph is traditional too when that script has this share of its uses: 后 is, and 体 is not. */
 const TRADITIONAL_SHARE = 0.005;
+
+/** The dictionary gives some rare glyphs, such as 谘, no traditional form. These parts give them away. */
+const SIMPLIFIED_PARTS = [...'讠钅纟饣贝车见门页马鱼鸟'];
 
 export const rosterStep: Step<Roster> = {
   name: 'roster',
@@ -27,6 +31,8 @@ export const rosterStep: Step<Roster> = {
     for (const { traditional, frequency } of dataOf(lexiconStep).entries) {
       for (const glyph of traditional) addTo(traditionalUses, glyph, frequency);
     }
+    const decompositions = readDecompositions();
+    const hasSimplifiedPart = (glyph: string) => piecesWithin(decompositions, glyph).some((piece) => SIMPLIFIED_PARTS.includes(piece));
     const usesOf = (glyph: string) => glyphFrequency.get(glyph) ?? 0;
     const known = [...glyphs.values()]
       .filter(({ glyph }) => strokes.has(glyph) && isInSystemFonts(glyph))
@@ -40,7 +46,7 @@ export const rosterStep: Step<Roster> = {
       const isTraditional =
         traditional === glyph || (traditionalUses.get(glyph) ?? 0) > TRADITIONAL_SHARE * usesOf(glyph);
       const scripts: Script[] = glyph === id ? ['simplified'] : [];
-      if (isTraditional) scripts.push('traditional');
+      if (isTraditional && (glyph !== id || !hasSimplifiedPart(glyph))) scripts.push('traditional');
       const common = isEveryday && (level !== null || commonIds.has(id));
       return [glyph, { id, level: isEveryday ? level : null, common, scripts }];
     });

@@ -24,6 +24,12 @@ const SIMPLE = { strokes: 7, firstHolders: 4 };
 const isSimple = ({ lines }: Figure) => lines.length <= SIMPLE.strokes;
 const holds = (holder: Figure, { glyph }: Figure) => holder.units.some(({ key }) => key === glyph);
 
+/** A repeated unit counts each time: 王 is most of 斑. */
+function isMainUnit({ key, strokes, givesSound }: Unit, { lines, units }: Figure): boolean {
+  const repeats = units.filter((unit) => unit.key === key).length;
+  return key !== null && (givesSound || repeats * strokes.length >= SHORTLIST.unitShare * lines.length);
+}
+
 export interface Pair {
   one: Figure;
   other: Figure;
@@ -37,15 +43,13 @@ export function confusablePairs(
   levelOf: (glyph: string) => number | null,
 ): Pair[] {
   const uses = groupBy(
-    common.flatMap((figure) => figure.units.map((unit) => ({ figure, unit }))),
+    common.flatMap((figure) => figure.units.map((unit) => ({ figure, unit, isMain: isMainUnit(unit, figure) }))),
     ({ unit }) => unit.key,
   );
   const rarityOf = (key: string) => {
     const users = Math.min(Math.max(uses.get(key)?.length ?? 0, PART_USERS.few), PART_USERS.many);
     return 1 - ((1 - LEAST_RARITY) * Math.log(users / PART_USERS.few)) / Math.log(PART_USERS.many / PART_USERS.few);
   };
-  const isMainUnit = ({ key, strokes, givesSound }: Unit, { lines }: Figure) =>
-    key !== null && (givesSound || strokes.length >= SHORTLIST.unitShare * lines.length);
   const places = new Map(common.map((figure, place) => [figure, place]));
 
   return [...common, ...rare]
@@ -59,8 +63,8 @@ export function confusablePairs(
       }
       for (const own of one.units.filter((unit) => isMainUnit(unit, one))) {
         const isRare = rarityOf(own.key ?? '') === 1;
-        for (const { figure, unit } of uses.get(own.key) ?? []) {
-          if ((places.get(figure) ?? place) >= place || !isMainUnit(unit, figure)) continue;
+        for (const { figure, unit, isMain } of uses.get(own.key) ?? []) {
+          if ((places.get(figure) ?? place) >= place || !isMain) continue;
           const isTelling =
             isRare || (own.givesSound && unit.givesSound) || own.key === one.glyph || own.key === figure.glyph;
           if (isTelling || inkLikeness(one.ink, figure.ink) >= SHORTLIST.inkBesidePart) shortlist.add(figure);

@@ -27,7 +27,7 @@ function corrected(sources: Sources, glyph: string, { pieces }: Split): Piece[] 
   if (isSwapped) return pieces.map((piece) => ({ ...piece, role: piece === other ? 'sound' : 'meaning' }));
 
   // 家 is told to have 豕, a radical that neither sounds like it nor is filed with it.
-  const isBaseless = isRadical && !sound.standsFor && otherClass && likeness === LIKENESS.none;
+  const isBaseless = isRadical && !sound.standsFor && otherClass;
   return isBaseless ? pieces.map((piece) => (piece === sound ? { ...piece, role: 'shape' } : piece)) : pieces;
 }
 
