@@ -35,7 +35,14 @@ test('a traditional form opens as itself, with its siblings a tap away', async (
 test('addresses that name nothing get a not-found screen', async ({ page }) => {
   await seedLearner(page, { at: '/character/nothing' });
   await expect(page.getByText('This character is not in the dictionary.')).toBeVisible();
-  for (const address of ['/level/10', '/radical/请', '/family/x', '/compare/%F0%9F%99%82', '/appears-in/赢赢', '/map/1']) {
+  for (const address of [
+    '/level/10',
+    '/radical/请',
+    '/family/x',
+    '/compare/%F0%9F%99%82',
+    '/appears-in/赢赢',
+    '/map/1',
+  ]) {
     await page.goto(address);
     await expect(button(page, 'Go to Home')).toBeVisible();
   }

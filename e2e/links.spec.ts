@@ -78,7 +78,9 @@ test('the Characters tab leads to a radical and to the best sound families', asy
 
   await button(page, 'Back').click();
   await page.getByRole('radio', { name: 'Sounds' }).click();
-  await button(page, /Helps you guess \d+ new characters/).first().click();
+  await button(page, /Helps you guess \d+ new characters/)
+    .first()
+    .click();
   await expect(heading(page, 'Sound family')).toBeVisible();
 });
 

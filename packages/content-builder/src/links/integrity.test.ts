@@ -1,6 +1,14 @@
 // What must hold for every glyph of the built pack.
 import { taughtCharacters } from '@mandarin/content/characters';
-import { allParts, characterLinks, isInSystemFonts, linkCatalogue, neighboursOf, type CharacterLinks, type GlyphPart } from '@mandarin/content/links';
+import {
+  allParts,
+  characterLinks,
+  isInSystemFonts,
+  linkCatalogue,
+  neighboursOf,
+  type CharacterLinks,
+  type GlyphPart,
+} from '@mandarin/content/links';
 import { strokesOfGlyphs } from '@mandarin/content/strokes';
 import { describe, expect, test } from 'vitest';
 import { openBuiltPack } from '../open-pack';
@@ -13,7 +21,8 @@ const strokeCount = (glyph: string) => drawings.get(glyph)?.strokes.length ?? 0;
 
 test('every glyph and part can be shown: by the system font, from its own strokes, or from an excerpt', () => {
   const unshowable = catalogue.entries.filter(
-    ({ glyph, excerpt }) => !isInSystemFonts(glyph) && !drawings.has(glyph) && !(excerpt && drawings.has(excerpt.glyph)),
+    ({ glyph, excerpt }) =>
+      !isInSystemFonts(glyph) && !drawings.has(glyph) && !(excerpt && drawings.has(excerpt.glyph)),
   );
   expect(unshowable.map(({ glyph }) => glyph)).toEqual([]);
 });
@@ -24,11 +33,14 @@ describe.each(['simplified', 'traditional'] as const)('in %s', async (script) =>
     const links = await characterLinks(pack, glyph, script);
     if (links) all.set(glyph, links);
   }
-  const offenders = (isWrong: (links: CharacterLinks) => unknown) => [...all.values()].filter(isWrong).map(({ glyph }) => glyph);
+  const offenders = (isWrong: (links: CharacterLinks) => unknown) =>
+    [...all.values()].filter(isWrong).map(({ glyph }) => glyph);
   const taughtLinks = taught.map((character) => all.get(character[script]));
 
   test('every taught character has a radical and strokes, and at least 2,050 have a sound part', () => {
-    expect(taught.filter((character, index) => !taughtLinks[index]?.radical || !strokeCount(character[script]))).toEqual([]);
+    expect(
+      taught.filter((character, index) => !taughtLinks[index]?.radical || !strokeCount(character[script])),
+    ).toEqual([]);
     expect(taughtLinks.filter((links) => links?.entry?.sounds.length).length).toBeGreaterThanOrEqual(2050);
   });
 
@@ -42,7 +54,9 @@ describe.each(['simplified', 'traditional'] as const)('in %s', async (script) =>
     ];
     expect(all.size).toBe(catalogue.entries.length);
     expect(offenders((links) => targetsOf(links).some((target) => target && !all.has(target)))).toEqual([]);
-    expect(offenders(({ entry, radical }) => entry?.scripts.length && !radical?.radical.forms.includes(radical.form.glyph))).toEqual([]);
+    expect(
+      offenders(({ entry, radical }) => entry?.scripts.length && !radical?.radical.forms.includes(radical.form.glyph)),
+    ).toEqual([]);
   });
 
   test('no character links to itself', () => {
@@ -59,16 +73,25 @@ describe.each(['simplified', 'traditional'] as const)('in %s', async (script) =>
 
   test('every series is mutual', () => {
     const listsBack = (member: string, head: string, glyph: string) =>
-      all.get(member)?.families.some((family) => family.head.glyph === head && (head === glyph || family.members.some((other) => other.glyph === glyph)));
+      all
+        .get(member)
+        ?.families.some(
+          (family) =>
+            family.head.glyph === head && (head === glyph || family.members.some((other) => other.glyph === glyph)),
+        );
     const isOneSided = ({ glyph, entry, families }: CharacterLinks) =>
-      entry?.scripts.includes(script) && families.some(({ head, members }) => members.some((member) => !listsBack(member.glyph, head.glyph, glyph)));
+      entry?.scripts.includes(script) &&
+      families.some(({ head, members }) => members.some((member) => !listsBack(member.glyph, head.glyph, glyph)));
     expect(offenders(isOneSided)).toEqual([]);
   });
 
   test('the parts of a glyph hold each of its strokes once, at every depth', () => {
     const covers = (parts: readonly GlyphPart[], strokes: readonly number[]): boolean =>
       !parts.length ||
-      (parts.flatMap((part) => part.strokes).sort((a, b) => a - b).join() === strokes.join() &&
+      (parts
+        .flatMap((part) => part.strokes)
+        .sort((a, b) => a - b)
+        .join() === strokes.join() &&
         parts.every((part) => part.strokes.length > 0 && covers(part.parts, part.strokes)));
     expect(offenders(({ glyph, parts }) => !covers(parts, [...Array(strokeCount(glyph)).keys()]))).toEqual([]);
   });

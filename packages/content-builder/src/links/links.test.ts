@@ -43,7 +43,10 @@ describe('radicals', () => {
     ['學', '子', '子', 'child'],
     ['山', '山', '山', 'mountain'],
   ])('%s has %s, which is %s', async (glyph, form, fullForm, name) => {
-    expect((await linksOf(glyph)).radical).toMatchObject({ form: { glyph: form }, radical: { glyph: fullForm, name: expect.stringContaining(name) } });
+    expect((await linksOf(glyph)).radical).toMatchObject({
+      form: { glyph: form },
+      radical: { glyph: fullForm, name: expect.stringContaining(name) },
+    });
   });
 
   test('a glyph without strokes still has one', async () => {
@@ -52,7 +55,9 @@ describe('radicals', () => {
 
   test('the index files each form under its own stroke count, and only the forms of the script', () => {
     const formsUnder = (script: Script, count: number) =>
-      radicalIndex(catalogue, script).find(({ value }) => value === count)?.items.map(({ form }) => form.glyph);
+      radicalIndex(catalogue, script)
+        .find(({ value }) => value === count)
+        ?.items.map(({ form }) => form.glyph);
     expect(formsUnder('simplified', 3)).toContain('氵');
     expect(formsUnder('simplified', 4)).toContain('水');
     expect(formsUnder('simplified', 2)).toContain('讠');
@@ -68,7 +73,9 @@ describe('sound parts', () => {
     ['kept by a short form', '经巠 轻巠 岛鸟 浆将'],
     ['told wrongly', '仍乃 扩广 抓爪 沉冗'],
   ])('%s', async (_kind, pairs) => {
-    const found = await Promise.all(pairs.split(' ').map(async ([glyph]) => glyph + (await linksOf(glyph)).entry?.sounds[0]));
+    const found = await Promise.all(
+      pairs.split(' ').map(async ([glyph]) => glyph + (await linksOf(glyph)).entry?.sounds[0]),
+    );
     expect(found.join(' ')).toBe(pairs);
   });
 
@@ -84,7 +91,9 @@ describe('sound parts', () => {
 
   test('a family is grouped by closeness, and its members are of one script', async () => {
     const [family] = (await linksOf('清', 'traditional')).families;
-    const groups = Object.fromEntries(byCloseness(family, family.members).map((group) => [group.closeness, glyphsOf(group.members)]));
+    const groups = Object.fromEntries(
+      byCloseness(family, family.members).map((group) => [group.closeness, glyphsOf(group.members)]),
+    );
     expect(groups).toEqual({ same: including('請清情晴'), rhyme: including('睛精靜'), drifted: including('猜') });
     expect(glyphsOf(family.members)).not.toContain('请');
     expect(family.reliability).toBe('fair');
@@ -118,7 +127,10 @@ describe('parts', () => {
   });
 
   test('an enclosure has the stroke that closes it', async () => {
-    expect((await linksOf('园')).parts.map(({ strokes }) => strokes)).toEqual([[0, 1, 6], [2, 3, 4, 5]]);
+    expect((await linksOf('园')).parts.map(({ strokes }) => strokes)).toEqual([
+      [0, 1, 6],
+      [2, 3, 4, 5],
+    ]);
   });
 
   test('no part of 赢 is dropped', async () => {
@@ -132,13 +144,22 @@ describe('parts', () => {
   });
 
   test('containers are filed by position', async () => {
-    const byPosition = Object.fromEntries((await linksOf('口')).appearsIn.map(({ position, members }) => [position, glyphsOf(members)]));
-    expect(byPosition).toMatchObject({ left: including('吃'), right: including('和'), bottom: including('告'), inside: including('问'), nested: including('语') });
+    const byPosition = Object.fromEntries(
+      (await linksOf('口')).appearsIn.map(({ position, members }) => [position, glyphsOf(members)]),
+    );
+    expect(byPosition).toMatchObject({
+      left: including('吃'),
+      right: including('和'),
+      bottom: including('告'),
+      inside: including('问'),
+      nested: including('语'),
+    });
   });
 });
 
 describe('find by parts', () => {
-  const find = (parts: string, layout: Layout | null = null, script: Script = 'simplified') => findByParts(catalogue, script, { parts: [...parts], layout });
+  const find = (parts: string, layout: Layout | null = null, script: Script = 'simplified') =>
+    findByParts(catalogue, script, { parts: [...parts], layout });
 
   test.each([
     ['氵青', '清'],
@@ -180,11 +201,15 @@ describe('find by parts', () => {
 });
 
 describe('look-alikes', () => {
-  const lookAlike = async (glyph: string, other: string) => (await linksOf(glyph)).lookAlikes.find(({ entry }) => entry.glyph === other);
+  const lookAlike = async (glyph: string, other: string) =>
+    (await linksOf(glyph)).lookAlikes.find(({ entry }) => entry.glyph === other);
 
-  test.each(['己已', '未末', '土士', '人入', '鸟乌', '烏鳥', '请清', '拔拨', '班斑', '赢嬴'])('%s list each other', async ([one, other]) => {
-    expect([await lookAlike(one, other), await lookAlike(other, one)]).not.toContain(undefined);
-  });
+  test.each(['己已', '未末', '土士', '人入', '鸟乌', '烏鳥', '请清', '拔拨', '班斑', '赢嬴'])(
+    '%s list each other',
+    async ([one, other]) => {
+      expect([await lookAlike(one, other), await lookAlike(other, one)]).not.toContain(undefined);
+    },
+  );
 
   test.each([
     ['请', '清', [0, 1], [0, 1, 2]],
@@ -208,7 +233,12 @@ test('the map has neighbours of each kind, none twice', async () => {
 
 describe('the query tool', () => {
   test('answers in the script of the glyph', async () => {
-    expect(await answerCharacter(pack, '請')).toEqual({ radical: '言', sound: '青', series: including('清靜'), similar: expect.any(Array) });
+    expect(await answerCharacter(pack, '請')).toEqual({
+      radical: '言',
+      sound: '青',
+      series: including('清靜'),
+      similar: expect.any(Array),
+    });
   });
 
   test('has empty answers for a sign that is no character, and refuses anything but one sign', async () => {

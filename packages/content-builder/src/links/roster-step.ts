@@ -32,7 +32,8 @@ export const rosterStep: Step<Roster> = {
       for (const glyph of traditional) addTo(traditionalUses, glyph, frequency);
     }
     const decompositions = readDecompositions();
-    const hasSimplifiedPart = (glyph: string) => piecesWithin(decompositions, glyph).some((piece) => SIMPLIFIED_PARTS.includes(piece));
+    const hasSimplifiedPart = (glyph: string) =>
+      piecesWithin(decompositions, glyph).some((piece) => SIMPLIFIED_PARTS.includes(piece));
     const usesOf = (glyph: string) => glyphFrequency.get(glyph) ?? 0;
     const known = [...glyphs.values()]
       .filter(({ glyph }) => strokes.has(glyph) && isInSystemFonts(glyph))

@@ -105,7 +105,9 @@ export async function characterLinks(
     radical: radicalLink(catalogue, entry.radical, entry.radicalForm, radicalStrokes),
     parts,
     origin,
-    families: [...entry.sounds, glyph].flatMap((head) => soundFamily(catalogue, head, script) ?? []).sort((a, b) => b.core.length - a.core.length),
+    families: [...entry.sounds, glyph]
+      .flatMap((head) => soundFamily(catalogue, head, script) ?? [])
+      .sort((a, b) => b.core.length - a.core.length),
     divergentForm: catalogue.byGlyph.get(divergentForm ?? '') ?? null,
     lookAlikes: resemblances.flatMap(({ glyph: other, scripts, ...difference }) => {
       const lookAlike = catalogue.byGlyph.get(other);

@@ -9,6 +9,10 @@ export interface RadicalForm {
   members: LinkedGlyph[];
 }
 
+/** The radical that a glyph is, or is a form of. */
+export const radicalOf = ({ radicals }: LinkCatalogue, glyph: string): Radical | undefined =>
+  radicals.get(glyph) ?? [...radicals.values()].find(({ forms }) => forms.includes(glyph));
+
 export const radicalMembers = (catalogue: LinkCatalogue, radical: string, script: Script): LinkedGlyph[] =>
   writtenIn(script, catalogue.byRadical.get(radical));
 

@@ -4,13 +4,20 @@ import type { Script } from '../text';
 import { packLinkedGlyph, packStructure, unpackLinkedGlyph, unpackStructure } from './rows';
 import { LAYOUTS, PART_ROLES, type GlyphPart, type GlyphStructure, type LinkedGlyph } from './types';
 
-const record = <Value>(model: { [Key in keyof Value]: fc.Arbitrary<Value[Key]> }) => fc.record<Value>(model, { noNullPrototype: true });
+const record = <Value>(model: { [Key in keyof Value]: fc.Arbitrary<Value[Key]> }) =>
+  fc.record<Value>(model, { noNullPrototype: true });
 const glyph = fc.constantFrom('请', '氵', '⺮', '𥁕');
 const strokes = fc.subarray([...Array(40).keys()]);
 const scripts = fc.subarray<Script>(['simplified', 'traditional']);
 const name = fc.option(record({ glyph, standsFor: fc.option(glyph) }));
 const partWith = (parts: fc.Arbitrary<GlyphPart[]>) =>
-  record<GlyphPart>({ glyph: fc.option(glyph), standsFor: fc.option(glyph), role: fc.constantFrom(...PART_ROLES), strokes, parts });
+  record<GlyphPart>({
+    glyph: fc.option(glyph),
+    standsFor: fc.option(glyph),
+    role: fc.constantFrom(...PART_ROLES),
+    strokes,
+    parts,
+  });
 const stored = <Row>(row: Row): Row => JSON.parse(JSON.stringify(row));
 
 test('a catalogue entry survives storage', () => {

@@ -1,3 +1,4 @@
+import { radicalOf } from '@mandarin/content/links';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { NotFound, QueryView } from '@/components/query-view';
@@ -13,9 +14,9 @@ export default function RadicalRoute() {
     <Screen scrolls={false} bar={<TitleBar title={t('links.radical.title')} />}>
       <QueryView query={useLinkCatalogue()}>
         {(catalogue) => {
-          const radical = catalogue.radicals.get(glyph);
+          const radical = radicalOf(catalogue, glyph);
           if (!radical) return <NotFound message={t('links.radical.notFound')} />;
-          return <RadicalView catalogue={catalogue} radical={radical} firstForm={form} />;
+          return <RadicalView catalogue={catalogue} radical={radical} firstForm={form ?? glyph} />;
         }}
       </QueryView>
     </Screen>

@@ -26,9 +26,9 @@ export const readingAndMeaning = ({ readings, meaning }: LinkedGlyph): string =>
 export const headName = (t: TFunction, { glyph, readings }: LinkedGlyph): string =>
   joined(' ', printable(glyph), markedPinyin(readings[0] ?? '')) || t('links.unnamedPart');
 
-/** "氵 water". */
+/** "氵 water". A form that fonts may lack is written in full: 竹 for ⺮. */
 export const partCaption = (catalogue: LinkCatalogue, part: PartName): string =>
-  joined(' ', printable(part.glyph), firstMeaning(partMeaning(catalogue, part)));
+  joined(' ', printable(part.glyph) || printable(part.standsFor), firstMeaning(partMeaning(catalogue, part)));
 
 /** What a part is, and where it comes from if it has changed shape. */
 export function describePart(t: TFunction, catalogue: LinkCatalogue, { glyph, standsFor, role }: GlyphPart): string {

@@ -59,7 +59,7 @@ export function confusablePairs(
       for (let earlier = 0; earlier < Math.min(place, common.length); earlier++) {
         const other = common[earlier];
         const isNear = Math.abs(one.lines.length - other.lines.length) <= SHORTLIST.strokeGap;
-        if (isNear && inkLikeness(one.ink, other.ink)   >= leastInk) shortlist.add(other);
+        if (isNear && inkLikeness(one.ink, other.ink) >= leastInk) shortlist.add(other);
       }
       for (const own of one.units.filter((unit) => isMainUnit(unit, one))) {
         const isRare = rarityOf(own.key ?? '') === 1;
@@ -99,5 +99,7 @@ export function closestTo(pairs: readonly Pair[], isCommon: (glyph: string) => b
     }
   }
   const closestFirst = (a: Pair, b: Pair) => b.score - a.score;
-  return new Map([...chosen].map(([owner, list]) => [owner, list.sort(closestFirst).map((pair) => partnerIn(pair, owner))]));
+  return new Map(
+    [...chosen].map(([owner, list]) => [owner, list.sort(closestFirst).map((pair) => partnerIn(pair, owner))]),
+  );
 }

@@ -16,7 +16,12 @@ function corrected(sources: Sources, glyph: string, { pieces }: Split): Piece[] 
   if (!isDoubtful) return pieces;
 
   // 抓 is told to have 瓜 for its sound, where 爪 is written and sounds right.
-  if (sound.standsFor && sound.glyph && (head === glyph || isAttested(sound.glyph)) && !radicalOfForm(sound.standsFor)?.forms.includes(sound.glyph)) {
+  if (
+    sound.standsFor &&
+    sound.glyph &&
+    (head === glyph || isAttested(sound.glyph)) &&
+    !radicalOfForm(sound.standsFor)?.forms.includes(sound.glyph)
+  ) {
     return pieces.map((piece) => (piece === sound ? { ...piece, standsFor: null } : piece));
   }
   // 仍 is told to have 亻 for its sound and 乃 for its meaning.

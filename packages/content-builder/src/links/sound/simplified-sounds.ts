@@ -59,7 +59,8 @@ export function settleReplacedSounds(sources: Sources, splits: Map<string, Split
       const uses = byShape.get(piece.glyph) ?? [];
       const isFaithful =
         uses.filter((use) => use.lost === lost).length >= Math.max(LEAST_FAITHFUL_USES, FAITHFUL_SHARE * uses.length);
-      const stillPredicts = isUnchanged || (sources.drawings.has(piece.glyph ?? '') ? isFaithful : group.length > 1 || isTrimmed);
+      const stillPredicts =
+        isUnchanged || (sources.drawings.has(piece.glyph ?? '') ? isFaithful : group.length > 1 || isTrimmed);
       const settled: Piece = stillPredicts
         ? { ...piece, role: 'sound', standsFor: head }
         : { ...piece, role: 'shorthand', standsFor: lost };

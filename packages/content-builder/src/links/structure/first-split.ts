@@ -60,7 +60,12 @@ function toldPiece(
   const form = forms.find((glyph) => glyph === twin?.glyph) ?? (isThere ? nearest : null);
   if (form) return { glyph: form, standsFor: partName(source).standsFor, source: form, role, strokes };
   // Squeezed or trimmed by a stroke, it is still the part: 令 in 领, 良 in 朗.
-  if (!hasRival && role === 'sound' && Math.abs((strokeCount ?? 0) - own.length) <= 1 && own.length >= LEAST_TRIMMED_STROKES) {
+  if (
+    !hasRival &&
+    role === 'sound' &&
+    Math.abs((strokeCount ?? 0) - own.length) <= 1 &&
+    own.length >= LEAST_TRIMMED_STROKES
+  ) {
     return { glyph: nearest, standsFor: null, source: nearest, role, strokes };
   }
   // The part has worn down to another shape, as 棗 has to the 十 of 早.
@@ -94,14 +99,18 @@ export function arranged(pieces: readonly Piece[], lines: readonly Line[], seen:
 
 /** Gives the pieces of a division by look the roles of the told parts that they are. */
 function withToldRoles(sources: Sources, seen: Split, parts: readonly ToldPart[]): Piece[] {
-  const tellings = seen.pieces.map(({ glyph }) => parts.find(({ source }) => source && glyph && formsOf(sources, source).includes(glyph)));
+  const tellings = seen.pieces.map(({ glyph }) =>
+    parts.find(({ source }) => source && glyph && formsOf(sources, source).includes(glyph)),
+  );
   // What faces the meaning part of a phono-semantic character is its sound part, however worn: 卓 in 桌.
   const isOneUntold = seen.pieces.length === 2 && tellings.filter((told) => told?.role === 'meaning').length === 1;
   const wornSound = isOneUntold ? parts.find(({ role }) => role === 'sound') : undefined;
   return seen.pieces.map((piece, index): Piece => {
     const told = tellings[index];
     if (told?.source) return { ...piece, role: told.role, standsFor: partName(told.source).standsFor };
-    return wornSound?.source && !sources.drawings.has(piece.glyph ?? '') ? { ...piece, role: 'sound', standsFor: characterOf(partName(wornSound.source)) } : piece;
+    return wornSound?.source && !sources.drawings.has(piece.glyph ?? '')
+      ? { ...piece, role: 'sound', standsFor: characterOf(partName(wornSound.source)) }
+      : piece;
   });
 }
 
@@ -122,7 +131,10 @@ export function firstSplit(sources: Sources, glyph: string, lines: readonly Line
   // The sound part of a traditional form counts for the simplified one only where it is still there.
   const isLost = (piece: Piece) => piece.role === 'sound' && !isShown(piece) && traditionalOf(sources, glyph) !== glyph;
   const asWritten = (split: Split | null): Split | null =>
-    split && { ...split, pieces: split.pieces.map((piece) => (isLost(piece) ? { ...piece, role: 'shorthand' } : piece)) };
+    split && {
+      ...split,
+      pieces: split.pieces.map((piece) => (isLost(piece) ? { ...piece, role: 'shorthand' } : piece)),
+    };
 
   const seen = visualSplit(sources, glyph, lines, [...lines.keys()]);
   const byLook = asWritten(seen && arranged(withToldRoles(sources, seen, parts), lines, seen));
@@ -132,7 +144,8 @@ export function firstSplit(sources: Sources, glyph: string, lines: readonly Line
   const shownCount = (split: Split | null) => split?.pieces.filter(isShown).length ?? 0;
 
   // Stroke ranges are sometimes wrong, which shows when the division by look finds more of the told parts.
-  if (byLook && showsSound(byLook) && (shownCount(byLook) > shownCount(byOrigin) || !showsSound(byOrigin))) return byLook;
+  if (byLook && showsSound(byLook) && (shownCount(byLook) > shownCount(byOrigin) || !showsSound(byOrigin)))
+    return byLook;
   if (byOrigin && (soundIn(byOrigin) || byOrigin.pieces.every((piece) => piece.glyph !== null))) return byOrigin;
   const isRadical = Boolean(radicalOfForm(glyph));
   if (byLook && (soundIn(byLook) || isHelpful(sources, byLook, isPicture || isRadical))) return byLook;

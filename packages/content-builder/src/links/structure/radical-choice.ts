@@ -58,8 +58,7 @@ export function withFullForms(parts: readonly GlyphPart[], choice: RadicalChoice
   return parts.map((part) => {
     const isRadical =
       choice !== null && part.glyph === choice.form && part.role !== 'sound' && part.role !== 'shorthand';
-    const usual =
-      part.glyph && !part.standsFor && isBoundForm(part.glyph) ? radicalOfForm(part.glyph)?.glyph : null;
+    const usual = part.glyph && !part.standsFor && isBoundForm(part.glyph) ? radicalOfForm(part.glyph)?.glyph : null;
     const fullForm = isRadical ? choice.radical : usual;
     const standsFor = fullForm && fullForm !== part.glyph ? fullForm : part.standsFor;
     return { ...part, standsFor, parts: withFullForms(part.parts, choice) };

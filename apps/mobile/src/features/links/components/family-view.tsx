@@ -107,9 +107,16 @@ export function FamilyView({ catalogue, glyph }: { catalogue: LinkCatalogue; gly
   if (!family) return <NotFound message={t('links.family.notFound')} />;
   // Rare characters would otherwise push the common ones that merely rhyme far down the page.
   const sections = [true, false].flatMap((isCommon) =>
-    byCloseness(family, family.members.filter(({ common }) => common === isCommon)).map(({ closeness, members }) => {
+    byCloseness(
+      family,
+      family.members.filter(({ common }) => common === isCommon),
+    ).map(({ closeness, members }) => {
       const grade = t(`links.family.closeness.${closeness}`);
-      return { key: `${isCommon} ${closeness}`, title: isCommon ? grade : t('links.family.rare', { grade }), items: members };
+      return {
+        key: `${isCommon} ${closeness}`,
+        title: isCommon ? grade : t('links.family.rare', { grade }),
+        items: members,
+      };
     }),
   );
   return (

@@ -24,8 +24,8 @@ const UNTAUGHT = Number.MAX_SAFE_INTEGER;
 interface RadicalViewProps {
   catalogue: LinkCatalogue;
   radical: Radical;
-  /** The form whose characters to show at first. Without it all are shown. */
-  firstForm?: string;
+  /** The form whose characters to show at first. Where no character has it, all are shown. */
+  firstForm: string;
 }
 
 function useSections(members: readonly LinkedGlyph[], order: (typeof ORDERS)[number]) {
@@ -51,7 +51,7 @@ export function RadicalView({ catalogue, radical, firstForm }: RadicalViewProps)
   const { t } = useTranslation();
   const script = useListScript();
   const tile = tileFor(useLearnedIds());
-  const [formGlyph, setFormGlyph] = useState(firstForm);
+  const [formGlyph, setFormGlyph] = useState<string | undefined>(firstForm);
   const [order, setOrder] = useState<(typeof ORDERS)[number]>('byLevel');
   const forms = useMemo(() => radicalForms(catalogue, radical, script), [catalogue, radical, script]);
   const chosen = forms.find(({ form }) => form.glyph === formGlyph);
@@ -73,7 +73,14 @@ export function RadicalView({ catalogue, radical, firstForm }: RadicalViewProps)
   const header = (
     <>
       <RaisedCard>
-        {shown && <SubjectRow entry={shown} accent="meaning" title={radical.name} detail={joined('\n', joined(' · ', ...facts), t('characters.count', { count: members.length }))} />}
+        {shown && (
+          <SubjectRow
+            entry={shown}
+            accent="meaning"
+            title={radical.name}
+            detail={joined('\n', joined(' · ', ...facts), t('characters.count', { count: members.length }))}
+          />
+        )}
         {forms.length > 1 && (
           <ChoicePills
             label={t('links.radical.form')}
