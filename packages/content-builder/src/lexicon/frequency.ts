@@ -19,6 +19,12 @@ const STANDING_WEIGHT: Record<Standing, number> = {
 const LEVEL_WEIGHT = [1, 60, 40, 30, 20, 15, 12, 8];
 const LEVEL_FLOOR = [0, 60_000, 30_000, 15_000, 7_000, 3_000, 1_500, 400];
 
+const USUAL_FORM_WEIGHT = 4;
+/** How far Unihan's counts of a character's readings are trusted over the words that contain it. */
+const COUNTED_SHARE = 0.8;
+/** Uses per billion words granted to a word never seen, so that it still speaks for its characters. */
+const UNSEEN = 10;
+
 export const leastFrequency = ({ hskLevel }: Entry): number => LEVEL_FLOOR[hskLevel ?? 0];
 
 export interface FrequencyEvidence {
@@ -35,8 +41,17 @@ function shareOut(drafts: readonly Draft[], total: number, weightOf: (draft: Dra
   });
 }
 
-const claimOf = ({ entry, standing }: Draft) =>
-  entry.hskLevel === null ? STANDING_WEIGHT[standing] : LEVEL_WEIGHT[entry.hskLevel];
+/** CC-CEDICT files 台 and 濕 as variants, and 獲 as literary, though they are what people write. */
+function isUsualForm({ entry: { traditional, pinyin, variantOf }, standing }: Draft): boolean {
+  if (variantOf.some((word) => inStandardForms(word.traditional) === traditional)) return true;
+  const yieldsToUsual = variantOf.some((word) => word.pinyin !== pinyin || USUAL_FORMS.has(word.traditional));
+  return USUAL_FORMS.has(traditional) && standing !== 'surname' && standing !== 'name' && !yieldsToUsual;
+}
+
+function claimOf(draft: Draft): number {
+  if (draft.entry.hskLevel !== null) return LEVEL_WEIGHT[draft.entry.hskLevel];
+  return STANDING_WEIGHT[isUsualForm(draft) ? 'word' : draft.standing];
+}
 
 const isSpelledAlike = (entry: Entry) => entry.simplified === entry.traditional;
 
@@ -55,13 +70,13 @@ export function assignFrequencies(drafts: readonly Draft[], { ofSpelling, unihan
     );
     for (const { entry } of group) {
       for (const { simplified, traditional, syllable } of glyphUses(entry)) {
-        addTo(usesInWords, formKey(simplified, traditional, syllable), entry.frequency + 10);
+        addTo(usesInWords, formKey(simplified, traditional, syllable), entry.frequency + UNSEEN);
       }
     }
   }
 
   const inWords = ({ simplified, traditional, pinyin }: Entry) =>
-    (usesInWords.get(formKey(simplified, traditional, pinyin.toLowerCase())) ?? 0) + 10;
+    (usesInWords.get(formKey(simplified, traditional, pinyin.toLowerCase())) ?? 0) + UNSEEN;
 
   for (const group of groups.filter(([{ entry }]) => isSingleGlyph(entry))) {
     const glyph = group[0].entry.simplified;
@@ -72,29 +87,18 @@ export function assignFrequencies(drafts: readonly Draft[], { ofSpelling, unihan
     const readingShare = (pinyin: string) => {
       const fromWords = sum((readings.get(pinyin) ?? []).map(({ entry }) => inWords(entry))) / allInWords;
       const counted = counts?.size ? (counts.get(pinyin) ?? 0) / sum([...counts.values()]) : fromWords;
-      return 0.8 * counted + 0.2 * fromWords;
+      return COUNTED_SHARE * counted + (1 - COUNTED_SHARE) * fromWords;
     };
     const formShare = (entry: Entry) => {
-      if (inStandardForms(entry.traditional) !== entry.traditional) return 0.001;
-      if (USUAL_FORMS.has(entry.traditional)) return 4;
+      if (inStandardForms(entry.traditional) !== entry.traditional) return STANDING_WEIGHT.variant;
+      if (USUAL_FORMS.has(entry.traditional)) return USUAL_FORM_WEIGHT;
       const rivals = readings.get(entry.pinyin.toLowerCase()) ?? [];
       return Math.sqrt(inWords(entry) / Math.max(...rivals.map((rival) => inWords(rival.entry))));
     };
-    shareOut(group, ofSpelling(glyph), (draft) => {
-      const isUsualVariant = draft.standing !== 'word' && isUsual(draft.entry);
-      return (
-        (isUsualVariant ? Math.max(1, claimOf(draft)) : claimOf(draft)) *
-        readingShare(draft.entry.pinyin.toLowerCase()) *
-        formShare(draft.entry)
-      );
-    });
+    shareOut(
+      group,
+      ofSpelling(glyph),
+      (draft) => claimOf(draft) * readingShare(draft.entry.pinyin.toLowerCase()) * formShare(draft.entry),
+    );
   }
 }
-
-/** CC-CEDICT files 台 and 濕 as variants of forms that fewer people write. */
-const isUsual = ({ traditional, pinyin, variantOf }: Entry) =>
-  variantOf.some(
-    (word) =>
-      inStandardForms(word.traditional) === traditional ||
-      (USUAL_FORMS.has(traditional) && word.pinyin === pinyin && !USUAL_FORMS.has(word.traditional)),
-  );

@@ -20,7 +20,8 @@ function shortened(phrase: string): string {
 
 function shortPhrases(sense: string): string[] {
   const quoted = isFragment(sense) && /“(.+?)”/.exec(sense);
-  if (quoted) return [`part of “${quoted[1]}”`];
+  if (quoted) return [shortened(`part of “${withoutChinese(quoted[1])}”`)];
+  if (isFragment(sense)) return ['only in longer words'];
   const phrases = phrasesOf(sense);
   // Some senses are nothing but a description: "(completed action marker)".
   return (phrases.length > 0 ? phrases : [sense.replace(/^\((.*)\)$/, '$1')])

@@ -1,9 +1,8 @@
 /**
- * The traditional form that a character has as a word on its own, where the words that contain it would suggest
- * another: 系 is mostly written 係 (关系), yet alone it is a faculty.
+ * Traditional spellings that people use where the data would suggest another. For a character it is the form that it
+ * has on its own: 系 is mostly written 係 (关系), yet alone it is a faculty.
  */
 export const USUAL_FORMS: ReadonlySet<string> = new Set([
-  ...'裡 後 面 台 系 週 乾 隻 表 鐘 醜 鬆 才 家 回 向 困 借 克 谷 布 秋 胡 游 別 折 制 卷 鬥 準 衝 雲 於 了 鹹 獲 淒 蘋 千 出 合'.split(
-    ' ',
-  ),
+  ...'裡後面台系週乾隻表鐘醜鬆才家回向困借克谷布秋胡游別折制卷鬥準衝雲於了鹹獲淒蘋千出合喂佔滷岳御熏',
+  ...['複習', '世界盃', '彷彿', '瀰漫', '動盪'],
 ]);

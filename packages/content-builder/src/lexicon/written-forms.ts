@@ -2,6 +2,7 @@ import type { Entry } from '@mandarin/content/dictionary';
 import { inStandardForms } from '@mandarin/content/text';
 import { groupBy, maxBy } from '../collections';
 import { isSingleGlyph } from './draft';
+import { USUAL_FORMS } from './usual-forms';
 
 /** Common glyphs that only traditional text has. */
 const TRADITIONAL = /[們這個為來說時會對沒過還麼嗎國學見長開問現點裡發愛東車書電話]/;
@@ -13,8 +14,10 @@ const LEAD_TO_OVERTAKE = 2;
  */
 export function preferWrittenForms(entries: readonly Entry[], sentences: readonly string[]): void {
   const text = inStandardForms(sentences.filter((sentence) => TRADITIONAL.test(sentence)).join('\n'));
-  const sightings = ({ traditional }: Entry) =>
-    inStandardForms(traditional) === traditional ? text.split(traditional).length - 1 : -LEAD_TO_OVERTAKE;
+  function sightings({ traditional }: Entry): number {
+    if (USUAL_FORMS.has(traditional)) return text.length + LEAD_TO_OVERTAKE;
+    return inStandardForms(traditional) === traditional ? text.split(traditional).length - 1 : -LEAD_TO_OVERTAKE;
+  }
   const words = entries.filter((entry) => !isSingleGlyph(entry) && entry.frequency > 0);
   for (const forms of groupBy(words, (entry) => entry.simplified + entry.pinyin).values()) {
     if (forms.length < 2) continue;

@@ -17,14 +17,14 @@ const childrenOf = (token: Token): Token[] => ('tokens' in token && token.tokens
 const isLink = (token: Token): token is Tokens.Link => token.type === 'link';
 const isList = (token: Token): token is Tokens.List => token.type === 'list';
 
-function Inline({ tokens }: { tokens: readonly Token[] }) {
+function Inline({ tokens, isStrong }: { tokens: readonly Token[]; isStrong?: boolean }) {
   const styles = useStyles();
   return tokens.map((token, index) => {
     if (token.type === 'br') return '\n';
     if (token.type === 'strong' || token.type === 'em') {
       return (
         <Text key={index} style={token.type === 'strong' ? styles.strong : styles.emphasis}>
-          <Inline tokens={childrenOf(token)} />
+          <Inline tokens={childrenOf(token)} isStrong={token.type === 'strong'} />
         </Text>
       );
     }
@@ -33,7 +33,7 @@ function Inline({ tokens }: { tokens: readonly Token[] }) {
       at % 2 === 0 ? (
         run
       ) : (
-        <HanText key={`${index} ${at}`} size={textSize.lead}>
+        <HanText key={`${index} ${at}`} size={textSize.lead} style={isStrong && styles.strongChinese}>
           {run}
         </HanText>
       ),
@@ -105,6 +105,7 @@ export function Markdown({ source }: { source: string }) {
 
 const useStyles = themedStyles((palette) => ({
   strong: { fontFamily: typeface.bold },
+  strongChinese: { fontWeight: '700' },
   // Mostly pinyin, whose ǐ and ǒ Nunito lacks.
   emphasis: { fontFamily: 'System', fontStyle: 'italic', fontSize: textSize.small, color: palette.softText },
   heading: { marginTop: space.xs },

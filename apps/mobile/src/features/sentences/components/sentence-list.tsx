@@ -28,7 +28,7 @@ function FurtherLevel({ level, isFirst }: { level: number; isFirst: boolean }) {
       {isLocked ? (
         <RaisedButton
           kind="plain"
-          icon="lock"
+
           label={t('billing.seePlans')}
           onPress={() => router.push(routes.paywall)}
         />
