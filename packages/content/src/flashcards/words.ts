@@ -8,6 +8,8 @@ import type { Script } from '../text';
 const WORDS_CONSIDERED = 24;
 const WORDS_OFFERED = 4;
 const LONGEST_WORD = 4;
+// Beside 她们, a learner should never be offered 她经济.
+const LEAST_SHARE_OF_COMMONEST = 0.02;
 
 /** The commonest short words in which `glyph` has this reading: HSK words if there are any, and names last. */
 export async function wordsUsing(pack: ContentPack, glyph: string, script: Script, pinyin: string): Promise<Entry[]> {
@@ -18,8 +20,9 @@ export async function wordsUsing(pack: ContentPack, glyph: string, script: Scrip
     return glyphs.length <= LONGEST_WORD && glyphs.some((other) => other !== glyph) && readings.includes(syllable);
   });
   const inSyllabus = fitting.filter(({ hskLevel }) => hskLevel !== null);
+  const common = fitting.filter(({ frequency }) => frequency >= LEAST_SHARE_OF_COMMONEST * fitting[0].frequency);
   const isName = (entry: Entry) => Number(entry.pinyin !== entry.pinyin.toLowerCase());
-  return (inSyllabus.length > 0 ? inSyllabus : fitting).sort((a, b) => isName(a) - isName(b)).slice(0, WORDS_OFFERED);
+  return (inSyllabus.length > 0 ? inSyllabus : common).sort((a, b) => isName(a) - isName(b)).slice(0, WORDS_OFFERED);
 }
 
 /** The first word whose blank no rival fills too: ＿们 suits 他, 她 and 它 alike, and ＿人 only 他. */
