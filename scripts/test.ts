@@ -7,6 +7,8 @@ const STAGES: Record<string, () => Promise<unknown>> = {
   format: () => runTool('prettier/bin/prettier.cjs', ['--check', '--cache', '--log-level=warn', '.']),
   lint: () => runTool('eslint/bin/eslint.js', ['--max-warnings=0', '.']),
   async types() {
+    // Generates the types of the routes.
+    await runExpo(['customize', 'tsconfig.json'], { CI: '1' });
     for (const project of ['.', 'apps/mobile']) await runTool('typescript/bin/tsc', ['-p', project]);
   },
   async unit() {

@@ -57,24 +57,29 @@ export const exchangeStoredValues = (page: Page, values: Values = []): Promise<V
 interface Learner {
   /** The address to open afterwards, or null to open none. */
   at?: string | null;
+  /** The server, where it is not the one that all tests share. */
+  origin?: string;
   profile?: Partial<Profile>;
   records?: readonly StudyRecord[];
 }
 
 /** Stores an onboarded learner in a browser that has none yet, and opens the app. Quicker than `onboard`. */
-export async function seedLearner(page: Page, { at = '/', profile, records = [] }: Learner = {}): Promise<void> {
+export async function seedLearner(
+  page: Page,
+  { at = '/', origin = '', profile, records = [] }: Learner = {},
+): Promise<void> {
   const values = new Map<string, string>();
   const store = await openStudyStore(memoryKeyValue(values));
   await page.route(`**${BLANK_PAGE}`, (route) =>
     route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
   );
-  await page.goto(BLANK_PAGE);
+  await page.goto(origin + BLANK_PAGE);
   const timezone = await page.evaluate(() => new Intl.DateTimeFormat().resolvedOptions().timeZone);
   const usual = newProfile({ script: 'simplified', startLevel: 1, dailyGoal: 20, timezone }, 0);
   await store.importRecords([{ ...usual, ...profile }, ...records]);
   await exchangeStoredValues(page, [...values]);
   await page.unroute(`**${BLANK_PAGE}`);
-  if (at !== null) await page.goto(at);
+  if (at !== null) await page.goto(origin + at);
 }
 
 /** Every record that the app would find if it were killed and opened now, or those of one type. */

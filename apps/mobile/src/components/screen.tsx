@@ -30,7 +30,7 @@ export function Screen({ bar, footer, overlay, scrolls = true, scrollProps, chil
   };
   return (
     // Android draws edge to edge, so there too the window no longer shrinks for the keyboard.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
       <View style={[styles.fill, safeArea]}>
         {bar && <View style={styles.column}>{bar}</View>}
         {scrolls ? (

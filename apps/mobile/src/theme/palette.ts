@@ -30,7 +30,7 @@ const light = {
   soundTint: '#FFF0E2',
   danger: '#C62828',
   dangerEdge: '#8E1B1B',
-  dangerTint: '#FDECEA',
+  dangerTint: '#FEF2F1',
   tone1: '#C62828',
   tone2: '#9A6200',
   tone3: '#2B7F00',

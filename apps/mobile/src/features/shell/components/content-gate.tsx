@@ -13,7 +13,8 @@ export function ContentGate({ children }: { children: ReactNode }) {
   const { pack, fault } = useContentState();
 
   useEffect(() => {
-    void openContent();
+    // Mounted again after a crash, the gate keeps the pack: opening it anew would lose the screen that was open.
+    if (!useContentState.getState().pack) void openContent();
   }, []);
   useEffect(() => {
     void keepOfflineCopy((apply) =>

@@ -1,0 +1,77 @@
+import { readdirSync } from 'node:fs';
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { seedLearner } from './support/learner';
+import { SCREENS } from './support/screens';
+import { expect, test } from './support/test';
+
+const LAYOUTS = [
+  { name: 'a tablet', width: 1024, height: 768 },
+  { name: 'a small phone', width: 320, height: 568 },
+];
+
+async function seriousFindings(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+/** Text that runs off the side of the window, or out of its own button, where nothing scrolls it into view. */
+const spillingText = (page: Page): Promise<string[]> =>
+  page.evaluate(() => {
+    const scrollsSideways = (element: Element | null): boolean =>
+      element !== null && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+    const sticksOut = (inner: DOMRect, outer: DOMRect) => inner.left < outer.left - 1 || inner.right > outer.right + 1;
+    return [...document.querySelectorAll('div[dir=auto]')]
+      .filter((text) => text.textContent && text.checkVisibility() && !text.closest('[aria-hidden=true]'))
+      .filter((text) => {
+        const box = text.getBoundingClientRect();
+        const control = text.closest('button, [role=radio], [role=link]')?.getBoundingClientRect();
+        const leavesControl = control && (sticksOut(box, control) || box.bottom > control.bottom + 1);
+        return leavesControl || (!scrollsSideways(text) && sticksOut(box, document.body.getBoundingClientRect()));
+      })
+      .map((text) => text.textContent);
+  });
+
+/** As a phone's largest text setting does: type grows, and nothing else. */
+const doubleText = (page: Page): Promise<void> =>
+  page.evaluate(() => {
+    const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] *')].filter(
+      (text) => !text.closest('[aria-hidden=true]'),
+    );
+    const sizes = texts.map(getComputedStyle).map(({ fontSize, lineHeight }) => [fontSize, lineHeight]);
+    texts.forEach(({ style }, index) => {
+      [style.fontSize, style.lineHeight] = sizes[index].map((size) => `calc(${size} * 2)`);
+    });
+  });
+
+test('the tour visits every route', () => {
+  const files = readdirSync(new URL('../apps/mobile/app/(app)', import.meta.url), {
+    recursive: true,
+    encoding: 'utf8',
+  });
+  const routes = files.filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'));
+  expect(SCREENS.map(({ route }) => `${route}.tsx`).sort()).toEqual(routes.sort());
+});
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+for (const { route, at, shows } of [{ route: 'onboarding', at: '/', shows: /Welcome/ }, ...SCREENS]) {
+  test(`${route} is accessible in light and dark, and holds its layout`, async ({ page }) => {
+    await (route === 'onboarding' ? page.goto(at) : seedLearner(page, { at }));
+    await page.getByText(shows).first().waitFor();
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await expect.poll(() => seriousFindings(page), { message: colorScheme }).toEqual([]);
+    }
+    const usual = page.viewportSize()!;
+    for (const { name, ...size } of LAYOUTS) {
+      await page.setViewportSize(size);
+      await expect.poll(() => spillingText(page), { message: name }).toEqual([]);
+    }
+    await page.setViewportSize(usual);
+    await doubleText(page);
+    await expect.poll(() => spillingText(page), { message: '200% text' }).toEqual([]);
+  });
+}
