@@ -39,7 +39,7 @@ function toReference([, traditional, simplified, pinyin, word, wordPinyin, bare]
 const referencesIn = (text: string) => [...text.matchAll(REFERENCE)].map(toReference);
 
 /** A sense as a reader should see it: "abbr. for 環保|环保[huan2 bao3]" becomes "abbr. for 环保 (huánbǎo)". */
-export function plainSense(sense: string): string {
+function plainSense(sense: string): string {
   if (!/[[|]/.test(sense)) return sense;
   return sense
     .replace(REFERENCE, (...match: string[]) => {

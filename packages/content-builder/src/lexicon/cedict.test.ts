@@ -83,5 +83,6 @@ test('Wiktionary senses of other Chinese languages, and bare cross-references, a
 
 test('a short meaning keeps to what two dictionaries agree on, without Chinese', () => {
   expect(shortMeaning(['cat', '(coll.) modem'], 'cat')).toBe('cat');
+  expect(shortMeaning(['cyanogen (CN)2'])).toBe('cyanogen');
   expect(shortMeaning(['prefix as in 第六 (dìliù)'])).toBe('prefix');
 });

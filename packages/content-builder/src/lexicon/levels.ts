@@ -1,6 +1,6 @@
 import { ADVANCED_BAND } from './hsk';
 
-export const TAUGHT_COUNT = 3145;
+const TAUGHT_COUNT = 3145;
 /** Of levels 1 to 6 in the 2025 syllabus. */
 const LEVEL_SIZES = [246, 125, 284, 441, 431, 413];
 const ADVANCED_LEVELS = 3;

@@ -5,6 +5,8 @@ const MOST_PHRASES = 3;
 const USUAL_LENGTH = 30;
 const LONGEST_PHRASE = 48;
 
+/** Its brackets are no aside: "cyanogen (CN)2". */
+const FORMULA = /\s\S*\([A-Z]\w*\)\d\w*/g;
 const NO_MEANING = /^(?:Kangxi radical|abbr\.$|used$|bound form$)/;
 
 const withoutChinese = (phrase: string) =>
@@ -22,7 +24,7 @@ function shortPhrases(sense: string): string[] {
   const quoted = isFragment(sense) && /“(.+?)”/.exec(sense);
   if (quoted) return [shortened(`part of “${withoutChinese(quoted[1])}”`)];
   if (isFragment(sense)) return ['only in longer words'];
-  const phrases = phrasesOf(sense);
+  const phrases = phrasesOf(sense.replace(FORMULA, ''));
   // Some senses are nothing but a description: "(completed action marker)".
   return (phrases.length > 0 ? phrases : [sense.replace(/^\((.*)\)$/, '$1')])
     .map((phrase) => shortened(withoutChinese(phrase)))

@@ -15,5 +15,7 @@ test.each([
   ['这是一种急性感染。'],
   ['这个路口交通很乱。'],
   ['她是处女座。'],
+  ['肉眼可见。', 'It is visible to the naked eye.'],
+  ['他开着窗睡觉。', 'He sleeps with the window open.'],
   ['我在上课。', 'The class passed the grapes around in Essex.'],
 ])('%s is fine', (chinese, english?: string) => expect(isUnsuitable(chinese, english)).toBe(false));

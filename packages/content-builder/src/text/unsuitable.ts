@@ -8,7 +8,7 @@ const SEXUAL = [
 ];
 const ABUSIVE = [
   '[他你她]妈的(?![话手生朋名车房钱])|(?<![妈姑姨舅大干爸])妈的[，！。,!]|[操干草日]你(?![的们])|[我卧][操槽](?![作心纵控场])|去你的|去死|该死的|狗娘|狗日|狗屁|狗屎|放屁|滚蛋|滚开',
-  '傻[逼屄比B瓜]|[牛装二]逼|婊|贱[人货]|荡妇|王八蛋|[混浑]蛋|杂种|畜生|白痴|弱智|智障|脑残|蠢[货猪蛋]|人渣|废物[。！!]|死胖子|丑八怪|吃屎',
+  '傻[逼屄比B瓜]|[牛装二]逼|婊|贱[人货]|荡妇|王八蛋|[混浑笨]蛋|杂种|畜生|白痴|弱智|智障|脑残|蠢[货猪蛋]|人渣|废物[。！!]|死胖子|丑八怪|吃屎',
   '黑鬼|支那|[洋日本]鬼子|小日本|高丽棒子|阿三|基佬|人妖|娘娘腔',
 ];
 const GORY = [
@@ -18,7 +18,7 @@ const GORY = [
 const CHINESE = new RegExp([...SEXUAL, ...ABUSIVE, ...GORY].join('|'), 'u');
 
 const ENGLISH =
-  /\b(?:\w*fuck\w*|\w*shit(?:s|ty|ting)?|bitch\w*|bastards?|ass(?:holes?)?|arse\w*|cunts?|pussy|dickheads?|cocks|whores?|sluts?|nigg\w+|fag(?:got)?s?|retard(?:s|ed)?|damn(?:ed|it)?|goddamn\w*|piss\w*|sex|sexy|sexual(?:ly)?|porn\w*|rap(?:e[sd]?|ing|ists?)|masturbat\w+|orgasms?|penis\w*|vagina\w*|boobs?|tits|blowjobs?|horny|erotic\w*|prostitut\w+|brothels?|condoms?|virgin(?:s|ity)|incest\w*|p[ae]+dophil\w+|molest\w*|suicides?|behead\w*|dismember\w*|decapitat\w*|mutilat\w*|kill (?:your|my|him|her)self)\b/i;
+  /\b(?:\w*fuck\w*|\w*shit(?:s|ty|ting)?|bitch\w*|bastards?|ass(?:holes?)?|arse\w*|cunts?|pussy|dickheads?|cocks|whores?|sluts?|nigg\w+|fag(?:got)?s?|retard(?:s|ed)?|damn(?:ed|it)?|goddamn\w*|piss\w*|sex|sexy|sexual(?:ly)?|porn\w*|rap(?:e[sd]?|ing|ists?)|masturbat\w+|orgasms?|penis\w*|vagina\w*|boobs?|tits|blowjobs?|horny|erotic\w*|prostitut\w+|brothels?|condoms?|virgin(?:s|ity)|incest\w*|p[ae]+dophil\w+|molest\w*|idiots?|morons?|crap(?:py)?|(?:the|to|oh) hell|(?:you're|you are|is|are) (?:so |really )?stupid|naked(?! eye)|nudes?|breasts|(?:slept|sleep(?:s|ing)?) with(?! (?:the|a|an|(?:his|her|my|your) \w+ (?:open|on))\b)|ma[dk](?:es?|ing) love|seduc\w+|suicides?|behead\w*|dismember\w*|decapitat\w*|mutilat\w*|kill (?:your|my|him|her)self)\b/i;
 
 /** Whether text is abusive, sexual or gory, going by its simplified Chinese and, if there is one, its translation. */
 export const isUnsuitable = (simplified: string, english = ''): boolean =>
