@@ -41,7 +41,10 @@ export function recognise(model: HandwritingModel, drawing: Drawing): string[] {
   };
 
   const [best, ...others] = likeliestFirst(wholes.map(lookedAtClosely));
-  const completions = beginnings.slice(0, MOST_COMPLETIONS).map(lookedAtClosely);
+  const completions = beginnings
+    .filter(({ cost }) => cost - leader.cost <= OUT_OF_REACH)
+    .slice(0, MOST_COMPLETIONS)
+    .map(lookedAtClosely);
   const rows = new Set([best, ...likeliestFirst(others.concat(completions))].map(({ suspect }) => suspect.row));
   return [...rows].slice(0, CANDIDATE_COUNT).map((row) => String.fromCodePoint(templates.codePoints[row]));
 }
