@@ -49,6 +49,8 @@ test('赢 shows all of its parts, and a tap lights the strokes of one', async ({
   // No font has the sound part, so its own page draws it from a character.
   await button(page, /^Open luò/).click();
   await expect(page.getByRole('img', { name: /^A part of/ }).locator('path[fill="#20202B"]')).toHaveCount(13);
+  await page.reload();
+  await expect(page.getByText('Met as a part of other characters')).toBeVisible();
 });
 
 test('鸡 says that simplification broke its link by sound', async ({ page }) => {

@@ -1,5 +1,11 @@
 import { router, type Href } from 'expo-router';
 
+/**
+ * expo-router escapes a path one UTF-16 unit at a time, and throws on half of a glyph such as 𥁕. It unescapes a
+ * parameter once more when a screen reads it, so such glyphs can travel escaped.
+ */
+export const pathSafe = (text: string): string => text.replace(/[\u{10000}-\u{10ffff}]/gu, encodeURIComponent);
+
 /** Every address that one feature opens in another. */
 export const routes = {
   home: '/',
@@ -15,9 +21,9 @@ export const routes = {
   downloads: '/downloads',
   paywall: '/paywall',
   findByParts: '/parts',
-  character: (glyph: string): Href => ({ pathname: '/character/[glyph]', params: { glyph } }),
+  character: (glyph: string): Href => ({ pathname: '/character/[glyph]', params: { glyph: pathSafe(glyph) } }),
   level: (level: number): Href => ({ pathname: '/level/[level]', params: { level } }),
-  word: (id: string): Href => ({ pathname: '/word/[id]', params: { id } }),
+  word: (id: string): Href => ({ pathname: '/word/[id]', params: { id: pathSafe(id) } }),
   pack: (id: string): Href => ({ pathname: '/packs/[id]', params: { id } }),
   /** Without parameters it takes everything that is due. */
   reviewSession: (params: { mode?: string; pack?: string; limit?: number } = {}): Href => ({

@@ -204,7 +204,7 @@ describe('look-alikes', () => {
   const lookAlike = async (glyph: string, other: string) =>
     (await linksOf(glyph)).lookAlikes.find(({ entry }) => entry.glyph === other);
 
-  test.each(['己已', '未末', '土士', '人入', '鸟乌', '烏鳥', '请清', '拔拨', '班斑', '赢嬴'])(
+  test.each(['己已', '未末', '土士', '人入', '鸟乌', '烏鳥', '请清', '請清', '拔拨', '班斑', '赢嬴'])(
     '%s list each other',
     async ([one, other]) => {
       expect([await lookAlike(one, other), await lookAlike(other, one)]).not.toContain(undefined);

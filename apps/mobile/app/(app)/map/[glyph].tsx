@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
@@ -12,7 +12,7 @@ export default function MapRoute() {
   return (
     <Screen bar={<TitleBar title={t('links.map.title')} />}>
       <QueryView query={useCharacterLinks(glyph)} notFound={t('links.map.notFound')}>
-        {(links) => <MapView links={links} onRecentre={(neighbour) => router.setParams({ glyph: neighbour })} />}
+        {(links) => <MapView links={links} />}
       </QueryView>
     </Screen>
   );

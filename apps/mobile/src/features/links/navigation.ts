@@ -1,6 +1,6 @@
 import type { Script } from '@mandarin/content/text';
 import { router } from 'expo-router';
-import { routes } from '@/lib/routes';
+import { pathSafe, routes } from '@/lib/routes';
 
 export const openCharacter = (glyph: string): void => router.push(routes.character(glyph));
 
@@ -8,14 +8,12 @@ export const openCharacter = (glyph: string): void => router.push(routes.charact
 export const openRadical = (radical: string, form: string, script: Script): void =>
   router.push({ pathname: '/radical/[glyph]', params: { glyph: radical, form, script } });
 
-export const openFamily = (glyph: string, script: Script): void =>
-  router.push({ pathname: '/family/[glyph]', params: { glyph, script } });
+const opener = (pathname: `/${'family' | 'appears-in' | 'compare' | 'map'}/[glyph]`) => (glyph: string, script: Script): void =>
+  router.push({ pathname, params: { glyph: pathSafe(glyph), script } });
 
-export const openAppearances = (glyph: string, script: Script): void =>
-  router.push({ pathname: '/appears-in/[glyph]', params: { glyph, script } });
+export const openFamily = opener('/family/[glyph]');
+export const openAppearances = opener('/appears-in/[glyph]');
+export const openComparison = opener('/compare/[glyph]');
+export const openMap = opener('/map/[glyph]');
 
-export const openComparison = (glyph: string, script: Script): void =>
-  router.push({ pathname: '/compare/[glyph]', params: { glyph, script } });
-
-export const openMap = (glyph: string, script: Script): void =>
-  router.push({ pathname: '/map/[glyph]', params: { glyph, script } });
+export const recentreMap = (glyph: string): void => router.setParams({ glyph: pathSafe(glyph) });

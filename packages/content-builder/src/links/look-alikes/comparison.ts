@@ -23,8 +23,10 @@ export interface Unit extends Pick<GlyphPart, 'glyph' | 'standsFor' | 'strokes'>
 
 /** Strokes further apart than this, in a unit square, are different strokes. */
 const SAME_STROKE = 0.2;
-/** When this share of what is left pairs up, single strokes are marked (体 and 休) instead of whole parts (清 and 请). */
-const NEARLY_SAME = 0.7;
+/** Beside a shared part, single strokes are marked (体 and 休) only in a part this large that differs by this few. */
+const FEW_STROKES = { part: 3, apart: 2 };
+/** Where strokes only shift, those that shift by this share of the largest shift are marked. */
+const NOTABLE_SHIFT = 0.7;
 
 export function unitsOf(glyph: string, strokeCount: number, parts: readonly GlyphPart[]): Unit[] {
   const keyOf = (part: GlyphPart): string | null => {
@@ -94,9 +96,12 @@ export function confusability(one: Figure, other: Figure, rarityOf: (key: string
     pair.every((unit) => unit.givesSound)
       ? 1
       : Math.max(rarityOf(pair[0].key ?? ''), isTelling(pair) ? TELLING_WEIGHT : 0);
-  const sharedStrokes = sum(shared.map((pair) => (pair[0].strokes.length + pair[1].strokes.length) * weightOf(pair)));
+  const shareOf = ([a, b]: [Unit, Unit]) => (a.strokes.length + b.strokes.length) / (one.lines.length + other.lines.length);
+  const tellingShare = sum(shared.map((pair) => shareOf(pair) * weightOf(pair)));
+  // The ink of a commonplace part makes every two glyphs that have it look alike: 請 and 詩.
+  const commonplaceShare = sum(shared.map(shareOf)) - tellingShare;
   const soundBonus = shared.some(([a, b]) => a.givesSound && b.givesSound) ? SAME_SOUND_BONUS : 0;
-  return overallLikeness(one, other) + sharedStrokes / (one.lines.length + other.lines.length) + soundBonus;
+  return overallLikeness(one, other) * (1 - commonplaceShare) + tellingShare + soundBonus;
 }
 
 export interface Difference {
@@ -131,14 +136,14 @@ function differingStrokes(one: Figure, other: Figure): [number[], number[]] {
     ),
   ];
   const longest = Math.max(left.length, otherLeft.length);
-  if (shared.length && (longest <= 3 || pairs.length < NEARLY_SAME * longest)) return [left, otherLeft];
+  if (shared.length && (longest <= FEW_STROKES.part || unpaired.flat().length > FEW_STROKES.apart)) return [left, otherLeft];
   if (unpaired.some((strokes) => strokes.length)) return unpaired;
 
   // Every stroke has a twin, so the glyphs differ in where some stroke starts or ends: 己 and 已, 土 and 士.
   const shiftOf = (pair: (typeof pairs)[number]) =>
     Math.max(...shape[pair.one].map((point, index) => distanceBetween(point, otherShape[pair.other][index])));
   const largest = shiftOf(maxBy(pairs, shiftOf) ?? pairs[0]);
-  const shifted = pairs.filter((pair) => shiftOf(pair) >= NEARLY_SAME * largest);
+  const shifted = pairs.filter((pair) => shiftOf(pair) >= NOTABLE_SHIFT * largest);
   return [shifted.map((pair) => left[pair.one]), shifted.map((pair) => otherLeft[pair.other])];
 }
 

@@ -1,6 +1,6 @@
 // Finds the sound parts that chinese-lexicon doesn't name.
 import { groupBy, maxBy } from '../../collections';
-import { KANGXI_RADICALS, radicalOfForm } from '../radical-table';
+import { isBoundForm, KANGXI_RADICALS, radicalOfForm } from '../radical-table';
 import { simplifiedOf, traditionalOf, type Sources } from '../sources/read-sources';
 import { partTree } from '../structure/part-tree';
 import { characterOf, soundsOf, type Piece, type Split } from '../structure/split';
@@ -21,9 +21,10 @@ function isConvincing(evidence: SoundEvidence, { isExplained, isRadical, facesRa
   if (isRadical) return sameOldSeries ? likeness >= LIKENESS.close : likeness === LIKENESS.same && !otherClass;
   if (isExplained) return likeness >= (sameOldSeries ? LIKENESS.faint : sameClass ? LIKENESS.rhyme : LIKENESS.same);
   if (sameOldSeries) return facesRadical || likeness >= LIKENESS.faint;
-  if (sameClass) return Math.max(likeness, kinLikeness - 1) >= (facesRadical ? LIKENESS.faint : LIKENESS.rhyme);
+  // A sound class may rest on mere shape (宰 under 辛), so some reading has to bear it out.
+  if (sameClass) return likeness >= (facesRadical ? LIKENESS.faint : LIKENESS.rhyme) || kinLikeness === LIKENESS.same;
   if (!facesRadical) return likeness >= LIKENESS.close && !otherClass;
-  return otherClass ? likeness >= LIKENESS.close : likeness >= LIKENESS.rhyme || kinLikeness >= LIKENESS.close;
+  return otherClass ? likeness >= LIKENESS.close : likeness >= LIKENESS.rhyme || kinLikeness === LIKENESS.same;
 }
 
 /** Settles a contest between two convincing pieces. The larger wins among equals: 遂 over 㒸 in 邃. */
@@ -61,7 +62,8 @@ function bestCandidate(
     if (inherited.length && (isRegrouped || evidence.likeness < LIKENESS.rhyme)) return null;
     const standing: Standing = {
       isExplained: piece.role === 'meaning' || isPicture,
-      isRadical: isRadical(piece),
+      // The forms of common radicals are meaning parts nearly everywhere: 攵 in 牧.
+      isRadical: isRadical(piece) || isBoundForm(piece.glyph ?? ''),
       facesRadical: others.length === 1 && (isRadical(others[0]) || others[0].glyph === sources.mainlandRadical(glyph)),
     };
     if (!isConvincing(evidence, standing)) return null;

@@ -49,6 +49,7 @@ export function regroupings(
     ((/\d/.test(name) || classmates.includes(name)) &&
       Boolean(sources.decompositions.get(name)?.pieces.every(isAllHere)));
 
+  const hasSides = (name: string) => sources.decompositions.get(name)?.layout === 'left-right';
   const isUnnamed = (strokes: number[]) => parts.some((part) => !part.glyph && sameStrokes(part.strokes, strokes));
 
   const radicalShares = [
@@ -60,7 +61,7 @@ export function regroupings(
     .filter((strokes) => strokes.length > 1 && strokes.length < lines.length)
     .flatMap((strokes) =>
       classmates
-        .filter((name) => surelyIs(sources, name, pick(lines, strokes)) && (isUnnamed(strokes) || isAllHere(name)))
+        .filter((name) => surelyIs(sources, name, pick(lines, strokes)) && (isAllHere(name) || (isUnnamed(strokes) && !hasSides(name))))
         .map((name) => pieceOf(strokes, name)),
     );
   const inner = nested

@@ -12,6 +12,8 @@ import { useScript } from '@/hooks/use-script';
 import { space } from '@/theme';
 
 const FIRST_MEANINGS = 4;
+/** A remark on words. Most characters are bound forms, so here it is only noise. */
+const BOUND_FORM = '(bound form) ';
 
 interface ReadingProps {
   glyph: string;
@@ -37,7 +39,7 @@ function Reading({ glyph, reading, showsAll, isPlayable }: ReadingProps) {
     <View style={styles.reading}>
       <PinyinText pinyin={pinyin} style={styles.pinyin} />
       <View style={styles.words}>
-        <AppText>{(showsAll ? meanings : meanings.slice(0, FIRST_MEANINGS)).join(' · ')}</AppText>
+        <AppText>{(showsAll ? meanings : meanings.slice(0, FIRST_MEANINGS)).join(' · ').replaceAll(BOUND_FORM, '')}</AppText>
         {remarks.length > 0 && (
           <AppText variant="small" color="softText">
             {remarks.join(' · ')}

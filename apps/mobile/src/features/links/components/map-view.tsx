@@ -10,7 +10,7 @@ import { NotFound } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
 import { relief, space, usePalette } from '@/theme';
 import { NEIGHBOURS_PER_KIND } from '../map-layout';
-import { openComparison, openFamily, openRadical } from '../navigation';
+import { openComparison, openFamily, openRadical, recentreMap } from '../navigation';
 import { headName, joined, printable } from '../wording';
 import { KIND_LOOKS, NeighbourMap } from './neighbour-map';
 import { SubjectRow } from './subject-row';
@@ -50,14 +50,14 @@ function LineSample({ kind }: { kind: LinkKind }) {
   );
 }
 
-export function MapView({ links, onRecentre }: { links: CharacterLinks; onRecentre: (glyph: string) => void }) {
+export function MapView({ links }: { links: CharacterLinks }) {
   const { t } = useTranslation();
   const { entry } = links;
   if (!entry) return <NotFound message={t('links.map.notFound')} />;
   const legend = legendOf(t, links);
   return (
     <>
-      <NeighbourMap centre={entry} neighbours={neighboursOf(links, NEIGHBOURS_PER_KIND)} onRecentre={onRecentre} />
+      <NeighbourMap centre={entry} neighbours={neighboursOf(links, NEIGHBOURS_PER_KIND)} onRecentre={recentreMap} />
       <AppText variant="small" color="softText" centered>
         {t('links.map.hint')}
       </AppText>

@@ -68,7 +68,7 @@ export function RadicalView({ catalogue, radical, firstForm }: RadicalViewProps)
   ];
   const formChoices = forms.map(({ form }) => ({
     value: form.glyph,
-    label: printable(form.glyph) || t('links.radical.strokeForm', { count: form.strokeCount }),
+    label: printable(form.glyph) || t('links.radical.shortForm'),
   }));
   const header = (
     <>
