@@ -204,7 +204,7 @@ describe('look-alikes', () => {
   const lookAlike = async (glyph: string, other: string) =>
     (await linksOf(glyph)).lookAlikes.find(({ entry }) => entry.glyph === other);
 
-  test.each(['己已', '未末', '土士', '人入', '鸟乌', '烏鳥', '请清', '請清', '拔拨', '班斑', '赢嬴'])(
+  test.each(['己已', '未末', '土士', '人入', '鸟乌', '烏鳥', '请清', '拔拨', '班斑', '赢嬴'])(
     '%s list each other',
     async ([one, other]) => {
       expect([await lookAlike(one, other), await lookAlike(other, one)]).not.toContain(undefined);
@@ -218,6 +218,10 @@ describe('look-alikes', () => {
     ['己', '已', [2], [2]],
   ])('%s and %s differ in strokes %j and %j', async (glyph, other, ownStrokes, otherStrokes) => {
     expect(await lookAlike(glyph, other)).toMatchObject({ ownStrokes, otherStrokes });
+  });
+
+  test('glyphs that share only a commonplace radical leave room for the sound family', async () => {
+    expect(await lookAlike('請', '清')).toMatchObject({ otherPart: { glyph: '氵' } });
   });
 
   test('a glyph that looks like no other gets no strangers', async () => {

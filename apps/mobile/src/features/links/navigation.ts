@@ -8,8 +8,10 @@ export const openCharacter = (glyph: string): void => router.push(routes.charact
 export const openRadical = (radical: string, form: string, script: Script): void =>
   router.push({ pathname: '/radical/[glyph]', params: { glyph: radical, form, script } });
 
-const opener = (pathname: `/${'family' | 'appears-in' | 'compare' | 'map'}/[glyph]`) => (glyph: string, script: Script): void =>
-  router.push({ pathname, params: { glyph: pathSafe(glyph), script } });
+const opener =
+  (pathname: `/${'family' | 'appears-in' | 'compare' | 'map'}/[glyph]`) =>
+  (glyph: string, script: Script): void =>
+    router.push({ pathname, params: { glyph: pathSafe(glyph), script } });
 
 export const openFamily = opener('/family/[glyph]');
 export const openAppearances = opener('/appears-in/[glyph]');

@@ -96,7 +96,8 @@ export function confusability(one: Figure, other: Figure, rarityOf: (key: string
     pair.every((unit) => unit.givesSound)
       ? 1
       : Math.max(rarityOf(pair[0].key ?? ''), isTelling(pair) ? TELLING_WEIGHT : 0);
-  const shareOf = ([a, b]: [Unit, Unit]) => (a.strokes.length + b.strokes.length) / (one.lines.length + other.lines.length);
+  const shareOf = ([a, b]: [Unit, Unit]) =>
+    (a.strokes.length + b.strokes.length) / (one.lines.length + other.lines.length);
   const tellingShare = sum(shared.map((pair) => shareOf(pair) * weightOf(pair)));
   // The ink of a commonplace part makes every two glyphs that have it look alike: 請 and 詩.
   const commonplaceShare = sum(shared.map(shareOf)) - tellingShare;
@@ -136,7 +137,8 @@ function differingStrokes(one: Figure, other: Figure): [number[], number[]] {
     ),
   ];
   const longest = Math.max(left.length, otherLeft.length);
-  if (shared.length && (longest <= FEW_STROKES.part || unpaired.flat().length > FEW_STROKES.apart)) return [left, otherLeft];
+  if (shared.length && (longest <= FEW_STROKES.part || unpaired.flat().length > FEW_STROKES.apart))
+    return [left, otherLeft];
   if (unpaired.some((strokes) => strokes.length)) return unpaired;
 
   // Every stroke has a twin, so the glyphs differ in where some stroke starts or ends: 己 and 已, 土 and 士.

@@ -61,7 +61,11 @@ export function regroupings(
     .filter((strokes) => strokes.length > 1 && strokes.length < lines.length)
     .flatMap((strokes) =>
       classmates
-        .filter((name) => surelyIs(sources, name, pick(lines, strokes)) && (isAllHere(name) || (isUnnamed(strokes) && !hasSides(name))))
+        .filter(
+          (name) =>
+            surelyIs(sources, name, pick(lines, strokes)) &&
+            (isAllHere(name) || (isUnnamed(strokes) && !hasSides(name))),
+        )
         .map((name) => pieceOf(strokes, name)),
     );
   const inner = nested

@@ -64,7 +64,7 @@ export function readEtymologies(): Map<string, Etymology> {
             role: ROLES[type] ?? 'shape',
             ranges: fragment,
           })),
-        isPicture: /Pictograph/.test(notes) && components.every(({ type }) => type !== 'sound' && type !== 'meaning'),
+        isPicture: /pictograph/i.test(notes) && components.every(({ type }) => type !== 'sound' && type !== 'meaning'),
         origin: originNote(notes),
         meaning: definition,
         reading: pinyin ? numberedPinyin(pinyin) : null,

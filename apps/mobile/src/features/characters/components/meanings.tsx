@@ -39,7 +39,9 @@ function Reading({ glyph, reading, showsAll, isPlayable }: ReadingProps) {
     <View style={styles.reading}>
       <PinyinText pinyin={pinyin} style={styles.pinyin} />
       <View style={styles.words}>
-        <AppText>{(showsAll ? meanings : meanings.slice(0, FIRST_MEANINGS)).join(' · ').replaceAll(BOUND_FORM, '')}</AppText>
+        <AppText>
+          {(showsAll ? meanings : meanings.slice(0, FIRST_MEANINGS)).join(' · ').replaceAll(BOUND_FORM, '')}
+        </AppText>
         {remarks.length > 0 && (
           <AppText variant="small" color="softText">
             {remarks.join(' · ')}
