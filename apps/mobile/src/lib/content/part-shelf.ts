@@ -2,7 +2,8 @@ import type { PartInfo } from '@mandarin/content/pack';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { PartShelf } from './part-shelf-types';
 
-// Not the cache folder, which the system may empty while the learner is offline.
+// Not the cache folder, which the system may empty while the learner is offline. plugins/downloads-backup.js
+// names this folder too.
 const folder = () => new Directory(Paths.document, 'content');
 
 export const shelvedFile = (part: PartInfo): File => new File(folder(), part.sha256);
