@@ -38,14 +38,24 @@ const readVoice = async (from = manifest) =>
 const requests = () => jest.mocked(fetch).mock.calls.map(([url, init]) => [url, init?.headers]);
 
 /** The next reply. After its pieces the connection ends, breaks, or brings nothing more. */
-function reply(status: number, pieces: string[], then: 'ends' | 'breaks' | 'stalls' = 'ends') {
+function reply(
+  status: number,
+  pieces: string[],
+  then: 'ends' | 'breaks' | 'stalls' = 'ends',
+  type = 'application/octet-stream',
+) {
   async function read() {
     const piece = pieces.shift();
     if (piece !== undefined) return { value: bytesOf(piece) };
     if (then === 'breaks') throw new Error('The network connection was lost');
     return then === 'ends' ? { done: true } : new Promise(() => undefined);
   }
-  const response = { status, ok: status < 300, body: { getReader: () => ({ read }) } };
+  const response = {
+    status,
+    ok: status < 300,
+    headers: new Map([['Content-Type', type]]),
+    body: { getReader: () => ({ read }) },
+  };
   jest.mocked(fetch).mockResolvedValueOnce(response as unknown as Awaited<ReturnType<typeof fetch>>);
 }
 
@@ -90,6 +100,14 @@ describe('a download', () => {
     resumeDownloads(manifest);
     await jest.runAllTimersAsync();
     expect(await readVoice()).toBe('abcdefgh');
+  });
+
+  it('keeps its partial file when a Wi-Fi sign-in page answers', async () => {
+    reply(200, ['abcd']);
+    await startDownload(manifest, 'voice-2');
+    reply(200, ['<h1>Welcome</h1>'], 'ends', 'text/html; charset=utf-8');
+    await startDownload(manifest, 'voice-2');
+    expect(stateOfVoice()).toEqual({ status: 'failed', fault: 'network', received: 4 });
   });
 
   it.each(['abcdefgX', 'abcdefgh and more'])('is thrown away when %j arrives', async (text) => {

@@ -46,6 +46,8 @@ async function receiveFrom(offset: number, { url, part, connection, onProgress }
   // The shelf is our cache. A second copy in the browser's would take space, and repeat any damage.
   const request = { headers, signal: connection.signal, cache: 'no-store' };
   const response = await fromNetwork(fetch(url, request), connection);
+  // A Wi-Fi sign-in page can answer for any address, and must not take the place of what has come so far.
+  if (response.ok && response.headers.get('Content-Type')?.startsWith('text/html')) throw new DownloadError('network');
   if (response.status === 404) throw new DownloadError('other-version');
   if (!response.ok || !response.body) throw new DownloadError('network');
 
