@@ -4,6 +4,8 @@ import { RefusedError, SessionEndedError, UnreachableError } from '@mandarin/stu
 import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import { accounts, records, sessions } from './db/schema';
+import { signEveryoneOut } from './modules/auth/service';
+import { ACCOUNT_LIMIT_BYTES } from './modules/sync/service';
 import { newCredentials, reviewLogs } from './test-support/api-user';
 import { openPglite } from './test-support/databases';
 import { Device } from './test-support/device';
@@ -167,6 +169,35 @@ describe('syncing', () => {
     await api.services.db.update(accounts).set({ revision: 0 }).where(eq(accounts.id, accountId));
     await phone.client.sync();
     expect(await onServer()).toEqual(await phone.records());
+  });
+
+  it('mends a restore at the next sign-in, even after another device has taken the account past its cursor', async () => {
+    const { phone, credentials, accountId, onServer } = await signedUp();
+    const tablet = await newDevice();
+    await tablet.enter('sign-in', credentials);
+    await phone.review('好');
+    await phone.client.sync();
+    await api.services.db.delete(records).where(eq(records.accountId, accountId));
+    await api.services.db.update(accounts).set({ revision: 0 }).where(eq(accounts.id, accountId));
+    await signEveryoneOut(api.services.db);
+
+    for (const glyph of '学水火') await tablet.review(glyph);
+    for (const device of [tablet, phone]) {
+      await device.client.sync();
+      expect(device.client.state().status).toBe('sign-in-again');
+      await device.enter('sign-in', credentials);
+    }
+    expect([...'好学水火'].map((glyph) => phone.card(glyph)?.stage)).toEqual([1, 1, 1, 1]);
+    expect(await onServer()).toEqual(await phone.records());
+  });
+
+  it('says when the account is full, and keeps what it could not send', async () => {
+    const { phone, accountId } = await signedUp();
+    await api.services.db.update(accounts).set({ storedBytes: ACCOUNT_LIMIT_BYTES }).where(eq(accounts.id, accountId));
+    await phone.review('好');
+    await phone.client.sync();
+    expect(phone.client.state()).toMatchObject({ status: 'signed-in', fault: 'full' });
+    expect(await phone.store.unsent(10)).toHaveLength(2);
   });
 });
 

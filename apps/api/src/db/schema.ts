@@ -8,6 +8,8 @@ export const accounts = pgTable('accounts', {
   passwordHash: text('password_hash').notNull(),
   /** The highest revision given to any of this account's records. */
   revision: bigint('revision', { mode: 'number' }).notNull().default(0),
+  /** The size of its records' JSON. */
+  storedBytes: bigint('stored_bytes', { mode: 'number' }).notNull().default(0),
   createdAt: moment('created_at').defaultNow(),
 });
 

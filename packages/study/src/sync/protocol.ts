@@ -45,6 +45,9 @@ export const refusalSchema = z.object({ error: z.string(), message: z.string() }
 /** The refusal of a cursor that the server never gave out, as after it was restored from a backup. */
 export const UNKNOWN_CURSOR = 'unknown-cursor';
 
+/** The refusal of records that would take an account past its size limit. */
+export const ACCOUNT_FULL = 'account-full';
+
 export type Credentials = z.infer<typeof signInSchema>;
 export type Tokens = z.infer<typeof tokensSchema>;
 export type SignedIn = z.infer<typeof signedInSchema>;

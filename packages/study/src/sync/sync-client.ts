@@ -3,7 +3,7 @@ import type { StudyStore } from '../store';
 import { callApi, parseReply, RefusedError, UnreachableError, type Call, type Connection } from './api-call';
 import { exchangeRecords, setProfileAccount } from './exchange';
 import type { Kept, Link } from './link';
-import { signedInSchema, type Credentials, type SignedIn } from './protocol';
+import { ACCOUNT_FULL, signedInSchema, type Credentials, type SignedIn } from './protocol';
 import { createSession, SessionEndedError, type HeldTokens, type Session } from './session';
 import { createSyncRunner, type SyncRunner } from './sync-runner';
 import { watchStore } from './watch-store';
@@ -13,7 +13,7 @@ const EXPORT_TIMEOUT_MS = 120_000;
 
 export type WayIn = 'sign-in' | 'sign-up';
 
-export type SyncFault = 'unreachable' | 'refused' | 'storage';
+export type SyncFault = 'unreachable' | 'refused' | 'full' | 'storage';
 
 export interface SyncState {
   status: 'guest' | 'signed-in' | 'sign-in-again';
@@ -67,7 +67,8 @@ interface Active {
 
 function faultOf(error: unknown): SyncFault {
   if (error instanceof UnreachableError) return 'unreachable';
-  return error instanceof RefusedError ? 'refused' : 'storage';
+  if (!(error instanceof RefusedError)) return 'storage';
+  return error.code === ACCOUNT_FULL ? 'full' : 'refused';
 }
 
 /** Picks up where the last launch left off. It sends nothing until it is asked to sync or the records change. */
@@ -151,13 +152,11 @@ export async function openSyncClient(options: SyncOptions): Promise<SyncClient> 
     await store.update(() => [newProfile({ script, startLevel, dailyGoal, timezone }, now())]);
   }
 
+  /** Every sign-in trades all records anew, since the session may have ended with a restore that lost some of them. */
   async function adopt({ id, email }: SignedIn['account'], tokens: HeldTokens): Promise<void> {
-    if (link?.accountId === id) {
-      await keepLink({ ...link, isSignedOut: false });
-    } else {
-      await store.markAllUnsent();
-      await keepLink({ accountId: id, email, cursor: 0, isJoining: true, isSignedOut: false, lastSyncedAt: null });
-    }
+    const known = link?.accountId === id ? link : { accountId: id, email, isJoining: true, lastSyncedAt: null };
+    await store.markAllUnsent();
+    await keepLink({ ...known, cursor: 0, isSignedOut: false });
     await keptTokens.write(tokens);
     activate(tokens);
     publish({ fault: null });

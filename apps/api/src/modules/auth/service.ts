@@ -3,6 +3,7 @@ import type { Credentials, SignedIn, Tokens } from '@mandarin/study/sync';
 import { and, eq, gt, lte, or } from 'drizzle-orm';
 import { HttpError, notSignedIn } from '../../common/http-error';
 import type { Services } from '../../common/services';
+import type { Database } from '../../db/database';
 import { accounts, sessions } from '../../db/schema';
 import { hashPassword, isPassword } from './passwords';
 import { countAttempt, excuseAttempt, type Limit } from './rate-limit';
@@ -85,4 +86,8 @@ export async function identify(services: Services, accessToken: string): Promise
 
 export async function signOut({ db }: Services, { sessionId }: Caller): Promise<void> {
   await db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export async function signEveryoneOut(db: Database): Promise<void> {
+  await db.delete(sessions);
 }

@@ -1,9 +1,12 @@
 import { mergeRecord, mergeRecords, recordKey, type StudyRecord } from '@mandarin/study/records';
-import { firstPage, PAGE_LIMIT, UNKNOWN_CURSOR, type SyncRequest } from '@mandarin/study/sync';
+import { ACCOUNT_FULL, firstPage, PAGE_LIMIT, UNKNOWN_CURSOR, type SyncRequest } from '@mandarin/study/sync';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { HttpError, notSignedIn } from '../../common/http-error';
 import type { Database } from '../../db/database';
 import { accounts, records } from '../../db/schema';
+
+/** Over a million review logs. Anyone can sign up, so there has to be some limit. */
+export const ACCOUNT_LIMIT_BYTES = 200_000_000;
 
 /** Bounds the work of one page whatever plan the database picks. Replaced versions leave gaps, so it is several pages wide. */
 const REVISIONS_PER_PAGE = 5 * PAGE_LIMIT.records;
@@ -18,25 +21,13 @@ export interface Changes {
 /** One parameter however long the list is, which keeps the query quick to build and to plan. */
 const textArray = (values: string[]) => sql`${sql.param(values)}::text[]`;
 
-/**
- * Sets `count` revisions aside and returns the last one before them. This locks the account until the transaction ends,
- * so its revisions are committed in order, and a cursor can never pass one that is still to appear.
- */
-async function reserveRevisions(db: Database, accountId: string, count: number): Promise<number> {
-  const [account] = await db
-    .update(accounts)
-    .set({ revision: sql`${accounts.revision} + ${count}` })
-    .where(eq(accounts.id, accountId))
-    .returning({ revision: accounts.revision });
-  if (!account) throw notSignedIn();
-  return account.revision - count;
-}
+const standingOf = (db: Database, accountId: string) =>
+  db
+    .select({ revision: accounts.revision, storedBytes: accounts.storedBytes })
+    .from(accounts)
+    .where(eq(accounts.id, accountId));
 
-async function lastRevision(db: Database, accountId: string): Promise<number> {
-  const [account] = await db.select({ revision: accounts.revision }).from(accounts).where(eq(accounts.id, accountId));
-  if (!account) throw notSignedIn();
-  return account.revision;
-}
+const bytesOf = (record?: StudyRecord) => (record ? Buffer.byteLength(JSON.stringify(record)) : 0);
 
 /** One index look-up a key. Given `key = any(...)`, the planner takes a large account for a small one and scans it all. */
 async function heldVersions(db: Database, accountId: string, keys: string[]): Promise<Map<string, StudyRecord>> {
@@ -47,14 +38,22 @@ async function heldVersions(db: Database, accountId: string, keys: string[]): Pr
   return new Map(rows.map(({ key, json }) => [key, JSON.parse(json)]));
 }
 
-/** Stores the records that beat the versions held, under the revisions that follow `after`. */
-async function storeWinners(db: Database, accountId: string, incoming: StudyRecord[], after: number): Promise<void> {
+/** The records that beat the versions held, and how many bytes storing them would add. */
+async function findWinners(db: Database, accountId: string, incoming: StudyRecord[]) {
   const held = await heldVersions(db, accountId, incoming.map(recordKey));
-  const winners = incoming.filter((record) => mergeRecord(held.get(recordKey(record)), record) === record);
-  if (winners.length === 0) return;
+  const rivalOf = (record: StudyRecord) => held.get(recordKey(record));
+  const winners = incoming.filter((record) => mergeRecord(rivalOf(record), record) === record);
+  return { winners, growth: winners.reduce((sum, record) => sum + bytesOf(record) - bytesOf(rivalOf(record)), 0) };
+}
+
+/** Stores records under the revisions that follow `after`. One statement, since every sync of new work runs it. */
+async function store(db: Database, accountId: string, winners: StudyRecord[], after: number, storedBytes: number) {
   const keys = textArray(winners.map(recordKey));
   const texts = textArray(winners.map((record) => JSON.stringify(record)));
   await db.execute(sql`
+    with counted as (
+      update ${accounts} set revision = ${after + winners.length}, stored_bytes = ${storedBytes} where id = ${accountId}
+    )
     insert into ${records} (account_id, key, revision, json)
     select ${accountId}::uuid, key, ${after}::bigint + place, json
     from unnest(${keys}, ${texts}) with ordinality as sent (key, json, place)
@@ -79,13 +78,24 @@ async function changesBetween(db: Database, accountId: string, cursor: number, l
 /** Merges a device's records into the account, and returns a page of what others changed since its cursor. */
 export async function sync(db: Database, accountId: string, request: SyncRequest): Promise<Changes> {
   const incoming = mergeRecords(request.records);
-  if (incoming.length === 0) return changesBetween(db, accountId, request.cursor, await lastRevision(db, accountId));
+  if (incoming.length === 0) {
+    const [account] = await standingOf(db, accountId);
+    if (!account) throw notSignedIn();
+    return changesBetween(db, accountId, request.cursor, account.revision);
+  }
 
   return db.transaction(async (transaction) => {
-    const last = await reserveRevisions(transaction, accountId, incoming.length);
-    await storeWinners(transaction, accountId, incoming, last);
-    const changes = await changesBetween(transaction, accountId, request.cursor, last);
+    // Under this lock an account's revisions commit in order, so a cursor can never pass one that is still to appear.
+    const [account] = await standingOf(transaction, accountId).for('no key update');
+    if (!account) throw notSignedIn();
+    const { winners, growth } = await findWinners(transaction, accountId, incoming);
+    const storedBytes = account.storedBytes + growth;
+    if (growth > 0 && storedBytes > ACCOUNT_LIMIT_BYTES) {
+      throw new HttpError(403, ACCOUNT_FULL, `This account is full: it can hold ${ACCOUNT_LIMIT_BYTES / 1e6} MB.`);
+    }
+    if (winners.length > 0) await store(transaction, accountId, winners, account.revision, storedBytes);
+    const changes = await changesBetween(transaction, accountId, request.cursor, account.revision);
     // A device that has caught up steps over what it just sent.
-    return changes.more ? changes : { ...changes, cursor: last + incoming.length };
+    return changes.more ? changes : { ...changes, cursor: account.revision + winners.length };
   });
 }

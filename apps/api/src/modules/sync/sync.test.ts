@@ -4,7 +4,7 @@ import { gradeCard, newCard } from '@mandarin/study/review';
 import { PAGE_LIMIT } from '@mandarin/study/sync';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { records, sessions } from '../../db/schema';
+import { accounts, records, sessions } from '../../db/schema';
 import {
   bearer,
   idsOf,
@@ -18,6 +18,7 @@ import {
 } from '../../test-support/api-user';
 import { ENGINES } from '../../test-support/databases';
 import { standInOn } from '../../test-support/stand-in';
+import { ACCOUNT_LIMIT_BYTES } from './service';
 
 const pack = (name: string, updatedAt: number): Pack => ({ type: 'pack', id: 'food', name, updatedAt, deleted: false });
 
@@ -71,10 +72,29 @@ describe.each(ENGINES)('records on $engine', ({ open }) => {
 
   it('pages across a long run of revisions that hold nothing', async () => {
     const user = await signUp(send);
-    const [repeated, last] = [reviewLogs(1000), reviewLogs(1)];
-    for (let count = 0; count < 12; count++) await syncPage(send, user, count * 1000, repeated);
+    const [logs, last] = [reviewLogs(1000), reviewLogs(1)];
+    const version = (updatedAt: number) => logs.map(({ id }) => ({ ...pack('Food', updatedAt), id }));
+    for (let count = 0; count < 7; count++) await syncPage(send, user, count * 1000, version(count));
     await syncPage(send, user, 0, last);
-    expect(await pullAll(send, user)).toEqual([...repeated, ...last]);
+    expect(await pullAll(send, user)).toEqual([...version(6), ...last]);
+  });
+
+  it('keeps what one request stored while another beside it is refused', async () => {
+    const user = await signUp(send);
+    const logs = reviewLogs(20);
+    await Promise.allSettled(logs.map((log, index) => syncPage(send, user, index % 2 ? 999 : 0, [log])));
+    expect(idsOf(await pullAll(send, user))).toEqual(idsOf(logs.filter((_, index) => index % 2 === 0)));
+  });
+
+  it('refuses in words what would overfill an account, and counts a replaced record once', async () => {
+    const [user, other] = [await signUp(send), await signUp(send)];
+    const storedBytes = ACCOUNT_LIMIT_BYTES - Buffer.byteLength(JSON.stringify(pack('吃饭', 1)));
+    await api.services.db.update(accounts).set({ storedBytes }).where(eq(accounts.id, user.account.id));
+    for (const version of [pack('吃饭', 1), pack('吃', 2), pack('喝水', 3)]) await syncPage(send, user, 0, [version]);
+
+    await expect(syncPage(send, user, 0, [pack('喝水!', 4)])).rejects.toThrow(/403 .*is full: it can hold 200 MB/);
+    expect(await pullAll(send, user)).toEqual([pack('喝水', 3)]);
+    expect((await syncPage(send, other, 0, reviewLogs(1))).cursor).toBe(1);
   });
 
   it('cuts a page short when its records are large', async () => {

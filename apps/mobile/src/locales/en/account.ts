@@ -45,6 +45,7 @@ export const account = {
   syncFault: {
     unreachable: 'The server could not be reached. Your progress is safe here, and will sync by itself later.',
     refused: 'The server refused the sync. Your progress is safe here. Check for an update to the app.',
+    full: 'This account is full, so sync has stopped. Your progress is safe on this device.',
     storage: 'The sync could not be saved. Check that the device has free space.',
   },
   signOut: 'Sign out',
