@@ -6,23 +6,11 @@ import { PHONE } from './support/chromium';
 import { button } from './support/controls';
 import { reviewedCard, seedLearner, storedRecords } from './support/learner';
 import { gradeButton, reveal } from './support/review';
-import { startApp, type RunningApp } from './support/server';
 import { test as base, expect } from './support/test';
 
 const PASSWORD = '好好学习 every day';
 
-const test = base.extend<{ email: string; tablet: Page }, { app: RunningApp }>({
-  // A server of its own, since the shared one would stand still for seconds while its database starts.
-  app: [
-    async ({}, run) => {
-      const app = await startApp();
-      await fetch(`${app.address}/health`);
-      await run(app);
-      await app.stop();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
-  baseURL: ({ app }, run) => run(app.address),
+const test = base.extend<{ email: string; tablet: Page }>({
   email: ({}, run) => run(`${randomUUID().slice(0, 8)}@example.com`),
   async tablet({ browser, baseURL }, run) {
     const context = await browser.newContext({ ...PHONE, baseURL, serviceWorkers: 'block' });

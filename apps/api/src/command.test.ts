@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
@@ -53,7 +53,14 @@ async function expectToSurviveKill(launch: () => Promise<ServerProcess>): Promis
 describe('options', () => {
   it('listens on loopback unless told otherwise, and has no secret of its own', () => {
     const options = readOptions([], { DATABASE_URL: '' }, '/data');
-    expect(options).toEqual({ help: false, host: '127.0.0.1', port: 8080, dataFolder: '/data', behindProxy: false });
+    expect(options).toEqual({
+      help: false,
+      host: '127.0.0.1',
+      port: 8080,
+      dataFolder: '/data',
+      behindProxy: false,
+      endSessions: false,
+    });
   });
 
   it.each([
@@ -77,13 +84,12 @@ describe('with the embedded database', () => {
     expect(await runToEnd(['--help'])).toEqual({ code: 0, output: expect.stringContaining('--port <number>') });
   });
 
-  it('serves files without opening the database, holds its port and folder, and lets go when stopped', async () => {
+  it('serves files while it opens the database unasked, holds its port and folder, and lets go when stopped', async () => {
     const folder = newFolder();
     const server = await start(['--data', folder]);
     const { status, headers } = await server.send('/serve.ts');
     expect(status).toBe(200);
     expect(headers.get('Content-Security-Policy')).toContain("default-src 'self'");
-    expect(existsSync(join(folder, 'database'))).toBe(false);
 
     const { port } = new URL(server.address);
     const samePort = await runToEnd(['--port', port, '--data', newFolder()]);
@@ -92,8 +98,23 @@ describe('with the embedded database', () => {
     expect(sameFolder).toEqual({ code: 1, output: expect.stringContaining(`${folder} is in use by process`) });
 
     expect(await server.stop('SIGINT')).toBe(0);
-    expect(existsSync(join(folder, 'server.pid'))).toBe(false);
+    expect(readdirSync(folder)).toEqual(['database']);
   });
+
+  it.each(['PG_VERSION', 'postgresql.conf'])(
+    'stops at a database with only a damaged %s, and leaves it be',
+    async (file) => {
+      const folder = newFolder();
+      mkdirSync(join(folder, 'database'));
+      writeFileSync(join(folder, 'database', file), 'damaged');
+      expect(await runToEnd(['--port', '0', '--data', folder])).toEqual({
+        code: 1,
+        output: expect.stringContaining(`The database in ${folder} can't be opened`),
+      });
+      expect(readdirSync(folder)).toEqual(['database']);
+      expect(readFileSync(join(folder, 'database', file), 'utf8')).toBe('damaged');
+    },
+  );
 
   it('says so when the data folder is a file', async () => {
     const file = join(newFolder(), 'file');
@@ -152,6 +173,15 @@ describe.runIf(HAS_POSTGRES)('with a PostgreSQL server', () => {
       for (const { id } of await pullAll(servers[1].send, user, cursor)) held.add(id);
       expect([...held].sort()).toEqual(everything.sort());
     }
+  });
+
+  it('signs every device out when told to, and keeps the accounts', async () => {
+    const env = { DATABASE_URL: (await newDatabase()).url };
+    const credentials = newCredentials();
+    const user = await signUp((await start([], env)).send, credentials);
+    const { send } = await start(['--end-sessions'], env);
+    await expect(pullAll(send, user)).rejects.toThrow('401');
+    expect((await post(send, '/auth/sign-in', credentials)).status).toBe(200);
   });
 
   it('outlives its database connections', async () => {

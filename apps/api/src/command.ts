@@ -52,7 +52,7 @@ function announce(server: Server): void {
   for (const address of fromNetwork) console.log(`For the phone app on this network: EXPO_PUBLIC_API_URL=${address}`);
 }
 
-/** Resolves once the server is listening. Rejects with a message that is meant to be printed as it is. */
+/** Resolves once the server is listening and its database is open. Rejects with a message that is meant to be printed. */
 export async function runCommand(args: string[], installation: Installation): Promise<void> {
   const options = readOptions(args, process.env, installation.defaultDataFolder);
   if (options.help) return console.log(usage(installation.defaultDataFolder));
@@ -60,10 +60,15 @@ export async function runCommand(args: string[], installation: Installation): Pr
   // Preparing can take minutes, so a busy port or folder is found out first.
   await stopListening(await listen(options));
   const backing = await openBacking(options, installation.migrationsFolder);
-  const server = await serve(options, installation, backing).catch(async (error: unknown) => {
+  let server: Server | undefined;
+  try {
+    server = await serve(options, installation, backing);
+    stopOnSignal(server, backing);
+    announce(server);
+    await backing.services();
+  } catch (error) {
+    if (server) await stopListening(server);
     await backing.close();
     throw error;
-  });
-  stopOnSignal(server, backing);
-  announce(server);
+  }
 }

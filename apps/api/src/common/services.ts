@@ -10,5 +10,5 @@ export interface Services {
   now(): Date;
 }
 
-/** Gives the services, opening the database first if it is not yet open. */
+/** Gives the services once the database is open. */
 export type ServicesSource = () => Promise<Services>;

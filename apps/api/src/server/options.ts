@@ -11,6 +11,7 @@ export interface Options {
   port: number;
   dataFolder: string;
   behindProxy: boolean;
+  endSessions: boolean;
   databaseUrl?: string;
   tokenSecret?: string;
 }
@@ -23,6 +24,7 @@ Options:
   --port <number>   The port (default 8080). With 0, any free one.
   --data <folder>   Where the embedded database lives (default ${defaultDataFolder}).
   --behind-proxy    Take each caller's address from the X-Forwarded-For header of one reverse proxy.
+  --end-sessions    Sign every device out first. After restoring a backup, this makes them send what it lacks.
   -h, --help        Show this.
 
 Environment:
@@ -38,6 +40,7 @@ function readFlags(args: string[], defaultDataFolder: string) {
         port: { type: 'string', default: '8080' },
         data: { type: 'string', default: defaultDataFolder },
         'behind-proxy': { type: 'boolean', default: false },
+        'end-sessions': { type: 'boolean', default: false },
         help: { type: 'boolean', short: 'h', default: false },
       },
     }).values;
@@ -70,6 +73,7 @@ export function readOptions(args: string[], env: NodeJS.ProcessEnv, defaultDataF
     port: Number(flags.port),
     dataFolder: resolve(flags.data),
     behindProxy: flags['behind-proxy'],
+    endSessions: flags['end-sessions'],
     databaseUrl,
     tokenSecret,
   };

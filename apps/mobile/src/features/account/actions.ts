@@ -1,6 +1,5 @@
 import { dayOf } from '@mandarin/study/days';
 import type { Credentials, HeldSignIn, WayIn } from '@mandarin/study/sync';
-import { API_ADDRESS } from '@/lib/api-address';
 import { deviceZone } from '@/lib/device-zone';
 import { saveJsonFile } from '@/lib/user-files';
 import { getSyncClient } from './client';
@@ -12,11 +11,6 @@ export function syncNow(): void {
     (client) => client.sync(),
     () => undefined,
   );
-}
-
-/** A server on the embedded database starts it on first use, which can happen while the learner types. */
-export function wakeServer(): void {
-  fetch(`${API_ADDRESS}/health`).catch(() => undefined);
 }
 
 export const enterAccount = async (way: WayIn, credentials: Credentials): Promise<HeldSignIn | null> =>

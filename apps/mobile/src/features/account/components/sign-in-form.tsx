@@ -10,7 +10,6 @@ import { RaisedButton } from '@/components/raised-button';
 import { Tappable } from '@/components/tappable';
 import { TextField } from '@/components/text-field';
 import { layout, space } from '@/theme';
-import { wakeServer } from '../actions';
 import { describeFailure } from '../describe-failure';
 import { useSignInForm } from '../use-sign-in-form';
 import { ReplaceProgressSheet } from './replace-progress-sheet';
@@ -57,7 +56,6 @@ export function SignInForm({ knownEmail = '' }: { knownEmail?: string }) {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="go"
-          onFocus={wakeServer}
           onChangeText={(password) => form.type({ password })}
           onSubmitEditing={form.submit}
         />
