@@ -1,6 +1,7 @@
 import { newProfile } from '@mandarin/study/profile';
 import { openStudyStore } from '@mandarin/study/store';
-import { renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Platform, ScrollView, View } from 'react-native';
 import { keyValue } from '@/lib/storage/key-value';
 import { SCREENS } from '../../../e2e/support/screens';
 
@@ -32,6 +33,8 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 // expo-router's test library puts in Reanimated's own mock, which lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
 
+const PATIENTLY = { timeout: 20_000 };
+
 beforeAll(async () => {
   const store = await openStudyStore(keyValue);
   await store.importRecords([newProfile({ script: 'simplified', startLevel: 1, dailyGoal: 20, timezone: 'UTC' }, 0)]);
@@ -39,5 +42,58 @@ beforeAll(async () => {
 
 test.each(SCREENS)('$route renders', async ({ at, shows }) => {
   renderRouter('./app', { initialUrl: at });
-  expect(await screen.findAllByText(shows, {}, { timeout: 20_000 })).not.toHaveLength(0);
+  expect(await screen.findAllByText(shows, {}, PATIENTLY)).not.toHaveLength(0);
 });
+
+async function press(text: string | RegExp) {
+  const [target] = await screen.findAllByText(text, {}, PATIENTLY);
+  await act(async () => fireEvent.press(target));
+}
+
+async function openPopover() {
+  jest.mocked(View.prototype.measureInWindow).mockImplementation((measured) => measured(0, 0, 320, 640));
+  renderRouter('./app', { initialUrl: '/read' });
+  await press('Cats');
+  await screen.findByText(/Model-written/, {}, PATIENTLY);
+  await press('睡');
+}
+
+test('with the keyboard open, no scroll view around a sheet takes the tap on its button', async () => {
+  await openPopover();
+  await press('Add to pack');
+  await press('New pack');
+  const around = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .filter((view) => view.findAllByProps({ children: 'Create and add' }).length > 0);
+  expect(around.map(({ props }) => props.keyboardShouldPersistTaps)).toEqual(['handled', 'handled']);
+});
+
+if (Platform.OS === 'android') {
+  const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  test('the back button leaves a detail, then closes the popover, and only then leaves the passage', async () => {
+    await openPopover();
+    await press('Open detail');
+    await pressBack();
+    expect(screen.getByText('Open detail')).toBeOnTheScreen();
+    await pressBack();
+    expect(screen.queryByText('Open detail')).toBeNull();
+    expect(screen.getByText('Finish')).toBeOnTheScreen();
+    await pressBack();
+    expect(screen.queryByText('Finish')).toBeNull();
+  });
+
+  test('the back button leaves a review for Home, and keeps the answers given', async () => {
+    renderRouter('./app', { initialUrl: '/' });
+    await press('Review');
+    for (const label of ['Show answer', 'Good']) {
+      await screen.findByText(label, {}, PATIENTLY);
+      // Buttons that have just appeared ignore a double tap.
+      await act(async () => jest.advanceTimersByTime(300));
+      await press(label);
+    }
+    await screen.findByText('2 / 20', {}, PATIENTLY);
+    await pressBack();
+    expect(await screen.findByText('19 new cards for today', {}, PATIENTLY)).toBeOnTheScreen();
+  });
+}

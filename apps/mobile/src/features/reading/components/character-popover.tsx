@@ -11,6 +11,7 @@ import { PinyinText } from '@/components/pinyin-text';
 import { RaisedButton } from '@/components/raised-button';
 import { Tappable } from '@/components/tappable';
 import { AddToPackButton } from '@/features/packs/components/add-to-pack-button';
+import { useBackButton } from '@/hooks/use-back-button';
 import { useScript } from '@/hooks/use-script';
 import { moveFocusTo } from '@/lib/focus';
 import { routes } from '@/lib/routes';
@@ -55,6 +56,7 @@ export function CharacterPopover({ lookUp: { character, word }, placement, onClo
   useEffect(() => {
     if (gloss.current) moveFocusTo(gloss.current);
   }, [placement]);
+  useBackButton(onClose);
   return (
     <View
       role="dialog"
@@ -65,7 +67,8 @@ export function CharacterPopover({ lookUp: { character, word }, placement, onClo
     >
       <View style={[styles.pointer, styles[placement.side], { left: placement.pointsAt - POPOVER_GAP }]} />
       <View style={styles.card}>
-        <ScrollView contentContainerStyle={styles.content}>
+        {/* Taps in the "Add to pack" sheet pass through here, where the first would only close the keyboard. */}
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <View style={styles.head}>
             <View ref={gloss} accessible tabIndex={-1} style={styles.gloss}>
               <GlossLine gloss={character} large />
