@@ -56,3 +56,14 @@ test('a character that the pack lacks still gets a card', async () => {
     example: null,
   });
 });
+
+test.each(['simplified', 'traditional'] as const)('in %s script a card leads with the core meaning', async (script) => {
+  const { prompt, readings } = await card('号', 'meaning', script);
+  expect(prompt).toMatchObject({ meaning: expect.stringMatching(/^number/) });
+  expect(readings[0].meaning).toMatch(/^number/);
+  expect(JSON.stringify((await card('还', 'glyph', script)).readings)).not.toContain('surname');
+});
+
+test.each([...'几喝'])('the beginner’s %s is shown in an everyday word, not an idiom', async (id) => {
+  expect((await card(id, 'glyph')).example?.word.length).toBeLessThan(4);
+});

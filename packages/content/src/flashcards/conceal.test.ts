@@ -24,6 +24,7 @@ test('senses that quote the answer are left out while others remain', () => {
 test.each([
   [['(bound form) to walk', '(of food) soft'], 'to walk; (of food) soft'],
   [['(completed action marker)'], '(completed action marker)'],
+  [['besides (used to exclude, as in "apart from him, nobody came")'], 'besides'],
   [['one', 'x'.repeat(80), 'three'], 'one'],
 ])('%j is "%s" on a card', (senses, meaning) => {
   expect(briefMeaning(senses)).toBe(meaning);

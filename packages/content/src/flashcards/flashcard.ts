@@ -20,6 +20,12 @@ interface Subject {
   script: Script;
 }
 
+/** A reading without its marginal senses, or nothing if it leads with one. */
+const worthTeaching = ({ pinyin, meanings }: GlyphReading): Subject['reading'][] =>
+  MARGINAL_SENSE.test(meanings[0])
+    ? []
+    : [{ pinyin, meanings: meanings.filter((sense) => !MARGINAL_SENSE.test(sense)) }];
+
 const cueFrom = (word: Entry, script: Script, answer: Answer): Cue => ({
   word: blankGlyphs(word[script], answer.glyphs),
   meaning: briefMeaning(safeSenses(word.senses, answer), SENSES_OF_A_WORD),
@@ -54,11 +60,8 @@ export async function flashcardFor(pack: ContentPack, request: FlashcardRequest,
   const [{ pinyin }, ...others] = info.readings;
   // A character's own short meaning teaches better than the first senses of its dictionary entry.
   const reading = { pinyin, meanings: info.meaning.split('; ') };
-  const readings = [reading, ...others.filter(({ meanings }) => !MARGINAL_SENSE.test(meanings[0]))].slice(
-    0,
-    MOST_READINGS,
-  );
-  const words = await wordsUsing(pack, source, sourceScript, pinyin);
+  const readings = [reading, ...others.flatMap(worthTeaching)].slice(0, MOST_READINGS);
+  const words = await wordsUsing(pack, { glyph: source, pinyin, level: info.level }, sourceScript);
   const { prompt, word } = await promptFor(pack, request.shows, { info, reading, words, script });
   const example = word ?? words.at(0);
   return {

@@ -10,16 +10,26 @@ const WORDS_OFFERED = 4;
 const LONGEST_WORD = 4;
 // Beside 她们, a learner should never be offered 她经济.
 const LEAST_SHARE_OF_COMMONEST = 0.02;
+// 喝 is better shown in an everyday word from outside the syllabus than in its idiom of HSK 7.
+const MOST_LEVELS_AHEAD = 3;
 
-/** The commonest short words in which `glyph` has this reading: HSK words if there are any, and names last. */
-export async function wordsUsing(pack: ContentPack, glyph: string, script: Script, pinyin: string): Promise<Entry[]> {
+interface Usage {
+  glyph: string;
+  pinyin: string;
+  /** Null for an untaught character. */
+  level: number | null;
+}
+
+/** The commonest short words in which `glyph` has this reading: HSK words near its level if any, and names last. */
+export async function wordsUsing(pack: ContentPack, { glyph, pinyin, level }: Usage, script: Script): Promise<Entry[]> {
   const readings = [pinyin, `${toneless(pinyin)}5`];
   const fitting = (await wordsWith(pack, glyph, WORDS_CONSIDERED)).filter((entry) => {
     const glyphs = [...entry[script]];
     const syllable = entry.pinyin.toLowerCase().split(' ')[glyphs.indexOf(glyph)];
     return glyphs.length <= LONGEST_WORD && glyphs.some((other) => other !== glyph) && readings.includes(syllable);
   });
-  const inSyllabus = fitting.filter(({ hskLevel }) => hskLevel !== null);
+  const highestLevel = (level ?? Infinity) + MOST_LEVELS_AHEAD;
+  const inSyllabus = fitting.filter(({ hskLevel }) => hskLevel !== null && hskLevel <= highestLevel);
   const common = fitting.filter(({ frequency }) => frequency >= LEAST_SHARE_OF_COMMONEST * fitting[0].frequency);
   const isName = (entry: Entry) => Number(entry.pinyin !== entry.pinyin.toLowerCase());
   return (inSyllabus.length > 0 ? inSyllabus : common).sort((a, b) => isName(a) - isName(b)).slice(0, WORDS_OFFERED);
