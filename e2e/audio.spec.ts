@@ -18,6 +18,25 @@ const NO_VOICE = 'This content pack has no voice: it needs a voice corpus or Deb
 const spoken = (page: Page) => page.getByTestId('spoken');
 const hears = (page: Page) => expect.poll(() => secondsPlayed(page)).toBeGreaterThan(0.2);
 
+async function expectHighlightsOnTime(page: Page, rate: number) {
+  const { tokens } = (await readPassage(pack, PASSAGE))!;
+  const timings = planSpeech(tokens, await loadVoice(pack, style!))!.timings.slice(0, WORDS_FOLLOWED);
+  await seedLearner(page, { at: null });
+
+  // A busy machine can stall the page for longer than the bound, so a run is repeated; the bound is never eased.
+  await expect(async () => {
+    await page.goto(`/passage/${PASSAGE}`);
+    await page.getByRole('radio', { name: `${rate}×`, exact: true }).click();
+    const [seen] = await Promise.all([nextHighlights(page, WORDS_FOLLOWED), button(page, 'Play').click()]);
+    expect(seen.map(({ text }) => text)).toEqual(timings.map(({ tokenIndex }) => tokens[tokenIndex].simplified));
+    const lags = seen.map(({ ms }, word) => Math.abs(ms - timings[word].ms) / Math.min(1, rate));
+    expect(Math.max(...lags)).toBeLessThan(150);
+  }).toPass({ timeout: 90_000 });
+
+  const settings = await page.evaluate(() => [sounds[0].element.playbackRate, sounds[0].element.preservesPitch]);
+  expect(settings).toEqual([rate, true]);
+}
+
 test.beforeEach(({ page }) => watchSounds(page));
 
 test.describe('offline', () => {
@@ -46,25 +65,11 @@ test.describe('offline', () => {
 test.describe('with a voice', () => {
   test.skip(!style, NO_VOICE);
 
-  for (const rate of [0.75, 1, 1.25]) {
-    test(`acceptance 6: at ${rate}× the highlight reaches each word within 150 ms of its timing`, async ({ page }) => {
-      const { tokens } = (await readPassage(pack, PASSAGE))!;
-      const timings = planSpeech(tokens, await loadVoice(pack, style!))!.timings.slice(0, WORDS_FOLLOWED);
-      await seedLearner(page, { at: null });
+  test('acceptance 6: the highlight reaches each word within 150 ms of its timing', ({ page }) =>
+    expectHighlightsOnTime(page, 1));
 
-      // A busy machine can stall the page for longer than the bound, so a run is repeated; the bound is never eased.
-      await expect(async () => {
-        await page.goto(`/passage/${PASSAGE}`);
-        await page.getByRole('radio', { name: `${rate}×`, exact: true }).click();
-        const [seen] = await Promise.all([nextHighlights(page, WORDS_FOLLOWED), button(page, 'Play').click()]);
-        expect(seen.map(({ text }) => text)).toEqual(timings.map(({ tokenIndex }) => tokens[tokenIndex].simplified));
-        const lags = seen.map(({ ms }, word) => Math.abs(ms - timings[word].ms) / Math.min(1, rate));
-        expect(Math.max(...lags)).toBeLessThan(150);
-      }).toPass({ timeout: 90_000 });
-
-      const settings = await page.evaluate(() => [sounds[0].element.playbackRate, sounds[0].element.preservesPitch]);
-      expect(settings).toEqual([rate, true]);
-    });
+  for (const rate of [0.75, 1.25]) {
+    test(`the highlight keeps its timing at ${rate}×`, ({ page }) => expectHighlightsOnTime(page, rate));
   }
 
   test('a passage pauses, goes on from its word at a new speed, and stops when it is left', async ({ page }) => {
