@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { MODES } from '../records';
 import { memoryKeyValue, openStudyStore } from '../store';
-import { anyRecord, cardAt, inKeyOrder, NOW, PROFILE } from '../test-support/records';
-import { BackupError, exportHeader, readBackup, writeBackup } from '.';
+import { anyRecord, cardAt, inKeyOrder, logAt, NOW, nthGlyph, PROFILE } from '../test-support/records';
+import { BackupError, exportHeader, isTooLargeToImport, readBackup, writeBackup } from '.';
 
 const fileOf = (text: string) => ({ bytes: text.length, text: async () => text });
 const RECORDS = [cardAt('好', 2), PROFILE];
@@ -48,4 +49,18 @@ test.each([
 test('a file over 50 MB is refused unread', async () => {
   const file = { bytes: 50 * 1024 * 1024 + 1, text: () => Promise.reject(new Error('It was read')) };
   await expect(readBackup(file)).rejects.toThrow(new BackupError('tooLarge'));
+});
+
+test('an export is too large by its bytes, as the import counts them', () => {
+  const full = 'x'.repeat(50 * 1024 * 1024);
+  expect(isTooLargeToImport(full)).toBe(false);
+  expect(isTooLargeToImport(`好${full.slice(1)}`)).toBe(true);
+});
+
+test('12,000 cards and 200,000 logs take less than two thirds of the limit', () => {
+  const cards = Array.from({ length: 12_000 }, (_, index) =>
+    cardAt(nthGlyph(index >> 2), 6, { mode: MODES[index % 4], form: '麵' }),
+  );
+  const logs = Array.from({ length: 200_000 }, (_, index) => logAt(`${String(index).padStart(16, '0')}.100`, NOW));
+  expect(Buffer.byteLength(writeBackup([...cards, ...logs], NOW))).toBeLessThan((2 / 3) * 50 * 1024 * 1024);
 });

@@ -5,6 +5,7 @@ const FORMAT = 'mandarin-reading-study';
 const VERSION = 1;
 
 export const BACKUP_MAX_MB = 50;
+const MAX_BYTES = BACKUP_MAX_MB * 1024 * 1024;
 
 type BackupFault = 'tooLarge' | 'wrongFile' | 'newerFormat' | 'damaged';
 
@@ -32,6 +33,9 @@ export function writeBackup(records: readonly StudyRecord[], now: number): strin
   return JSON.stringify({ ...exportHeader(now), records: keyed.map(({ record }) => record) });
 }
 
+/** Whether a file of this text would be refused for its size. */
+export const isTooLargeToImport = (text: string): boolean => new TextEncoder().encode(text).length > MAX_BYTES;
+
 interface BackupSource {
   bytes: number;
   text(): Promise<string>;
@@ -54,7 +58,7 @@ function parseJson(text: string): unknown {
 
 /** All the records of an export, or a `BackupError`. */
 export async function readBackup(file: BackupSource): Promise<StudyRecord[]> {
-  if (file.bytes > BACKUP_MAX_MB * 1024 * 1024) throw new BackupError('tooLarge');
+  if (file.bytes > MAX_BYTES) throw new BackupError('tooLarge');
   const { data } = headerSchema.safeParse(parseJson(await file.text()));
   if (data && data.version > VERSION) throw new BackupError('newerFormat');
   if (!Array.isArray(data?.records)) throw new BackupError('wrongFile');

@@ -1,7 +1,5 @@
-import { dayOf } from '@mandarin/study/days';
 import type { Credentials, HeldSignIn, WayIn } from '@mandarin/study/sync';
-import { deviceZone } from '@/lib/device-zone';
-import { saveJsonFile } from '@/lib/user-files';
+import { saveExport } from '@/lib/save-export';
 import { getSyncClient } from './client';
 
 /** Returns at once. What comes of it shows in `useSyncState`. */
@@ -25,5 +23,5 @@ export const deleteAccount = async (): Promise<void> => (await getSyncClient()).
 
 export async function exportAccount(): Promise<void> {
   const text = await (await getSyncClient()).exportAccount();
-  await saveJsonFile(`mandarin-reading-study-account-${dayOf(Date.now(), deviceZone())}.json`, text);
+  await saveExport('mandarin-reading-study-account', text);
 }

@@ -1,17 +1,14 @@
 import { readBackup, writeBackup } from '@mandarin/study/backup';
-import { dayOf } from '@mandarin/study/days';
 import { router } from 'expo-router';
 import { forgetAccount } from '@/features/account/actions';
 import { getStudyStore } from '@/features/study/store';
-import { deviceZone } from '@/lib/device-zone';
 import { queryClient } from '@/lib/query-client';
 import { routes } from '@/lib/routes';
-import { pickFile, saveJsonFile } from '@/lib/user-files';
+import { saveExport } from '@/lib/save-export';
+import { pickFile } from '@/lib/user-files';
 
 export async function exportRecords(): Promise<void> {
-  const now = Date.now();
-  const text = writeBackup(await getStudyStore().allRecords(), now);
-  await saveJsonFile(`mandarin-reading-study-${dayOf(now, deviceZone())}.json`, text);
+  await saveExport('mandarin-reading-study', writeBackup(await getStudyStore().allRecords(), Date.now()));
 }
 
 /** Resolves with how many records were new, or null if no file was chosen. Rejects with `BackupError` if it is refused. */

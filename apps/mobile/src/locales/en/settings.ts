@@ -25,6 +25,9 @@ export const settings = {
     export: 'Export to a file',
     exportDetail: 'Your settings, packs, cards and history',
     exportFailed: 'The file could not be made. Check that the device has free space.',
+    exportTooLarge:
+      'This export is over {{max}} MB, so the app can’t import it. Use an account to keep or move your progress.',
+    understood: 'OK',
     import: 'Import a file',
     importDetail: 'Merges an export with what is here',
     imported_zero: 'The file holds nothing new',
