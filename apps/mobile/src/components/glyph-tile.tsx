@@ -13,12 +13,21 @@ interface GlyphTileProps {
   /** Numbered pinyin. */
   pinyin?: string | null;
   learned?: boolean;
+  /** In a list to work through, a character that is not learned gets an empty ring. */
+  marksUnlearned?: boolean;
   onPress: (glyph: string) => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** One character with its reading. */
-export const GlyphTile = memo(function GlyphTile({ glyph, pinyin, learned, onPress, style }: GlyphTileProps) {
+export const GlyphTile = memo(function GlyphTile({
+  glyph,
+  pinyin,
+  learned,
+  marksUnlearned,
+  onPress,
+  style,
+}: GlyphTileProps) {
   const label = pinyin ? `${glyph}, ${markedPinyin(pinyin)}` : glyph;
   return (
     <Tile label={label} learned={learned} onPress={() => onPress(glyph)} style={[styles.tile, style]}>
