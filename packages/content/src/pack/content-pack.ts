@@ -2,7 +2,7 @@ import { ContentPackError, type Manifest, type PartInfo } from './manifest';
 
 export type SqlValue = string | number | null | Uint8Array;
 
-/** A read-only SQLite file. The web build has no FTS and can't ATTACH. */
+/** A read-only SQLite file. The web build has no FTS and can't ATTACH. For BLOBs, see `bytesOfHex`. */
 export interface ContentDatabase {
   all<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
 }

@@ -1,2 +1,3 @@
+export * from './blobs';
 export * from './content-pack';
 export * from './manifest';

@@ -1,4 +1,4 @@
-import type { ContentPack } from '../pack';
+import { bytesOfHex, type ContentPack } from '../pack';
 import { SENTENCE_LEVELS_PART, sentencesPart, unpackPlaces, unpackSentence, type SentenceRow } from './schema';
 import type { Sentence } from './sentence';
 
@@ -37,12 +37,12 @@ export async function levelsWithExamples(pack: ContentPack, subject: Subject): P
 
 async function examplesInLevel(pack: ContentPack, subject: Subject, level: number, most: number): Promise<Sentence[]> {
   const database = await pack.database(sentencesPart(level));
-  const lists = await database.all<{ places: Uint8Array }>(
-    `SELECT places FROM usage WHERE ${MATCHES_SUBJECT}`,
+  const lists = await database.all<{ places: string }>(
+    `SELECT hex(places) AS places FROM usage WHERE ${MATCHES_SUBJECT}`,
     paramsOf(subject),
   );
   const places = lists
-    .flatMap((list) => unpackPlaces(list.places, most))
+    .flatMap((list) => unpackPlaces(bytesOfHex(list.places), most))
     .sort((a, b) => a.order - b.order || a.rank - b.rank);
   const ranks = [...new Set(places.map(({ rank }) => rank))].slice(0, most);
   const rows = await database.all<SentenceRow>(

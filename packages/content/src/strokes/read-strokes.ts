@@ -1,10 +1,10 @@
-import type { ContentPack } from '../pack';
+import { bytesOfHex, type ContentPack } from '../pack';
 import { unpackStrokes } from './codec';
 import type { GlyphStrokes } from './types';
 
 interface StrokesRow {
   glyph: string;
-  strokes: Uint8Array;
+  strokes: string;
   radical_strokes: string;
   drawn_as: string | null;
 }
@@ -15,13 +15,20 @@ export async function strokesOfGlyphs(
   glyphs: readonly string[],
 ): Promise<Map<string, GlyphStrokes>> {
   const database = await pack.database('strokes');
-  const rows = await database.all<StrokesRow>('SELECT * FROM glyph WHERE glyph IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(glyphs),
-  ]);
+  const rows = await database.all<StrokesRow>(
+    `SELECT glyph, hex(strokes) AS strokes, radical_strokes, drawn_as FROM glyph
+     WHERE glyph IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(glyphs)],
+  );
   return new Map(
     rows.map(({ glyph, strokes, radical_strokes, drawn_as }) => [
       glyph,
-      { glyph, strokes: unpackStrokes(strokes), radicalStrokes: JSON.parse(radical_strokes), drawnAs: drawn_as },
+      {
+        glyph,
+        strokes: unpackStrokes(bytesOfHex(strokes)),
+        radicalStrokes: JSON.parse(radical_strokes),
+        drawnAs: drawn_as,
+      },
     ]),
   );
 }
