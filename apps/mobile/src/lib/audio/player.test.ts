@@ -92,8 +92,16 @@ test('a sound that is stopped while it loads is never heard', async () => {
   expect(mockFiles.size).toBe(0);
 });
 
+test('a sound that is slow to begin is waited for', async () => {
+  const { sound, onEnd } = await play();
+  sound.status = { ...sound.status, isPlaying: false };
+  await pass(5000);
+  expect(onEnd).not.toHaveBeenCalled();
+});
+
 test('a sound that the system pauses ends as stopped', async () => {
   const { sound, onEnd } = await play();
+  await pass(100);
   sound.status = { ...sound.status, isPlaying: false };
   await pass(2000);
   expect(onEnd.mock.calls).toEqual([['stopped']]);

@@ -9,7 +9,10 @@ import type { Ending, Playback, PlayOptions, SoundFile } from './types';
 
 /** Status callbacks come only every 266 ms, which is too seldom to follow words. */
 const POLL_MS = 30;
-/** A sound that stands still for this many polls was paused by the system, which does not say so. */
+/**
+ * A sound that stands still for this many polls was paused by the system, which does not say so. They count only once
+ * it has begun, since a browser reports a sound that waits for its output device in the same way.
+ */
 const STALLED_POLLS = 50;
 
 // Without a quality, iOS ignores shouldCorrectPitch.
@@ -33,6 +36,7 @@ export function playMp3(
   let file: SoundFile | undefined;
   let poll: ReturnType<typeof setInterval> | undefined;
   let stalledPolls = 0;
+  let hasBegun = false;
   let hasEnded = false;
 
   async function load(): Promise<void> {
@@ -67,7 +71,8 @@ export function playMp3(
   function follow(status: AVPlaybackStatus): void {
     if (hasEnded || !status.isLoaded) return;
     if (status.isPlaying) onPosition?.(status.positionMillis);
-    stalledPolls = status.isPlaying || status.isBuffering ? 0 : stalledPolls + 1;
+    hasBegun ||= status.isPlaying;
+    stalledPolls = !hasBegun || status.isPlaying || status.isBuffering ? 0 : stalledPolls + 1;
     if (stalledPolls === STALLED_POLLS) end('stopped');
   }
 
