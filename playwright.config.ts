@@ -1,6 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './e2e/support/chromium';
 
+/** A zone in which it is about noon, so that no test runs across midnight. These names have their sign reversed. */
+function zoneAtNoon(): string {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+}
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/global-setup.ts',
@@ -13,6 +19,7 @@ export default defineConfig({
     ...PHONE,
     baseURL: process.env.E2E_ADDRESS,
     launchOptions: launchOptions(),
+    timezoneId: zoneAtNoon(),
     actionTimeout: 30_000,
     // Precaching the whole pack for every test is slow; the offline tests allow it.
     serviceWorkers: 'block',

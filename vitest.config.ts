@@ -6,5 +6,6 @@ export default defineConfig({
     // Some tests walk the whole content pack or start PostgreSQL.
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000 } },
   },
 });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { recordKey } from '@mandarin/study/records';
 import type { Page } from '@playwright/test';
 import { PHONE } from './support/chromium';
 import { button } from './support/controls';
-import { reviewedCard, seedLearner, storedRecords } from './support/learner';
+import { takeFile } from './support/files';
+import { recordsByKey, reviewedCard, seedLearner, storedRecords } from './support/learner';
 import { gradeButton, reveal } from './support/review';
 import { test as base, expect } from './support/test';
 
@@ -37,9 +37,6 @@ async function createAccount(page: Page, email: string, glyphs = '好') {
   await submit(page, 'Create account', email);
   await expectSynced(page);
 }
-
-const recordsOn = async (page: Page) =>
-  Object.fromEntries((await storedRecords(page)).map((record) => [recordKey(record), record]));
 
 /** Opens a review, which loads its content, then loses the network and grades every card. */
 async function reviewOffline(page: Page, grade: 'Good' | 'Again'): Promise<number> {
@@ -79,10 +76,10 @@ test('two browsers study offline on one account, sync, and end with the same rec
 
   await expect(async () => {
     for (const device of [phone, tablet]) await button(device, 'Sync now').click();
-    expect(await recordsOn(phone)).toEqual(await recordsOn(tablet));
+    expect(await recordsByKey(phone)).toEqual(await recordsByKey(tablet));
   }).toPass();
   expect(await storedRecords(phone, 'sessionLog')).toHaveLength(2);
-  expect(await recordsOn(phone)).toMatchObject({ 'card/好:recognise': { stage: 1, lapses: 1 } });
+  expect(await recordsByKey(phone)).toMatchObject({ 'card/好:recognise': { stage: 1, lapses: 1 } });
 });
 
 test('a refused sign-in says why and changes nothing', async ({ page, context, email }) => {
@@ -91,14 +88,14 @@ test('a refused sign-in says why and changes nothing', async ({ page, context, e
   await submit(page, 'Create account', 'mei@', 'short');
   await expect(page.getByRole('alert')).toHaveText([/Enter an email address/, /password of 8 to 200/]);
 
-  const before = await recordsOn(page);
+  const before = await recordsByKey(page);
   await submit(page, 'Sign in', email);
   await expect(page.getByRole('alert')).toHaveText('The email or password is wrong.');
   await context.setOffline(true);
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText('The server could not be reached');
   await expect(page.getByLabel('Password')).toHaveValue(PASSWORD);
-  expect(await recordsOn(page)).toEqual(before);
+  expect(await recordsByKey(page)).toEqual(before);
 });
 
 test('a server fault is no sign-out, and a refused refresh asks to sign in again', async ({ page, email }) => {
@@ -119,8 +116,7 @@ test('a server fault is no sign-out, and a refused refresh asks to sign in again
 
 test('an account can be exported and deleted, and the progress stays on the device', async ({ page, email }) => {
   await createAccount(page, email);
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export account data').click()]);
-  const exported = JSON.parse(await readFile(await download.path(), 'utf8'));
+  const exported = JSON.parse((await takeFile(button(page, 'Export account data'))).text);
   expect([exported.account.email, exported.records.map(recordKey)]).toEqual([
     email,
     expect.arrayContaining(['card/好:recognise']),

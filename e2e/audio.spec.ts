@@ -6,6 +6,7 @@ import { nextHighlights, secondsPlayed, soundsPlaying, watchSounds } from './sup
 import { button, openTab } from './support/controls';
 import { onboard, seedLearner, storedRecords, subscription } from './support/learner';
 import { installAndGoOffline } from './support/offline';
+import { expectReplay } from './support/strokes';
 import { expect, test } from './support/test';
 
 const PASSAGE = 'written-1-cats';
@@ -14,6 +15,9 @@ const WORDS_FOLLOWED = 8;
 const pack = await openBuiltPack();
 const style = bundledStyle(pack.manifest);
 const NO_VOICE = 'This content pack has no voice: it needs a voice corpus or Debian’s gcin-voice';
+
+const needTwoVoices = () =>
+  test.skip(!pack.has('voice-1') || !pack.has('voice-2'), 'Needs the corpora of styles 1 and 2');
 
 const spoken = (page: Page) => page.getByTestId('spoken');
 const hears = (page: Page) => expect.poll(() => secondsPlayed(page)).toBeGreaterThan(0.2);
@@ -47,16 +51,14 @@ test.describe('offline', () => {
     await installAndGoOffline(page);
     await onboard(page);
     await openTab(page, 'Characters');
+    // Home, which stays mounted, has a button of this name too.
+    await button(page, /^HSK 9/).waitFor();
     await button(page, /^HSK 1.*learned/)
       .last()
       .click();
     await button(page, /^我, wǒ/).click();
 
-    const diagram = page.getByRole('img', { name: 'Stroke order of 我' });
-    const drawings = new Set<string>();
-    await button(page, 'Replay strokes').click();
-    await expect.poll(async () => drawings.add(await diagram.innerHTML()).size, { intervals: [50] }).toBeGreaterThan(3);
-
+    await expectReplay(page, 7);
     await button(page, 'Play 我').click();
     await hears(page);
   });
@@ -103,7 +105,7 @@ test.describe('with a voice', () => {
   });
 
   test('another voice is locked for a free learner', async ({ page }) => {
-    test.skip(!pack.has('voice-1') || !pack.has('voice-2'), 'Needs the corpora of styles 1 and 2');
+    needTwoVoices();
     await seedLearner(page, { at: '/character/好', profile: { audioStyle: 2 } });
     await button(page, /Audio style.*Wang Chen/).click();
     await expect(page.getByText('assembled from recorded syllables and words')).toBeVisible();
@@ -112,7 +114,7 @@ test.describe('with a voice', () => {
   });
 
   test('a subscriber downloads another voice, with its licence, and hears it', async ({ page }) => {
-    test.skip(!pack.has('voice-1') || !pack.has('voice-2'), 'Needs the corpora of styles 1 and 2');
+    needTwoVoices();
     await seedLearner(page, { at: '/settings', records: [subscription()] });
     await button(page, /Audio style/).click();
     await page.getByRole('radio', { name: /Cheng Ya Li/ }).click();

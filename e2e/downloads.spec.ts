@@ -110,8 +110,8 @@ test('a part that fails its hash check is not kept', async ({ page, line }) => {
 
 test('a free learner is led to the Paywall, and downloads nothing', async ({ page, line }) => {
   await seedLearner(page, { at: '/settings' });
-  await page.getByRole('button', { name: /^Downloads/ }).click();
-  await expect(page.getByRole('button', { name: /^Download all/ })).toBeHidden();
+  await button(page, /^Downloads/).click();
+  await expect(button(page, /^Download all/)).toBeHidden();
   await page.getByRole('button', { name: VOICE }).click();
   await expect(page).toHaveURL(/\/paywall/);
   expect(line.requests).toEqual([]);

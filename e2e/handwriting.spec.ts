@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/access';
 import { button } from './support/controls';
 import { seedLearner } from './support/learner';
 import { installAndGoOffline } from './support/offline';
@@ -49,7 +49,7 @@ test.describe('the pad', () => {
     await button(page, 'Undo').click();
     await expect(padOf(page)).toHaveAccessibleName('Drawing pad with 3 strokes');
     await expect(candidatesOf(page).first()).toHaveText(/^女/);
-    expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+    await expectAccessible(page);
     await button(page, 'Clear').click();
     await expect(candidatesOf(page)).toHaveCount(0);
 
@@ -63,7 +63,7 @@ test.describe('the pad', () => {
   test('is wiped with the field', async ({ page }) => {
     await openPad(page);
     await drawWithMouse(page, DRAWINGS.好);
-    await page.getByRole('button', { name: 'Clear search' }).click();
+    await button(page, 'Clear search').click();
     await expect(padOf(page)).toHaveAccessibleName('Drawing pad');
   });
 

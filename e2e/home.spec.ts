@@ -1,4 +1,6 @@
+import { HOUR_MS } from '@mandarin/study/days';
 import type { ReviewLog } from '@mandarin/study/records';
+import { button } from './support/controls';
 import { exchangeStoredValues, onboard, reviewedCard, seedLearner, storedRecords } from './support/learner';
 import { expect, test } from './support/test';
 
@@ -9,12 +11,12 @@ test('Onboarding refuses a goal out of range, saves the choices, and keeps a dee
   await page.getByRole('radio', { name: 'Traditional' }).click();
   await page.getByRole('radio', { name: 'HSK 2' }).click();
   await page.getByLabel('Daily goal').fill('9');
-  await page.getByRole('button', { name: 'Start' }).click();
+  await button(page, 'Start').click();
   await expect(page.getByRole('alert')).toHaveText('Enter a whole number from 10 to 200.');
   expect(await storedRecords(page, 'profile')).toEqual([]);
 
   await page.getByLabel('Daily goal').fill('30');
-  await page.getByRole('button', { name: 'Start' }).click();
+  await button(page, 'Start').click();
   await expect(page.getByRole('heading', { name: 'Packs', exact: true })).toBeVisible();
   expect(await storedRecords(page, 'profile')).toMatchObject([
     { script: 'traditional', startLevel: 2, dailyGoal: 30, timezone: 'Asia/Taipei' },
@@ -32,8 +34,8 @@ test('a locked level at Onboarding leads to the plans', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('radio', { name: 'HSK 5, paid plan' }).click();
   await page.getByRole('button', { name: 'See plans' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Subscribe' }).click();
-  await page.getByRole('button', { name: 'Start' }).click();
+  await button(page.getByRole('dialog'), 'Subscribe').click();
+  await button(page, 'Start').click();
   await expect(page.getByText('HSK 5', { exact: true })).toBeVisible();
 });
 
@@ -41,7 +43,7 @@ test('acceptance 4: Home shows 7 cards past due', async ({ page }) => {
   const records = [
     ...[...'一二三四五六'].map((id) => reviewedCard(id, 2)),
     reviewedCard('一', 1, { mode: 'recall' }),
-    reviewedCard('七', 3, { dueAt: Date.now() + 3_600_000 }),
+    reviewedCard('七', 3, { dueAt: Date.now() + HOUR_MS }),
     reviewedCard('八', 0, { lastReviewedAt: null }),
   ];
   await seedLearner(page, { records });

@@ -7,6 +7,7 @@ import { PROJECT_ROOT } from '@mandarin/content-builder/paths';
 import { writeServiceWorker } from '../scripts/tasks/service-worker';
 import { button, openTab } from './support/controls';
 import { expectProgressOfMainJob, walkMainJob } from './support/main-job';
+import { untilInstalled } from './support/offline';
 import { startApp } from './support/server';
 import { expect, test } from './support/test';
 
@@ -49,7 +50,7 @@ test('the installed command runs the main job, and an update keeps the progress'
     const data = { email: 'learner@example.com', password: 'a long enough password' };
     expect((await page.request.post(`${app.address}/auth/sign-up`, { data })).ok()).toBe(true);
     await walkMainJob(page, app.address);
-    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await untilInstalled(page);
 
     await releaseUpdate(join(folder, 'node_modules/mandarin-reading-study/build/package'));
     await page.reload();

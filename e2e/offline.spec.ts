@@ -1,4 +1,5 @@
 import { seedLearner } from './support/learner';
+import { untilInstalled } from './support/offline';
 import { SCREENS } from './support/screens';
 import { startApp } from './support/server';
 import { expect, test } from './support/test';
@@ -10,7 +11,7 @@ test('after one visit, every screen opens with the server stopped', async ({ pag
   const app = await startApp();
   try {
     await seedLearner(page, { origin: app.address });
-    await page.waitForFunction(() => navigator.serviceWorker.controller !== null, null, { timeout: 90_000 });
+    await untilInstalled(page);
   } finally {
     await app.stop();
   }

@@ -39,7 +39,7 @@ test('a pack is created, filled, renamed and deleted, and a bad name is refused 
   await submitName(page, '<b>食物</b>');
   await expect(page.getByRole('heading', { name: '<b>食物</b>' })).toBeVisible();
   await button(page, 'Delete pack').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete pack' }).click();
+  await button(page.getByRole('dialog'), 'Delete pack').click();
   await expect(button(page, 'New pack')).toBeVisible();
   await expect(button(page, /食物/)).toBeHidden();
   const kept = (await storedRecords(page, 'card')).filter(({ deleted }) => !deleted);

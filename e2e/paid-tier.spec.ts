@@ -2,6 +2,7 @@ import { exportHeader } from '@mandarin/study/backup';
 import { DAY_MS } from '@mandarin/study/days';
 import type { Page } from '@playwright/test';
 import { button } from './support/controls';
+import { giveFile } from './support/files';
 import { reviewedCard, seedLearner, storedRecords, subscription } from './support/learner';
 import { installAndGoOffline } from './support/offline';
 import { gradeButton, reveal } from './support/review';
@@ -18,7 +19,7 @@ async function setBilling(page: Page, behaviour: string) {
   await button(page, 'Simulated billing').click();
   await page.getByRole('radio', { name: behaviour }).click();
   await expect(page.getByRole('radio', { name: behaviour })).toBeChecked();
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await button(page.getByRole('dialog'), 'Close').click();
 }
 
 test('acceptance 11: a free learner who opens a tier 4 passage gets the Paywall', async ({ page }) => {
@@ -80,8 +81,7 @@ test('a subscriber who comes back online after a month is not turned away', asyn
 test('a plan that arrives with an old check is checked at once', async ({ page }) => {
   await seedLearner(page, { at: '/settings' });
   const backup = { ...exportHeader(Date.now()), records: [subscription(Date.now() - 30 * DAY_MS)] };
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, /^Import a file/).click()]);
-  await chooser.setFiles({ name: 'a.json', mimeType: 'application/json', buffer: Buffer.from(JSON.stringify(backup)) });
+  await giveFile(button(page, /^Import a file/), JSON.stringify(backup));
   await expect(planRow(page)).toContainText('active');
 });
 

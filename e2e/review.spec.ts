@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@mandarin/study/days';
 import { addToPack } from '@mandarin/study/packs';
 import { EMPTY_SNAPSHOT, READING_PACK_ID, type Card } from '@mandarin/study/records';
 import type { Page } from '@playwright/test';
@@ -6,7 +7,6 @@ import { failWrites, reviewedCard, seedLearner, storedRecords } from './support/
 import { drag, gradeButton, reveal, reviewCard, swipe } from './support/review';
 import { expect, test } from './support/test';
 
-const HOUR_MS = 3_600_000;
 const DUE_ONLY = (count: number) => `/review/session?limit=${count}`;
 
 const summary = (page: Page) => page.getByRole('heading', { name: 'Session summary' });
@@ -47,7 +47,7 @@ test('swipes, buttons and keys clear due cards of every mode, and the summary ad
   );
   await seedLearner(page, { at: DUE_ONLY(4), records });
   await reveal(page);
-  await expect(page.getByRole('button', { name: /^(Again, 4 hours|Good, 3 days|Easy, 7 days)$/ })).toHaveCount(3);
+  await expect(button(page, /^(Again, 4 hours|Good, 3 days|Easy, 7 days)$/)).toHaveCount(3);
   await drag(page, 'Easy');
   await expect(page.getByTestId('easy-stamp')).toHaveCSS('opacity', '1');
   await expect(page.getByTestId('good-stamp')).toHaveCSS('opacity', '0');

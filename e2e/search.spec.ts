@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/access';
 import { button } from './support/controls';
 import { seedLearner, storedRecords } from './support/learner';
 import { expect, test } from './support/test';
@@ -9,10 +9,6 @@ const results = (page: Page) => page.getByTestId('search-results');
 const rows = (page: Page) => results(page).getByRole('link');
 const shown = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
 const goBack = (page: Page) => button(page, 'Back').click();
-
-async function expectAccessible(page: Page): Promise<void> {
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
-}
 
 test('acceptance 9: "hao" without tones gives 好 first, at HSK 1', async ({ page }) => {
   await seedLearner(page, { at: '/search' });

@@ -1,5 +1,6 @@
 import { openBuiltPack } from '@mandarin/content-builder/open-pack';
 import type { Page } from '@playwright/test';
+import { button } from './support/controls';
 import { seedLearner, subscription } from './support/learner';
 import { expect, test } from './support/test';
 
@@ -8,11 +9,11 @@ const sentences = (page: Page) => page.getByTestId('sentence').filter({ visible:
 
 test('notes explain a character in the chosen script, and lead to its words', async ({ page }) => {
   await seedLearner(page, { at: '/character/長', profile: { script: 'traditional' } });
-  await expect(page.getByRole('button', { name: /cháng and zhǎng.*Model-written/ })).toBeVisible();
+  await expect(button(page, /cháng and zhǎng.*Model-written/)).toBeVisible();
   await expect(page.getByText('Zhè tiáo lù hěn cháng.')).toBeVisible();
   await expect(page.getByText('這條路很長。').first()).toBeVisible();
 
-  await page.getByRole('button', { name: /^Vocabulary/ }).click();
+  await button(page, /^Vocabulary/).click();
   await page.getByRole('link', { name: /^校長/ }).first().click();
   await expect(page).toHaveURL(/\/word\//);
 });
@@ -20,7 +21,7 @@ test('notes explain a character in the chosen script, and lead to its words', as
 test('the notes of a paid level are locked, and lead to the Paywall', async ({ page }) => {
   await seedLearner(page, { at: '/character/酷' });
   await expect(page.getByRole('heading', { name: 'Notes' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Vocabulary/ })).toBeHidden();
+  await expect(button(page, /^Vocabulary/)).toBeHidden();
   await page.getByRole('button', { name: 'See plans' }).first().click();
   await expect(page).toHaveURL(/paywall/);
 });
@@ -40,7 +41,7 @@ test.describe('with the sentence corpora', () => {
 
     await page.getByRole('radio', { name: 'háng' }).click();
     await expect(sentences(page).first()).toContainText(/háng/i);
-    await page.getByRole('button', { name: 'More sentences' }).click();
+    await button(page, 'More sentences').click();
     await expect(sentences(page)).toHaveCount(10);
   });
 
@@ -54,7 +55,7 @@ test.describe('with the sentence corpora', () => {
 
   test('a subscriber downloads them in the card', async ({ page }) => {
     await seedLearner(page, { at: `/word/${encodeURIComponent('经济|經濟|jing1 ji4')}`, records: [subscription()] });
-    await page.getByRole('button', { name: 'Download', exact: true }).click();
+    await button(page, 'Download').click();
     await expect(sentences(page)).toHaveCount(3);
     await expect(sentences(page).first()).toContainText('经济');
   });

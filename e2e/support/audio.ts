@@ -18,15 +18,20 @@ export async function watchSounds(page: Page): Promise<void> {
           () => Object.assign(sound, { from: this.currentTime, soundedAt: performance.now() }),
           { once: true },
         );
-        this.addEventListener('timeupdate', () => (sound.to = this.currentTime || sound.to));
+        const notePosition = () => (sound.to = this.currentTime || sound.to);
+        this.addEventListener('timeupdate', notePosition);
+        // On a busy page a short sound can be over, and unloaded, before its first `timeupdate`.
+        this.pause = () => {
+          notePosition();
+          super.pause();
+        };
         sounds.push(sound);
       }
     };
   });
 }
 
-export const secondsPlayed = (page: Page): Promise<number> =>
-  page.evaluate(() => sounds.at(-1)?.to ?? 0);
+export const secondsPlayed = (page: Page): Promise<number> => page.evaluate(() => sounds.at(-1)?.to ?? 0);
 
 export const soundsPlaying = (page: Page): Promise<number> =>
   page.evaluate(() => sounds.filter(({ element }) => !element.paused).length);

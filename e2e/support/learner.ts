@@ -1,6 +1,8 @@
+import { DAY_MS, HOUR_MS } from '@mandarin/study/days';
 import { newProfile } from '@mandarin/study/profile';
 import {
   ENTITLEMENT_ID,
+  recordKey,
   type Card,
   type Mode,
   type Profile,
@@ -11,10 +13,10 @@ import {
 import { newCard } from '@mandarin/study/review';
 import { memoryKeyValue, openStudyStore } from '@mandarin/study/store';
 import { expect, type Page } from '@playwright/test';
+import { button } from './controls';
 
 type Values = [key: string, value: string][];
 
-const DAY_MS = 86_400_000;
 // An empty page on the app's origin, where its storage can be filled before the app starts.
 const BLANK_PAGE = '/blank-page-for-seeding';
 
@@ -27,7 +29,7 @@ export async function onboard(
   if (script) await page.getByRole('radio', { name: script }).click();
   if (level) await page.getByRole('radio', { name: `HSK ${level}` }).click();
   if (goal) await page.getByLabel('Daily goal').fill(String(goal));
-  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  await button(page, 'Start').click();
   await expect(page.getByRole('heading', { name: 'Welcome' })).toBeHidden();
 }
 
@@ -88,11 +90,15 @@ export async function storedRecords<Type extends RecordType>(page: Page, type?: 
   return (await store.allRecords()).filter((record): record is RecordOf<Type> => !type || record.type === type);
 }
 
+/** The stored records in a form that compares equal whatever their order. */
+export const recordsByKey = async (page: Page): Promise<Record<string, StudyRecord>> =>
+  Object.fromEntries((await storedRecords(page)).map((record) => [recordKey(record), record]));
+
 /** A card that was reviewed and fell due an hour ago, unless `fields` say otherwise. */
 export function reviewedCard(characterId: string, stage: number, fields: Partial<Card> & { mode?: Mode } = {}): Card {
   const reviewedAt = Date.now() - 2 * DAY_MS;
   const card = newCard(characterId, fields.mode ?? 'recognise', reviewedAt);
-  return { ...card, stage, lastReviewedAt: reviewedAt, dueAt: Date.now() - 3_600_000, ...fields };
+  return { ...card, stage, lastReviewedAt: reviewedAt, dueAt: Date.now() - HOUR_MS, ...fields };
 }
 
 /** A yearly plan that was bought and checked at `now`. */

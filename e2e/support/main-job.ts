@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { button, openTab } from './controls';
 import { onboard } from './learner';
 import { gradeButton, reveal, reviewCard, swipe } from './review';
+import { strokesLoaded } from './strokes';
 
 const TAPPED = ['猫', '睡'];
 
@@ -13,6 +14,7 @@ export async function walkMainJob(page: Page, at = '/'): Promise<void> {
   await page.getByRole('searchbox').fill('shui3');
   await page.getByTestId('search-results').getByRole('link', { name: /^水/ }).first().click();
   await expect(page.getByRole('img', { name: 'Stroke order of 水' })).toBeVisible();
+  await strokesLoaded(page);
   await button(page, 'Replay strokes').click();
   await button(page, 'Previous stroke').click();
   await expect(page.getByText(/Stroke \d of 4/)).toBeVisible();

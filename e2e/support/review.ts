@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { button } from './controls';
 
 const WAYS = { Again: [-1, 0], Good: [1, 0], Easy: [0, -1] };
 const SWIPE_PIXELS = 160;
@@ -7,8 +8,7 @@ type GradeName = keyof typeof WAYS;
 
 export const reviewCard = (page: Page): Locator => page.getByTestId('review-card');
 
-export const gradeButton = (page: Page, grade: GradeName): Locator =>
-  page.getByRole('button', { name: new RegExp(`^${grade}, `) });
+export const gradeButton = (page: Page, grade: GradeName): Locator => button(page, new RegExp(`^${grade}, `));
 
 /** Taps the card, and waits until it has turned over. */
 export async function reveal(page: Page): Promise<void> {

@@ -188,7 +188,7 @@ describe.runIf(HAS_POSTGRES)('with a PostgreSQL server', () => {
     const { url, name } = await newDatabase();
     const server = await start([], { DATABASE_URL: url });
     await onServer(`select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`);
-    await expect.poll(async () => (await server.send('/health')).status, { timeout: 20_000 }).toBe(200);
+    await expect.poll(async () => (await server.send('/health')).status).toBe(200);
   });
 
   it.each([
