@@ -39,7 +39,7 @@ const bestFirst = (matches: readonly Match[]) =>
 
 const translationsAmong = (matches: readonly Match[] = []) => matches.filter(({ isWhole }) => isWhole);
 
-export function candidatesOf(entry: Entry, meanings: Meanings, sources: EnglishSources): Candidate[] {
+function candidatesOf(entry: Entry, meanings: Meanings, sources: EnglishSources): Candidate[] {
   const renderings = sources.renderings.get(entry.id);
   return [...termsOf(meanings)].flatMap((term) => {
     const [own, second] = [meanings.own.get(term), meanings.second?.get(term)];

@@ -1,4 +1,5 @@
 import type { Entry } from '@mandarin/content/dictionary';
+import { SYLLABLES } from '@mandarin/content/pinyin';
 import { isName } from './commonness';
 import { isWholeSense, type Occurrence } from './english-matches';
 import type { Meanings } from './meanings';
@@ -35,13 +36,17 @@ function isUsualRendering(candidate: Candidate): boolean {
   return alone >= Math.max(USUAL_RENDERING.leastCount, USUAL_RENDERING.leastShare * renderings.uses);
 }
 
-export const isTranslation = (candidate: Candidate): boolean =>
-  isWholeSense(candidate.occurrence) || isUsualRendering(candidate);
+export function isTranslation(candidate: Candidate): boolean {
+  const { term, occurrence } = candidate;
+  // That a river is called Shi doesn't make "shi" an English word.
+  const isRomanisedName = occurrence.gloss.isCapitalised && SYLLABLES.has(term);
+  return !isRomanisedName && (isWholeSense(occurrence) || isUsualRendering(candidate));
+}
 
 type Signal = [weight: number, measure: (candidate: Candidate) => number | boolean];
 
 /** What speaks for and against a translation. The weights were fitted to the model-written English test cases. */
-export const SIGNALS: Record<string, Signal> = {
+const SIGNALS: Record<string, Signal> = {
   // The word
   frequency: [0.6, ({ entry }) => Math.log10(Math.min(entry.frequency, FREQUENCY_CEILING) + 30)],
   listed: [0.5, ({ entry }) => entry.hskLevel !== null],

@@ -67,7 +67,7 @@ export function glossesOf(entry: Pick<Entry, 'senses' | 'source'>, usSpellings: 
         index,
         usage: isMinor || isMarginal(text) ? 'marginal' : isRestricted(text) ? 'restricted' : 'everyday',
         isNarrowed: text.replace(LABELS, '').includes('('),
-        isCapitalised: /^[A-Z][a-z]/.test(bare),
+        isCapitalised: /^[A-Z]/.test(bare),
       };
     });
   });

@@ -87,6 +87,7 @@ describe('groups', () => {
   test.each([
     ['ni hao', ['pinyin']],
     ['Beijing', ['pinyin']],
+    ['shi', ['pinyin']],
     ['water', ['english']],
     ['freind', ['english-typo']],
     ['laosi', ['pinyin', 'pinyin-typo']],

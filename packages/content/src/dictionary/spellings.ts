@@ -36,7 +36,7 @@ const BARE_LETTERS = [' ', '1', '2', '3', '4', '5', ',', '·'].reduce(
 );
 
 const PATTERN_TEST = `
-  length(simplified) >= ?1
+  length(simplified) >= ?1 AND (?4 IS NULL OR pinyin LIKE ?5)
   AND (lower(simplified) GLOB ?2 OR lower(traditional) GLOB ?2 OR simplified GLOB ?3)
   AND (?4 IS NULL OR ${BARE_LETTERS} GLOB ?4)`;
 
@@ -59,9 +59,11 @@ export async function ranksMatching(dictionary: Dictionary, pattern: SpellingPat
   const glyphs = hanGlyphs(glob).map(simplify);
   // A lone 髮 must not bring up the words of 發, which share its simplified form.
   const mixedGlob = glyphs.length > 1 ? [...glob].map(simplify).join('') : null;
-  const params = [leastLength, glob, mixedGlob, lettersGlob, limit];
+  // Stripping pinyin to its letters is slow, so a loose test on it as it is rules out most words first.
+  const loosely = `%${(lettersGlob?.match(/[a-tv-z]/g) ?? []).join('%')}%`;
+  const params = [leastLength, glob, mixedGlob, lettersGlob, loosely, limit];
   if (!glyphs.length) {
-    const sql = `SELECT rank FROM entry WHERE rank <= ${EVERYDAY_RANK} AND ${PATTERN_TEST} ORDER BY rank LIMIT ?5`;
+    const sql = `SELECT rank FROM entry WHERE rank <= ${EVERYDAY_RANK} AND ${PATTERN_TEST} ORDER BY rank LIMIT ?6`;
     return selectRanks(dictionary, sql, params);
   }
   const candidates = await ranksWithGlyphs(dictionary, glyphs);
@@ -69,7 +71,7 @@ export async function ranksMatching(dictionary: Dictionary, pattern: SpellingPat
   // CROSS JOIN keeps the candidates' order, so the walk stops at the limit.
   return selectRanks(
     dictionary,
-    `SELECT rank FROM json_each(?6) AS word CROSS JOIN entry ON entry.rank = word.value WHERE ${PATTERN_TEST} LIMIT ?5`,
+    `SELECT rank FROM json_each(?7) AS word CROSS JOIN entry ON entry.rank = word.value WHERE ${PATTERN_TEST} LIMIT ?6`,
     [...params, JSON.stringify(candidates)],
   );
 }

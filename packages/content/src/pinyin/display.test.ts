@@ -15,6 +15,7 @@ test.each([
   ['T xu4', 'T xù'],
   ['ng2', 'ńg'],
   ['yi1 , er4', 'yī, èr'],
+  ['yi1 bu4 zuo4 , er4 bu4 xiu1', 'yī bù zuò, èr bù xiū'],
 ])('%s is shown as %s', (numbered, shown) => {
   expect(markedPinyin(numbered)).toBe(shown);
 });

@@ -21,10 +21,13 @@ function markTone(letters: string, tone: Tone): string {
   return bearer ? letters.replace(bearer, (letter) => letter + TONE_MARKS[tone - 1]).normalize('NFC') : letters;
 }
 
-function separatorBefore(syllable: string, previous: string): string {
+/** A saying of more syllables can't be read, or wrapped, as one word. */
+const LONGEST_JOINED = 6;
+
+function separatorBefore(syllable: string, previous: string, isSaying: boolean): string {
   if (syllable === ',') return '';
   const isSyllable = (text: string) => /[1-5]$/.test(text) && text.length > 1;
-  if (!isSyllable(syllable) || !isSyllable(previous) || /^[A-Z]/.test(syllable)) return ' ';
+  if (isSaying || !isSyllable(syllable) || !isSyllable(previous) || /^[A-Z]/.test(syllable)) return ' ';
   return /^[aeo]/.test(syllable) ? '’' : '';
 }
 
@@ -40,7 +43,9 @@ export function markedSyllables(numbered: string): MarkedSyllable[] {
     }
     const [, letters = syllable, digit = '5'] = /^(\D+)([1-5])$/.exec(syllable) ?? [];
     const tone = TONES[Number(digit) - 1];
-    const separator = previous ? separatorBefore(syllable, syllables[index - 1]) : '';
+    const separator = previous
+      ? separatorBefore(syllable, syllables[index - 1], syllables.length > LONGEST_JOINED)
+      : '';
     marked.push({ text: separator + markTone(letters, tone), tone });
   });
   return marked;

@@ -9,6 +9,8 @@ const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 const LENGTH = { least: 4, forTwoSlips: 7, most: 24 };
 /** Each multiplies a suggestion's rank: the less likely the mistake, the commoner the word has to be. */
 const HANDICAP = { soundAlike: 1, slip: 5, secondSlip: 6 };
+/** A suggestion that is this many times less likely than the best is noise. */
+const RUNNER_UP_MARGIN = 50;
 const SUGGESTIONS = { pinyin: 8, englishTerms: 4, rowsPerTerm: 2 };
 
 export interface Correction {
@@ -52,11 +54,12 @@ async function termsWithSkeletons({ database }: Dictionary, text: string, skelet
 }
 
 async function likeliestTerms(dictionary: Dictionary, text: string, candidates: readonly string[]) {
-  return (await termsAmong(dictionary, candidates))
+  const terms = (await termsAmong(dictionary, candidates))
     .filter(({ senses }) => senses)
     .map((term) => ({ ...term, cost: term.place * mistakeHandicap(text, term.term) }))
     .sort((a, b) => a.cost - b.cost)
     .slice(0, SUGGESTIONS.englishTerms);
+  return terms.filter(({ cost }) => cost <= terms[0].cost * RUNNER_UP_MARGIN);
 }
 
 /** Terms that are one slip away or are spelled as they sound, and failing those, two slips away. */

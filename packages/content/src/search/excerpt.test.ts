@@ -7,7 +7,12 @@ const shown = (senses: string[], highlight?: Highlight) =>
     .join('');
 
 test.each<[string[], Highlight | undefined, string]>([
-  [['good', 'well'], undefined, 'good; well'],
+  [['good', '(bound form) well'], undefined, 'good; well'],
+  [
+    ['(before a verb or adjective) so', '(Tw) so', '(exclamatory particle)'],
+    undefined,
+    'so; (Tw) so; (exclamatory particle)',
+  ],
   [['length; long', 'forever'], { words: ['long'] }, '[long]; length; forever'],
   [['very long', 'long (of time)'], { words: ['long'] }, '[long] (of time); very long'],
   [['belong', 'noodles'], { words: ['noodle'] }, '[noodles]; belong'],

@@ -13,12 +13,15 @@ export interface Highlight {
   beginning?: string;
 }
 
-/** In characters: a little more than two lines of a row hold. */
-const EXCERPT_LENGTH = 140;
+/** In characters: a little more than two lines of a row hold on a phone. */
+const EXCERPT_LENGTH = 110;
 /** A match that lies further into its gloss than this would fall off the row's first line. */
 const LONGEST_LEAD_IN = 36;
 const LEAST_STEM = 6;
 const WORD = /([\p{Script=Latin}\d]+(?:['’][a-z]+)?)/u;
+const BOUND_FORM = /\(bound form\) /g;
+/** An explanation, unlike a label such as (Tw) or (vulgar). */
+const LONG_ASIDE = /\s*\([^()]{14,}\)/g;
 const NO_IRREGULARS = new Map<string, string[]>();
 
 /** True of "arrogant" and "arrogance", which the index also takes for each other. */
@@ -48,13 +51,17 @@ function closestFirst(glosses: string[], highlight: Highlight): string[] {
   return [glosses[closest], ...glosses.filter((_, index) => index !== closest)];
 }
 
+function inBrief(glosses: readonly string[]): string {
+  // Some glosses are nothing but an explanation: "(completed action marker)".
+  const brief = glosses.map((gloss) => gloss.replace(LONG_ASIDE, '').trim() || gloss);
+  return [...new Set(brief)].join('; ').slice(0, EXCERPT_LENGTH);
+}
+
 /** The start of an entry's senses for a result row: the gloss that matched comes first, with the match marked. */
 export function excerptOf(senses: readonly string[], highlight?: Highlight): ExcerptPiece[] {
-  if (!highlight || !senses.length) return [{ text: senses.join('; ').slice(0, EXCERPT_LENGTH), isMatch: false }];
-  const [closest, ...others] = closestFirst(
-    senses.flatMap((sense) => sense.split(/; (?![^(]*\))/)),
-    highlight,
-  );
+  const glosses = senses.flatMap((sense) => sense.replace(BOUND_FORM, '').split(/; (?![^(]*\))/));
+  if (!highlight || !glosses.length) return [{ text: inBrief(glosses), isMatch: false }];
+  const [closest, ...others] = closestFirst(glosses, highlight);
   const pieces: ExcerptPiece[] = [];
   closest.split(WORD).forEach((text, index) => {
     const piece = { text, isMatch: index % 2 === 1 && isMatch(text, highlight) };
@@ -66,6 +73,5 @@ export function excerptOf(senses: readonly string[], highlight?: Highlight): Exc
   if (pieces.length > 1 && !leadIn.isMatch && leadIn.text.length > LONGEST_LEAD_IN) {
     leadIn.text = leadIn.text.slice(-LONGEST_LEAD_IN).replace(/^\S*\s/, '…');
   }
-  const rest = others.map((gloss) => `; ${gloss}`).join('');
-  return rest ? [...pieces, { text: rest.slice(0, EXCERPT_LENGTH), isMatch: false }] : pieces;
+  return others.length ? [...pieces, { text: `; ${inBrief(others)}`, isMatch: false }] : pieces;
 }

@@ -10,6 +10,8 @@ import type { LatinQuery } from './query';
 
 /** A match that is commoner than this is taken at its word, with no search for a typo. */
 const TRUSTED_RANK = { english: 30_000, other: 5000 };
+/** A slip in a text this long would hardly spell another word. */
+const TRUSTED_LENGTH = 11;
 /** The most that a correction may cost, to be shown beside a rare English word or ahead of a split into words. */
 const LIKELY_COST = { overEnglishWord: 8000, overSplit: 10_000 };
 /** A correction in one language hides one in the other that is this many times less likely. */
@@ -52,7 +54,7 @@ function onlyPinyin(query: LatinQuery, pinyin: Found | null, english: Found | un
   const borrowed = english?.ranks.at(0);
   if (borrowed === undefined || !isExact(pinyin) || !pinyin.ranks.includes(borrowed)) return null;
   // Being known in English is enough to put 上海 before 伤害, but not 燕京 before 眼睛.
-  const leads = !isSyllable(query) && borrowed < pinyin.ranks[0] * BORROWED_WORD_MARGIN;
+  const leads = english?.exactCount && !isSyllable(query) && borrowed < pinyin.ranks[0] * BORROWED_WORD_MARGIN;
   return leads ? { ...pinyin, ranks: [borrowed, ...pinyin.ranks] } : pinyin;
 }
 
@@ -84,6 +86,7 @@ async function guesses(dictionary: Dictionary, query: LatinQuery, readings: read
   // A learner who types a real English word nearly always means it, though not with "calender".
   const isEnglishWord = exact?.kind === 'english';
   if (bestRank <= (isEnglishWord ? TRUSTED_RANK.english : TRUSTED_RANK.other)) return [];
+  if (exact && query.text.length >= TRUSTED_LENGTH) return [];
 
   const [corrected, sentence] = await Promise.all([
     corrections(dictionary, query, isEnglishWord ? LIKELY_COST.overEnglishWord : bestRank),

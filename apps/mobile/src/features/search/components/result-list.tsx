@@ -1,8 +1,8 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import type { GroupKind, Highlight, ResultGroup, SearchResults } from '@mandarin/content/search';
-import { memo, useLayoutEffect, useMemo, useRef } from 'react';
+import { memo, startTransition, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Platform, View } from 'react-native';
+import { FlatList, Platform, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
@@ -16,8 +16,10 @@ type Line =
 
 /** These say just what was typed, so they need a label only to tell them from another group. */
 const SELF_EVIDENT: readonly GroupKind[] = ['characters', 'pattern', 'pinyin', 'english'];
-/** About a screenful. */
-const FIRST_LINES = 10;
+/** Roughly, in points: a row, and what lies above and below the list. */
+const HEIGHT = { line: 72, frame: 190 };
+/** A pause in typing this long is worth drawing the rows below the fold for. */
+const SETTLE_MS = 250;
 
 const linesOf = ({ groups, isAmbiguous }: SearchResults): Line[] =>
   groups.flatMap((group, index): Line[] => {
@@ -31,6 +33,16 @@ const linesOf = ({ groups, isAmbiguous }: SearchResults): Line[] =>
     ];
   });
 
+/** False from a change of text until typing pauses. */
+function useIsSettled(text: string): boolean {
+  const [settledText, setSettledText] = useState<string | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setSettledText(text)), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settledText === text;
+}
+
 interface ResultListProps {
   results: SearchResults & { text: string };
   onMore: (group: ResultGroup) => void;
@@ -42,11 +54,15 @@ export const ResultList = memo(function ResultList({ results, onMore, onOpen }: 
   const { t } = useTranslation();
   const styles = useStyles();
   const list = useRef<FlatList<Line>>(null);
+  const isScrolled = useRef(false);
+  const isSettled = useIsSettled(results.text);
+  const screenful = Math.ceil((useWindowDimensions().height - HEIGHT.frame) / HEIGHT.line);
   const lines = useMemo(() => linesOf(results), [results]);
+  const isWhole = isSettled || lines.length <= screenful;
   const lastGroup = results.groups[results.groups.length - 1];
 
   useLayoutEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [results.text]);
 
   function renderLine({ item: line }: { item: Line }) {
@@ -88,13 +104,14 @@ export const ResultList = memo(function ResultList({ results, onMore, onOpen }: 
     <FlatList
       ref={list}
       testID="search-results"
-      data={lines}
+      data={isWhole ? lines : lines.slice(0, screenful)}
       renderItem={renderLine}
       // Keyed by place, a keystroke rewrites the rows that are there instead of building new ones.
       keyExtractor={(_, index) => String(index)}
-      initialNumToRender={FIRST_LINES}
+      initialNumToRender={screenful}
       windowSize={5}
-      onEndReached={() => lastGroup.hasMore && onMore(lastGroup)}
+      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+      onEndReached={() => isWhole && lastGroup.hasMore && onMore(lastGroup)}
       onEndReachedThreshold={0.5}
       keyboardShouldPersistTaps="handled"
       // The web build takes any scroll for a drag, even the one back to the top.

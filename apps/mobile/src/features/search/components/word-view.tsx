@@ -27,12 +27,12 @@ export function WordView({ word: { entry, characters, related } }: { word: WordD
       <EntriesCard title={t('search.word.otherReadings')} entries={related.otherReadings} />
       <EntriesCard title={t('search.word.variantOf')} entries={related.variantOf} />
       <EntriesCard title={t('search.word.characters')} entries={characters} />
+      <EntriesCard title={t('search.word.measureWords')} entries={related.measureWords} />
       <ExampleSentences
         key={`sentences ${entry.id}`}
         subject={{ simplified: entry.simplified }}
         readings={[entry.pinyin]}
       />
-      <EntriesCard title={t('search.word.measureWords')} entries={related.measureWords} />
       <EntriesCard title={t('search.word.seeAlso')} entries={related.seeAlso} />
       <WordsWith key={entry.id} text={entry[script]} />
     </>
