@@ -2,11 +2,11 @@ import { button } from './support/controls';
 import { reviewedCard, seedLearner, subscription } from './support/learner';
 import { expect, test } from './support/test';
 
-test('a level lists its characters and marks the learned ones', async ({ page }) => {
+test('a level lists its characters and marks each as learned or not', async ({ page }) => {
   await seedLearner(page, { at: '/characters', records: [reviewedCard('我', 3), reviewedCard('是', 2)] });
   await button(page, /^HSK 1.*1 of \d+ learned/).click();
   await expect(button(page, '我, wǒ, learned')).toBeVisible();
-  await button(page, '是, shì').click();
+  await button(page, '是, shì, not learned').click();
   await expect(page.getByRole('img', { name: /是/ }).first()).toBeVisible();
 });
 

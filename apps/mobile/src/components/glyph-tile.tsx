@@ -4,33 +4,23 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { textSize } from '@/theme';
 import { HanText } from './han-text';
 import { PinyinText } from './pinyin-text';
-import { Tile } from './tile';
+import { Tile, type TileProps } from './tile';
 
 export const GLYPH_TILE_WIDTH = 58;
 
-interface GlyphTileProps {
+interface GlyphTileProps extends Pick<TileProps, 'learned' | 'marksUnlearned'> {
   glyph: string;
   /** Numbered pinyin. */
   pinyin?: string | null;
-  learned?: boolean;
-  /** In a list to work through, a character that is not learned gets an empty ring. */
-  marksUnlearned?: boolean;
   onPress: (glyph: string) => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** One character with its reading. */
-export const GlyphTile = memo(function GlyphTile({
-  glyph,
-  pinyin,
-  learned,
-  marksUnlearned,
-  onPress,
-  style,
-}: GlyphTileProps) {
+export const GlyphTile = memo(function GlyphTile({ glyph, pinyin, onPress, style, ...marks }: GlyphTileProps) {
   const label = pinyin ? `${glyph}, ${markedPinyin(pinyin)}` : glyph;
   return (
-    <Tile label={label} learned={learned} onPress={() => onPress(glyph)} style={[styles.tile, style]}>
+    <Tile label={label} {...marks} onPress={() => onPress(glyph)} style={[styles.tile, style]}>
       <HanText>{glyph}</HanText>
       {pinyin ? <PinyinText pinyin={pinyin} size={textSize.caption} numberOfLines={1} /> : null}
     </Tile>

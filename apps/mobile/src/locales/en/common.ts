@@ -6,6 +6,7 @@ export const common = {
   retry: 'Try again',
   loading: 'Loading',
   learned: 'learned',
+  unlearned: 'not learned',
   level: 'HSK {{level}}',
   goHome: 'Go to Home',
   notFound: 'There is nothing at this address.',

@@ -27,6 +27,7 @@ export function LevelGrid({ characters }: Pick<LevelList, 'characters'>) {
           glyph={character[script]}
           pinyin={character.pinyin}
           learned={learnedIds.has(character.id)}
+          marksUnlearned
           onPress={openCharacter}
         />
       )}
