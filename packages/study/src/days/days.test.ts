@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, dayOf, isKnownZone, startOfDay, streakOn } from '.';
 
@@ -22,6 +23,18 @@ test.each([
 ])('%s in %s starts at %s', (day, zone, start) => {
   expect(startOfDay(day, zone)).toBe(Date.parse(start));
 });
+
+test.each(['America/New_York', 'Australia/Lord_Howe', 'Africa/Casablanca', 'Pacific/Apia'])(
+  'the days of %s agree with Intl, through its clock changes',
+  (timeZone) => {
+    const format = new Intl.DateTimeFormat('sv', { timeZone });
+    const instants = fc.integer({ min: Date.parse('2010-01-01'), max: Date.parse('2030-01-01') });
+    fc.assert(
+      fc.property(instants, (instant) => dayOf(instant, timeZone) === format.format(instant)),
+      { seed: 1, numRuns: 3000 },
+    );
+  },
+);
 
 test('days step over the ends of months and years', () => {
   expect([addDays('2028-02-28', 1), addDays('2027-01-01', -1)]).toEqual(['2028-02-29', '2026-12-31']);
