@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 const light = {
   background: '#F7F7FA',
@@ -80,4 +80,7 @@ const dark: Palette = {
 
 export const PALETTES = { light, dark };
 
-export const usePalette = (): Palette => PALETTES[useColorScheme() ?? 'light'];
+/** One listener to the system's colour scheme feeds this, where a screen's hundreds of texts would each add their own. */
+export const PaletteContext = createContext<Palette>(light);
+
+export const usePalette = (): Palette => use(PaletteContext);

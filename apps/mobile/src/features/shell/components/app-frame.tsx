@@ -8,13 +8,14 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { chooseAnimationDriver } from '@/lib/animation-driver';
 import { i18n } from '@/lib/i18n';
 import { queryClient } from '@/lib/query-client';
-import { navigationTheme, paperTheme, usePalette } from '@/theme';
+import { navigationTheme, PaletteContext, PALETTES, paperTheme } from '@/theme';
 import { NoticeHost } from './notice-host';
 
 chooseAnimationDriver();
@@ -23,7 +24,7 @@ const FONTS = { Nunito_400Regular, Nunito_700Bold, Nunito_800ExtraBold, ...Mater
 
 /** What every screen needs, the fault screens too: fonts, text, themes, gestures and queries. */
 export function AppFrame({ children }: { children: ReactNode }) {
-  const palette = usePalette();
+  const palette = PALETTES[useColorScheme() ?? 'light'];
   const reducedMotion = useReducedMotion();
   const themes = useMemo(
     () => ({ paper: paperTheme(palette, reducedMotion), navigation: navigationTheme(palette) }),
@@ -35,11 +36,13 @@ export function AppFrame({ children }: { children: ReactNode }) {
       <I18nextProvider i18n={i18n}>
         <QueryClientProvider client={queryClient}>
           <ThemeProvider value={themes.navigation}>
-            <PaperProvider theme={themes.paper}>
-              <StatusBar style="auto" />
-              {(fontsLoaded || fontError) && children}
-              <NoticeHost />
-            </PaperProvider>
+            <PaletteContext value={palette}>
+              <PaperProvider theme={themes.paper}>
+                <StatusBar style="auto" />
+                {(fontsLoaded || fontError) && children}
+                <NoticeHost />
+              </PaperProvider>
+            </PaletteContext>
           </ThemeProvider>
         </QueryClientProvider>
       </I18nextProvider>
