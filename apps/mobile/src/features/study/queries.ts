@@ -2,8 +2,8 @@ import { dayOf, streakOn, type Day } from '@mandarin/study/days';
 import { NO_ENTITLEMENT, type Entitlement } from '@mandarin/study/entitlement';
 import type { Profile, ReadingLog, Snapshot } from '@mandarin/study/records';
 import { learnedIds } from '@mandarin/study/review';
-import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { createContext, use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useClock } from '@/hooks/use-clock';
 import { useSnapshot } from './store';
 
@@ -20,17 +20,32 @@ export const useEntitlement = (): Entitlement => useSnapshot(({ entitlement }) =
 
 /** Holds still while its screen is covered, so that a grade doesn't make Home count thousands of cards again. */
 export function useScreenSnapshot<Selected>(select: (snapshot: Snapshot) => Selected): Selected {
-  const isFocused = useIsFocused();
-  const held = useMemo(() => (isFocused ? null : useSnapshot.getState()), [isFocused]);
-  return useSnapshot((latest) => select(held ?? latest));
+  // Not `useIsFocused`, which would draw the whole screen again at the very moment that another opens over it.
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stops = [
+        useSnapshot.subscribe(() => navigation.isFocused() && onChange()),
+        navigation.addListener('focus', onChange),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => select(useSnapshot.getState()));
 }
 
 export const useCards = () => useScreenSnapshot(({ cards }) => cards);
 
+// Shared, since one screen may ask in a dozen places.
+const learnedByCards = new WeakMap<Snapshot['cards'], ReadonlySet<string>>();
+
 /** The simplified glyphs of the characters that count as learned. */
 export function useLearnedIds(): ReadonlySet<string> {
   const cards = useCards();
-  return useMemo(() => learnedIds(cards), [cards]);
+  const learned = learnedByCards.get(cards) ?? learnedIds(cards);
+  learnedByCards.set(cards, learned);
+  return learned;
 }
 
 /** In no particular order. */
