@@ -5,6 +5,7 @@ import { DownloadResumer } from '@/features/downloads/components/download-resume
 import { Onboarding } from '@/features/onboarding/components/onboarding';
 import { ContentGate } from '@/features/shell/components/content-gate';
 import { SoleWindowGate } from '@/features/shell/components/sole-window-gate';
+import { WarmUp } from '@/features/shell/components/warm-up';
 import { StudyGate } from '@/features/study/components/study-gate';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/components/crash-screen';
@@ -18,6 +19,7 @@ export default function AppLayout() {
           <SyncTriggers />
           <DownloadResumer />
           <Stack screenOptions={{ headerShown: false }} />
+          <WarmUp />
         </StudyGate>
       </ContentGate>
     </SoleWindowGate>

@@ -10,12 +10,17 @@ export function useContentPack(): ContentPack {
   return pack;
 }
 
-/** Reads from the content pack. `read` resolves with null, never undefined, for what is not there. */
+/** A read of the content pack. `read` resolves with null, never undefined, for what is not there. */
+export const contentQuery = <Data>(pack: ContentPack, key: QueryKey, read: (pack: ContentPack) => Promise<Data>) => ({
+  queryKey: ['content', ...key],
+  queryFn: () => read(pack),
+});
+
 export function useContentQuery<Data>(
   key: QueryKey,
   read: (pack: ContentPack) => Promise<Data>,
   options?: Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>,
 ): UseQueryResult<Data> {
   const pack = useContentPack();
-  return useQuery({ ...options, queryKey: ['content', ...key], queryFn: () => read(pack) });
+  return useQuery({ ...options, ...contentQuery(pack, key, read) });
 }

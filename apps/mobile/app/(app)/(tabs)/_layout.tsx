@@ -1,11 +1,9 @@
 import { Tabs } from 'expo-router';
 import { useWindowDimensions } from 'react-native';
-import { usePreloadedDictionary } from '@/features/search/use-preloaded-dictionary';
 import { TABS, TabStrip } from '@/features/shell/components/tab-strip';
 import { layout } from '@/theme';
 
 export default function TabsLayout() {
-  usePreloadedDictionary();
   const isRail = useWindowDimensions().width >= layout.railFromWidth;
   return (
     <Tabs

@@ -1,3 +1,4 @@
+import type { ContentPack } from '@mandarin/content/pack';
 import {
   bundledStyle,
   loadVoice,
@@ -9,11 +10,12 @@ import {
   type Voice,
   type VoiceStyle,
 } from '@mandarin/content/speech';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useLocks } from '@/features/billing/use-locks';
 import { usePresentParts } from '@/features/downloads/use-parts';
 import { useProfile } from '@/features/study/queries';
-import { useContentPack, useContentQuery } from '@/hooks/use-content';
+import { contentQuery, useContentPack } from '@/hooks/use-content';
 
 interface Styles {
   /** The learner's choice, unless it is locked or not in this content pack. */
@@ -33,10 +35,13 @@ export function useVoiceStyles(): Styles {
   return { chosen, speaking: chosen && present.has(voicePart(chosen)) ? chosen : bundled };
 }
 
+export const voiceQuery = (pack: ContentPack, style: VoiceStyle | undefined) =>
+  contentQuery(pack, ['voice', style], async () => (style ? loadVoice(pack, style) : null));
+
 /** Undefined while it loads, and null when there is no bank or it is damaged. */
 export function useVoice(): Voice | null | undefined {
   const { speaking } = useVoiceStyles();
-  const query = useContentQuery(['voice', speaking], async (pack) => (speaking ? loadVoice(pack, speaking) : null));
+  const query = useQuery(voiceQuery(useContentPack(), speaking));
   return query.isError ? null : query.data;
 }
 

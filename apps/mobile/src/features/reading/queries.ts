@@ -1,14 +1,16 @@
+import type { ContentPack } from '@mandarin/content/pack';
 import { listPassages, passageSummary, readPassage, tierPart, type Tier, type Topic } from '@mandarin/content/passages';
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { usePresentParts } from '@/features/downloads/use-parts';
-import { useContentPack, useContentQuery } from '@/hooks/use-content';
-import { preloadDatabase } from '@/lib/content/open-content';
+import { contentQuery, useContentPack, useContentQuery } from '@/hooks/use-content';
+import { preloadPart } from '@/lib/content/open-content';
+
+export const passageListQuery = (pack: ContentPack, tier: Tier, topic: Topic | null) =>
+  contentQuery(pack, ['passages', tier, topic], () => listPassages(pack, tier, topic));
 
 export const usePassageList = (tier: Tier, topic: Topic | null) =>
-  useContentQuery(['passages', tier, topic], (pack) => listPassages(pack, tier, topic), {
-    placeholderData: keepPreviousData,
-  });
+  useQuery({ ...passageListQuery(useContentPack(), tier, topic), placeholderData: keepPreviousData });
 
 /** Opens a tier's text while its list is browsed, so that the first passage does not wait for that. */
 export function useTierOpenedEarly(tier: Tier): void {
@@ -16,7 +18,7 @@ export function useTierOpenedEarly(tier: Tier): void {
   const pack = useContentPack();
   const isPresent = usePresentParts().has(part);
   useEffect(() => {
-    if (isPresent) void preloadDatabase(pack, part);
+    if (isPresent) void preloadPart(part, pack.database);
   }, [pack, part, isPresent]);
 }
 

@@ -46,9 +46,9 @@ export async function openContent(): Promise<void> {
   }
 }
 
-/** Opens a database ahead of need. If that fails nobody is told, and the first real use tries again. */
-export async function preloadDatabase(pack: ContentPack, name: string): Promise<void> {
+/** Opens a part ahead of need. If that fails nobody is told, and the first real use tries again. */
+export async function preloadPart(name: string, open: (name: string) => Promise<unknown>): Promise<void> {
   preloading.add(name);
-  await pack.database(name).catch(() => undefined);
+  await open(name).catch(() => undefined);
   preloading.delete(name);
 }

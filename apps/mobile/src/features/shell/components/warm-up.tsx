@@ -1,0 +1,47 @@
+import { DICTIONARY_PART, openDictionary } from '@mandarin/content/dictionary';
+import { linkCatalogue } from '@mandarin/content/links';
+import type { ContentPack } from '@mandarin/content/pack';
+import { CATALOGUE_PART, type Tier } from '@mandarin/content/passages';
+import type { VoiceStyle } from '@mandarin/content/speech';
+import { useEffect, useState } from 'react';
+import { useVoiceStyles, voiceQuery } from '@/features/audio/queries';
+import { passageListQuery } from '@/features/reading/queries';
+import { useStartingTier } from '@/features/reading/use-library-filter';
+import { useContentPack } from '@/hooks/use-content';
+import { preloadPart } from '@/lib/content/open-content';
+import { queryClient } from '@/lib/query-client';
+
+/** Leaves a frame or two between steps, for a screen that has just got its data to be drawn. */
+const PAUSE_MS = 30;
+
+/** Small parts come first, since a step that has begun holds up whatever the learner asks for next. */
+const stepsFor = (pack: ContentPack, tier: Tier, voice: VoiceStyle | undefined) => [
+  () => preloadPart(CATALOGUE_PART, () => queryClient.prefetchQuery(passageListQuery(pack, tier, null))),
+  () => preloadPart('glyphs', pack.database),
+  () => queryClient.prefetchQuery(voiceQuery(pack, voice)),
+  () => preloadPart('links', () => linkCatalogue(pack)),
+  () => preloadPart('strokes', pack.database),
+  () => preloadPart(DICTIONARY_PART, () => openDictionary(pack)),
+];
+
+/** Opens what the main screens need ahead of the first tap, a step at a time and only while no screen waits for data. */
+export function WarmUp() {
+  const pack = useContentPack();
+  const tier = useStartingTier();
+  const { speaking } = useVoiceStyles();
+  const [steps] = useState(() => stepsFor(pack, tier, speaking));
+
+  useEffect(() => {
+    const left = [...steps];
+    let timer = setTimeout(advance, PAUSE_MS);
+    async function advance() {
+      if (queryClient.isFetching() === 0) await left.shift()?.();
+      if (left.length > 0) timer = setTimeout(advance, PAUSE_MS);
+    }
+    return () => {
+      left.length = 0;
+      clearTimeout(timer);
+    };
+  }, [steps]);
+  return null;
+}
