@@ -6,7 +6,7 @@ import { answerSearch } from './search';
 import { answerStrokes } from './strokes';
 
 /** Answers one kind of request, given the value under its key. It throws when that value has the wrong shape. */
-export type Answerer = (pack: ContentPack, value: unknown) => Promise<object>;
+type Answerer = (pack: ContentPack, value: unknown) => Promise<object>;
 
 export const ANSWERERS: Record<string, Answerer> = {
   search: answerSearch,

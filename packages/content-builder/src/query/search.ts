@@ -1,8 +1,8 @@
+import type { ContentPack } from '@mandarin/content/pack';
 import { search } from '@mandarin/content/search';
 import { z } from 'zod';
-import type { Answerer } from './answers';
 
-export const answerSearch: Answerer = async (pack, value) => {
+export const answerSearch = async (pack: ContentPack, value: unknown) => {
   const { groups } = await search(pack, z.string().parse(value));
   return { words: groups.flatMap(({ entries }) => entries.map(({ simplified }) => simplified)) };
 };

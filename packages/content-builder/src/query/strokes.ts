@@ -1,9 +1,9 @@
 import { loadHandwritingModel, recognise } from '@mandarin/content/handwriting';
+import type { ContentPack } from '@mandarin/content/pack';
 import { z } from 'zod';
-import type { Answerer } from './answers';
 
 const drawingSchema = z.array(z.array(z.tuple([z.number(), z.number()])));
 
-export const answerStrokes: Answerer = async (pack, value) => ({
+export const answerStrokes = async (pack: ContentPack, value: unknown) => ({
   characters: recognise(await loadHandwritingModel(pack), drawingSchema.parse(value)),
 });

@@ -1,11 +1,9 @@
 import * as z from 'zod/mini';
+import { instant } from '../records/fields';
 
 export const PLANS = ['monthly', 'yearly'] as const;
 /** In the order that a subscription passes through them between two successful checks. */
 const STATUSES = ['none', 'active', 'grace', 'expired'] as const;
-
-/** Milliseconds since 1970, within what a `Date` holds. */
-const instant = z.int().check(z.gte(0), z.lte(8.64e15));
 
 export const entitlementSchema = z.object({
   status: z.enum(STATUSES),

@@ -1,9 +1,9 @@
+import { LEVELS } from '../records/schemas';
 import type { EntitlementStatus } from './entitlement';
 import { givesAccess } from './status';
 
 const LAST_FREE_LEVEL = 3;
 const LAST_FREE_TIER = 2;
-const LEVELS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 
 /**
  * All that can be locked: a level's list, pack, notes and sentences, a tier's passages, and a voice.

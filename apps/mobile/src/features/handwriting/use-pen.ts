@@ -5,6 +5,7 @@ import type { LayoutChangeEvent } from 'react-native';
 import { Gesture, type GestureTouchEvent, type TouchData } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { clamp } from '@/lib/clamp';
 
 /** Smaller moves, in pixels, are tremor. */
 const LEAST_MOVE = 2;
@@ -24,7 +25,7 @@ export function usePen(drawing: Drawing, onStroke: (stroke: Line) => void) {
     const onPad = ({ x, y }: TouchData): Point => {
       'worklet';
       const { width, height } = size.get();
-      return [Math.round(Math.max(0, Math.min(width, x))), Math.round(Math.max(0, Math.min(height, y)))];
+      return [Math.round(clamp(x, 0, width)), Math.round(clamp(y, 0, height))];
     };
     const ownTouch = ({ changedTouches }: GestureTouchEvent) => {
       'worklet';

@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/clamp';
 import { space } from '@/theme';
 import type { Frame } from './types';
 
@@ -18,7 +19,7 @@ export interface Placement {
 export function placePopover(target: Frame, area: Frame): Placement {
   const width = Math.min(WIDEST, area.width);
   const middle = target.x - area.x + target.width / 2;
-  const left = Math.min(Math.max(middle - width / 2, 0), area.width - width);
+  const left = clamp(middle - width / 2, 0, area.width - width);
   const above = target.y - area.y - POPOVER_GAP;
   const below = area.y + area.height - target.y - target.height - POPOVER_GAP;
   const pointsAt = middle - left;

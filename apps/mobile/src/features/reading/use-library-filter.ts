@@ -1,4 +1,5 @@
 import { tierForLevel, type Tier, type Topic } from '@mandarin/content/passages';
+import { firstLevel } from '@mandarin/study/review';
 import { useState } from 'react';
 import { useLocks } from '@/features/billing/use-locks';
 import { useProfile } from '@/features/study/queries';
@@ -7,7 +8,7 @@ import { useProfile } from '@/features/study/queries';
 export function useStartingTier(): Tier {
   const { startLevel } = useProfile();
   const { openLevels } = useLocks();
-  return tierForLevel(Math.min(startLevel, Math.max(...openLevels)));
+  return tierForLevel(firstLevel({ startLevel, openLevels }));
 }
 
 export function useLibraryFilter() {

@@ -57,7 +57,7 @@ export function useToday(): Day {
   return useClock((now) => dayOf(now, timezone));
 }
 
-function useStreak(instants: readonly number[]): number {
+function useDaysInARow(instants: readonly number[]): number {
   const { timezone } = useProfile();
   const today = useToday();
   return useMemo(() => streakOn(today, instants, timezone), [today, instants, timezone]);
@@ -65,11 +65,11 @@ function useStreak(instants: readonly number[]): number {
 
 export function useReadingStreak(): number {
   const logs = useReadingLogs();
-  return useStreak(useMemo(() => logs.map(({ readAt }) => readAt), [logs]));
+  return useDaysInARow(useMemo(() => logs.map(({ readAt }) => readAt), [logs]));
 }
 
 /** Consecutive days with a finished review session. */
 export function useDayStreak(): number {
   const logs = useSnapshot(({ sessionLogs }) => sessionLogs);
-  return useStreak(useMemo(() => logs.map(({ finishedAt }) => finishedAt), [logs]));
+  return useDaysInARow(useMemo(() => logs.map(({ finishedAt }) => finishedAt), [logs]));
 }

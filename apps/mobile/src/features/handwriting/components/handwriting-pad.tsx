@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { RaisedButton } from '@/components/raised-button';
+import { clamp } from '@/lib/clamp';
 import { relief, space, themedStyles } from '@/theme';
 import { useHandwriting } from '../use-handwriting';
 import { CandidateGrid } from './candidate-grid';
@@ -29,7 +30,7 @@ export const HandwritingPad = memo(function HandwritingPad({ onPreview, onChoose
   const { drawing, candidates, failed, retry, addStroke, undo, clear } = useHandwriting();
   const { least, most, shareOfWindow } = PAPER_HEIGHT;
   const windowHeight = useWindowDimensions().height;
-  const height = Math.max(least, Math.min(most, windowHeight * shareOfWindow));
+  const height = clamp(windowHeight * shareOfWindow, least, most);
   const rows = windowHeight >= TWO_ROWS_FROM_HEIGHT ? 2 : 1;
   const isBlank = drawing.length === 0;
 

@@ -6,8 +6,8 @@ import { useContentPack } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
 import { flashcardQuery } from '../queries';
 import { CardBack, CardFront } from './card-faces';
-import { FlipCard } from './flip-card';
 import { SwipeCard } from './swipe-card';
+import { TwoSidedCard } from './two-sided-card';
 
 type ReviewCardProps = { card: Card } & Omit<ComponentProps<typeof SwipeCard>, 'children'>;
 
@@ -17,7 +17,7 @@ export const ReviewCard = memo(function ReviewCard({ card, ...swipe }: ReviewCar
     <QueryView query={query}>
       {(flashcard) => (
         <SwipeCard {...swipe}>
-          <FlipCard
+          <TwoSidedCard
             flipped={swipe.revealed}
             front={<CardFront card={card} flashcard={flashcard} onReveal={swipe.onReveal} />}
             back={<CardBack card={card} flashcard={flashcard} />}

@@ -13,7 +13,7 @@ const FLIP_MS = 240;
 const PERSPECTIVE = 1200;
 
 /** Turns over, changing its face as it stands edge on. Only the face that shows is rendered. */
-export function FlipCard({ flipped, front, back }: { flipped: boolean; front: ReactNode; back: ReactNode }) {
+export function TwoSidedCard({ flipped, front, back }: { flipped: boolean; front: ReactNode; back: ReactNode }) {
   const styles = useStyles();
   const showsBack = useLagging(flipped, useReducedMotion() ? 0 : FLIP_MS / 2);
   const degrees = useSharedValue(0);
