@@ -18,6 +18,20 @@ test('notes explain a character in the chosen script, and lead to its words', as
   await expect(page).toHaveURL(/\/word\//);
 });
 
+test('words that a definition quotes are in the chosen script', async ({ page }) => {
+  const at = `/word/${encodeURIComponent('环保|環保|huan2 bao3')}`;
+  await seedLearner(page, { at, profile: { script: 'traditional' } });
+  await expect(page.getByRole('listitem').filter({ hasText: 'abbr. for 環境保護' }).first()).toBeVisible();
+});
+
+test('long meanings of a character wait behind a button', async ({ page }) => {
+  await seedLearner(page, { at: '/character/的' });
+  await expect(page.getByText(/possessive particle/).first()).toBeVisible();
+  await expect(page.getByText(/one made of leather/)).toBeHidden();
+  await page.getByRole('button', { name: 'All meanings' }).click();
+  await expect(page.getByText(/one made of leather/)).toBeVisible();
+});
+
 test('the notes of a paid level are locked, and lead to the Paywall', async ({ page }) => {
   await seedLearner(page, { at: '/character/酷' });
   await expect(page.getByRole('heading', { name: 'Notes' })).toBeVisible();

@@ -40,7 +40,10 @@ function wordLines(hosts: readonly Host[]): string[] {
   const listed = levels.map((level) =>
     line(`HSK ${level === ADVANCED_BAND ? '7–9' : level}`, byLevel.get(level) ?? []),
   );
-  const others = (byLevel.get(null) ?? []).filter((entry) => levels.length === 0 || isKnown(entry));
+  const unlisted = (byLevel.get(null) ?? []).filter((entry) => levels.length === 0 || isKnown(entry));
+  // Names teach little, but some characters are used in nothing else.
+  const ordinary = unlisted.filter((entry) => !/^[A-Z]/.test(entry.pinyin));
+  const others = levels.length > 0 || ordinary.length > 0 ? ordinary : unlisted;
   return [...listed, ...(others.length > 0 ? [line('Beyond HSK', others)] : [])].slice(0, MOST_LEVELS);
 }
 

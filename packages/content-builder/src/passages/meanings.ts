@@ -1,7 +1,7 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { charactersOf, meaningKey } from '@mandarin/content/passages';
 import { toneless } from '@mandarin/content/pinyin';
-import type { Token } from '@mandarin/content/text';
+import { hanGlyphs, type Token } from '@mandarin/content/text';
 import { groupBy } from '../collections';
 import { isSingleGlyph } from '../lexicon/draft';
 import { isFragment, isMarginal, isSurname } from '../lexicon/senses';
@@ -10,21 +10,33 @@ import { shortMeaning } from '../lexicon/short-meaning';
 /** About two lines of a popover. */
 const LONGEST_MEANING = 64;
 
+/** Remarks for a dictionary's user. Those that quote Chinese do so in one script only. */
+const ASIDE = /\s*\(bound form\)|\s*\((?:[^()]|\([^()]*\))*?(?:\p{Script=Han}|\bpr\. )(?:[^()]|\([^()]*\))*\)/gu;
+const SPECIALIST = /Kangxi radical|\((?:math\.|chemistry|physics|loanword|computing|honorific)\)/;
+const quotesChinese = (sense: string) => hanGlyphs(sense).length > 0;
+
 /** As many of the everyday senses as fit. */
 function meaningOf({ senses }: Entry): string {
-  const [first, ...others] = senses.map((sense) => sense.replace(/^\(bound form\) /, ''));
-  if (first.length > 2 * LONGEST_MEANING) return shortMeaning(senses);
+  const [first, ...others] = senses.map((sense) => sense.replace(ASIDE, '').trim());
+  if (!first || first.length > 2 * LONGEST_MEANING || quotesChinese(first)) return shortMeaning(senses);
   const shown = [first];
   for (const sense of others) {
     if (isSurname(sense) || isFragment(sense) || isMarginal(sense)) break;
+    if (!sense || SPECIALIST.test(sense) || quotesChinese(sense)) continue;
     if ([...shown, sense].join('; ').length > LONGEST_MEANING) break;
     shown.push(sense);
   }
   return shown.join('; ');
 }
 
-/** Makes a function that gives the meanings of some tokens' words and characters, sorted by `meaningKey`. */
-export function createGlossary(entries: readonly Entry[]): (tokens: readonly Token[]) => [string, string][] {
+/**
+ * Makes a function that gives the meanings of some tokens' words and characters, sorted by `meaningKey`. Those that
+ * are `written` for an entry take the place of its senses.
+ */
+export function createGlossary(
+  entries: readonly Entry[],
+  written: ReadonlyMap<Entry, string>,
+): (tokens: readonly Token[]) => [string, string][] {
   const byId = new Map(entries.map((entry) => [entry.id, entry]));
   const singles = entries.filter(isSingleGlyph);
   const byGlyph = {
@@ -52,7 +64,7 @@ export function createGlossary(entries: readonly Entry[]): (tokens: readonly Tok
       if (!found.has(meaningKey(token))) found.set(meaningKey(token), byId.get(token.entryId ?? ''));
     }
     return [...found]
-      .flatMap(([key, entry]): [string, string][] => (entry ? [[key, meaningOf(entry)]] : []))
+      .flatMap(([key, entry]): [string, string][] => (entry ? [[key, written.get(entry) ?? meaningOf(entry)]] : []))
       .sort(([a], [b]) => (a < b ? -1 : 1));
   };
 }

@@ -9,12 +9,14 @@ import {
   TIERS,
 } from '@mandarin/content/passages';
 import { createAnnotator } from '../annotate/annotator';
+import { CORE_MEANINGS_FILE } from '../lexicon/core-meanings';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
 import { WRITTEN_FOLDER } from '../paths';
 import type { Part, Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { annotateDraft } from './annotate-draft';
+import { GLOSSES_FILE, readGlosses } from './glosses';
 import { createGlossary } from './meanings';
 import { wikipediaStep } from './wikipedia-step';
 import { checkTiers, readWritten } from './written';
@@ -26,7 +28,7 @@ export const passagesStep: Step<null> = {
   name: 'passages',
   module: import.meta.url,
   needs: [lexiconStep, glyphsStep, wikipediaStep],
-  inputs: [PASSAGES_FOLDER],
+  inputs: [PASSAGES_FOLDER, CORE_MEANINGS_FILE, GLOSSES_FILE],
   async run({ dataOf }) {
     const { glyphs, levelsEstimated } = dataOf(glyphsStep);
     const written = readWritten(PASSAGES_FOLDER);
@@ -34,7 +36,7 @@ export const passagesStep: Step<null> = {
 
     const { entries } = dataOf(lexiconStep);
     const annotate = createAnnotator(entries);
-    const glossaryOf = createGlossary(entries);
+    const glossaryOf = createGlossary(entries, readGlosses(entries));
     const passages = [...written, ...dataOf(wikipediaStep)].map((draft) => annotateDraft(draft, annotate));
     const inTier = (tier: number) => passages.filter((passage) => passage.tier === tier);
 

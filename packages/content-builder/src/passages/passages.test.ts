@@ -79,6 +79,21 @@ test('a character has the reading and meaning that it has in its word', async ()
   expect(await lookUp(id, '。', 0)).toBeNull();
 });
 
+test('a grammatical word is explained as a reader meets it', () => {
+  const meaningOf = (key: string) => passages.find(({ meanings }) => meanings.has(key))?.meanings.get(key);
+  expect(meaningOf('在 zai4')).toMatch(/^at; in/);
+  expect(meaningOf('把 ba3')).toContain('object');
+  expect(meaningOf('比 bi3')).toContain('than');
+  expect(meaningOf('起來 qi3 lai5')).toContain('after a verb');
+  expect(meaningOf('雖然 sui1 ran2')).toBe('although; even though');
+  expect(meaningOf('貓 mao1')).toBe('cat');
+});
+
+test('the meanings of model-written passages quote no Chinese, which would be in one script only', () => {
+  const meanings = passages.flatMap(({ sourceUrl, meanings }) => (sourceUrl ? [] : [...meanings.values()]));
+  expect(meanings.filter((meaning) => hanGlyphs(meaning).length > 0)).toEqual([]);
+});
+
 test('the topic filter keeps the order of the library, and an unknown id finds nothing', async () => {
   expect(await listPassages(pack, 1, 'food')).toEqual(byTier[0].filter(({ topic }) => topic === 'food'));
   expect(await readPassage(pack, "x' OR 1=1 --")).toBeNull();

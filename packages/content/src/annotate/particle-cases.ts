@@ -41,6 +41,7 @@ export const PARTICLE_CASES: Cases = {
         not(afterWord('[吃喝做去来走跑受忍管帮干办拿用买装放治救改瞒骗少免搬坐住写看赢活救]|解决|承受|负担|应付|处理')),
       ),
     ],
+    ['de2', before('的(?:是|.{0,3}[病奖分])')],
     ['de5', afterPredicate],
     ['de2', any(before(`第|[奖分病]|冠军|满分|癌|感冒|流感|${NUMERAL}+分|$`), after('所|[可应非]'))],
     [
@@ -52,6 +53,8 @@ export const PARTICLE_CASES: Cases = {
   ],
   地: [
     ['de5', all(afterWord('.{4}|(.)\\1'), not(afterClass('nN')))],
+    ['de5', after('一(.)一\\1')],
+    ['di4', any(afterWord('从|往|一块'), before('里(?!里)'))],
     [
       'di4',
       any(
@@ -90,6 +93,7 @@ export const PARTICLE_CASES: Cases = {
     ['huan2', before('了|[钱债书款清账]|回[去来]|贷款|你的?钱|我的?钱|[不得](?:起|清(?!楚))')],
     ['huan2', all(before(`${PRONOUN}?(?:$|[吧吗的])`), not(after('^')))],
     ['huan2', all(before('给'), after('把.+'))],
+    ['huan2', all(after('没有?'), before('[呢过完上]'))],
     ['hai2', otherwise],
   ],
   都: [

@@ -64,6 +64,12 @@ export const verbFollows: Test = (place) => {
   );
 };
 
+/** The text spells the piece so, which its simplified form may hide. */
+export const writtenAs =
+  (spelling: string): Test =>
+  ({ pieces, at }) =>
+    pieces[at].written === spelling;
+
 export const all =
   (...tests: Test[]): Test =>
   (place) =>

@@ -9,6 +9,7 @@ import {
   beforeClass,
   not,
   otherwise,
+  writtenAs,
   type Case,
   type Cases,
 } from './place';
@@ -29,8 +30,13 @@ export const READING_CASES: Cases = {
   长: [
     [
       'chang2',
-      any(all(graded, not(after('不'))), before(`约|达|${NUMERAL}|度|时间|头发`), after('[米里尺寸]|头发(?:变|留)?')),
+      any(
+        all(graded, not(after('不'))),
+        all(before(`约|达|${NUMERAL}|度|时间|头发`), not(after('[会能]|[蛋水土地]里'))),
+        after(`[米尺寸]|(?:[公英]|${NUMERAL}多?)里|头发(?:变|留)?`),
+      ),
     ],
+    ['zhang3', any(before('长了'), all(after('[会能]|[蛋水土地]里'), before(`${NUMERAL}|新`)))],
     ['zhang3', before('[得着出高大满胖成在到有过草毛牙]|了(?!$)|不[大高出]|起|什么样|[这那]么大|这样|啥样|知识|见识')],
     [
       'zhang3',
@@ -39,15 +45,14 @@ export const READING_CASES: Cases = {
     ['chang2', otherwise],
   ],
   行: except('hang2', all(counted, not(all(after('^[这那]'), before('$|[吗吧]|不行')))), 'xing2'),
-  一行: except('yi1 xing2', before(`人|${NUMERAL}+人|来到|抵达`), 'yi1 hang2'),
   种: [
     ['zhong3', any(counted, after('[多数该此品物]'))],
     [
       'zhong4',
       any(
         inflected,
-        before('[在下上满花树菜草地田]|什么|一[些棵]|水稻|小麦|玉米|蔬菜|庄稼|粮食|土豆|西瓜'),
-        afterWord(`${PRONOUN}|[想要会能去来里上]|可以|喜欢`),
+        before('[在下上满出花树菜草地田]|水果|什么|一[些棵]|水稻|小麦|玉米|蔬菜|庄稼|粮食|土豆|西瓜'),
+        afterWord(`${PRONOUN}|[想要会能去来里上难]|可以|喜欢|容易|适合`),
       ),
     ],
     ['zhong3', otherwise],
@@ -59,15 +64,11 @@ export const READING_CASES: Cases = {
   ],
   教: except('jiao4', any(after('[信传入该国邪新]'), all(afterClass('N'), before('$|[的徒派义]'))), 'jiao1'),
   数: [
+    ['shu3', after('数[一了]')],
     ['shu4', any(counted, after('[个的]'), before('[次十百千万月年天日周]|小时'))],
     [
       'shu3',
-      any(
-        inflected,
-        before('到|一数|数|不[清过完]|得[清过]|钱|星星|羊|错|完'),
-        after('数一|[会在]'),
-        afterWord(PRONOUN),
-      ),
+      any(inflected, before('到|一数|数|不[清过完]|得[清过]|钱|星星|羊|错|完'), after('[会在]'), afterWord(PRONOUN)),
     ],
     ['shu4', otherwise],
   ],
@@ -78,16 +79,21 @@ export const READING_CASES: Cases = {
         before(
           `(?:了|[点些]|${NUMERAL}|[杯碗])*[杯碗水茶酒油]|垃圾|咖啡|牛奶|[是进入掉出满车着不也很挺还没有想觉]|过来|${NUMERAL}`,
         ),
-        after('把.*[水茶酒奶油汤].*|给.{1,3}|[往向].+里'),
+        after('把.*(?:[水茶酒奶油汤]|垃圾).*|给.{1,3}|[往向].+里|[挂拿贴装写]'),
       ),
     ],
     ['dao3', otherwise],
   ],
   干: [
+    // Reign names and the trigram keep 乾 in simplified text too.
+    ['qian2', all(writtenAs('乾'), before('[兴元道祐佑封符德化宁亨统卦宫陵]'))],
     [
       '乾',
       any(
-        after('[很太真变擦晒烘吹风晾喝哭流烧抽吸榨拧挤舔又]|有点|[服巾漆嘴唇舌喉咙井河湖发][都还已经没快就]*'),
+        all(after('最'), before('的')),
+        after(
+          '水一|气[越更]|[很太真变擦晒烘吹风晾喝哭流烧抽吸榨拧挤舔又]|有点|[服巾漆嘴唇舌喉咙井河湖发][都还已经没快就]*',
+        ),
         before('毛巾|衣服|[布柴果粮货花面]|辣椒|透'),
       ),
     ],
@@ -96,7 +102,7 @@ export const READING_CASES: Cases = {
   ],
   发: except('fa4', all(afterWord('[金白黑长短卷红假染秀棕直银灰毛脱]|.色'), not(beforeClass('a'))), 'fa1'),
   觉: except('jiao4', any(after('睡.{0,5}'), afterWord('[一个午好]|一个')), 'jue2'),
-  空: except('kong4', any(afterWord('[有没抽]|没有|有没有'), before('出')), 'kong1'),
+  空: except('kong4', any(afterWord('[有没抽]|没有|有没有'), before(`出|${NUMERAL}[行格]`)), 'kong1'),
   假: except('jia4', any(after('[请放休度].{0,6}|[天周月年]的?|个')), 'jia3'),
   差: [
     ['chai1', after('出.{1,3}')],
@@ -115,7 +121,10 @@ export const READING_CASES: Cases = {
   ),
   转: except(
     'zhuan4',
-    any(before(`(?:了)?${NUMERAL}*[个]?圈|来转去|个不停|一?转|得`), after('[绕围]着?.+|转[来一]?|不停地')),
+    any(
+      before(`(?:了)?${NUMERAL}*[个]?圈|来转去|个不停|一?转|得`),
+      after('[绕围]着?.+|转[来一]?|不停地|(?:地球|轮子|风车|风扇).*'),
+    ),
     'zhuan3',
   ),
   背: except(
@@ -123,7 +132,7 @@ export const READING_CASES: Cases = {
     all(
       before(`[着起负]|上(?:了|书包|包)|${PRONOUN}|了?.?个?(?:书包|包|行李|孩子|黑锅)`),
       not(after('[的在]|[马牛驼]')),
-      not(before(`着${PRONOUN}`)),
+      not(before(`着${PRONOUN}|${PRONOUN}的.?[诗词句课文]`)),
     ),
     'bei4',
   ),
@@ -151,7 +160,14 @@ export const READING_CASES: Cases = {
     any(afterWord('[射击打猜选砸刺踢说]'), before('了.{0,4}(?:[奖毒枪弹计]|彩票|圈套|埋伏)|彩票|[头大]奖')),
     'zhong1',
   ),
-  当: except('dang4', all(before('[掉]|是'), afterWord(`${PRONOUN}|[就只权]`)), 'dang1'),
+  当: except(
+    'dang4',
+    any(all(before('[掉]|是'), afterWord(`${PRONOUN}|[就只权]`)), all(after('把.+'), beforeClass('n'))),
+    'dang1',
+  ),
+  挨: except('ai2', before('了?.{0,2}[打骂饿冻批揍罚]'), 'ai1'),
+  大意: except('da4 yi5', any(graded, before('了'), after('[别能要]')), 'da4 yi4'),
+  人家: except('ren2 jia1', after(`的|[户多些通穷]|有钱`), 'ren2 jia5'),
   好: [['hao3', otherwise]],
   少: [['shao3', otherwise]],
   乐: except('yue4', any(after('[古民管弦圣摇滚]|爵士|古典|流行|交响'), before('[队团手器曲]')), 'le4'),
@@ -191,10 +207,20 @@ export const FORM_CASES: Cases = {
       any(
         after('[碗吃煮汤炒拉泡拌凉揉和]|吃[了过点些的]|[牛鸡猪]肉|意大利|鸡蛋|乌冬|荞麦|这碗'),
         before('[很真太]?好吃|煮'),
+        all(afterWord('[是用的]|这种'), before('做[的得成]')),
+        after('杯'),
       ),
     ],
   ],
-  表: [['錶', any(after('[块只戴]|戴[着了]?.{0,3}|看了?看?'), all(after(`${PRONOUN}的`), before('[快慢停坏丢走不]')))]],
+  表: [
+    [
+      '錶',
+      any(
+        after('[块只][新旧好金名]?|戴|戴[着了]?.{0,3}|看了?看?'),
+        all(after(`${PRONOUN}的`), before('[快慢停坏丢走不]')),
+      ),
+    ],
+  ],
   冲: [['沖', any(before('[水澡凉洗走掉茶]|了?个澡|了?一?杯|咖啡|厕所|马桶|干净|奶粉'), after('[水浪].{0,2}'))]],
   制: [['製', any(before('[的成]'), after('[木铁钢铜纸皮金银石竹土自]|[中美日德英法]国?'))]],
   刮: [['颳', any(before('[着了起过]?.{0,2}风'), after('风.{0,3}'))]],
@@ -205,5 +231,6 @@ export const FORM_CASES: Cases = {
   占: except('占', before('[卜卦星]'), '佔'),
   脏: [['zang1', otherwise]],
   签: [['籤', after('[抽求支根]|抽.{1,2}')]],
+  扎: [['紮', before('[着了起个]?.{0,2}(?:辫子|头发|马尾)')]],
   谷: [['穀', before('[物类粒仓]')]],
 };

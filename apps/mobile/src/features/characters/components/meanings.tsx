@@ -9,11 +9,19 @@ import { RaisedCard } from '@/components/raised-card';
 import { PlayButton } from '@/features/audio/components/play-button';
 import { MoreButton } from '@/features/links/components/more-button';
 import { useScript } from '@/hooks/use-script';
+import { useSensesInScript } from '@/hooks/use-senses-in-script';
 import { space } from '@/theme';
 
 const FIRST_MEANINGS = 4;
+/** In letters: about five lines. A particle's senses can each be a paragraph. */
+const FIRST_LENGTH = 140;
 /** A remark on words. Most characters are bound forms, so here it is only noise. */
 const BOUND_FORM = '(bound form) ';
+
+const firstOf = (meanings: readonly string[]) =>
+  meanings
+    .slice(0, FIRST_MEANINGS)
+    .filter((_, at) => at === 0 || meanings.slice(0, at + 1).join('').length <= FIRST_LENGTH);
 
 interface ReadingProps {
   glyph: string;
@@ -27,6 +35,7 @@ function Reading({ glyph, reading, showsAll, isPlayable }: ReadingProps) {
   const { t } = useTranslation();
   const script = useScript();
   const { pinyin, meanings, measureWords, taiwanPinyin } = reading;
+  const shown = useSensesInScript(showsAll ? meanings : firstOf(meanings));
   const remarks = [
     measureWords.length > 0 &&
       t('characters.measureWords', {
@@ -39,9 +48,7 @@ function Reading({ glyph, reading, showsAll, isPlayable }: ReadingProps) {
     <View style={styles.reading}>
       <PinyinText pinyin={pinyin} style={styles.pinyin} />
       <View style={styles.words}>
-        <AppText>
-          {(showsAll ? meanings : meanings.slice(0, FIRST_MEANINGS)).join(' · ').replaceAll(BOUND_FORM, '')}
-        </AppText>
+        <AppText>{shown.join(' · ').replaceAll(BOUND_FORM, '')}</AppText>
         {remarks.length > 0 && (
           <AppText variant="small" color="softText">
             {remarks.join(' · ')}
@@ -66,7 +73,7 @@ export function Meanings({ info }: { info: GlyphInfo }) {
   const addsNothing = ({ meanings, measureWords, taiwanPinyin }: GlyphReading) =>
     meanings.every((meaning) => info.meaning.includes(meaning)) && !measureWords.length && !taiwanPinyin;
   if (readings.length === 1 && addsNothing(readings[0])) return null;
-  const hasMore = !showsAll && readings.some(({ meanings }) => meanings.length > FIRST_MEANINGS);
+  const hasMore = !showsAll && readings.some(({ meanings }) => meanings.length > firstOf(meanings).length);
   return (
     <RaisedCard
       title={t('characters.meanings')}

@@ -8,6 +8,7 @@ import { HanText } from '@/components/han-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { Tappable } from '@/components/tappable';
 import { useScript } from '@/hooks/use-script';
+import { useSensesInScript } from '@/hooks/use-senses-in-script';
 import { layout, space, textSize, typeface } from '@/theme';
 import { entryRoute } from '../entry-route';
 import { WordLevel } from './word-level';
@@ -28,6 +29,7 @@ export const EntryRow = memo(function EntryRow({ entry, highlight, onOpen }: Ent
   const otherScript = script === 'simplified' ? 'traditional' : 'simplified';
   const isLong = [...entry[script]].length > LONGEST_BESIDE;
   const headword = <HanText size={isLong ? textSize.title : textSize.title + space.xs}>{entry[script]}</HanText>;
+  const senses = useSensesInScript(entry.senses);
   const open = () => {
     onOpen?.(entry);
     router.push(entryRoute(entry, script));
@@ -46,7 +48,7 @@ export const EntryRow = memo(function EntryRow({ entry, highlight, onOpen }: Ent
           )}
         </View>
         <AppText variant="small" color="softText" numberOfLines={2}>
-          {excerptOf(entry.senses, highlight).map(({ text, isMatch }, index) =>
+          {excerptOf(senses, highlight).map(({ text, isMatch }, index) =>
             isMatch ? (
               <Text key={index} style={styles.match}>
                 {text}

@@ -9,6 +9,7 @@ import { RaisedCard } from '@/components/raised-card';
 import { PlayButton } from '@/features/audio/components/play-button';
 import { AddToPackButton } from '@/features/packs/components/add-to-pack-button';
 import { useScript } from '@/hooks/use-script';
+import { useSensesInScript } from '@/hooks/use-senses-in-script';
 import { space, textSize } from '@/theme';
 
 /** A saying would fill the screen at the size of a word. */
@@ -31,6 +32,7 @@ export function WordHeader({ entry }: { entry: Entry }) {
   const script = useScript();
   const otherScript = script === 'simplified' ? 'traditional' : 'simplified';
   const glyphs = hanGlyphs(entry[script]);
+  const senses = useSensesInScript(entry.senses);
   return (
     <RaisedCard>
       <HanText selectable size={[...entry[script]].length < HEADWORD.longFrom ? HEADWORD.size : HEADWORD.longSize}>
@@ -49,9 +51,9 @@ export function WordHeader({ entry }: { entry: Entry }) {
         <OtherReading key={pinyin} label={t('search.word.alsoRead')} pinyin={pinyin} />
       ))}
       <View role="list" style={styles.senses}>
-        {entry.senses.map((sense, index) => (
+        {senses.map((sense, index) => (
           <View key={sense} role="listitem" style={styles.sense}>
-            {entry.senses.length > 1 && (
+            {senses.length > 1 && (
               <AppText variant="strong" color="softText">
                 {index + 1}
               </AppText>
