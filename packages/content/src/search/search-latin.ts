@@ -25,6 +25,10 @@ const GLANCED_ROWS = 5;
 const isSyllable = ({ pinyin }: LatinQuery) => SYLLABLES.has(pinyin?.letters ?? '');
 const isExact = (found: Found) => found.exactCount > 0;
 
+/** Some rare definition spells out nearly every syllable, which should not cut short that syllable's own words. */
+const isObscureEnglish = (found: Found, query: LatinQuery) =>
+  found.kind === 'english' && isSyllable(query) && found.ranks[0] > TRUSTED_RANK.english;
+
 /** 2 for an everyday word matched in full, 1 for a rare one or part of an everyday one, 0 for part of a rare one. */
 const strengthOf = (found: Found) => Number(isExact(found)) + Number(isEveryday(found.ranks[0]));
 
@@ -122,7 +126,7 @@ export async function planLatin(dictionary: Dictionary, query: LatinQuery, limit
   const shown = readings.filter((found) => found === best || isWorthShowing(found, best));
   const isRival = (found: Found) =>
     found === best ||
-    (isExact(found) && isExact(best)) ||
+    (isExact(found) && isExact(best) && !isObscureEnglish(found, query)) ||
     (found.kind !== 'initials' && strengthOf(found) >= strengthOf(best));
   return {
     rivals: [...shown.filter(isRival), ...(await guesses(dictionary, query, readings, english?.wordByWord))],

@@ -62,7 +62,9 @@ export const ResultList = memo(function ResultList({ results, onMore, onOpen }: 
   const lastGroup = results.groups[results.groups.length - 1];
 
   useLayoutEffect(() => {
+    // Scrolling forces a layout, which most keystrokes can do without.
     if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    isScrolled.current = false;
   }, [results.text]);
 
   function renderLine({ item: line }: { item: Line }) {
@@ -110,7 +112,7 @@ export const ResultList = memo(function ResultList({ results, onMore, onOpen }: 
       keyExtractor={(_, index) => String(index)}
       initialNumToRender={screenful}
       windowSize={5}
-      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+      onScroll={({ nativeEvent }) => (isScrolled.current ||= nativeEvent.contentOffset.y > 0)}
       onEndReached={() => isWhole && lastGroup.hasMore && onMore(lastGroup)}
       onEndReachedThreshold={0.5}
       keyboardShouldPersistTaps="handled"
