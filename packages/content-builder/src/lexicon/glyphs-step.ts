@@ -9,6 +9,7 @@ import type { Entry } from '@mandarin/content/dictionary';
 import { hanGlyphs } from '@mandarin/content/text';
 import type { Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
+import { strokesStep } from '../strokes/strokes-step';
 import { CORE_MEANINGS_FILE, readCoreMeanings } from './core-meanings';
 import { isSingleGlyph } from './draft';
 import { describeGlyphs, measureUsage } from './glyph-info';
@@ -41,7 +42,7 @@ function byEasiestWord(glyphs: readonly string[], entries: readonly Entry[]): st
 export const glyphsStep: Step<Glyphs> = {
   name: 'glyphs',
   module: import.meta.url,
-  needs: [lexiconStep],
+  needs: [lexiconStep, strokesStep],
   inputs: [CORE_MEANINGS_FILE],
   corpora: ['hsk-2025', 'hsk-2021'],
   async run({ dataOf, corpusFolder }) {
@@ -53,10 +54,17 @@ export const glyphsStep: Step<Glyphs> = {
     ].sort((a, b) => useOf(b) - useOf(a));
 
     const [hsk2025, hsk2021] = [corpusFolder('hsk-2025'), corpusFolder('hsk-2021')];
+    // The frequency list counts some garbled text, which would make rare glyphs such as 鍏 look worth teaching.
+    const strokes = dataOf(strokesStep);
+    const writable = entries.filter(
+      ({ simplified, traditional }) => strokes.has(simplified) && strokes.has(traditional),
+    );
+    const writableIds = new Set(writable.map(({ simplified }) => simplified));
+    const teachable = hsk2025 ? commonestFirst : commonestFirst.filter((glyph) => writableIds.has(glyph));
     const listed = hsk2025
       ? new Map([...(hsk2021 ? characters2021(hsk2021) : []), ...characters2025(hsk2025)])
-      : estimatedLevels(byEasiestWord(commonestFirst, entries));
-    const levels = teachingOrder(listed, commonestFirst);
+      : estimatedLevels(byEasiestWord(teachable, entries));
+    const levels = teachingOrder(listed, teachable);
     const glyphs = describeGlyphs(entries, {
       levels,
       usage,
