@@ -36,7 +36,7 @@ export const secondsPlayed = (page: Page): Promise<number> => page.evaluate(() =
 export const soundsPlaying = (page: Page): Promise<number> =>
   page.evaluate(() => sounds.filter(({ element }) => !element.paused).length);
 
-export interface Highlight {
+interface Highlight {
   text: string;
   /** The audio element's own clock when the highlight moved there. */
   ms: number;

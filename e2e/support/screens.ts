@@ -1,4 +1,4 @@
-export interface ScreenVisit {
+interface ScreenVisit {
   /** Its file under app/(app), without the extension. */
   route: string;
   at: string;

@@ -11,7 +11,7 @@ import { readOptions, usage, type Options } from './server/options';
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
 /** Where this copy of the app keeps its files: in a checkout, or in an installed package. */
-export interface Installation {
+interface Installation {
   /** The web build, then any folder that adds files to it. */
   webFolders: string[];
   contentFolder: string;

@@ -3,7 +3,7 @@ import type { Send } from './api-user';
 
 export const FAULTS = ['request lost', 'reply lost', 'repeated', 'late', 'stalled', '500', '500 after', '401'] as const;
 
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 
 const refusal = (status: number, error: string) => Response.json({ error, message: error }, { status });
 

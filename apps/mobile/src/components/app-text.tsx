@@ -23,7 +23,7 @@ const variants = StyleSheet.create({
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
   centered?: boolean;

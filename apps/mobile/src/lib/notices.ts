@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface Notice {
+interface Notice {
   text: string;
   /** A notice with an action stays until it is used or closed. */
   action?: { label: string; onPress: () => void };

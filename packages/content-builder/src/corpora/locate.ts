@@ -4,7 +4,7 @@ import { CACHE_FOLDER, PROJECT_ROOT } from '../paths';
 import type { Corpus } from './catalogue';
 import { checkOutCorpus } from './checkout';
 
-export interface CorpusPlaces {
+interface CorpusPlaces {
   /** Holds one folder for each corpus, named as in the catalogue. */
   localFolder: string;
   cacheFolder: string;

@@ -15,7 +15,7 @@ interface Match {
   isEverVerb: boolean;
 }
 
-export interface EnglishSources {
+interface EnglishSources {
   english: EnglishData;
   meaningsOf(entry: Entry): Meanings;
   /** By entry id. */

@@ -2,7 +2,7 @@ import { englishWords, LONGEST_TERM } from '@mandarin/content/search';
 import { addTo } from '../collections';
 import type { EnglishData } from './english-data';
 
-export interface TranslatedSentence {
+interface TranslatedSentence {
   entryIds: readonly string[];
   english: string;
 }

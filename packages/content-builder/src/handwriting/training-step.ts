@@ -5,7 +5,7 @@ import { penForms, type PenForm } from './pen-forms';
 import { trainTemplates } from './train-templates';
 import { trainWeights } from './train-weights';
 
-export interface Training {
+interface Training {
   /** In the order of the templates' rows. */
   forms: PenForm[];
   templates: Templates;

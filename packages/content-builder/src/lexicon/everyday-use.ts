@@ -21,7 +21,7 @@ const DISCOUNT = 0.75;
 /** The same few names fill these corpora (汤姆 is in one sentence in twenty). */
 const MOST_NAME_GAIN = 3;
 
-export interface EverydayUse {
+interface EverydayUse {
   /** By entry id, the translations of the sentences that use it, once for each use. */
   translations: Map<string, string[]>;
   wordCount: number;

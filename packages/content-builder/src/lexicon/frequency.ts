@@ -27,7 +27,7 @@ const UNSEEN = 10;
 
 export const leastFrequency = ({ hskLevel }: Entry): number => LEVEL_FLOOR[hskLevel ?? 0];
 
-export interface FrequencyEvidence {
+interface FrequencyEvidence {
   /** Uses per billion words of a simplified spelling, whatever its reading. */
   ofSpelling(simplified: string): number;
   unihan: ReadonlyMap<string, UnihanGlyph>;

@@ -11,7 +11,7 @@ import type { UnihanGlyph } from './unihan';
 /** A form in fewer of its character's uses than this is a rare variant, not a sibling. */
 const SIBLING_SHARE = 0.002;
 
-export interface GlyphUsage {
+interface GlyphUsage {
   /** Uses per billion words, alone or in a word, of a glyph in whichever script writes it. */
   ofGlyph: Map<string, number>;
   /** The same for simplified text alone. */

@@ -13,7 +13,7 @@ import { syllabusClasses } from './word-classes';
 /** The band 7-9, which neither list splits. */
 export const ADVANCED_BAND = 7;
 
-export interface ListedWord {
+interface ListedWord {
   simplified: string;
   /** Marked pinyin, or null where the list has none. */
   reading: string | null;

@@ -2,7 +2,7 @@ import { sum } from '../collections';
 import { readLines } from '../corpora/files';
 import { packageFile } from '../package-files';
 
-export interface JiebaWord {
+interface JiebaWord {
   /** Uses per billion words of written text. */
   frequency: number;
   /** Its usual part of speech, in ICTCLAS tags: n noun, v verb, a adjective, d adverb, nr personal name... */

@@ -16,7 +16,7 @@ import { wiktionaryDrafts } from './wiktionary';
 import { wordClassesOf } from './word-classes';
 import { preferWrittenForms } from './written-forms';
 
-export interface Lexicon {
+interface Lexicon {
   /** The commonest first. */
   entries: Entry[];
 }

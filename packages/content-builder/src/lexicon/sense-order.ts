@@ -13,7 +13,7 @@ const LEAD_TO_OVERTAKE = 2;
 const RIVAL_IN_USE = 0.4;
 
 /** For a word with enough sentences, tells the share of their translations that show a sense. */
-export type SenseMeter = (entry: Entry) => ((sense: string) => number) | null;
+type SenseMeter = (entry: Entry) => ((sense: string) => number) | null;
 
 /** `translations` are by entry id. */
 export function senseMeter(translations: ReadonlyMap<string, string[]>): SenseMeter {

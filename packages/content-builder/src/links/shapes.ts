@@ -46,7 +46,7 @@ function lineDistance(one: Line, other: Line): number {
   return sum / one.length;
 }
 
-export interface StrokePair {
+interface StrokePair {
   one: number;
   other: number;
   distance: number;

@@ -12,7 +12,7 @@ const MOST_PATTERNS = 6;
 
 const ABBREVIATIONS = { S: 'subject', V: 'verb', O: 'object', N: 'noun', A: 'adjective', Q: 'question word' };
 
-export interface Pattern {
+interface Pattern {
   /** Chinese words and placeholders: "从 N1 到 N2". */
   structure: string;
   meaning: string;

@@ -12,7 +12,7 @@ export const NOTES_FOLDER = join(WRITTEN_FOLDER, 'notes');
 const HEADING = /^## ([\p{Script=Han} ]+) \| (.+)$/u;
 const EXAMPLE = /^- (.+) \| (.+)$/;
 
-export interface UsageNote {
+interface UsageNote {
   characters: string[];
   title: string;
   markdown: string;

@@ -3,7 +3,7 @@ import { hanGlyphs, type Script, type Spelling, type Token } from '@mandarin/con
 import type { Annotator } from '../annotate/annotator';
 import { textOf, type Draft } from './draft';
 
-export type AnnotatedPassage = Omit<Passage, 'meanings'>;
+type AnnotatedPassage = Omit<Passage, 'meanings'>;
 
 /** Enough to fill a card's line on a phone. */
 const OPENING_LENGTH = 24;

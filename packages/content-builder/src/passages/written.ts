@@ -11,7 +11,7 @@ import { tierOf, type LevelOf } from './grade';
  * line "sentence | translation" for each sentence.
  */
 
-export interface WrittenDraft extends Draft {
+interface WrittenDraft extends Draft {
   file: string;
   line: number;
 }

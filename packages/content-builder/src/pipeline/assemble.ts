@@ -1,6 +1,7 @@
 import { copyFileSync, mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import { CONTENT_FORMAT, partPath, type Counts, type Credit, type Manifest } from '@mandarin/content/pack';
+import { sum } from '../collections';
 import { sha256 } from './fingerprint';
 import type { StepResult } from './step-cache';
 
@@ -18,7 +19,7 @@ const NO_COUNTS: Counts = {
 export const megabytes = (bytes: number): string => `${(bytes / 1e6).toFixed(1)} MB`;
 
 export const sizeOf = (manifest: Manifest, bundled: boolean): number =>
-  Object.values(manifest.parts).reduce((sum, part) => sum + (part.bundled === bundled ? part.bytes : 0), 0);
+  sum(Object.values(manifest.parts).map((part) => (part.bundled === bundled ? part.bytes : 0)));
 
 function describePack(results: readonly StepResult[], corpusCredits: readonly Credit[]): Manifest {
   const credits = [...results.flatMap((result) => result.credits ?? []), ...corpusCredits];

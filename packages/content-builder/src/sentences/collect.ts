@@ -16,7 +16,7 @@ const simplifiedText = (tokens: readonly Token[]) => tokens.map((token) => token
 const EVERYDAY_FREQUENCY = 15_000;
 const LEAST_EVERYDAY_SHARE = 0.8;
 
-export interface Collection {
+interface Collection {
   sentences: Sentence[];
   /** How many rows were left out, by reason. */
   dropped: Map<string, number>;

@@ -8,9 +8,9 @@ import { hostCost, inVariedOrder, sentenceCost, type Candidate } from './usefuln
 
 const LAST_ORDER = 255;
 
-export type UsageKey = [word: string, form: string, pinyin: string];
+type UsageKey = [word: string, form: string, pinyin: string];
 
-export interface IndexedLevel {
+interface IndexedLevel {
   /** By rank. */
   sentences: Sentence[];
   usages: { key: UsageKey; places: Place[] }[];

@@ -65,7 +65,7 @@ export function indexWords(words: Iterable<Word>): Map<string, Word[]> {
 }
 
 /** The entries whose simplified or traditional spelling is among these. */
-export type FetchWords = (spellings: string[]) => Promise<readonly Word[]>;
+type FetchWords = (spellings: string[]) => Promise<readonly Word[]>;
 
 function spellingsIn(glyphs: readonly string[]): string[] {
   return glyphs.flatMap((_, start) => {

@@ -1,3 +1,3 @@
 export * from './annotate';
 export * from './packed-tokens';
-export type { Word, WordLookup } from './word';
+export type { Word } from './word';

@@ -5,7 +5,7 @@ const WINDOW = 8;
 const CLAUSE_BREAK = /[，。！？；：,.!?;:\n]/;
 
 /** Where a piece stands in its text. Pieces before it are settled; those after it still have their commonest reading. */
-export interface Place {
+interface Place {
   pieces: readonly Piece[];
   at: number;
 }

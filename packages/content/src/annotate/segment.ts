@@ -12,7 +12,7 @@ const LOG_BILLION = Math.log(1e9);
 const RESPELLING_COST = 1.5;
 
 /** A run of Chinese characters, as written and glyph by glyph in simplified. */
-export interface HanRun {
+interface HanRun {
   written: readonly string[];
   simplified: readonly string[];
   /** The text just before it, which may be a number. */

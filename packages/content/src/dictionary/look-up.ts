@@ -6,7 +6,7 @@ import { entriesByRank, openDictionary } from './open-dictionary';
 import { entriesKeyedAs, ranksContaining } from './spellings';
 
 /** The entries that have these ids. An id that this pack lacks is left out. */
-export async function entriesById(pack: ContentPack, ids: readonly string[]): Promise<Map<string, Entry>> {
+async function entriesById(pack: ContentPack, ids: readonly string[]): Promise<Map<string, Entry>> {
   const spellings = ids.flatMap((id) => parseEntryId(id)?.simplified ?? []);
   const found = await entriesKeyedAs(await openDictionary(pack), spellings);
   const wanted = new Set(ids);

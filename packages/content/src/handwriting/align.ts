@@ -21,7 +21,7 @@ export interface Pair {
   driftY: number;
 }
 
-export interface Alignment {
+interface Alignment {
   /** In the order of drawing. */
   pairs: Pair[];
   extra: StrokeShape[];

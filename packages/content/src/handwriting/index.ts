@@ -2,7 +2,7 @@ export { simplified, type Drawing, type Line } from './drawing';
 export { closeEvidence, glanceEvidence, type Evidence } from './evidence';
 export { describeDrawing, VIEWS, type View } from './features/describe';
 export { BEGINNING_AXES, STEPS_PER_UNIT } from './model';
-export type { HandwritingModel, Templates, Usage, Weights } from './model';
+export type { Templates, Usage, Weights } from './model';
 export { packModel, unpackModel } from './model-file';
 export { FINALISTS, rankedAtAGlance, suspectsFor, type Suspect } from './rank';
 export { CANDIDATE_COUNT, loadHandwritingModel, recognise } from './recognise';

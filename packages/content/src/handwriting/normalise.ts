@@ -6,7 +6,7 @@ const SHARED_SPREAD = 0.1;
 /** The ink that a stroke counts for beyond its length, so that dots weigh something and a lone one has a place. */
 const DOT_INK = 1e-4;
 
-export interface Normalised {
+interface Normalised {
   /** Centred on the ink, with a standard deviation of about 1 on each axis. */
   lines: Drawing;
   /** The logarithm of width over height before the axes were scaled: what tells 日 from 曰. */

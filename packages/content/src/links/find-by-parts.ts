@@ -3,13 +3,13 @@ import type { Script } from '../text';
 import { partMeaning, writtenIn, type LinkCatalogue } from './catalogue';
 import { LAYOUTS, type Layout, type LinkedGlyph } from './types';
 
-export interface PartsQuestion {
+interface PartsQuestion {
   /** A part that is picked twice must be there twice: 木 and 木 give 林. */
   parts: readonly string[];
   layout: Layout | null;
 }
 
-export interface PartsAnswer {
+interface PartsAnswer {
   /** Those that are nothing but the picked parts, then the others with the taught and common ones first. */
   matches: LinkedGlyph[];
   /** The parts that can be added without leaving no match, the most used first. */

@@ -26,7 +26,7 @@ export function radicalForms(catalogue: LinkCatalogue, radical: Radical, script:
   });
 }
 
-export interface Group<Item> {
+interface Group<Item> {
   value: number;
   items: Item[];
 }

@@ -4,7 +4,7 @@ import { toneless } from '../pinyin';
 export const CLOSENESSES = ['same', 'rhyme', 'drifted'] as const;
 export type Closeness = (typeof CLOSENESSES)[number];
 
-export interface SyllableParts {
+interface SyllableParts {
   initial: string;
   /** Spelt out as it sounds: "iou" in both liu and you. */
   final: string;

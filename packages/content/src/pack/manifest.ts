@@ -39,7 +39,7 @@ export type PartInfo = z.infer<typeof partSchema>;
 export type Credit = z.infer<typeof creditSchema>;
 export type Counts = z.infer<typeof countsSchema>;
 
-export type ContentFault = 'missing' | 'damaged' | 'other-version';
+type ContentFault = 'missing' | 'damaged' | 'other-version';
 
 export class ContentPackError extends Error {
   constructor(

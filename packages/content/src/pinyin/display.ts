@@ -5,7 +5,7 @@
 
 export type Tone = 1 | 2 | 3 | 4 | 5;
 
-export interface MarkedSyllable {
+interface MarkedSyllable {
   /** With its tone mark, and with the apostrophe or space that parts it from the syllable before. */
   text: string;
   tone: Tone;

@@ -50,7 +50,7 @@ export function pinyinLetters(text: string): PinyinLetter[] | null {
   return letters;
 }
 
-export interface SyllableSpan {
+interface SyllableSpan {
   spelling: string;
   tone: Tone | null;
 }

@@ -13,7 +13,7 @@ const HANDICAP = { soundAlike: 1, slip: 5, secondSlip: 6 };
 const RUNNER_UP_MARGIN = 50;
 const SUGGESTIONS = { pinyin: 8, englishTerms: 4, rowsPerTerm: 2 };
 
-export interface Correction {
+interface Correction {
   found: Found;
   /** The rank of its best word, with the handicap of the mistake. */
   cost: number;

@@ -1,6 +1,6 @@
 import { baseForms, englishPhrase, englishWords, FILLER_WORDS } from './english-words';
 
-export interface ExcerptPiece {
+interface ExcerptPiece {
   text: string;
   isMatch: boolean;
 }

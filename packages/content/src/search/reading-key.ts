@@ -8,7 +8,7 @@ import type { PinyinLetter } from '../pinyin';
 
 const INNER_TONES = 'abcde';
 
-export interface ReadingKey {
+interface ReadingKey {
   letters: string;
   shape: string;
 }

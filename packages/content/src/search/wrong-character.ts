@@ -8,7 +8,7 @@ const LENGTH = { least: 2, most: 7 };
 const CANDIDATES_PER_PLACE = 40;
 const SUGGESTIONS = 5;
 
-export interface WrongCharacter {
+interface WrongCharacter {
   found: Found;
   /** The wrong character sounds or looks like the right one, which explains the text better than a split does. */
   isLikely: boolean;

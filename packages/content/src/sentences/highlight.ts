@@ -2,7 +2,7 @@ import { toneless } from '../pinyin';
 import type { Script, Token } from '../text';
 import type { Subject } from './examples';
 
-export interface TextRun {
+interface TextRun {
   text: string;
   isSubject: boolean;
 }

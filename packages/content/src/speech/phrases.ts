@@ -4,12 +4,12 @@ import type { SpokenWord } from './sandhi';
 
 export type SpeechToken = Pick<Token, 'simplified' | 'pinyin'>;
 
-export interface PhraseWord extends SpokenWord {
+interface PhraseWord extends SpokenWord {
   tokenIndex: number;
 }
 
 /** Words that are said in one breath, and the pause after them. */
-export interface Phrase {
+interface Phrase {
   words: PhraseWord[];
   pauseMs: number;
 }

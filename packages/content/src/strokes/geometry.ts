@@ -12,7 +12,7 @@ export function lengthOfLine(points: readonly Point[]): number {
   return length;
 }
 
-export interface Box {
+interface Box {
   left: number;
   top: number;
   width: number;

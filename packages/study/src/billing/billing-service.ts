@@ -7,7 +7,7 @@ export interface PlanOffer {
 }
 
 /** `cancelled`: the learner backed out of a purchase. */
-export type BillingFault = 'cancelled' | 'unreachable' | 'refused';
+type BillingFault = 'cancelled' | 'unreachable' | 'refused';
 
 export class BillingError extends Error {
   constructor(readonly fault: BillingFault) {

@@ -4,7 +4,7 @@ import type { ReadingLog } from '../records';
 export const COMPREHENSION_SCORES = [0, 25, 50, 75, 100] as const;
 /** How many of the latest readings the rolling figure covers. */
 export const ROLLING_READINGS = 20;
-export const TREND_DAYS = 30;
+const TREND_DAYS = 30;
 
 export interface TrendPoint {
   day: Day;
@@ -16,7 +16,7 @@ const meanComprehension = (logs: readonly ReadingLog[]): number | null =>
   logs.length > 0 ? logs.reduce((sum, log) => sum + log.comprehension, 0) / logs.length : null;
 
 /** The id settles ties, so that devices which hold the same logs in another order agree. */
-export const newestFirst = (logs: readonly ReadingLog[]): ReadingLog[] =>
+const newestFirst = (logs: readonly ReadingLog[]): ReadingLog[] =>
   [...logs].sort((a, b) => b.readAt - a.readAt || (a.id < b.id ? 1 : -1));
 
 /** The mean of the latest ratings as a whole percentage, or null before the first. */

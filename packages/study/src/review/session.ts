@@ -62,7 +62,7 @@ export function answerRecords(
     : [...graded, { type: 'sessionLog', id, finishedAt: now, cardsReviewed }];
 }
 
-export interface SessionSummary {
+interface SessionSummary {
   cardsReviewed: number;
   /** Good and Easy over all grades, in whole percent. */
   accuracy: number;

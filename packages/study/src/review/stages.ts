@@ -6,7 +6,7 @@ const INTERVALS_MS = [0, 4 * HOUR_MS, DAY_MS, 3 * DAY_MS, 7 * DAY_MS, 21 * DAY_M
 const STAGES_GAINED = { good: 1, easy: 2 };
 const LEARNED_STAGE = 3;
 
-export const stageAfter = (stage: number, grade: Grade): number =>
+const stageAfter = (stage: number, grade: Grade): number =>
   grade === 'again' ? 1 : Math.min(TOP_STAGE, stage + STAGES_GAINED[grade]);
 
 /** How long a card waits after it gets this grade. */

@@ -6,7 +6,7 @@ import type { Link } from './link';
 import { firstPage, PAGE_LIMIT, syncReplySchema, UNKNOWN_CURSOR, type SyncRequest } from './protocol';
 import type { Session } from './session';
 
-export interface Exchange {
+interface Exchange {
   store: StudyStore;
   session: Session;
   link: Link;

@@ -1,4 +1,4 @@
-export { RefusedError, UnreachableError, type Connection, type Schedule } from './api-call';
+export { RefusedError, UnreachableError, type Connection } from './api-call';
 export * from './link';
 export * from './protocol';
 export { heldTokensSchema, SessionEndedError, type HeldTokens } from './session';

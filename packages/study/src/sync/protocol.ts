@@ -52,7 +52,6 @@ export type Credentials = z.infer<typeof signInSchema>;
 export type Tokens = z.infer<typeof tokensSchema>;
 export type SignedIn = z.infer<typeof signedInSchema>;
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
-export type SyncReply = z.infer<typeof syncReplySchema>;
 export type Refusal = z.infer<typeof refusalSchema>;
 
 /** As many of the first items as fit one page. */

@@ -50,7 +50,7 @@ export interface SyncClient {
   deleteAccount(): Promise<void>;
 }
 
-export interface SyncOptions {
+interface SyncOptions {
   store: StudyStore;
   connection: Connection;
   keptLink: Kept<Link>;

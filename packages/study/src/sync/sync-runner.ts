@@ -4,7 +4,7 @@ const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = 15 * 60_000;
 
 /** Doubles with each failure. The jitter keeps devices that lost the server together from all returning together. */
-export const retryDelay = (failures: number, random: number): number =>
+const retryDelay = (failures: number, random: number): number =>
   Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (1 - random / 2);
 
 export interface SyncRunner {

@@ -11,7 +11,7 @@ export const ACCOUNT_LIMIT_BYTES = 200_000_000;
 /** Bounds the work of one page whatever plan the database picks. Replaced versions leave gaps, so it is several pages wide. */
 const REVISIONS_PER_PAGE = 5 * PAGE_LIMIT.records;
 
-export interface Changes {
+interface Changes {
   /** Each record as JSON. */
   records: string[];
   cursor: number;

@@ -19,7 +19,7 @@ export const joined = (separator: string, ...phrases: (string | false | null | u
 export const firstMeaning = (meaning: string): string => meaning.split(/[;,] /)[0];
 
 /** "qīng, blue-green". */
-export const readingAndMeaning = ({ readings, meaning }: LinkedGlyph): string =>
+const readingAndMeaning = ({ readings, meaning }: LinkedGlyph): string =>
   joined(', ', markedPinyin(readings[0] ?? ''), meaning);
 
 /** "青 qīng": a series head, which may have no printable glyph or no reading. */

@@ -1,7 +1,7 @@
 import type * as z from 'zod/mini';
 import { keyValue } from './key-value';
 
-export interface DeviceValue<Value> {
+interface DeviceValue<Value> {
   /** Gives the fallback when nothing valid is stored. */
   read(): Promise<Value>;
   write(value: Value): Promise<void>;

@@ -30,7 +30,7 @@ function isMainUnit({ key, strokes, givesSound }: Unit, { lines, units }: Figure
   return key !== null && (givesSound || repeats * strokes.length >= SHORTLIST.unitShare * lines.length);
 }
 
-export interface Pair {
+interface Pair {
   one: Figure;
   other: Figure;
   score: number;

@@ -105,7 +105,7 @@ export function confusability(one: Figure, other: Figure, rarityOf: (key: string
   return overallLikeness(one, other) * (1 - commonplaceShare) + tellingShare + soundBonus;
 }
 
-export interface Difference {
+interface Difference {
   strokes: [number[], number[]];
   /** Set where the difference in the second glyph is one whole part. */
   otherPart: PartName | null;

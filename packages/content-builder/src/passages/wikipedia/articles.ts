@@ -82,7 +82,7 @@ const READERS = {
   'wikipedia-cmrc': readCmrc,
 };
 
-export type WikipediaCorpus = keyof typeof READERS;
+type WikipediaCorpus = keyof typeof READERS;
 export const WIKIPEDIA_CORPORA = Object.keys(READERS) as WikipediaCorpus[];
 
 /** The articles of the corpora that can be had. One whose paragraphs are spread over several files is joined. */

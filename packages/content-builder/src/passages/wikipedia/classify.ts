@@ -3,7 +3,7 @@ import { addTo } from '../../collections';
 import { TOPIC_CUES } from './topic-cues';
 
 /** All in simplified script. */
-export interface Subject {
+interface Subject {
   title: string;
   /** The bracket that tells the article from its namesakes, as in "走西口 (电视剧)". */
   qualifier: string;

@@ -14,7 +14,7 @@ export function countMentions(titles: readonly string[], texts: readonly string[
   return mentions;
 }
 
-export interface Signs {
+interface Signs {
   /** From a corpus of much-read or early articles. */
   prominent: boolean;
   /** Articles that name the subject, its own included. */

@@ -1,6 +1,6 @@
 import type { Topic } from '@mandarin/content/passages';
 
-export interface TopicCues {
+interface TopicCues {
   /** What a subject of this topic is: how its title, or the clause that defines it, ends. */
   kinds: string;
   /** Words that a text on this topic tends to use. */

@@ -12,7 +12,7 @@ export const VIEWS = ['ink', 'path'] as const;
  */
 export type View = (typeof VIEWS)[number];
 
-export interface Description {
+interface Description {
   strokes: StrokeShape[];
   aspect: number;
   features: Record<View, Float32Array>;

@@ -1,5 +1,5 @@
 /** A square grid over a normalised drawing. Features hold several planes of it, one after another. */
-export interface Grid {
+interface Grid {
   side: number;
   cellsPerUnit: number;
 }

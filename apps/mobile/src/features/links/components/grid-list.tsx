@@ -4,7 +4,7 @@ import { AppText } from '@/components/app-text';
 import { GLYPH_TILE_WIDTH } from '@/components/glyph-tile';
 import { layout, space } from '@/theme';
 
-export interface GridSection<Item> {
+interface GridSection<Item> {
   key: string;
   title?: string;
   items: readonly Item[];
