@@ -1,36 +1,20 @@
 import { HOUR_MS } from '@mandarin/study/days';
-import { editProfile, type OnboardingChoices } from '@mandarin/study/profile';
+import { editProfile } from '@mandarin/study/profile';
 import { RefusedError, SessionEndedError, UnreachableError } from '@mandarin/study/sync';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
-import { accounts, records, sessions } from './db/schema';
+import { accounts, records } from './db/schema';
 import { signEveryoneOut } from './modules/auth/service';
 import { ACCOUNT_LIMIT_BYTES } from './modules/sync/service';
 import { newCredentials, reviewLogs } from './test-support/api-user';
 import { openPglite } from './test-support/databases';
 import { Device } from './test-support/device';
+import { devicesOn } from './test-support/devices-on';
 import { Network } from './test-support/network';
 import { standInOn } from './test-support/stand-in';
 
 const api = standInOn(openPglite);
-
-const newDevice = (choices?: Partial<OnboardingChoices>, skewMs = 0) =>
-  Device.onboarded(new Network(api.send), () => api.services.now().getTime() + skewMs, choices);
-
-async function signedUp(skewMs = 0) {
-  const credentials = newCredentials();
-  const phone = await newDevice({}, skewMs);
-  await phone.enter('sign-up', credentials);
-  phone.network.paths.length = 0;
-  const { accountId } = (await phone.keptLink.read())!;
-  const onServer = async () => {
-    const fresh = await newDevice();
-    await fresh.enter('sign-in', credentials);
-    return fresh.records();
-  };
-  const sessionCount = () => api.services.db.$count(sessions, eq(sessions.accountId, accountId));
-  return { phone, credentials, accountId, onServer, sessionCount };
-}
+const { newDevice, signedUp } = devicesOn(api);
 
 describe('signing in', () => {
   it('merges a guest’s progress into the account, whose Profile wins', async () => {
