@@ -4,7 +4,8 @@ import { spawnSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 import { sep } from 'node:path';
 
-const { npm_command: command, INIT_CWD: calledFrom = '.' } = process.env;
+const command = process.env.npm_command;
+const calledFrom = process.env.INIT_CWD ?? '.';
 const calledInCheckout = (realpathSync(calledFrom) + sep).startsWith(realpathSync('.') + sep);
 
 if (command === 'pack' || command === 'publish' || !calledInCheckout) {

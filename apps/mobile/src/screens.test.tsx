@@ -7,8 +7,8 @@ import { SCREENS } from '../../../e2e/support/screens';
 
 // expo-sqlite needs its native module, so the real content pack is read with the builder's SQLite.
 jest.mock('@/lib/content/pack-files', () => {
-  const { readFileSync } = require('node:fs');
-  const { readDatabase } = require('@mandarin/content-builder/sqlite');
+  const { readFileSync } = jest.requireActual('node:fs');
+  const { readDatabase } = jest.requireActual('@mandarin/content-builder/sqlite');
   const read = (path) => readFileSync(`${process.cwd()}/../../build/content/${path}`);
   const opened = new Map();
   return {
@@ -28,7 +28,7 @@ jest.mock('@/lib/content/part-shelf', () => ({
 }));
 jest.mock('@/lib/api-address', () => ({ API_ADDRESS: 'http://127.0.0.1:9' }));
 jest.mock('expo/fetch', () => ({}));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 // expo-router's test library puts in Reanimated's own mock, which lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => false;

@@ -1,4 +1,10 @@
-import { inScript, lookUpGlyph, taughtCharacters, type GlyphInfo, type TaughtCharacter } from '@mandarin/content/characters';
+import {
+  inScript,
+  lookUpGlyph,
+  taughtCharacters,
+  type GlyphInfo,
+  type TaughtCharacter,
+} from '@mandarin/content/characters';
 import { characterLinks, type CharacterLinks } from '@mandarin/content/links';
 import { LEVELS } from '@mandarin/study/records';
 import { useGlyphStrokes } from '@/features/strokes/queries';
