@@ -80,7 +80,7 @@ export function GridList<Item>({
       keyboardShouldPersistTaps="handled"
       initialNumToRender={9}
       maxToRenderPerBatch={3}
-      windowSize={5}
+      windowSize={3}
       renderItem={({ item: row }) => (
         <View style={styles.item}>
           {row.title !== undefined && (
