@@ -64,7 +64,7 @@ test('a sound family shows meaning parts and learned marks, and is saved as a pa
   await button(page, /of the sound family 青/).click();
   await expect(button(page, /^清 qīng learned.*氵 water → clear/)).toBeVisible();
   await button(page, 'Save as pack').click();
-  await button(page.getByRole('dialog'), 'Create').click();
+  await button(page.getByRole('dialog'), 'Create pack').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   const saved = (await storedRecords(page, 'membership')).map(({ characterId }) => characterId);
   expect(saved).toEqual(expect.arrayContaining([...'请清情精']));
