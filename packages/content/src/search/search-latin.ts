@@ -55,8 +55,9 @@ function onlyPinyin(query: LatinQuery, pinyin: Found | null, english: Found | un
   if (!pinyin?.ranks.length) return null;
   if (query.looksLikePinyin) return pinyin;
   // "Beijing" and "baozi" are English only in that a definition spells out the word's own pinyin.
-  const borrowed = english?.ranks.at(0);
-  if (borrowed === undefined || !isExact(pinyin) || !pinyin.ranks.includes(borrowed)) return null;
+  const translations = english?.ranks.slice(0, isSyllable(query) ? 1 : GLANCED_ROWS);
+  const borrowed = translations?.find((rank) => pinyin.ranks.includes(rank));
+  if (borrowed === undefined || !isExact(pinyin)) return null;
   // Being known in English is enough to put 上海 before 伤害, but not 燕京 before 眼睛.
   const leads = english?.exactCount && !isSyllable(query) && borrowed < pinyin.ranks[0] * BORROWED_WORD_MARGIN;
   return leads ? { ...pinyin, ranks: [borrowed, ...pinyin.ranks] } : pinyin;
