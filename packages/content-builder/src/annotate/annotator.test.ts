@@ -66,6 +66,7 @@ describe('the reading of the character in brackets', () => {
       ['yi5', '你太大[意]了'],
       ['jia1', '有电视的人[家]很少'],
       ['gan1', '世界上最[干]的地方'],
+      ['wei2', '运营区间[为]北京至上海'],
       ['zheng1', '[正]月十五'],
       ['r5', '他喜欢闻香味[儿]'],
     ].flatMap(([syllable, texts]) => texts.split(' ').map((text) => [text, syllable])),
@@ -112,6 +113,7 @@ test.each([
   '水 到 一百 度 就 开',
   '他 往 山 下 走',
   '学生 会 写 汉字',
+  '这 条 河 流 经 市区',
   '瑞克 花 了 3.5 元 。',
 ])('cuts %s', async (cut) => {
   const tokens = await read(cut.replaceAll(' ', ''));

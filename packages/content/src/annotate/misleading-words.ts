@@ -39,6 +39,7 @@ const VETOES: readonly (readonly [words: string, veto: Veto])[] = [
   // The dictionary knows these only as names: two solar terms and Yamashita.
   ['大雪 小雪 山下', unless(before('节气|先生'))],
   ['一行', unless(before(`人|${NUMERAL}+人|来到|抵达`))],
+  ['河流', before('经(?![过济常])')],
   ['能动', unless(before('[性的地]'))],
   ['表里', unless(before('如一|不一'))],
   ['里长', unless(after('[任选当位名的]'))],
