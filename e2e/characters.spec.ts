@@ -47,3 +47,10 @@ test('addresses that name nothing get a not-found screen', async ({ page }) => {
     await expect(button(page, 'Go to Home')).toBeVisible();
   }
 });
+
+test('the Characters tab says when its levels are estimated, and only then', async ({ page, request }) => {
+  const { levelsEstimated } = await (await request.get('/content/manifest.json')).json();
+  await seedLearner(page, { at: '/characters' });
+  await button(page, /^HSK 1/).waitFor();
+  await expect(page.getByText('Levels are estimated')).toHaveCount(Number(levelsEstimated));
+});

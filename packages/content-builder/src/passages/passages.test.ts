@@ -84,7 +84,8 @@ test('a grammatical word is explained as a reader meets it', () => {
   expect(meaningOf('在 zai4')).toMatch(/^at; in/);
   expect(meaningOf('把 ba3')).toContain('object');
   expect(meaningOf('比 bi3')).toContain('than');
-  expect(meaningOf('起來 qi3 lai5')).toContain('after a verb');
+  // The HSK lists read it qǐlai. Without them, CC-CEDICT's entry for the complement is taken.
+  expect(meaningOf(pack.manifest.levelsEstimated ? '起來 qi5 lai5' : '起來 qi3 lai5')).toContain('after a verb');
   expect(meaningOf('雖然 sui1 ran2')).toBe('although; even though');
   expect(meaningOf('貓 mao1')).toBe('cat');
 });
