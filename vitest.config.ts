@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{packages/*,apps/api,scripts}/**/*.test.ts'],
+    maxWorkers: '100%',
     // Some tests walk the whole content pack or start PostgreSQL.
     testTimeout: 120_000,
     hookTimeout: 120_000,

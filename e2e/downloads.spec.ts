@@ -28,14 +28,15 @@ const test = base.extend<{ line: Line }>({
   async line({}, run) {
     const app = process.env.E2E_ADDRESS!;
     const manifest: Manifest = await (await fetch(`${app}/content/manifest.json`)).json();
-    const part = { ...manifest.parts.strokes, bundled: false };
+    const part = { ...manifest.parts.strokes, file: 'stand-in.bin', bundled: false };
     const parts = { 'voice-1': manifest.parts.strokes, ...manifest.parts, 'voice-4': part };
     const line: Line = { address: '', bytes: part.bytes, requests: [], next: 'whole', cut: () => undefined };
 
     async function relay(incoming: IncomingMessage, outgoing: ServerResponse) {
       const { url = '', headers } = incoming;
       if (url.endsWith('/manifest.json')) return outgoing.end(JSON.stringify({ ...manifest, parts }));
-      const [reply]: IncomingMessage[] = await once(request(app + url, { headers }).end(), 'response');
+      const source = app + url.replace(part.file, manifest.parts.strokes.file);
+      const [reply]: IncomingMessage[] = await once(request(source, { headers }).end(), 'response');
       outgoing.writeHead(reply.statusCode!, reply.headers);
       if (!url.endsWith(part.file)) return reply.pipe(outgoing);
 

@@ -11,4 +11,4 @@ const forPlatform = (platform) => ({
 });
 
 // The first render of a cold run takes about ten seconds.
-module.exports = { testTimeout: 120_000, projects: ['ios', 'android'].map(forPlatform) };
+module.exports = { testTimeout: 120_000, maxWorkers: '100%', projects: ['ios', 'android'].map(forPlatform) };
