@@ -85,16 +85,17 @@ test('a plan that arrives with an old check is checked at once', async ({ page }
   await expect(planRow(page)).toContainText('active');
 });
 
-test('an app that stays open checks again each day', async ({ page, context }) => {
-  await seedLearner(page, { at: '/settings', records: [subscription()] });
-  await expect(planRow(page)).toContainText('active');
-  await context.setOffline(true);
-  await page.clock.setSystemTime(Date.now() + 1.1 * DAY_MS);
-  await expect(planRow(page)).toContainText('Grace period');
-});
-
 test.describe('offline', () => {
   test.use({ serviceWorkers: 'allow' });
+
+  test('an app that stays open checks again each day', async ({ page }) => {
+    await seedLearner(page, { at: null, records: [subscription()] });
+    await installAndGoOffline(page);
+    await button(page, 'Settings').click();
+    await expect(planRow(page)).toContainText('active');
+    await page.clock.setSystemTime(Date.now() + 1.1 * DAY_MS);
+    await expect(planRow(page)).toContainText('Grace period');
+  });
 
   test('acceptance 12: after 8 days offline the plan shows expired, and saved reviews work', async ({
     page,

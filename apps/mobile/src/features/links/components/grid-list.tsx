@@ -1,7 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { GLYPH_TILE_WIDTH } from '@/components/glyph-tile';
+import { VirtualList } from '@/components/virtual-list';
 import { layout, space } from '@/theme';
 
 interface GridSection<Item> {
@@ -71,7 +72,7 @@ export function GridList<Item>({
     [sections, columns],
   );
   return (
-    <FlatList
+    <VirtualList
       data={rows}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

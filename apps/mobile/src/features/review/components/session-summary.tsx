@@ -3,7 +3,7 @@ import { summarise, type Session } from '@mandarin/study/review';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { FactRow } from '@/components/fact-row';
 import { HanText } from '@/components/han-text';
@@ -12,6 +12,7 @@ import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
+import { VirtualList } from '@/components/virtual-list';
 import { useDayStreak, useProfile, useToday } from '@/features/study/queries';
 import { useContentPack } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
@@ -33,7 +34,7 @@ export function SessionSummary({ session: { queue, answers } }: { session: Sessi
         </SettlingView>
       }
     >
-      <FlatList
+      <VirtualList
         data={answers}
         ListHeaderComponent={<Figures answers={answers} />}
         renderItem={({ item, index }) => <AnswerRow card={queue[index]} answer={item} />}
