@@ -21,13 +21,16 @@ export async function startApp({
   env = {},
 } = {}): Promise<RunningApp> {
   const dataFolder = mkdtempSync(join(tmpdir(), 'mandarin-data-'));
+  // npm's shell passes no signal on, so a server under npm is stopped through its process group.
+  const detached = command[0] === 'npm';
   const server = spawn(command[0], [...command.slice(1), '--port', String(port), '--data', dataFolder], {
     cwd,
+    detached,
     // Tests must never write to a database that the developer's shell happens to name.
     env: { ...process.env, DATABASE_URL: '', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(server, 'exit');
+  const exited = once(server, 'close');
   const address = await new Promise<string>((resolve, reject) => {
     createInterface({ input: server.stdout }).on('line', (line) => {
       const [found] = /http:\/\/\S+/.exec(line) ?? [];
@@ -38,7 +41,8 @@ export async function startApp({
   return {
     address,
     async stop() {
-      server.kill();
+      if (detached && server.pid) process.kill(-server.pid);
+      else server.kill();
       await exited;
       rmSync(dataFolder, { recursive: true, force: true });
     },
