@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import { FlatList, View, type CellRendererProps, type FlatListProps, type LayoutChangeEvent } from 'react-native';
+import { reportScrollPosition } from '@/lib/scroll-position';
 
 /**
  * On the web, everything on a covered screen measures nothing. A list that believed that would lose its rows' heights,
@@ -15,6 +16,6 @@ function Cell<Item>({ onLayout, style, children }: CellRendererProps<Item>) {
 }
 
 /** A long list, which draws only the rows near the view and keeps its place under another screen. */
-export function VirtualList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
-  return <FlatList {...props} CellRendererComponent={Cell} />;
+export function VirtualList<Item>(props: Omit<FlatListProps<Item>, 'onLayout'> & { ref?: Ref<FlatList<Item>> }) {
+  return <FlatList {...props} CellRendererComponent={Cell} onLayout={reportScrollPosition} />;
 }
