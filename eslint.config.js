@@ -35,7 +35,8 @@ export default defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // Working out the components of the whole graph first takes twice as long as following each import.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-default-export': 'error',
     },
   },

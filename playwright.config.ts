@@ -18,7 +18,8 @@ export default defineConfig({
   use: {
     ...PHONE,
     baseURL: process.env.E2E_ADDRESS,
-    launchOptions: launchOptions(),
+    // A test's page is gone before optimised code could pay for its compiling.
+    launchOptions: launchOptions(['--js-flags=--no-maglev --no-turbofan']),
     timezoneId: zoneAtNoon(),
     actionTimeout: 30_000,
     // Precaching the whole pack for every test is slow; the offline tests allow it.

@@ -1,15 +1,25 @@
-import { ensurePhoneAssets } from './tasks/phone-assets';
+import { ensureBrowser } from './tasks/browser';
 import { main } from './tasks/main';
-import { fromRoot, log, runExpo, runTool } from './tasks/shell';
+import { ensurePhoneAssets } from './tasks/phone-assets';
+import { fromRoot, log, runExpoUnattended, runTool } from './tasks/shell';
 import { ensureWebApp } from './tasks/web';
 
-const STAGES: Record<string, () => Promise<unknown>> = {
-  format: () => runTool('prettier/bin/prettier.cjs', ['--check', '--cache', '--log-level=warn', '.']),
-  lint: () => runTool('eslint/bin/eslint.js', ['--max-warnings=0', '.']),
+const QUIET = { quiet: true };
+
+const STAGES = {
+  format: () => runTool('prettier/bin/prettier.cjs', ['--check', '--cache', '--log-level=warn', '.'], QUIET),
+  lint: () => runTool('eslint/bin/eslint.js', ['--max-warnings=0', '.'], QUIET),
   async types() {
     // Generates the types of the routes.
-    await runExpo(['customize', 'tsconfig.json'], { CI: '1' });
-    for (const project of ['.', 'apps/mobile']) await runTool('typescript/bin/tsc', ['-p', project]);
+    await runExpoUnattended(['customize', 'tsconfig.json']);
+    for (const project of ['.', 'apps/mobile']) await runTool('typescript/bin/tsc', ['-p', project], QUIET);
+  },
+  async bundles() {
+    await Promise.all([ensureWebApp(), ensurePhoneAssets()]);
+    const platforms = ['--platform', 'ios', '--platform', 'android'];
+    // React Native ships no Hermes compiler for Linux on Arm.
+    const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+    await runExpoUnattended(['export', ...platforms, ...bytecode, '--output-dir', fromRoot('build/phone')]);
   },
   async unit() {
     await ensurePhoneAssets();
@@ -19,26 +29,32 @@ const STAGES: Record<string, () => Promise<unknown>> = {
     await ensurePhoneAssets();
     await runTool('jest/bin/jest.js', [], { cwd: 'apps/mobile' });
   },
-  async bundles() {
-    await ensurePhoneAssets();
-    const platforms = ['--platform', 'ios', '--platform', 'android'];
-    // React Native ships no Hermes compiler for Linux on Arm.
-    const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-    await runExpo(['export', ...platforms, ...bytecode, '--output-dir', fromRoot('build/phone')], { CI: '1' });
-  },
   async e2e() {
-    await ensureWebApp();
+    await Promise.all([ensureWebApp(), ensureBrowser()]);
     await runTool('@playwright/test/cli.js', ['test']);
   },
 };
 
+type Stage = keyof typeof STAGES;
+
+/** The first lane's tools keep one core busy each and print only faults, so it shares the machine with the second. */
+const LANES: Stage[][] = [
+  ['format', 'lint', 'types', 'bundles'],
+  ['unit', 'native'],
+];
+
 main(async () => {
-  const all = Object.keys(STAGES);
   const asked = process.argv.slice(2);
-  const unknown = asked.find((name) => !all.includes(name));
-  if (unknown) throw new Error(`There is no stage "${unknown}". The stages are: ${all.join(', ')}`);
-  for (const name of asked.length ? asked : all) {
-    log(`\n== ${name}`);
-    await STAGES[name]();
+  const unknown = asked.find((name) => !Object.hasOwn(STAGES, name));
+  if (unknown) throw new Error(`There is no stage "${unknown}". The stages are: ${Object.keys(STAGES).join(', ')}`);
+
+  async function runInTurn(stages: Stage[]): Promise<void> {
+    for (const name of stages.filter((stage) => asked.length === 0 || asked.includes(stage))) {
+      await STAGES[name]();
+      log(`== ${name} passed, ${Math.round(process.uptime())} s in`);
+    }
   }
+  await Promise.all(LANES.map(runInTurn));
+  // Alone, since some of the acceptance checks time the app.
+  await runInTurn(['e2e']);
 });

@@ -11,18 +11,32 @@ export const log = (line: string): void => console.error(line);
 interface ToolOptions {
   cwd?: string;
   env?: NodeJS.ProcessEnv;
+  /** Shows its output only if it fails, so that it can run beside another tool. */
+  quiet?: boolean;
 }
 
 /** Runs the command-line tool whose script is at `script` under node_modules, and throws if it fails. */
-export async function runTool(script: string, args: string[], { cwd = '.', env }: ToolOptions = {}): Promise<void> {
+export async function runTool(script: string, args: string[], options: ToolOptions = {}): Promise<void> {
   const child = spawn(process.execPath, [fromRoot('node_modules', script), ...args], {
-    cwd: fromRoot(cwd),
-    env: { ...process.env, ...env },
-    stdio: 'inherit',
+    cwd: fromRoot(options.cwd ?? '.'),
+    env: { ...process.env, ...options.env },
+    stdio: options.quiet ? ['ignore', 'pipe', 'pipe'] : 'inherit',
   });
-  const [code] = await once(child, 'exit');
-  if (code !== 0) throw new Error(`${script} ${args.join(' ')} failed`);
+  const output: Buffer[] = [];
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk: Buffer) => output.push(chunk));
+  // Another tool's failure ends this process, and must not leave this one running.
+  const stop = () => child.kill();
+  process.once('exit', stop);
+  const [code] = await once(child, 'close');
+  process.off('exit', stop);
+  if (code !== 0) throw new Error(`${Buffer.concat(output).toString()}${script} ${args.join(' ')} failed`);
 }
 
-export const runExpo = (args: string[], env?: NodeJS.ProcessEnv): Promise<void> =>
-  runTool('expo/bin/cli', args, { cwd: 'apps/mobile', env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env } });
+const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/** Runs an Expo command that the user watches and answers. */
+export const runExpo = (args: string[]): Promise<void> =>
+  runTool('expo/bin/cli', args, { cwd: 'apps/mobile', env: EXPO_ENV });
+
+export const runExpoUnattended = (args: string[]): Promise<void> =>
+  runTool('expo/bin/cli', args, { cwd: 'apps/mobile', env: { ...EXPO_ENV, CI: '1' }, quiet: true });

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { CONTENT_FOLDER } from '@mandarin/content-builder/paths';
 import { ensureContent } from './content';
-import { fromRoot, log, runExpo } from './shell';
+import { fromRoot, log, runExpoUnattended } from './shell';
 import { whenStale } from './when-stale';
 
 export const WEB_FOLDER = fromRoot('build/web');
@@ -13,13 +13,15 @@ const WEB_INPUTS = [
   ...['packages/content/src', 'packages/study/src', 'package-lock.json'].map((path) => fromRoot(path)),
 ];
 
+const ensureWebBuild = () =>
+  whenStale({ name: 'web', inputs: WEB_INPUTS, output: WEB_FOLDER }, () => {
+    log('Building the web app');
+    return runExpoUnattended(['export', '--platform', 'web', '--output-dir', WEB_FOLDER]);
+  });
+
 /** Brings the content pack, the web build and its service worker up to date. */
 export async function ensureWebApp(): Promise<void> {
-  await ensureContent();
-  await whenStale({ name: 'web', inputs: WEB_INPUTS, output: WEB_FOLDER }, () => {
-    log('Building the web app');
-    return runExpo(['export', '--platform', 'web', '--output-dir', WEB_FOLDER], { CI: '1' });
-  });
+  await Promise.all([ensureContent(), ensureWebBuild()]);
   const inputs = [WEB_FOLDER, join(CONTENT_FOLDER, 'manifest.json'), fromRoot('scripts/tasks/service-worker.ts')];
   await whenStale({ name: 'service-worker', inputs, output: WORKER_FOLDER }, async () => {
     const { writeServiceWorker } = await import('./service-worker');

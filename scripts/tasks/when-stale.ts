@@ -24,8 +24,7 @@ const snapshot = (paths: string[]) =>
       .join('\n'),
   );
 
-/** Calls `make` unless the inputs and the output are as they were when it last succeeded. */
-export async function whenStale({ name, inputs, output }: Target, make: () => Promise<unknown>): Promise<void> {
+async function refresh({ name, inputs, output }: Target, make: () => Promise<unknown>): Promise<void> {
   const stamp = fromRoot('.cache/stamps', name);
   const before = snapshot(inputs);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === before + snapshot([output])) return;
@@ -33,4 +32,16 @@ export async function whenStale({ name, inputs, output }: Target, make: () => Pr
   await make();
   mkdirSync(fromRoot('.cache/stamps'), { recursive: true });
   writeFileSync(stamp, before + snapshot([output]));
+}
+
+const underWay = new Map<string, Promise<void>>();
+
+/**
+ * Calls `make` unless the inputs and the output are as they were when it last succeeded. Callers that ask meanwhile
+ * wait for the same work.
+ */
+export function whenStale(target: Target, make: () => Promise<unknown>): Promise<void> {
+  const work = underWay.get(target.name) ?? refresh(target, make).finally(() => underWay.delete(target.name));
+  underWay.set(target.name, work);
+  return work;
 }
