@@ -1,17 +1,18 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin bundles the whole library for a name that it has no path for, such as MD3DarkTheme.
+import { configureFonts, DefaultTheme as PaperTheme } from 'react-native-paper';
 import { PALETTES, type Palette } from './palette';
 import { typeface } from './tokens';
 
-export function paperTheme(palette: Palette, reducedMotion: boolean): MD3Theme {
-  const base = palette === PALETTES.dark ? MD3DarkTheme : MD3LightTheme;
+export function paperTheme(palette: Palette, reducedMotion: boolean): typeof PaperTheme {
   const { surface } = palette;
   return {
-    ...base,
+    ...PaperTheme,
+    dark: palette === PALETTES.dark,
     animation: { scale: reducedMotion ? 0 : 1 },
     fonts: configureFonts({ config: { fontFamily: typeface.regular, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...PaperTheme.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
       secondaryContainer: palette.primaryTint,
@@ -21,6 +22,8 @@ export function paperTheme(palette: Palette, reducedMotion: boolean): MD3Theme {
       onSurface: palette.text,
       surfaceVariant: palette.muted,
       onSurfaceVariant: palette.softText,
+      surfaceDisabled: palette.muted,
+      onSurfaceDisabled: palette.softText,
       inverseSurface: palette.text,
       inverseOnSurface: surface,
       inversePrimary: palette.primaryTint,
