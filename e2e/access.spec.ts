@@ -1,6 +1,8 @@
 import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/access';
+import { PHONE } from './support/chromium';
+import { goWithinApp } from './support/controls';
 import { seedLearner } from './support/learner';
 import { SCREENS } from './support/screens';
 import { expect, test } from './support/test';
@@ -27,17 +29,35 @@ const spillingText = (page: Page): Promise<string[]> =>
       .map((text) => text.textContent);
   });
 
-/** As a phone's largest text setting does: type grows, and nothing else. */
-const doubleText = (page: Page): Promise<void> =>
-  page.evaluate(() => {
+/** As a phone's largest text setting does: type grows, and nothing else. Resolves with what undoes it. */
+const doubleText = (page: Page) =>
+  page.evaluateHandle(() => {
     const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] *')].filter(
       (text) => !text.closest('[aria-hidden=true]'),
     );
+    const styles = texts.map(({ style }) => style.cssText);
     const sizes = texts.map(getComputedStyle).map(({ fontSize, lineHeight }) => [fontSize, lineHeight]);
     texts.forEach(({ style }, index) => {
       [style.fontSize, style.lineHeight] = sizes[index].map((size) => `calc(${size} * 2)`);
     });
+    return () => texts.forEach(({ style }, index) => (style.cssText = styles[index]));
   });
+
+async function expectAccessibleAndInShape(page: Page, shows: RegExp): Promise<void> {
+  await page.getByText(shows).filter({ visible: true }).first().waitFor();
+  await expectAccessible(page);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectAccessible(page, ['color-contrast']);
+  await page.emulateMedia({ colorScheme: 'light' });
+  for (const { name, ...size } of LAYOUTS) {
+    await page.setViewportSize(size);
+    await expect.poll(() => spillingText(page), { message: name }).toEqual([]);
+  }
+  await page.setViewportSize(PHONE.viewport);
+  const undo = await doubleText(page);
+  await expect.poll(() => spillingText(page), { message: '200% text' }).toEqual([]);
+  await undo.evaluate((restore) => restore());
+}
 
 test('the tour visits every route', () => {
   const files = readdirSync(new URL('../apps/mobile/app/(app)', import.meta.url), {
@@ -50,20 +70,20 @@ test('the tour visits every route', () => {
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-for (const { route, at, shows } of [{ route: 'onboarding', at: '/', shows: /Welcome/ }, ...SCREENS]) {
-  test(`${route} is accessible in light and dark, and holds its layout`, async ({ page }) => {
-    await (route === 'onboarding' ? page.goto(at) : seedLearner(page, { at }));
-    await page.getByText(shows).first().waitFor();
-    await expectAccessible(page);
-    await page.emulateMedia({ colorScheme: 'dark' });
-    await expectAccessible(page, ['color-contrast']);
-    const usual = page.viewportSize()!;
-    for (const { name, ...size } of LAYOUTS) {
-      await page.setViewportSize(size);
-      await expect.poll(() => spillingText(page), { message: name }).toEqual([]);
-    }
-    await page.setViewportSize(usual);
-    await doubleText(page);
-    await expect.poll(() => spillingText(page), { message: '200% text' }).toEqual([]);
-  });
-}
+test('Onboarding is accessible in light and dark, and holds its layout', async ({ page }) => {
+  await page.goto('/');
+  await expectAccessibleAndInShape(page, /Welcome/);
+});
+
+test('every screen is accessible in light and dark, and holds its layout', async ({ page }) => {
+  test.slow();
+  await seedLearner(page);
+  await page.getByRole('tablist').waitFor();
+  for (const { route, at, shows } of SCREENS) {
+    await test.step(route, async () => {
+      await goWithinApp(page, at);
+      await expectAccessibleAndInShape(page, shows);
+      await goWithinApp(page, '/');
+    });
+  }
+});

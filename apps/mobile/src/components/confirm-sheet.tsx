@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from './app-text';
+import { ErrorText } from './error-text';
 import { RaisedButton } from './raised-button';
 import { Sheet } from './sheet';
 
@@ -20,11 +21,7 @@ export function ConfirmSheet({ title, consequence, confirmLabel, onConfirm, onCl
   return (
     <Sheet title={title} onClose={onClose}>
       <AppText>{consequence}</AppText>
-      {error ? (
-        <AppText variant="small" color="danger" role="alert">
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <ErrorText>{error}</ErrorText> : null}
       <RaisedButton kind="danger" label={confirmLabel} busy={busy} onPress={onConfirm} />
       <RaisedButton kind="plain" label={t('common.cancel')} onPress={onClose} />
     </Sheet>
