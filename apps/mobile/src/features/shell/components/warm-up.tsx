@@ -13,6 +13,8 @@ import { queryClient } from '@/lib/query-client';
 
 /** Leaves a frame or two between steps, for a screen that has just got its data to be drawn. */
 const PAUSE_MS = 30;
+/** A learner who has just typed or tapped is about to do so again. */
+const LULL_MS = 500;
 
 /** Small parts come first, since a step that has begun holds up whatever the learner asks for next. */
 const stepsFor = (pack: ContentPack, tier: Tier, voice: VoiceStyle | undefined) => [
@@ -24,7 +26,7 @@ const stepsFor = (pack: ContentPack, tier: Tier, voice: VoiceStyle | undefined) 
   () => preloadPart(DICTIONARY_PART, () => openDictionary(pack)),
 ];
 
-/** Opens what the main screens need ahead of the first tap, a step at a time and only while no screen waits for data. */
+/** Opens what the main screens need ahead of the first tap, a step at a time and only while the learner is idle. */
 export function WarmUp() {
   const pack = useContentPack();
   const tier = useStartingTier();
@@ -33,13 +35,20 @@ export function WarmUp() {
 
   useEffect(() => {
     const left = [...steps];
+    let askedAt = -Infinity;
+    const stopWatching = queryClient.getQueryCache().subscribe(({ query }) => {
+      // Until the first step, it is the launch that asks.
+      if (left.length < steps.length && query.state.fetchStatus === 'fetching' && query.isActive())
+        askedAt = performance.now();
+    });
     let timer = setTimeout(advance, PAUSE_MS);
     async function advance() {
-      if (queryClient.isFetching() === 0) await left.shift()?.();
+      if (queryClient.isFetching() === 0 && performance.now() - askedAt > LULL_MS) await left.shift()?.();
       if (left.length > 0) timer = setTimeout(advance, PAUSE_MS);
     }
     return () => {
       left.length = 0;
+      stopWatching();
       clearTimeout(timer);
     };
   }, [steps]);
