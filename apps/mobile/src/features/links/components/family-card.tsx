@@ -18,7 +18,9 @@ export function FamilyCard({ family, glyph }: { family: SoundFamily; glyph: stri
   const { head, members, core, script } = family;
   const count = members.length;
   const relatives = core.filter((member) => member.glyph !== glyph);
-  if (!relatives.length) return null;
+  // The rare characters that a glyph gives its sound to are under "Appears in", and need no second card.
+  const headsOnlyRare = head.glyph === glyph && !members.some(({ common }) => common);
+  if (!relatives.length || headsOnlyRare) return null;
   return (
     <RaisedCard
       title={
