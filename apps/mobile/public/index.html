@@ -26,6 +26,13 @@
       #root {
         display: flex;
       }
+      /* The stack takes a covered screen out of the layout. Its lists would then measure nothing, lose their place,
+         and be laid out again on the way back. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -1,8 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { GLYPH_TILE_WIDTH } from '@/components/glyph-tile';
-import { VirtualList } from '@/components/virtual-list';
 import { layout, space } from '@/theme';
 
 interface GridSection<Item> {
@@ -72,7 +71,7 @@ export function GridList<Item>({
     [sections, columns],
   );
   return (
-    <VirtualList
+    <FlatList
       data={rows}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

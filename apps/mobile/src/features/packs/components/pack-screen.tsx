@@ -3,7 +3,7 @@ import { READING_PACK_ID } from '@mandarin/study/records';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { AppText } from '@/components/app-text';
 import { NotFound, QueryView } from '@/components/query-view';
@@ -11,7 +11,6 @@ import { RaisedButton } from '@/components/raised-button';
 import { Screen } from '@/components/screen';
 import { StatePanel } from '@/components/state-panel';
 import { TitleBar } from '@/components/title-bar';
-import { VirtualList } from '@/components/virtual-list';
 import { LockGate } from '@/features/billing/components/lock-gate';
 import { routes } from '@/lib/routes';
 import { space } from '@/theme';
@@ -90,7 +89,7 @@ interface CharactersProps {
 function Characters({ characterIds, onRemove }: CharactersProps) {
   const { t } = useTranslation();
   return (
-    <VirtualList
+    <FlatList
       data={characterIds}
       keyExtractor={(characterId) => characterId}
       initialNumToRender={14}

@@ -2,9 +2,8 @@ import type { PassageSummary } from '@mandarin/content/passages';
 import { lastRatings } from '@mandarin/study/reading';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '@/components/app-text';
-import { VirtualList } from '@/components/virtual-list';
 import { useLocks } from '@/features/billing/use-locks';
 import { useReadingLogs } from '@/features/study/queries';
 import { space } from '@/theme';
@@ -22,7 +21,7 @@ export function PassageList({ passages }: { passages: readonly PassageSummary[] 
   const list = useRef<FlatList<PassageSummary>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [passages]);
   return (
-    <VirtualList
+    <FlatList
       ref={list}
       data={passages}
       initialNumToRender={8}

@@ -3,8 +3,9 @@ import { summarise, type Session } from '@mandarin/study/review';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
+import { Badge } from '@/components/badge';
 import { FactRow } from '@/components/fact-row';
 import { HanText } from '@/components/han-text';
 import { LinkRow } from '@/components/link-row';
@@ -12,13 +13,13 @@ import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { VirtualList } from '@/components/virtual-list';
 import { useDayStreak, useProfile, useToday } from '@/features/study/queries';
 import { useContentPack } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
 import { routes } from '@/lib/routes';
 import { space, textSize, type Accent } from '@/theme';
 import { describeDueTime } from '../describe-time';
+import { GRADE_LOOKS } from '../grades';
 import { flashcardQuery, useDue } from '../queries';
 import { SettlingView } from './settling-view';
 
@@ -34,7 +35,7 @@ export function SessionSummary({ session: { queue, answers } }: { session: Sessi
         </SettlingView>
       }
     >
-      <VirtualList
+      <FlatList
         data={answers}
         ListHeaderComponent={<Figures answers={answers} />}
         renderItem={({ item, index }) => <AnswerRow card={queue[index]} answer={item} />}
@@ -105,8 +106,9 @@ function AnswerRow({ card, answer: { grade, stageBefore, stageAfter } }: { card:
   return (
     <LinkRow
       leading={<HanText size={textSize.display}>{glyph}</HanText>}
-      title={t(stageBefore === 0 ? 'review.summary.fromNew' : 'review.summary.fromStage', { stageBefore, stageAfter })}
-      detail={[t(`review.grade.${grade}`), data?.readings.at(0)?.meaning].filter(Boolean).join(' · ')}
+      title={data?.readings.at(0)?.meaning ?? ''}
+      detail={t(stageBefore === 0 ? 'review.summary.fromNew' : 'review.summary.fromStage', { stageBefore, stageAfter })}
+      trailing={<Badge accent={GRADE_LOOKS[grade].accent} label={t(`review.grade.${grade}`)} />}
       onPress={() => router.push(routes.character(glyph))}
     />
   );

@@ -2,11 +2,10 @@ import type { Entry } from '@mandarin/content/dictionary';
 import type { GroupKind, Highlight, ResultGroup, SearchResults } from '@mandarin/content/search';
 import { memo, startTransition, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, useWindowDimensions, View, type FlatList } from 'react-native';
+import { FlatList, Platform, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
-import { VirtualList } from '@/components/virtual-list';
 import { corner, layout, raisedSurface, space, themedStyles } from '@/theme';
 import { EntryRow } from './entry-row';
 
@@ -104,7 +103,7 @@ export const ResultList = memo(function ResultList({ results, onMore, onOpen }: 
   }
 
   return (
-    <VirtualList
+    <FlatList
       ref={list}
       testID="search-results"
       data={isWhole ? lines : lines.slice(0, screenful)}
