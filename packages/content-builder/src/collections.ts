@@ -27,6 +27,8 @@ export function maxBy<Item>(items: Iterable<Item>, scoreOf: (item: Item) => numb
 
 export const sum = (values: readonly number[]): number => values.reduce((total, value) => total + value, 0);
 
+export const clamped = (value: number, least: number, most: number): number => Math.max(least, Math.min(most, value));
+
 export function addTo<Key>(totals: Map<Key, number>, key: Key, amount = 1): void {
   totals.set(key, (totals.get(key) ?? 0) + amount);
 }

@@ -59,16 +59,16 @@ interface Errors {
 
 /** Moves, stretches, shears and turns some strokes together, about their centre. */
 function misplaced(lines: Drawing, { shift, stretch, shear, turn }: Errors, { chance, untidiness }: Writer): Drawing {
-  const error = (deviation: number) => chance.error(deviation * untidiness);
   const { left, top, width, height } = boxAround(lines);
-  const [centreX, centreY] = [left + width / 2, top + height / 2];
-  const [toX, toY, angle] = [centreX + error(shift), centreY + error(shift), error(turn)];
-  const [xx, xy, yx, yy] = [
-    Math.exp(error(stretch)),
-    error(shear) - angle,
-    error(shear) + angle,
-    Math.exp(error(stretch)),
-  ];
+  const centreX = left + width / 2;
+  const centreY = top + height / 2;
+  const toX = centreX + chance.error(shift * untidiness);
+  const toY = centreY + chance.error(shift * untidiness);
+  const angle = chance.error(turn * untidiness);
+  const xx = Math.exp(chance.error(stretch * untidiness));
+  const xy = chance.error(shear * untidiness) - angle;
+  const yx = chance.error(shear * untidiness) + angle;
+  const yy = Math.exp(chance.error(stretch * untidiness));
   return lines.map((line) =>
     line.map((point): Point => {
       const x = point[0] - centreX;
@@ -85,7 +85,10 @@ function withStrokeErrors(line: Line, writer: Writer): Line {
   // Even a neat writer has learnt a stroke or two differently.
   const hand = chance.happens(0.08) ? { chance, untidiness: untidiness + 2 } : writer;
   const tremor = 8 * untidiness;
-  return misplaced([line], errors, hand)[0].map(([x, y]) => [x + chance.error(tremor), y + chance.error(tremor)]);
+  return misplaced([line], errors, hand)[0].map((point) => [
+    point[0] + chance.error(tremor),
+    point[1] + chance.error(tremor),
+  ]);
 }
 
 function overlapAt(lines: Drawing, cut: number): number {
@@ -106,14 +109,16 @@ function withPartErrors(lines: Drawing, writer: Writer, depth: number): Drawing 
   );
 }
 
+/** A gentle swell across the square, as how far it moves each point. */
+function wave({ chance, untidiness }: Writer): (point: Point) => number {
+  const [size, phase] = [chance.error(40 * untidiness), chance.between(0, 2 * Math.PI)];
+  const [alongX, alongY] = [chance.error(4 / GLYPH_SIDE), chance.error(4 / GLYPH_SIDE)];
+  return (point) => size * Math.sin(phase + alongX * point[0] + alongY * point[1]);
+}
+
 /** Crowds one region and widens another. */
-function warped(lines: Drawing, { chance, untidiness }: Writer): Drawing {
-  const wave = () => {
-    const [size, phase] = [chance.error(40 * untidiness), chance.between(0, 2 * Math.PI)];
-    const [alongX, alongY] = [chance.error(4 / GLYPH_SIDE), chance.error(4 / GLYPH_SIDE)];
-    return (point: Point) => size * Math.sin(phase + alongX * point[0] + alongY * point[1]);
-  };
-  const [x1, x2, y1, y2] = [wave(), wave(), wave(), wave()];
+function warped(lines: Drawing, writer: Writer): Drawing {
+  const [x1, x2, y1, y2] = [wave(writer), wave(writer), wave(writer), wave(writer)];
   return lines.map((line) => line.map((point) => [point[0] + x1(point) + x2(point), point[1] + y1(point) + y2(point)]));
 }
 

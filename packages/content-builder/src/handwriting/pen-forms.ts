@@ -1,5 +1,6 @@
 import { simplified, type Drawing, type Line } from '@mandarin/content/handwriting';
 import { distanceBetween, lengthOfLine, type GlyphStrokes, type Point } from '@mandarin/content/strokes';
+import { unboxed } from '../strokes/unboxed';
 
 /** A glyph as a pen would write it. */
 export interface PenForm {
@@ -39,7 +40,7 @@ function withoutLanding(median: Line): Line {
 }
 
 const penLine = (median: Line): Line =>
-  simplified(withoutLanding(median), BRUSH_WOBBLE).map(([x, y]) => [x, y + EXCESS_RISE * x]);
+  simplified(withoutLanding(unboxed(median)), BRUSH_WOBBLE).map(([x, y]) => [x, y + EXCESS_RISE * x]);
 
 /** A stand-in has another glyph's strokes, so it can't be recognised and is left out. */
 export const penForms = (drawings: Iterable<GlyphStrokes>): PenForm[] =>

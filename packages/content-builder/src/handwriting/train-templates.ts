@@ -3,19 +3,23 @@ import {
   describeDrawing,
   project,
   STEPS_PER_UNIT,
-  VIEWS,
   type Templates,
   type View,
 } from '@mandarin/content/handwriting';
+import { clamped } from '../collections';
 import { seededChance } from './chance';
-import { discriminant, meanOf, minus } from './discriminant';
+import { discriminant } from './discriminant';
 import { imitator, typicalHand } from './distort';
 import type { PenForm } from './pen-forms';
+import { regression } from './regression';
 import { withSlips, type SlipRates } from './slips';
+import { deviationOf, meanOf } from './statistics';
 
-const SAMPLES_PER_GLYPH = 16;
-/** The spread of distortions is pooled over all glyphs, so a few samples of each are plenty. */
-const DEVIATIONS_PER_GLYPH = 3;
+const SAMPLES_PER_GLYPH = 4;
+/** Samples pull their own mean towards themselves, so they stray from it less than from the true one. */
+const UNBIASED = Math.sqrt(SAMPLES_PER_GLYPH / (SAMPLES_PER_GLYPH - 1));
+/** How far a glyph's place moves from the mean of its samples to what its neat form predicts. */
+const TRUST_IN_PREDICTION = 0.85;
 /** Slips that the projections learn to overlook. Worse ones are left to the pairing of strokes. */
 const SMALL_SLIPS: SlipRates = {
   missing: 0.2,
@@ -26,32 +30,48 @@ const SMALL_SLIPS: SlipRates = {
   cursive: 0.05,
 };
 
-export const toBytes = (values: readonly number[]): Int8Array =>
-  Int8Array.from(values, (value) => Math.max(-127, Math.min(127, Math.round(value))));
+export const toBytes = (values: ArrayLike<number>): Int8Array =>
+  Int8Array.from(values, (value) => clamped(Math.round(value), -127, 127));
 
-function trainViews(forms: readonly PenForm[]): Templates['views'] {
+type Features = Record<View, Float32Array>;
+
+/**
+ * A few samples give a noisy mean. But how a mean follows from a glyph's neat form can be learnt from all glyphs at
+ * once, and with that four samples do the work of sixteen.
+ */
+function trainView(view: View, samples: readonly Features[][], neat: readonly Features[]): Templates['views'][View] {
+  const means = samples.map((own) => meanOf(own.map((sample) => sample[view])));
+  // The last deviation follows from the others.
+  const deviations = samples.flatMap((own, row) =>
+    own.slice(1).map((sample) => deviationOf(sample[view], means[row], UNBIASED)),
+  );
+  const projection = discriminant(means, deviations);
+  const sampled = means.map((mean) => project(projection, mean));
+  const prediction = regression(
+    neat.map((features) => features[view]),
+    sampled,
+  );
+  const coordinates = new Int8Array(samples.length * AXES);
+  sampled.forEach((place, row) => {
+    const predicted = project(prediction, neat[row][view]);
+    coordinates.set(
+      toBytes(place.map((value, axis) => value + TRUST_IN_PREDICTION * (predicted[axis] - value))),
+      row * AXES,
+    );
+  });
+  return { projection, places: { coordinates, axes: AXES } };
+}
+
+function trainViews(forms: readonly PenForm[], neat: readonly Features[]): Templates['views'] {
   const chance = seededChance(1);
-  const means: Record<View, Float32Array[]> = { ink: [], path: [] };
-  const deviations: Record<View, Float32Array[]> = { ink: [], path: [] };
-  for (const { lines } of forms) {
+  const samples = forms.map(({ lines }) => {
     const write = imitator(lines, chance);
-    const samples = Array.from(
+    return Array.from(
       { length: SAMPLES_PER_GLYPH },
       () => describeDrawing(withSlips(write(chance.between(0.6, 2)), SMALL_SLIPS, chance)).features,
     );
-    for (const view of VIEWS) {
-      const vectors = samples.map((sample) => sample[view]);
-      const mean = meanOf(vectors);
-      means[view].push(mean);
-      deviations[view].push(...vectors.slice(0, DEVIATIONS_PER_GLYPH).map((vector) => minus(vector, mean)));
-    }
-  }
-  const trained = (view: View) => {
-    const projection = discriminant(means[view], deviations[view]);
-    const coordinates = toBytes(means[view].flatMap((mean) => [...project(projection, mean)]));
-    return { projection, places: { coordinates, axes: AXES } };
-  };
-  return { ink: trained('ink'), path: trained('path') };
+  });
+  return { ink: trainView('ink', samples, neat), path: trainView('path', samples, neat) };
 }
 
 export function trainTemplates(forms: readonly PenForm[]): Templates {
@@ -65,6 +85,9 @@ export function trainTemplates(forms: readonly PenForm[]): Templates {
       neat.flatMap(({ strokes }) => strokes.flatMap(({ points }) => points)).map((value) => value * STEPS_PER_UNIT),
     ),
     aspects: toBytes(neat.map(({ aspect }) => aspect * STEPS_PER_UNIT)),
-    views: trainViews(forms),
+    views: trainViews(
+      forms,
+      neat.map(({ features }) => features),
+    ),
   };
 }

@@ -5,7 +5,6 @@ import {
   glanceEvidence,
   sketchOf,
   suspectsFor,
-  type Evidence,
   type Sketch,
   type Suspect,
   type Templates,
@@ -17,8 +16,8 @@ import { fitWeights, type Contest } from './fit-weights';
 import type { PenForm } from './pen-forms';
 import { withSlips, type SlipRates } from './slips';
 
-const GLANCE_TRIALS = 1500;
-const CLOSE_TRIALS = 4500;
+const GLANCE_TRIALS = 1000;
+const CLOSE_TRIALS = 3000;
 /** How often someone who doesn't know a character makes each slip. */
 const LEARNER_SLIPS: SlipRates = {
   missing: 0.06,
@@ -38,10 +37,11 @@ interface Trial {
   suspects: Suspect[];
 }
 
-function contestOf({ row, sketch, suspects }: Trial, gather: typeof closeEvidence | typeof glanceEvidence): Contest[] {
+function contestOf({ row, sketch, suspects }: Trial, gather: typeof closeEvidence): Contest[] {
   const truth = suspects.findIndex((suspect) => suspect.row === row);
-  const against = ({ strokes, likeness }: Suspect): Evidence => gather(sketch.strokes, strokes, likeness);
-  return truth < 0 ? [] : [{ truth, evidence: suspects.map((suspect) => Object.values(against(suspect))) }];
+  return truth < 0
+    ? []
+    : [{ truth, evidence: suspects.map(({ strokes, likeness }) => gather(sketch.strokes, strokes, likeness)) }];
 }
 
 /** Learns how much each piece of evidence counts, from imitated drawings of glyphs that are all equally likely. */

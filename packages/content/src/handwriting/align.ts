@@ -31,16 +31,24 @@ interface Alignment {
   splits: number;
 }
 
+interface Fitted {
+  shape: StrokeShape;
+  cost: number;
+}
+
+const fitted = (shape: StrokeShape, order: number, others: readonly StrokeShape[]): Fitted => ({
+  shape,
+  cost: capped(leastCost(shape, order, others), PAIR_CEILING),
+});
+
+const withNext = (singles: readonly Fitted[], index: number, others: readonly StrokeShape[]): Fitted =>
+  fitted(joined(singles[index].shape, singles[index + 1].shape), index, others);
+
 /** Joins successive strokes of the side that has more, for as long as that fits the other side better. */
 function joinedToFit(strokes: readonly StrokeShape[], others: readonly StrokeShape[]): readonly StrokeShape[] {
   if (strokes.length <= others.length) return strokes;
-  const fitted = (shape: StrokeShape, order: number) => ({
-    shape,
-    cost: capped(leastCost(shape, order, others), PAIR_CEILING),
-  });
-  const singles = strokes.map(fitted);
-  const withNext = (index: number) => fitted(joined(singles[index].shape, singles[index + 1].shape), index);
-  const doubles = singles.slice(1).map((_, index) => withNext(index));
+  const singles = strokes.map((shape, order) => fitted(shape, order, others));
+  const doubles = singles.slice(1).map((_, index) => withNext(singles, index, others));
 
   while (singles.length > others.length) {
     const gains = doubles.map(({ cost }, index) => singles[index].cost + singles[index + 1].cost - 2 * cost);
@@ -48,8 +56,8 @@ function joinedToFit(strokes: readonly StrokeShape[], others: readonly StrokeSha
     if (gains[best] < -JOIN_ALLOWANCE) break;
     singles.splice(best, 2, doubles[best]);
     doubles.splice(best, 1);
-    if (best > 0) doubles[best - 1] = withNext(best - 1);
-    if (best < doubles.length) doubles[best] = withNext(best);
+    if (best > 0) doubles[best - 1] = withNext(singles, best - 1, others);
+    if (best < doubles.length) doubles[best] = withNext(singles, best, others);
   }
   return singles.map(({ shape }) => shape);
 }
@@ -80,6 +88,53 @@ function driftsOf(drawn: readonly StrokeShape[], model: readonly StrokeShape[], 
   });
 }
 
+// These tables have a row for each drawn stroke and a column for each of the model's. Loops fill them, since a
+// callback for each cell would box its number.
+type Table = number[][];
+
+function formTable(drawn: readonly StrokeShape[], model: readonly StrokeShape[]): Table {
+  const table: Table = [];
+  for (let row = 0; row < drawn.length; row++) {
+    const costs: number[] = [];
+    for (let column = 0; column < model.length; column++) costs.push(formCost(drawn[row], model[column]));
+    table.push(costs);
+  }
+  return table;
+}
+
+function likeliestPartners(drawn: readonly StrokeShape[], model: readonly StrokeShape[], forms: Table): number[] {
+  return drawn.map(({ x, y }, row) => {
+    let likeliest = 0;
+    let least = Infinity;
+    for (let column = 0; column < model.length; column++) {
+      const cost = forms[row][column] + placeCost(x - model[column].x, y - model[column].y);
+      if (cost >= least) continue;
+      least = cost;
+      likeliest = column;
+    }
+    return likeliest;
+  });
+}
+
+function costTable(
+  drawn: readonly StrokeShape[],
+  model: readonly StrokeShape[],
+  forms: Table,
+  drifts: readonly Drift[],
+): Table {
+  const table: Table = [];
+  for (let row = 0; row < drawn.length; row++) {
+    const { x, y } = drawn[row];
+    const costs = forms[row].slice();
+    for (let column = 0; column < model.length; column++) {
+      const place = placeCost(x - model[column].x - drifts[column].x, y - model[column].y - drifts[column].y);
+      costs[column] = capped(costs[column] + place, PAIR_CEILING);
+    }
+    table.push(costs);
+  }
+  return table;
+}
+
 /**
  * Pairs the strokes of a drawing with those of a glyph, whatever their order and direction. Writers misplace whole
  * parts more than single strokes, so each stroke's likeliest partner first shows how its region has drifted.
@@ -87,20 +142,9 @@ function driftsOf(drawn: readonly StrokeShape[], model: readonly StrokeShape[], 
 export function align(drawing: readonly StrokeShape[], glyph: readonly StrokeShape[]): Alignment {
   const drawn = joinedToFit(drawing, glyph);
   const model = joinedToFit(glyph, drawing);
-  const forms = drawn.map((a) => model.map((b) => formCost(a, b)));
-  const likeliest = drawn.map((a, row) => {
-    const costs = model.map((b, column) => forms[row][column] + placeCost(a.x - b.x, a.y - b.y));
-    return costs.indexOf(Math.min(...costs));
-  });
-  const drifts = driftsOf(drawn, model, likeliest);
-  const pairing = cheapestPairing(
-    drawn.map((a, row) =>
-      model.map((b, column) => {
-        const place = placeCost(a.x - b.x - drifts[column].x, a.y - b.y - drifts[column].y);
-        return capped(forms[row][column] + place, PAIR_CEILING);
-      }),
-    ),
-  );
+  const forms = formTable(drawn, model);
+  const drifts = driftsOf(drawn, model, likeliestPartners(drawn, model, forms));
+  const pairing = cheapestPairing(costTable(drawn, model, forms, drifts));
 
   const pairs: Pair[] = [];
   pairing.forEach((order, index) => {

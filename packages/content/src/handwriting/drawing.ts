@@ -63,6 +63,8 @@ export function tidied(drawing: Drawing): Drawing {
     .filter((line) => line.length > 0);
   const { left, top, width, height } = boxAround(lines);
   const side = Math.max(width, height) || 1;
-  const inSquare = (point: Point): Point => [(point[0] - left) / side, (point[1] - top) / side];
-  return lines.map((line) => thinned(simplified(line.map(inSquare), WOBBLE), MAX_CORNERS));
+  return lines.map((line) => {
+    const inSquare = line.map((point): Point => [(point[0] - left) / side, (point[1] - top) / side]);
+    return thinned(simplified(inSquare, WOBBLE), MAX_CORNERS);
+  });
 }

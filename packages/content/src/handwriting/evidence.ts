@@ -1,4 +1,4 @@
-// What speaks against a glyph is gathered as named amounts. The builder learns a weight for each, such that their
+// What speaks against a glyph is gathered as a list of amounts. The builder learns a weight for each, such that their
 // weighted sum is the glyph's negative log likelihood.
 import { align, type Pair } from './align';
 import { contactEvidence } from './contacts';
@@ -15,29 +15,42 @@ export interface Likeness {
   aspectError: number;
 }
 
-/** One view is enough to go by when the writer's order, or their joining up, has spoilt the other. */
-const viewEvidence = ({ inkDistance, pathDistance }: Likeness) => ({
-  ink: Math.log(inkDistance),
-  path: Math.log(pathDistance),
-  nearerView: Math.log(Math.min(inkDistance, pathDistance)),
-});
+/** A list of numbers, which engines hold unboxed: as an object with a key for each, it took a fifth of a match. */
+export type Evidence = readonly number[];
 
 const sizeOf = (strokes: readonly StrokeShape[]) => strokes.reduce((sum, { size }) => sum + size, 0);
 
-const costOfNearest = (strokes: readonly StrokeShape[], others: readonly StrokeShape[]) =>
-  strokes.reduce((sum, stroke, order) => sum + capped(leastCost(stroke, order, others), STROKE_CEILING), 0);
+function costOfNearest(strokes: readonly StrokeShape[], others: readonly StrokeShape[]): number {
+  let cost = 0;
+  for (let order = 0; order < strokes.length; order++) {
+    cost += capped(leastCost(strokes[order], order, others), STROKE_CEILING);
+  }
+  return cost;
+}
 
 /** A quick look, in which each stroke takes its nearest on the other side without a contest. */
-export function glanceEvidence(drawing: readonly StrokeShape[], glyph: readonly StrokeShape[], likeness: Likeness) {
-  const surplus = drawing.length - glyph.length;
-  return {
-    ...viewEvidence(likeness),
-    drawnCost: costOfNearest(drawing, glyph),
-    modelCost: costOfNearest(glyph, drawing),
-    tooMany: Math.max(0, surplus),
-    tooFew: Math.max(0, -surplus),
-    miscounted: surplus === 0 ? 0 : 1,
-  };
+export function glanceEvidence(
+  drawing: readonly StrokeShape[],
+  glyph: readonly StrokeShape[],
+  likeness: Likeness,
+): Evidence {
+  const ink = Math.log(likeness.inkDistance);
+  const path = Math.log(likeness.pathDistance);
+  // One view is enough to go by when the writer's order, or their joining up, has spoilt the other.
+  const nearerView = Math.min(ink, path);
+  const tooMany = Math.max(0, drawing.length - glyph.length);
+  const tooFew = Math.max(0, glyph.length - drawing.length);
+  const miscounted = drawing.length === glyph.length ? 0 : 1;
+  return [
+    ink,
+    path,
+    nearerView,
+    costOfNearest(drawing, glyph),
+    costOfNearest(glyph, drawing),
+    tooMany,
+    tooFew,
+    miscounted,
+  ];
 }
 
 /** Breaks in the standard order count for less and less: a writer either knows the order or doesn't. */
@@ -48,44 +61,53 @@ function disorderOf(pairs: readonly Pair[]): number {
 }
 
 /**
- * A close look at paired strokes. Errors count on a logarithmic scale, so a neat drawing is held to fine differences
- * (未 and 末), and in an untidy one they hardly matter.
+ * Errors count on a logarithmic scale, so a neat drawing is held to fine differences (未 and 末), and in an untidy one
+ * they hardly matter. A product stands for a sum of logarithms, which saves taking one for each stroke.
  */
-export function closeEvidence(drawing: readonly StrokeShape[], glyph: readonly StrokeShape[], likeness: Likeness) {
-  const { pairs, extra, missing, joins, splits } = align(drawing, glyph);
+function strokeEvidence(pairs: readonly Pair[]): Evidence {
   const errors: FormErrors = { angle: 0, size: 0, bend: 0, reversal: 0 };
-  const sums = { place: 0, localPlace: 0, angle: 0, size: 0, bend: 0, reversal: 0, stroke: 0 };
-  for (const { drawn, model, driftX, driftY } of pairs) {
+  let place = 1;
+  let localPlace = 1;
+  let angle = 1;
+  let size = 1;
+  let bend = 1;
+  let reversal = 1;
+  let whole = 1;
+  for (let index = 0; index < pairs.length; index++) {
+    const { drawn, model, driftX, driftY } = pairs[index];
     const form = formCost(drawn, model, errors);
-    const localPlace = placeCost(drawn.x - model.x - driftX, drawn.y - model.y - driftY);
-    sums.place += Math.log(1 + placeCost(drawn.x - model.x, drawn.y - model.y) / NOISE);
-    sums.localPlace += Math.log(1 + localPlace / NOISE);
-    sums.angle += Math.log(1 + errors.angle / NOISE);
-    sums.size += Math.log(1 + errors.size / NOISE);
-    sums.bend += Math.log(1 + errors.bend / NOISE);
-    sums.reversal += errors.reversal;
-    sums.stroke += Math.log(1 + (form + localPlace) / STROKE_CEILING);
+    const afterDrift = placeCost(drawn.x - model.x - driftX, drawn.y - model.y - driftY);
+    place *= 1 + placeCost(drawn.x - model.x, drawn.y - model.y) / NOISE;
+    localPlace *= 1 + afterDrift / NOISE;
+    angle *= 1 + errors.angle / NOISE;
+    size *= 1 + errors.size / NOISE;
+    bend *= 1 + errors.bend / NOISE;
+    reversal += errors.reversal;
+    whole *= 1 + (form + afterDrift) / STROKE_CEILING;
   }
-  return {
-    ...sums,
-    reversal: Math.log(1 + sums.reversal),
-    ...viewEvidence(likeness),
-    aspect: likeness.aspectError * likeness.aspectError,
-    ...contactEvidence(pairs),
-    disorder: disorderOf(pairs),
-    joins,
-    splits,
-    extra: extra.length,
-    extraSize: sizeOf(extra),
-    missing: missing.length,
-    missingSize: sizeOf(missing),
-    miscounted: drawing.length === glyph.length ? 0 : 1,
-  };
+  return [place, localPlace, angle, size, bend, reversal, whole].map(Math.log);
 }
 
-export type Evidence = Readonly<Record<string, number>>;
+/** A close look at paired strokes. */
+export function closeEvidence(
+  drawing: readonly StrokeShape[],
+  glyph: readonly StrokeShape[],
+  likeness: Likeness,
+): Evidence {
+  const { pairs, extra, missing, joins, splits } = align(drawing, glyph);
+  const { contacts, contactCost } = contactEvidence(pairs);
+  const ink = Math.log(likeness.inkDistance);
+  const path = Math.log(likeness.pathDistance);
+  const aspect = likeness.aspectError * likeness.aspectError;
+  const miscounted = drawing.length === glyph.length ? 0 : 1;
+  return strokeEvidence(pairs).concat(
+    [ink, path, Math.min(ink, path), aspect, contacts, contactCost, disorderOf(pairs)],
+    [joins, splits, extra.length, sizeOf(extra), missing.length, sizeOf(missing), miscounted],
+  );
+}
 
-/** `weights` follows the order of the evidence's keys. */
-export function weighed(evidence: Evidence, weights: Float32Array): number {
-  return Object.values(evidence).reduce((cost, amount, index) => cost + amount * weights[index], 0);
+export function weighed(evidence: Evidence, weights: ArrayLike<number>): number {
+  let cost = 0;
+  for (let index = 0; index < evidence.length; index++) cost += evidence[index] * weights[index];
+  return cost;
 }

@@ -1,6 +1,6 @@
 export { simplified, type Drawing, type Line } from './drawing';
-export { closeEvidence, glanceEvidence, type Evidence } from './evidence';
-export { describeDrawing, VIEWS, type View } from './features/describe';
+export { closeEvidence, glanceEvidence, weighed, type Evidence } from './evidence';
+export { describeDrawing, type View } from './features/describe';
 export { BEGINNING_AXES, STEPS_PER_UNIT } from './model';
 export type { Templates, Usage, Weights } from './model';
 export { packModel, unpackModel } from './model-file';

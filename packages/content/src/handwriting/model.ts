@@ -43,12 +43,15 @@ export interface HandwritingModel {
   usage: Usage;
 }
 
+/** Copying this is much cheaper than growing a list. */
+const BLANK_STROKE = Array.from({ length: 2 * POINTS_PER_STROKE }, () => NaN);
+
 export function strokeShapesOf({ strokeCounts, firstStrokes, points }: Templates, row: number): StrokeShape[] {
   const shapes: StrokeShape[] = [];
   let at = firstStrokes[row] * 2 * POINTS_PER_STROKE;
   for (let left = strokeCounts[row]; left > 0; left--) {
-    const stroke: number[] = [];
-    for (const end = at + 2 * POINTS_PER_STROKE; at < end; at++) stroke.push(points[at] / STEPS_PER_UNIT);
+    const stroke = BLANK_STROKE.slice();
+    for (let index = 0; index < stroke.length; index++) stroke[index] = points[at++] / STEPS_PER_UNIT;
     shapes.push(shapeOf(stroke));
   }
   return shapes;

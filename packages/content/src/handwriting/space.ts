@@ -11,11 +11,24 @@ export const STEPS_PER_DEVIATION = 8;
 const SQUARED_STEPS = STEPS_PER_DEVIATION * STEPS_PER_DEVIATION;
 
 export function project({ weights, origin }: Projection, features: Float32Array): Float32Array {
-  const place = origin.map((value) => -value);
-  for (let feature = 0; feature < features.length; feature++) {
-    const amount = features[feature];
-    if (amount === 0) continue;
-    for (let axis = 0, at = feature * AXES; axis < AXES; axis++, at++) place[axis] += amount * weights[at];
+  const place = new Float32Array(AXES);
+  // Four axes at a time, so that their sums stay in registers.
+  for (let axis = 0; axis < AXES; axis += 4) {
+    let a = 0;
+    let b = 0;
+    let c = 0;
+    let d = 0;
+    for (let feature = 0, at = axis, count = features.length; feature < count; feature++, at += AXES) {
+      const amount = features[feature];
+      a += amount * weights[at];
+      b += amount * weights[at + 1];
+      c += amount * weights[at + 2];
+      d += amount * weights[at + 3];
+    }
+    place[axis] = a - origin[axis];
+    place[axis + 1] = b - origin[axis + 1];
+    place[axis + 2] = c - origin[axis + 2];
+    place[axis + 3] = d - origin[axis + 3];
   }
   return place;
 }
@@ -40,26 +53,28 @@ export function distanceTo(place: Float32Array, places: Places, row: number, fro
   return sum / SQUARED_STEPS;
 }
 
+/** Lets `index` sink from a place in a heap until no child costs more. */
+function sink(heap: number[], costs: readonly number[], index: number, from: number): void {
+  const cost = costs[index];
+  const size = heap.length;
+  let at = from;
+  for (let child = 2 * at + 1; child < size; child = 2 * at + 1) {
+    if (child + 1 < size && costs[heap[child + 1]] > costs[heap[child]]) child++;
+    if (costs[heap[child]] <= cost) break;
+    heap[at] = heap[child];
+    at = child;
+  }
+  heap[at] = index;
+}
+
 /** The indexes of the `count` lowest costs, in no order. A heap with the worst on top skips most of them at a glance. */
 export function lowest(costs: readonly number[], count: number): number[] {
-  const total = costs.length;
-  const heap = Array.from({ length: Math.min(count, total) }, (_, index) => index);
-  const size = heap.length;
-  const sink = (index: number, from: number) => {
-    const cost = costs[index];
-    let at = from;
-    for (let child = 2 * at + 1; child < size; child = 2 * at + 1) {
-      if (child + 1 < size && costs[heap[child + 1]] > costs[heap[child]]) child++;
-      if (costs[heap[child]] <= cost) break;
-      heap[at] = heap[child];
-      at = child;
-    }
-    heap[at] = index;
-    return costs[heap[0]];
-  };
-  let worst = costs[0];
-  for (let at = (size >> 1) - 1; at >= 0; at--) worst = sink(heap[at], at);
-  for (let index = size; index < total; index++) if (costs[index] < worst) worst = sink(index, 0);
+  const heap: number[] = [];
+  while (heap.length < count && heap.length < costs.length) heap.push(heap.length);
+  for (let at = (heap.length >> 1) - 1; at >= 0; at--) sink(heap, costs, heap[at], at);
+  for (let index = heap.length; index < costs.length; index++) {
+    if (costs[index] < costs[heap[0]]) sink(heap, costs, index, 0);
+  }
   return heap;
 }
 
@@ -71,12 +86,26 @@ const RARITY_COST = 3;
 /** The first round sets its bar by one row in this many, which is much quicker than ranking them all. */
 const SAMPLE_STEP = 16;
 
+/** Some rows, and what each costs on the axes that have been looked at. */
+interface Field {
+  rows: number[];
+  costs: number[];
+}
+
 /** The rows that cost no more than `bar` on the first 8 axes. It visits every row, so it is written out for Hermes. */
-function rowsWithin(bar: number, place: Float32Array, { coordinates, axes }: Places, rarities: Float32Array): number[] {
-  const [p0, p1, p2, p3, p4, p5, p6, p7] = place.subarray(0, 8);
+function rowsWithin(bar: number, place: Float32Array, { coordinates, axes }: Places, rarities: Float32Array): Field {
+  const p0 = place[0];
+  const p1 = place[1];
+  const p2 = place[2];
+  const p3 = place[3];
+  const p4 = place[4];
+  const p5 = place[5];
+  const p6 = place[6];
+  const p7 = place[7];
   const allowance = bar * SQUARED_STEPS;
   const rarityCost = RARITY_COST * SQUARED_STEPS;
   const rows: number[] = [];
+  const costs: number[] = [];
   for (let row = 0, at = 0, total = rarities.length; row < total; row++, at += axes) {
     let a = p0 - coordinates[at];
     let b = p1 - coordinates[at + 1];
@@ -90,25 +119,32 @@ function rowsWithin(bar: number, place: Float32Array, { coordinates, axes }: Pla
     if ((left -= a * a + b * b) < 0) continue;
     a = p6 - coordinates[at + 6];
     b = p7 - coordinates[at + 7];
-    if (left >= a * a + b * b) rows.push(row);
+    if ((left -= a * a + b * b) < 0) continue;
+    rows.push(row);
+    costs.push(bar - left / SQUARED_STEPS);
   }
-  return rows;
+  return { rows, costs };
+}
+
+/** The cost on the first `axes` axes that about `keep` rows stay within. */
+function barFor({ axes, keep }: Rounds[0], place: Float32Array, places: Places, rarities: Float32Array): number {
+  const sample: number[] = [];
+  for (let row = 0; row < rarities.length; row += SAMPLE_STEP) {
+    sample.push(RARITY_COST * rarities[row] + distanceTo(place, places, row, 0, axes));
+  }
+  return Math.max(...lowest(sample, Math.ceil(keep / SAMPLE_STEP)).map((index) => sample[index]));
 }
 
 /** The rows nearest to a place, with a head start for the common ones. */
 export function nearestRows(place: Float32Array, places: Places, rarities: Float32Array, rounds: Rounds): number[] {
-  const costOn = (axes: number, row: number) => RARITY_COST * rarities[row] + distanceTo(place, places, row, 0, axes);
-  const [first, ...later] = rounds;
-  const sample: number[] = [];
-  for (let row = 0; row < rarities.length; row += SAMPLE_STEP) sample.push(costOn(first.axes, row));
-  const bar = Math.max(...lowest(sample, Math.ceil(first.keep / SAMPLE_STEP)).map((index) => sample[index]));
-
-  return later.reduce(
-    (rows, { axes, keep }) =>
-      lowest(
-        rows.map((row) => costOn(axes, row)),
-        keep,
-      ).map((index) => rows[index]),
-    rowsWithin(bar, place, places, rarities),
-  );
+  let { rows, costs } = rowsWithin(barFor(rounds[0], place, places, rarities), place, places, rarities);
+  for (let round = 1; round < rounds.length; round++) {
+    const from = rounds[round - 1].axes;
+    const { axes, keep } = rounds[round];
+    for (let at = 0; at < rows.length; at++) costs[at] += distanceTo(place, places, rows[at], from, axes);
+    const kept = lowest(costs, keep);
+    rows = kept.map((at) => rows[at]);
+    costs = kept.map((at) => costs[at]);
+  }
+  return rows;
 }

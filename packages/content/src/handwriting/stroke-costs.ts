@@ -23,7 +23,7 @@ export interface FormErrors {
 
 /** Returns the sum of the errors, and itemises them in `errors` if it is given. This is the matcher's inner loop. */
 export function formCost(a: StrokeShape, b: StrokeShape, errors?: FormErrors): number {
-  const scale = (a.size + DOT_SIZE) * (b.size + DOT_SIZE);
+  const perSize = 1 / ((a.size + DOT_SIZE) * (b.size + DOT_SIZE));
   const along = a.runX * b.runX + a.runY * b.runY;
   const sign = along < 0 ? -1 : 1;
   const runX = a.runX - sign * b.runX;
@@ -35,10 +35,10 @@ export function formCost(a: StrokeShape, b: StrokeShape, errors?: FormErrors): n
   const growth = (a.size - b.size) * (a.size - b.size);
   const turn = runX * runX + runY * runY - growth;
 
-  const angle = turn > 0 ? (ANGLE * turn) / scale : 0;
-  const size = (SIZE * growth) / scale;
-  const bend = (BEND * (bowX * bowX + bowY * bowY + zigX * zigX + zigY * zigY)) / scale;
-  const reversal = along < 0 ? -along / scale : 0;
+  const angle = turn > 0 ? ANGLE * turn * perSize : 0;
+  const size = SIZE * growth * perSize;
+  const bend = BEND * (bowX * bowX + bowY * bowY + zigX * zigX + zigY * zigY) * perSize;
+  const reversal = along < 0 ? -along * perSize : 0;
   if (errors) {
     errors.angle = angle;
     errors.size = size;
@@ -60,9 +60,12 @@ const UNRELATED = 30;
 export function leastCost(stroke: StrokeShape, order: number, others: readonly StrokeShape[]): number {
   const { x, y } = stroke;
   let least = UNRELATED;
-  for (let index = 0, count = others.length; index < count; index++) {
-    const other = others[(order + index) % count];
-    const place = PLACE * ((x - other.x) * (x - other.x) + (y - other.y) * (y - other.y));
+  for (let left = others.length, at = order % left; left > 0; left--) {
+    const other = others[at];
+    if (++at === others.length) at = 0;
+    const dx = x - other.x;
+    const dy = y - other.y;
+    const place = PLACE * (dx * dx + dy * dy);
     if (place >= least) continue;
     const cost = place + formCost(stroke, other);
     if (cost < least) least = cost;
