@@ -3,9 +3,10 @@ import type { Script } from '@mandarin/content/text';
 import { groupBy } from '../collections';
 import type { Step } from '../pipeline/step';
 import { strokesStep } from '../strokes/strokes-step';
-import { closestTo, confusablePairs } from './look-alikes/closest';
+import { closestTo, confusablePairs, withKnownPairs } from './look-alikes/closest';
 import { differenceBetween, unitsOf, type Figure } from './look-alikes/comparison';
 import { distinctiveInk } from './look-alikes/ink';
+import { readWrittenPairs, WRITTEN_SETS_FILE } from './look-alikes/written-sets';
 import { rosterStep } from './roster-step';
 import { readDrawings } from './sources/read-sources';
 import { structureStep } from './structure-step';
@@ -17,6 +18,7 @@ export const lookAlikesStep: Step<Map<string, Resemblance[]>> = {
   name: 'look-alikes',
   module: import.meta.url,
   needs: [rosterStep, strokesStep, structureStep],
+  inputs: [WRITTEN_SETS_FILE],
   async run({ dataOf }) {
     const [roster, strokes, anatomies] = [dataOf(rosterStep), dataOf(strokesStep), dataOf(structureStep)];
     const drawings = [...readDrawings(strokes)].filter(([glyph]) => roster.has(glyph));
@@ -30,8 +32,14 @@ export const lookAlikesStep: Step<Map<string, Resemblance[]>> = {
     const levelOf = (glyph: string) => roster.get(glyph)?.level ?? null;
     const [common, rare] = [true, false].map((wanted) => figures.filter(({ glyph }) => isCommon(glyph) === wanted));
     // Two ways to write one character are not a confusion, and 汙 is even drawn as 污.
-    const pairs = confusablePairs(common, rare, levelOf).filter(
+    const computed = confusablePairs(common, rare, levelOf).filter(
       ({ one, other }) => roster.get(one.glyph)?.id !== roster.get(other.glyph)?.id,
+    );
+    const byGlyph = new Map(figures.map((figure) => [figure.glyph, figure]));
+    const known = readWrittenPairs().map((pair) => pair.flatMap((glyph) => byGlyph.get(glyph) ?? []));
+    const pairs = withKnownPairs(
+      computed,
+      known.filter(({ length }) => length === 2),
     );
 
     const links = SCRIPTS.flatMap((script) => {

@@ -1,4 +1,5 @@
 import { boxAround, distanceBetween, lengthOfLine, type Point } from '@mandarin/content/strokes';
+import { sum } from '../collections';
 
 /** A stroke's path as evenly spaced points. */
 export type Line = readonly Point[];
@@ -41,9 +42,9 @@ export function shapeOf(lines: readonly Line[]): Shape {
 }
 
 function lineDistance(one: Line, other: Line): number {
-  let sum = 0;
-  for (let index = 0; index < one.length; index++) sum += distanceBetween(one[index], other[index]);
-  return sum / one.length;
+  let total = 0;
+  for (let index = 0; index < one.length; index++) total += distanceBetween(one[index], other[index]);
+  return total / one.length;
 }
 
 interface StrokePair {
@@ -71,7 +72,7 @@ export function pairStrokes(shape: Shape, otherShape: Shape, reach = STRAY_STROK
 export function shapeDistance(shape: Shape, otherShape: Shape): number {
   const pairs = pairStrokes(shape, otherShape);
   const strokes = Math.max(shape.length, otherShape.length);
-  return pairs.reduce((sum, { distance }) => sum + distance, (strokes - pairs.length) * STRAY_STROKE_COST) / strokes;
+  return (sum(pairs.map(({ distance }) => distance)) + (strokes - pairs.length) * STRAY_STROKE_COST) / strokes;
 }
 
 export const pick = <Item>(items: readonly Item[], indexes: readonly number[]): Item[] =>

@@ -3,6 +3,7 @@ import { distanceBetween } from '@mandarin/content/strokes';
 import { maxBy, sum } from '../../collections';
 import { pairStrokes, pick, sameStrokes, shapeOf, without, type Line, type Shape } from '../shapes';
 import { inkLikeness } from './ink';
+import { oneStrokeApart } from './one-stroke-apart';
 
 /** A glyph, ready to be compared. */
 export interface Figure {
@@ -19,6 +20,8 @@ export interface Unit extends Pick<GlyphPart, 'glyph' | 'standsFor' | 'strokes'>
   key: string | null;
   /** It is the sound part, or the whole glyph. */
   givesSound: boolean;
+  /** It is a part of a part, where the eye hardly picks it out: the 口 of 哥 in 歌. */
+  isBuried: boolean;
 }
 
 /** Strokes further apart than this, in a unit square, are different strokes. */
@@ -39,11 +42,17 @@ export function unitsOf(glyph: string, strokeCount: number, parts: readonly Glyp
     standsFor: null,
     key: glyph,
     givesSound: true,
+    isBuried: false,
     strokes: Array.from({ length: strokeCount }, (_, stroke) => stroke),
   };
   return [
     whole,
-    ...allParts(parts).map((part) => ({ ...part, key: keyOf(part), givesSound: part.role === 'sound' })),
+    ...allParts(parts).map((part) => ({
+      ...part,
+      key: keyOf(part),
+      givesSound: part.role === 'sound',
+      isBuried: !parts.includes(part),
+    })),
   ].sort((a, b) => b.strokes.length - a.strokes.length);
 }
 
@@ -67,7 +76,10 @@ const STRANGERS = { least: 0.36, perStroke: 0.02, most: 0.55 };
 const LONE_STROKE_REACH = 0.62;
 /** A shared sound part makes two glyphs sound alike as well, which is how most wrong characters get written. */
 const SAME_SOUND_BONUS = 0.18;
+const ONE_STROKE_BONUS = 0.7;
 const TELLING_WEIGHT = 0.75;
+/** What a lone shared part counts for where either glyph buries it: 前 is not taken for 输. */
+const BURIED_WEIGHT = 0.6;
 
 /** How alike two glyphs are as wholes (己 and 已), from 0 to about 2. */
 function overallLikeness(one: Figure, other: Figure): number {
@@ -99,10 +111,16 @@ export function confusability(one: Figure, other: Figure, rarityOf: (key: string
   const shareOf = ([a, b]: [Unit, Unit]) =>
     (a.strokes.length + b.strokes.length) / (one.lines.length + other.lines.length);
   const tellingShare = sum(shared.map((pair) => shareOf(pair) * weightOf(pair)));
+  const isBuried = shared.length === 1 && shared[0].some((unit) => unit.isBuried);
   // The ink of a commonplace part makes every two glyphs that have it look alike: 請 and 詩.
   const commonplaceShare = sum(shared.map(shareOf)) - tellingShare;
   const soundBonus = shared.some(([a, b]) => a.givesSound && b.givesSound) ? SAME_SOUND_BONUS : 0;
-  return overallLikeness(one, other) * (1 - commonplaceShare) + tellingShare + soundBonus;
+  // Beside a shared part the few strokes that are left would always be one stroke apart.
+  const strokeBonus = shared.length
+    ? 0
+    : ONE_STROKE_BONUS * oneStrokeApart(one, other) * inkLikeness(one.ink, other.ink);
+  const partScore = tellingShare * (isBuried ? BURIED_WEIGHT : 1) + soundBonus;
+  return overallLikeness(one, other) * (1 - commonplaceShare) + partScore + strokeBonus;
 }
 
 interface Difference {

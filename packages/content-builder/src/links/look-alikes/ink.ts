@@ -1,5 +1,7 @@
 // A glyph's overall look: how much ink runs in each direction in each region of its square.
 import { distanceBetween, GLYPH_SIDE, lengthOfLine, type Stroke } from '@mandarin/content/strokes';
+import { sum } from '../../collections';
+import { unboxed } from '../../strokes/unboxed';
 import { evenLine } from '../shapes';
 
 const GRID = 6;
@@ -16,7 +18,7 @@ function spread(position: number): number[] {
 
 function inkOf(strokes: readonly Stroke[]): Float32Array {
   const ink = new Float32Array(INK_LENGTH);
-  for (const { median } of strokes) {
+  for (const median of strokes.map((stroke) => unboxed(stroke.median))) {
     const line = evenLine(median, 2 + Math.floor(lengthOfLine(median) / STEP));
     for (let index = 1; index < line.length; index++) {
       const [from, to] = [line[index - 1], line[index]];
@@ -37,7 +39,11 @@ function inkOf(strokes: readonly Stroke[]): Float32Array {
 /** From -1 to 1, and about 0 between strangers. */
 export function inkLikeness(one: Float32Array, other: Float32Array): number {
   let product = 0;
-  for (let index = 0; index < INK_LENGTH; index++) product += one[index] * other[index];
+  // A cell at a time, since this runs for millions of pairs.
+  for (let at = 0; at < INK_LENGTH; at += DIRECTIONS) {
+    product +=
+      one[at] * other[at] + one[at + 1] * other[at + 1] + one[at + 2] * other[at + 2] + one[at + 3] * other[at + 3];
+  }
   return product;
 }
 
@@ -49,8 +55,6 @@ function unit(vector: Float32Array): Float32Array {
 /** The ink of each glyph, less what all glyphs have in common. */
 export function distinctiveInk(glyphs: readonly (readonly Stroke[])[]): Float32Array[] {
   const inks = glyphs.map(inkOf);
-  const mean = new Float32Array(INK_LENGTH).map(
-    (_, index) => inks.reduce((sum, ink) => sum + ink[index], 0) / inks.length,
-  );
+  const mean = new Float32Array(INK_LENGTH).map((_, index) => sum(inks.map((ink) => ink[index])) / inks.length);
   return inks.map((ink) => unit(ink.map((value, index) => value - mean[index])));
 }
