@@ -16,6 +16,7 @@ import type { Script } from '@mandarin/content/text';
 import { describe, expect, test } from 'vitest';
 import { openBuiltPack } from '../open-pack';
 import { answerCharacter } from '../query/character';
+import { readWrittenPairs } from './look-alikes/written-sets';
 
 const pack = await openBuiltPack();
 const catalogue = await linkCatalogue(pack);
@@ -42,6 +43,9 @@ describe('radicals', () => {
     ['热', '灬', '火', 'fire'],
     ['學', '子', '子', 'child'],
     ['山', '山', '山', 'mountain'],
+    ['蒸', '艹', '艸', 'grass'],
+    ['离', '禸', '禸', 'track'],
+    ['才', '扌', '手', 'hand'],
   ])('%s has %s, which is %s', async (glyph, form, fullForm, name) => {
     expect((await linksOf(glyph)).radical).toMatchObject({
       form: { glyph: form },
@@ -72,6 +76,10 @@ describe('sound parts', () => {
     ['made by simplification', '远元 遠袁 认人 認忍'],
     ['kept by a short form', '经巠 轻巠 岛鸟 浆将'],
     ['told wrongly', '仍乃 扩广 抓爪 沉冗'],
+    ['new in simplified, and still a hint', '进井 宾兵 价介 烟因 铁失'],
+    ['replaced by one shape throughout', '独蜀 触蜀 恋䜌'],
+    ['the same word as the simplified form', '鬆松 製制 迴回'],
+    ['corrected in our table', '否不 记己 記己 责朿 勒力 墅野 赛塞 辨辡 船㕣 誤吳'],
   ])('%s', async (_kind, pairs) => {
     const found = await Promise.all(
       pairs.split(' ').map(async ([glyph]) => glyph + (await linksOf(glyph)).entry?.sounds[0]),
@@ -79,8 +87,20 @@ describe('sound parts', () => {
     expect(found.join(' ')).toBe(pairs);
   });
 
-  test.each([...'好休林山明男看家尘泪鸡汉'])('%s has none', async (glyph) => {
-    expect((await linksOf(glyph)).entry?.sounds).toEqual([]);
+  test.each([
+    ['made of meanings, or of shorthand', '好休林山明男看家尘泪鸡汉'],
+    ['told as a picture or a meaning, and only rhyming', '原若厌'],
+    ['filed with a part by mere shape', '陈陳质另频析宰灶肆'],
+    ['given a part by simplification that sounds unlike them', '环怀际叶显陆协'],
+    ['whose simplified form is a mere piece of them', '開電習眾'],
+    ['corrected in our table', '床法着爱术尿'],
+  ])('glyphs %s have none', (_kind, glyphs) => {
+    expect([...glyphs].filter((glyph) => catalogue.byGlyph.get(glyph)?.sounds.length !== 0)).toEqual([]);
+  });
+
+  test('an origin note that a correction contradicts is left out', async () => {
+    expect((await linksOf('款')).origin).toBeNull();
+    expect((await linksOf('莫')).origin).toContain('sun');
   });
 
   test('each script tells its own truth of 鸡 and 雞', async () => {
@@ -121,6 +141,12 @@ describe('parts', () => {
     ['裹', 'half-enclosed', '衣果'],
     ['森', 'triangle', '木木木'],
     ['山', 'single', ''],
+    ['馬', 'single', ''],
+    ['金', 'single', ''],
+    ['藍', 'top-bottom', '艹監'],
+    ['蕩', 'top-bottom', '艹湯'],
+    ['宿', 'top-bottom', '宀亻百'],
+    ['衍', 'half-enclosed', '行氵'],
   ])('%s is %s of "%s"', async (glyph, layout, names) => {
     const { entry, parts } = await linksOf(glyph);
     expect([entry?.layout, parts.map((part) => part.glyph).join('')]).toEqual([layout, names]);
@@ -204,12 +230,32 @@ describe('look-alikes', () => {
   const lookAlike = async (glyph: string, other: string) =>
     (await linksOf(glyph)).lookAlikes.find(({ entry }) => entry.glyph === other);
 
-  test.each(['己已', '未末', '土士', '人入', '鸟乌', '烏鳥', '请清', '拔拨', '班斑', '赢嬴'])(
+  test.each(['己已', '未末', '土士', '人入', '鸟乌', '烏鳥', '请清', '拔拨', '班斑', '赢嬴', '白自', '右石'])(
     '%s list each other',
     async ([one, other]) => {
       expect([await lookAlike(one, other), await lookAlike(other, one)]).not.toContain(undefined);
     },
   );
+
+  test('every written pair is listed on both sides, in each script that writes both', async () => {
+    const missed: string[] = [];
+    for (const [one, other] of readWrittenPairs().flatMap((pair) => [pair, pair.toReversed()])) {
+      const [own = [], others = []] = [one, other].map((glyph) => catalogue.byGlyph.get(glyph)?.scripts);
+      const scripts = own.filter((script) => others.includes(script));
+      const lists = await Promise.all(scripts.map(async (script) => (await linksOf(one, script)).lookAlikes));
+      const isListed = lists.length && lists.every((list) => list.some(({ entry }) => entry.glyph === other));
+      if (!isListed) missed.push(one + other);
+    }
+    expect(missed).toEqual([]);
+  });
+
+  test.each(['开卉', '六云', '后石'])('%s are found to be one stroke apart', async ([one, other]) => {
+    expect(await lookAlike(one, other)).toBeDefined();
+  });
+
+  test.each(['前输', '电淹', '两瞒'])('%s share only a buried part, and are not listed', async ([one, other]) => {
+    expect(await lookAlike(one, other)).toBeUndefined();
+  });
 
   test.each([
     ['请', '清', [0, 1], [0, 1, 2]],

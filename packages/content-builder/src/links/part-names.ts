@@ -26,6 +26,7 @@ const SAME_SHAPES: Readonly<Record<string, string>> = {
   訁: '言',
   釒: '金',
   靑: '青',
+  尙: '尚',
   爲: '為',
   𢦔: '𢦏',
   // chinese-lexicon writes this for the right of 澤.

@@ -4,14 +4,17 @@ import type { Step } from '../pipeline/step';
 import { strokesStep } from '../strokes/strokes-step';
 import { correctDoubtfulSounds } from './sound/doubtful-sounds';
 import { findSoundParts } from './sound/find-sound-parts';
-import { settleReplacedSounds } from './sound/simplified-sounds';
+import { demoteSilentReplacements, settleReplacedSounds } from './sound/simplified-sounds';
 import { readSources } from './sources/read-sources';
+import { CORRECTED_SPLITS_FILE, readCorrectedSplits } from './structure/corrected-splits';
 import { firstSplit } from './structure/first-split';
 import { positionsIn } from './structure/layout';
 import { partTree } from './structure/part-tree';
 import { chooseRadical, withFullForms, type RadicalChoice } from './structure/radical-choice';
 
 const SOUND_PASSES = 2;
+/** A note that gives parts their roles would contradict a corrected division. */
+const TELLS_ROLES = /\b(sound|represents? the meaning)/;
 
 export interface Anatomy {
   layout: Layout;
@@ -19,6 +22,7 @@ export interface Anatomy {
   /** Of each of the parts. */
   positions: Position[];
   radical: RadicalChoice | null;
+  origin: string | null;
 }
 
 /** Divides every glyph that has strokes into parts, and finds their roles and its radical. */
@@ -26,13 +30,19 @@ export const structureStep: Step<Map<string, Anatomy>> = {
   name: 'structure',
   module: import.meta.url,
   needs: [glyphsStep, strokesStep],
+  inputs: [CORRECTED_SPLITS_FILE],
   async run({ dataOf }) {
     const sources = await readSources(dataOf(glyphsStep).glyphs, dataOf(strokesStep));
+    const corrected = readCorrectedSplits(sources);
     const splits = new Map(
-      [...sources.drawings].map(([glyph, { lines }]) => [glyph, firstSplit(sources, glyph, lines)]),
+      [...sources.drawings].map(([glyph, { lines }]) => [
+        glyph,
+        corrected.get(glyph) ?? firstSplit(sources, glyph, lines),
+      ]),
     );
     correctDoubtfulSounds(sources, splits);
     for (let pass = 0; pass < SOUND_PASSES; pass++) findSoundParts(sources, splits);
+    demoteSilentReplacements(sources, splits);
     settleReplacedSounds(sources, splits);
 
     const data = new Map<string, Anatomy>();
@@ -45,7 +55,9 @@ export const structureStep: Step<Map<string, Anatomy>> = {
         lines,
         parts.map(({ strokes }) => strokes),
       );
-      data.set(glyph, { layout, parts: withFullForms(parts, radical), positions, radical });
+      const told = sources.etymologies.get(glyph)?.origin ?? null;
+      const origin = corrected.has(glyph) && TELLS_ROLES.test(told ?? '') ? null : told;
+      data.set(glyph, { layout, parts: withFullForms(parts, radical), positions, radical, origin });
     }
     return { data };
   },

@@ -61,7 +61,7 @@ export function glyphStructures(
       const structure: GlyphStructure = {
         parts: anatomies.get(glyph)?.parts ?? [],
         radicalStrokes: [...(anatomies.get(glyph)?.radical?.strokes ?? [])],
-        origin: sources.etymologies.get(glyph)?.origin ?? null,
+        origin: anatomies.get(glyph)?.origin ?? null,
         resemblances: resemblances.get(glyph) ?? [],
         containers: containers.get(glyph) ?? {},
         divergentForm: divergentForm(sources, byGlyph, entry),

@@ -38,5 +38,7 @@ function corrected(sources: Sources, glyph: string, { pieces }: Split): Piece[] 
 
 /** Overrules a told sound part that nothing bears out. */
 export function correctDoubtfulSounds(sources: Sources, splits: Map<string, Split>): void {
-  for (const [glyph, split] of splits) splits.set(glyph, { ...split, pieces: corrected(sources, glyph, split) });
+  for (const [glyph, split] of splits) {
+    if (!split.isCorrected) splits.set(glyph, { ...split, pieces: corrected(sources, glyph, split) });
+  }
 }

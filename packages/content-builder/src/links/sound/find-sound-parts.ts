@@ -1,28 +1,32 @@
 // Finds the sound parts that chinese-lexicon doesn't name.
-import { groupBy, maxBy } from '../../collections';
+import { maxBy } from '../../collections';
 import { isBoundForm, KANGXI_RADICALS, radicalOfForm } from '../radical-table';
 import { simplifiedOf, traditionalOf, type Sources } from '../sources/read-sources';
 import { partTree } from '../structure/part-tree';
 import { characterOf, soundsOf, type Piece, type Split } from '../structure/split';
+import { glyphsUnder, seriesIn } from './series';
 import { regroupings, type Candidate, type Subject } from './regroupings';
 import { LIKENESS, soundEvidence, type SoundEvidence } from './sound-evidence';
 
 interface Standing {
-  /** chinese-lexicon explains the piece in another way, or the traditional form has its sound from elsewhere. */
+  /** chinese-lexicon explains the piece in another way. */
   isExplained: boolean;
+  /** It has a meaning of its own to bring, or chinese-lexicon lists it and claims no sound for it. */
+  isSuspect: boolean;
   isRadical: boolean;
   /** The rest of the glyph is its radical, as in nearly every phono-semantic character. */
   facesRadical: boolean;
 }
 
 /** The less likely a piece is to be a sound part from where it stands, the more has to speak for it. */
-function isConvincing(evidence: SoundEvidence, { isExplained, isRadical, facesRadical }: Standing): boolean {
+function isConvincing(evidence: SoundEvidence, { isExplained, isSuspect, isRadical, facesRadical }: Standing): boolean {
   const { likeness, kinLikeness, sameClass, sameOldSeries, otherClass } = evidence;
   if (isRadical) return sameOldSeries ? likeness >= LIKENESS.close : likeness === LIKENESS.same && !otherClass;
-  if (isExplained) return likeness >= (sameOldSeries ? LIKENESS.faint : sameClass ? LIKENESS.rhyme : LIKENESS.same);
+  if (isExplained) return likeness >= (sameOldSeries ? LIKENESS.faint : LIKENESS.same);
   if (sameOldSeries) return facesRadical || likeness >= LIKENESS.faint;
   // A sound class may rest on mere shape (宰 under 辛), so some reading has to bear it out.
-  if (sameClass) return likeness >= (facesRadical ? LIKENESS.faint : LIKENESS.rhyme) || kinLikeness === LIKENESS.same;
+  if (sameClass)
+    return likeness >= (facesRadical && !isSuspect ? LIKENESS.faint : LIKENESS.rhyme) || kinLikeness === LIKENESS.same;
   if (!facesRadical) return likeness >= LIKENESS.close && !otherClass;
   return otherClass ? likeness >= LIKENESS.close : likeness >= LIKENESS.rhyme || kinLikeness === LIKENESS.same;
 }
@@ -56,12 +60,16 @@ function bestCandidate(
 
     const evidence = soundEvidence(sources, glyph, head, kinOf(head));
     const isRegrouped = candidate.split !== split;
+    const isExplained = piece.role === 'meaning' || isPicture;
+    // 習 sounds like 习, and 開 like 开, only because simplification kept that piece for the whole.
+    if (head === simplifiedOf(sources, glyph) && (isExplained || isRegrouped)) return null;
     if (piece.strokes.length < 2 && evidence.likeness < LIKENESS.same) return null;
     if (isRegrouped && (isRadical(piece) || !(evidence.sameClass || evidence.sameOldSeries))) return null;
     // Simplification often chose a new part for its modern sound: 元 in 远, for 袁.
     if (inherited.length && (isRegrouped || evidence.likeness < LIKENESS.rhyme)) return null;
     const standing: Standing = {
-      isExplained: piece.role === 'meaning' || isPicture,
+      isExplained,
+      isSuspect: Boolean(told?.parts.length || radicalOfForm(head)),
       // The forms of common radicals are meaning parts nearly everywhere: 攵 in 牧.
       isRadical: isRadical(piece) || isBoundForm(piece.glyph ?? ''),
       facesRadical: others.length === 1 && (isRadical(others[0]) || others[0].glyph === sources.mainlandRadical(glyph)),
@@ -94,22 +102,22 @@ function withSound({ split, piece: sound }: Candidate): Split {
 
 /** Adds sound parts to the splits. Running it again finds more, as each member vouches for its series. */
 export function findSoundParts(sources: Sources, splits: Map<string, Split>): void {
-  const groupGlyphs = (keysOf: (glyph: string) => string[]) => {
-    const groups = groupBy(
-      [...splits.keys()].flatMap((glyph) => keysOf(glyph).map((key) => ({ key, glyph }))),
-      ({ key }) => key,
-    );
-    return (key: string) => groups.get(key)?.map(({ glyph }) => glyph) ?? [];
-  };
   const classesOf = (glyph: string) => sources.unihan.get(glyph)?.soundClasses ?? [];
-  const seriesOf = groupGlyphs((glyph) => soundsOf(splits.get(glyph)?.pieces));
-  const membersOfClass = groupGlyphs(classesOf);
+  const seriesOf = seriesIn(splits);
+  const membersOfClass = glyphsUnder(splits.keys(), classesOf);
 
   // Traditional forms come first, so that simplified ones can inherit from them.
   const isSimplified = (glyph: string) => Number(traditionalOf(sources, glyph) !== glyph);
   for (const [glyph, split] of [...splits].sort(([a], [b]) => isSimplified(a) - isSimplified(b))) {
     const lines = sources.drawings.get(glyph)?.lines;
-    if (!lines || !split.pieces.length || soundsOf(split.pieces).length || !sources.glyphs.has(glyph)) continue;
+    if (
+      !lines ||
+      split.isCorrected ||
+      !split.pieces.length ||
+      soundsOf(split.pieces).length ||
+      !sources.glyphs.has(glyph)
+    )
+      continue;
     const traditional = traditionalOf(sources, glyph);
     const mates = [glyph, traditional].flatMap(classesOf).flatMap(membersOfClass);
     const subject: Subject = {

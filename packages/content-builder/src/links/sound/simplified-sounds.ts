@@ -2,7 +2,9 @@
 import { groupBy } from '../../collections';
 import { radicalOfForm } from '../radical-table';
 import { traditionalOf, simplifiedOf, type Sources } from '../sources/read-sources';
-import { soundsOf, type Piece, type Split } from '../structure/split';
+import { characterOf, soundsOf, type Piece, type Split } from '../structure/split';
+import { seriesIn } from './series';
+import { LIKENESS, rhymesLoosely, soundEvidence } from './sound-evidence';
 
 /** A character that replaces one sound part this often, and seldom another, has taken over its series: 亦 in 弯 and 恋. */
 const LEAST_FAITHFUL_USES = 4;
@@ -28,7 +30,8 @@ function replacementIn(
 ): Replacement[] {
   const traditional = splits.get(traditionalOf(sources, glyph));
   const [lost] = soundsOf(traditional?.pieces);
-  if (!traditional || !lost || soundsOf(split.pieces).length || split.pieces.length !== 2) return [];
+  if (split.isCorrected || !traditional || !lost || soundsOf(split.pieces).length || split.pieces.length !== 2)
+    return [];
   const kept = traditional.pieces.flatMap(({ glyph: name, role }) =>
     name && role !== 'sound' ? [name, simplifiedOf(sources, name), ...(radicalOfForm(name)?.forms ?? [])] : [],
   );
@@ -42,6 +45,34 @@ function replacementIn(
       old.strokes.length === piece.strokes.length,
   );
   return [{ glyph, split, piece, lost, isUnchanged }];
+}
+
+/** A part that simplification brought in has no history to excuse it: unless it sounds right today, it is shorthand. */
+export function demoteSilentReplacements(sources: Sources, splits: Map<string, Split>): void {
+  const seriesOf = seriesIn(splits);
+  function soundsRight(glyph: string, head: string): boolean {
+    const oldMembers = seriesOf(head).filter((member) => traditionalOf(sources, member) === member);
+    const { likeness, kinLikeness, sameOldSeries } = soundEvidence(sources, glyph, head, oldMembers);
+    return (
+      sameOldSeries ||
+      likeness >= LIKENESS.rhyme ||
+      kinLikeness >= LIKENESS.close ||
+      rhymesLoosely(sources, glyph, head)
+    );
+  }
+  for (const [glyph, split] of splits) {
+    const traditional = splits.get(traditionalOf(sources, glyph));
+    if (split.isCorrected || !traditional || traditional === split) continue;
+    const oldNames = traditional.pieces
+      .flatMap((piece) => [piece.glyph ?? [], piece.standsFor ?? []].flat())
+      .flatMap((name) => [name, simplifiedOf(sources, name)]);
+    const isSilent = (piece: Piece) => {
+      const head = piece.role === 'sound' ? characterOf(piece) : null;
+      return head !== null && !oldNames.includes(head) && !soundsRight(glyph, head);
+    };
+    const pieces = split.pieces.map((piece): Piece => (isSilent(piece) ? { ...piece, role: 'shorthand' } : piece));
+    splits.set(glyph, { ...split, pieces });
+  }
 }
 
 /**

@@ -30,6 +30,12 @@ function cantoneseLikeness(reading: string, other: string): number {
 const bestOf = (ones: readonly string[], others: readonly string[], likeness: (a: string, b: string) => number) =>
   Math.max(LIKENESS.none, ...ones.flatMap((one) => others.map((other) => likeness(one, other))));
 
+/** Whether two glyphs rhyme for the many speakers who merge -n and -ng: 井 and 进. */
+export function rhymesLoosely(sources: Sources, glyph: string, other: string): boolean {
+  const merged = (form: string) => readingsOf(sources, form).map((reading) => reading.replace(/(?<=[ei]n)g/, ''));
+  return bestOf(merged(glyph), merged(other), mandarinLikeness) >= LIKENESS.rhyme;
+}
+
 export interface SoundEvidence {
   /** A value of `LIKENESS`. */
   likeness: number;

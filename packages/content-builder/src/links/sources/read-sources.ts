@@ -1,6 +1,7 @@
 import { requireData } from '../../package-files';
 import type { GlyphInfo } from '@mandarin/content/characters';
 import type { StrokesData } from '../../strokes/strokes-step';
+import { unboxed } from '../../strokes/unboxed';
 import { evenLine, shapeOf, type Line, type Shape } from '../shapes';
 import { readDecompositions, type Decomposition } from './decompositions';
 import { readEtymologies, type Etymology } from './etymologies';
@@ -16,6 +17,8 @@ export interface Drawing {
 export interface Sources {
   glyphs: ReadonlyMap<string, GlyphInfo>;
   drawings: ReadonlyMap<string, Drawing>;
+  /** How a part looks where it has more strokes than in its own drawing. */
+  variantShapes: ReadonlyMap<string, Shape>;
   decompositions: ReadonlyMap<string, Decomposition>;
   etymologies: ReadonlyMap<string, Etymology>;
   unihan: ReadonlyMap<string, UnihanFacts>;
@@ -26,16 +29,19 @@ export interface Sources {
 export const readDrawings = (strokes: StrokesData): Map<string, Drawing> =>
   new Map(
     [...strokes].map(([glyph, drawing]) => {
-      const lines = drawing.strokes.map(({ median }) => evenLine(median));
+      const lines = drawing.strokes.map(({ median }) => evenLine(unboxed(median)));
       return [glyph, { lines, shape: shapeOf(lines), radicalStrokes: drawing.radicalStrokes }];
     }),
   );
 
 export async function readSources(glyphs: Sources['glyphs'], strokes: StrokesData): Promise<Sources> {
   const radicalsOf: (text: string) => { radical: string }[] = requireData('cnchar-radical');
+  const drawings = readDrawings(strokes);
   return {
     glyphs,
-    drawings: readDrawings(strokes),
+    drawings,
+    // Traditional glyphs part the bar of 艹 in two.
+    variantShapes: new Map([['艹', shapeOf(drawings.get('藍')?.lines.slice(0, 4) ?? [])]]),
     decompositions: readDecompositions(),
     etymologies: readEtymologies(),
     unihan: await readUnihanFacts(),

@@ -6,10 +6,9 @@ import { pick, sameStrokes, without, type Line } from '../shapes';
 import type { ToldPart } from '../sources/etymologies';
 import { simplifiedOf, traditionalOf, type Sources } from '../sources/read-sources';
 import { measuredLayout } from './layout';
-import { characterOf, type Piece, type Split } from './split';
+import { characterOf, WHOLE, type Piece, type Split } from './split';
 import { distanceFrom, resembles, surelyIs, visualSplit } from './visual-split';
 
-const WHOLE: Split = { layout: 'single', pieces: [] };
 const UNTOLD: ToldPart = { source: null, role: 'shape', ranges: [] };
 /** A glyph of this many strokes is easier to learn in pieces, even if none of them has a name. */
 const TOO_MANY_STROKES = 9;
@@ -89,11 +88,11 @@ function toldSplit(
   return pieces.length > 1 ? arranged(pieces, lines, seen) : null;
 }
 
-/** Puts pieces in writing order, under cjk-decomp's layout if that divides the strokes in the same way. */
+/** Puts pieces in writing order, under cjk-decomp's layout if they are its pieces or lie within them. */
 export function arranged(pieces: readonly Piece[], lines: readonly Line[], seen: Split | null): Split {
   const ordered = pieces.toSorted((a, b) => a.strokes[0] - b.strokes[0]);
   const shares = ordered.map(({ strokes }) => strokes);
-  const agrees = seen?.pieces.every((piece) => shares.some((share) => sameStrokes(share, piece.strokes)));
+  const agrees = shares.every((share) => seen?.pieces.some((piece) => !without(share, piece.strokes).length));
   return { layout: seen && agrees ? seen.layout : measuredLayout(lines, shares), pieces: ordered };
 }
 
@@ -148,6 +147,9 @@ export function firstSplit(sources: Sources, glyph: string, lines: readonly Line
     return byLook;
   if (byOrigin && (soundIn(byOrigin) || byOrigin.pieces.every((piece) => piece.glyph !== null))) return byOrigin;
   const isRadical = Boolean(radicalOfForm(glyph));
+  // The legs of 馬 and the tail of 魚 only look like 灬: a radical is not cut into a known shape and a scrap.
+  if (isRadical && [byLook, byOrigin].every((split) => !split || split.pieces.some((piece) => !piece.glyph)))
+    return WHOLE;
   if (byLook && (soundIn(byLook) || isHelpful(sources, byLook, isPicture || isRadical))) return byLook;
   return byOrigin && isHelpful(sources, byOrigin, isRadical) ? byOrigin : WHOLE;
 }

@@ -1,4 +1,5 @@
 import { allParts, type GlyphPart } from '@mandarin/content/links';
+import { maxBy } from '../../collections';
 import { partName } from '../part-names';
 import { piecesWithin } from '../sources/decompositions';
 import { isBoundForm, KANGXI_RADICALS, radicalOfForm, type KangxiRadical } from '../radical-table';
@@ -28,8 +29,10 @@ function locate(
   if (matches.length) return matches.find(({ strokes }) => sameStrokes(strokes, radicalStrokes)) ?? matches[0];
   if (!radicalStrokes.length) return null;
   const marked = pick(lines, radicalStrokes);
-  const [form] = forms.toSorted((a, b) => distanceFrom(sources, a, marked) - distanceFrom(sources, b, marked));
-  return resembles(sources, form, marked) ? { radical, form, strokes: radicalStrokes } : null;
+  // Any strokes would pass for a form that has no drawing, as 才 would for 龵.
+  const drawnForms = forms.filter((form) => sources.drawings.has(form));
+  const form = maxBy(drawnForms, (drawn) => -distanceFrom(sources, drawn, marked));
+  return form && resembles(sources, form, marked) ? { radical, form, strokes: radicalStrokes } : null;
 }
 
 /** Where its strokes can't be told: the form that cjk-decomp names among its pieces. */
@@ -47,10 +50,14 @@ export function chooseRadical(sources: Sources, glyph: string, parts: readonly G
   const mainlandForm = sources.mainlandRadical(glyph);
   // 月 and 阝 are each a form of two radicals, and only Unihan tells which.
   const mainland = kangxi.find(({ forms }) => forms.includes(mainlandForm)) ?? radicalOfForm(mainlandForm) ?? [];
+  // Of two Kangxi radicals, the one that mainland dictionaries agree with comes first: 艹 in 蒸.
+  kangxi.sort((a, b) => Number(b === mainland) - Number(a === mainland));
   const isSimplifiedOnly = traditionalOf(sources, glyph) !== glyph;
   const candidates = [radicalOfForm(glyph) ?? [], isSimplifiedOnly ? [mainland, kangxi] : [kangxi, mainland]].flat(2);
   const located = candidates.flatMap((radical) => locate(sources, glyph, parts, radical) ?? []);
-  return located[0] ?? (candidates.length ? namedForm(sources, glyph, candidates[0]) : null);
+  // A part is surer than a likeness of strokes: 离 has 禸, and no ⺗.
+  const isPart = ({ form }: RadicalChoice) => form === glyph || allParts(parts).some((part) => part.glyph === form);
+  return located.find(isPart) ?? located[0] ?? (candidates.length ? namedForm(sources, glyph, candidates[0]) : null);
 }
 
 /** Says of each radical form among the parts which radical it is: the glyph's own, or else the usual one. */

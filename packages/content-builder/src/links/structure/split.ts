@@ -10,7 +10,11 @@ export interface Piece extends Omit<GlyphPart, 'parts'> {
 export interface Split {
   layout: Layout;
   pieces: Piece[];
+  /** It comes from our own table, so no rule may change it. */
+  isCorrected?: boolean;
 }
+
+export const WHOLE: Split = { layout: 'single', pieces: [] };
 
 /** The heads of the series that a glyph belongs to. */
 export const soundsOf = (pieces: readonly Omit<Piece, 'source'>[] = []): string[] => [

@@ -28,7 +28,7 @@ interface Fit {
   shares: number[][];
 }
 
-function strokeCountOf(sources: Sources, piece: string): number {
+export function strokeCountOf(sources: Sources, piece: string): number {
   const { glyph } = partName(piece);
   const known = sources.drawings.get(glyph)?.lines.length ?? sources.unihan.get(glyph)?.strokeCount;
   const pieces = known ? [] : (sources.decompositions.get(piece)?.pieces ?? []);
@@ -36,12 +36,14 @@ function strokeCountOf(sources: Sources, piece: string): number {
 }
 
 const strokeCountOfAll = (sources: Sources, pieces: readonly string[]) =>
-  pieces.reduce((sum, piece) => sum + strokeCountOf(sources, piece), 0);
+  sum(pieces.map((piece) => strokeCountOf(sources, piece)));
 
 /** How far some strokes are from being a piece, per stroke. */
 export function distanceFrom(sources: Sources, piece: string, lines: readonly Line[]): number {
-  const drawing = sources.drawings.get(partName(piece).glyph);
-  if (drawing) return shapeDistance(shapeOf(lines), drawing.shape);
+  const { glyph } = partName(piece);
+  const variant = sources.variantShapes.get(glyph);
+  const shape = variant?.length === lines.length ? variant : sources.drawings.get(glyph)?.shape;
+  if (shape) return shapeDistance(shapeOf(lines), shape);
   return UNDRAWN_COST + (STRAY_STROKE_COST * Math.abs(strokeCountOf(sources, piece) - lines.length)) / lines.length;
 }
 
@@ -123,13 +125,12 @@ function fit(
     const others = fit(sources, remainder, lines, left);
     if (cost + others.cost < best.cost) best = { cost: cost + others.cost, shares: [share, ...others.shares] };
   };
-  attempt(strokes.slice(0, expected));
+  // A piece may have another number of strokes here than alone: 艹 has three or four.
+  const sizes = [...new Set([expected, strokes.length - restExpected])].filter((size) => size > 0);
+  for (const size of sizes) attempt(strokes.slice(0, size));
   if (layout === 'half-enclosed') attempt(strokes.slice(-expected));
   if (!parted && best.cost <= PLAIN_FIT * strokes.length) return best;
-  // A piece may have another number of strokes here than alone: 艹 has three or four.
-  for (const size of new Set([expected, strokes.length - restExpected])) {
-    if (size > 0) for (const share of sharesOfSize(strokes, size)) attempt(share);
-  }
+  for (const size of sizes) for (const share of sharesOfSize(strokes, size)) attempt(share);
   return best;
 }
 
