@@ -20,7 +20,7 @@ export interface Unit extends Pick<GlyphPart, 'glyph' | 'standsFor' | 'strokes'>
   key: string | null;
   /** It is the sound part, or the whole glyph. */
   givesSound: boolean;
-  /** It is a part of a part, where the eye hardly picks it out: the 口 of 哥 in 歌. */
+  /** It is a part of a part, where the eye hardly picks it out: the 月 of 输. */
   isBuried: boolean;
 }
 

@@ -39,14 +39,19 @@ function piecesOf(sources: Sources, parts: readonly string[], lines: readonly Li
   return pieces.length && free.length ? null : pieces;
 }
 
-export function readCorrectedSplits(sources: Sources, file = CORRECTED_SPLITS_FILE): Map<string, Split> {
+export function readCorrectedSplits(sources: Sources): Map<string, Split> {
   const splits = new Map<string, Split>();
-  readLines(file).forEach((line, index) => {
+  readLines(CORRECTED_SPLITS_FILE).forEach((line, index) => {
     if (!line || line.startsWith('#')) return;
     const [glyph, ...parts] = line.split(' ');
     const lines = splits.has(glyph) ? undefined : sources.drawings.get(glyph)?.lines;
     const pieces = lines && piecesOf(sources, parts, lines);
-    if (!pieces) throw new CorpusError(file, index + 1, `"${line}" does not share out the strokes of a new glyph`);
+    if (!pieces)
+      throw new CorpusError(
+        CORRECTED_SPLITS_FILE,
+        index + 1,
+        `"${line}" does not share out the strokes of a new glyph`,
+      );
     const split = pieces.length
       ? arranged(pieces, lines, visualSplit(sources, glyph, lines, [...lines.keys()]))
       : WHOLE;
