@@ -1,4 +1,5 @@
 import { LEVELS, READING_PACK_ID, withoutDeleted, type Membership, type Pack, type Snapshot } from '../records';
+import { withDistinctNames } from './names';
 
 type Packs = Pick<Snapshot, 'packs' | 'memberships'>;
 
@@ -8,9 +9,11 @@ export const levelPackId = (level: number): string => `level-${level}`;
 export const levelOfPack = (packId: string): number | null =>
   LEVELS.find((level) => levelPackId(level) === packId) ?? null;
 
-/** The learner's own packs, by name. */
+/** The learner's own packs, by name. Every device numbers the same one of two that share a name. */
 export const ownPacks = (packs: Snapshot['packs']): Pack[] =>
-  withoutDeleted(packs).sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id));
+  withDistinctNames(withoutDeleted(packs).sort((a, b) => (a.id < b.id ? -1 : 1))).sort((a, b) =>
+    a.name.localeCompare(b.name),
+  );
 
 /** True of "Saved from reading" and of an own pack that hasn't been deleted. */
 const takesCharacters = (packs: Snapshot['packs'], packId: string): boolean =>

@@ -21,3 +21,22 @@ export function checkPackName(typed: string, takenNames: readonly string[]): str
   if (takenNames.some((taken) => folded(taken) === folded(name))) throw new PackNameError('taken');
   return name;
 }
+
+/**
+ * Two devices can each give a pack the same name before they sync. The first of such packs keeps the name, and the
+ * others are shown with a number.
+ */
+export function withDistinctNames<Named extends { name: string }>(packs: readonly Named[]): Named[] {
+  const stored = new Set(packs.map(({ name }) => folded(name)));
+  const given = new Set<string>();
+  return packs.map((pack) => {
+    let { name } = pack;
+    const isFree = () => !given.has(folded(name)) && (name === pack.name || !stored.has(folded(name)));
+    for (let number = 2; !isFree(); number++) {
+      const mark = ` (${number})`;
+      name = tidy([...pack.name].slice(0, PACK_NAME_MAX_LENGTH - mark.length).join('') + mark);
+    }
+    given.add(folded(name));
+    return { ...pack, name };
+  });
+}

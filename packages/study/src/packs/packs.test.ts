@@ -1,7 +1,8 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { EMPTY_SNAPSHOT, snapshotWith, withoutDeleted, type Snapshot, type StudyRecord } from '../records';
 import { cardAt, NOW, snapshotOf } from '../test-support/records';
-import { addToPack, deletePack, namePack, PackNameError, removeFromPack, savedByPack } from '.';
+import { addToPack, deletePack, namePack, ownPacks, PackNameError, removeFromPack, savedByPack } from '.';
 
 type Edit = (snapshot: Snapshot) => StudyRecord[];
 
@@ -77,4 +78,25 @@ test.each([
   ['food', 'café straße', 'café straße'],
 ])('the pack %s can be named %j', (id, typed, name) => {
   expect(create(id, typed)(withFood)).toMatchObject([{ id, name }]);
+});
+
+const syncedPacks = (names: string[]) =>
+  names.map((name, at): StudyRecord => ({ type: 'pack', id: `p${at}`, name, updatedAt: NOW, deleted: false }));
+const namesOf = (records: StudyRecord[]) => ownPacks(snapshotOf(...records).packs).map(({ name }) => name);
+
+test('packs that got one name on two devices are told apart, and the shown name is taken', () => {
+  const records = syncedPacks(['Food', 'food', 'Food (2)']);
+  expect(namesOf(records)).toEqual(['Food', 'Food (2)', 'food (3)']);
+  expect(() => create('new', 'Food (3)')(snapshotOf(...records))).toThrow(PackNameError);
+});
+
+test('whatever packs arrive in whatever order, they get the same names, each of which could be typed', () => {
+  const name = fc.constantFrom('a', 'A', 'a (2)', 'a (3)', '𠀀'.repeat(40), `${'𠀀'.repeat(36)} (2)`);
+  const holds = fc.property(fc.array(name), (names) => {
+    const records = syncedPacks(names);
+    expect(namesOf([...records].reverse())).toEqual(namesOf(records));
+    const retyped = edited(EMPTY_SNAPSHOT, ...namesOf(records).map((shown, at) => create(`p${at}`, shown)));
+    expect(retyped.packs.size).toBe(names.length);
+  });
+  fc.assert(holds, { seed: 7 });
 });
