@@ -25,6 +25,10 @@ test('it holds every entry within its budget, and no markup is left to show', as
   expect(marked.map(({ id }) => id)).toEqual([]);
 });
 
+test.skipIf(pack.manifest.levelsEstimated)('a word that is short for another leads with its meaning', async () => {
+  expect((await entriesSpelled(pack, '皮影'))[0].senses[0]).toMatch(/^shadow play/);
+});
+
 test('an entry keeps its measure words and its Taiwan reading', async () => {
   expect((await entryById(pack, '电脑|電腦|dian4 nao3'))?.measureWords).toEqual([
     { simplified: '台', traditional: expect.stringMatching(/台|臺/), pinyin: 'tai2' },

@@ -1,20 +1,10 @@
 import type { Entry } from '@mandarin/content/dictionary';
-import type { SentenceCorpus } from '@mandarin/content/sentences';
+import { isEverydayCorpus } from '@mandarin/content/sentences';
 import { createAnnotator } from '../annotate/annotator';
 import { uniqueBy } from '../collections';
 import type { CorpusPair } from '../sentences/pairs-step';
 import { leastFrequency } from './frequency';
 
-/** The corpora of conversation and daily life, which make up for jieba's newspapers. */
-const EVERYDAY_CORPORA: readonly SentenceCorpus[] = [
-  'tatoeba-manythings',
-  'tatoeba-challenge',
-  'tatoeba-2025',
-  'wiktionary-examples',
-  'xcopa',
-  'xstorycloze',
-  'jec',
-];
 const EVERYDAY_SHARE = 0.5;
 /** Taken off each count, since one sighting in a small corpus overstates a rare word. */
 const DISCOUNT = 0.75;
@@ -27,11 +17,12 @@ interface EverydayUse {
   wordCount: number;
 }
 
+/** Counts words in conversation and daily life, which make up for jieba's newspapers. */
 export function observeEverydayUse(entries: readonly Entry[], pairs: readonly CorpusPair[]): EverydayUse {
   const annotate = createAnnotator(entries);
   const use: EverydayUse = { translations: new Map(), wordCount: 0 };
   const sentences = uniqueBy(
-    pairs.filter(({ corpus }) => EVERYDAY_CORPORA.includes(corpus)),
+    pairs.filter(({ corpus }) => isEverydayCorpus(corpus)),
     ({ chinese }) => chinese,
   ).map((pair) => ({ ...pair, tokens: annotate(pair.chinese) }));
 

@@ -54,13 +54,19 @@ export const glyphsStep: Step<Glyphs> = {
     ].sort((a, b) => useOf(b) - useOf(a));
 
     const [hsk2025, hsk2021] = [corpusFolder('hsk-2025'), corpusFolder('hsk-2021')];
-    // The frequency list counts some garbled text, which would make rare glyphs such as 鍏 look worth teaching.
+    const unihan = await readUnihan();
     const strokes = dataOf(strokesStep);
     const writable = entries.filter(
       ({ simplified, traditional }) => strokes.has(simplified) && strokes.has(traditional),
     );
     const writableIds = new Set(writable.map(({ simplified }) => simplified));
-    const teachable = hsk2025 ? commonestFirst : commonestFirst.filter((glyph) => writableIds.has(glyph));
+    const inListedWords = new Set(
+      entries.flatMap(({ simplified, hskLevel }) => (hskLevel ? hanGlyphs(simplified) : [])),
+    );
+    // Place names and novels make some rare glyphs (垸, 棣) look worth teaching.
+    const isWorthTeaching = (glyph: string) =>
+      writableIds.has(glyph) && (inListedWords.has(glyph) || unihan.get(glyph)?.isCommon);
+    const teachable = hsk2025 ? commonestFirst : commonestFirst.filter(isWorthTeaching);
     const listed = hsk2025
       ? new Map([...(hsk2021 ? characters2021(hsk2021) : []), ...characters2025(hsk2025)])
       : estimatedLevels(byEasiestWord(teachable, entries));
@@ -68,7 +74,7 @@ export const glyphsStep: Step<Glyphs> = {
     const glyphs = describeGlyphs(entries, {
       levels,
       usage,
-      unihan: await readUnihan(),
+      unihan,
       core: readCoreMeanings(entries),
     });
     const characters = [...levels].flatMap(([id, level]): TaughtCharacter[] => {

@@ -5,7 +5,6 @@ import { hanGlyphs } from '@mandarin/content/text';
 import { groupBy, maxBy } from '../collections';
 import { CorpusError } from '../corpora/corpus-error';
 import { readLines, readTable } from '../corpora/files';
-import { packageFile } from '../package-files';
 import type { Draft } from './draft';
 import { pinyinLetters, withoutTones } from './marked-readings';
 import { syllabusClasses } from './word-classes';
@@ -15,8 +14,8 @@ export const ADVANCED_BAND = 7;
 
 interface ListedWord {
   simplified: string;
-  /** Marked pinyin, or null where the list has none. */
-  reading: string | null;
+  /** Marked pinyin. */
+  reading: string;
   level: number;
   wordClasses?: string;
 }
@@ -55,15 +54,6 @@ export function words2021(folder: string): ListedWord[] {
   }));
 }
 
-/** The six levels of HSK 2.0, which stand in when neither official list can be had. */
-export function olderWords(): ListedWord[] {
-  // The module exports only a function that guesses a level for any text, so the lists are read from its source.
-  const source = readFileSync(packageFile('chinese-lexicon', 'statistics/hsk.js'), 'utf8');
-  return [...source.matchAll(/\["[^\]]*"\]/g)].flatMap(([list], index) =>
-    [...list.matchAll(/"([^"]+)"/g)].map(([, simplified]) => ({ simplified, reading: null, level: index + 1 })),
-  );
-}
-
 export function characters2025(folder: string): Map<string, number> {
   return new Map(
     ['1', '2', '3', '4', '5', '6', '7-9'].flatMap((band, index) => {
@@ -95,11 +85,11 @@ export function assignWordLevels(drafts: readonly Draft[], lists: readonly (read
     list.toSorted((a, b) => a.level - b.level),
   )) {
     const candidates = bySpelling.get(simplified) ?? [];
-    const fitting = reading === null ? candidates : candidates.filter((draft) => fit(draft, reading) >= 0);
+    const fitting = candidates.filter((draft) => fit(draft, reading) >= 0);
     // 谁 is listed as shéi where a dictionary may only have shuí.
     const pool = fitting.length > 0 || simplified.length === 1 ? fitting : candidates;
     const commonestFirst = pool.toSorted((a, b) => b.entry.frequency - a.entry.frequency);
-    const best = maxBy(commonestFirst, (draft) => (reading === null ? 0 : fit(draft, reading)));
+    const best = maxBy(commonestFirst, (draft) => fit(draft, reading));
     if (!best) continue;
     best.entry.hskLevel ??= level;
     best.entry.wordClasses += wordClasses;

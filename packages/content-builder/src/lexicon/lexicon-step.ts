@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Entry } from '@mandarin/content/dictionary';
 import { groupBy } from '../collections';
 import { requireData } from '../package-files';
+import { WRITTEN_FOLDER } from '../paths';
 import type { Step } from '../pipeline/step';
 import { pairsStep } from '../sentences/pairs-step';
 import { parseCedict } from './cedict';
@@ -8,8 +11,9 @@ import { CORE_MEANINGS_FILE, leadWithCoreMeaning, readCoreMeanings } from './cor
 import { isSingleGlyph } from './draft';
 import { blendFrequencies, observeEverydayUse } from './everyday-use';
 import { assignFrequencies } from './frequency';
-import { assignWordLevels, olderWords, words2021, words2025 } from './hsk';
+import { assignWordLevels, words2021, words2025 } from './hsk';
 import { readJieba } from './jieba';
+import { assignOlderLevels } from './older-levels';
 import { orderSensesByUse, preferTranslatedEntries, senseMeter } from './sense-order';
 import { readUnihan, unihanDrafts } from './unihan';
 import { wiktionaryDrafts } from './wiktionary';
@@ -20,6 +24,10 @@ interface Lexicon {
   /** The commonest first. */
   entries: Entry[];
 }
+
+const ADDED_ENTRIES_FILE = join(WRITTEN_FOLDER, 'entries.txt');
+/** Uses per billion words. With fewer, 找找 would be cut into two of the much commoner 找. */
+const LEAST_FOR_ADDED = 4000;
 
 const CREDITS = [
   { what: 'Dictionary', credit: 'CC-CEDICT, published by MDBG', licence: 'CC BY-SA 4.0', url: 'https://cc-cedict.org' },
@@ -36,10 +44,11 @@ export const lexiconStep: Step<Lexicon> = {
   name: 'lexicon',
   module: import.meta.url,
   needs: [pairsStep],
-  inputs: [CORE_MEANINGS_FILE],
+  inputs: [CORE_MEANINGS_FILE, ADDED_ENTRIES_FILE],
   corpora: ['hsk-2025', 'hsk-2021', 'wiktionary'],
   async run({ corpusFolder, dataOf }) {
-    const drafts = parseCedict(requireData('hanzi/lib/data/cedict_ts.u8.js'));
+    const added = readFileSync(ADDED_ENTRIES_FILE, 'utf8');
+    const drafts = parseCedict(`${requireData('hanzi/lib/data/cedict_ts.u8.js')}\n${added}`);
     const entriesSoFar = () => drafts.map(({ entry }) => entry);
 
     const unihan = await readUnihan();
@@ -50,13 +59,17 @@ export const lexiconStep: Step<Lexicon> = {
     const wiktionary = corpusFolder('wiktionary');
     for (const draft of wiktionary ? wiktionaryDrafts(wiktionary, entriesSoFar()) : []) drafts.push(draft);
 
-    const jieba = readJieba();
-    const evidence = { ofSpelling: (word: string) => jieba.get(word)?.frequency ?? 0, unihan };
+    const jieba = readJieba(unihan);
+    const addedWords = new Set(parseCedict(added).map(({ entry }) => entry.simplified));
+    const ofSpelling = (word: string) =>
+      Math.max(jieba.get(word)?.frequency ?? 0, addedWords.has(word) ? LEAST_FOR_ADDED : 0);
+    const evidence = { ofSpelling, unihan };
     const [hsk2025, hsk2021] = [corpusFolder('hsk-2025'), corpusFolder('hsk-2021')];
     const lists = [hsk2025 ? words2025(hsk2025) : [], hsk2021 ? words2021(hsk2021) : []];
     // A first estimate decides which form of a listed word gets its level, and the levels then sharpen the estimate.
     assignFrequencies(drafts, evidence);
-    assignWordLevels(drafts, hsk2025 || hsk2021 ? lists : [olderWords()]);
+    if (hsk2025 || hsk2021) assignWordLevels(drafts, lists);
+    else assignOlderLevels(drafts, jieba);
     assignFrequencies(drafts, evidence);
 
     const entries = entriesSoFar().sort((a, b) => b.frequency - a.frequency);

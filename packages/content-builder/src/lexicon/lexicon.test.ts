@@ -19,6 +19,19 @@ test('3,145 characters are taught, level by level', () => {
   expect(sizes).toEqual([246, 125, 284, 441, 431, 413, 402, 402, 401].map((size, at) => [at + 1, size]));
 });
 
+test('no glyph is taught that only garbled text made look common', () => {
+  expect(characters.filter(({ id }) => '涓锛浜銆殑鐨杩浠鍏'.includes(id))).toEqual([]);
+});
+
+test.each([
+  ['胎', /fetus; tire/],
+  ['盟', /^alliance/],
+  ['钞', /^banknote/],
+  ['枉', /^to wrong/],
+])('the advanced %s means what it means in today’s words', async (text, meaning) => {
+  expect((await glyph(text)).meaning).toMatch(meaning);
+});
+
 test('each has a reading, a short meaning without Chinese, and a traditional form that leads back to it', async () => {
   const forms = await lookUpGlyphs(
     pack,
@@ -43,6 +56,7 @@ test.each([
   ['湿', '濕', 'shi1'],
   ['污', '污', 'wu1'],
   ['哗', '嘩', 'hua1'],
+  ['铲', '鏟', 'chan3'],
 ])('%s is usually %s and %s', async (simplified, traditional, pinyin) => {
   const info = await glyph(simplified);
   expect([info.traditional, info.readings[0].pinyin]).toEqual([traditional, pinyin]);

@@ -1,13 +1,8 @@
-const TONE_MARKS = '\u0304\u0301\u030c\u0300';
-const TONE_MARK = new RegExp(`[${TONE_MARKS}]`, 'g');
+import { numberedPinyin } from '@mandarin/content/pinyin';
+
+const TONE_MARK = /[\u0304\u0301\u030c\u0300]/g;
 
 export const withoutTones = (marked: string): string => marked.normalize('NFD').replace(TONE_MARK, '').normalize('NFC');
-
-/** "hǎo" becomes "hao3". */
-export function numberedSyllable(marked: string): string {
-  const [mark] = marked.normalize('NFD').match(TONE_MARK) ?? [];
-  return `${withoutTones(marked)}${mark ? TONE_MARKS.indexOf(mark) + 1 : 5}`;
-}
 
 /** Only the letters of marked pinyin, each with its mark. */
 export const pinyinLetters = (marked: string): string => marked.normalize('NFC').replace(/\P{L}/gu, '');
@@ -23,7 +18,10 @@ export function alignReading(marked: string, choices: readonly (readonly string[
   for (const choice of choices[0]) {
     const sound = choice.slice(0, -1);
     const rest = plain.startsWith(sound) && alignReading(letters.slice(sound.length), choices.slice(1));
-    if (rest) return [numberedSyllable(letters.slice(0, sound.length)), ...rest];
+    if (!rest) continue;
+    // The r of erhua is no syllable on its own.
+    const syllable = sound === 'r' ? choice : numberedPinyin(letters.slice(0, sound.length), 1);
+    if (syllable) return [syllable, ...rest];
   }
   return null;
 }

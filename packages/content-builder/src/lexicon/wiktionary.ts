@@ -12,6 +12,9 @@ const OTHER_LANGUAGE =
   /Cantonese|Hokkien|Hakka|Teochew|Taishanese|Shanghainese|Sichuanese|Hainanese|Dungan|Pinghua|\b(?:Min|Wu|Gan|Xiang|Jin|Yue|Hui)\b|dialectal/;
 const CROSS_REFERENCE =
   /^(?:\([^)]*\) )?(?:(?:[\w-]+ ){1,3}(?:form|spelling|name) (?:of|for)|Synonym of|Short for|Abbreviation of|Only used in|Used in|See|Misspelling of) \p{Script=Han}[^“]*$/u;
+/** A pointer that quotes the meaning: Short for 皮影戏 (píyǐngxì, “shadow play”). */
+const QUOTING_REFERENCE =
+  /(Short for|Synonym of|Alternative (?:form|name) (?:of|for)) (\p{Script=Han}+) \([^“()]*“([^“”]+)”\)$/u;
 const UNFINISHED = /\{\{|rfdef|needs a translation|Used other than figuratively|[<>|[\]]/;
 
 export const dictionaryPath = (folder: string, language: string) =>
@@ -26,7 +29,11 @@ export function wiktionarySenses(article: string): string[] {
       .replace(/^\((?:formerly )?～[^)]*\) /, '')
       .replace(/\s+/g, ' ')
       .replace(/(?<!etc)\.$/, '')
-      .trim(),
+      .trim()
+      .replace(
+        QUOTING_REFERENCE,
+        (_, kind: string, word: string, meaning: string) => `${meaning} (${kind.toLowerCase()} ${word})`,
+      ),
   );
   const isMandarin = (sense: string) => {
     const labels = LABELS.exec(sense)?.[1] ?? '';

@@ -1,5 +1,5 @@
 import type { Entry } from '@mandarin/content/dictionary';
-import { inStandardForms } from '@mandarin/content/text';
+import { inRunningForms, inStandardForms } from '@mandarin/content/text';
 import { groupBy, maxBy } from '../collections';
 import { isSingleGlyph } from './draft';
 import { USUAL_FORMS } from './usual-forms';
@@ -9,14 +9,14 @@ const TRADITIONAL = /[們這個為來說時會對沒過還麼嗎國學見長開�
 const LEAD_TO_OVERTAKE = 2;
 
 /**
- * Where a word has two traditional spellings (颱風 and 臺風, 台灣 and 臺灣), the one that people write in these sentences
+ * Where a word has two traditional spellings (計畫 and 計劃), the one that people write in these sentences
  * takes its frequency and its level.
  */
 export function preferWrittenForms(entries: readonly Entry[], sentences: readonly string[]): void {
   const text = inStandardForms(sentences.filter((sentence) => TRADITIONAL.test(sentence)).join('\n'));
   function sightings({ traditional }: Entry): number {
     if (USUAL_FORMS.has(traditional)) return text.length + LEAD_TO_OVERTAKE;
-    return inStandardForms(traditional) === traditional ? text.split(traditional).length - 1 : -LEAD_TO_OVERTAKE;
+    return inRunningForms(traditional) === traditional ? text.split(traditional).length - 1 : -LEAD_TO_OVERTAKE;
   }
   const words = entries.filter((entry) => !isSingleGlyph(entry) && entry.frequency > 0);
   for (const forms of groupBy(words, (entry) => entry.simplified + entry.pinyin).values()) {

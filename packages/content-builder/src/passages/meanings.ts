@@ -2,10 +2,11 @@ import type { Entry } from '@mandarin/content/dictionary';
 import { charactersOf, meaningKey } from '@mandarin/content/passages';
 import { toneless } from '@mandarin/content/pinyin';
 import { hanGlyphs, type Token } from '@mandarin/content/text';
-import { groupBy } from '../collections';
+import { groupBy, memoized } from '../collections';
 import { isSingleGlyph } from '../lexicon/draft';
 import { isFragment, isMarginal, isSurname } from '../lexicon/senses';
 import { shortMeaning } from '../lexicon/short-meaning';
+import { numberMeaning } from './number-meaning';
 
 /** About two lines of a popover. */
 const LONGEST_MEANING = 64;
@@ -56,15 +57,24 @@ export function createGlossary(
     );
   }
 
+  const meaningOfEntry = memoized((entry: Entry | undefined) =>
+    entry ? (written.get(entry) ?? meaningOf(entry)) : null,
+  );
+
   return (tokens) => {
-    const found = new Map<string, Entry | undefined>();
+    const found = new Map<string, string | null>();
     for (const token of tokens) {
       if (!token.pinyin || found.has(meaningKey(token))) continue;
-      for (const character of charactersOf(token)) found.set(meaningKey(character), characterEntry(character));
-      if (!found.has(meaningKey(token))) found.set(meaningKey(token), byId.get(token.entryId ?? ''));
+      for (const character of charactersOf(token))
+        found.set(meaningKey(character), meaningOfEntry(characterEntry(character)));
+      if (found.has(meaningKey(token))) continue;
+      found.set(
+        meaningKey(token),
+        token.entryId ? meaningOfEntry(byId.get(token.entryId)) : numberMeaning(token.simplified),
+      );
     }
     return [...found]
-      .flatMap(([key, entry]): [string, string][] => (entry ? [[key, written.get(entry) ?? meaningOf(entry)]] : []))
+      .flatMap(([key, meaning]): [string, string][] => (meaning ? [[key, meaning]] : []))
       .sort(([a], [b]) => (a < b ? -1 : 1));
   };
 }

@@ -34,6 +34,15 @@ export function indexLevel(
     return word && !isSingleGlyph(word) ? [...subjects, [keyOf(word, word.pinyin), 0]] : subjects;
   }
 
+  // A level's words are few beside their uses.
+  const subjectsByWord = new Map<string, ReturnType<typeof subjectsOf>>();
+  function knownSubjectsOf(token: Token) {
+    const word = `${token.entryId ?? token.simplified} ${token.traditional} ${token.pinyin}`;
+    const subjects = subjectsByWord.get(word) ?? subjectsOf(token);
+    subjectsByWord.set(word, subjects);
+    return subjects;
+  }
+
   const ranked = sentences
     .map((sentence) => ({ sentence, cost: sentenceCost(sentence, entries) }))
     .sort((a, b) => a.cost - b.cost);
@@ -41,9 +50,9 @@ export function indexLevel(
   ranked.forEach(({ sentence: { tokens, translation }, cost }, rank) => {
     tokens.forEach((token, at) => {
       const setting = (tokens[at - 1]?.simplified ?? '') + token.simplified;
-      for (const [key, extra] of subjectsOf(token)) {
+      for (const [key, extra] of knownSubjectsOf(token)) {
         const list = lists.get(key) ?? [];
-        lists.set(key, list);
+        if (list.length === 0) lists.set(key, list);
         if (list.at(-1)?.rank !== rank)
           list.push({ rank, cost: cost + extra, setting, host: token.simplified, translation });
       }

@@ -62,25 +62,33 @@ export interface Candidate {
 const SAME_SETTING_COST = 4;
 const SAME_HOST_COST = 1;
 const SAME_TRANSLATION_COST = 30;
+const MOST_REPEATS_PAID = 3;
+
+const cheapestFirst = (a: Candidate, b: Candidate) => a.cost - b.cost || a.rank - b.rank;
+
+/** Notes one more sighting, and tells how many earlier ones it pays for. */
+function countRepeat(seen: Map<string, number>, text: string): number {
+  const times = seen.get(text) ?? 0;
+  seen.set(text, times + 1);
+  return Math.min(times, MOST_REPEATS_PAID);
+}
 
 /** The cheapest first, each paying for the earlier ones that it repeats, so that the first few differ. */
 export function inVariedOrder(candidates: readonly Candidate[]): Candidate[] {
-  const cheapestFirst = (a: Candidate, b: Candidate) => a.cost - b.cost || a.rank - b.rank;
-  const seen = new Map<string, number>();
-  const earlier = (key: string) => {
-    const times = seen.get(key) ?? 0;
-    seen.set(key, times + 1);
-    return Math.min(times, 3);
-  };
+  const [settings, hosts, translations] = [
+    new Map<string, number>(),
+    new Map<string, number>(),
+    new Map<string, number>(),
+  ];
   return candidates
     .toSorted(cheapestFirst)
     .map((candidate) => ({
       ...candidate,
       cost:
         candidate.cost +
-        SAME_SETTING_COST * earlier(`setting ${candidate.setting}`) +
-        SAME_HOST_COST * earlier(`host ${candidate.host}`) +
-        SAME_TRANSLATION_COST * earlier(candidate.translation),
+        SAME_SETTING_COST * countRepeat(settings, candidate.setting) +
+        SAME_HOST_COST * countRepeat(hosts, candidate.host) +
+        SAME_TRANSLATION_COST * countRepeat(translations, candidate.translation),
     }))
     .sort(cheapestFirst);
 }

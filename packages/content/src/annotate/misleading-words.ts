@@ -36,6 +36,18 @@ const VETOES: readonly (readonly [words: string, veto: Veto])[] = [
   ['把门 把头 不想 喂狗 学好 加点 大鱼 大树 山上 市里 在读 他家 想见 买点 湖里 汤里 村里 汉语学 甲第', always],
   // A word of one character and its neighbour, which spell a rare word or a phrase: 花呢 tweed, 鱼生 sashimi.
   ['花呢 鱼生 个人站 常会 不太好 正月十五 九九八十 朵云', always],
+  // Two words that spell a technical term or a rare word, always or in these places: 加盐 to salt a password.
+  ['加盐 总能 百步 一节 一周', always],
+  ['包菜', before('的叫')],
+  ['里加', before('[盐糖水油点入了上一些]')],
+  ['台上', after('[阳舞站平讲柜窗]')],
+  ['写写', after('[大小]')],
+  ['草绿', before('了')],
+  ['下面', before('条')],
+  ['年节', after('老')],
+  ['一动', before('也?不')],
+  ['还好', after('比.+')],
+  ['大块 大包 多个 多层 层楼 位数', after(NUMERAL)],
   // The dictionary knows these only as names: two solar terms and Yamashita.
   ['大雪 小雪 山下', unless(before('节气|先生'))],
   ['一行', unless(before(`人|${NUMERAL}+人|来到|抵达`))],
@@ -67,6 +79,9 @@ const VETOES: readonly (readonly [words: string, veto: Veto])[] = [
   ['打的', unless(before('去|回|来|过[去来]'))],
   ['大都', after(`${DEGREE}|[长再]`)],
   ['着手 着眼 着装 着地 着色 着力 着想 着实 着落', after('地动|[拿拉牵举握挥伸闭睁眯瞪红含背拍搓摆看盯望穿带跟接]')],
+  // The end of a longer number, and its measure word: 二十一天, 一千三百年, 两三次.
+  ['一天 一个 一次 一年 一名 一层 一种 九天', after('[十百千零]')],
+  ['百年 千年 万年 三次', after('[一二两三四五六七八九]')],
   // A measure word and what it counts: 一个人, 两只有斑点的狗.
   ['个人 个中 个头 个数 个位 种地 种花 种菜 种树 张大', after(COUNTED)],
   ['本书', after(`${COUNTED}|[多有买了]`)],
@@ -82,6 +97,8 @@ const VETOES: readonly (readonly [words: string, veto: Veto])[] = [
   ['十分', either(before('钟|之'), after(`${NUMERAL}|点`))],
   // Potential complements: 看得到, 听得出.
   ['得到 得出', after('[看听找买做想办收吃见猜闻认说拿够赶写答等摸用]|感觉|感受')],
+  // Wiktionary reads its 得 as dé.
+  ['跟得上', always],
   ['长得', after('[很太真最更]|这么|那么')],
   ['会长', either(before('[得出高大胖成满]|.次'), after('[不就才还]'))],
   // An adverb and the verb after it.

@@ -74,11 +74,12 @@ const isSoundPiece = (piece: Piece | undefined) => {
 
 /** How many pieces from here spell a foreign name that the dictionary lacks (瑞克); 0 when they don't. */
 export function foreignNameLength(pieces: readonly Piece[], at: number): number {
+  if (!isSoundPiece(pieces[at])) return 0;
   const isEdge = (index: number) => isSoundPiece(pieces[index]) && !EVERYDAY.has(simplifiedOf(pieces[index]));
   const isLone = (index: number) => simplifiedOf(pieces[index]).length === 1;
   // 里 starts many names, but after a word it is "in".
   const canLead = () => !pieces[at - 1]?.word || !GRAMMATICAL.has(simplifiedOf(pieces[at]));
-  const canStart = isEdge(at) || (isSoundPiece(pieces[at]) && isEdge(at + 1) && isLone(at + 1) && canLead());
+  const canStart = isEdge(at) || (isEdge(at + 1) && isLone(at + 1) && canLead());
   if (!canStart) return 0;
   let end = at + 1;
   while (isSoundPiece(pieces[end])) end++;

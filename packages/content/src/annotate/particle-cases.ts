@@ -38,11 +38,18 @@ export const PARTICLE_CASES: Cases = {
       'de2',
       all(
         before('了(?!解)|过'),
-        not(afterWord('[吃喝做去来走跑受忍管帮干办拿用买装放治救改瞒骗少免搬坐住写看赢活救]|解决|承受|负担|应付|处理')),
+        not(
+          afterWord(
+            '[吃喝做去来走跑受忍管帮干办拿用买装放治救改瞒骗少免搬坐住写看赢活打比斗等到进]|解决|承受|负担|应付|处理',
+          ),
+        ),
       ),
     ],
     ['de2', before('的(?:是|.{0,3}[病奖分])')],
+    ['de5', any(before('很$|不得了|要命'), after('比.+想'))],
     ['de5', afterPredicate],
+    ['dei3', all(afterWord('可'), before('慢慢|好好|小心|注意|当心|[快早多]点'))],
+    ['de2', before(`${NUMERAL}+次(?:$|病|感冒)`)],
     ['de2', any(before(`第|[奖分病]|冠军|满分|癌|感冒|流感|${NUMERAL}+分|$`), after('所|[可应非]'))],
     [
       'de5',
@@ -53,7 +60,7 @@ export const PARTICLE_CASES: Cases = {
   ],
   地: [
     ['de5', all(afterWord('.{4}|(.)\\1'), not(afterClass('nN')))],
-    ['de5', after('一(.)一\\1')],
+    ['de5', after('一(.)一\\1|不时')],
     ['di4', any(afterWord('从|往|一块'), before('里(?!里)'))],
     [
       'di4',
@@ -106,9 +113,11 @@ export const PARTICLE_CASES: Cases = {
       'zhi1',
       all(afterWord('[这那]|[有是像养买了]|变成|看到|看见'), not(beforeClass('vpd')), not(before(`${NUMERAL}|不过`))),
     ],
+    ['zhi1', all(after('[是有像]'), before('.?[猫狗鸟鸡鸭]$'))],
     ['zhi3', otherwise],
   ],
   为: [
+    ['wei4', any(before('着'), all(after('[是门]'), before('.{1,4}(?:发明|设计|准备)的?$')))],
     [
       'wei2',
       after(

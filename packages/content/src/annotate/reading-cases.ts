@@ -32,15 +32,27 @@ export const READING_CASES: Cases = {
       'chang2',
       any(
         all(graded, not(after('不'))),
+        before('有短'),
         all(before(`约|达|${NUMERAL}|度|时间|头发`), not(after('[会能]|[蛋水土地]里'))),
-        after(`[米尺寸]|(?:[公英]|${NUMERAL}多?)里|头发(?:变|留)?`),
+        all(after(`[米尺寸]|(?:[公英]|${NUMERAL}多?)里|头发(?:变|留)?`), not(before('回来'))),
       ),
     ],
-    ['zhang3', any(before('长了'), all(after('[会能]|[蛋水土地]里'), before(`${NUMERAL}|新`)))],
+    [
+      'zhang3',
+      any(
+        before('长了|回来'),
+        after('[向往]上'),
+        all(after('再'), before('第')),
+        all(after('[会能]|[蛋水土地]里'), before(`${NUMERAL}|新`)),
+      ),
+    ],
     ['zhang3', before('[得着出高大满胖成在到有过草毛牙]|了(?!$)|不[大高出]|起|什么样|[这那]么大|这样|啥样|知识|见识')],
     [
       'zhang3',
-      any(afterWord('[会在能没新刚]|开始'), after('[科处局厅所部司院站团营连排队组乡镇县州村]|委员|参谋|检察|理事')),
+      any(
+        afterWord('[会在能没新刚]|开始'),
+        after('[科处局厅所部司院站团营连排队组乡镇县州村]|委员|护士|参谋|检察|理事'),
+      ),
     ],
     ['chang2', otherwise],
   ],
@@ -68,7 +80,12 @@ export const READING_CASES: Cases = {
     ['shu4', any(counted, after('[个的]'), before('[次十百千万月年天日周]|小时'))],
     [
       'shu3',
-      any(inflected, before('到|一数|数|不[清过完]|得[清过]|钱|星星|羊|错|完'), after('[会在]'), afterWord(PRONOUN)),
+      any(
+        inflected,
+        before('到|一数|数|不[清过完]|得[清过]|钱|星星|羊|错|完'),
+        after('[会在]|开始'),
+        afterWord(PRONOUN),
+      ),
     ],
     ['shu4', otherwise],
   ],
@@ -92,7 +109,7 @@ export const READING_CASES: Cases = {
       any(
         all(after('最'), before('的')),
         after(
-          '水一|气[越更]|[很太真变擦晒烘吹风晾喝哭流烧抽吸榨拧挤舔又]|有点|[服巾漆嘴唇舌喉咙井河湖发][都还已经没快就]*',
+          '水一|气[越更]|[很太真变擦晒烘吹风晾喝哭流烧抽吸榨拧挤舔又]|有点|[服衫裤袜巾漆口嘴唇舌喉咙井河湖发][都还已经没快就]*',
         ),
         before('毛巾|衣服|[布柴果粮货花面]|辣椒|透'),
       ),
@@ -101,7 +118,7 @@ export const READING_CASES: Cases = {
     ['gan4', otherwise],
   ],
   发: except('fa4', all(afterWord('[金白黑长短卷红假染秀棕直银灰毛脱]|.色'), not(beforeClass('a'))), 'fa1'),
-  觉: except('jiao4', any(after('睡.{0,5}'), afterWord('[一个午好]|一个')), 'jue2'),
+  觉: except('jiao4', any(after('睡.{0,5}'), afterWord('[一个午好]|一个'), before('[也都]?[不没]?睡')), 'jue2'),
   空: except('kong4', any(afterWord('[有没抽]|没有|有没有'), before(`出|${NUMERAL}[行格]`)), 'kong1'),
   假: except('jia4', any(after('[请放休度].{0,6}|[天周月年]的?|个')), 'jia3'),
   差: [
@@ -116,13 +133,17 @@ export const READING_CASES: Cases = {
   ),
   调: except(
     'tiao2',
-    any(before('[高低大小成好慢快亮暗准]|一下|音|[到至](?:最|静|\\d)|得'), after('把.*(?:音|钟|表|温度|电视).*')),
+    any(
+      before('[高低大小成好慢快亮暗准]|一下|音|[到至](?:最|静|\\d)|得|一?杯|[酒味色]|.{1,3}(?:小时|分钟)'),
+      after('把.*(?:音|钟|表|温度|电视).*'),
+      all(after('人来'), before('$')),
+    ),
     'diao4',
   ),
   转: except(
     'zhuan4',
     any(
-      before(`(?:了)?${NUMERAL}*[个]?圈|来转去|个不停|一?转|得`),
+      before(`(?:了)?${NUMERAL}*[个]?圈|来转去|个不停|一?转|得|一[次周]$`),
       after('[绕围]着?.+|转[来一]?|不停地|(?:地球|轮子|风车|风扇).*'),
     ),
     'zhuan3',
@@ -162,15 +183,33 @@ export const READING_CASES: Cases = {
   ),
   当: except(
     'dang4',
-    any(all(before('[掉]|是'), afterWord(`${PRONOUN}|[就只权]`)), all(after('把.+'), beforeClass('n'))),
+    any(
+      all(before('[掉]|是'), afterWord(`${PRONOUN}|[就只权]`)),
+      all(after('把.+'), beforeClass('n')),
+      all(afterWord(PRONOUN), before(`${PRONOUN}是`)),
+      all(afterWord('[就只权]'), before('[在没]')),
+    ),
     'dang1',
   ),
   挨: except('ai2', before('了?.{0,2}[打骂饿冻批揍罚]'), 'ai1'),
+  相: except('xiang4', after('照[了过的个]?(?:.?张)?|[很不]上'), 'xiang1'),
+  地道: except(
+    'di4 dao4',
+    any(after('[挖条进出过入]了?|秘密的?|地下'), before('[里中内口战]|通[往向到]|的?[入出尽][口头]')),
+    'di4 dao5',
+  ),
+  好学: except(
+    'hao3 xue2',
+    any(after(`(?:[语文字课琴车舞]|这个|那个|什么)[也都还]?${DEGREE}?`), before('[吗多]|还是难')),
+    'hao4 xue2',
+  ),
+  正当: except('zheng4 dang1', any(before(`${PRONOUN}|.*时候?$`), all(after('^'), beforeClass('N'))), 'zheng4 dang4'),
   大意: except('da4 yi5', any(graded, before('了'), after('[别能要]')), 'da4 yi4'),
   人家: except('ren2 jia1', after(`的|[户多些通穷]|有钱`), 'ren2 jia5'),
   好: [['hao3', otherwise]],
   少: [['shao3', otherwise]],
   乐: except('yue4', any(after('[古民管弦圣摇滚]|爵士|古典|流行|交响'), before('[队团手器曲]')), 'le4'),
+  切: [['qie1', otherwise]],
   省: [['sheng3', otherwise]],
   扇: except('shan1', any(inflected, before(`扇子|风|${PRONOUN}`)), 'shan4'),
   盛: except('cheng2', any(inflected, before('[饭汤水满]|一?碗')), 'sheng4'),
@@ -191,11 +230,12 @@ export const READING_CASES: Cases = {
   教会: except('jiao1 hui4', before(`了|${PRONOUN}`), 'jiao4 hui4'),
   背着: except('bei4 zhe5', before(`${PRONOUN}(?!的)|手`), 'bei1 zhe5'),
   说道: [['shuo1 dao4', otherwise]],
+  谈谈: [['tan2 tan5', otherwise]],
   大都: [['da4 dou1', otherwise]],
   明朝: [['Ming2 chao2', otherwise]],
   花儿: [['hua1 r5', otherwise]],
   尽可能: [['jin3 ke3 neng2', otherwise]],
-  子: except('zi3', any(after('^|[之其长次幼独生有的]'), afterWord(NUMERAL)), 'zi5'),
+  子: except('zi3', any(after('^|[之其长次幼独生有的交]'), afterWord(NUMERAL)), 'zi5'),
 };
 
 /** Words that one simplified spelling and one reading stand for, which traditional script tells apart. */
@@ -209,6 +249,8 @@ export const FORM_CASES: Cases = {
         before('[很真太]?好吃|煮'),
         all(afterWord('[是用的]|这种'), before('做[的得成]')),
         after('杯'),
+        before('还?没?发[好了]'),
+        all(afterWord('这种'), before('[是很]')),
       ),
     ],
   ],
@@ -216,11 +258,13 @@ export const FORM_CASES: Cases = {
     [
       '錶',
       any(
-        after('[块只][新旧好金名]?|戴|戴[着了]?.{0,3}|看了?看?'),
+        after('[块只][新旧好金名]?|戴|戴[着了]?.{0,3}|看了?看?|买了|对一下'),
+        before('[慢快停]了|不[走准]|上是.{1,2}点|出了毛病'),
         all(after(`${PRONOUN}的`), before('[快慢停坏丢走不]')),
       ),
     ],
   ],
+  回复: except('回復', any(before('[原正平健体自]|到(?:[原正以从]|了)|了?(?:正常|平静|原)'), after('渐|慢慢')), '回覆'),
   冲: [['沖', any(before('[水澡凉洗走掉茶]|了?个澡|了?一?杯|咖啡|厕所|马桶|干净|奶粉'), after('[水浪].{0,2}'))]],
   制: [['製', any(before('[的成]'), after('[木铁钢铜纸皮金银石竹土自]|[中美日德英法]国?'))]],
   刮: [['颳', any(before('[着了起过]?.{0,2}风'), after('风.{0,3}'))]],

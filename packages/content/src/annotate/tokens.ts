@@ -1,4 +1,4 @@
-import { inStandardForms, type Token } from '../text';
+import { inRunningForms, type Token } from '../text';
 import { asNamePart, foreignNameLength } from './names';
 import { simplifiedOf, type Piece } from './word';
 
@@ -10,7 +10,7 @@ const tokenOf = ({ word, written }: Piece): Token =>
   word
     ? {
         simplified: word.simplified,
-        traditional: inStandardForms(word.traditional),
+        traditional: inRunningForms(word.traditional),
         pinyin: word.pinyin,
         entryId: word.id,
       }

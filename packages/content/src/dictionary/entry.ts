@@ -29,6 +29,7 @@ export interface Entry extends Spelling {
    * r pronoun, m number, q measure word, preposition, conjunction, u particle.
    */
   wordClasses: string;
+  /** The few entries that we add to CC-CEDICT count as its own. */
   source: 'cedict' | 'unihan' | 'wiktionary';
 }
 

@@ -1,7 +1,7 @@
 import type { Token } from '../text';
 
-/** In order of trust: where two have the same sentence, the earlier one's translation is kept. */
-export const SENTENCE_CORPORA = [
+/** Those of conversation and daily life. */
+const EVERYDAY_CORPORA = [
   'tatoeba-manythings',
   'tatoeba-challenge',
   'tatoeba-2025',
@@ -9,6 +9,11 @@ export const SENTENCE_CORPORA = [
   'xcopa',
   'xstorycloze',
   'jec',
+] as const;
+
+/** In order of trust: where two have the same sentence, the earlier one's translation is kept. */
+export const SENTENCE_CORPORA = [
+  ...EVERYDAY_CORPORA,
   'flores',
   'ntrex',
   'ud-pud',
@@ -17,6 +22,8 @@ export const SENTENCE_CORPORA = [
   'covost',
 ] as const;
 export type SentenceCorpus = (typeof SENTENCE_CORPORA)[number];
+
+export const isEverydayCorpus = (corpus: SentenceCorpus): boolean => EVERYDAY_CORPORA.some((name) => name === corpus);
 
 export interface Sentence {
   /** Its simplified text, which outlives a rebuild. */
