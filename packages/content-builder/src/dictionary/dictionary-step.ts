@@ -10,11 +10,13 @@ import { meaningsReader } from './meanings';
 import { readingTables } from './reading-index';
 import { renderingsStep } from './renderings-step';
 import { simplifiedGlyphs, spellingTables } from './spelling-index';
+import { PHRASEBOOK_FILE, readUsualTranslations, TRANSLATIONS_FILE } from './usual-translations';
 
 export const dictionaryStep: Step<null> = {
   name: 'dictionary',
   module: import.meta.url,
   needs: [lexiconStep, glyphsStep, renderingsStep],
+  inputs: [TRANSLATIONS_FILE, PHRASEBOOK_FILE],
   corpora: ['wiktionary'],
   async run({ dataOf, corpusFolder }) {
     const glyphs = dataOf(glyphsStep);
@@ -22,16 +24,18 @@ export const dictionaryStep: Step<null> = {
     const english = readEnglishData();
     const meaningsOf = meaningsReader(ranked, english, corpusFolder('wiktionary'));
     const simplified = simplifiedGlyphs(glyphs);
+    const { usual, phrases } = readUsualTranslations(ranked, english);
     const wordLists: WordLists = {
       simplifiedGlyphs: [...simplified],
       usSpellings: [...english.usSpellings],
       irregularForms: [...english.irregularForms],
+      ...phrases,
     };
     const bytes = await writeDatabase(DICTIONARY_SCHEMA, {
       entry: ranked.map((entry, index) => Object.values(toEntryRecord(withCharacterLevel(entry, glyphs), index + 1))),
       ...spellingTables(ranked, simplified),
       ...readingTables(ranked, glyphs),
-      ...englishTables(ranked, { english, meaningsOf, renderings: dataOf(renderingsStep) }),
+      ...englishTables(ranked, { english, meaningsOf, renderings: dataOf(renderingsStep), usual }),
       word_list: Object.entries(wordLists).map(([name, list]) => [name, JSON.stringify(list)]),
     });
     return { data: null, parts: [{ file: `${DICTIONARY_PART}.db`, bytes, bundled: true }], credits: ENGLISH_CREDITS };

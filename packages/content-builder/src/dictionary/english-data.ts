@@ -10,10 +10,12 @@ export interface EnglishData {
   basesOf(word: string): readonly string[];
   /** True of "books", but not of "building", which is a word in its own right. */
   isMereInflection(word: string): boolean;
+  /** Also true of "talking" and "minutes", which are words in their own right but are mostly met as forms of another. */
+  isMostlyInflection(word: string): boolean;
   /** The words of other classes that are made from a word, or that it is made from. */
   relativesOf(word: string): readonly string[];
-  /** Whether running text mostly uses a word as a verb. Undefined for a word that is too rare to tell. */
-  isMostlyVerb(word: string): boolean | undefined;
+  /** The class that running text mostly uses a word in, as in `Entry.wordClasses`. Undefined for a rare word. */
+  mainClassOf(word: string): string | undefined;
 }
 
 export const ENGLISH_CREDITS: Credit[] = [
@@ -89,6 +91,9 @@ const DERIVATIONS: readonly [string, string, number][] = [
   ['end', 'ent', 3],
   ['', 'y', 6],
 ];
+const CLASS_BY_TAG: Partial<Record<string, string>> = { N: 'n', V: 'v', J: 'a', R: 'd' };
+const OTHER_CLASS = '-';
+const INFLECTED_TAG = /^(?:VB[DGNZ]|NNS)$/;
 const LONGEST_COMPARED = 6;
 const NO_IRREGULARS = new Map<string, string[]>();
 /** British words that the list of spellings lacks. */
@@ -126,6 +131,9 @@ export function readEnglishData(): EnglishData {
   }
 
   const basesOf = memoized(findBases);
+  const mainClasses = new Map(
+    Object.entries(wink.lexicon).map(([word, tags]) => [word, CLASS_BY_TAG[tags?.[0][0] ?? ''] ?? OTHER_CLASS]),
+  );
 
   function findRelatives(word: string): string[] {
     const swapped = (from: string, to: string, leastStem: number) => {
@@ -144,8 +152,13 @@ export function readEnglishData(): EnglishData {
     ),
     irregularForms,
     basesOf,
-    isMereInflection: (word) => basesOf(word).length > 0 && classesOf(word).length === 0,
+    isMereInflection: memoized((word) => basesOf(word).length > 0 && classesOf(word).length === 0),
+    isMostlyInflection: (word) =>
+      basesOf(word).length > 0 &&
+      (classesOf(word).length === 0 ||
+        !Object.hasOwn(wink.lexicon, word) ||
+        INFLECTED_TAG.test(wink.lexicon[word]?.[0] ?? '')),
     relativesOf: memoized(findRelatives),
-    isMostlyVerb: (word) => (Object.hasOwn(wink.lexicon, word) ? wink.lexicon[word]?.[0].startsWith('VB') : undefined),
+    mainClassOf: (word) => mainClasses.get(word),
   };
 }

@@ -3,11 +3,12 @@ import { skeletonOf, type Marker } from '@mandarin/content/search';
 import { groupBy, uniqueBy } from '../collections';
 import type { EnglishData } from './english-data';
 import { isWholeSense } from './english-matches';
-import { isTranslation, translationScore, type Candidate } from './english-score';
+import { compoundScore, isTranslation, translationScore, type Candidate } from './english-score';
 import { termsOf, type Meanings } from './meanings';
 import type { Renderings } from './translation-counts';
 
 interface Match {
+  entry: Entry;
   rank: number;
   score: number;
   isWhole: boolean;
@@ -20,11 +21,15 @@ interface EnglishSources {
   meaningsOf(entry: Entry): Meanings;
   /** By entry id. */
   renderings: ReadonlyMap<string, Renderings>;
+  /** By term, the ranks of its usual translations. */
+  usual: ReadonlyMap<string, readonly number[]>;
 }
 
 /** Whole senses of unheard-of words stay ahead of mentions only while there are this few whole senses before them. */
 const OBSCURE = { fromRank: 80_000, leadingRows: 3 };
-const BORROWED = { rows: 5, penalty: 1.2, belowOwn: 0.01 };
+const BORROWED = { rows: 5, penalty: 1.5, belowOwn: 0.01 };
+/** Its least score is that of a fairly common word, since a term's best score is also its place among terms. */
+const USUAL = { leastScore: 7, step: 0.1 };
 const LONGEST_LIST = 2000;
 /**
  * To save room, only the entries up to these ranks are indexed by their phrases (the others are found by the words in
@@ -44,8 +49,9 @@ function candidatesOf(entry: Entry, meanings: Meanings, sources: EnglishSources)
   return [...termsOf(meanings)].flatMap((term) => {
     const [own, second] = [meanings.own.get(term), meanings.second?.get(term)];
     const occurrence = isWholeSense(own) ? own : (second ?? own);
-    const isMostlyVerb = sources.english.isMostlyVerb(term);
-    return occurrence ? { term, entry, meanings, occurrence, renderings, isMostlyVerb } : [];
+    const termClass = sources.english.mainClassOf(term);
+    const isInflection = !term.includes(' ') && sources.english.basesOf(term).length > 0;
+    return occurrence ? { term, entry, meanings, occurrence, renderings, termClass, isInflection } : [];
   });
 }
 
@@ -56,29 +62,60 @@ function matchesByTerm(ranked: readonly Entry[], sources: EnglishSources) {
     for (const candidate of candidatesOf(entry, sources.meaningsOf(entry), sources)) {
       const { closeness, gloss, isEverVerb } = candidate.occurrence;
       const isLoose = closeness === 'aside' || closeness === 'derived';
-      const isNewPhrase = candidate.term.includes(' ') && !byTerm.has(candidate.term);
-      if ((isLoose && index >= REACH.looseMatches) || (isNewPhrase && index >= REACH.phrases)) continue;
+      if (isLoose && index >= REACH.looseMatches) continue;
       const matches = byTerm.get(candidate.term) ?? [];
+      const isNewPhrase = matches.length === 0 && candidate.term.includes(' ') && !sources.usual.has(candidate.term);
+      if (isNewPhrase && index >= REACH.phrases) continue;
       const score = translationScore(candidate);
-      matches.push({ rank: index + 1, score, isWhole: isTranslation(candidate), marker: gloss.marker, isEverVerb });
-      byTerm.set(candidate.term, matches);
+      matches.push({
+        entry,
+        rank: index + 1,
+        score,
+        isWhole: isTranslation(candidate),
+        marker: gloss.marker,
+        isEverVerb,
+      });
+      if (matches.length === 1) byTerm.set(candidate.term, matches);
     }
   });
-  return new Map([...byTerm].map(([term, matches]) => [term, bestFirst(matches)]));
+  for (const [term, matches] of byTerm) {
+    for (const match of matches) if (match.isWhole) match.score += compoundScore(match.entry, matches);
+    if (matches.length > 1) byTerm.set(term, bestFirst(matches));
+  }
+  return byTerm;
+}
+
+/** Puts these ranks first, whether or not their senses have the term. */
+function withUsualFirst(ranks: readonly number[], matches: readonly Match[], ranked: readonly Entry[]): Match[] {
+  const best = Math.max(USUAL.leastScore, matches.at(0)?.score ?? 0);
+  const usual = ranks.map((rank, at): Match => {
+    const entry = ranked[rank - 1];
+    const known = matches.find((match) => match.rank === rank && match.isWhole);
+    const { marker, isEverVerb } = known ?? { marker: null, isEverVerb: entry.wordClasses.includes('v') };
+    return { entry, rank, score: best + USUAL.step * (ranks.length - at), isWhole: true, marker, isEverVerb };
+  });
+  return uniqueBy([...usual, ...matches], ({ rank }) => rank);
 }
 
 /** "running" is a sense of a few words itself, but mostly it is a form of "run". */
-function withBorrowed(term: string, own: Match[], byTerm: ReadonlyMap<string, Match[]>, english: EnglishData) {
+function withBorrowed(
+  term: string,
+  own: Match[],
+  byTerm: ReadonlyMap<string, Match[]>,
+  { english, usual }: EnglishSources,
+) {
   const bases = term.includes(' ') ? [] : english.basesOf(term);
   if (!bases.length) return own;
-  // "left" and "goods" are words in their own right, so an everyday translation of their own stays first.
-  const keepsLead =
-    own[0].isWhole && isEveryday(own[0].rank) && (term.endsWith('s') || !english.isMereInflection(term));
-  const ceiling = keepsLead ? own[0].score - BORROWED.belowOwn : Infinity;
+  // "building" and "goods" are words in their own right, so an everyday translation of their own stays first.
+  const isForm = english.isMostlyInflection(term) && (!term.endsWith('s') || bases.some((base) => usual.has(base)));
+  const keepsLead = !isForm && own[0].isWhole && isEveryday(own[0].rank);
+  const penalty = isForm ? 0 : BORROWED.penalty;
+  const leaders = usual.get(term)?.length ?? Number(keepsLead);
+  const ceiling = leaders > 0 ? own[leaders - 1].score - BORROWED.belowOwn : Infinity;
   const borrowed = bases.flatMap((base) =>
     translationsAmong(byTerm.get(base))
       .slice(0, BORROWED.rows)
-      .map((match, at) => ({ ...match, score: Math.min(match.score - BORROWED.penalty, ceiling - at) })),
+      .map((match, at) => ({ ...match, score: Math.min(match.score - penalty, ceiling - at) })),
   );
   return uniqueBy(bestFirst([...own, ...borrowed]), ({ rank }) => rank);
 }
@@ -106,10 +143,10 @@ function listsOf(term: string, matches: readonly Match[]) {
 }
 
 export function englishTables(ranked: readonly Entry[], sources: EnglishSources) {
-  const { english } = sources;
   const byTerm = matchesByTerm(ranked, sources);
+  for (const [term, ranks] of sources.usual) byTerm.set(term, withUsualFirst(ranks, byTerm.get(term) ?? [], ranked));
   const plain = [...byTerm]
-    .map(([term, matches]) => listsOf(term, withBorrowed(term, matches, byTerm, english)))
+    .map(([term, matches]) => listsOf(term, withBorrowed(term, matches, byTerm, sources)))
     .sort((a, b) => b.score - a.score);
   const marked = [...byTerm]
     .flatMap(([term, matches]) => markedTerms(term, matches))

@@ -1,5 +1,6 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { SYLLABLES } from '@mandarin/content/pinyin';
+import { isSingleGlyph } from '../lexicon/draft';
 import { isName } from './commonness';
 import { isWholeSense, type Occurrence } from './english-matches';
 import type { Meanings } from './meanings';
@@ -13,8 +14,10 @@ export interface Candidate {
   /** The closest place where the term occurs: in the entry's own senses, or failing that in Wiktionary's. */
   occurrence: Occurrence;
   renderings: Renderings | undefined;
-  /** Whether English mostly uses the term as a verb. */
-  isMostlyVerb: boolean | undefined;
+  /** The class that English mostly uses the term in, as in `Entry.wordClasses`. */
+  termClass: string | undefined;
+  /** The term can be a form of another word. */
+  isInflection: boolean;
 }
 
 /** Beyond this, more uses come from grammar and not from the meaning that is asked for. */
@@ -24,13 +27,14 @@ const USUAL_RENDERING = { leastCount: 2, leastShare: 0.35 };
 
 const renderedCount = ({ renderings, term }: Candidate) => renderings?.byTerm.get(term) ?? 0;
 const secondOpinion = ({ meanings, term }: Candidate) => meanings.second?.get(term);
-const lengthOf = ({ entry }: Candidate) => [...entry.simplified].length;
+const isOneCharacter = ({ entry }: Candidate) => isSingleGlyph(entry);
 const placeOf = ({ gloss }: Occurrence) => 1 + gloss.senseIndex + gloss.index / 2;
 
 /** True of "Chinese" for 中文, but not of "driving" for 驾校, which is only ever part of "driving school". */
 function isUsualRendering(candidate: Candidate): boolean {
-  const { renderings, term } = candidate;
-  if (!renderings || renderedCount(candidate) < USUAL_RENDERING.leastCount) return false;
+  const { renderings, term, isInflection } = candidate;
+  // Every sentence with 刷牙 has "teeth", and with 戒烟 "smoking".
+  if (!renderings || isInflection || renderedCount(candidate) < USUAL_RENDERING.leastCount) return false;
   const inPhrases = [...renderings.byTerm].filter(([other]) => other !== term && ` ${other} `.includes(` ${term} `));
   const alone = renderedCount(candidate) - Math.max(0, ...inPhrases.map(([, count]) => count));
   return alone >= Math.max(USUAL_RENDERING.leastCount, USUAL_RENDERING.leastShare * renderings.uses);
@@ -45,30 +49,38 @@ export function isTranslation(candidate: Candidate): boolean {
 
 type Signal = [weight: number, measure: (candidate: Candidate) => number | boolean];
 
-/** What speaks for and against a translation. The weights were fitted to the model-written English test cases. */
+/**
+ * What speaks for and against a translation. The weights were fitted to the model-written English test cases, and so
+ * that a pack without the corpora agrees with one that has them.
+ */
 const SIGNALS: Record<string, Signal> = {
   // The word
-  frequency: [0.6, ({ entry }) => Math.log10(Math.min(entry.frequency, FREQUENCY_CEILING) + 30)],
+  frequency: [1.1, ({ entry }) => Math.log10(Math.min(entry.frequency, FREQUENCY_CEILING) + 30)],
   listed: [0.5, ({ entry }) => entry.hskLevel !== null],
   elementary: [0.3, ({ entry }) => (7 - (entry.hskLevel ?? 7)) / 6],
-  oneCharacter: [-0.3, (candidate) => lengthOf(candidate) === 1],
-  basicCharacter: [0.4, (candidate) => lengthOf(candidate) === 1 && candidate.entry.hskLevel === 1],
-  boundCharacter: [-1, (candidate) => lengthOf(candidate) === 1 && candidate.entry.hskLevel === null],
-  saying: [-0.2, (candidate) => lengthOf(candidate) > 3],
+  oneCharacter: [-1, isOneCharacter],
+  basicCharacter: [0.4, (candidate) => isOneCharacter(candidate) && candidate.entry.hskLevel === 1],
+  boundCharacter: [-0.8, (candidate) => isOneCharacter(candidate) && candidate.entry.hskLevel === null],
+  saying: [-0.2, ({ entry }) => entry.simplified.length > 3],
   addition: [-0.8, ({ entry }) => entry.source !== 'cedict'],
-  variant: [-0.2, ({ entry }) => entry.variantOf.length > 0],
+  variant: [-0.3, ({ entry }) => entry.variantOf.length > 0],
   name: [-0.2, ({ entry }) => isName(entry)],
 
   // The gloss
-  paraphrased: [-0.4, ({ occurrence }) => occurrence.closeness !== 'whole'],
-  derived: [-1, ({ occurrence }) => occurrence.closeness === 'derived'],
-  narrowed: [-0.1, ({ occurrence }) => occurrence.gloss.isNarrowed],
+  paraphrased: [-0.5, ({ occurrence }) => occurrence.closeness !== 'whole'],
+  derived: [-1.2, ({ occurrence }) => occurrence.closeness === 'derived'],
+  narrowed: [-0.2, ({ occurrence }) => occurrence.gloss.isNarrowed],
   restricted: [-0.5, ({ occurrence }) => occurrence.gloss.usage === 'restricted'],
   marginal: [-1.5, ({ occurrence }) => occurrence.gloss.usage === 'marginal'],
-  lateSense: [-0.7, ({ occurrence }) => Math.log10(1 + occurrence.gloss.senseIndex)],
-  lateInSense: [-0.5, ({ occurrence }) => Math.log10(1 + occurrence.gloss.index)],
-  manyGlosses: [-0.2, ({ meanings }) => Math.log10(Math.max(1, meanings.glossCount))],
-  otherWordClass: [-0.6, ({ isMostlyVerb, occurrence }) => isMostlyVerb === (occurrence.gloss.marker !== 'to')],
+  lateSense: [-1.4, ({ occurrence }) => Math.log10(1 + occurrence.gloss.senseIndex)],
+  lateInSense: [-0.8, ({ occurrence }) => Math.log10(1 + occurrence.gloss.index)],
+  manyGlosses: [-0.9, ({ meanings }) => Math.log10(Math.max(1, meanings.glossCount))],
+  otherWordClass: [
+    -0.5,
+    ({ termClass, occurrence }) =>
+      termClass !== undefined && (termClass === 'v') === (occurrence.gloss.marker !== 'to'),
+  ],
+  sameWordClass: [0.2, ({ termClass, entry }) => termClass !== undefined && entry.wordClasses.includes(termClass)],
   amongOtherWords: [
     -1.5,
     (candidate) => (isTranslation(candidate) ? 0 : Math.log10(1 + candidate.occurrence.gloss.words.length)),
@@ -85,14 +97,14 @@ const SIGNALS: Record<string, Signal> = {
     },
   ],
   adopted: [
-    -1,
+    -1.1,
     (candidate) => !isWholeSense(candidate.meanings.own.get(candidate.term)) && !isUsualRendering(candidate),
   ],
 
   // Translated sentences
-  rendered: [2, (candidate) => Math.log10(1 + renderedCount(candidate))],
+  rendered: [2.3, (candidate) => Math.log10(1 + renderedCount(candidate))],
   renderedShare: [
-    0.9,
+    1,
     (candidate) => Math.log10((renderedCount(candidate) + 0.5) / ((candidate.renderings?.uses ?? 0) / 4 + 0.5)),
   ],
 };
@@ -101,3 +113,16 @@ const ALL_SIGNALS = Object.values(SIGNALS);
 
 export const translationScore = (candidate: Candidate): number =>
   ALL_SIGNALS.reduce((score, [weight, measure]) => score + weight * Number(measure(candidate)), 0);
+
+/** Any character is part of many words, so that says less for it. */
+const COMPOUND_WEIGHT = { word: 1, character: 0.4 };
+
+/** The usual word for a thing names its kinds too: 医院 is in dozens of words whose senses have "hospital". */
+export function compoundScore(entry: Entry, wordsWithTerm: readonly { entry: Entry }[]): number {
+  const { simplified } = entry;
+  let compounds = 0;
+  for (const other of wordsWithTerm) {
+    if (other.entry.simplified.length > simplified.length && other.entry.simplified.includes(simplified)) compounds++;
+  }
+  return COMPOUND_WEIGHT[isSingleGlyph(entry) ? 'character' : 'word'] * Math.log10(1 + compounds);
+}

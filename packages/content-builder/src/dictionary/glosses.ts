@@ -32,41 +32,54 @@ const OUTSIDE_BRACKETS = { semicolon: /;\s*(?![^(]*\))/, comma: /[;,]\s+(?![^(]*
 const LINKING_VERB = /^(?:to )?(?:be|become|feel) /;
 const TRAILING_PREPOSITION = /^(?:to|at|of|with)$/;
 
-function paraphrasesOf(text: string, bare: string, words: string[], wordsOf: (text: string) => string[]): string[][] {
+type UsSpellings = ReadonlyMap<string, string>;
+
+const inUsSpelling = (words: string[], usSpellings: UsSpellings) => words.map((word) => usSpellings.get(word) ?? word);
+
+/** The words of a text as the index has them. */
+export const termWords = (text: string, usSpellings: UsSpellings): string[] =>
+  inUsSpelling(englishPhrase(text).words, usSpellings);
+
+function paraphrasesOf(text: string, bare: string, words: string[], usSpellings: UsSpellings): string[][] {
   const others = [
     LINKING_VERB.test(bare) ? words.slice(1) : [],
     TRAILING_PREPOSITION.test(words.at(-1) ?? '') ? words.slice(0, -1) : [],
-    text.includes('(') ? wordsOf(text.replace(LABELS, '').replace(/[()]/g, '')) : [],
+    text.includes('(') ? termWords(text.replace(LABELS, '').replace(/[()]/g, ''), usSpellings) : [],
     // "Beijing, capital of China"
-    /[,:] /.test(bare) ? wordsOf(bare.split(/[,:] /)[0]) : [],
+    /[,:] /.test(bare) ? termWords(bare.split(/[,:] /)[0], usSpellings) : [],
     words.length === 2 && bare.includes('-') ? [words.join('')] : [],
   ];
   return others.filter((other) => other.length > 0 && String(other) !== String(words));
 }
 
-export function glossesOf(entry: Pick<Entry, 'senses' | 'source'>, usSpellings: ReadonlyMap<string, string>): Gloss[] {
-  const inUsSpelling = (words: string[]) => words.map((word) => usSpellings.get(word) ?? word);
-  const wordsOf = (text: string) => inUsSpelling(englishPhrase(text).words);
+export function glossesOf(entry: Pick<Entry, 'senses' | 'source'>, usSpellings: UsSpellings): Gloss[] {
   // Only CC-CEDICT keeps the comma for the inside of a gloss.
   const separator = entry.source === 'cedict' ? OUTSIDE_BRACKETS.semicolon : OUTSIDE_BRACKETS.comma;
   return entry.senses.flatMap((sense, senseIndex) => {
     const isMinor = isMarginal(sense) || isSurname(sense) || isFragment(sense);
     const texts = sense.replace(REFERENCE, '').split(separator);
-    const isRestricted = (text: string) =>
-      RESTRICTED.test(text) || RESTRICTED.test(/^\([^)]*\)|/.exec(sense)?.[0] ?? '');
+    const isAllRestricted = RESTRICTED.test(/^\([^)]*\)|/.exec(sense)?.[0] ?? '');
     return texts.map((text, index): Gloss => {
       const bare = withoutBrackets(text).replace(LEAD_IN, '');
       const phrase = englishPhrase(bare);
-      const words = inUsSpelling(phrase.words);
+      const brackets = text.includes('(') && /\(.*/.exec(text.replace(LABELS, ''))?.[0];
+      const words = inUsSpelling(phrase.words, usSpellings);
       return {
         marker: phrase.marker,
         words,
-        paraphrases: paraphrasesOf(text, bare, words, wordsOf),
-        asides: inUsSpelling(englishWords(text.replace(LABELS, '').match(/\(.*\)/)?.[0] ?? '')),
+        paraphrases: paraphrasesOf(text, bare, words, usSpellings),
+        asides: brackets
+          ? inUsSpelling(englishWords(brackets.slice(0, brackets.lastIndexOf(')') + 1)), usSpellings)
+          : [],
         senseIndex,
         index,
-        usage: isMinor || isMarginal(text) ? 'marginal' : isRestricted(text) ? 'restricted' : 'everyday',
-        isNarrowed: text.replace(LABELS, '').includes('('),
+        usage:
+          isMinor || isMarginal(text)
+            ? 'marginal'
+            : isAllRestricted || RESTRICTED.test(text)
+              ? 'restricted'
+              : 'everyday',
+        isNarrowed: Boolean(brackets),
         isCapitalised: /^[A-Z]/.test(bare),
       };
     });

@@ -11,21 +11,20 @@ const hasCorpora = !pack.manifest.levelsEstimated;
 const groupsOf = async (text: string, lengths?: GroupLengths) => (await search(pack, text, lengths)).groups;
 const entriesOf = async (text: string, lengths?: GroupLengths) =>
   (await groupsOf(text, lengths)).flatMap(({ entries }) => entries);
-const wordsOf = async (text: string) => (await entriesOf(text)).map(({ simplified }) => simplified);
+const wordsOf = async (text: string, lengths?: GroupLengths) =>
+  (await entriesOf(text, lengths)).map(({ simplified }) => simplified);
 
 /** The least share that must pass, with the corpora and without. Any list of right translations lacks some. */
 const PASS_MARKS: Partial<Record<string, [number, number]>> = {
-  'both-languages': [0.93, 0.75],
-  'english-everyday': [0.94, 0.75],
-  'english-wider': [0.94, 0.7],
-  'english-advanced': [0.8, 0.6],
+  'english-wider': [0.94, 0.86],
+  'english-advanced': [0.84, 0.7],
 };
-const USUAL_PASS_MARK = [0.96, 0.85];
+const USUAL_PASS_MARK = 0.96;
 
 test.each([...readSearchCases()])('the %s queries find their words', async (name, cases) => {
   const missed: string[] = [];
   for (const one of cases) if (!passes(one, await wordsOf(one.query))) missed.push(one.query);
-  const mark = (PASS_MARKS[name] ?? USUAL_PASS_MARK)[hasCorpora ? 0 : 1];
+  const mark = PASS_MARKS[name]?.[hasCorpora ? 0 : 1] ?? USUAL_PASS_MARK;
   expect(1 - missed.length / cases.length, `Missed: ${missed.join(', ')}`).toBeGreaterThanOrEqual(mark);
 });
 
@@ -35,8 +34,10 @@ describe('the words of HSK 1 to 6', async () => {
 
   async function missedAmong(texts: readonly [string, string][], within: number): Promise<string[]> {
     const missed: string[] = [];
+    // Loading whole pages would take most of the time. A word can fill two rows, with two forms or readings.
+    const lengths = { pinyin: 2 * within, characters: 2 * within };
     for (const [query, word] of texts) {
-      if (!passes({ query, within, expected: [word] }, await wordsOf(query))) missed.push(`${query} ${word}`);
+      if (!passes({ query, within, expected: [word] }, await wordsOf(query, lengths))) missed.push(`${query} ${word}`);
     }
     return missed;
   }
@@ -61,6 +62,19 @@ describe('ranking', () => {
   test('goes by reading, not by spelling', async () => {
     expect((await entriesOf('hao'))[0]).toMatchObject({ simplified: '好', pinyin: 'hao3', hskLevel: 1 });
     expect((await entriesOf('hao4'))[0]).toMatchObject({ simplified: '号', pinyin: 'hao4' });
+  });
+
+  test.each([
+    ['long', '长'],
+    ['xue', '学'],
+    ['chang2', '长'],
+    ['mei', '没'],
+    ['decided', '决定'],
+    ['teeth', '牙'],
+    ['minutes', '分钟'],
+    ['fridge', '冰箱'],
+  ])('"%s" gives %s first, with the corpora or without', async (text, word) => {
+    expect((await wordsOf(text))[0]).toBe(word);
   });
 
   test('puts every exact tone before any other tone', async () => {
@@ -95,12 +109,31 @@ describe('groups', () => {
     ['xsh', ['initials']],
     ['在见', ['wrong-character', 'sentence']],
     ['woxiangqubeijing', ['pinyin-sentence']],
+    ['银行 bank', ['characters']],
+    ['见个面', ['characters', 'sentence']],
+    ['不了解', ['sentence', 'wrong-character']],
     ['qqqqzzzz', []],
     ['%_%', []],
     ['_', []],
     ['😀', []],
   ])('"%s" is understood as %j', async (text, kinds) => {
     expect((await groupsOf(text)).map(({ kind }) => kind)).toEqual(kinds);
+  });
+
+  test.each([
+    ["What's your name?", '你 叫 什么 名字'],
+    ['my', '我 的'],
+    ['do you like cats', '你 喜欢 猫'],
+    ['duoshaoqian', '多少 钱'],
+    ['ni de', '你 的'],
+    ['qu guo', '去 过'],
+    ['3个', '三 个'],
+    ['333', '三 百 三 十 三'],
+    ['5点半', '五 点 半'],
+  ])('"%s" leads with the words %s', async (text, words) => {
+    const [{ kind, entries }] = await groupsOf(text);
+    expect(kind).toMatch(/sentence$/);
+    expect(entries.map(({ simplified }) => simplified).join('')).toBe(words.replaceAll(' ', ''));
   });
 
   test('a sentence gives each word the reading that it has there', async () => {

@@ -1,14 +1,19 @@
 import { packRanks, spellingKey, type Entry } from '@mandarin/content/dictionary';
 import { hanGlyphs } from '@mandarin/content/text';
-import { groupBy } from '../collections';
 import { isSingleGlyph } from '../lexicon/draft';
 import type { Glyphs } from '../lexicon/glyphs-step';
 
 /** Each key with the ranks of the entries that have it, in rank order. */
 export function ranksByKey(ranked: readonly Entry[], keysOf: (entry: Entry) => string[]): Map<string, number[]> {
-  const pairs = ranked.flatMap((entry, index) => [...new Set(keysOf(entry))].map((key) => ({ key, rank: index + 1 })));
-  const groups = groupBy(pairs, ({ key }) => key);
-  return new Map([...groups].map(([key, group]) => [key, group.map(({ rank }) => rank)]));
+  const groups = new Map<string, number[]>();
+  ranked.forEach((entry, index) => {
+    for (const key of keysOf(entry)) {
+      const ranks = groups.get(key);
+      if (!ranks) groups.set(key, [index + 1]);
+      else if (ranks.at(-1) !== index + 1) ranks.push(index + 1);
+    }
+  });
+  return groups;
 }
 
 /** Each glyph that simplified text writes otherwise, with what it writes. */

@@ -36,6 +36,10 @@ export interface WordLists {
   usSpellings: [string, string][];
   /** Each irregular English form with its base forms. */
   irregularForms: [string, string[]][];
+  /** Everyday sentences, as the packed ranks of their words. */
+  phrasesByEnglish: [string, string][];
+  /** The same by the letters of their pinyin. */
+  phrasesByPinyin: [string, string][];
 }
 
 /** One key for a word in either script, or in a mix of both: 學习 and 学习 are 学习. Punctuation and case are dropped. */

@@ -45,3 +45,9 @@ export async function bySentence(dictionary: Dictionary, text: string): Promise<
   });
   return { kind: 'sentence', ranks, exactCount: ranks.length };
 }
+
+/** The word that a text with a spelled number is, or else each word that it is said with. */
+export async function bySpelledNumber(dictionary: Dictionary, text: string, limit: number): Promise<Found> {
+  const words = await byCharacters(dictionary, text, limit);
+  return words.exactCount > 0 ? words : { ...(await bySentence(dictionary, text)), keepsRepeats: true };
+}

@@ -7,6 +7,11 @@ const ROWS_PER_COMPLETION = 2;
 /** Of the entries that have every word of a phrase, so many of the commonest are read to see how they have them. */
 const PHRASE_CANDIDATES = 120;
 const LONGEST_PHRASE = 12;
+/** A dictionary brushes "one's teeth", or just "teeth". */
+const POSSESSIVES = new Set('my your his her our their'.split(' '));
+/** Before "not" or a subject these only help another verb, and have no word of their own in Chinese. */
+const AUXILIARIES = new Set(['do', 'does', 'did']);
+const AFTER_AUXILIARY = new Set('not i you he she it we they'.split(' '));
 
 /** Each word as the index spells it, and then what it may be an inflection of. */
 const formsOf = (words: readonly string[], { usSpellings, irregularForms }: Dictionary): string[][] =>
@@ -18,7 +23,11 @@ function readingsOf({ marker }: EnglishPhrase, forms: readonly string[][]): stri
   const uninflected = forms.flatMap(([, ...bases], inflected) =>
     bases.map((base) => typed.map((word, at) => (at === inflected ? base : word)).join(' ')),
   );
-  const phrases = [typed.join(' '), typed.join(''), ...uninflected];
+  const isOwned = (word: string, at: number) => at > 0 && at < typed.length - 1 && POSSESSIVES.has(word);
+  const impersonal = typed.some(isOwned)
+    ? [typed.map((word, at) => (isOwned(word, at) ? 'ones' : word)), typed.filter((word, at) => !isOwned(word, at))]
+    : [];
+  const phrases = [typed.join(' '), typed.join(''), ...uninflected, ...impersonal.map((words) => words.join(' '))];
   return phrases.flatMap((phrase) => (marker ? [`${marker} ${phrase}`, phrase] : [phrase]));
 }
 
@@ -83,7 +92,9 @@ export async function byEnglish(
   const words = [...phrase.words, ...forms.flat()];
   const bestOf = (options: readonly string[]) =>
     options.flatMap((form) => unpackRanks(terms.find(({ term }) => term === form)?.senses ?? '', 1)).slice(0, 1);
-  const translated = isPhrase ? forms.filter(([word]) => !FILLER_WORDS.has(word)).flatMap(bestOf) : [];
+  const isTranslated = ([word]: readonly string[], at: number) =>
+    !FILLER_WORDS.has(word) && !(AUXILIARIES.has(word) && AFTER_AUXILIARY.has(forms[at + 1]?.[0]));
+  const translated = isPhrase ? forms.filter(isTranslated).flatMap(bestOf) : [];
   return {
     found: {
       kind: 'english',

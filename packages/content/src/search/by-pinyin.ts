@@ -51,7 +51,8 @@ export async function byPinyin(dictionary: Dictionary, pinyin: TypedPinyin, limi
     completions(dictionary, pinyin, 2 * limit),
   ]);
   const full = pinyin.hasTones ? readings.map(({ rank }) => rank) : withEverySplit(readings);
-  const firstRare = full.findIndex((rank, at) => at > 0 && !isEveryday(rank));
+  // A lone letter is a beginning, though a rare character is read n.
+  const firstRare = full.findIndex((rank, at) => (at > 0 || pinyin.letters.length === 1) && !isEveryday(rank));
   const leading = pinyin.hasTones || firstRare < 0 ? full : full.slice(0, firstRare);
   const promoted = longer.slice(0, PROMOTED_COMPLETIONS).filter(isEveryday);
   return { kind: 'pinyin', ranks: [...leading, ...promoted, ...full, ...longer], exactCount: new Set(leading).size };

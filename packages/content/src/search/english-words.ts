@@ -58,6 +58,16 @@ export function englishPhrase(text: string): EnglishPhrase {
   return { marker, words: kept };
 }
 
+const QUESTION_FRAMES = [
+  /^(?:how (?:do (?:you|i)|to) (?:say|write)|(?:what is )?(?:the )?(?:chinese|mandarin|(?:chinese )?word) for|meaning of) (.+)$/,
+  /^what does (.+) mean$/,
+  /^(?:what is )?(.+) in (?:chinese|mandarin)$/,
+];
+
+/** What a question asks the dictionary for: "how do you say cat in Chinese" asks for "cat". */
+export const askedFor = (text: string): string =>
+  QUESTION_FRAMES.reduce((asked, frame) => frame.exec(englishWords(asked).join(' '))?.[1] ?? asked, text);
+
 const SUFFIX_RULES: readonly [RegExp, string][] = [
   [/(..)i(?:es|ed)$/, '$1y'],
   [/(.[^su])s$/, '$1'],

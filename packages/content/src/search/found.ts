@@ -22,6 +22,8 @@ export interface Found {
   /** How many of them match all of the text and no more. These come first. */
   exactCount: number;
   highlight?: Highlight;
+  /** A word shows as often as it occurs, since 333 without its repeats would be another number. */
+  keepsRepeats?: boolean;
 }
 
 /** Sorts after every term or reading that starts with the text. */

@@ -1,7 +1,7 @@
 import { pinyinLetters, zhuyinToPinyin } from '../pinyin';
 import { hanGlyphs } from '../text';
 import { cleanText } from './clean-text';
-import { englishPhrase, type EnglishPhrase } from './english-words';
+import { askedFor, englishPhrase, type EnglishPhrase } from './english-words';
 import { typedPinyin, type TypedPinyin } from './reading-key';
 
 /** In code points. */
@@ -45,8 +45,11 @@ const PIECE = /\*+|\?|\p{Script=Han}+|[\p{Script=Latin}\d][\p{Script=Latin}\d\p{
 // A colon stays, for "nu:".
 const STRAY_SIGNS = /[^\p{L}\p{N}\p{M}:]+|(?<!u):/giu;
 
-function parsePinyin(text: string): TypedPinyin | null {
-  const letters = pinyinLetters(text.replace(STRAY_SIGNS, ' ').trim());
+/** Passports spell lü and nü as lyu and nyu. */
+const PASSPORT_U = /(?<![a-z\P{ASCII}])([ln])yu/giu;
+
+export function parsePinyin(text: string): TypedPinyin | null {
+  const letters = pinyinLetters(text.replace(STRAY_SIGNS, ' ').replace(PASSPORT_U, '$1v').trim());
   return letters?.length ? typedPinyin(letters) : null;
 }
 
@@ -69,8 +72,9 @@ function parseLatin(text: string, isZhuyin: boolean): LatinQuery {
   const hasWildcard = /[*?]/.test(text.replace(/(?<=[^*?])(\*+|\?+)\W*$/, ''));
   const pattern = hasWildcard ? parsePattern(text) : null;
   const pinyin = parsePinyin(text);
-  const english = englishPhrase(text);
-  const isEnglish = !isZhuyin && english.words.length > 0;
+  const english = englishPhrase(text.includes(' ') ? askedFor(text) : text);
+  // Any other lone letter is the start of some pinyin, whatever "rock 'n' roll" may hold.
+  const isEnglish = !isZhuyin && english.words.length > 0 && !/^[b-hj-z]$/i.test(text);
   const looksLikePinyin = pinyin !== null && (pinyin.hasTones || /ü|u:|['’][aeo]/i.test(text));
   return { kind: 'latin', text, pattern, pinyin, english: isEnglish ? english : null, looksLikePinyin };
 }

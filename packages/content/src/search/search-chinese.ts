@@ -1,8 +1,11 @@
 import { isEveryday, type Dictionary } from '../dictionary';
 import { hanGlyphs } from '../text';
-import { byCharacters, bySentence, ranksSpelled } from './by-characters';
+import { byCharacters, bySentence, bySpelledNumber, ranksSpelled } from './by-characters';
 import { byPattern } from './by-pattern';
+import { byPlainForm } from './by-plain-form';
+import { withFiguresSpelled } from './figures';
 import type { Found, Plan } from './found';
+import { glossedWord } from './glossed-word';
 import type { ChineseQuery, PatternPiece } from './query';
 import { byWrongCharacter } from './wrong-character';
 
@@ -28,9 +31,13 @@ async function asPattern(dictionary: Dictionary, query: ChineseQuery, limit: num
   };
 }
 
-/** Text with characters in it is a pattern, a word, part of one, a sentence, or a word with a mistake: in that order. */
+/** Text with characters in it is a pattern, a word, part or a form of one, a sentence, or a word with a mistake: in that order. */
 export async function planChinese(dictionary: Dictionary, query: ChineseQuery, limit: number): Promise<Plan> {
-  const pattern = await asPattern(dictionary, query, limit);
+  const [pattern, glossed] = await Promise.all([
+    asPattern(dictionary, query, limit),
+    glossedWord(dictionary, query.text),
+  ]);
+  if (glossed?.isItsPinyin) return { rivals: [glossed.found], afterwards: pattern ? [pattern] : [] };
   if (pattern) return { rivals: [pattern] };
   const words = await byCharacters(dictionary, query.text, limit);
   if (words.exactCount > 0) {
@@ -40,10 +47,17 @@ export async function planChinese(dictionary: Dictionary, query: ChineseQuery, l
     return { rivals: wrong && meant * SLIP_MARGIN < words.ranks[0] ? [words, wrong.found] : [words] };
   }
 
-  const [sentence, wrong] = await Promise.all([
+  if (glossed) return { rivals: [glossed.found] };
+  // A few words have figures of their own (3C), so these are spelled only now.
+  const spelled = words.ranks.length ? query.text : withFiguresSpelled(query.text);
+  if (spelled !== query.text) return { rivals: [await bySpelledNumber(dictionary, spelled, limit)] };
+
+  const [sentence, wrong, plain] = await Promise.all([
     bySentence(dictionary, query.text),
     byWrongCharacter(dictionary, query.text),
+    byPlainForm(dictionary, query.text),
   ]);
+  if (plain) return { rivals: [{ ...plain, ranks: [...plain.ranks, ...words.ranks] }, sentence] };
   if (!wrong) return { rivals: [words, sentence] };
   return wrong.isLikely
     ? { rivals: [words, wrong.found, sentence] }

@@ -1,10 +1,13 @@
 import { isEveryday, type Dictionary } from '../dictionary';
 import { SYLLABLES } from '../pinyin';
-import { ranksSpelled } from './by-characters';
+import { bySpelledNumber, ranksSpelled } from './by-characters';
 import { byEnglish, type EnglishFindings } from './by-english';
 import { byPattern } from './by-pattern';
+import { byPhrasebook } from './by-phrasebook';
 import { byInitials, byPinyin, byPinyinSentence } from './by-pinyin';
+import { byPinyinAndEnglish } from './by-pinyin-and-english';
 import { byEnglishTypo, byPinyinTypo } from './by-typo';
+import { numberInChinese } from './figures';
 import type { Found, Plan } from './found';
 import type { LatinQuery } from './query';
 
@@ -19,10 +22,13 @@ const LANGUAGE_MARGIN = 8;
 /** Up to this length, a text is more likely a beginning than a rare word. */
 const BEGINNING_LETTERS = 2;
 
+/** The words up to this rank make up most sentences. */
+const PLAIN_WORD_RANK = 300;
 const BORROWED_WORD_MARGIN = 3;
 const GLANCED_ROWS = 5;
 
 const isSyllable = ({ pinyin }: LatinQuery) => SYLLABLES.has(pinyin?.letters ?? '');
+const hasOnlyPlainWords = ({ ranks }: Found) => ranks.every((rank) => rank <= PLAIN_WORD_RANK);
 const isExact = (found: Found) => found.exactCount > 0;
 
 /** Some rare definition spells out nearly every syllable, which should not cut short that syllable's own words. */
@@ -53,7 +59,6 @@ function likeliestFirst(readings: readonly Found[], query: LatinQuery, english: 
 /** The pinyin reading, where it is the only one that makes sense. */
 function onlyPinyin(query: LatinQuery, pinyin: Found | null, english: Found | undefined): Found | null {
   if (!pinyin?.ranks.length) return null;
-  if (query.looksLikePinyin) return pinyin;
   // "Beijing" and "baozi" are English only in that a definition spells out the word's own pinyin.
   const translations = english?.ranks.slice(0, isSyllable(query) ? 1 : GLANCED_ROWS);
   const borrowed = translations?.find((rank) => pinyin.ranks.includes(rank));
@@ -95,28 +100,52 @@ async function guesses(dictionary: Dictionary, query: LatinQuery, readings: read
 
   const [corrected, sentence] = await Promise.all([
     corrections(dictionary, query, isEnglishWord ? LIKELY_COST.overEnglishWord : bestRank),
-    query.pinyin && !exact ? byPinyinSentence(dictionary, query.pinyin) : null,
+    query.pinyin && (!exact || query.text.includes(' ')) ? byPinyinSentence(dictionary, query.pinyin) : null,
   ]);
-  const split = sentence?.ranks.length ? sentence : exact ? undefined : wordByWord;
+  const split =
+    sentence?.ranks.length && (!exact || hasOnlyPlainWords(sentence)) ? sentence : exact ? undefined : wordByWord;
   // "zongguo" is more likely 中国 than 总 and 过, but "henhao" is 很 and 好 before it is 封号.
   const likely = corrected.filter(({ cost }) => !split?.ranks.length || cost <= LIKELY_COST.overSplit);
   return [...likely.map(({ found }) => found), ...(split ? [split] : [])];
 }
+
+/** A number in figures, after the slang word that it may also be: 88, 996. */
+async function planNumber(dictionary: Dictionary, figures: string, chinese: string, limit: number): Promise<Plan> {
+  const [slang, said] = await Promise.all([
+    ranksSpelled(dictionary, figures),
+    bySpelledNumber(dictionary, chinese, limit),
+  ]);
+  if (said.kind === 'characters') return { rivals: [{ ...said, ranks: [...slang, ...said.ranks] }] };
+  return { rivals: [{ kind: 'characters', ranks: slang, exactCount: slang.length }, said] };
+}
+
+/** Very common words, typed apart, are likelier than a rare word that they spell or begin: "wo de", "qu guo". */
+const isPlainSplit = (found: Found, best: Found | undefined, query: LatinQuery) =>
+  query.text.includes(' ') &&
+  best !== undefined &&
+  !isEveryday(best.ranks[0]) &&
+  (found.kind === 'english-sentence'
+    ? !isExact(best) && best.kind === 'english'
+    : found.kind === 'pinyin-sentence' && hasOnlyPlainWords(found));
 
 /** Text without characters is tried as pinyin, English and initials at once. Only a poor result leads to guesses. */
 export async function planLatin(dictionary: Dictionary, query: LatinQuery, limit: number): Promise<Plan> {
   const patterned = query.pattern && (await byPattern(dictionary, query.pattern, limit));
   if (patterned?.ranks.length) return { rivals: [patterned] };
 
-  const [pinyin, english, initials, spelled] = await Promise.all([
-    query.pinyin && byPinyin(dictionary, query.pinyin, limit),
-    query.english && byEnglish(dictionary, query.english, limit),
+  const number = numberInChinese(query.text);
+  if (number) return planNumber(dictionary, query.text, number, limit);
+
+  const pinyin = query.pinyin && (await byPinyin(dictionary, query.pinyin, limit));
+  const isSurelyPinyin = query.looksLikePinyin && Boolean(pinyin?.ranks.length);
+  const [english, initials, spelled] = await Promise.all([
+    query.english && !isSurelyPinyin ? byEnglish(dictionary, query.english, limit) : null,
     query.pinyin && byInitials(dictionary, query.pinyin),
-    // Some words are written with digits: 88, 996, 3Q.
+    // Some words are written with digits and letters: 3Q.
     query.pinyin ? [] : ranksSpelled(dictionary, query.text),
   ]);
   const literal: Found = { kind: 'characters', ranks: spelled, exactCount: spelled.length };
-  const sole = onlyPinyin(query, pinyin, english?.found);
+  const sole = isSurelyPinyin ? pinyin : onlyPinyin(query, pinyin, english?.found);
   const all = sole ? [sole] : [pinyin, english?.found, initials, literal];
   const readings = likeliestFirst(
     all.flatMap((found) => (found?.ranks.length ? [found] : [])),
@@ -129,8 +158,14 @@ export async function planLatin(dictionary: Dictionary, query: LatinQuery, limit
     found === best ||
     (isExact(found) && isExact(best) && !isObscureEnglish(found, query)) ||
     (found.kind !== 'initials' && strengthOf(found) >= strengthOf(best));
-  return {
-    rivals: [...shown.filter(isRival), ...(await guesses(dictionary, query, readings, english?.wordByWord))],
-    afterwards: shown.filter((found) => !isRival(found)),
-  };
+
+  const isWord = best !== undefined && isExact(best);
+  const phrase = isWord && best.kind === 'pinyin' ? null : byPhrasebook(dictionary, query);
+  const meant = phrase ?? (isWord ? null : await byPinyinAndEnglish(dictionary, query.text));
+  if (meant) return { rivals: [meant], afterwards: shown.filter(({ kind }) => kind !== meant.kind) };
+
+  const guessed = await guesses(dictionary, query, readings, english?.wordByWord);
+  const split = guessed.find((found) => isPlainSplit(found, best, query));
+  if (split) return { rivals: [split], afterwards: shown };
+  return { rivals: [...shown.filter(isRival), ...guessed], afterwards: shown.filter((found) => !isRival(found)) };
 }

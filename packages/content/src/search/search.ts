@@ -48,7 +48,8 @@ function pageOf(rivals: readonly Found[], afterwards: readonly Found[], lengths:
   for (const [index, found] of [...rivals, ...afterwards].entries()) {
     const isCutShort = index < rivals.length - 1;
     const length = lengths[found.kind] ?? (isCutShort ? rivalRows(found, rivals[index + 1]) : PAGE_ROWS);
-    const unseen = [...new Set(found.ranks)].filter((rank) => !shown.has(rank) || found.kind.endsWith('sentence'));
+    const distinct = found.keepsRepeats ? found.ranks : [...new Set(found.ranks)];
+    const unseen = distinct.filter((rank) => !shown.has(rank) || found.kind.endsWith('sentence'));
     const ranks = unseen.slice(0, length);
     const hasMore = unseen.length > length;
     ranks.forEach((rank) => shown.add(rank));
