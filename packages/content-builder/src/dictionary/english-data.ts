@@ -1,5 +1,5 @@
 import type { Credit } from '@mandarin/content/pack';
-import { baseForms } from '@mandarin/content/search';
+import { baseForms, FILLER_WORDS } from '@mandarin/content/search';
 import { groupBy, memoized } from '../collections';
 import { requireData } from '../package-files';
 
@@ -8,9 +8,9 @@ export interface EnglishData {
   irregularForms: Map<string, string[]>;
   /** The real words that a word is an inflection of. */
   basesOf(word: string): readonly string[];
-  /** True of "books", but not of "building", which is a word in its own right. */
-  isMereInflection(word: string): boolean;
-  /** Also true of "talking" and "minutes", which are words in their own right but are mostly met as forms of another. */
+  /** The terms that find a gloss which mentions a word: "book" for "books", but "building" as well as "build". */
+  termsOfWord(word: string): readonly string[];
+  /** True of "talking" and "minutes", which are words in their own right but are mostly met as forms of another. */
   isMostlyInflection(word: string): boolean;
   /** The words of other classes that are made from a word, or that it is made from. */
   relativesOf(word: string): readonly string[];
@@ -135,6 +135,12 @@ export function readEnglishData(): EnglishData {
     Object.entries(wink.lexicon).map(([word, tags]) => [word, CLASS_BY_TAG[tags?.[0][0] ?? ''] ?? OTHER_CLASS]),
   );
 
+  function findTerms(word: string): readonly string[] {
+    if (FILLER_WORDS.has(word)) return [];
+    const bases = basesOf(word);
+    return bases.length > 0 && classesOf(word).length === 0 ? bases : [word, ...bases];
+  }
+
   function findRelatives(word: string): string[] {
     const swapped = (from: string, to: string, leastStem: number) => {
       const stem = word.slice(0, word.length - from.length);
@@ -152,7 +158,7 @@ export function readEnglishData(): EnglishData {
     ),
     irregularForms,
     basesOf,
-    isMereInflection: memoized((word) => basesOf(word).length > 0 && classesOf(word).length === 0),
+    termsOfWord: memoized(findTerms),
     isMostlyInflection: (word) =>
       basesOf(word).length > 0 &&
       (classesOf(word).length === 0 ||

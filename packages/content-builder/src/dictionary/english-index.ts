@@ -50,7 +50,7 @@ function candidatesOf(entry: Entry, meanings: Meanings, sources: EnglishSources)
     const [own, second] = [meanings.own.get(term), meanings.second?.get(term)];
     const occurrence = isWholeSense(own) ? own : (second ?? own);
     const termClass = sources.english.mainClassOf(term);
-    const isInflection = !term.includes(' ') && sources.english.basesOf(term).length > 0;
+    const isInflection = renderings !== undefined && !term.includes(' ') && sources.english.basesOf(term).length > 0;
     return occurrence ? { term, entry, meanings, occurrence, renderings, termClass, isInflection } : [];
   });
 }
@@ -79,8 +79,10 @@ function matchesByTerm(ranked: readonly Entry[], sources: EnglishSources) {
     }
   });
   for (const [term, matches] of byTerm) {
-    for (const match of matches) if (match.isWhole) match.score += compoundScore(match.entry, matches);
-    if (matches.length > 1) byTerm.set(term, bestFirst(matches));
+    if (matches.length === 1) continue;
+    const words = ` ${matches.map(({ entry }) => entry.simplified).join(' ')} `;
+    for (const match of translationsAmong(matches)) match.score += compoundScore(match.entry, words);
+    byTerm.set(term, bestFirst(matches));
   }
   return byTerm;
 }

@@ -1,4 +1,4 @@
-import { FILLER_WORDS, LONGEST_TERM } from '@mandarin/content/search';
+import { LONGEST_TERM } from '@mandarin/content/search';
 import type { EnglishData } from './english-data';
 import type { Gloss } from './glosses';
 
@@ -31,9 +31,7 @@ function termsIn({ words, paraphrases, asides }: Gloss, closeness: Closeness, en
       // "neat and tidy" is each of them.
       return words.length === 3 && /^(?:and|or)$/.test(words[1]) ? [words[0], words[2]] : [];
     default:
-      return (closeness === 'mention' ? words : asides)
-        .filter((word) => !FILLER_WORDS.has(word))
-        .flatMap((word) => [...(english.isMereInflection(word) ? [] : [word]), ...english.basesOf(word)]);
+      return (closeness === 'mention' ? words : asides).flatMap(english.termsOfWord);
   }
 }
 

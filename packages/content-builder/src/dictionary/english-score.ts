@@ -16,7 +16,7 @@ export interface Candidate {
   renderings: Renderings | undefined;
   /** The class that English mostly uses the term in, as in `Entry.wordClasses`. */
   termClass: string | undefined;
-  /** The term can be a form of another word. */
+  /** Translators use the word, and the term can be a form of another. */
   isInflection: boolean;
 }
 
@@ -117,12 +117,17 @@ export const translationScore = (candidate: Candidate): number =>
 /** Any character is part of many words, so that says less for it. */
 const COMPOUND_WEIGHT = { word: 1, character: 0.4 };
 
-/** The usual word for a thing names its kinds too: 医院 is in dozens of words whose senses have "hospital". */
-export function compoundScore(entry: Entry, wordsWithTerm: readonly { entry: Entry }[]): number {
+/**
+ * The usual word for a thing names its kinds too: 医院 is in dozens of words whose senses have "hospital".
+ * `wordsWithTerm` has a space on each side of each word.
+ */
+export function compoundScore(entry: Entry, wordsWithTerm: string): number {
   const { simplified } = entry;
   let compounds = 0;
-  for (const other of wordsWithTerm) {
-    if (other.entry.simplified.length > simplified.length && other.entry.simplified.includes(simplified)) compounds++;
+  for (let at = wordsWithTerm.indexOf(simplified); at >= 0;) {
+    const end = wordsWithTerm.indexOf(' ', at);
+    if (wordsWithTerm[at - 1] !== ' ' || end > at + simplified.length) compounds++;
+    at = wordsWithTerm.indexOf(simplified, end);
   }
   return COMPOUND_WEIGHT[isSingleGlyph(entry) ? 'character' : 'word'] * Math.log10(1 + compounds);
 }
