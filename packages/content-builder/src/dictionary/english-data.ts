@@ -1,5 +1,5 @@
 import type { Credit } from '@mandarin/content/pack';
-import { baseForms } from '@mandarin/content/search';
+import { baseForms, FILLER_WORDS } from '@mandarin/content/search';
 import { groupBy, memoized } from '../collections';
 import { requireData } from '../package-files';
 
@@ -8,12 +8,14 @@ export interface EnglishData {
   irregularForms: Map<string, string[]>;
   /** The real words that a word is an inflection of. */
   basesOf(word: string): readonly string[];
-  /** True of "books", but not of "building", which is a word in its own right. */
-  isMereInflection(word: string): boolean;
+  /** The terms that find a gloss which mentions a word: "book" for "books", but "building" as well as "build". */
+  termsOfWord(word: string): readonly string[];
+  /** True of "talking" and "minutes", which are words in their own right but are mostly met as forms of another. */
+  isMostlyInflection(word: string): boolean;
   /** The words of other classes that are made from a word, or that it is made from. */
   relativesOf(word: string): readonly string[];
-  /** Whether running text mostly uses a word as a verb. Undefined for a word that is too rare to tell. */
-  isMostlyVerb(word: string): boolean | undefined;
+  /** The class that running text mostly uses a word in, as in `Entry.wordClasses`. Undefined for a rare word. */
+  mainClassOf(word: string): string | undefined;
 }
 
 export const ENGLISH_CREDITS: Credit[] = [
@@ -89,6 +91,9 @@ const DERIVATIONS: readonly [string, string, number][] = [
   ['end', 'ent', 3],
   ['', 'y', 6],
 ];
+const CLASS_BY_TAG: Partial<Record<string, string>> = { N: 'n', V: 'v', J: 'a', R: 'd' };
+const OTHER_CLASS = '-';
+const INFLECTED_TAG = /^(?:VB[DGNZ]|NNS)$/;
 const LONGEST_COMPARED = 6;
 const NO_IRREGULARS = new Map<string, string[]>();
 /** British words that the list of spellings lacks. */
@@ -126,6 +131,15 @@ export function readEnglishData(): EnglishData {
   }
 
   const basesOf = memoized(findBases);
+  const mainClasses = new Map(
+    Object.entries(wink.lexicon).map(([word, tags]) => [word, CLASS_BY_TAG[tags?.[0][0] ?? ''] ?? OTHER_CLASS]),
+  );
+
+  function findTerms(word: string): readonly string[] {
+    if (FILLER_WORDS.has(word)) return [];
+    const bases = basesOf(word);
+    return bases.length > 0 && classesOf(word).length === 0 ? bases : [word, ...bases];
+  }
 
   function findRelatives(word: string): string[] {
     const swapped = (from: string, to: string, leastStem: number) => {
@@ -144,8 +158,13 @@ export function readEnglishData(): EnglishData {
     ),
     irregularForms,
     basesOf,
-    isMereInflection: (word) => basesOf(word).length > 0 && classesOf(word).length === 0,
+    termsOfWord: memoized(findTerms),
+    isMostlyInflection: (word) =>
+      basesOf(word).length > 0 &&
+      (classesOf(word).length === 0 ||
+        !Object.hasOwn(wink.lexicon, word) ||
+        INFLECTED_TAG.test(wink.lexicon[word]?.[0] ?? '')),
     relativesOf: memoized(findRelatives),
-    isMostlyVerb: (word) => (Object.hasOwn(wink.lexicon, word) ? wink.lexicon[word]?.[0].startsWith('VB') : undefined),
+    mainClassOf: (word) => mainClasses.get(word),
   };
 }
