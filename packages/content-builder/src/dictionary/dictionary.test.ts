@@ -20,13 +20,24 @@ test('it holds every entry within its budget, and no markup is left to show', as
   expect(entries).toHaveLength(pack.manifest.counts.entries);
   expect(pack.manifest.parts.dictionary.bytes).toBeLessThanOrEqual(33e6);
 
-  const hasMarkup = (text: string) => /CL:|\[[a-z:]+[1-5]|\br5\b|\p{Script=Han}\|/u.test(text);
-  const marked = entries.filter(({ senses, pinyin }) => [...senses, markedPinyin(pinyin)].some(hasMarkup));
+  const hasMarkup = (text: string) => /CL:|u : |\\x|\[[a-z:]+[1-5]|\br5\b|\p{Script=Han}\|/u.test(text);
+  const marked = entries.filter(({ simplified, traditional, senses, pinyin }) =>
+    [simplified, traditional, ...senses, markedPinyin(pinyin)].some(hasMarkup),
+  );
   expect(marked.map(({ id }) => id)).toEqual([]);
 });
 
 test.skipIf(pack.manifest.levelsEstimated)('a word that is short for another leads with its meaning', async () => {
   expect((await entriesSpelled(pack, '皮影'))[0].senses[0]).toMatch(/^shadow play/);
+});
+
+test('a character beyond the Basic Multilingual Plane is found as itself', async () => {
+  expect(await entriesSpelled(pack, '𠁁')).toMatchObject([{ pinyin: 'dou4', senses: ['a flagon'] }]);
+});
+
+test('each part of a character’s short meaning brings its sense to the front', async () => {
+  const [first, second] = (await entriesSpelled(pack, '把'))[0].senses;
+  expect([first, second]).toEqual(['to hold; to grasp', expect.stringContaining('the object before the verb')]);
 });
 
 test('an entry keeps its measure words and its Taiwan reading', async () => {

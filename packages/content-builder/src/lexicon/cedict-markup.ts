@@ -19,11 +19,11 @@ const NAMES_A_WORD = /^(?:\([^)]*\) )?used in |\babbr\. (?:for|of|to) /;
 const MEASURE_WORDS = /\s*\(CL: ?([^)]*)\)|^CL: ?(.*)$/g;
 const OTHER_READING = /^\(?(Taiwan|also|colloquial|coll\.) pr\. ((?:\[[^\]]*\](?:,? or |, )?)+)\)?$/;
 
-/** CC-CEDICT writes ü as u:, and sometimes runs syllables together. */
+/** CC-CEDICT writes ü as u:, in places with spaces around the colon, and sometimes runs syllables together. */
 export const normalPinyin = (pinyin: string): string =>
   pinyin
-    .replace(/u:/g, 'ü')
-    .replace(/U:/g, 'Ü')
+    .replace(/u(?: : |:)/g, 'ü')
+    .replace(/U(?: : |:)/g, 'Ü')
     .replace(/([a-zü][1-5])-?(?=[a-zü])/gi, '$1 ')
     .trim();
 

@@ -27,6 +27,11 @@ test('a word named inside a sense reads as plain text, and is linked', () => {
   expect(entry.seeAlso).toMatchObject([{ traditional: '環境保護' }]);
 });
 
+test('ü is read also where spaces stand around its colon', () => {
+  const [entry] = parse('寄 寄 [ji4] /foster (as in 寄女[ji4 nu : 3])/');
+  expect(entry.senses).toEqual(['foster (as in 寄女 (jìnǚ))']);
+});
+
 test('an entry that only points elsewhere takes the meaning that it points at', () => {
   const [, variant, lost, fragment] = parse(
     '葡萄 葡萄 [pu2 tao5] /grape/',

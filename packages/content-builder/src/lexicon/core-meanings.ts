@@ -5,7 +5,7 @@ import { CorpusError } from '../corpora/corpus-error';
 import { readLines } from '../corpora/files';
 import { WRITTEN_FOLDER } from '../paths';
 import { isSingleGlyph } from './draft';
-import { everydayFirst, phrasesOf, stemsOf } from './senses';
+import { everydayFirst, phrasesOf, stemsOf, withoutBrackets } from './senses';
 
 export const CORE_MEANINGS_FILE = join(WRITTEN_FOLDER, 'meanings.txt');
 
@@ -39,7 +39,9 @@ const isVerb = (phrase: string) => phrase.startsWith('to ');
 function distance(sense: string, phrase: string): number | null {
   const stems = stemsOf(phrase);
   if (stems.length === 0) return null;
-  const said = phrasesOf(sense).filter((own) => isVerb(own) === isVerb(phrase));
+  // A grammar word's sense may be all in brackets.
+  const phrases = withoutBrackets(sense) ? phrasesOf(sense) : [sense];
+  const said = phrases.filter((own) => isVerb(own) === isVerb(phrase));
   if (said.some((own) => stemsOf(own).join() === stems.join())) return 0;
   return said.some((own) => stems.every((stem) => stemsOf(own).includes(stem))) ? 0.5 : null;
 }
@@ -47,8 +49,15 @@ function distance(sense: string, phrase: string): number | null {
 /** Puts first the senses that say what the core meaning says, in its order. */
 export function leadWithCoreMeaning({ entry, meaning }: CoreMeaning): void {
   const phrases = phrasesOf(meaning);
-  const placeOf = (sense: string) =>
-    Math.min(phrases.length, ...phrases.map((phrase, at) => at + (distance(sense, phrase) ?? Infinity)));
+  const placesBy = phrases.map((phrase, at) => {
+    // Once a sense says "to hold", another that only mentions holding has no claim.
+    const isSaid = entry.senses.some((sense) => distance(sense, phrase) === 0);
+    return (sense: string) => {
+      const away = distance(sense, phrase);
+      return away === null || (isSaid && away > 0) ? Infinity : at + away;
+    };
+  });
+  const placeOf = (sense: string) => Math.min(phrases.length, ...placesBy.map((place) => place(sense)));
   // When nothing matches its first words, the dictionary says them otherwise, and its own order stands.
   if (entry.senses.some((sense) => placeOf(sense) < 1)) {
     entry.senses = everydayFirst(entry.senses.toSorted((a, b) => placeOf(a) - placeOf(b)));

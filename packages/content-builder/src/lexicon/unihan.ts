@@ -20,8 +20,13 @@ export interface UnihanGlyph {
 type Row = Record<'character' | 'kDefinition' | 'kMandarin' | 'kHanyuPinlu' | 'kSimplifiedVariant' | 'kGB0', string>;
 
 const CODE_POINT = /U\+([0-9A-F]{4,5})/;
+/** The package writes a character beyond the Basic Multilingual Plane as an escape: \x{20000}. */
+const ESCAPE = /\\x\{([0-9A-F]+)\}/g;
 /** Rows 16 to 55 of the code table. */
 const FIRST_GB_LEVEL = /^(?:1[6-9]|[2-4]\d|5[0-5])\d\d$/;
+
+const glyphAt = (hex: string) => String.fromCodePoint(parseInt(hex, 16));
+const unescaped = (text: string) => text.replace(ESCAPE, (_, hex: string) => glyphAt(hex));
 
 /** The characters that have a Mandarin reading. */
 export async function readUnihan(): Promise<Map<string, UnihanGlyph>> {
@@ -37,14 +42,14 @@ export async function readUnihan(): Promise<Map<string, UnihanGlyph>> {
       const counts = [...row.kHanyuPinlu.matchAll(/(\S+)\((\d+)\)/g)];
       const [, simplified] = CODE_POINT.exec(row.kSimplifiedVariant) ?? [];
       const glyph: UnihanGlyph = {
-        glyph: row.character,
-        definition: row.kDefinition,
+        glyph: unescaped(row.character),
+        definition: unescaped(row.kDefinition),
         pinyin: numberedSyllable(row.kMandarin.split(' ')[0]),
         readingCounts: new Map(counts.map(([, marked, count]) => [numberedSyllable(marked), Number(count)])),
-        simplified: simplified ? String.fromCodePoint(parseInt(simplified, 16)) : null,
+        simplified: simplified ? glyphAt(simplified) : null,
         isCommon: counts.length > 0 || FIRST_GB_LEVEL.test(row.kGB0),
       };
-      return [row.character, glyph];
+      return [glyph.glyph, glyph];
     }),
   );
 }
