@@ -3,7 +3,7 @@ import { Platform, Text, type TextProps } from 'react-native';
 import { useScript } from '@/hooks/use-script';
 import { textSize, usePalette, type ColorName } from '@/theme';
 
-export const LANGUAGE_TAG: Record<Script, string> = { simplified: 'zh-Hans', traditional: 'zh-Hant' };
+const LANGUAGE: Record<Script, string> = { simplified: 'zh-Hans', traditional: 'zh-Hant' };
 // iOS takes no language tag, so the font's name chooses the regional glyph shapes.
 const IOS_FONT: Record<Script, string> = { simplified: 'PingFang SC', traditional: 'PingFang TC' };
 
@@ -22,7 +22,7 @@ export function hanTextProps(script: Script, size: number, color: string) {
     lineHeight: Math.round(size * 1.35),
     color,
   };
-  return { lang: LANGUAGE_TAG[script], accessibilityLanguage: LANGUAGE_TAG[script], style };
+  return { lang: LANGUAGE[script], accessibilityLanguage: LANGUAGE[script], style };
 }
 
 /** Chinese text in the system font, tagged with its script. */

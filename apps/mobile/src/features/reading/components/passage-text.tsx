@@ -4,7 +4,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AfterFirstPaint } from '@/components/after-first-paint';
 import { AppText } from '@/components/app-text';
-import { hanTextProps, LANGUAGE_TAG } from '@/components/han-text';
+import { hanTextProps } from '@/components/han-text';
 import { useScript } from '@/hooks/use-script';
 import { corner, layout, space, textSize, usePalette, type Palette } from '@/theme';
 import { WordGroup, type Lettering, type WordGroupProps } from './word-group';
@@ -13,14 +13,14 @@ import { WordGroup, type Lettering, type WordGroupProps } from './word-group';
 const FIRST_GROUPS = 110;
 
 function letteringFor(script: Script, palette: Palette, size: number): Lettering {
-  const { accessibilityLanguage, style } = hanTextProps(script, size, palette.text);
+  const han = hanTextProps(script, size, palette.text);
   const { text, ...marks } = StyleSheet.create({
-    text: { ...style, lineHeight: layout.touchTarget, paddingHorizontal: 1 },
+    text: { ...han.style, lineHeight: layout.touchTarget, paddingHorizontal: 1 },
     spoken: { backgroundColor: palette.primaryTint, color: palette.primaryInk, textDecorationLine: 'underline' },
     inWord: { backgroundColor: palette.readingTint },
     selected: { backgroundColor: palette.reading, color: palette.surface, borderRadius: corner.small / 2 },
   });
-  return { text: { accessibilityLanguage, style: text, suppressHighlighting: true }, ...marks };
+  return { text: { ...han, style: text, suppressHighlighting: true }, ...marks };
 }
 
 interface PassageTextProps extends Pick<WordGroupProps, 'selected' | 'onTap' | 'onSpoken'> {
@@ -70,12 +70,10 @@ export const PassageText = memo(function PassageText(props: PassageTextProps) {
       );
     });
 
-  // On the lines and not on each character, since the web build parses the tag anew wherever it meets it.
-  const lines = { lang: LANGUAGE_TAG[script], style: styles.lines };
   return (
     <View style={styles.passage}>
       <View>
-        <View role="heading" aria-level={1} aria-label={passage.title[script]} {...lines}>
+        <View role="heading" aria-level={1} aria-label={passage.title[script]} style={styles.lines}>
           {drawn(title, titleLettering)}
         </View>
         {translated && <AppText color="softText">{passage.englishTitle}</AppText>}
@@ -83,7 +81,7 @@ export const PassageText = memo(function PassageText(props: PassageTextProps) {
       <View testID="passage-text" style={styles.passage}>
         {blocks.map(({ groups, english }, index) => (
           <View key={index}>
-            <View {...lines}>
+            <View style={styles.lines}>
               {drawn(groups.slice(0, FIRST_GROUPS), bodyLettering)}
               {groups.length > FIRST_GROUPS && (
                 <AfterFirstPaint>{drawn(groups.slice(FIRST_GROUPS), bodyLettering)}</AfterFirstPaint>
