@@ -2,7 +2,7 @@ import type { Entry } from '@mandarin/content/dictionary';
 import type { GroupKind, Highlight, ResultGroup, SearchResults } from '@mandarin/content/search';
 import { memo, startTransition, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Platform, useWindowDimensions, View } from 'react-native';
+import { FlatList, Platform, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
@@ -16,8 +16,8 @@ type Line =
 
 /** These say just what was typed, so they need a label only to tell them from another group. */
 const SELF_EVIDENT: readonly GroupKind[] = ['characters', 'pattern', 'pinyin', 'english'];
-/** Roughly, in points: a row, and what lies above and below the list. */
-const HEIGHT = { line: 72, frame: 190 };
+/** Roughly, in points. */
+const LINE_HEIGHT = 72;
 /** A pause in typing this long is worth drawing the rows below the fold for. */
 const SETTLE_MS = 250;
 
@@ -45,18 +45,20 @@ function useIsSettled(text: string): boolean {
 
 interface ResultListProps {
   results: SearchResults & { text: string };
+  /** The room that the keyboard or the pad leaves. A keystroke draws only the rows that fit it. */
+  height: number;
   onMore: (group: ResultGroup) => void;
   onOpen: () => void;
 }
 
 /** The groups of a search in one card. The last group grows as it is scrolled, and the others when asked to. */
-export const ResultList = memo(function ResultList({ results, onMore, onOpen }: ResultListProps) {
+export const ResultList = memo(function ResultList({ results, height, onMore, onOpen }: ResultListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const list = useRef<FlatList<Line>>(null);
   const isScrolled = useRef(false);
   const isSettled = useIsSettled(results.text);
-  const screenful = Math.ceil((useWindowDimensions().height - HEIGHT.frame) / HEIGHT.line);
+  const screenful = Math.ceil(Math.max(height, LINE_HEIGHT) / LINE_HEIGHT);
   const lines = useMemo(() => linesOf(results), [results]);
   const isWhole = isSettled || lines.length <= screenful;
   const lastGroup = results.groups[results.groups.length - 1];

@@ -1,7 +1,7 @@
 import { PAGE_ROWS, type GroupLengths, type ResultGroup } from '@mandarin/content/search';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { QueryView } from '@/components/query-view';
 import { StatePanel } from '@/components/state-panel';
@@ -21,6 +21,7 @@ interface SearchResultsProps {
 export function SearchResults({ text, onChoose }: SearchResultsProps) {
   const { t } = useTranslation();
   const [grown, setGrown] = useState({ text, lengths: FIRST_LENGTHS });
+  const [height, setHeight] = useState(useWindowDimensions().height);
   const query = useSearchResults(text, grown.text === text ? grown.lengths : FIRST_LENGTHS);
   const shownText = query.data?.text ?? '';
 
@@ -36,14 +37,19 @@ export function SearchResults({ text, onChoose }: SearchResultsProps) {
 
   const isBlank = !text.trim() || query.data?.text.trim() === '';
   return (
-    <View testID="search-answer" aria-busy={shownText !== text} style={styles.answer}>
+    <View
+      testID="search-answer"
+      aria-busy={shownText !== text}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={styles.answer}
+    >
       {isBlank ? (
         <SearchStart onChoose={onChoose} />
       ) : (
         <QueryView query={query}>
           {(results) =>
             results.groups.length > 0 ? (
-              <ResultList results={results} onMore={showMore} onOpen={remember} />
+              <ResultList results={results} height={height} onMore={showMore} onOpen={remember} />
             ) : (
               <ScrollView role="status" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fills}>
                 <StatePanel glyph="找" accent="meaning" message={t('search.noMatches')}>
