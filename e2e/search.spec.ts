@@ -38,7 +38,6 @@ test('text that is both English and pinyin gives two labelled groups, and the fi
   await seedLearner(page, { at: '/search' });
   await field(page).fill('long');
   await expect(results(page).getByRole('heading')).toHaveText(['As English', 'As pinyin']);
-  // Which comes first is learnt from the sentence corpora, where the pack has them.
   await expect(rows(page).nth(0)).toHaveText(/^长/);
   await expect(rows(page).nth(3)).toContainText('龙');
   await expect(rows(page).nth(0).getByText('long', { exact: true })).toHaveCSS('font-family', /ExtraBold/);

@@ -15,6 +15,7 @@ const STAGES = {
     for (const project of ['.', 'apps/mobile']) await runTool('typescript/bin/tsc', ['-p', project], QUIET);
   },
   async bundles() {
+    // The web bundle is made here too, so that the e2e stage does not wait for it with a core idle.
     await Promise.all([ensureWebApp(), ensurePhoneAssets()]);
     const platforms = ['--platform', 'ios', '--platform', 'android'];
     // React Native ships no Hermes compiler for Linux on Arm.
