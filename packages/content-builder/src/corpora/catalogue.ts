@@ -41,6 +41,23 @@ export const CORPORA = {
     licence: 'CC BY-SA 3.0',
     credit: 'English Wiktionary contributors, extracted by kaikki.org',
   },
+  'wiktionary-english': {
+    what: 'English search',
+    repository: 'open-dsl-dict/wiktionary-dict',
+    commit: '74c2c11f3398606ef334dd6d0d3ecb9555a44faf',
+    paths: ['src/en-cmn-enwiktionary.txt', 'LICENSE'],
+    licence: 'CC BY-SA 3.0',
+    credit: 'English Wiktionary contributors, extracted by Matthias Buchmeier',
+  },
+  polyphones: {
+    what: 'Readings',
+    repository: 'kakaobrain/g2pM',
+    commit: '170526efad0a3ef9b55a9ad4579f73218f9be06c',
+    paths: ['data/dev.sent', 'data/dev.lb', 'LICENSE'],
+    licence: 'Apache-2.0; the sentences are CC BY-SA 3.0',
+    credit:
+      'Chinese Polyphones with Pinyin, by Kyubyong Park, Seanie Lee and their annotators; Chinese Wikipedia contributors',
+  },
   'grammar-patterns': {
     what: 'Grammar patterns',
     repository: 'openlanguageprofiles/olp-zh-zerotohero',
