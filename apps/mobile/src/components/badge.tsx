@@ -24,7 +24,7 @@ export function Badge({ label, accent = 'primary', icon }: BadgeProps) {
 }
 
 /** `level` is a number, or a band such as "7–9". */
-export function LevelBadge({ level }: { level: number | string }) {
+export function HskBadge({ level }: { level: number | string }) {
   const { t } = useTranslation();
   return <Badge label={t('common.level', { level })} />;
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { LevelBadge } from '@/components/badge';
+import { HskBadge } from '@/components/badge';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
@@ -13,7 +13,7 @@ export default function CharacterRoute() {
   const character = useCharacter(glyph);
   const level = character.data?.info?.level;
   return (
-    <Screen bar={<TitleBar title={t('characters.title')}>{level ? <LevelBadge level={level} /> : null}</TitleBar>}>
+    <Screen bar={<TitleBar title={t('characters.title')}>{level ? <HskBadge level={level} /> : null}</TitleBar>}>
       <QueryView query={character} notFound={t('characters.notFound')}>
         {(found) => <CharacterDetail key={glyph} {...found} />}
       </QueryView>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
-import { LevelBadge } from '@/components/badge';
+import { HskBadge } from '@/components/badge';
 import { PinyinText } from '@/components/pinyin-text';
 import { NotFound } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
@@ -39,7 +39,7 @@ function Side({ entry, marked }: { entry: LinkedGlyph; marked: readonly number[]
       <AppText centered style={styles.meaning}>
         {entry.meaning}
       </AppText>
-      {entry.level !== null && <LevelBadge level={entry.level} />}
+      {entry.level !== null && <HskBadge level={entry.level} />}
     </RaisedCard>
   );
 }

@@ -11,7 +11,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
-import { Badge, LevelBadge } from '@/components/badge';
+import { Badge, HskBadge } from '@/components/badge';
 import { HanText } from '@/components/han-text';
 import { LinkRow } from '@/components/link-row';
 import { PinyinText } from '@/components/pinyin-text';
@@ -54,7 +54,7 @@ function MemberRow({
         <View style={styles.line}>
           <PinyinText pinyin={readings[0] ?? ''} style={styles.reading} />
           {learned && <Badge icon="check-circle" label={t('common.learned')} />}
-          {level !== null && <LevelBadge level={level} />}
+          {level !== null && <HskBadge level={level} />}
         </View>
         <AppText variant="small">
           {part && (

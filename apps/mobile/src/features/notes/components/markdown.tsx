@@ -42,7 +42,7 @@ function Inline({ tokens, isStrong }: { tokens: readonly Token[]; isStrong?: boo
 }
 
 /** A link's address is the id of an entry. */
-function WordChip({ link: { text, href } }: { link: Tokens.Link }) {
+function LinkedWord({ link: { text, href } }: { link: Tokens.Link }) {
   const styles = useStyles();
   const open = () => router.push(isHan(text) ? routes.character(text) : routes.word(href));
   return (
@@ -65,7 +65,7 @@ function ListItem({ item }: { item: Tokens.ListItem }) {
       </AppText>
       <View style={styles.chips}>
         {links.map((link) => (
-          <WordChip key={link.href} link={link} />
+          <LinkedWord key={link.href} link={link} />
         ))}
       </View>
     </View>
