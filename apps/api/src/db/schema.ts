@@ -10,6 +10,8 @@ export const accounts = pgTable('accounts', {
   revision: bigint('revision', { mode: 'number' }).notNull().default(0),
   /** The size of its records' JSON. */
   storedBytes: bigint('stored_bytes', { mode: 'number' }).notNull().default(0),
+  /** The format of its records. An older one is upgraded when the account is next used. */
+  recordFormat: integer('record_format').notNull().default(1),
   createdAt: moment('created_at').defaultNow(),
 });
 
