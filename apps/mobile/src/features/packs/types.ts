@@ -1,3 +1,5 @@
+import type { Spelling } from '@mandarin/content/text';
+
 /** A pack that characters can be saved to: "Saved from reading" or one of the learner's own. */
 export interface SavedPack {
   id: string;
@@ -9,3 +11,12 @@ export interface SavedPack {
 export interface LevelPack extends SavedPack {
   level: number;
 }
+
+/** What a learner asks to save: characters as they are shown, or a word, phrase or character in one reading. */
+export type Savable =
+  | { glyphs: readonly string[] }
+  | {
+      word: Spelling & { pinyin: string | null };
+      /** The sentence that it was met in. */
+      sentence?: Spelling;
+    };

@@ -7,6 +7,7 @@ export const packs = {
   characterCount_other: '{{count}} characters',
   withLearned: '{{size}} · {{learned}} learned',
   addToPack: 'Add to pack',
+  saveText: 'Save {{text}}',
   saveAsPack: 'Save as pack',
   saveTo: 'Pack to save to',
   alreadyHeld: 'In this pack. Tap to remove.',

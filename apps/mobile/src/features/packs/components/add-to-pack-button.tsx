@@ -1,20 +1,18 @@
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RaisedButton } from '@/components/raised-button';
+import type { Savable } from '../types';
 import { AddToPackSheet } from './add-to-pack-sheet';
 
-interface AddToPackButtonProps extends Pick<ComponentProps<typeof RaisedButton>, 'kind' | 'style'> {
-  /** One or several characters, as they are shown to the learner. */
-  glyphs: readonly string[];
-}
+type AddToPackButtonProps = Savable & Pick<ComponentProps<typeof RaisedButton>, 'kind' | 'style'>;
 
-export function AddToPackButton({ glyphs, ...look }: AddToPackButtonProps) {
+export function AddToPackButton({ kind, style, ...savable }: AddToPackButtonProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <RaisedButton {...look} label={t('packs.addToPack')} onPress={() => setIsOpen(true)} />
-      {isOpen && <AddToPackSheet glyphs={glyphs} onClose={() => setIsOpen(false)} />}
+      <RaisedButton kind={kind} style={style} label={t('packs.addToPack')} onPress={() => setIsOpen(true)} />
+      {isOpen && <AddToPackSheet {...savable} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

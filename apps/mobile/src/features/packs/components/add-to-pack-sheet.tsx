@@ -17,21 +17,18 @@ import { showNotice } from '@/lib/notices';
 import { textSize } from '@/theme';
 import { createPack, removeCharacters } from '../actions';
 import { useSavedPacks } from '../queries';
+import { shownText } from '../savable';
 import { savedCharactersOf } from '../saved-characters';
-import type { SavedPack } from '../types';
+import type { Savable, SavedPack } from '../types';
 import { PackNameForm } from './pack-name-form';
 
-interface AddToPackSheetProps {
-  /** As they are shown to the learner. */
-  glyphs: readonly string[];
-  onClose: () => void;
-}
-
-export function AddToPackSheet({ glyphs, onClose }: AddToPackSheetProps) {
+export function AddToPackSheet({ onClose, ...savable }: Savable & { onClose: () => void }) {
   const { t } = useTranslation();
   const script = useScript();
-  const text = [...new Set(glyphs)].join('');
-  const saved = useContentQuery(['saved-characters', text, script], (pack) => savedCharactersOf(pack, glyphs, script));
+  const text = shownText(savable, script);
+  const saved = useContentQuery(['saved-characters', text, script], (pack) =>
+    savedCharactersOf(pack, [...text], script),
+  );
   return (
     <Sheet title={t('packs.addToPack')} onClose={onClose}>
       <HanText size={textSize.display}>{text}</HanText>
