@@ -1,5 +1,7 @@
 import type { Spelling } from '../text';
 
+export { entryId, parseEntryId } from '../text';
+
 /** A word that an entry points at. Without pinyin it means every reading of that spelling. */
 export interface WordReference extends Spelling {
   pinyin: string | null;
@@ -31,13 +33,4 @@ export interface Entry extends Spelling {
   wordClasses: string;
   /** The few entries that we add to CC-CEDICT count as its own. */
   source: 'cedict' | 'unihan' | 'wiktionary';
-}
-
-/** An entry's id outlives a rebuild, so routes and records may hold it. */
-export const entryId = (word: Spelling & { pinyin: string }): string =>
-  `${word.simplified}|${word.traditional}|${word.pinyin}`;
-
-export function parseEntryId(id: string): (Spelling & { pinyin: string }) | null {
-  const [simplified, traditional, pinyin, extra] = id.split('|');
-  return pinyin && extra === undefined ? { simplified, traditional, pinyin } : null;
 }

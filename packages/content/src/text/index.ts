@@ -1,3 +1,4 @@
 export * from './types';
 export * from './han';
 export * from './standard-forms';
+export * from './entry-id';
