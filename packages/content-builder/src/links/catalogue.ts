@@ -1,6 +1,5 @@
 import { allParts, type Excerpt, type GlyphPart, type LinkedGlyph, type Radical } from '@mandarin/content/links';
 import { groupBy } from '../collections';
-import { PIECE_MEANINGS } from './part-names';
 import { KANGXI_RADICALS, radicalOfForm } from './radical-table';
 import type { Roster } from './roster-step';
 import { readingsOf, type Sources } from './sources/read-sources';
@@ -11,8 +10,8 @@ import { soundsOf } from './structure/split';
 /** A rare glyph needs only enough of its meaning for a tile. */
 const firstPhrase = (meaning: string) => meaning.split('; ')[0];
 
-function meaningOf({ glyphs, etymologies }: Sources, glyph: string, isListed: boolean): string {
-  const ofPart = PIECE_MEANINGS[glyph] ?? (isListed ? undefined : radicalOfForm(glyph)?.name);
+function meaningOf({ glyphs, etymologies, partNotes }: Sources, glyph: string, isListed: boolean): string {
+  const ofPart = partNotes.get(glyph)?.meaning ?? (isListed ? undefined : radicalOfForm(glyph)?.name);
   const told = etymologies.get(glyph)?.meaning.replace(/^\[.*\]$/, '');
   return ofPart ?? glyphs.get(glyph)?.meaning ?? told ?? '';
 }

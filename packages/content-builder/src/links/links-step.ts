@@ -6,7 +6,9 @@ import { writeDatabase } from '../sqlite';
 import { strokesStep } from '../strokes/strokes-step';
 import { linkedGlyphs, radicalsInUse } from './catalogue';
 import { lookAlikesStep } from './look-alikes-step';
+import { ORIGINS_FOLDER } from './origins/written-origins';
 import { rosterStep } from './roster-step';
+import { PART_NOTES_FOLDER } from './sources/part-notes';
 import { readSources } from './sources/read-sources';
 import { structureStep } from './structure-step';
 import { chooseRadical } from './structure/radical-choice';
@@ -20,7 +22,7 @@ const CREDITS: Credit[] = [
     url: 'https://github.com/amake/cjk-decomp',
   },
   {
-    what: 'Roles of parts and origin notes',
+    what: 'Roles of parts',
     credit: 'Peter Olson, chinese-lexicon',
     licence: 'ISC',
     url: 'https://github.com/peterolson/chinese-lexicon',
@@ -38,6 +40,7 @@ export const linksStep: Step<null> = {
   name: 'links',
   module: import.meta.url,
   needs: [glyphsStep, strokesStep, rosterStep, structureStep, lookAlikesStep],
+  inputs: [ORIGINS_FOLDER, PART_NOTES_FOLDER],
   async run({ dataOf }) {
     const sources = await readSources(dataOf(glyphsStep).glyphs, dataOf(strokesStep));
     const anatomies = dataOf(structureStep);

@@ -43,17 +43,3 @@ const ORIGINS: Readonly<Record<string, PartName>> = {
 
 export const partName = (source: string): PartName =>
   ORIGINS[source] ?? { glyph: SAME_SHAPES[source] ?? source, standsFor: null };
-
-/** Model-written names of parts that recur often and that no dictionary explains. */
-export const PIECE_MEANINGS: Readonly<Record<string, string>> = {
-  𠂇: 'left hand',
-  𠂉: 'bent person',
-  龰: 'foot',
-  龶: 'sprout',
-  䒑: 'horns',
-  龸: 'top of 尚',
-  𧘇: 'hem',
-  吅: 'two mouths',
-  龹: 'two hands holding',
-  龺: 'sun in the grass',
-};

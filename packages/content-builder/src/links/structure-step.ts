@@ -5,16 +5,16 @@ import { strokesStep } from '../strokes/strokes-step';
 import { correctDoubtfulSounds } from './sound/doubtful-sounds';
 import { findSoundParts } from './sound/find-sound-parts';
 import { demoteSilentReplacements, settleReplacedSounds } from './sound/simplified-sounds';
+import { PART_NOTES_FOLDER } from './sources/part-notes';
 import { readSources } from './sources/read-sources';
-import { CORRECTED_SPLITS_FILE, readCorrectedSplits } from './structure/corrected-splits';
+import { readCorrectedSplits } from './structure/corrected-splits';
 import { firstSplit } from './structure/first-split';
 import { positionsIn } from './structure/layout';
 import { partTree } from './structure/part-tree';
 import { chooseRadical, withFullForms, type RadicalChoice } from './structure/radical-choice';
+import { WRITTEN_PARTS_FOLDER } from './structure/written-parts';
 
 const SOUND_PASSES = 2;
-/** A note that gives parts their roles would contradict a corrected division. */
-const TELLS_ROLES = /\b(sound|represents? the meaning)/;
 
 export interface Anatomy {
   layout: Layout;
@@ -22,7 +22,6 @@ export interface Anatomy {
   /** Of each of the parts. */
   positions: Position[];
   radical: RadicalChoice | null;
-  origin: string | null;
 }
 
 /** Divides every glyph that has strokes into parts, and finds their roles and its radical. */
@@ -30,7 +29,7 @@ export const structureStep: Step<Map<string, Anatomy>> = {
   name: 'structure',
   module: import.meta.url,
   needs: [glyphsStep, strokesStep],
-  inputs: [CORRECTED_SPLITS_FILE],
+  inputs: [WRITTEN_PARTS_FOLDER, PART_NOTES_FOLDER],
   async run({ dataOf }) {
     const sources = await readSources(dataOf(glyphsStep).glyphs, dataOf(strokesStep));
     const corrected = readCorrectedSplits(sources);
@@ -55,9 +54,7 @@ export const structureStep: Step<Map<string, Anatomy>> = {
         lines,
         parts.map(({ strokes }) => strokes),
       );
-      const told = sources.etymologies.get(glyph)?.origin ?? null;
-      const origin = corrected.has(glyph) && TELLS_ROLES.test(told ?? '') ? null : told;
-      data.set(glyph, { layout, parts: withFullForms(parts, radical), positions, radical, origin });
+      data.set(glyph, { layout, parts: withFullForms(parts, radical), positions, radical });
     }
     return { data };
   },

@@ -6,6 +6,8 @@ import {
   type Resemblance,
 } from '@mandarin/content/links';
 import { groupBy, uniqueBy } from '../collections';
+import { originsOf } from './origins/derive';
+import { readWrittenOrigins } from './origins/written-origins';
 import { simplifiedOf, traditionalOf, type Sources } from './sources/read-sources';
 import type { Anatomy } from './structure-step';
 
@@ -54,6 +56,7 @@ export function glyphStructures(
   resemblances: ReadonlyMap<string, Resemblance[]>,
 ): Map<string, GlyphStructure> {
   const containers = containersByPart(entries, anatomies);
+  const origins = originsOf(readWrittenOrigins(), sources.glyphs, (glyph) => anatomies.get(glyph)?.parts ?? []);
   const byGlyph = new Map(entries.map((entry) => [entry.glyph, entry]));
   return new Map(
     entries.map((entry) => {
@@ -61,7 +64,7 @@ export function glyphStructures(
       const structure: GlyphStructure = {
         parts: anatomies.get(glyph)?.parts ?? [],
         radicalStrokes: [...(anatomies.get(glyph)?.radical?.strokes ?? [])],
-        origin: anatomies.get(glyph)?.origin ?? null,
+        origin: origins(glyph),
         resemblances: resemblances.get(glyph) ?? [],
         containers: containers.get(glyph) ?? {},
         divergentForm: divergentForm(sources, byGlyph, entry),

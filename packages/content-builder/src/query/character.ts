@@ -13,5 +13,7 @@ export async function answerCharacter(pack: ContentPack, value: unknown) {
     sound: links?.entry?.sounds[0] ?? null,
     series: [...new Set(relatives)].filter((glyph) => glyph !== links?.glyph),
     similar: links?.lookAlikes.map(({ entry }) => entry.glyph) ?? [],
+    meaning: links?.entry?.meaning ?? null,
+    origin: links?.origin?.text ?? null,
   };
 }

@@ -3,7 +3,15 @@ import type { Script } from '../text';
 import { linkCatalogue, scriptFor, type LinkCatalogue } from './catalogue';
 import { codeOfGlyph, unpackStructure } from './rows';
 import { soundFamily, type SoundFamily } from './series';
-import { POSITIONS, type GlyphPart, type LinkedGlyph, type Position, type Radical, type Resemblance } from './types';
+import {
+  POSITIONS,
+  type GlyphPart,
+  type LinkedGlyph,
+  type Origin,
+  type Position,
+  type Radical,
+  type Resemblance,
+} from './types';
 
 export interface LookAlike extends Omit<Resemblance, 'glyph' | 'scripts'> {
   entry: LinkedGlyph;
@@ -24,7 +32,7 @@ export interface CharacterLinks {
   entry: LinkedGlyph | null;
   radical: { radical: Radical; form: LinkedGlyph; strokes: number[] } | null;
   parts: GlyphPart[];
-  origin: string | null;
+  origin: Origin | null;
   /** Those that it belongs to and the one that it heads, the largest first. */
   families: SoundFamily[];
   /** Its form in the other script, where that takes its sound from elsewhere (鸡 and 雞). */

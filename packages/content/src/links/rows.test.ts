@@ -49,7 +49,7 @@ test('a structure survives storage, beyond 32 strokes too', () => {
   const structure = record<GlyphStructure>({
     parts: fc.array(partWith(fc.array(partWith(fc.constant([])), { maxLength: 3 })), { maxLength: 3 }),
     radicalStrokes: strokes,
-    origin: fc.option(fc.string({ minLength: 1 })),
+    origin: fc.option(fc.record({ kind: fc.constantFrom('origin', 'aid'), text: fc.string() })),
     resemblances: fc.array(record({ glyph, scripts, ownStrokes: strokes, otherStrokes: strokes, otherPart: name })),
     containers: fc.constant({ left: '请清' }),
     divergentForm: fc.option(glyph),

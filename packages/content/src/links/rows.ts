@@ -113,7 +113,7 @@ export const packStructure = (structure: GlyphStructure) =>
   [
     structure.parts.map(packPart),
     packStrokeSet(structure.radicalStrokes),
-    structure.origin ?? '',
+    structure.origin,
     structure.resemblances.map(packResemblance),
     structure.containers,
     structure.divergentForm ?? '',
@@ -124,7 +124,7 @@ export function unpackStructure(row: ReturnType<typeof packStructure>): GlyphStr
   return {
     parts: parts.map(unpackPart),
     radicalStrokes: unpackStrokeSet(radicalStrokes),
-    origin: origin || null,
+    origin,
     resemblances: resemblances.map(unpackResemblance),
     containers,
     divergentForm: divergentForm || null,

@@ -97,11 +97,20 @@ export interface Resemblance {
   otherPart: PartName | null;
 }
 
+/** An "origin" is the accepted history of a glyph. An "aid" only helps to remember it. */
+export const ORIGIN_KINDS = ['origin', 'aid'] as const;
+
+/** Why a glyph looks as it does, model-written. */
+export interface Origin {
+  kind: (typeof ORIGIN_KINDS)[number];
+  text: string;
+}
+
 /** What is stored for each glyph besides its line in the catalogue. */
 export interface GlyphStructure {
   parts: GlyphPart[];
   radicalStrokes: number[];
-  origin: string | null;
+  origin: Origin | null;
   /** The closest first. */
   resemblances: Resemblance[];
   /** The glyphs that contain this one, the taught and common ones first, as one string. */

@@ -18,7 +18,7 @@ export const links = {
   formOf: 'a form of {{glyph}}',
   inPlaceOf: 'in place of {{part}}',
   open: 'Open {{name}}',
-  origin: 'Origin',
+  origin: { origin: 'Origin', aid: 'Memory aid' },
   otherScript: {
     simplified: 'In Simplified',
     traditional: 'In Traditional',

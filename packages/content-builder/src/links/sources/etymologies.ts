@@ -1,7 +1,6 @@
 import { requireData } from '../../package-files';
-import { isInSystemFonts, type PartRole } from '@mandarin/content/links';
+import type { PartRole } from '@mandarin/content/links';
 import { numberedPinyin } from '@mandarin/content/pinyin';
-import { partName } from '../part-names';
 
 interface SourceEtymology {
   notes: string;
@@ -21,7 +20,8 @@ export interface ToldPart {
 export interface Etymology {
   parts: ToldPart[];
   isPicture: boolean;
-  origin: string | null;
+  /** Never shown to learners: it has typos, and often tells of other parts than ours. */
+  note: string;
   meaning: string;
   reading: string | null;
 }
@@ -33,22 +33,6 @@ const ROLES: Readonly<Record<string, PartRole>> = {
   iconic: 'picture',
   simplified: 'shorthand',
 };
-/** Sentences that only repeat what the list of parts and the other script's form already show. */
-const REPEATS = /^(Phonosemantic compound|Simplified form of .\.|. represents the meaning and|Origin unclear\.$)/u;
-
-const isPrintable = (sentence: string) => [...sentence].every((sign) => sign < '\u2500' || isInSystemFonts(sign));
-
-function originNote(notes: string): string | null {
-  const sentences = [...notes]
-    .map((sign) => partName(sign).glyph)
-    .join('')
-    .trim()
-    .split(/(?<=\.)\s+/)
-    .filter((sentence) => !REPEATS.test(sentence));
-  // Later sentences lean on earlier ones, so the note ends before the first that a phone's fonts may not show.
-  const end = sentences.findIndex((sentence) => !isPrintable(sentence));
-  return sentences.slice(0, end < 0 ? undefined : end).join(' ') || null;
-}
 
 /** What chinese-lexicon tells of each character's origin, and of the role and strokes of its parts. */
 export function readEtymologies(): Map<string, Etymology> {
@@ -65,7 +49,7 @@ export function readEtymologies(): Map<string, Etymology> {
             ranges: fragment,
           })),
         isPicture: /pictograph/i.test(notes) && components.every(({ type }) => type !== 'sound' && type !== 'meaning'),
-        origin: originNote(notes),
+        note: notes,
         meaning: definition,
         reading: pinyin ? numberedPinyin(pinyin) : null,
       },

@@ -5,6 +5,7 @@ import { unboxed } from '../../strokes/unboxed';
 import { evenLine, shapeOf, type Line, type Shape } from '../shapes';
 import { readDecompositions, type Decomposition } from './decompositions';
 import { readEtymologies, type Etymology } from './etymologies';
+import { readPartNotes, type PartNote } from './part-notes';
 import { readUnihanFacts, type UnihanFacts } from './unihan-facts';
 
 export interface Drawing {
@@ -21,6 +22,7 @@ export interface Sources {
   variantShapes: ReadonlyMap<string, Shape>;
   decompositions: ReadonlyMap<string, Decomposition>;
   etymologies: ReadonlyMap<string, Etymology>;
+  partNotes: ReadonlyMap<string, PartNote>;
   unihan: ReadonlyMap<string, UnihanFacts>;
   /** The radical that mainland dictionaries give, as a form; empty where it isn't known. */
   mainlandRadical(glyph: string): string;
@@ -44,13 +46,16 @@ export async function readSources(glyphs: Sources['glyphs'], strokes: StrokesDat
     variantShapes: new Map([['艹', shapeOf(drawings.get('藍')?.lines.slice(0, 4) ?? [])]]),
     decompositions: readDecompositions(),
     etymologies: readEtymologies(),
+    partNotes: new Map([...readPartNotes()].filter(([glyph]) => !glyphs.get(glyph)?.level)),
     unihan: await readUnihanFacts(),
     mainlandRadical: (glyph) => radicalsOf(glyph)[0].radical,
   };
 }
 
 /** Its Mandarin readings, the main one first. Parts that no dictionary lists have theirs from elsewhere. */
-export function readingsOf({ glyphs, etymologies, unihan }: Sources, glyph: string): string[] {
+export function readingsOf({ glyphs, etymologies, partNotes, unihan }: Sources, glyph: string): string[] {
+  const noted = partNotes.get(glyph);
+  if (noted) return noted.readings;
   const listed = glyphs.get(glyph)?.readings.map(({ pinyin }) => pinyin);
   const told = etymologies.get(glyph)?.reading;
   return (listed ?? (told ? [told] : unihan.get(glyph)?.mandarin) ?? []).filter((pinyin) => /^[^ ]+\d$/.test(pinyin));

@@ -93,7 +93,11 @@ export function arranged(pieces: readonly Piece[], lines: readonly Line[], seen:
   const ordered = pieces.toSorted((a, b) => a.strokes[0] - b.strokes[0]);
   const shares = ordered.map(({ strokes }) => strokes);
   const agrees = shares.every((share) => seen?.pieces.some((piece) => !without(share, piece.strokes).length));
-  return { layout: seen && agrees ? seen.layout : measuredLayout(lines, shares), pieces: ordered };
+  if (ordered.length === 2 && ordered[0].glyph === '囗') return { layout: 'enclosed', pieces: ordered };
+  const measured = measuredLayout(lines, shares);
+  // cjk-decomp calls some glyphs overlaid whose parts only touch.
+  const isApart = seen?.layout === 'overlaid' && (measured === 'left-right' || measured === 'top-bottom');
+  return { layout: seen && agrees && !isApart ? seen.layout : measured, pieces: ordered };
 }
 
 /** Gives the pieces of a division by look the roles of the told parts that they are. */

@@ -1,5 +1,4 @@
 import type { GlyphPart } from '@mandarin/content/links';
-import { PIECE_MEANINGS } from '../part-names';
 import { radicalOfForm } from '../radical-table';
 import { pairStrokes, pick, shapeOf, type Line } from '../shapes';
 import type { Sources } from '../sources/read-sources';
@@ -20,7 +19,7 @@ export function partTree(
   const isKnown = ({ glyph: name, role, standsFor }: Piece) =>
     name !== null &&
     (sources.drawings.has(name) ||
-      name in PIECE_MEANINGS ||
+      sources.partNotes.has(name) ||
       Boolean(radicalOfForm(name)) ||
       (role === 'sound' && !standsFor));
 

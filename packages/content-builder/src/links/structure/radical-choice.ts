@@ -60,14 +60,23 @@ export function chooseRadical(sources: Sources, glyph: string, parts: readonly G
   return located.find(isPart) ?? located[0] ?? (candidates.length ? namedForm(sources, glyph, candidates[0]) : null);
 }
 
+/** These forms also turn up as mere shapes: the 灬 of 点 and 魚 is no fire. */
+const MISLEADING_FORMS = '灬爫耂艹';
+/** Each of these writes two radicals, or a radical and a character. */
+const SHARED_FORMS = '月阝王';
+
 /** Says of each radical form among the parts which radical it is: the glyph's own, or else the usual one. */
 export function withFullForms(parts: readonly GlyphPart[], choice: RadicalChoice | null): GlyphPart[] {
+  function fullFormOf({ glyph, role }: GlyphPart): string | undefined {
+    if (!glyph || role === 'shorthand') return undefined;
+    const isTold = role === 'meaning' || (role !== 'sound' && SHARED_FORMS.includes(glyph));
+    if (isTold && glyph === choice?.form) return choice.radical;
+    const isSure = isBoundForm(glyph) && (role === 'meaning' || !MISLEADING_FORMS.includes(glyph));
+    return isSure ? radicalOfForm(glyph)?.glyph : undefined;
+  }
   return parts.map((part) => {
-    const isRadical =
-      choice !== null && part.glyph === choice.form && part.role !== 'sound' && part.role !== 'shorthand';
-    const usual = part.glyph && !part.standsFor && isBoundForm(part.glyph) ? radicalOfForm(part.glyph)?.glyph : null;
-    const fullForm = isRadical ? choice.radical : usual;
-    const standsFor = fullForm && fullForm !== part.glyph ? fullForm : part.standsFor;
+    const fullForm = fullFormOf(part);
+    const standsFor = part.standsFor ?? (fullForm && fullForm !== part.glyph ? fullForm : null);
     return { ...part, standsFor, parts: withFullForms(part.parts, choice) };
   });
 }

@@ -60,7 +60,7 @@ export function MadeOf(props: MadeOfProps) {
         <>
           <Divider />
           <AppText variant="small">
-            <AppText variant="smallStrong">{t('links.origin')}</AppText> · {origin}
+            <AppText variant="smallStrong">{t(`links.origin.${origin.kind}`)}</AppText> · {origin.text}
           </AppText>
         </>
       )}

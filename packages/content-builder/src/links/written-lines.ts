@@ -1,0 +1,19 @@
+import { readLines } from '../corpora/files';
+import { filesUnder } from '../pipeline/fingerprint';
+
+/** A line of a table that has one for each glyph. */
+export interface WrittenLine {
+  file: string;
+  number: number;
+  glyph: string;
+  fields: string[];
+}
+
+/** The lines of every file in a folder, by file name, without blanks and comments. */
+export const writtenLines = (folder: string): WrittenLine[] =>
+  filesUnder(folder).flatMap((file) =>
+    readLines(file).flatMap((line, index) => {
+      const [glyph, ...fields] = line.trim().split(/\s+/);
+      return glyph && !glyph.startsWith('#') ? { file, number: index + 1, glyph, fields } : [];
+    }),
+  );
