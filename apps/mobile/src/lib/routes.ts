@@ -21,7 +21,11 @@ export const routes = {
   downloads: '/downloads',
   paywall: '/paywall',
   findByParts: '/parts',
-  character: (glyph: string): Href => ({ pathname: '/character/[glyph]', params: { glyph: pathSafe(glyph) } }),
+  /** `reading`, in numbered pinyin, is the one to lead with. */
+  character: (glyph: string, reading?: string): Href => ({
+    pathname: '/character/[glyph]',
+    params: { glyph: pathSafe(glyph), ...(reading && { reading }) },
+  }),
   level: (level: number): Href => ({ pathname: '/level/[level]', params: { level } }),
   word: (id: string): Href => ({ pathname: '/word/[id]', params: { id: pathSafe(id) } }),
   pack: (id: string): Href => ({ pathname: '/packs/[id]', params: { id } }),
