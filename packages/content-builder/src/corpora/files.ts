@@ -1,8 +1,17 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { prettifyError, type ZodType } from 'zod';
 import { CorpusError } from './corpus-error';
+
+/** The paths of what a folder holds, in a fixed order. A folder that is not there holds nothing. */
+export const filesIn = (folder: string): string[] =>
+  existsSync(folder)
+    ? readdirSync(folder)
+        .sort()
+        .map((name) => join(folder, name))
+    : [];
 
 export const readLines = (file: string): string[] => readFileSync(file, 'utf8').trimEnd().split(/\r?\n/);
 

@@ -1,9 +1,8 @@
-import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { hanGlyphs } from '@mandarin/content/text';
 import type { Annotator } from '../annotate/annotator';
 import { CorpusError } from '../corpora/corpus-error';
-import { readLines } from '../corpora/files';
+import { filesIn, readLines } from '../corpora/files';
 import { WRITTEN_FOLDER } from '../paths';
 import { convertProse, example } from './markdown';
 
@@ -38,7 +37,12 @@ export function parseUsageNotes(lines: readonly string[], file: string, annotate
 }
 
 export const readUsageNotes = (annotate: Annotator): UsageNote[] =>
-  readdirSync(NOTES_FOLDER)
-    .sort()
-    .map((name) => join(NOTES_FOLDER, name))
-    .flatMap((file) => parseUsageNotes(readLines(file), file, annotate));
+  filesIn(NOTES_FOLDER).flatMap((file) => parseUsageNotes(readLines(file), file, annotate));
+
+export const readNoteExamples = (): { chinese: string; english: string }[] =>
+  filesIn(NOTES_FOLDER)
+    .flatMap(readLines)
+    .flatMap((line) => {
+      const [, chinese, english] = EXAMPLE.exec(line) ?? [];
+      return chinese ? { chinese, english } : [];
+    });

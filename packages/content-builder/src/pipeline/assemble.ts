@@ -5,7 +5,7 @@ import { sum } from '../collections';
 import { sha256 } from './fingerprint';
 import type { StepResult } from './step-cache';
 
-const BUNDLED_LIMIT_BYTES = 80e6;
+const BUNDLED_LIMIT_BYTES = 90e6;
 const NO_COUNTS: Counts = {
   characters: 0,
   entries: 0,

@@ -1,11 +1,12 @@
 import type { GlyphInfo } from '@mandarin/content/characters';
 import type { Entry } from '@mandarin/content/dictionary';
-import type { Sentence } from '@mandarin/content/sentences';
+import type { Sentence, SentenceOrigin } from '@mandarin/content/sentences';
 import { hanGlyphs, isHan, type Token } from '@mandarin/content/text';
 import type { Annotator } from '../annotate/annotator';
 import { addTo } from '../collections';
 import { isUnsuitable } from '../text/unsuitable';
 import type { Pairs } from './pairs-step';
+import type { Pair } from './readers';
 import { faultOf, splitParagraph, tidyChinese, tidyEnglish, withoutLoneQuotes } from './tidy';
 
 export const HARDEST_LEVEL = 9;
@@ -16,15 +17,19 @@ const simplifiedText = (tokens: readonly Token[]) => tokens.map((token) => token
 const EVERYDAY_FREQUENCY = 15_000;
 const LEAST_EVERYDAY_SHARE = 0.8;
 
+interface Sources extends Pick<Pairs, 'tatoeba'> {
+  pairs: readonly (Pair & { corpus: SentenceOrigin })[];
+}
+
 interface Collection {
   sentences: Sentence[];
   /** How many rows were left out, by reason. */
   dropped: Map<string, number>;
 }
 
-/** The distinct, clean and suitable sentences of the corpora, annotated and graded. */
+/** The distinct, clean and suitable sentences, annotated and graded. */
 export function collectSentences(
-  { pairs, tatoeba }: Pairs,
+  { pairs, tatoeba }: Sources,
   annotate: Annotator,
   glyphs: ReadonlyMap<string, GlyphInfo>,
   entries: ReadonlyMap<string, Entry>,

@@ -1,3 +1,4 @@
+import { packTokens } from '@mandarin/content/annotate';
 import {
   MOST_SENTENCES_IN_LEVEL,
   packPlaces,
@@ -6,6 +7,7 @@ import {
   SENTENCE_LEVELS_SCHEMA,
   SENTENCES_SCHEMA,
   sentencesPart,
+  type Sentence,
 } from '@mandarin/content/sentences';
 import { createAnnotator } from '../annotate/annotator';
 import { addTo } from '../collections';
@@ -16,22 +18,30 @@ import { writeDatabase } from '../sqlite';
 import { collectSentences, HARDEST_LEVEL } from './collect';
 import { indexLevel } from './index-level';
 import { pairsStep } from './pairs-step';
+import { WRITTEN_SENTENCE_FOLDERS, writtenPairs } from './written-pairs';
 
 const LAST_BUNDLED_LEVEL = 3;
 
-export const sentencesStep: Step<null> = {
+/** In order of level, then of rank within the level's part. `tokens` are packed. */
+export type RankedSentences = (Pick<Sentence, 'level' | 'translation' | 'corpus'> & { tokens: string })[];
+
+export const sentencesStep: Step<RankedSentences> = {
   name: 'sentences',
   module: import.meta.url,
   needs: [pairsStep, lexiconStep, glyphsStep],
+  inputs: WRITTEN_SENTENCE_FOLDERS,
   async run({ dataOf, log }) {
     const { entries } = dataOf(lexiconStep);
     const { glyphs } = dataOf(glyphsStep);
     const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
-    const { sentences, dropped } = collectSentences(dataOf(pairsStep), createAnnotator(entries), glyphs, entriesById);
+    const { pairs, tatoeba } = dataOf(pairsStep);
+    const sources = { pairs: [...pairs, ...writtenPairs()], tatoeba };
+    const { sentences, dropped } = collectSentences(sources, createAnnotator(entries), glyphs, entriesById);
     if (dropped.size > 0) log(`left out ${[...dropped].map(([reason, rows]) => `${rows} ${reason}`).join(', ')}`);
 
     const levelBits = new Map<string, number>();
     const parts: Part[] = [];
+    const ranked: RankedSentences = [];
     for (let level = 1; level <= HARDEST_LEVEL; level++) {
       const ofLevel = sentences.filter((sentence) => sentence.level === level);
       if (ofLevel.length === 0) continue;
@@ -39,6 +49,9 @@ export const sentencesStep: Step<null> = {
         throw new Error(`Level ${level} has more sentences than a part holds`);
       const indexed = indexLevel(ofLevel, entriesById, glyphs);
       for (const { key } of indexed.usages) addTo(levelBits, key.join('|'), 2 ** level);
+      for (const { tokens, translation, corpus } of indexed.sentences) {
+        ranked.push({ level, tokens: packTokens(tokens), translation, corpus });
+      }
       const bytes = await writeDatabase(SENTENCES_SCHEMA, {
         sentence: indexed.sentences.map(packSentence),
         usage: indexed.usages.map(({ key, places }) => [...key, packPlaces(places)]),
@@ -52,6 +65,6 @@ export const sentencesStep: Step<null> = {
       bytes: await writeDatabase(SENTENCE_LEVELS_SCHEMA, { usage }),
       bundled: true,
     });
-    return { data: null, parts, counts: { sentences: sentences.length } };
+    return { data: ranked, parts, counts: { sentences: sentences.length } };
   },
 };

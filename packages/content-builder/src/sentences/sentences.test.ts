@@ -8,6 +8,7 @@ import { openBuiltPack } from '../open-pack';
 import { READERS } from './readers';
 import { faultOf, splitParagraph, tidyChinese } from './tidy';
 import { inVariedOrder } from './usefulness';
+import { writtenPairs } from './written-pairs';
 
 test.each([
   ['他有 ３ 个孩子, 对吗?', '他有3个孩子，对吗？'],
@@ -45,7 +46,7 @@ test('a repeat of an earlier example gives way to a different one', () => {
   expect(order.map(({ rank }) => rank)).toEqual([0, 2, 1]);
 });
 
-test('a malformed corpus stops the build with its file and line', () => {
+test('a malformed corpus is named with its file and line', () => {
   const folder = mkdtempSync(join(tmpdir(), 'corpus-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   writeFileSync(join(folder, 'jec.tsv'), '#1\t日\tHello.\t你好。\n#2\tcut short\n');
@@ -58,6 +59,13 @@ const textsOf = async (subject: Subject) => (await examplesOf(pack, subject, lev
 
 test('a word without examples has no levels', async () => {
   expect((await levelsWithExamples(pack, { simplified: "'; --" })).size).toBe(0);
+});
+
+test('the sentences of the written passages and notes are examples in every pack, and say so', async () => {
+  const originOf = async (simplified, text) =>
+    (await examplesOf(pack, { simplified }, levels, 1000)).find(({ id }) => id === text)?.corpus;
+  expect(await originOf('绿茶', '绿茶和红茶颜色不同，但是可以用一样的茶叶做出来。')).toBe('written');
+  expect(writtenPairs()).toContainEqual(expect.objectContaining({ chinese: '这条路很长。' }));
 });
 
 describe.skipIf(pack.manifest.counts.sentences < 90_000)('with all the sentence corpora', () => {

@@ -1,14 +1,15 @@
 import type { Entry } from '@mandarin/content/dictionary';
-import type { Sentence, SentenceCorpus } from '@mandarin/content/sentences';
+import type { Sentence, SentenceOrigin } from '@mandarin/content/sentences';
 import { hanGlyphs, type Token } from '@mandarin/content/text';
 import { sum } from '../collections';
 
 // Each cost is in characters of extra length that a learner would rather read instead.
 
-const CORPUS_COST: Partial<Record<SentenceCorpus, number>> = {
+const CORPUS_COST: Partial<Record<SentenceOrigin, number>> = {
   'tatoeba-manythings': 0,
   'tatoeba-challenge': 1,
   'tatoeba-2025': 2,
+  written: 2,
   xcopa: 3,
   xstorycloze: 4,
   jec: 5,

@@ -1,6 +1,6 @@
 import { packTokens, unpackTokens } from '../annotate';
 import type { SqlValue } from '../pack';
-import { SENTENCE_CORPORA, type Sentence } from './sentence';
+import { SENTENCE_ORIGINS, type Sentence } from './sentence';
 
 export const sentencesPart = (level: number): string => `sentences-${level}`;
 /** Bundled, so that a learner can be told which download holds more. */
@@ -34,7 +34,7 @@ export const packSentence = ({ tokens, translation, corpus, source, tatoeba }: S
   rank,
   packTokens(tokens),
   translation,
-  SENTENCE_CORPORA.indexOf(corpus),
+  SENTENCE_ORIGINS.indexOf(corpus),
   Number(source === 'news'),
   tatoeba?.id ?? null,
   tatoeba?.author ?? null,
@@ -48,7 +48,7 @@ export function unpackSentence(row: SentenceRow, level: number): Sentence {
     translation: row.translation,
     level,
     source: row.isNews ? 'news' : 'community',
-    corpus: SENTENCE_CORPORA[row.corpus],
+    corpus: SENTENCE_ORIGINS[row.corpus],
     tatoeba: row.tatoebaId === null ? null : { id: row.tatoebaId, author: row.author },
   };
 }

@@ -23,6 +23,10 @@ export const SENTENCE_CORPORA = [
 ] as const;
 export type SentenceCorpus = (typeof SENTENCE_CORPORA)[number];
 
+/** A corpus, or the model-written sentences of this app's own passages and notes. */
+export const SENTENCE_ORIGINS = [...SENTENCE_CORPORA, 'written'] as const;
+export type SentenceOrigin = (typeof SENTENCE_ORIGINS)[number];
+
 export const isEverydayCorpus = (corpus: SentenceCorpus): boolean => EVERYDAY_CORPORA.some((name) => name === corpus);
 
 export interface Sentence {
@@ -33,7 +37,7 @@ export interface Sentence {
   /** That of its hardest character, and 9 if one is untaught. */
   level: number;
   source: 'news' | 'community';
-  corpus: SentenceCorpus;
+  corpus: SentenceOrigin;
   /** Its number at Tatoeba, and who wrote it there, as far as they are known. */
   tatoeba: { id: number; author: string | null } | null;
 }

@@ -24,5 +24,6 @@ export const sentences = {
     wmt24pp: 'WMT24++',
     'tico-19': 'TICO-19',
     covost: 'CoVoST 2',
+    written: 'Model-written',
   },
 } as const;

@@ -19,6 +19,8 @@ export function SentenceRow({ sentence, subject }: { sentence: Sentence; subject
         author: tatoeba.author ?? '',
       })
     : t(`sentences.corpus.${corpus}`);
+  // No community wrote the app's own sentences.
+  const origin = corpus === 'written' ? [credit] : [t(`sentences.source.${source}`), credit];
   return (
     <View testID="sentence" style={styles.row}>
       <View style={styles.words}>
@@ -34,7 +36,7 @@ export function SentenceRow({ sentence, subject }: { sentence: Sentence; subject
         </AppText>
         <AppText>{sentence.translation}</AppText>
         <AppText variant="caption" color="softText">
-          {[t('common.level', { level }), t(`sentences.source.${source}`), credit].join(' · ')}
+          {[t('common.level', { level }), ...origin].join(' · ')}
         </AppText>
       </View>
       <PlayButton
