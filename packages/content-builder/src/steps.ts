@@ -1,5 +1,6 @@
 import { dictionaryStep } from './dictionary/dictionary-step';
 import { renderingsStep } from './dictionary/renderings-step';
+import { levelWordsStep } from './flashcards/level-words-step';
 import { handwritingStep } from './handwriting/handwriting-step';
 import { handwritingTrainingStep } from './handwriting/training-step';
 import { glyphsStep } from './lexicon/glyphs-step';
@@ -9,6 +10,7 @@ import { notesStep } from './notes/notes-step';
 import { passagesStep } from './passages/passages-step';
 import { wikipediaStep } from './passages/wikipedia-step';
 import type { Step } from './pipeline/step';
+import { glossesStep } from './senses/glosses-step';
 import { pairsStep } from './sentences/pairs-step';
 import { sentencesStep } from './sentences/sentences-step';
 import { strokesStep } from './strokes/strokes-step';
@@ -19,6 +21,8 @@ export const STEPS: readonly Step[] = [
   pairsStep,
   lexiconStep,
   glyphsStep,
+  glossesStep,
+  levelWordsStep,
   renderingsStep,
   sentencesStep,
   notesStep,

@@ -1,9 +1,7 @@
-import type { Passage, TranslatedSentence } from '@mandarin/content/passages';
+import type { StoredPassage, TranslatedSentence } from '@mandarin/content/passages';
 import { hanGlyphs, type Script, type Spelling, type Token } from '@mandarin/content/text';
 import type { Annotator } from '../annotate/annotator';
 import { textOf, type Draft } from './draft';
-
-type AnnotatedPassage = Omit<Passage, 'meanings'>;
 
 /** Enough to fill a card's line on a phone. */
 const OPENING_LENGTH = 24;
@@ -26,7 +24,7 @@ function spellingOf(tokens: readonly Token[], length?: number): Spelling {
   return { simplified: spelled('simplified'), traditional: spelled('traditional') };
 }
 
-export function annotateDraft(draft: Draft, annotate: Annotator): AnnotatedPassage {
+export function annotateDraft(draft: Draft, annotate: Annotator): StoredPassage {
   const { title, sentences, ...facts } = draft;
   // Text without a translation is annotated whole, since its script is surer from more of it.
   const runs = sentences.every(({ english }) => english) ? sentences : [{ chinese: textOf(draft), english: null }];
@@ -46,5 +44,6 @@ export function annotateDraft(draft: Draft, annotate: Annotator): AnnotatedPassa
     titleTokens,
     tokens,
     translations,
+    fixedMeanings: [],
   };
 }

@@ -3,21 +3,21 @@ import {
   CATALOGUE_PART,
   CATALOGUE_SCHEMA,
   catalogueRow,
+  meaningRow,
   textRow,
   TIER_SCHEMA,
   tierPart,
   TIERS,
 } from '@mandarin/content/passages';
+import { entrySensesOf } from '@mandarin/content/senses';
 import { createAnnotator } from '../annotate/annotator';
-import { CORE_MEANINGS_FILE } from '../lexicon/core-meanings';
+import { groupBy } from '../collections';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
 import { WRITTEN_FOLDER } from '../paths';
 import type { Part, Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { annotateDraft } from './annotate-draft';
-import { GLOSSES_FILE, readGlosses } from './glosses';
-import { createGlossary } from './meanings';
 import { wikipediaStep } from './wikipedia-step';
 import { checkTiers, readWritten } from './written';
 
@@ -28,7 +28,7 @@ export const passagesStep: Step<null> = {
   name: 'passages',
   module: import.meta.url,
   needs: [lexiconStep, glyphsStep, wikipediaStep],
-  inputs: [PASSAGES_FOLDER, CORE_MEANINGS_FILE, GLOSSES_FILE],
+  inputs: [PASSAGES_FOLDER],
   async run({ dataOf }) {
     const { glyphs, levelsEstimated } = dataOf(glyphsStep);
     const written = readWritten(PASSAGES_FOLDER);
@@ -36,14 +36,20 @@ export const passagesStep: Step<null> = {
 
     const { entries } = dataOf(lexiconStep);
     const annotate = createAnnotator(entries);
-    const glossaryOf = createGlossary(entries, readGlosses(entries));
+    const byId = new Map(entries.map((entry) => [entry.id, entry]));
+    const bySimplified = groupBy(entries, (entry) => entry.simplified);
+    const finder = {
+      byId: (id: string) => byId.get(id),
+      bySimplified: (glyph: string) => bySimplified.get(glyph) ?? [],
+    };
     const passages = [...written, ...dataOf(wikipediaStep)].map((draft) => annotateDraft(draft, annotate));
     const inTier = (tier: number) => passages.filter((passage) => passage.tier === tier);
 
     const catalogue = await writeDatabase(CATALOGUE_SCHEMA, { passage: passages.map(catalogueRow) });
     const parts: Part[] = [{ file: `${CATALOGUE_PART}.db`, bytes: catalogue, bundled: true }];
     for (const tier of TIERS) {
-      const meaning = glossaryOf(inTier(tier).flatMap(({ titleTokens, tokens }) => [...titleTokens, ...tokens]));
+      const words = inTier(tier).flatMap(({ titleTokens, tokens }) => [...titleTokens, ...tokens]);
+      const meaning = [...entrySensesOf(words, finder)].sort(([a], [b]) => (a < b ? -1 : 1)).map(meaningRow);
       const bytes = await writeDatabase(TIER_SCHEMA, { text: inTier(tier).map(textRow), meaning });
       parts.push({ file: `${tierPart(tier)}.db`, bytes, bundled: tier <= LAST_BUNDLED_TIER });
     }

@@ -1,5 +1,7 @@
 import { readText } from '@mandarin/content/dictionary';
 import type { ContentPack } from '@mandarin/content/pack';
+import { withMeanings } from '@mandarin/content/senses';
+import { cleanProse } from '@mandarin/content/text';
 import { z } from 'zod';
 import { answerCharacter } from './character';
 import { answerSearch } from './search';
@@ -10,7 +12,9 @@ type Answerer = (pack: ContentPack, value: unknown) => Promise<object>;
 
 export const ANSWERERS: Record<string, Answerer> = {
   search: answerSearch,
-  read: async (pack, text) => ({ tokens: await readText(pack, z.string().parse(text)) }),
+  read: async (pack, text) => ({
+    tokens: await withMeanings(pack, await readText(pack, cleanProse(z.string().parse(text)))),
+  }),
   strokes: answerStrokes,
   character: answerCharacter,
   stats: async (pack) => pack.manifest.counts,

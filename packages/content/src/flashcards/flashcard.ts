@@ -1,75 +1,48 @@
-import type { GlyphInfo, GlyphReading } from '../characters';
-import type { Entry } from '../dictionary';
+import { parseEntryId } from '../dictionary';
 import type { ContentPack } from '../pack';
-import type { Script } from '../text';
-import { BLANK, blankGlyphs, safeSenses, type Answer } from './conceal';
-import { rivalsOf } from './rivals';
-import { briefMeaning, glossesOf } from './senses';
-import { studiedForm } from './studied-form';
-import type { Cue, Flashcard, FlashcardRequest, Prompt } from './types';
-import { tellingWord, wordsUsing } from './words';
+import { briefMeaning, entryMeanings, isIndelicate, labelledSenses, wordingsOf } from '../senses';
+import { inRunningForms, type Script } from '../text';
+import { promptFor } from './prompt';
+import { readSubject, type Subject } from './subject';
+import type { Flashcard, FlashcardRequest } from './types';
+import { wordsUsing } from './words';
 
-const MOST_READINGS = 3;
-const MARGINAL_SENSE = /^(used in|surname|(old )?variant of) /;
-const SENSES_OF_A_WORD = 1;
+const MOST_OTHER_READINGS = 2;
 
-interface Subject {
-  info: GlyphInfo;
-  reading: Pick<GlyphReading, 'pinyin' | 'meanings'>;
-  words: readonly Entry[];
-  script: Script;
+/** The other everyday readings of a character as it is written on the card: 發 is never fà. */
+function otherReadings({ character, simplified, traditional, pinyin }: Subject, script: Script): Flashcard['readings'] {
+  const isOnCard = (id: string) => {
+    const word = parseEntryId(id);
+    return (
+      word?.simplified === simplified &&
+      (script === 'simplified' || inRunningForms(word.traditional) === inRunningForms(traditional))
+    );
+  };
+  return (character?.readings ?? [])
+    .filter((reading) => reading.pinyin !== pinyin && reading.entryIds.some(isOnCard))
+    .filter(({ meanings }) => labelledSenses(meanings)[0].label === null && !isIndelicate(meanings[0]))
+    .slice(0, MOST_OTHER_READINGS)
+    .map((reading) => ({ pinyin: reading.pinyin, meaning: briefMeaning(reading.meanings) }));
 }
 
-/** A reading without its marginal senses, or nothing if it leads with one. */
-const worthTeaching = ({ pinyin, meanings }: GlyphReading): Subject['reading'][] =>
-  MARGINAL_SENSE.test(meanings[0])
-    ? []
-    : [{ pinyin, meanings: meanings.filter((sense) => !MARGINAL_SENSE.test(sense)) }];
-
-const cueFrom = (word: Entry, script: Script, answer: Answer): Cue => ({
-  word: blankGlyphs(word[script], answer.glyphs),
-  meaning: briefMeaning(safeSenses(word.senses, answer), SENSES_OF_A_WORD),
-});
-
-/** The prompt, and the word that it uses if it needs one. */
-async function promptFor(
+/** A subject that the content pack lacks still gets a card, so that it can be cleared when it is due. */
+export async function flashcardFor(
   pack: ContentPack,
-  shows: Prompt['shows'],
-  { info, reading: { pinyin, meanings }, words, script }: Subject,
-): Promise<{ prompt: Prompt; word?: Entry }> {
-  if (shows === 'glyph') return { prompt: { shows } };
-  const answer = { glyphs: [info.glyph, info.simplified, info.traditional, ...info.siblings], pinyin };
-  const meaning = briefMeaning(safeSenses(meanings, answer));
-  const glosses = glossesOf(meaning);
-  const rivals = await rivalsOf(pack, info.id, shows === 'sound' ? [pinyin] : glosses);
-  // A meaning such as "(particle)" or "used in ＿萄" names no character by itself either.
-  const isVague = shows === 'meaning' && (glosses.length === 0 || meaning.includes(BLANK));
-  const needsCue = rivals.length > 0 || isVague;
-  const telling = needsCue ? await tellingWord(pack, words, info.id, rivals) : undefined;
-  const word = needsCue ? (telling ?? words.at(0)) : undefined;
-  const cue = word ? cueFrom(word, script, answer) : null;
-  if (shows === 'meaning') return { prompt: { shows, meaning, cue }, word };
-  return { prompt: { shows, pinyin, cue, meaning: needsCue && !telling ? meaning : null }, word };
-}
-
-/** A character that the content pack lacks still gets a card, so that it can be cleared when it is due. */
-export async function flashcardFor(pack: ContentPack, request: FlashcardRequest, script: Script): Promise<Flashcard> {
-  const { glyph, source, sourceScript, info } = await studiedForm(pack, request, script);
-  if (!info) return { prompt: { shows: 'glyph' }, glyph, readings: [], example: null };
-
-  const [{ pinyin }, ...others] = info.readings;
-  // A character's own short meaning teaches better than the first senses of its dictionary entry.
-  const reading = { pinyin, meanings: info.meaning.split('; ') };
-  const readings = [reading, ...others.flatMap(worthTeaching)].slice(0, MOST_READINGS);
-  const words = await wordsUsing(pack, { glyph: source, pinyin, level: info.level }, sourceScript);
-  const { prompt, word } = await promptFor(pack, request.shows, { info, reading, words, script });
-  const example = word ?? words.at(0);
+  { subjectId, shows, own }: FlashcardRequest,
+  script: Script,
+): Promise<Flashcard> {
+  const [known, meaningOf] = await Promise.all([readSubject(pack, subjectId), entryMeanings(pack)]);
+  const subject = { ...known, pinyin: own?.pinyin || known.pinyin, meaning: own?.meaning || known.meaning };
+  const { pinyin, meaning } = subject;
+  const words = await wordsUsing(pack, subject);
+  const { prompt, word: example = words.at(0) } = await promptFor(pack, { subject, shows, script, words });
+  const studied = pinyin || meaning ? [{ pinyin: pinyin ?? '', meaning: meaning ?? '' }] : [];
   return {
     prompt,
-    glyph,
-    readings: readings.map(({ pinyin, meanings }) => ({ pinyin, meaning: briefMeaning(meanings) })),
+    glyph: subject[script],
+    readings: [...studied, ...otherReadings(subject, script)],
     example: example
-      ? { word: example[script], pinyin: example.pinyin, meaning: briefMeaning(example.senses, SENSES_OF_A_WORD) }
+      ? { word: example[script], pinyin: example.pinyin, meaning: wordingsOf(meaningOf(example))[0] }
       : null,
   };
 }

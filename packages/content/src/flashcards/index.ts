@@ -1,3 +1,5 @@
 export * from './flashcard';
-export * from './studied-form';
+export * from './level-words';
+export { describeSubject, type SubjectRow } from './subject';
+export { characterSubject, subjectOfWord, subjectsOfGlyphs } from './subject-id';
 export type * from './types';

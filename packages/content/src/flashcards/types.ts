@@ -5,11 +5,20 @@ export interface Cue {
   meaning: string;
 }
 
+/** What leaves a prompt with one answer. */
+interface Hints {
+  /** How many characters the answer has. */
+  length: number;
+  cue: Cue | null;
+  /** Words that the rest of the prompt fits too, in the learner's script. */
+  not: string[];
+}
+
 export type Prompt =
   | { shows: 'glyph' }
-  | { shows: 'meaning'; meaning: string; cue: Cue | null }
-  /** `meaning` is given where no word tells the character from others of the same sound. */
-  | { shows: 'sound'; pinyin: string; cue: Cue | null; meaning: string | null };
+  | ({ shows: 'meaning'; meaning: string } & Hints)
+  /** `meaning` is given where no cue tells the answer from others of the same sound. */
+  | ({ shows: 'sound'; pinyin: string; meaning: string | null } & Hints);
 
 interface ExampleWord {
   word: string;
@@ -20,15 +29,17 @@ interface ExampleWord {
 /** Both sides of a review card, in the learner's script. */
 export interface Flashcard {
   prompt: Prompt;
+  /** The character, word or phrase. */
   glyph: string;
-  /** The commonest first. Empty for a character that this content pack lacks. */
+  /** The one that is studied first. Empty where nothing is known of the subject. */
   readings: { pinyin: string; meaning: string }[];
+  /** Only a character has one. */
   example: ExampleWord | null;
 }
 
 export interface FlashcardRequest {
-  characterId: string;
-  /** The traditional form that was saved, which also narrows the meanings: 麵 is only noodles. */
-  form: string | null;
+  subjectId: string;
   shows: Prompt['shows'];
+  /** What the learner wrote for it, which comes before the dictionary. An empty field says nothing. */
+  own?: { pinyin: string | null; meaning: string | null };
 }

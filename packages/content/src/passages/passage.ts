@@ -1,5 +1,5 @@
+import type { GlossedToken, Meanings } from '../senses';
 import type { Spelling, Token } from '../text';
-import type { Meanings } from './look-up';
 
 export const TIERS = [1, 2, 3, 4, 5] as const;
 export type Tier = (typeof TIERS)[number];
@@ -57,13 +57,22 @@ export interface TranslatedSentence {
 }
 
 export interface Passage extends PassageSummary {
-  titleTokens: Token[];
-  tokens: Token[];
+  titleTokens: GlossedToken[];
+  tokens: GlossedToken[];
   /** Covers all the tokens, or is empty where there is no translation. */
   translations: TranslatedSentence[];
+  /** They travel with the passage, so that a tap never waits for the dictionary. */
   meanings: Meanings;
   /** The Wikipedia article that it is taken from; null for a model-written passage. */
   sourceUrl: string | null;
+}
+
+/** A passage as it is stored. The device works out its meanings, but for those that its author fixed. */
+export interface StoredPassage extends Omit<Passage, 'titleTokens' | 'tokens' | 'meanings'> {
+  titleTokens: Token[];
+  tokens: Token[];
+  /** By place among the title's tokens and then the text's. */
+  fixedMeanings: [at: number, meaning: string][];
 }
 
 export const CATALOGUE_PART = 'passages';

@@ -1,7 +1,16 @@
 import { packTokens, unpackTokens } from '../annotate/packed-tokens';
 import type { ContentPack, SqlValue } from '../pack';
-import { meaningKeys } from './look-up';
-import { CATALOGUE_PART, tierPart, type Passage, type PassageSummary, type Tier, type Topic } from './passage';
+import { fitMeanings, meaningKeys, meaningsFrom, writtenGlosses, type EntrySenses } from '../senses';
+import {
+  CATALOGUE_PART,
+  tierPart,
+  type Passage,
+  type PassageSummary,
+  type StoredPassage,
+  type Tier,
+  type Topic,
+  type TranslatedSentence,
+} from './passage';
 
 /** Rows lie in the order of the library. */
 export const CATALOGUE_SCHEMA = `
@@ -13,12 +22,18 @@ export const CATALOGUE_SCHEMA = `
   CREATE INDEX passage_by_tier ON passage (tier)`;
 
 export const TIER_SCHEMA = `
-  CREATE TABLE text (id TEXT PRIMARY KEY, title TEXT NOT NULL, tokens TEXT NOT NULL, translations TEXT NOT NULL, sourceUrl TEXT);
-  CREATE TABLE meaning (key TEXT PRIMARY KEY, meaning TEXT NOT NULL) WITHOUT ROWID`;
+  CREATE TABLE text (
+    id TEXT PRIMARY KEY, title TEXT NOT NULL, tokens TEXT NOT NULL, translations TEXT NOT NULL,
+    fixedMeanings TEXT NOT NULL, sourceUrl TEXT
+  );
+  CREATE TABLE meaning (
+    key TEXT PRIMARY KEY, entryId TEXT NOT NULL, wordClasses TEXT NOT NULL, senses TEXT NOT NULL
+  ) WITHOUT ROWID`;
 
 type SummaryRow = Omit<PassageSummary, 'title' | 'opening'> &
   Record<'title' | 'traditionalTitle' | 'opening' | 'traditionalOpening', string>;
-type TextRow = Record<'title' | 'tokens' | 'translations', string> & Pick<Passage, 'sourceUrl'>;
+type TextRow = Record<'title' | 'tokens' | 'translations' | 'fixedMeanings', string> & Pick<Passage, 'sourceUrl'>;
+type MeaningRow = Record<'key' | keyof EntrySenses, string>;
 
 export const catalogueRow = (summary: PassageSummary): SqlValue[] => [
   summary.id,
@@ -32,12 +47,20 @@ export const catalogueRow = (summary: PassageSummary): SqlValue[] => [
   summary.opening.traditional,
 ];
 
-export const textRow = (passage: Omit<Passage, 'meanings'>): SqlValue[] => [
+export const textRow = (passage: StoredPassage): SqlValue[] => [
   passage.id,
   packTokens(passage.titleTokens),
   packTokens(passage.tokens),
   JSON.stringify(passage.translations),
+  JSON.stringify(passage.fixedMeanings),
   passage.sourceUrl,
+];
+
+export const meaningRow = ([key, { entryId, wordClasses, senses }]: [string, EntrySenses]): SqlValue[] => [
+  key,
+  entryId,
+  wordClasses,
+  senses.join('\n'),
 ];
 
 async function summariesWhere(pack: ContentPack, condition: string, params: SqlValue[]): Promise<PassageSummary[]> {
@@ -61,19 +84,24 @@ export const passageSummary = async (pack: ContentPack, id: string): Promise<Pas
 export async function readPassage(pack: ContentPack, id: string): Promise<Passage | null> {
   const summary = await passageSummary(pack, id);
   if (!summary) return null;
-  const part = await pack.database(tierPart(summary.tier));
+  const [part, glosses] = await Promise.all([pack.database(tierPart(summary.tier)), writtenGlosses(pack)]);
   const [row] = await part.all<TextRow>('SELECT * FROM text WHERE id = ?', [id]);
-  const [titleTokens, tokens] = [unpackTokens(row.title), unpackTokens(row.tokens)];
-  const meanings = await part.all<{ key: string; meaning: string }>(
-    'SELECT key, meaning FROM meaning WHERE key IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(meaningKeys([...titleTokens, ...tokens]))],
+  const [title, text] = [unpackTokens(row.title), unpackTokens(row.tokens)];
+  const rows = await part.all<MeaningRow>('SELECT * FROM meaning WHERE key IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(meaningKeys([...title, ...text])),
+  ]);
+  const meanings = meaningsFrom(
+    rows.map(({ key, senses, ...entry }) => [key, { ...entry, senses: senses.split('\n') }]),
+    glosses,
   );
-  return {
-    ...summary,
-    titleTokens,
-    tokens,
-    translations: JSON.parse(row.translations),
-    meanings: new Map(meanings.map(({ key, meaning }) => [key, meaning])),
-    sourceUrl: row.sourceUrl,
-  };
+
+  const translations: TranslatedSentence[] = JSON.parse(row.translations);
+  const sentences = translations.length > 0 ? translations : [{ start: 0, end: text.length, english: '' }];
+  const fixed = new Map<number, string>(JSON.parse(row.fixedMeanings));
+  const glossed = [
+    ...fitMeanings(title, meanings, summary.englishTitle ?? ''),
+    ...sentences.flatMap(({ start, end, english }) => fitMeanings(text.slice(start, end), meanings, english)),
+  ].map((token, at) => ({ ...token, meaning: fixed.get(at) ?? token.meaning }));
+  const [titleTokens, tokens] = [glossed.slice(0, title.length), glossed.slice(title.length)];
+  return { ...summary, titleTokens, tokens, translations, meanings, sourceUrl: row.sourceUrl };
 }

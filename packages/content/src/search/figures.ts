@@ -1,20 +1,14 @@
-import { NUMBER, spellNumber } from '../speech/numbers';
+import { figuresIn } from '../speech/figures';
 import { isHan } from '../text';
-
-const FIGURES = new RegExp(NUMBER.source, 'g');
-const LONE_NUMBER = new RegExp(`^(${NUMBER.source})(%|st|nd|rd|th)?$`, 'i');
 
 /** Text with the figures that touch a character spelled as they are said: 2个 is 两个, and 星期1 is 星期一. */
 export const withFiguresSpelled = (text: string): string =>
-  text.replace(FIGURES, (figures, at: number) => {
-    const [before, after] = [text.slice(0, at), text.slice(at + figures.length)];
-    return isHan(before.slice(-1)) || isHan(after.charAt(0)) ? spellNumber(figures, before, after) : figures;
-  });
+  figuresIn(text)
+    .filter(({ start, end }) => isHan(text.charAt(start - 1)) || isHan(text.charAt(end)))
+    .reduceRight((spelled, { start, end, said }) => spelled.slice(0, start) + said + spelled.slice(end), text);
 
-/** The Chinese for a text that is only a number, such as "365", "50%" or "3rd". */
+/** The Chinese for a text that is only a figure, such as "365", "50%", "3rd", "1/2", "8:30" or "5 km". */
 export function numberInChinese(text: string): string | null {
-  const [, figures, suffix = ''] = LONE_NUMBER.exec(text) ?? [];
-  if (!figures) return null;
-  const ordinal = /[a-z]/i.test(suffix) ? '第' : '';
-  return ordinal + spellNumber(figures, ordinal, suffix);
+  const figure = figuresIn(text).at(0);
+  return figure?.start === 0 && figure.end === text.length ? figure.said : null;
 }

@@ -1,6 +1,5 @@
 import { pinyinLetters, zhuyinToPinyin } from '../pinyin';
-import { hanGlyphs } from '../text';
-import { cleanText } from './clean-text';
+import { cleanText, hanGlyphs } from '../text';
 import { askedFor, englishPhrase, type EnglishPhrase } from './english-words';
 import { typedPinyin, type TypedPinyin } from './reading-key';
 

@@ -7,41 +7,20 @@ const MYRIADS = [
 /** A longer run of digits is a code, not an amount. */
 const LONGEST_AMOUNT = 12;
 
-const READINGS: Record<string, string> = {
-  零: 'ling2',
-  一: 'yi1',
-  二: 'er4',
-  两: 'liang3',
-  三: 'san1',
-  四: 'si4',
-  五: 'wu3',
-  六: 'liu4',
-  七: 'qi1',
-  八: 'ba1',
-  九: 'jiu3',
-  十: 'shi2',
-  百: 'bai3',
-  千: 'qian1',
-  万: 'wan4',
-  亿: 'yi4',
-  点: 'dian3',
-  分: 'fen1',
-  之: 'zhi1',
-};
+/** Every character that a figure may be said with. */
+const READINGS = new Map(
+  `零ling2 一yi1 幺yao1 二er4 两liang3 三san1 四si4 五wu3 六liu4 七qi1 八ba1 九jiu3 十shi2 百bai3 千qian1 万wan4 亿yi4
+  点dian3 分fen1 之zhi1 半ban4 秒miao3 年nian2 月yue4 日ri4 到dao4 比bi3 负fu4 下xia4 加jia1 第di4 每mei3 小xiao3 时shi2
+  公gong1 里li3 米mi3 厘li2 毫hao2 平ping2 立li4 方fang1 斤jin1 克ke4 升sheng1 摄she4 华hua2 氏shi4 度du4 元yuan2 美mei3
+  欧ou1 英ying1 镑bang4`
+    .split(/\s+/)
+    .map((reading) => [reading[0], reading.slice(1)]),
+);
 
-/** Matches a number as it is written: "1998", "1,500", "3.14". */
-export const NUMBER = /(?:\d{1,3}(?:,\d{3})+(?!\d)|\d+)(?:\.\d+)?/;
+/** The numbered pinyin of a figure as it is said. */
+export const numberPinyin = (said: string): string => [...said].map((glyph) => READINGS.get(glyph)).join(' ');
 
-const YEAR = /^(1\d|20)\d\d$/;
-// The first year of a span has its 年 after the second: 1990-1995年, 1990至1995年.
-const YEAR_FOLLOWS = /^\s*([-–—~至到/]\s*\d{2,4}\s*)?年/;
-// In 20-30% both numbers are percentages, and 百分之 is said once, before the first.
-const PERCENT_FOLLOWS = /^([-–—~至到][\d.]+)?\s*%/;
-const ENDS_SPAN = /\d[-–—~至到]$/;
-/** After these, 2 names a place in a series (èr) and counts nothing (liǎng). */
-const COUNTS_NOTHING = /^(\P{Script=Han}|[月日号楼级世的和与或到至是]|年级|$)/u;
-
-const digitByDigit = (digits: string) => digits.replace(/\d/g, (digit) => DIGITS[Number(digit)]);
+export const digitByDigit = (digits: string): string => digits.replace(/\d/g, (digit) => DIGITS[Number(digit)]);
 
 function belowMyriad(amount: number): string {
   const spelled = [...String(amount)]
@@ -63,17 +42,15 @@ const asAmount = (digits: string) =>
     .replace(/^一十/, '十')
     .replace(/^二(?=[百万亿])|二(?=千)/g, '两');
 
-/** How a number is said, in characters, given the text on either side of it. */
-export function spellNumber(written: string, before: string, after: string): string {
+/** A phone or room number, in which 1 is yāo so that it isn't heard as 7. */
+export const asCode = (written: string): string => digitByDigit(written.replace(/\D/g, '')).replaceAll('一', '幺');
+
+/** A number as it is written, in characters: "1,500", "3.14", "007". */
+export function asNumber(written: string): string {
   const [whole, decimals] = written.replaceAll(',', '').split('.');
-  const isPercentage = PERCENT_FOLLOWS.test(after) && !ENDS_SPAN.test(before);
-  if (YEAR.test(written) && YEAR_FOLLOWS.test(after)) return digitByDigit(written);
-  if (written === '2' && !isPercentage && !before.endsWith('第') && !COUNTS_NOTHING.test(after)) return '两';
-  // A date keeps its form: 05月 is 五月.
-  const isCode = whole.length > LONGEST_AMOUNT || (/^0\d/.test(whole) && !/^[月日]/.test(after));
-  const amount = (isCode ? digitByDigit(whole) : asAmount(whole)) + (decimals ? `点${digitByDigit(decimals)}` : '');
-  return isPercentage ? `百分之${amount}` : amount;
+  const isCode = whole.length > LONGEST_AMOUNT || /^0\d/.test(whole);
+  return (isCode ? digitByDigit(whole) : asAmount(whole)) + (decimals ? `点${digitByDigit(decimals)}` : '');
 }
 
-/** The numbered pinyin of what `spellNumber` gave. */
-export const numberPinyin = (spelled: string): string => [...spelled].map((glyph) => READINGS[glyph]).join(' ');
+/** The same before a measure word or a unit, where 2 is liǎng. */
+export const asCount = (written: string): string => (written === '2' ? '两' : asNumber(written));

@@ -1,5 +1,6 @@
 import type { Token } from '../text';
-import { NUMBER, numberPinyin, spellNumber } from './numbers';
+import { figuresIn } from './figures';
+import { numberPinyin } from './numbers';
 import type { SpokenWord } from './sandhi';
 
 export type SpeechToken = Pick<Token, 'simplified' | 'pinyin'>;
@@ -21,20 +22,13 @@ const PAUSES = [
   { marks: /[、()/~–-]/, ms: 120 },
 ];
 
-/** Enough tokens on either side to tell a year or a percentage: "1990", "-", "1995", "年". */
-const CONTEXT_TOKENS = 5;
-const PIECE = new RegExp(`(${NUMBER.source})|(\\p{L}+)|[^\\d\\p{L}]+`, 'gu');
-
-// Makes full-width digits and marks plain.
-const plainText = (tokens: readonly SpeechToken[]) =>
-  tokens
-    .map(({ simplified }) => simplified)
-    .join('')
-    .normalize('NFKC');
-
-/** Cuts a text at its punctuation, and spells out its numbers. */
+/** Cuts a text at its punctuation, and spells out its figures. */
 export function phrasesOf(tokens: readonly SpeechToken[]): Phrase[] {
   const phrases: Phrase[] = [];
+  // NFKC makes full-width digits and marks plain.
+  const texts = tokens.map(({ simplified }) => simplified.normalize('NFKC'));
+  const figures = new Map(figuresIn(texts.join('')).map((figure) => [figure.start, figure]));
+  let [offset, saidUpTo] = [0, 0];
 
   function addWord(word: PhraseWord): void {
     const open = phrases.at(-1);
@@ -42,26 +36,28 @@ export function phrasesOf(tokens: readonly SpeechToken[]): Phrase[] {
     else phrases.push({ words: [word], pauseMs: 0 });
   }
 
-  function addUnread(tokenIndex: number): void {
-    const text = plainText([tokens[tokenIndex]]);
-    for (const { 0: piece, 1: number, 2: letters, index } of text.matchAll(PIECE)) {
+  /** A figure may run over several tokens, and is said at the first: 1, / and 2. */
+  function addUnread(text: string, tokenIndex: number): void {
+    for (let at = Math.max(0, saidUpTo - offset); at < text.length; at = saidUpTo - offset) {
+      const figure = figures.get(offset + at);
+      const letters = /^\p{L}+/u.exec(text.slice(at))?.[0];
       const last = phrases.at(-1);
-      if (number) {
-        const before = plainText(tokens.slice(Math.max(0, tokenIndex - CONTEXT_TOKENS), tokenIndex));
-        const after = plainText(tokens.slice(tokenIndex + 1, tokenIndex + 1 + CONTEXT_TOKENS));
-        const simplified = spellNumber(number, before + text.slice(0, index), text.slice(index + piece.length) + after);
-        addWord({ simplified, pinyin: numberPinyin(simplified), tokenIndex });
+      saidUpTo = figure?.end ?? offset + at + (letters?.length ?? 1);
+      if (figure) {
+        addWord({ simplified: figure.said, pinyin: numberPinyin(figure.said), tokenIndex });
       } else if (letters) {
         // A foreign word, or a character without a reading, stands as one syllable that no voice has.
         addWord({ simplified: '', pinyin: 'unread', tokenIndex });
       } else if (last) {
-        last.pauseMs = Math.max(last.pauseMs, PAUSES.find(({ marks }) => marks.test(piece))?.ms ?? 0);
+        last.pauseMs = Math.max(last.pauseMs, PAUSES.find(({ marks }) => marks.test(text[at]))?.ms ?? 0);
       }
     }
   }
 
-  tokens.forEach(({ simplified, pinyin }, tokenIndex) =>
-    pinyin ? addWord({ simplified, pinyin, tokenIndex }) : addUnread(tokenIndex),
-  );
+  tokens.forEach(({ simplified, pinyin }, tokenIndex) => {
+    if (pinyin) addWord({ simplified, pinyin, tokenIndex });
+    else addUnread(texts[tokenIndex], tokenIndex);
+    offset += texts[tokenIndex].length;
+  });
   return phrases;
 }

@@ -1,5 +1,5 @@
 import { taughtCharacters } from '@mandarin/content/characters';
-import { studiedForm } from '@mandarin/content/flashcards';
+import { describeSubject } from '@mandarin/content/flashcards';
 import { levelPackId, ownPacks, savedByPack, type SavedCharacter } from '@mandarin/study/packs';
 import { LEVELS, READING_PACK_ID } from '@mandarin/study/records';
 import { useMemo } from 'react';
@@ -38,7 +38,8 @@ export function useLevelPacks() {
   });
 }
 
-export function useStudiedForm(character: SavedCharacter) {
+export function useStudiedForm({ characterId, form }: SavedCharacter) {
+  const subjectId = form ? `${characterId}|${form}|` : characterId;
   const script = useScript();
-  return useContentQuery(['studied-form', character, script], (content) => studiedForm(content, character, script));
+  return useContentQuery(['studied-form', subjectId, script], (content) => describeSubject(content, subjectId, script));
 }

@@ -64,7 +64,8 @@ const PROMPTS: Record<Mode, Prompt['shows']> = {
 };
 
 export function flashcardQuery(content: ContentPack, script: Script, { characterId, mode }: Card) {
-  const request = { characterId, form: savedForm(useSnapshot.getState().cards, characterId), shows: PROMPTS[mode] };
+  const form = savedForm(useSnapshot.getState().cards, characterId);
+  const request = { subjectId: form ? `${characterId}|${form}|` : characterId, shows: PROMPTS[mode] };
   return queryOptions<Flashcard>({
     queryKey: ['content', 'flashcard', request, script],
     queryFn: () => flashcardFor(content, request, script),

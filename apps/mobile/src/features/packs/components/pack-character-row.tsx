@@ -25,14 +25,15 @@ export const PackCharacterRow = memo(function PackCharacterRow({ characterId, on
   const { t } = useTranslation();
   const card = useSnapshot(({ cards }) => cards.get(cardId(characterId, 'recognise')));
   const form = card?.form ?? null;
-  const { glyph = characterId, source = characterId, info } = useStudiedForm({ characterId, form }).data ?? {};
+  const { text: glyph = characterId, pinyin, meaning } = useStudiedForm({ characterId, form }).data ?? {};
+  const source = form ?? glyph;
   return (
     <View style={styles.row}>
       <Tappable style={[styles.row, styles.link]} onPress={() => router.push(routes.character(source))}>
         <HanText size={textSize.display}>{glyph}</HanText>
         <View style={styles.words}>
           <View style={styles.reading}>
-            {info && <PinyinText pinyin={info.readings[0].pinyin} />}
+            {pinyin ? <PinyinText pinyin={pinyin} /> : null}
             {source !== glyph && (
               <HanText script="traditional" size={textSize.body} color="softText">
                 {source}
@@ -40,7 +41,7 @@ export const PackCharacterRow = memo(function PackCharacterRow({ characterId, on
             )}
           </View>
           <AppText variant="small" color="softText" numberOfLines={1}>
-            {info?.meaning}
+            {meaning}
           </AppText>
         </View>
         {card && !card.deleted && <StageBadge stage={card.stage} />}

@@ -1,0 +1,105 @@
+import type { Entry } from '../dictionary/entry';
+import { toneless } from '../pinyin';
+import { inRunningForms, type Spelling, type Token } from '../text';
+import { parseGloss, type Sense } from './glosses';
+import { everydaySenses } from './wording';
+
+/** Later senses are seldom the one in a text, and often match its translation by chance. */
+const MOST_SENSES = 8;
+
+export interface Reading extends Spelling {
+  /** Numbered pinyin. */
+  pinyin: string | null;
+}
+
+/** What a text needs to keep of an entry. */
+export interface EntrySenses {
+  entryId: string;
+  wordClasses: string;
+  /** Everyday, and worded. */
+  senses: string[];
+}
+
+/** The senses among which a word's place chooses. */
+export interface WordSenses {
+  wordClasses: string;
+  usual: Sense[];
+  /** The dictionary's, where ours are the usual ones. They show only when a translation asks for them. */
+  reserve: string[];
+}
+
+/** The senses of a text's words and of their characters, by `meaningKey`. */
+export type Meanings = ReadonlyMap<string, WordSenses>;
+
+/** The traditional form and the reading together tell senses apart: 發 fā from 髮 fà, and 行 háng from 行 xíng. */
+export const meaningKey = ({ traditional, pinyin }: Reading): string => `${traditional} ${pinyin}`;
+
+/** Each code point of a token, in both scripts and with its syllable. */
+export function charactersOf(token: Reading): Reading[] {
+  const traditional = [...token.traditional];
+  // A capital marks the word as a name. It says nothing of one character in it, unless that is the whole name.
+  const syllables = (traditional.length > 1 ? token.pinyin?.toLowerCase() : token.pinyin)?.split(' ');
+  return [...token.simplified].map((simplified, offset) => ({
+    simplified,
+    traditional: traditional[offset] ?? simplified,
+    pinyin: syllables?.[offset] ?? null,
+  }));
+}
+
+/** Every key that the meanings of these tokens may need. */
+export const meaningKeys = (tokens: readonly Token[]): string[] => [
+  ...new Set(tokens.flatMap((token) => (token.pinyin ? [token, ...charactersOf(token)].map(meaningKey) : []))),
+];
+
+/** The entry of a character as it is written and read in a word, among those of its simplified glyph. */
+export function characterEntry({ traditional, pinyin }: Reading, entries: readonly Entry[]): Entry | undefined {
+  const syllable = pinyin ?? '';
+  const tests = [
+    (entry: Entry) => entry.pinyin === syllable,
+    (entry: Entry) => entry.pinyin.toLowerCase() === syllable.toLowerCase(),
+    // A character keeps its meaning where it loses its tone: 友 in 朋友.
+    (entry: Entry) => toneless(entry.pinyin) === toneless(syllable),
+  ];
+  const ownForm = entries.filter((entry) => inRunningForms(entry.traditional) === inRunningForms(traditional));
+  const fitting = [ownForm, entries].flatMap((among) => tests.flatMap((test) => among.find(test) ?? []));
+  return fitting.at(0) ?? ownForm.at(0) ?? entries.at(0);
+}
+
+export interface EntryFinder {
+  byId(id: string): Entry | undefined;
+  /** The commonest first. */
+  bySimplified(glyph: string): readonly Entry[];
+}
+
+/** The entries of some tokens' words and characters, by `meaningKey`. */
+export function entrySensesOf(tokens: readonly Token[], entries: EntryFinder): Map<string, EntrySenses> {
+  const found = new Map<string, EntrySenses>();
+  function add(reading: Reading, find: () => Entry | undefined): void {
+    const entry = found.has(meaningKey(reading)) ? undefined : find();
+    if (!entry) return;
+    const senses = everydaySenses(entry.senses).slice(0, MOST_SENSES);
+    found.set(meaningKey(reading), { entryId: entry.id, wordClasses: entry.wordClasses, senses });
+  }
+  const words = tokens.filter(({ pinyin }) => pinyin);
+  for (const word of words) add(word, () => entries.byId(word.entryId ?? ''));
+  for (const character of words.flatMap(charactersOf)) {
+    add(character, () => characterEntry(character, entries.bySimplified(character.simplified)));
+  }
+  return found;
+}
+
+/** An entry's senses, under those that were written for it. */
+export function wordSensesOf(
+  { entryId, wordClasses, senses }: EntrySenses,
+  glosses: ReadonlyMap<string, string>,
+): WordSenses {
+  const gloss = glosses.get(entryId);
+  return gloss
+    ? { wordClasses, usual: parseGloss(gloss), reserve: senses }
+    : { wordClasses, usual: senses.map((text) => ({ text, cues: [] })), reserve: [] };
+}
+
+export const meaningsFrom = (
+  entries: Iterable<readonly [string, EntrySenses]>,
+  glosses: ReadonlyMap<string, string>,
+): Meanings => new Map(Array.from(entries, ([key, entry]) => [key, wordSensesOf(entry, glosses)]));

@@ -1,0 +1,42 @@
+import { oncePerPack } from '../pack';
+
+export const GLOSSES_PART = 'glosses';
+
+/**
+ * The neighbours that point to a sense, written "left _ right". Each place lists its choices with commas. A choice is a
+ * simplified word, a word class as in `Entry.wordClasses`, `^` or `$` for the edge of a clause, or `*地` for any word
+ * that ends so. A place `…` stands for any further words of the clause.
+ */
+export interface Cue {
+  /** The nearest first. */
+  left: string[][];
+  right: string[][];
+}
+
+export interface Sense {
+  text: string;
+  cues: Cue[];
+}
+
+function parseCue(written: string): Cue {
+  const [left, right, extra] = written.split('_').map((side) => side.split(' ').filter(Boolean));
+  if (!right || extra) throw new Error(`The cue [${written}] needs one _`);
+  const choices = (place: string) => place.split(',');
+  return { left: left.reverse().map(choices), right: right.map(choices) };
+}
+
+/** "flower / to spend [_ 钱,时间]": senses between slashes, each followed by its cues. */
+export const parseGloss = (gloss: string): Sense[] =>
+  gloss.split(' / ').map((sense) => ({
+    text: sense.replace(/ ?\[[^\]]*\]/g, ''),
+    cues: [...sense.matchAll(/\[([^\]]*)\]/g)].map(([, cue]) => parseCue(cue)),
+  }));
+
+export const packGlosses = (glosses: ReadonlyMap<string, string>): Uint8Array =>
+  new TextEncoder().encode(JSON.stringify([...glosses]));
+
+/** The meanings that were written for the app, unparsed, by entry id. They take the place of the dictionary's. */
+export const writtenGlosses = oncePerPack(
+  async (pack): Promise<ReadonlyMap<string, string>> =>
+    new Map(JSON.parse(new TextDecoder().decode(await pack.bytes(GLOSSES_PART)))),
+);
