@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { existsSync, mkdtempSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -20,7 +20,10 @@ test.afterAll(() => rmSync(folder, { recursive: true }));
 test.use({ serviceWorkers: 'allow' });
 
 async function packTarball(): Promise<string> {
-  const { stdout } = await run('npm', ['pack', '--silent', '--pack-destination', folder], { cwd: PROJECT_ROOT });
+  const { stdout } = await run('npm', ['pack', '--silent', '--pack-destination', folder], {
+    cwd: PROJECT_ROOT,
+    env: { ...process.env, CONTENT_ALLOW_GAPS: '1' },
+  });
   return join(folder, stdout.trim());
 }
 
@@ -28,7 +31,6 @@ async function packTarball(): Promise<string> {
 async function releaseUpdate(installed: string): Promise<void> {
   const [web, content] = ['web', 'content'].map((name) => join(installed, name));
   const manifest = JSON.parse(readFileSync(join(content, 'manifest.json'), 'utf8'));
-  renameSync(join(content, manifest.hash), join(content, NEXT_HASH));
   writeFileSync(join(content, 'manifest.json'), JSON.stringify({ ...manifest, hash: NEXT_HASH }));
   await writeServiceWorker(web, content, web);
 }

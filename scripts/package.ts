@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { MIGRATIONS_FOLDER } from '@mandarin/api/migrations-folder';
 import { CONTENT_FOLDER } from '@mandarin/content-builder/paths';
 import { build } from 'esbuild';
+import { ensureWholeContent } from './tasks/content';
 import { main } from './tasks/main';
 import { fromRoot } from './tasks/shell';
 import { ensureWebApp, WEB_FOLDER, WORKER_FOLDER } from './tasks/web';
@@ -11,6 +12,7 @@ const PACKAGE_FOLDER = fromRoot('build/package');
 
 /** Gathers what the installed command needs, so that it runs without the checkout or its build tools. */
 main(async () => {
+  await ensureWholeContent();
   await ensureWebApp();
   rmSync(PACKAGE_FOLDER, { recursive: true, force: true });
   const copies = [

@@ -8,8 +8,12 @@ const command = process.env.npm_command;
 const calledFrom = process.env.INIT_CWD ?? '.';
 const calledInCheckout = (realpathSync(calledFrom) + sep).startsWith(realpathSync('.') + sep);
 
-if (command === 'pack' || command === 'publish' || !calledInCheckout) {
+const isRelease = command === 'pack' || command === 'publish';
+
+if (isRelease || !calledInCheckout) {
+  // Someone who installs from a git URL gets whatever their machine can reach.
+  const env = isRelease ? process.env : { ...process.env, CONTENT_ALLOW_GAPS: '1' };
   // Standard output is npm's: it prints the tarball's name there.
-  const { status } = spawnSync('npm run -s package', { shell: true, stdio: ['ignore', 2, 2] });
+  const { status } = spawnSync('npm run -s package', { env, shell: true, stdio: ['ignore', 2, 2] });
   process.exit(status ?? 1);
 }

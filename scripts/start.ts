@@ -1,5 +1,6 @@
 import { runCommand } from '@mandarin/api/command';
 import { MIGRATIONS_FOLDER } from '@mandarin/api/migrations-folder';
+import { retryGaps } from '@mandarin/content-builder/corpora/gaps';
 import { CONTENT_FOLDER } from '@mandarin/content-builder/paths';
 import { main } from './tasks/main';
 import { fromRoot } from './tasks/shell';
@@ -11,6 +12,9 @@ main(() =>
     contentFolder: CONTENT_FOLDER,
     migrationsFolder: MIGRATIONS_FOLDER,
     defaultDataFolder: fromRoot('.data'),
-    prepare: ensureWebApp,
+    async prepare() {
+      await retryGaps();
+      await ensureWebApp();
+    },
   }),
 );

@@ -1,3 +1,4 @@
+import { readGaps, refuseGaps, retryGaps } from '@mandarin/content-builder/corpora/gaps';
 import { corpusPlaces } from '@mandarin/content-builder/corpora/locate';
 import { CONTENT_FOLDER } from '@mandarin/content-builder/paths';
 import { fromRoot, log } from './shell';
@@ -18,4 +19,11 @@ export function ensureContent(): Promise<void> {
     const { buildPack } = await import('@mandarin/content-builder/build-pack');
     await buildPack(log);
   });
+}
+
+/** Builds the content pack for a release, and throws if it lacks a corpus. */
+export async function ensureWholeContent(): Promise<void> {
+  await retryGaps();
+  await ensureContent();
+  refuseGaps(readGaps(), process.env);
 }

@@ -16,7 +16,7 @@ async function writePhoneAssets(): Promise<void> {
   const assets = Object.entries(manifest.parts)
     .filter(([, part]) => part.bundled)
     .map(([name, part]) => {
-      copyFileSync(join(CONTENT_FOLDER, partPath(manifest, part)), join(GENERATED_FOLDER, part.file));
+      copyFileSync(join(CONTENT_FOLDER, partPath(part)), join(GENERATED_FOLDER, part.file));
       return `${JSON.stringify(name)}: require('./${part.file}')`;
     });
   writeFileSync(

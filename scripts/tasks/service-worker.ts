@@ -18,7 +18,7 @@ export async function writeServiceWorker(
   const bundledParts = Object.values(manifest.parts)
     .filter((part) => part.bundled)
     .map((part) => ({
-      url: `content/${partPath(manifest, part)}`,
+      url: `content/${partPath(part)}`,
       revision: null,
       integrity: `sha256-${Buffer.from(part.sha256, 'hex').toString('base64')}`,
     }));

@@ -32,11 +32,11 @@ export async function runTool(script: string, args: string[], options: ToolOptio
   if (code !== 0) throw new Error(`${Buffer.concat(output).toString()}${script} ${args.join(' ')} failed`);
 }
 
-const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const EXPO_ENV = { EXPO_NO_TELEMETRY: '1' };
 
-/** Runs an Expo command that the user watches and answers. */
+/** Runs an Expo command that the user watches and answers. It stays online, or it could not install Expo Go. */
 export const runExpo = (args: string[]): Promise<void> =>
   runTool('expo/bin/cli', args, { cwd: 'apps/mobile', env: EXPO_ENV });
 
 export const runExpoUnattended = (args: string[]): Promise<void> =>
-  runTool('expo/bin/cli', args, { cwd: 'apps/mobile', env: { ...EXPO_ENV, CI: '1' }, quiet: true });
+  runTool('expo/bin/cli', args, { cwd: 'apps/mobile', env: { ...EXPO_ENV, EXPO_OFFLINE: '1', CI: '1' }, quiet: true });

@@ -1,5 +1,6 @@
 import type { Manifest } from '@mandarin/content/pack';
-import { CORPORA, creditFor } from './corpora/catalogue';
+import { CORPORA, creditFor, type CorpusName } from './corpora/catalogue';
+import { describeGaps, writeGaps, type Gap } from './corpora/gaps';
 import { corpusPlaces, locateCorpus } from './corpora/locate';
 import { CONTENT_FOLDER } from './paths';
 import { assemblePack, megabytes, sizeOf } from './pipeline/assemble';
@@ -9,17 +10,29 @@ import { STEPS } from './steps';
 
 /** Builds the content pack from the npm packages and whichever corpora can be had. */
 export async function buildPack(log: (line: string) => void): Promise<Manifest> {
-  const places = corpusPlaces();
   const names = [...new Set(STEPS.flatMap((step) => step.corpora ?? []))];
-  const folders = new Map(
-    await Promise.all(names.map(async (name) => [name, await locateCorpus(name, CORPORA[name], places, log)] as const)),
+  log(`Building the content pack: finding ${names.length} corpora, then ${STEPS.length} steps`);
+  const located = await Promise.all(names.map((name) => locateCorpus(name, CORPORA[name], corpusPlaces())));
+  const folders = new Map<CorpusName, string>();
+  const absent: Gap[] = [];
+  located.forEach((found, index) => {
+    if (typeof found === 'string') folders.set(names[index], found);
+    else absent.push({ name: names[index], ...found });
+  });
+
+  const { results, malformed } = await runSteps(STEPS, folders, log);
+  const gaps = [...absent, ...malformed];
+  const used = names.filter((name) => !gaps.some((gap) => gap.name === name));
+  const manifest = assemblePack(
+    results,
+    used.map((name) => creditFor(CORPORA[name])),
+    CONTENT_FOLDER,
   );
-  const results = await runSteps(STEPS, folders, log);
-  const credits = names.filter((name) => folders.get(name)).map((name) => creditFor(CORPORA[name]));
-  const manifest = assemblePack(results, credits, CONTENT_FOLDER);
+  writeGaps(gaps);
   dropUnusedResults();
 
   const [bundled, downloads] = [true, false].map((isBundled) => megabytes(sizeOf(manifest, isBundled)));
   log(`Content pack ${manifest.hash}: ${bundled} bundled, ${downloads} to download`);
+  if (gaps.length > 0) log(describeGaps(gaps));
   return manifest;
 }

@@ -7,7 +7,7 @@ import { readDatabase } from './sqlite';
 /** Opens the built pack in Node, downloadable parts included: for the query tool, tests and benchmarks. */
 export async function openBuiltPack(folder = CONTENT_FOLDER): Promise<ContentPack> {
   const manifest = parseManifest(JSON.parse(await readFile(join(folder, 'manifest.json'), 'utf8')));
-  const readBytes = (_name: string, part: PartInfo) => readFile(join(folder, partPath(manifest, part)));
+  const readBytes = (_name: string, part: PartInfo) => readFile(join(folder, partPath(part)));
   return createContentPack(manifest, {
     readBytes,
     openDatabase: async (name, part) => readDatabase(await readBytes(name, part)),

@@ -10,6 +10,8 @@ export interface Corpus {
   paths: readonly string[];
   licence: string;
   credit: string;
+  /** A Debian package that installs the same paths under `/usr/share/<its name>`. */
+  debianPackage?: string;
 }
 
 export const CORPORA = {
@@ -256,6 +258,7 @@ export const CORPORA = {
     paths: ['ogg/*/3.ogg', 'README'],
     licence: 'LGPL-3.0 or GPL-3.0',
     credit: 'Edward Der-Hua Liu, gcin voice data',
+    debianPackage: 'gcin-voice',
   },
 } satisfies Record<string, Corpus>;
 

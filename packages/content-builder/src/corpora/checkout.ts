@@ -1,34 +1,32 @@
-import { execFile } from 'node:child_process';
-import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { promisify } from 'node:util';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Corpus } from './catalogue';
+import { fillFolder } from './fill-folder';
+import { runProgram } from './run-program';
 
 const REACH_TIMEOUT_MS = 6000;
 // A transfer that stays under 1 kB/s for 20 s has stalled. Line ends are left alone, for the same bytes everywhere.
 const GIT_SETTINGS = ['http.lowSpeedLimit=1000', 'http.lowSpeedTime=20', 'core.autocrlf=false'];
 
-const git = (args: string[], options: { cwd?: string; timeout?: number }) =>
-  promisify(execFile)('git', [...GIT_SETTINGS.flatMap((setting) => ['-c', setting]), ...args], {
-    ...options,
-    env: { ...process.env, GIT_TERMINAL_PROMPT: '0' },
-  });
+/** What git says of a repository or a commit that is gone. GitHub asks for a user name where it has no repository. */
+const GONE = /not found|does not appear to be a git repository|could not read Username|not our ref/;
 
-/** Puts the corpus's paths, and nothing else, in `folder`. The folder appears whole or not at all. */
+export const isGone = (fault: string): boolean => GONE.test(fault);
+
+const git = (args: string[], options: { cwd?: string; timeout?: number }) =>
+  runProgram('git', [...GIT_SETTINGS.flatMap((setting) => ['-c', setting]), ...args], options);
+
+/** Puts the corpus's paths, and nothing else, in `folder`. */
 export async function checkOutCorpus(corpus: Corpus, gitHost: string, folder: string): Promise<void> {
   const remote = `${gitHost}/${corpus.repository}`;
   await git(['ls-remote', remote, 'HEAD'], { timeout: REACH_TIMEOUT_MS });
-  await mkdir(dirname(folder), { recursive: true });
-  const cwd = await mkdtemp(`${folder}.partial-`);
-  try {
+  await fillFolder(folder, async (cwd) => {
     await git(['init', '--quiet'], { cwd });
     await git(['remote', 'add', 'origin', remote], { cwd });
     await git(['sparse-checkout', 'set', '--no-cone', ...corpus.paths.map((path) => `/${path}`)], { cwd });
     await git(['fetch', '--quiet', '--depth=1', '--filter=blob:none', 'origin', corpus.commit], { cwd });
     await git(['checkout', '--quiet', corpus.commit], { cwd });
     await rm(join(cwd, '.git'), { recursive: true });
-    await rename(cwd, folder);
-  } finally {
-    await rm(cwd, { recursive: true, force: true });
-  }
+    return cwd;
+  });
 }

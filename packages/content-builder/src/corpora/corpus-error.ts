@@ -1,6 +1,11 @@
-/** A corpus that is present but malformed stops the build with its file and line. */
+/** A malformed source. A corpus is then left out of the pack, and a file of this project stops the build. */
 export class CorpusError extends Error {
-  constructor(file: string, line: number, problem: string) {
-    super(`${file}:${line}: ${problem}`);
+  constructor(
+    /** Named as in Node's own errors about a file. */
+    readonly path: string,
+    line: number,
+    problem: string,
+  ) {
+    super(`${path}:${line}: ${problem}`);
   }
 }

@@ -1,15 +1,27 @@
 import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { CACHE_FOLDER, PROJECT_ROOT } from '../paths';
 import type { Corpus } from './catalogue';
-import { checkOutCorpus } from './checkout';
+import { checkOutCorpus, isGone } from './checkout';
+import { installedFolder, unpackDebianPackage } from './debian';
 
-interface CorpusPlaces {
+/** The waits between tries. They are short, since a machine without a network sits through all of them. */
+const RETRY_WAITS_MS = [500, 2000];
+
+export interface CorpusPlaces {
   /** Holds one folder for each corpus, named as in the catalogue. */
   localFolder: string;
   cacheFolder: string;
-  /** Where the cache is filled from, or null to use the local folder alone. */
+  /** Where the cache is filled from, or null to fetch nothing. */
   gitHost: string | null;
+}
+
+/** Why a corpus can't be had, in the same words for each corpus that the same thing happened to. */
+export interface Absence {
+  reason: string;
+  /** Whether a later try could succeed with nothing changed in this project. */
+  mayPass: boolean;
 }
 
 export function corpusPlaces(env: NodeJS.ProcessEnv = process.env): CorpusPlaces {
@@ -20,30 +32,48 @@ export function corpusPlaces(env: NodeJS.ProcessEnv = process.env): CorpusPlaces
   };
 }
 
-/** The corpus's folder, or null when it can't be had; `log` then gets one line that says how to get it. */
+/** Null once `folder` is filled. */
+const faultOfFilling = async (folder: string, fill: () => Promise<void>): Promise<string | null> =>
+  existsSync(folder)
+    ? null
+    : fill().then(
+        () => null,
+        (error: Error) => error.message,
+      );
+
+async function fromGit(corpus: Corpus, gitHost: string, folder: string, waits: number[]): Promise<string | Absence> {
+  const fault = await faultOfFilling(folder, () => checkOutCorpus(corpus, gitHost, folder));
+  if (fault === null) return folder;
+  const [wait, ...laterWaits] = waits;
+  if (isGone(fault) || wait === undefined) {
+    return { reason: fault.replaceAll(corpus.repository, '…'), mayPass: !isGone(fault) };
+  }
+  await sleep(wait);
+  return fromGit(corpus, gitHost, folder, laterWaits);
+}
+
+async function fromDebian(name: string, places: CorpusPlaces, absence: Absence): Promise<string | Absence> {
+  if (existsSync(installedFolder(name))) return installedFolder(name);
+  if (places.gitHost === null) return absence;
+  const folder = join(places.cacheFolder, `debian-${name}`);
+  const fault = await faultOfFilling(folder, () => unpackDebianPackage(name, folder));
+  return fault === null ? folder : { ...absence, reason: `${absence.reason}; ${fault}` };
+}
+
+/** The corpus's folder, fetched if need be, or why it can't be had. */
 export async function locateCorpus(
   name: string,
   corpus: Corpus,
-  { localFolder, cacheFolder, gitHost }: CorpusPlaces,
-  log: (line: string) => void,
-): Promise<string | null> {
-  const local = join(localFolder, name);
+  places: CorpusPlaces,
+  retryWaits = RETRY_WAITS_MS,
+): Promise<string | Absence> {
+  const local = join(places.localFolder, name);
   if (existsSync(local)) return local;
 
-  const skip = (reason: string) => {
-    const origin = `${corpus.repository} at ${corpus.commit.slice(0, 8)}`;
-    log(`Skipping ${name} (${corpus.what}): ${reason}, or put ${origin} in ${local}`);
-    return null;
-  };
-  if (gitHost === null) return skip('not in CONTENT_SOURCES. Unset that');
-
-  const cached = join(cacheFolder, `${name}-${corpus.commit.slice(0, 12)}`);
-  if (existsSync(cached)) return cached;
-  try {
-    await checkOutCorpus(corpus, gitHost, cached);
-    log(`Fetched ${name}`);
-    return cached;
-  } catch {
-    return skip(`git could not fetch it. Run "npm run content" with ${gitHost} in reach`);
-  }
+  const cached = join(places.cacheFolder, `${name}-${corpus.commit.slice(0, 12)}`);
+  const found =
+    places.gitHost === null
+      ? { reason: 'not in CONTENT_SOURCES, which turns fetching off', mayPass: false }
+      : await fromGit(corpus, places.gitHost, cached, retryWaits);
+  return typeof found === 'string' || !corpus.debianPackage ? found : fromDebian(corpus.debianPackage, places, found);
 }

@@ -2,9 +2,17 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { CorpusError } from '../corpora/corpus-error';
 
+function readGzip(file: string): Buffer {
+  try {
+    return gunzipSync(readFileSync(file));
+  } catch (error) {
+    throw new CorpusError(file, 1, String(error));
+  }
+}
+
 /** The headwords and articles of a StarDict dictionary, given its path without an extension. */
 export function* readStarDict(path: string): Generator<[headword: string, article: string]> {
-  const articles = gunzipSync(readFileSync(`${path}.dict.dz`));
+  const articles = readGzip(`${path}.dict.dz`);
   const index = readFileSync(`${path}.idx`);
   for (let start = 0, record = 1; start < index.length; record++) {
     const end = index.indexOf(0, start);

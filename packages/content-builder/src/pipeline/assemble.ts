@@ -1,4 +1,4 @@
-import { copyFileSync, mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import { CONTENT_FORMAT, partPath, type Counts, type Credit, type Manifest } from '@mandarin/content/pack';
 import { sum } from '../collections';
@@ -47,15 +47,17 @@ export function assemblePack(
     );
   }
 
-  mkdirSync(join(folder, manifest.hash), { recursive: true });
+  const kept = new Set(['manifest.json']);
   for (const result of results) {
-    for (const part of result.parts)
-      copyFileSync(join(result.folder, part.file), join(folder, partPath(manifest, part)));
+    for (const part of result.parts) {
+      cpSync(join(result.folder, part.file), join(folder, partPath(part)));
+      kept.add(part.sha256);
+    }
   }
   writeFileSync(join(folder, 'manifest.partial'), JSON.stringify(manifest));
   renameSync(join(folder, 'manifest.partial'), join(folder, 'manifest.json'));
   for (const name of readdirSync(folder)) {
-    if (name !== manifest.hash && name !== 'manifest.json') rmSync(join(folder, name), { recursive: true });
+    if (!kept.has(name)) rmSync(join(folder, name), { recursive: true });
   }
   return manifest;
 }

@@ -44,7 +44,9 @@ export async function codeFingerprint(step: Step): Promise<string> {
     entryPoints: [fileURLToPath(step.module)],
     bundle: true,
     write: false,
-    minify: true,
+    // Shortened names would depend on the whole text of each file, comments and unused code included.
+    minifyWhitespace: true,
+    minifySyntax: true,
     format: 'esm',
     platform: 'node',
     plugins: [

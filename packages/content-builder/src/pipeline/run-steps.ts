@@ -2,33 +2,47 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
+import { sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import pLimit from 'p-limit';
+import type { CorpusName } from '../corpora/catalogue';
+import type { Gap } from '../corpora/gaps';
 import { codeFingerprint, contentFingerprint, packageVersions, sha256 } from './fingerprint';
 import type { Step } from './step';
 import { readResult, resultFolder, type StepResult } from './step-cache';
-import type { StepJob } from './step-process';
+import type { FileFault, StepJob } from './step-process';
 
 const STEP_PROCESS = fileURLToPath(new URL('step-process.ts', import.meta.url));
 
-async function runInOwnProcess(job: StepJob, flags: readonly string[], log: (line: string) => void): Promise<void> {
-  log(`Building ${job.name}`);
-  const startedAt = performance.now();
-  const args = ['--max-old-space-size=4096', '--import', import.meta.resolve('tsx'), STEP_PROCESS, JSON.stringify(job)];
-  const [code] = await once(spawn(process.execPath, [...flags, ...args], { stdio: ['ignore', 2, 2] }), 'exit');
-  if (code !== 0) throw new Error(`Building ${job.name} failed`);
-  log(`Built ${job.name} in ${((performance.now() - startedAt) / 1000).toFixed(1)} s`);
+type CorpusFolders = ReadonlyMap<CorpusName, string>;
+type Log = (line: string) => void;
+
+class StepFailure extends Error {
+  constructor(
+    step: string,
+    readonly fault?: FileFault,
+  ) {
+    super(`Building ${step} failed${fault ? `: ${fault.message}` : ''}`);
+  }
 }
 
+async function runInOwnProcess(job: StepJob, flags: readonly string[]): Promise<void> {
+  const args = ['--max-old-space-size=4096', '--import', import.meta.resolve('tsx'), STEP_PROCESS, JSON.stringify(job)];
+  const child = spawn(process.execPath, [...flags, ...args], { stdio: ['ignore', 2, 2, 'ipc'] });
+  const faults: FileFault[] = [];
+  child.on('message', (fault: FileFault) => faults.push(fault));
+  const [code] = await once(child, 'close');
+  if (code !== 0) throw new StepFailure(job.name, faults[0]);
+}
+
+const asClock = (seconds: number) => `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
+
 /** Runs the steps that are stale, side by side as far as their needs allow. */
-export function runSteps(
-  steps: readonly Step[],
-  corpusFolders: ReadonlyMap<string, string | null>,
-  log: (line: string) => void,
-): Promise<StepResult[]> {
+function runStale(steps: readonly Step[], corpusFolders: CorpusFolders, log: Log) {
   const limit = pLimit(availableParallelism());
   const versions = packageVersions();
   const started = new Map<Step, Promise<StepResult>>();
+  let done = 0;
 
   async function produce(step: Step): Promise<StepResult> {
     const { name, module, needs = [], corpora = [], inputs = [] } = step;
@@ -48,7 +62,15 @@ export function runSteps(
       needs: Object.fromEntries(needs.map((need, index) => [need.name, needed[index].folder])),
       corpora: Object.fromEntries(corpora.map((corpus, index) => [corpus, folders[index]])),
     };
-    if (!existsSync(folder)) await limit(() => runInOwnProcess(job, step.nodeFlags ?? [], log));
+    if (existsSync(folder)) done++;
+    else {
+      await limit(async () => {
+        const startedAt = process.uptime();
+        await runInOwnProcess(job, step.nodeFlags ?? []);
+        const took = (process.uptime() - startedAt).toFixed(1);
+        log(`[${++done}/${steps.length}, ${asClock(process.uptime())}] Built ${name} in ${took} s`);
+      });
+    }
     return readResult(folder);
   }
 
@@ -58,5 +80,30 @@ export function runSteps(
     return result;
   }
 
-  return Promise.all(steps.map(resultOf));
+  return Promise.allSettled(steps.map(resultOf));
+}
+
+/** Runs the steps. A corpus that one of them finds malformed is taken from all, and those that used it run again. */
+export async function runSteps(
+  steps: readonly Step[],
+  corpusFolders: CorpusFolders,
+  log: Log,
+): Promise<{ results: StepResult[]; malformed: Gap[] }> {
+  const results: StepResult[] = [];
+  const malformed = new Map<CorpusName, Gap>();
+  for (const outcome of await runStale(steps, corpusFolders, log)) {
+    if (outcome.status === 'fulfilled') {
+      results.push(outcome.value);
+      continue;
+    }
+    const fault = outcome.reason instanceof StepFailure ? outcome.reason.fault : undefined;
+    const [name] = [...corpusFolders].find(([, folder]) => fault?.path.startsWith(folder + sep)) ?? [];
+    if (!fault || !name) throw outcome.reason;
+    malformed.set(name, { name, reason: fault.message, mayPass: false });
+  }
+  if (malformed.size === 0) return { results, malformed: [] };
+
+  log(`Going on without ${[...malformed.keys()].join(', ')}`);
+  const rest = await runSteps(steps, new Map([...corpusFolders].filter(([name]) => !malformed.has(name))), log);
+  return { results: rest.results, malformed: [...malformed.values(), ...rest.malformed] };
 }

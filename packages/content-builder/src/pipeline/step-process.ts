@@ -1,5 +1,4 @@
 // The entry point of the process that runs one step.
-import { CorpusError } from '../corpora/corpus-error';
 import type { Step } from './step';
 import { readData, writeResult } from './step-cache';
 
@@ -10,6 +9,12 @@ export interface StepJob {
   /** Result folders by step name. */
   needs: Record<string, string>;
   corpora: Record<string, string | null>;
+}
+
+/** Sent to the parent when the step failed over a file: one that is malformed, missing or unreadable. */
+export interface FileFault {
+  path: string;
+  message: string;
 }
 
 const job: StepJob = JSON.parse(process.argv[2]);
@@ -28,6 +33,8 @@ try {
   });
   writeResult(job.folder, output);
 } catch (error) {
-  console.error(error instanceof CorpusError ? error.message : error);
+  if (error instanceof Error && 'path' in error && typeof error.path === 'string') {
+    process.send?.({ path: error.path, message: error.message } satisfies FileFault);
+  } else console.error(error);
   process.exitCode = 1;
 }

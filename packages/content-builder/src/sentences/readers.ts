@@ -112,13 +112,13 @@ const wmt: Reader = (folder) =>
     .map((row) => ({ chinese: row.target, english: row.source, isNews: row.domain === 'news' }));
 
 const copaSchema = z.object({
-  'copa-corpus': z.object({ item: z.array(z.object({ p: z.string(), a1: z.string(), a2: z.string() })) }),
+  'copa-corpus': z.object({ item: z.array(z.object({ p: z.string(), a1: z.string(), a2: z.string() })).length(1000) }),
 });
 const xcopaSchema = z.object({
   premise: z.string(),
   choice1: z.string(),
   choice2: z.string(),
-  idx: z.number(),
+  idx: z.int().min(0).max(499),
   changed: z.boolean(),
 });
 /** Where each file's rows start among COPA's items, which hold the English. */

@@ -8,5 +8,7 @@ export const chenWangStep: Step<Clips> = {
   module: import.meta.url,
   ...CODEC_SETTINGS,
   corpora: ['voice-chen-wang'],
-  run: async ({ corpusFolder }) => ({ data: await encodeClips(chenWangRecordings(corpusFolder('voice-chen-wang'))) }),
+  run: async ({ corpusFolder, log }) => ({
+    data: await encodeClips(chenWangRecordings(corpusFolder('voice-chen-wang')), log),
+  }),
 };

@@ -51,7 +51,7 @@ test('clips come out as whole frames at one level, and silent recordings are lef
     name,
     file: save(`${name}.wav`, wav(soundOf(silence(300), tone(400, amplitude), silence(300)))),
   }));
-  const clips = await encodeClips(recordings);
+  const clips = await encodeClips(recordings, () => undefined);
   expect([...clips].map(([name, { length }]) => [name, length % FRAME_BYTES])).toEqual([
     ['ma1', 0],
     ['ma4', 0],
@@ -70,15 +70,25 @@ test('clips come out as whole frames at one level, and silent recordings are lef
   expect(Math.abs(waves - PITCH / 10)).toBeLessThanOrEqual(1);
 });
 
-test('a file that is no recording stops the build with its name', async () => {
-  await expect(encodeClips([{ name: 'ma1', file: save('broken.mp3', 'text') }])).rejects.toThrow(/broken\.mp3:1/);
+test('a recording that is empty or undecodable is left out with a note, and the rest are kept', async () => {
+  const notes = [];
+  const recordings = [
+    { name: 'r5', file: save('odd/r5.wav', wav(soundOf())) },
+    { name: 'ma1', file: save('odd/ma1.mp3', 'text') },
+    { name: 'ma2', file: save('odd/ma2.ogg') },
+    { name: 'ma3', file: save('odd/ma3.wav', wav(soundOf(silence(100), tone(400, 0.5), silence(100)))) },
+  ];
+  expect([...(await encodeClips(recordings, (note) => notes.push(note))).keys()]).toEqual(['ma3']);
+  expect(notes).toEqual(['left out 3 empty or undecodable: odd/r5.wav, odd/ma1.mp3, odd/ma2.ogg']);
 });
 
 test('file names become numbered pinyin', () => {
   for (const name of ['jv4', 'lv3', 'ma5', '_ng2']) save(`64k/syllabs/cmn-${name}.mp3`);
   for (const name of ['ㄇㄚ', 'ㄉㄜ1', 'ㄌㄩ4']) save(`ogg/${name}/3.ogg`);
   expect(chenWangRecordings(folder).map(({ name }) => name)).toEqual(['ng2', 'ju4', 'lü3']);
-  expect(gcinRecordings(folder).map(({ name }) => name)).toEqual(['ma1', 'de5', 'lü4']);
+  expect(gcinRecordings(folder, '3.ogg').map(({ name }) => name)).toEqual(['ma1', 'de5', 'lü4']);
+  save('ogg/ㄇㄚ/5.ogg');
+  expect(gcinRecordings(folder, '5.ogg')).toEqual([{ name: 'ma1', file: join(folder, 'ogg/ㄇㄚ/5.ogg') }]);
 });
 
 test('a word’s recording is used only where its spelling has one reading', () => {

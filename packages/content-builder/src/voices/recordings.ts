@@ -26,13 +26,13 @@ export const chenWangRecordings = (corpus: string | null): Recording[] =>
 export const yaLiRecordings = (corpus: string | null): Recording[] =>
   listRecordings(corpus, 'wav-syllables', (file) => withUmlaut(/^([a-z]+[1-6])\.\w+$/.exec(file)?.[1]));
 
-/** Folders are zhuyin, where no digit is the first tone and 1 is neutral. The male speaker's file is 3.ogg. */
-export const gcinRecordings = (corpus: string | null): Recording[] =>
+/** Folders are zhuyin, where no digit is the first tone and 1 is neutral. Each speaker has a file in it. */
+export const gcinRecordings = (corpus: string | null, speaker: '3.ogg' | '5.ogg'): Recording[] =>
   listRecordings(corpus, 'ogg', (folder) => {
     const [, zhuyin, digit] = /^([ㄅ-ㄩ]+)([1-4]?)$/.exec(folder) ?? [];
     return zhuyin && zhuyinToPinyin(zhuyin) + (digit === '1' ? '5' : digit || '1');
   })
-    .map(({ name, file }) => ({ name, file: join(file, '3.ogg') }))
+    .map(({ name, file }) => ({ name, file: join(file, speaker) }))
     .filter(({ file }) => existsSync(file));
 
 /** Every second word, from the first (0) or the second (1). Names with a gap, such as 从_到_, are patterns. */

@@ -1,5 +1,6 @@
 import type { Step } from '../pipeline/step';
 import { chenWangStep } from './chen-wang-step';
+import { chuLoStep } from './chu-lo-step';
 import { gcinStep } from './gcin-step';
 import { voicesStep } from './voices-step';
 import { yaLiStep } from './ya-li-step';
@@ -10,6 +11,7 @@ export const VOICE_STEPS: readonly Step[] = [
   chenWangStep,
   yaLiStep,
   gcinStep,
+  chuLoStep,
   yueTanFirstStep,
   yueTanSecondStep,
   voicesStep,

@@ -1,12 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { VOICE_STYLES, voicePart, writeBank, type VoiceStyle } from '@mandarin/content/speech';
-import { CORPORA, creditFor, type CorpusName } from '../corpora/catalogue';
+import type { Credit } from '@mandarin/content/pack';
+import { RECORDED_VOICES, SPARE_VOICE, voicePart, writeBank, type RecordedVoice } from '@mandarin/content/speech';
+import { CORPORA, creditFor } from '../corpora/catalogue';
 import { lexiconStep } from '../lexicon/lexicon-step';
 import type { Part, Step } from '../pipeline/step';
 import { chenWangStep } from './chen-wang-step';
 import { keyedBySound, syllablesInUse } from './choose-clips';
+import { chuLoStep } from './chu-lo-step';
 import { CODEC_SETTINGS } from './codec';
 import type { Clips } from './encode-clips';
 import { gcinStep } from './gcin-step';
@@ -17,30 +19,36 @@ import { yueTanSecondStep } from './yue-tan-second-step';
 
 const LICENCES_FOLDER = fileURLToPath(new URL('../../licences', import.meta.url));
 
+const CHU_LO: Credit = {
+  what: 'Voice',
+  credit: 'Chu Lo (羅竺) and the recording group of ChionMeilin',
+  licence: 'CC BY 3.0',
+  url: 'https://packages.debian.org/gcin-voice',
+};
+
 /** The GPL and the LGPL ask for their text beside the work, and the LGPL is written as an addition to the GPL. */
-const SOURCES: Record<VoiceStyle, { corpora: CorpusName[]; licenceTexts: string[] }> = {
-  1: { corpora: ['voice-chen-wang'], licenceTexts: [] },
-  2: { corpora: ['voice-ya-li'], licenceTexts: ['GPL-3.0.txt'] },
-  3: { corpora: ['voice-gcin'], licenceTexts: ['LGPL-3.0.txt', 'GPL-3.0.txt'] },
-  4: { corpora: ['voice-yue-tan', 'voice-chen-wang'], licenceTexts: [] },
+const SOURCES: Record<RecordedVoice, { credits: Credit[]; licenceTexts: string[] }> = {
+  1: { credits: [creditFor(CORPORA['voice-chen-wang'])], licenceTexts: [] },
+  2: { credits: [creditFor(CORPORA['voice-ya-li'])], licenceTexts: ['GPL-3.0.txt'] },
+  3: { credits: [creditFor(CORPORA['voice-gcin'])], licenceTexts: ['LGPL-3.0.txt', 'GPL-3.0.txt'] },
+  4: { credits: [CORPORA['voice-yue-tan'], CORPORA['voice-chen-wang']].map(creditFor), licenceTexts: [] },
+  [SPARE_VOICE]: { credits: [CHU_LO], licenceTexts: [] },
 };
 
 const CHANGES = 'Changed for this app: trimmed, levelled and encoded again, and some shortened into neutral tones.';
 
-function noticeOf(style: VoiceStyle): string {
-  const { corpora, licenceTexts } = SOURCES[style];
-  const credits = corpora
-    .map((name) => creditFor(CORPORA[name]))
-    .map(({ credit, licence, url }) => `Recordings: ${credit}. Licence: ${licence}. Source: ${url}`);
+function noticeOf(voice: RecordedVoice): string {
+  const { credits, licenceTexts } = SOURCES[voice];
+  const lines = credits.map(({ credit, licence, url }) => `Recordings: ${credit}. Licence: ${licence}. Source: ${url}`);
   const texts = licenceTexts.map((file) => readFileSync(join(LICENCES_FOLDER, file), 'utf8'));
-  return [...credits, CHANGES, ...texts].join('\n\n');
+  return [...lines, CHANGES, ...texts].join('\n\n');
 }
 
 /** Puts the encoded clips into one bank for each voice. Only this quick step waits for the dictionary. */
 export const voicesStep: Step<null> = {
   name: 'voices',
   module: import.meta.url,
-  needs: [lexiconStep, yueTanFirstStep, yueTanSecondStep, chenWangStep, gcinStep, yaLiStep],
+  needs: [lexiconStep, yueTanFirstStep, yueTanSecondStep, chenWangStep, gcinStep, chuLoStep, yaLiStep],
   inputs: [LICENCES_FOLDER],
   ...CODEC_SETTINGS,
   async run({ dataOf }) {
@@ -54,20 +62,21 @@ export const voicesStep: Step<null> = {
     const first = await syllablesOf(chenWangStep);
     // The fourth speaker lacks a quarter of the syllables, so she is offered only where the first can fill them in.
     const canFillIn = first.size > 0 && words.size > 0;
-    const clipsOf: Record<VoiceStyle, Clips> = {
+    const clipsOf: Record<RecordedVoice, Clips> = {
       1: first,
       2: await syllablesOf(yaLiStep),
       3: await syllablesOf(gcinStep),
       4: new Map(canFillIn ? [...first, ...(await withNeutralTones(words, syllables))] : []),
+      [SPARE_VOICE]: await syllablesOf(chuLoStep),
     };
 
-    const styles = VOICE_STYLES.filter((style) => clipsOf[style].size > 0);
-    const parts = styles.map((style, index): Part => ({
-      file: `${voicePart(style)}.bin`,
-      bytes: writeBank({ notice: noticeOf(style), clips: clipsOf[style] }),
-      bundled: index === 0,
+    const voices = RECORDED_VOICES.filter((voice) => clipsOf[voice].size > 0);
+    const parts = voices.map((voice, index): Part => ({
+      file: `${voicePart(voice)}.bin`,
+      bytes: writeBank({ notice: noticeOf(voice), clips: clipsOf[voice] }),
+      bundled: index === 0 || voice === SPARE_VOICE,
     }));
-    const credits = styles.flatMap((style) => SOURCES[style].corpora).map((name) => creditFor(CORPORA[name]));
-    return { data: null, parts, credits, counts: { voices: styles.length } };
+    const credits = voices.flatMap((voice) => SOURCES[voice].credits);
+    return { data: null, parts, credits, counts: { voices: voices.length } };
   },
 };

@@ -5,7 +5,8 @@ import {
   joinSegments,
   loadVoice,
   planSpeech,
-  VOICE_STYLES,
+  RECORDED_VOICES,
+  SPARE_VOICE,
   voicePart,
   type SpeechToken,
 } from '@mandarin/content/speech';
@@ -18,17 +19,22 @@ const WINDOW_MS = 4;
 const AUDIBLE = gainOf(-56);
 
 const pack = await openBuiltPack();
-const present = VOICE_STYLES.filter((style) => pack.has(voicePart(style)));
+const present = RECORDED_VOICES.filter((style) => pack.has(voicePart(style)));
 const passages = await Promise.all((await listPassages(pack, 3)).slice(0, 2).map(({ id }) => readPassage(pack, id)));
 
-test.skipIf(present.length === 0)('the lowest voice alone is bundled, within 4 MB (needs a voice)', () => {
-  const parts = present.map((style) => pack.manifest.parts[voicePart(style)]);
-  expect(pack.manifest.counts.voices).toBe(present.length);
-  expect(parts.filter(({ bundled }) => bundled)).toEqual([parts[0]]);
-  expect(parts[0].bytes).toBeLessThanOrEqual(4e6);
-});
+test.skipIf(present.length === 0)(
+  'the lowest style alone is bundled, beside any spare voice, within 4 MB (needs a voice)',
+  () => {
+    const parts = present.map((style) => pack.manifest.parts[voicePart(style)]);
+    expect(pack.manifest.counts.voices).toBe(present.length);
+    expect(parts.filter(({ bundled }) => bundled)).toEqual(
+      parts.filter((_, index) => index === 0 || present[index] === SPARE_VOICE),
+    );
+    expect(parts[0].bytes).toBeLessThanOrEqual(4e6);
+  },
+);
 
-describe.each(VOICE_STYLES)('style %i', (style) => {
+describe.each(RECORDED_VOICES)('voice %i', (style) => {
   const withVoice = test.skipIf(!present.includes(style));
 
   withVoice('says 98 in 100 of the taught characters (needs its corpus)', async () => {

@@ -8,5 +8,5 @@ export const yaLiStep: Step<Clips> = {
   module: import.meta.url,
   ...CODEC_SETTINGS,
   corpora: ['voice-ya-li'],
-  run: async ({ corpusFolder }) => ({ data: await encodeClips(yaLiRecordings(corpusFolder('voice-ya-li'))) }),
+  run: async ({ corpusFolder, log }) => ({ data: await encodeClips(yaLiRecordings(corpusFolder('voice-ya-li')), log) }),
 };

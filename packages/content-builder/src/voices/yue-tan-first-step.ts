@@ -9,5 +9,7 @@ export const yueTanFirstStep: Step<Clips> = {
   module: import.meta.url,
   ...CODEC_SETTINGS,
   corpora: ['voice-yue-tan'],
-  run: async ({ corpusFolder }) => ({ data: await encodeClips(yueTanRecordings(corpusFolder('voice-yue-tan'), 0)) }),
+  run: async ({ corpusFolder, log }) => ({
+    data: await encodeClips(yueTanRecordings(corpusFolder('voice-yue-tan'), 0), log),
+  }),
 };

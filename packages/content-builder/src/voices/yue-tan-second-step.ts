@@ -8,5 +8,7 @@ export const yueTanSecondStep: Step<Clips> = {
   module: import.meta.url,
   ...CODEC_SETTINGS,
   corpora: ['voice-yue-tan'],
-  run: async ({ corpusFolder }) => ({ data: await encodeClips(yueTanRecordings(corpusFolder('voice-yue-tan'), 1)) }),
+  run: async ({ corpusFolder, log }) => ({
+    data: await encodeClips(yueTanRecordings(corpusFolder('voice-yue-tan'), 1), log),
+  }),
 };

@@ -60,5 +60,5 @@ export function parseManifest(json: unknown): Manifest {
   return parsed.data;
 }
 
-/** Where a part lies under the content folder. The hash keeps the parts of two builds apart. */
-export const partPath = (manifest: Manifest, part: PartInfo): string => `${manifest.hash}/${part.file}`;
+/** Where a part lies under the content folder. Only a change to the part itself moves it. */
+export const partPath = (part: PartInfo): string => `${part.sha256}/${part.file}`;

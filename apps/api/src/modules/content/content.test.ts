@@ -1,23 +1,49 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
+import { archiveParts } from './archive';
 import { contentRoutes } from './routes';
 
-const PART = '/content/build2/voice-2.bin';
-const folder = mkdtempSync(join(tmpdir(), 'mandarin-content-'));
-for (const build of ['build1', 'build2']) {
-  mkdirSync(join(folder, build));
-  writeFileSync(join(folder, build, 'voice-2.bin'), '0123456789');
-}
-writeFileSync(join(folder, 'build2', 'stray.txt'), 'not a part');
-writeFileSync(
-  join(folder, 'manifest.json'),
-  JSON.stringify({ hash: 'build2', parts: { 'voice-2': { file: 'voice-2.bin', sha256: 'abc' } } }),
-);
-afterAll(() => rmSync(folder, { recursive: true }));
+const PART = '/content/abc/voice-2.bin';
+const root = mkdtempSync(join(tmpdir(), 'mandarin-content-'));
+afterAll(() => rmSync(root, { recursive: true }));
+const [folder, archive] = ['content', 'archive'].map((name) => join(root, name));
 
-const routes = contentRoutes(folder);
+/** Replaces the content folder, as an upgrade does. */
+function release(...parts) {
+  rmSync(folder, { recursive: true, force: true });
+  for (const { sha256, file, text } of parts) {
+    mkdirSync(join(folder, sha256), { recursive: true });
+    writeFileSync(join(folder, sha256, file), text);
+  }
+  const described = Object.fromEntries(parts.map((part) => [part.file, { bundled: false, ...part }]));
+  writeFileSync(join(folder, 'manifest.json'), JSON.stringify({ parts: described }));
+}
+
+release(
+  { sha256: 'def', file: 'voice-2.bin', text: 'earlier' },
+  { sha256: 'b0', file: 'dictionary.db', text: 'in the app', bundled: true },
+);
+await archiveParts(folder, archive, 0);
+release({ sha256: 'abc', file: 'voice-2.bin', text: '0123456789' });
+writeFileSync(join(folder, 'abc', 'stray.txt'), 'not a part');
+
+const routes = contentRoutes(folder, archive);
+
+it('still serves the downloads of an earlier release, and resumes them', async () => {
+  const response = await routes.request('/content/def/voice-2.bin', {
+    headers: { Range: 'bytes=3-', 'If-Range': '"def"' },
+  });
+  expect([response.status, await response.text()]).toEqual([206, 'lier']);
+  expect(readdirSync(archive)).toEqual(['def']);
+});
+
+it('keeps no part on a disk that is nearly full', async () => {
+  const cramped = join(root, 'cramped');
+  await expect(archiveParts(folder, cramped, Infinity)).rejects.toThrow('MB free');
+  expect(readdirSync(join(cramped, 'abc'))).toEqual([]);
+});
 
 it.each([
   [{}, 200, '0123456789'],
@@ -37,12 +63,9 @@ it('refuses a range beyond the end', async () => {
   expect([response.status, response.headers.get('Content-Range')]).toEqual([416, 'bytes */10']);
 });
 
-it.each(['build1/voice-2.bin', 'build2/stray.txt', 'build2/..%2Fmanifest.json', 'build2'])(
-  'has no %s',
-  async (path) => {
-    expect((await routes.request(`/content/${path}`)).status).toBe(404);
-  },
-);
+it.each(['123/voice-2.bin', 'abc/stray.txt', 'abc/..%2Fmanifest.json', 'abc'])('has no %s', async (path) => {
+  expect((await routes.request(`/content/${path}`)).status).toBe(404);
+});
 
 it('has the manifest checked on every use', async () => {
   const { headers } = await routes.request('/content/manifest.json');

@@ -34,7 +34,7 @@ const UNPACKED = `${Paths.cache.uri}ExponentAsset-new.db`;
 
 const stateOfVoice = () => useDownloads.getState()['voice-2'];
 const readVoice = async (from = manifest) =>
-  Buffer.from(await createContentPack(from, partLoader(from)).bytes('voice-2')).toString();
+  Buffer.from(await createContentPack(from, partLoader()).bytes('voice-2')).toString();
 const requests = () => jest.mocked(fetch).mock.calls.map(([url, init]) => [url, init?.headers]);
 
 /** The next reply. After its pieces the connection ends, breaks, or brings nothing more. */
@@ -85,7 +85,7 @@ describe('a download', () => {
     reply(206, ['efgh']);
     await Promise.all([startDownload(manifest, 'voice-2'), startDownload(manifest, 'voice-2')]);
 
-    const url = 'http://127.0.0.1:1/content/build1/voice-2.bin';
+    const url = `http://127.0.0.1:1/content/${voice.sha256}/voice-2.bin`;
     expect(requests()).toEqual([
       [url, {}],
       [url, { Range: 'bytes=4-', 'If-Range': `"${voice.sha256}"` }],
@@ -168,7 +168,7 @@ describe('a downloaded part', () => {
 });
 
 describe('a bundled part', () => {
-  const openDictionary = () => createContentPack(manifest, partLoader(manifest)).database('dictionary');
+  const openDictionary = () => createContentPack(manifest, partLoader()).database('dictionary');
 
   it('is opened by URI where expo-asset put it, and older copies are cleared away', async () => {
     const font = `${Paths.cache.uri}ExponentAsset-font.ttf`;

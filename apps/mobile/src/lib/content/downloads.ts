@@ -58,7 +58,7 @@ export async function startDownload(manifest: Manifest, name: string): Promise<v
   const onProgress = (received: number) => update(name, { status: 'running', received });
   onProgress(before.received);
 
-  const url = `${API_ADDRESS}/content/${partPath(manifest, part)}`;
+  const url = `${API_ADDRESS}/content/${partPath(part)}`;
   const fault = await fetchPart({ url, part, connection, onProgress }).then(
     () => null,
     (error: DownloadError) => error.fault,

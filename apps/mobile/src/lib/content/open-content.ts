@@ -38,7 +38,7 @@ export async function openContent(): Promise<void> {
   try {
     const manifest = await loadManifest();
     await takeStock(manifest);
-    const { openDatabase, readBytes } = partLoader(manifest);
+    const { openDatabase, readBytes } = partLoader();
     const pack = createContentPack(manifest, { openDatabase: watched(openDatabase), readBytes: watched(readBytes) });
     useContentState.setState({ pack });
   } catch (error) {

@@ -24,7 +24,7 @@ async function removeOlderUnpackedParts(assets: readonly Asset[]): Promise<void>
  * Bundled parts are read where expo-asset puts them. On iOS that is the app's own bundle. Android's are inside the APK,
  * so it unpacks them to the cache, and does so again if the copy there fails its MD5 check.
  */
-export function partLoader(_manifest: Manifest): PartLoader {
+export function partLoader(): PartLoader {
   // One Asset for each part, because only calls on the same Asset share one unpacking.
   const assets = new Map(Object.entries(bundledAssets).map(([name, id]) => [name, Asset.fromModule(id)]));
   // Only space is at stake, and the next launch tries again.

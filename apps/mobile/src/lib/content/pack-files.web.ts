@@ -19,10 +19,10 @@ export async function loadManifest(): Promise<Manifest> {
 // expo-sqlite starts its worker on the first open, and a second open meanwhile fails.
 let lastOpen: Promise<unknown> = Promise.resolve();
 
-export function partLoader(manifest: Manifest): PartLoader {
+export function partLoader(): PartLoader {
   /** The service worker answers from its precache once it is installed. */
   async function bundledBytes(name: string, part: PartInfo): Promise<ArrayBuffer | null> {
-    const response = await fetchContent(partPath(manifest, part), name);
+    const response = await fetchContent(partPath(part), name);
     return response.arrayBuffer().catch(() => null);
   }
 
