@@ -4,6 +4,7 @@ import { parseCedict } from './cedict';
 import { alignReading } from './marked-readings';
 import { shortMeaning } from './short-meaning';
 import { wiktionarySenses } from './wiktionary';
+import { readWrittenEntries } from './written-entries';
 
 const parse = (...lines: string[]) => parseCedict(lines.join('\n')).map(({ entry }) => entry);
 
@@ -90,4 +91,26 @@ test('a short meaning keeps to what two dictionaries agree on, without Chinese',
   expect(shortMeaning(['cat', '(coll.) modem'], 'cat')).toBe('cat');
   expect(shortMeaning(['cyanogen (CN)2'])).toBe('cyanogen');
   expect(shortMeaning(['prefix as in 第六 (dìliù)'])).toBe('prefix');
+});
+
+test('an added line leads the senses of the entry with its spellings and reading, or else is a new entry', () => {
+  const drafts = parseCedict(
+    '等位 等位 [deng3 wei4] /equipotential/to wait/\n卷 卷 [juan4] /scroll/',
+    '等位 等位 [deng3 wei4] /to wait for a table/to wait/\n卷 卷 [juan3] /to roll up/',
+  );
+  expect(drafts.map(({ entry }) => entry.senses)).toEqual([
+    ['to wait for a table', 'to wait', 'equipotential'],
+    ['scroll'],
+    ['to roll up'],
+  ]);
+});
+
+test('each written entry in characters has one syllable and one traditional form for each of them', () => {
+  const words = parse(readWrittenEntries()).filter(({ simplified }) => /^\p{Script=Han}+$/u.test(simplified));
+  const uneven = words.filter(
+    ({ simplified, traditional, pinyin }) =>
+      traditional.length !== simplified.length || pinyin.match(/[1-5]/g)?.length !== simplified.length,
+  );
+  expect(words.length).toBeGreaterThan(2000);
+  expect(uneven).toEqual([]);
 });

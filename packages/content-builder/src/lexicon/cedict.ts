@@ -51,11 +51,14 @@ function followPointers(drafts: readonly Draft[], pointers: ReadonlyMap<Entry, s
   }
 }
 
-/** The entries of a dictionary in CC-CEDICT's format. Lines that share an id become one entry. */
-export function parseCedict(text: string): Draft[] {
+/**
+ * The entries of a dictionary in CC-CEDICT's format. Lines that share an id become one entry, in which the senses from
+ * `additions`, a second text in that format, come first.
+ */
+export function parseCedict(text: string, additions = ''): Draft[] {
   const entries = new Map<string, Entry>();
   const pointers = new Map<Entry, string[]>();
-  text.split(/\r?\n/).forEach((line, index) => {
+  const readLine = (line: string, index: number, leads: boolean) => {
     if (!line || line.startsWith('#')) return;
     const match = LINE.exec(line);
     if (!match) throw new CorpusError('CC-CEDICT', index + 1, 'not an entry');
@@ -65,8 +68,12 @@ export function parseCedict(text: string): Draft[] {
     const blank = newEntry({ simplified, traditional, pinyin: normalPinyin(pinyin) }, 'cedict');
     const entry = entries.get(blank.id) ?? blank;
     entries.set(entry.id, entry);
+    const displaced = leads ? entry.senses.splice(0) : [];
     pointers.set(entry, addSenses(entry, senses.split('/')));
-  });
+    entry.senses.push(...displaced);
+  };
+  text.split(/\r?\n/).forEach((line, index) => readLine(line, index, false));
+  additions.split(/\r?\n/).forEach((line, index) => readLine(line, index, true));
 
   const drafts = [...entries.values()].map((entry) => {
     entry.senses = everydayFirst(entry.senses);

@@ -1,9 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import type { Entry } from '@mandarin/content/dictionary';
 import { groupBy } from '../collections';
 import { requireData } from '../package-files';
-import { WRITTEN_FOLDER } from '../paths';
 import type { Step } from '../pipeline/step';
 import { pairsStep } from '../sentences/pairs-step';
 import { parseCedict } from './cedict';
@@ -18,16 +15,13 @@ import { orderSensesByUse, preferTranslatedEntries, senseMeter } from './sense-o
 import { readUnihan, unihanDrafts } from './unihan';
 import { wiktionaryDrafts } from './wiktionary';
 import { wordClassesOf } from './word-classes';
+import { leastFrequency, readWrittenEntries, WRITTEN_ENTRIES_FOLDER } from './written-entries';
 import { preferWrittenForms } from './written-forms';
 
 interface Lexicon {
   /** The commonest first. */
   entries: Entry[];
 }
-
-const ADDED_ENTRIES_FILE = join(WRITTEN_FOLDER, 'entries.txt');
-/** Uses per billion words. With fewer, 找找 would be cut into two of the much commoner 找. */
-const LEAST_FOR_ADDED = 4000;
 
 const CREDITS = [
   { what: 'Dictionary', credit: 'CC-CEDICT, published by MDBG', licence: 'CC BY-SA 4.0', url: 'https://cc-cedict.org' },
@@ -44,11 +38,11 @@ export const lexiconStep: Step<Lexicon> = {
   name: 'lexicon',
   module: import.meta.url,
   needs: [pairsStep],
-  inputs: [CORE_MEANINGS_FILE, ADDED_ENTRIES_FILE],
+  inputs: [CORE_MEANINGS_FILE, WRITTEN_ENTRIES_FOLDER],
   corpora: ['hsk-2025', 'hsk-2021', 'wiktionary'],
   async run({ corpusFolder, dataOf }) {
-    const added = readFileSync(ADDED_ENTRIES_FILE, 'utf8');
-    const drafts = parseCedict(`${requireData('hanzi/lib/data/cedict_ts.u8.js')}\n${added}`);
+    const added = readWrittenEntries();
+    const drafts = parseCedict(requireData('hanzi/lib/data/cedict_ts.u8.js'), added);
     const entriesSoFar = () => drafts.map(({ entry }) => entry);
 
     const unihan = await readUnihan();
@@ -62,7 +56,7 @@ export const lexiconStep: Step<Lexicon> = {
     const jieba = readJieba(unihan);
     const addedWords = new Set(parseCedict(added).map(({ entry }) => entry.simplified));
     const ofSpelling = (word: string) =>
-      Math.max(jieba.get(word)?.frequency ?? 0, addedWords.has(word) ? LEAST_FOR_ADDED : 0);
+      Math.max(jieba.get(word)?.frequency ?? 0, addedWords.has(word) ? leastFrequency(word) : 0);
     const evidence = { ofSpelling, unihan };
     const [hsk2025, hsk2021] = [corpusFolder('hsk-2025'), corpusFolder('hsk-2021')];
     const lists = [hsk2025 ? words2025(hsk2025) : [], hsk2021 ? words2021(hsk2021) : []];
