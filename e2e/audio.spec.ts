@@ -4,7 +4,7 @@ import { bundledStyle, loadVoice, planSpeech } from '@mandarin/content/speech';
 import type { Page } from '@playwright/test';
 import { nextHighlights, secondsPlayed, soundsPlaying, watchSounds } from './support/audio';
 import { button, openTab } from './support/controls';
-import { onboard, seedLearner, storedRecords, subscription } from './support/learner';
+import { onboard, seedLearner, storedProfile, subscription } from './support/learner';
 import { installAndGoOffline } from './support/offline';
 import { expectReplay } from './support/strokes';
 import { expect, test } from './support/test';
@@ -123,7 +123,7 @@ test.describe('with a voice', () => {
     await hears(page);
     await button(page, 'Credits and licence').click();
     await expect(page.getByText('GNU GENERAL PUBLIC LICENSE')).toBeVisible();
-    expect(await storedRecords(page, 'profile')).toMatchObject([{ audioStyle: 2 }]);
+    expect(await storedProfile(page)).toMatchObject({ audioStyle: 2 });
   });
 });
 

@@ -66,7 +66,7 @@ test('a sound family shows meaning parts and learned marks, and is saved as a pa
   await button(page, 'Save as pack').click();
   await button(page.getByRole('dialog'), 'Create pack').click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  const saved = (await storedRecords(page, 'membership')).map(({ characterId }) => characterId);
+  const saved = (await storedRecords(page, 'membership')).map(({ subjectId }) => subjectId);
   expect(saved).toEqual(expect.arrayContaining([...'请清情精']));
 });
 

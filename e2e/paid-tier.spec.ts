@@ -118,7 +118,7 @@ test.describe('offline', () => {
     await reveal(page);
     await expect(page.getByText('豫').first()).toBeVisible();
     await gradeButton(page, 'Good').click();
-    await expect.poll(() => storedRecords(page, 'card')).toMatchObject([{ characterId: '豫', stage: 3 }]);
+    await expect.poll(() => storedRecords(page, 'card')).toMatchObject([{ subjectId: '豫', stage: 3 }]);
 
     await page.goto('/settings');
     await expect(planRow(page)).toContainText('Expired');

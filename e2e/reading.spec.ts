@@ -52,11 +52,21 @@ test('the popover gives the reading in that word, and leads on without losing th
   await button(popover(page), 'Add to pack').click();
   await button(page, /Saved from reading/).click();
   await expect(page.getByText('Added 行 to Saved from reading')).toBeVisible();
+  await button(popover(page), 'Save 銀行').click();
+  await button(page, /Saved from reading/).click();
+  await expect(page.getByText('Added 銀行 to Saved from reading')).toBeVisible();
+  expect(await storedRecords(page, 'membership')).toMatchObject(
+    ['行|行|hang2', '银行|銀行|yin2 hang2'].map((subjectId) => ({
+      subjectId,
+      sentence: { traditional: expect.stringContaining('銀行') },
+    })),
+  );
   await button(popover(page), 'Open detail').click();
   await expect(page).toHaveURL(`/character/${encodeURIComponent('行')}`);
   await page.goBack();
   await button(page, 'Finish').click();
-  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/行xíng/, /行háng/]);
+  await expect(page.getByRole('checkbox', { checked: false })).toHaveText([/自行車/, /銀行/]);
 });
 
 test('on a small screen the popover stays in view and off the tapped line, wherever that is', async ({ page }) => {
@@ -101,8 +111,8 @@ test('acceptance 7: a rating of 75% with 3 saved characters makes 3 cards and sh
   await cards(page).filter({ hasText: 'Cats' }).click();
   await tapAndClose(page, '猫睡猫眼奶');
   await button(page, 'Finish').click();
-  await expect(page.getByRole('checkbox')).toHaveCount(4);
-  await page.getByRole('checkbox', { name: '眼' }).click();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(4);
+  await page.getByRole('checkbox', { name: '眼', checked: true }).click();
   const save = button(page, 'Save rating and 3 characters');
   await expect(save).toBeDisabled();
   await expect(page.getByRole('radio', { name: 'Saved from reading' })).toBeChecked();
@@ -115,7 +125,7 @@ test('acceptance 7: a rating of 75% with 3 saved characters makes 3 cards and sh
     { passageId: 'written-1-cats', comprehension: 75, tappedCharacterIds: [...'猫睡眼奶'] },
   ]);
   const saved = (await storedRecords(page, 'membership')).filter(({ packId }) => packId === READING_PACK_ID);
-  expect(new Set(saved.map(({ characterId }) => characterId))).toEqual(new Set('猫睡奶'));
+  expect(new Set(saved.map(({ subjectId }) => subjectId))).toEqual(new Set('猫睡奶'));
   expect(await storedRecords(page, 'card')).toHaveLength(3);
 
   await button(page, 'Back').click();
@@ -124,7 +134,8 @@ test('acceptance 7: a rating of 75% with 3 saved characters makes 3 cards and sh
 
 test('the rating survives a reload, ignores places that do not exist, and counts 0%', async ({ page }) => {
   await seedLearner(page, { at: `${CATS}/rating?tapped=0.0-9999.0-0.7-x` });
-  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/行xíng/, /行háng/]);
+  await expect(page.getByRole('checkbox', { checked: false })).toHaveText([/自行車/, /銀行/]);
   await page.getByRole('checkbox').click();
   await page.getByRole('radio', { name: '0%', exact: true }).click();
   await button(page, 'Save rating').click();

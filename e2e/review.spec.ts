@@ -18,7 +18,7 @@ const grades = async (page: Page) =>
 async function swipeFromHome(page: Page, card: Card, grade: 'Again' | 'Good') {
   await seedLearner(page, { records: [card] });
   await button(page, 'Review').click();
-  await expect(reviewCard(page)).toContainText(card.characterId);
+  await expect(reviewCard(page)).toContainText(card.subjectId);
   await reveal(page);
   const before = Date.now();
   await swipe(page, grade);
@@ -84,10 +84,11 @@ const MODES = [
 
 for (const { mode, shows, hides } of MODES) {
   test(`the ${mode} mode asks without giving its answer away, and has a card of its own`, async ({ page }) => {
-    const records = addToPack(EMPTY_SNAPSHOT, READING_PACK_ID, [{ characterId: '她', form: null }], Date.now());
+    const records = addToPack(EMPTY_SNAPSHOT, READING_PACK_ID, [{ subjectId: '她' }], Date.now());
     await seedLearner(page, { records });
     await button(page, 'Quiz setup').click();
     await page.getByRole('radio', { name: new RegExp(`^${mode}`) }).click();
+    await button(page, /^All due/).click();
     await page.getByRole('radio', { name: 'Saved from reading 0 due · 1 new' }).click();
     await button(page, 'Start · 1 card').click();
 
@@ -129,15 +130,89 @@ test('an answer that can’t be stored says so, and counts once after a retry', 
   expect(await grades(page)).toEqual(['good']);
 });
 
+test('a word is reviewed in every mode, with the sentence that it was met in on the back', async ({ page }) => {
+  const subjectId = '东西|東西|dong1 xi5';
+  const sentence = { simplified: '我去买东西。', traditional: '我去買東西。' };
+  const cards = (['recognise', 'recall', 'pinyin', 'listening'] as const).map((mode) =>
+    reviewedCard(subjectId, 1, { mode }),
+  );
+  const records = [
+    ...addToPack(EMPTY_SNAPSHOT, READING_PACK_ID, [{ subjectId, sentence }], Date.now()),
+    ...inOrder(...cards),
+  ];
+  await seedLearner(page, { at: DUE_ONLY(4), profile: { script: 'traditional' }, records });
+  for (const [index, prompt] of [
+    /mean\?東西$/,
+    /^[^東西]*thing[^東西]*$/,
+    /read\?東西$/,
+    /hear\?[^東西]*2 characters/,
+  ].entries()) {
+    await expect(page.getByText(`${index + 1} / 4`)).toBeVisible();
+    await expect(reviewCard(page)).toHaveText(prompt);
+    await reveal(page);
+    await expect(reviewCard(page)).toContainText(/東西dōngxi.*thing.*我去買東西。/s);
+    await gradeButton(page, 'Good').click();
+  }
+  await expect(summary(page)).toBeVisible();
+});
+
+test('the last grade is undone, in a session and from its summary', async ({ page }) => {
+  await seedLearner(page, { at: DUE_ONLY(2), records: [reviewedCard('好', 5)] });
+  await reveal(page);
+  await gradeButton(page, 'Again').click();
+  await button(page, 'Undo the last grade').click();
+  await expect(page.getByText('1 / 2')).toBeVisible();
+  expect(await storedRecords(page, 'card')).toMatchObject([{ stage: 5, lapses: 0 }]);
+  await gradeButton(page, 'Good').click();
+  await expect(page.getByText('2 / 2')).toBeVisible();
+  await reveal(page);
+  await gradeButton(page, 'Easy').click();
+  await summary(page).waitFor();
+  await button(page, 'Undo the last grade').click();
+  await gradeButton(page, 'Again').click();
+  await expect(page.getByText('1 up · 0 down · 1 unchanged')).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(page.getByText('2 / 20')).toBeVisible();
+});
+
+test('a session that is cut off after the goal was passed can be finished, and counts for the streak', async ({
+  page,
+}) => {
+  await seedLearner(page, { profile: { dailyGoal: 10 }, records: [reviewedCard('好', 2)] });
+  async function answer(position: number) {
+    await expect(page.getByText(`${position} / 11`)).toBeVisible();
+    await page.keyboard.press('Space');
+    await page.keyboard.press('2');
+  }
+  await button(page, 'Review').click();
+  for (let position = 1; position <= 10; position++) await answer(position);
+  await expect(page.getByText('11 / 11')).toBeVisible();
+
+  await page.goto('/');
+  await expect(page.getByText('1 card is left from your last review')).toBeVisible();
+  await button(page, 'Finish review').click();
+  await answer(11);
+  for (const text of [/^11cards reviewed$/, /^1day streak$/]) await expect(page.getByText(text)).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(button(page, 'Find a passage')).toBeVisible();
+});
+
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true, isMobile: true });
 
-  test('a finger swipes the card up', async ({ page }) => {
-    await seedLearner(page, { at: DUE_ONLY(1), records: [reviewedCard('好', 2)] });
+  test('a finger swipes up a card that overflows, and all of it can be read', async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    const sentence = { simplified: '他来了，'.repeat(20), traditional: '他來了，'.repeat(20) };
+    const saved = addToPack(EMPTY_SNAPSHOT, READING_PACK_ID, [{ subjectId: '了', sentence }], Date.now());
+    await seedLearner(page, { at: DUE_ONLY(1), records: [...saved, reviewedCard('了', 2)] });
     await reveal(page);
+    await button(page, 'Show all').tap();
+    await expect(page.getByRole('dialog')).toContainText('liǎo');
+    await button(page.getByRole('dialog'), 'Close').tap();
+    await expect(page.getByRole('dialog')).toBeHidden();
     const devTools = await page.context().newCDPSession(page);
-    for (let y = 650; y >= 450; y -= 20) {
-      const type = y === 650 ? 'touchStart' : 'touchMove';
+    for (let y = 400; y >= 200; y -= 20) {
+      const type = y === 400 ? 'touchStart' : 'touchMove';
       await devTools.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 195, y }] });
     }
     await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });

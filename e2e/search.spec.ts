@@ -87,7 +87,7 @@ test('a word shows its senses, measure words and characters, and can be saved', 
   await button(page, 'Add to pack').click();
   await page.getByRole('dialog').getByText('Saved from reading').click();
   await expect
-    .poll(async () => (await storedRecords(page, 'card')).map(({ characterId }) => characterId).sort())
+    .poll(async () => (await storedRecords(page, 'card')).map(({ subjectId }) => subjectId).sort())
     .toEqual(['行', '银']);
 
   await page.reload();

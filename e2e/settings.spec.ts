@@ -1,18 +1,17 @@
-import { addToPack } from '@mandarin/study/packs';
+import { writeBackup } from '@mandarin/study/backup';
+import { addToPack, namePack } from '@mandarin/study/packs';
+import { newProfile } from '@mandarin/study/profile';
 import { EMPTY_SNAPSHOT, READING_PACK_ID } from '@mandarin/study/records';
 import { gradeCard } from '@mandarin/study/review';
-import type { Page } from '@playwright/test';
 import { button } from './support/controls';
 import { giveFile, takeFile } from './support/files';
-import { failWrites, recordsByKey, reviewedCard, seedLearner, storedRecords } from './support/learner';
+import { failWrites, recordsByKey, reviewedCard, seedLearner, storedProfile, storedRecords } from './support/learner';
 import { expect, test } from './support/test';
-
-const profile = async (page: Page) => (await storedRecords(page, 'profile'))[0];
 
 test('export, reset and import gives back the same records, and a wrong file changes nothing', async ({ page }) => {
   const records = [
     ...gradeCard(reviewedCard('好', 2), 'good', 'log', Date.now()),
-    ...addToPack(EMPTY_SNAPSHOT, READING_PACK_ID, [{ characterId: '面', form: '麵' }], Date.now()),
+    ...addToPack(EMPTY_SNAPSHOT, READING_PACK_ID, [{ subjectId: '面|麵|mian4' }], Date.now()),
   ];
   await seedLearner(page, { at: '/settings', profile: { dailyGoal: 35 }, records });
   const { name, text: exported } = await takeFile(button(page, /^Export to a file/));
@@ -21,8 +20,8 @@ test('export, reset and import gives back the same records, and a wrong file cha
 
   for (const [text, message] of [
     ['front,back\n好,good', 'This is not an export from this app'],
-    [exported.replace('"version":1', '"version":2'), 'This file comes from a newer version of the app'],
-    [exported.replace('"dailyGoal":35', '"dailyGoal":5'), /^Record \d of this file is damaged/],
+    [exported.replace('"version":2', '"version":3'), 'This file comes from a newer version of the app'],
+    [exported.replace('"stage":3', '"stage":9'), /^Record \d of this file is damaged/],
   ] as const) {
     await giveFile(button(page, /^Import a file/), text);
     await expect(page.getByRole('alert')).toContainText(message);
@@ -42,6 +41,46 @@ test('export, reset and import gives back the same records, and a wrong file cha
   expect(await recordsByKey(page)).toEqual(before);
 });
 
+test('an import offers back a pack that was deleted and settings that were changed since the export', async ({
+  page,
+}) => {
+  const records = [
+    namePack(EMPTY_SNAPSHOT, { id: 'food', name: 'Food' }, [], 1),
+    ...addToPack(EMPTY_SNAPSHOT, 'food', [{ subjectId: '饕' }], Date.now()),
+  ];
+  await seedLearner(page, { at: '/settings', profile: { dailyGoal: 35 }, records });
+  const { text } = await takeFile(button(page, /^Export to a file/));
+  await page.goto('/packs/food');
+  await button(page, 'Delete pack').click();
+  await button(page.getByRole('dialog'), 'Delete pack').click();
+  await button(page, 'New pack').waitFor();
+  await page.goto('/settings');
+  await page.getByRole('radio', { name: 'Traditional' }).click();
+
+  await giveFile(button(page, /^Import a file/), text);
+  await expect(page.getByRole('checkbox', { checked: true })).toContainText([
+    'The deleted pack Food',
+    'The file’s settings',
+  ]);
+  await button(page, 'Bring back').click();
+  await expect(page.getByRole('radio', { name: 'Simplified' })).toBeChecked();
+  await page.goto('/packs/food');
+  await expect(button(page, 'Remove 饕')).toBeVisible();
+});
+
+test('a file that can’t be stored gives an error, and nothing is shown as restored', async ({ page }) => {
+  const settings = newProfile({ script: 'simplified', startLevel: 1, dailyGoal: 20, timezone: 'UTC' }, 1);
+  const text = await writeBackup([...settings, reviewedCard('好', 2)], Date.now());
+  await page.goto('/');
+  await button(page, 'Start').waitFor();
+  const repair = await failWrites(page);
+  await giveFile(button(page, /^Restore from a file/), text);
+  await expect(page.getByRole('alert')).toContainText('nothing was imported');
+  await repair();
+  await giveFile(button(page, /^Restore from a file/), text);
+  await expect(page.getByText('1 card due')).toBeVisible();
+});
+
 test.describe('in New York', () => {
   test.use({ timezoneId: 'America/New_York' });
 
@@ -50,9 +89,9 @@ test.describe('in New York', () => {
     await page.getByLabel('Daily goal').clear();
     await page.getByLabel('Daily goal').pressSequentially('250');
     await expect(page.getByRole('alert')).toHaveText('Enter a whole number from 10 to 200.');
-    await expect.poll(() => profile(page)).toMatchObject({ dailyGoal: 20 });
+    await expect.poll(() => storedProfile(page)).toMatchObject({ dailyGoal: 20 });
     await page.getByLabel('Daily goal').fill('40');
-    await expect.poll(() => profile(page)).toMatchObject({ dailyGoal: 40 });
+    await expect.poll(() => storedProfile(page)).toMatchObject({ dailyGoal: 40 });
 
     const repair = await failWrites(page);
     await button(page, 'Use America/New York').click();
@@ -60,7 +99,7 @@ test.describe('in New York', () => {
     await repair();
     await button(page, 'Try again').click();
     await expect(page.getByText('Days and streaks are counted in America/New York.')).toBeVisible();
-    expect(await profile(page)).toMatchObject({ timezone: 'America/New_York', dailyGoal: 40 });
+    expect(await storedProfile(page)).toMatchObject({ timezone: 'America/New_York', dailyGoal: 40 });
   });
 });
 

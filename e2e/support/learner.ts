@@ -2,7 +2,9 @@ import { DAY_MS, HOUR_MS } from '@mandarin/study/days';
 import { newProfile } from '@mandarin/study/profile';
 import {
   ENTITLEMENT_ID,
+  newCard,
   recordKey,
+  type AnyRecord,
   type Card,
   type Mode,
   type Profile,
@@ -10,7 +12,6 @@ import {
   type RecordType,
   type StudyRecord,
 } from '@mandarin/study/records';
-import { newCard } from '@mandarin/study/review';
 import { memoryKeyValue, openStudyStore } from '@mandarin/study/store';
 import { expect, type Page } from '@playwright/test';
 import { button } from './controls';
@@ -77,28 +78,33 @@ export async function seedLearner(
   );
   await page.goto(origin + BLANK_PAGE);
   const timezone = await page.evaluate(() => new Intl.DateTimeFormat().resolvedOptions().timeZone);
-  const usual = newProfile({ script: 'simplified', startLevel: 1, dailyGoal: 20, timezone }, 0);
-  await store.importRecords([{ ...usual, ...profile }, ...records]);
+  const settings = newProfile({ script: 'simplified', startLevel: 1, dailyGoal: 20, timezone, ...profile }, 0);
+  await store.importRecords([...settings, ...records]);
   await exchangeStoredValues(page, [...values]);
   await page.unroute(`**${BLANK_PAGE}`);
   if (at !== null) await page.goto(origin + at);
 }
 
+const storedStore = async (page: Page) => openStudyStore(memoryKeyValue(new Map(await exchangeStoredValues(page))));
+
+export const storedProfile = async (page: Page): Promise<Profile | null> =>
+  (await storedStore(page)).snapshot().profile;
+
 /** Every record that the app would find if it were killed and opened now, or those of one type. */
 export async function storedRecords<Type extends RecordType>(page: Page, type?: Type): Promise<RecordOf<Type>[]> {
-  const store = await openStudyStore(memoryKeyValue(new Map(await exchangeStoredValues(page))));
+  const store = await storedStore(page);
   return (await store.allRecords()).filter((record): record is RecordOf<Type> => !type || record.type === type);
 }
 
 /** The stored records in a form that compares equal whatever their order. */
-export const recordsByKey = async (page: Page): Promise<Record<string, StudyRecord>> =>
+export const recordsByKey = async (page: Page): Promise<Record<string, AnyRecord>> =>
   Object.fromEntries((await storedRecords(page)).map((record) => [recordKey(record), record]));
 
 /** A card that was reviewed and fell due an hour ago, unless `fields` say otherwise. */
-export function reviewedCard(characterId: string, stage: number, fields: Partial<Card> & { mode?: Mode } = {}): Card {
+export function reviewedCard(subjectId: string, stage: number, fields: Partial<Card> & { mode?: Mode } = {}): Card {
   const reviewedAt = Date.now() - 2 * DAY_MS;
-  const card = newCard(characterId, fields.mode ?? 'recognise', reviewedAt);
-  return { ...card, stage, lastReviewedAt: reviewedAt, dueAt: Date.now() - HOUR_MS, ...fields };
+  const card = newCard(subjectId, fields.mode ?? 'recognise');
+  return { ...card, stage, lastReviewedAt: reviewedAt, updatedAt: reviewedAt, dueAt: Date.now() - HOUR_MS, ...fields };
 }
 
 /** A yearly plan that was bought and checked at `now`. */

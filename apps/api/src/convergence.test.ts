@@ -1,59 +1,73 @@
 import { DAY_MS } from '@mandarin/study/days';
-import { removeFromPack } from '@mandarin/study/packs';
-import { editProfile } from '@mandarin/study/profile';
-import { membershipId, mergeRecords, READING_PACK_ID, type StudyRecord } from '@mandarin/study/records';
+import { savedByPack } from '@mandarin/study/packs';
+import { CLOCK_SLACK_MS, GRADES, READING_PACK_ID, type ReviewLog } from '@mandarin/study/records';
+import type { Answer } from '@mandarin/study/review';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { newCredentials } from './test-support/api-user';
+import * as act from './test-support/acts';
 import { ENGINES } from './test-support/databases';
 import { byKey, Device } from './test-support/device';
 import { FAULTS, Network } from './test-support/network';
 import { standInOn, type StandIn } from './test-support/stand-in';
 
-/** Every device studies these, and none drops them. */
-const SHARED = [...'好学水火'];
-/** Saved and reviewed on the first device before the others join, and afterwards only ever dropped. */
-const DROPPABLE = [...'龘靐齉'];
+/** No grade of these is undone. */
+const STEADY = ['好', '东西|東西|dong1 xi5'];
+const UNDOABLE = ['面', '面|麵|mian4'];
+const SUBJECTS = [...STEADY, ...UNDOABLE];
+const YEAR_MS = 365 * DAY_MS;
 
 // A stalled request ends as a lost one does, once its timer has run.
 const fault = fc.option(fc.constantFrom(...FAULTS.filter((name) => name !== 'stalled')), { freq: 3 });
-const act = fc.oneof(
-  fc.record({ does: fc.constantFrom('save', 'review', 'review while syncing'), glyph: fc.constantFrom(...SHARED) }),
-  fc.record({ does: fc.constant('drop'), glyph: fc.constantFrom(...DROPPABLE) }),
-  fc.record({ does: fc.constantFrom('finish', 'set goal', 'restart', 'deliver late', 'wait'), glyph: fc.constant('') }),
-  { weight: 2, arbitrary: fc.record({ does: fc.constant('sync'), glyph: fc.constant('') }) },
+const does = fc.oneof(
+  { weight: 3, arbitrary: fc.constantFrom('grade', 'grade', 'undo', 'grade while syncing') },
+  { weight: 2, arbitrary: fc.constantFrom('save', 'add', 'remove', 'rename', 'delete', 'set goal') },
+  { weight: 2, arbitrary: fc.constantFrom('set clock', 'restart', 'deliver late', 'wait') },
+  { weight: 3, arbitrary: fc.constant('sync') },
 );
-const step = fc.record({ device: fc.nat(2), act, faults: fc.array(fault, { maxLength: 3 }) });
-const skew = fc.integer({ min: -3 * DAY_MS, max: 3 * DAY_MS });
+const step = fc.record({
+  device: fc.nat(2),
+  does,
+  subjectId: fc.constantFrom(...SUBJECTS),
+  grade: fc.constantFrom(...GRADES),
+  skewMs: fc.constantFrom(0, 0, 60_000, 3 * DAY_MS, -3 * DAY_MS, YEAR_MS, -YEAR_MS),
+  faults: fc.array(fault, { maxLength: 3 }),
+});
 
 type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** One learner with three devices, and a note of all that they did. */
 class Learner {
   readonly credentials = newCredentials();
-  readonly logIds: string[] = [];
+  /** As they should be in the end. */
+  readonly logs = new Map<string, ReviewLog>();
+  /** To "Saved from reading", from which nothing is removed. */
   readonly saved = new Set<string>();
-  readonly reviewed = new Set<string>();
-  readonly dropped = new Set<string>();
-  readonly versions: StudyRecord[] = [];
+  private readonly undoable = new Map<Device, Answer>();
 
   constructor(
     private readonly api: StandIn,
     readonly devices: Device<Network>[],
+    readonly skews: number[],
   ) {}
 
   async begin(): Promise<void> {
-    const [first] = this.devices;
-    for (const glyph of DROPPABLE) {
-      await first.save(glyph);
-      await this.review(first, glyph);
-    }
-    await first.enter('sign-up', this.credentials);
+    await act.name(this.devices[0], 'Food');
+    await this.devices[0].enter('sign-up', this.credentials);
   }
 
-  private async review(device: Device, glyph: string): Promise<void> {
-    this.logIds.push(await device.review(glyph));
-    this.reviewed.add(glyph);
+  private async grade(device: Device, { subjectId, grade }: Step): Promise<void> {
+    const answer = await act.grade(device, subjectId, grade);
+    this.logs.set(answer.records[1].id, answer.records[1]);
+    if (UNDOABLE.includes(subjectId)) this.undoable.set(device, answer);
+  }
+
+  private async undo(device: Device): Promise<void> {
+    const answer = this.undoable.get(device);
+    if (!answer) return;
+    this.undoable.delete(device);
+    await act.undo(device, answer);
+    this.logs.set(answer.records[1].id, { ...answer.records[1], undone: true });
   }
 
   /** The other devices start as guests, and a 401 can sign any of them out. */
@@ -62,25 +76,26 @@ class Learner {
     else await device.enter('sign-in', this.credentials).catch(() => undefined);
   }
 
-  async take({ device: index, act: { does, glyph }, faults }: Step): Promise<void> {
+  async take(step: Step): Promise<void> {
+    const { device: index, does, subjectId } = step;
     const device = this.devices[index];
-    const { network, store, now } = device;
-    network.faults = [...faults];
+    const { network } = device;
+    network.faults = [...step.faults];
     this.api.pass(1000);
 
-    if (does === 'save') await device.save(glyph).then(() => this.saved.add(glyph));
-    if (does === 'review') await this.review(device, glyph);
-    if (does === 'review while syncing') {
-      network.beforeReply = () => ((network.beforeReply = undefined), this.review(device, glyph));
+    if (does === 'grade') await this.grade(device, step);
+    if (does === 'undo') await this.undo(device);
+    if (does === 'grade while syncing') {
+      network.beforeReply = () => ((network.beforeReply = undefined), this.grade(device, step));
       await this.sync(device);
     }
-    if (does === 'drop' && device.card(glyph)) {
-      await store.update((snapshot) => removeFromPack(snapshot, READING_PACK_ID, [glyph], () => false, now()));
-      this.dropped.add(glyph);
-    }
-    if (does === 'finish') await device.finishSession();
-    if (does === 'set goal')
-      await store.update(({ profile }) => [editProfile(profile!, { dailyGoal: 30 + index }, now())]);
+    if (does === 'save') await device.save(subjectId).then(() => this.saved.add(subjectId));
+    if (does === 'add') await device.save(subjectId, act.PACK_ID);
+    if (does === 'remove') await act.remove(device, subjectId);
+    if (does === 'rename') await act.name(device, `Food ${index}`);
+    if (does === 'delete') await act.discard(device);
+    if (does === 'set goal') await act.set(device, { dailyGoal: 30 + index });
+    if (does === 'set clock') this.skews[index] = step.skewMs;
     if (does === 'restart') await device.launch();
     if (does === 'deliver late') await network.deliverLate();
     if (does === 'wait') this.api.pass(DAY_MS);
@@ -88,12 +103,11 @@ class Learner {
 
     await device.idle();
     network.beforeReply = undefined;
-    this.versions.push(...(await device.store.allRecords()));
   }
 
   /** The network recovers, though what it held back still arrives. */
   async settle(): Promise<void> {
-    for (const isLastRound of [false, true]) {
+    for (const isLastRound of [false, false, true]) {
       for (const device of this.devices) {
         device.network.faults = [];
         await this.sync(device);
@@ -106,10 +120,13 @@ class Learner {
 describe.each(ENGINES)('three devices on $engine', ({ open }) => {
   const api = standInOn(open);
 
-  async function converges(skews: number[], steps: Step[]): Promise<void> {
-    const clock = (skewMs: number) => () => api.services.now().getTime() + skewMs;
-    const devices = await Promise.all(skews.map((skewMs) => Device.onboarded(new Network(api.send), clock(skewMs))));
-    const learner = new Learner(api, devices);
+  async function converges(steps: Step[]): Promise<void> {
+    const skews = [0, 0, 0];
+    const now = () => api.services.now().getTime();
+    const devices = await Promise.all(
+      skews.map((_, at) => Device.onboarded(new Network(api.send), () => now() + skews[at])),
+    );
+    const learner = new Learner(api, devices, skews);
     await learner.begin();
     for (const next of steps) await learner.take(next);
     await learner.settle();
@@ -120,18 +137,31 @@ describe.each(ENGINES)('three devices on $engine', ({ open }) => {
       expect(device.client.state()).toMatchObject({ status: 'signed-in', fault: null });
       expect(await device.records()).toEqual(agreed);
     }
-    // A guest's Profile is the one version that may be the latest and still lose.
-    expect(agreed).toMatchObject(byKey(mergeRecords(learner.versions.filter(({ type }) => type !== 'profile'))));
-    for (const id of learner.logIds) expect(agreed).toHaveProperty([`reviewLog/${id}`]);
-    for (const glyph of learner.saved) {
-      expect(agreed[`membership/${membershipId(READING_PACK_ID, glyph)}`]).toMatchObject({ deleted: false });
+    const logs = [...learner.logs.values()];
+    for (const log of logs) expect(agreed[`reviewLog/${log.id}`]).toEqual(log);
+    expect(new Set(savedByPack(first.store.snapshot()).get(READING_PACK_ID))).toEqual(learner.saved);
+    for (const subjectId of SUBJECTS) {
+      const { id, stage, lastReviewedAt } = first.card(subjectId) ?? { stage: 0 };
+      const given = logs.filter(({ cardId }) => cardId === id);
+      if (stage > 0)
+        expect(given).toContainEqual(expect.objectContaining({ stageAfter: stage, reviewedAt: lastReviewedAt }));
+      // A card is new again only by an undo.
+      else expect(given.length === 0 || given.some(({ undone }) => undone)).toBe(true);
     }
-    for (const glyph of learner.reviewed) expect(first.card(glyph)?.stage).toBeGreaterThan(0);
-    for (const glyph of DROPPABLE) expect(first.card(glyph)?.deleted).toBe(learner.dropped.has(glyph));
+
+    // Whatever the clocks did, nothing is left that outranks a later review.
+    for (const { updatedAt = 0 } of Object.values(agreed)) expect(updatedAt).toBeLessThan(now() + 2 * CLOCK_SLACK_MS);
+    skews.fill(0);
+    for (const device of devices) {
+      api.pass(2 * CLOCK_SLACK_MS);
+      for (const subjectId of SUBJECTS) await act.grade(device, subjectId, 'good');
+    }
+    await learner.settle();
+    for (const subjectId of SUBJECTS) expect(first.card(subjectId)?.lastReviewedAt).toBe(now());
   }
 
-  it('converge through skewed clocks and a faulty network, and lose nothing', async () => {
+  it('converge through grades, undos, pack edits, wrong clocks and a faulty network, and lose no review', async () => {
     const steps = fc.array(step, { minLength: 20, maxLength: 60, size: 'max' });
-    await fc.assert(fc.asyncProperty(fc.tuple(skew, skew, skew), steps, converges), { seed: 9, numRuns: 30 });
+    await fc.assert(fc.asyncProperty(steps, converges), { seed: 9, numRuns: 30 });
   });
 });

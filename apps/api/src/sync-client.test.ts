@@ -74,7 +74,7 @@ describe('signing in', () => {
 
     await (await phone.client.enter('sign-in', jun.credentials))?.replace();
     await phone.idle();
-    expect(Object.keys(await jun.onServer())).toEqual(['profile/profile']);
+    expect(Object.keys(await jun.onServer()).filter((key) => !key.startsWith('setting/'))).toEqual([]);
     expect(await phone.records()).toEqual(await jun.phone.records());
   });
 
@@ -129,7 +129,7 @@ describe('syncing', () => {
     phone.network.faults = ['stalled', ...Array(9).fill('500')];
     const syncing = phone.client.sync();
     await expect.poll(() => phone.network.paths).toEqual(['/sync']);
-    await phone.store.update(({ profile }) => [editProfile(profile!, { dailyGoal: 50 }, phone.now())]);
+    await phone.store.update((snapshot) => editProfile(snapshot, { dailyGoal: 50 }, phone.now()));
     const [timeout] = phone.network.timers;
     expect(timeout.ms).toBe(10_000);
     timeout.task();

@@ -13,8 +13,8 @@ jest.mock('@/lib/content/pack-files', () => {
   const opened = new Map();
   return {
     loadManifest: async () => JSON.parse(read('manifest.json')),
-    partLoader(manifest) {
-      const readBytes = async (_name, part) => new Uint8Array(read(`${manifest.hash}/${part.file}`));
+    partLoader() {
+      const readBytes = async (_name, part) => new Uint8Array(read(`${part.sha256}/${part.file}`));
       async function openDatabase(name, part) {
         if (!opened.has(name)) opened.set(name, readDatabase(await readBytes(name, part)));
         return opened.get(name);
@@ -37,7 +37,7 @@ const PATIENTLY = { timeout: 20_000 };
 
 beforeAll(async () => {
   const store = await openStudyStore(keyValue);
-  await store.importRecords([newProfile({ script: 'simplified', startLevel: 1, dailyGoal: 20, timezone: 'UTC' }, 0)]);
+  await store.importRecords(newProfile({ script: 'simplified', startLevel: 1, dailyGoal: 20, timezone: 'UTC' }, 0));
 });
 
 test.each(SCREENS)('$route renders', async ({ at, shows }) => {

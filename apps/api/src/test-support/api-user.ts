@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { ReviewLog, StudyRecord } from '@mandarin/study/records';
-import { signedInSchema, syncReplySchema, type Credentials, type SignedIn } from '@mandarin/study/sync';
+import type { AnyRecord, ReviewLog } from '@mandarin/study/records';
+import { signedInSchema, SYNC_VERSION, syncReplySchema, type Credentials, type SignedIn } from '@mandarin/study/sync';
 import { logAt } from '@mandarin/study/test-support';
 
 /** Sends a request to a path of the API, wherever that API is. */
@@ -33,10 +33,17 @@ async function jsonOf(response: Response): Promise<unknown> {
 export const signUp = async (send: Send, credentials = newCredentials()): Promise<SignedIn> =>
   signedInSchema.parse(await jsonOf(await post(send, '/auth/sign-up', credentials)));
 
-export const syncPage = async (send: Send, user: SignedIn, cursor: number, records: readonly StudyRecord[] = []) =>
-  syncReplySchema.parse(await jsonOf(await post(send, '/sync', { cursor, records }, bearer(user))));
+export const syncBody = (cursor: number, records: readonly unknown[] = []) => ({
+  version: SYNC_VERSION,
+  cursor,
+  sentAt: Date.now(),
+  records,
+});
 
-export async function pullAll(send: Send, user: SignedIn, cursor = 0): Promise<StudyRecord[]> {
+export const syncPage = async (send: Send, user: SignedIn, cursor: number, records: readonly AnyRecord[] = []) =>
+  syncReplySchema.parse(await jsonOf(await post(send, '/sync', syncBody(cursor, records), bearer(user))));
+
+export async function pullAll(send: Send, user: SignedIn, cursor = 0): Promise<AnyRecord[]> {
   const page = await syncPage(send, user, cursor);
   return page.more ? page.records.concat(await pullAll(send, user, page.cursor)) : page.records;
 }
@@ -45,4 +52,4 @@ export const reviewLog = (id: string = randomUUID(), reviewedAt = 1_700_000_000_
 
 export const reviewLogs = (count: number): ReviewLog[] => Array.from({ length: count }, () => reviewLog());
 
-export const idsOf = (records: readonly StudyRecord[]): string[] => records.map(({ id }) => id).sort();
+export const idsOf = (records: readonly AnyRecord[]): string[] => records.map(({ id }) => id).sort();

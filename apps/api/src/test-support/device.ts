@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { addToPack } from '@mandarin/study/packs';
 import { newProfile, type OnboardingChoices } from '@mandarin/study/profile';
-import { cardId, READING_PACK_ID, recordKey, type Grade, type StudyRecord } from '@mandarin/study/records';
-import { gradeCard, newCard } from '@mandarin/study/review';
+import { cardId, READING_PACK_ID, recordKey, type Grade, type AnyRecord } from '@mandarin/study/records';
+import { cardFor, gradeCard } from '@mandarin/study/review';
 import { memoryKeyValue, openStudyStore, type StudyStore } from '@mandarin/study/store';
 import {
   openSyncClient,
@@ -23,7 +23,7 @@ function inMemory<Value>(): Kept<Value> {
   return { read: async () => kept, write: async (value) => void (kept = value) };
 }
 
-export const byKey = (records: readonly StudyRecord[]): Record<string, StudyRecord> =>
+export const byKey = (records: readonly AnyRecord[]): Record<string, AnyRecord> =>
   Object.fromEntries(records.map((record) => [recordKey(record), record]));
 
 /** The app without its screens: the real store and sync client, on storage in memory. */
@@ -46,7 +46,7 @@ export class Device<Line extends Connection = Connection> {
   ) {
     const device = new Device(network, now);
     await device.launch();
-    await device.store.update(() => [newProfile({ ...CHOICES, ...choices }, now())]);
+    await device.store.update(() => newProfile({ ...CHOICES, ...choices }, now()));
     return device;
   }
 
@@ -72,15 +72,14 @@ export class Device<Line extends Connection = Connection> {
     }
   }
 
-  save(characterId: string, packId = READING_PACK_ID): Promise<void> {
-    return this.store.update((snapshot) => addToPack(snapshot, packId, [{ characterId, form: null }], this.now()));
+  save(subjectId: string, packId = READING_PACK_ID): Promise<void> {
+    return this.store.update((snapshot) => addToPack(snapshot, packId, [{ subjectId }], this.now()));
   }
 
   /** Resolves with the id of the log. */
-  async review(characterId: string, grade: Grade = 'good'): Promise<string> {
+  async review(subjectId: string, grade: Grade = 'good'): Promise<string> {
     const logId = randomUUID();
-    const card = this.card(characterId) ?? newCard(characterId, 'recognise', this.now());
-    await this.store.update(() => gradeCard(card, grade, logId, this.now()));
+    await this.store.update(({ cards }) => gradeCard(cardFor(cards, subjectId, 'recognise'), grade, logId, this.now()));
     return logId;
   }
 
@@ -90,11 +89,11 @@ export class Device<Line extends Connection = Connection> {
     ]);
   }
 
-  card(characterId: string) {
-    return this.store.snapshot().cards.get(cardId(characterId, 'recognise'));
+  card(subjectId: string) {
+    return this.store.snapshot().cards.get(cardId(subjectId, 'recognise'));
   }
 
-  async records(): Promise<Record<string, StudyRecord>> {
+  async records(): Promise<Record<string, AnyRecord>> {
     return byKey(await this.store.allRecords());
   }
 }

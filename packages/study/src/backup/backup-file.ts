@@ -1,10 +1,12 @@
 import * as z from 'zod/mini';
-import { recordKey, studyRecordSchema, type StudyRecord } from '../records';
+import { chunksOf, eachBatch, RECORDS_PER_BATCH } from '../batches';
+import { anyRecordSchema, type AnyRecord } from '../records';
+import { readFormat1, RECORD_FORMAT, upgradeRecords } from '../upgrade';
 
 const FORMAT = 'mandarin-reading-study';
-const VERSION = 1;
 
-export const BACKUP_MAX_MB = 50;
+/** As long a text as JavaScript can hold, and so more than any export. */
+export const BACKUP_MAX_MB = 512;
 const MAX_BYTES = BACKUP_MAX_MB * 1024 * 1024;
 
 type BackupFault = 'tooLarge' | 'wrongFile' | 'newerFormat' | 'damaged';
@@ -19,22 +21,24 @@ export class BackupError extends Error {
   }
 }
 
-/** An export is these fields and `records`. */
-export const exportHeader = (now: number) => ({
-  format: FORMAT,
-  version: VERSION,
-  exportedAt: new Date(now).toISOString(),
-});
+/** An export is JSON with one record a line, so that it can be read a few lines at a time. */
+export const EXPORT_SEPARATOR = ',\n';
+export const EXPORT_CLOSING = '\n]}';
+const RECORDS_OPENING = '"records":[\n';
 
-/** The same records give the same text, in whatever order they were stored. */
-export function writeBackup(records: readonly StudyRecord[], now: number): string {
-  const keyed = records.map((record) => ({ key: recordKey(record), record }));
-  keyed.sort((a, b) => (a.key < b.key ? -1 : 1));
-  return JSON.stringify({ ...exportHeader(now), records: keyed.map(({ record }) => record) });
+/** All that comes before the first record. */
+export function exportOpening(now: number, otherFields: object = {}): string {
+  const header = { format: FORMAT, version: RECORD_FORMAT, exportedAt: new Date(now).toISOString(), ...otherFields };
+  return `${JSON.stringify(header).slice(0, -1)},${RECORDS_OPENING}`;
 }
 
-/** Whether a file of this text would be refused for its size. */
-export const isTooLargeToImport = (text: string): boolean => new TextEncoder().encode(text).length > MAX_BYTES;
+export async function writeBackup(records: readonly AnyRecord[], now: number): Promise<string> {
+  const pieces: string[] = [];
+  await eachBatch(chunksOf(records, RECORDS_PER_BATCH), (batch) =>
+    pieces.push(batch.map((record) => JSON.stringify(record)).join(EXPORT_SEPARATOR)),
+  );
+  return exportOpening(now) + pieces.join(EXPORT_SEPARATOR) + EXPORT_CLOSING;
+}
 
 interface BackupSource {
   bytes: number;
@@ -49,22 +53,56 @@ const headerSchema = z.object({
 
 function parseJson(text: string): unknown {
   try {
-    // A phone's file reader keeps a byte-order mark, which `trim` counts as white space.
-    return JSON.parse(text.trim());
+    return JSON.parse(text);
   } catch {
     throw new BackupError('wrongFile');
   }
 }
 
-/** All the records of an export, or a `BackupError`. */
-export async function readBackup(file: BackupSource): Promise<StudyRecord[]> {
-  if (file.bytes > MAX_BYTES) throw new BackupError('tooLarge');
-  const { data } = headerSchema.safeParse(parseJson(await file.text()));
-  if (data && data.version > VERSION) throw new BackupError('newerFormat');
+const CHARACTERS_PER_BATCH = 300_000;
+
+function* linesInBatches(lines: string): Generator<unknown[]> {
+  for (let start = 0; start < lines.length;) {
+    const cut = lines.indexOf(`}${EXPORT_SEPARATOR}{"`, start + CHARACTERS_PER_BATCH);
+    const end = cut < 0 ? lines.length : cut + 1;
+    yield [parseJson(`[${lines.slice(start, end)}]`)].flat();
+    start = end + EXPORT_SEPARATOR.length;
+  }
+}
+
+/** A file of version 1, or one that an editor has laid out anew, has to be parsed in one go. */
+function openExport(text: string): { version: number; batches: Iterable<unknown[]> } {
+  const firstLine = text.slice(0, text.indexOf('\n') + 1);
+  const isInLines = firstLine.endsWith(RECORDS_OPENING) && text.endsWith(EXPORT_CLOSING);
+  const { data } = headerSchema.safeParse(parseJson(isInLines ? firstLine + EXPORT_CLOSING : text));
+  if (data && data.version > RECORD_FORMAT) throw new BackupError('newerFormat');
   if (!Array.isArray(data?.records)) throw new BackupError('wrongFile');
-  return data.records.map((item: unknown, index) => {
-    const parsed = studyRecordSchema.safeParse(item);
-    if (!parsed.success) throw new BackupError('damaged', index + 1);
-    return parsed.data;
+  const batches = isInLines
+    ? linesInBatches(text.slice(firstLine.length, -EXPORT_CLOSING.length))
+    : chunksOf(data.records, RECORDS_PER_BATCH);
+  return { version: data.version, batches };
+}
+
+async function readAll<Item>(batches: Iterable<unknown[]>, read: (value: unknown) => Item | null | undefined) {
+  const items: Item[] = [];
+  await eachBatch(batches, (batch) => {
+    for (const value of batch) {
+      const item = read(value);
+      if (!item) throw new BackupError('damaged', items.length + 1);
+      items.push(item);
+    }
   });
+  return items;
+}
+
+/** All the records of an export, in the present format, or a `BackupError`. A file signs nobody in or out. */
+export async function readBackup(file: BackupSource): Promise<AnyRecord[]> {
+  if (file.bytes > MAX_BYTES) throw new BackupError('tooLarge');
+  // A phone's file reader keeps a byte-order mark, which `trim` counts as white space.
+  const { version, batches } = openExport((await file.text()).trim());
+  const records =
+    version < RECORD_FORMAT
+      ? upgradeRecords(await readAll(batches, readFormat1))
+      : await readAll(batches, (value) => anyRecordSchema.safeParse(value).data);
+  return records.filter(({ type, id }) => !(type === 'setting' && id === 'accountId'));
 }

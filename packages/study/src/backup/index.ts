@@ -1,1 +1,2 @@
 export * from './backup-file';
+export * from './skipped';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../days';
-import { mergeEntitlements, NO_ENTITLEMENT, type Entitlement } from './entitlement';
+import { mergeEntitlements, NO_ENTITLEMENT, type Entitlement } from '../records/entitlement';
 import { locksFor } from './locks';
 import { afterAnswer, afterFailedCheck, statusAt } from './status';
 

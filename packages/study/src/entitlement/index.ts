@@ -1,3 +1,3 @@
-export * from './entitlement';
+export * from '../records/entitlement';
 export * from './locks';
 export * from './status';

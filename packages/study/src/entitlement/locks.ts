@@ -1,5 +1,5 @@
-import { LEVELS } from '../records/schemas';
-import type { EntitlementStatus } from './entitlement';
+import { LEVELS } from '../records';
+import type { EntitlementStatus } from '../records/entitlement';
 import { givesAccess } from './status';
 
 const LAST_FREE_LEVEL = 3;

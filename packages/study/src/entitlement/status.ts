@@ -1,5 +1,5 @@
 import { DAY_MS } from '../days';
-import type { Entitlement, EntitlementStatus } from './entitlement';
+import type { Entitlement, EntitlementStatus } from '../records/entitlement';
 
 const GRACE_MS = 7 * DAY_MS;
 

@@ -1,57 +1,71 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { EMPTY_SNAPSHOT, snapshotWith, withoutDeleted, type Snapshot, type StudyRecord } from '../records';
+import { EMPTY_SNAPSHOT, snapshotWith, type Snapshot, type StudyRecord } from '../records';
 import { cardAt, NOW, snapshotOf } from '../test-support/records';
-import { addToPack, deletePack, namePack, ownPacks, PackNameError, removeFromPack, savedByPack } from '.';
+import {
+  addToPack,
+  deletePack,
+  namePack,
+  ownPacks,
+  PackNameError,
+  removeFromPack,
+  savedByPack,
+  sentenceOf,
+  unsavedSubjects,
+} from '.';
 
 type Edit = (snapshot: Snapshot) => StudyRecord[];
 
 const edited = (start: Snapshot, ...edits: Edit[]) => edits.reduce((now, edit) => snapshotWith(now, edit(now)), start);
-const isTaught = (characterId: string) => characterId === '好';
 const create =
   (id: string, name = id): Edit =>
   (now) => [namePack(now, { id, name }, ['Saved from reading'], NOW)];
 const add =
-  (id: string, glyphs: string, form: string | null = null): Edit =>
+  (id: string, glyphs: string): Edit =>
   (now) =>
     addToPack(
       now,
       id,
-      [...glyphs].map((characterId) => ({ characterId, form })),
+      [...glyphs].map((subjectId) => ({ subjectId })),
       NOW,
     );
 const discard =
   (id: string): Edit =>
   (now) =>
-    deletePack(now, id, isTaught, NOW);
-const cardIds = ({ cards }: Snapshot) => withoutDeleted(cards).map(({ id }) => id);
+    deletePack(now, id, NOW);
 
 test('saving three characters makes three new recognise cards, and keeps their order', () => {
   const snapshot = edited(EMPTY_SNAPSHOT, add('reading', '猫狗猫鱼'));
-  expect(withoutDeleted(snapshot.cards)).toMatchObject(
-    [...'猫狗鱼'].map((id) => ({ id: `${id}:recognise`, stage: 0 })),
-  );
+  expect([...snapshot.cards.values()]).toMatchObject([...'猫狗鱼'].map((id) => ({ id: `${id}:recognise`, stage: 0 })));
   expect(savedByPack(snapshot).get('reading')).toEqual([...'猫狗鱼']);
 });
 
-test('saving again changes nothing, except to remember another form', () => {
-  const snapshot = edited(snapshotOf(cardAt('面', 4)), add('reading', '面', '麵'));
-  expect(snapshot.cards.get('面:recognise')).toMatchObject({ stage: 4, form: '麵' });
+test('saving touches no card that exists, and saving again changes nothing', () => {
+  const card = cardAt('面', 4);
+  const snapshot = edited(snapshotOf(card), add('reading', '面'));
+  expect(snapshot.cards.get(card.id)).toBe(card);
   expect(add('reading', '面')(snapshot)).toEqual([]);
 });
 
-test('deleting a pack drops only the cards that no other pack holds, level packs included', () => {
-  const start = snapshotOf(cardAt('龘', 3, { mode: 'recall' }));
-  const snapshot = edited(start, create('a'), create('b'), add('a', '好龘鱻'), add('b', '鱻'), discard('a'));
-  expect(cardIds(snapshot)).toEqual(['好:recognise', '鱻:recognise']);
+test('deleting a pack leaves unsaved only what no other pack holds, until it is saved again', () => {
+  const snapshot = edited(EMPTY_SNAPSHOT, create('a'), create('b'), add('a', '龘鱻'), add('b', '鱻'), discard('a'));
+  expect([...unsavedSubjects(snapshot)]).toEqual(['龘']);
   expect([...savedByPack(snapshot)]).toEqual([['b', ['鱻']]]);
+  expect(unsavedSubjects(edited(snapshot, add('b', '龘'))).size).toBe(0);
 });
 
-test('a character that is removed and saved again has its old stage', () => {
-  const remove: Edit = (now) => removeFromPack(now, 'reading', ['龘'], isTaught, NOW);
-  const removed = edited(snapshotOf(cardAt('龘', 4)), add('reading', '龘'), remove);
-  expect(cardIds(removed)).toEqual([]);
-  expect(edited(removed, add('reading', '龘')).cards.get('龘:recognise')).toMatchObject({ stage: 4, deleted: false });
+test('a phrase keeps its sentence and its own meaning through a removal, and a sentence too long is left out', () => {
+  const subjectId = '多少钱|多少錢|duo1 shao5 qian2';
+  const sentence = { simplified: '这个多少钱？', traditional: '這個多少錢？' };
+  const own = { pinyin: null, meaning: 'How much is it?' };
+  const snapshot = edited(
+    EMPTY_SNAPSHOT,
+    (now) => addToPack(now, 'reading', [{ subjectId, sentence, own }], NOW),
+    (now) => removeFromPack(now, 'reading', [subjectId], NOW),
+    (now) => addToPack(now, 'reading', [{ subjectId, sentence: { ...sentence, simplified: '钱'.repeat(151) } }], NOW),
+  );
+  expect(sentenceOf(snapshot, subjectId)).toEqual(sentence);
+  expect(snapshot.ownEntries.get(subjectId)).toMatchObject(own);
 });
 
 test('what another device added to a deleted pack is not listed', () => {

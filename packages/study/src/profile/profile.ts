@@ -1,23 +1,16 @@
-import { dailyGoalSchema, editedAt, PROFILE_ID, type Profile } from '../records';
+import { dailyGoalSchema, written, type Profile, type Setting, type Snapshot } from '../records';
 
 export type OnboardingChoices = Pick<Profile, 'script' | 'startLevel' | 'dailyGoal' | 'timezone'>;
-export type ProfileEdit = Partial<OnboardingChoices & Pick<Profile, 'audioStyle' | 'accountId'>>;
+export type ProfileEdit = Partial<Profile>;
 
-export const newProfile = (choices: OnboardingChoices, now: number): Profile => ({
-  type: 'profile',
-  id: PROFILE_ID,
-  accountId: null,
-  audioStyle: 1,
-  ...choices,
-  createdAt: now,
-  updatedAt: now,
-});
+/** The settings that an edit changes. The others keep their times, so an edit of them on another device stands. */
+export const editProfile = ({ settings }: Pick<Snapshot, 'settings'>, edit: ProfileEdit, now: number): Setting[] =>
+  Object.entries(edit)
+    .filter(([id, value]) => settings.get(id)?.value !== value)
+    .map(([id, value]) => written(settings.get(id), { type: 'setting', id, value, updatedAt: now }, now));
 
-export const editProfile = (profile: Profile, edit: ProfileEdit, now: number): Profile => ({
-  ...profile,
-  ...edit,
-  updatedAt: editedAt(profile, now),
-});
+export const newProfile = (choices: OnboardingChoices & ProfileEdit, now: number): Setting[] =>
+  editProfile({ settings: new Map() }, { audioStyle: 1, createdAt: now, ...choices }, now);
 
 /** The goal that was typed, or null unless it is a whole number in range. Chinese keyboards type full-width digits. */
 export function parseDailyGoal(typed: string): number | null {

@@ -1,27 +1,52 @@
 import { expect, test } from 'vitest';
-import { addToPack } from '../packs';
+import { DAY_MS } from '../days';
+import { addToPack, removeFromPack } from '../packs';
 import { EMPTY_SNAPSHOT, type StudyRecord } from '../records';
-import { cardAt, NOW, PROFILE, snapshotOf } from '../test-support/records';
-import { countDue, currentLevel, dueTimes, EVERYTHING_DUE, queueFor, studyDay, type Quiz } from '.';
+import { cardAt, NOW, SETTINGS, snapshotOf } from '../test-support/records';
+import {
+  asBegun,
+  answerCard,
+  currentLevel,
+  dueCards,
+  EVERYTHING_DUE,
+  gradeCard,
+  lastPointBy,
+  nextDueAt,
+  queueFor,
+  resumeSession,
+  startSession,
+  studyDay,
+  turningPoints,
+  type Quiz,
+} from '.';
 
 const characters = ['一二三', '红黄', '铁铜', '鹰', '鳄'].flatMap((ids, index) =>
   [...ids].map((id) => ({ id, level: index + 1 })),
 );
+const words = [
+  { id: '一起|一起|yi1 qi3', level: 1 },
+  { id: '老鹰|老鷹|lao3 ying1', level: 4 },
+];
 
 function dayWith(records: StudyRecord[], { reviewsToday = 0, startLevel = 1, openLevels = [1, 2, 3] } = {}) {
-  return studyDay(snapshotOf(...records), { ...PROFILE, startLevel }, { characters, openLevels, reviewsToday }, NOW);
+  return studyDay(
+    snapshotOf(...records),
+    { ...snapshotOf(...SETTINGS).profile!, startLevel },
+    { characters, words, openLevels, reviewsToday },
+    NOW,
+  );
 }
 
 const queued = (day: ReturnType<typeof dayWith>, quiz: Partial<Quiz> = {}) =>
   queueFor(day, { ...EVERYTHING_DUE, ...quiz })
-    .map(({ characterId }) => characterId)
+    .map(({ subjectId }) => subjectId)
     .join('');
 
 const saved = (glyphs: string) =>
   addToPack(
     EMPTY_SNAPSHOT,
     'reading',
-    [...glyphs].map((characterId) => ({ characterId, form: null })),
+    [...glyphs].map((subjectId) => ({ subjectId })),
     NOW,
   );
 
@@ -57,14 +82,42 @@ test('a locked level offers nothing new, but its cards are reviewed', () => {
   expect(queued(dayWith([cardAt('鹰', 2)]), { packId: 'level-4' })).toBe('鹰');
 });
 
-test('the due count takes in characters that the content lacks, and leaves out new and deleted cards', () => {
-  const { cards } = snapshotOf(
-    ...saved('一'),
-    cardAt('龘', 1, { dueAt: NOW }),
-    cardAt('二', 1, { deleted: true }),
-    cardAt('三', 1, { dueAt: NOW + 1 }),
+test('a level’s words are a pack of their own, under its lock', () => {
+  expect(queued(dayWith([]), { packId: 'words-1' })).toBe(words[0].id);
+  expect(queued(dayWith([]), { packId: 'words-4' })).toBe('');
+  expect(queued(dayWith([cardAt(words[1].id, 2)]), { packId: 'words-4' })).toBe(words[1].id);
+});
+
+test('a card rests once no pack holds its subject, and one that the content lacks still counts', () => {
+  const ids = ['二', words[0].id, '饕', '餮'];
+  const held = addToPack(
+    EMPTY_SNAPSHOT,
+    'reading',
+    ids.map((subjectId) => ({ subjectId })),
+    NOW,
   );
-  expect([NOW - 1, NOW, NOW + 1].map((now) => countDue(dueTimes(cards), now))).toEqual([0, 1, 2]);
+  const removed = removeFromPack(snapshotOf(...held), 'reading', ids.slice(0, 3), NOW);
+  const day = dayWith([...held, ...removed, ...[...ids, '龘'].map((id) => cardAt(id, 2))]);
+  expect(dueCards(day, EVERYTHING_DUE).map(({ subjectId }) => subjectId)).toEqual(['二', words[0].id, '餮', '龘']);
+});
+
+test('a card that was graded with the clock a year ahead is due, and one from a clock two minutes ahead is not', () => {
+  const gradedAt = (id: string, now: number) => gradeCard(cardAt(id, 1), 'good', 'log', now)[0];
+  const cards = [gradedAt('一', NOW + 365 * DAY_MS), gradedAt('二', NOW + 120_000)];
+  for (const now of [NOW, lastPointBy(turningPoints(cards), NOW)]) {
+    expect(dueCards({ ...dayWith(cards), now }, EVERYTHING_DUE)).toEqual([cards[0]]);
+    expect(nextDueAt(cards, now)).toBe(cards[1].dueAt);
+  }
+});
+
+test('a session that was cut off past the goal keeps its new cards, less those reviewed elsewhere', () => {
+  const session = startSession('s', queueFor(dayWith([]), { ...EVERYTHING_DUE, limit: 3 }));
+  const [card, log] = answerCard(EMPTY_SNAPSHOT, session, 'good', NOW).records;
+  const day = dayWith([card, cardAt('二', 1, { dueAt: NOW + 1 })], { reviewsToday: 20 });
+  expect(queued(day)).toBe('');
+  const resumed = resumeSession(day, asBegun(session), [log, { ...log, id: 's.2', undone: true }]);
+  expect(resumed).toMatchObject({ queue: [{ subjectId: '一' }, { subjectId: '三' }], answers: [log], gradesGiven: 2 });
+  expect(resumeSession(day, asBegun(session), [])).toBeNull();
 });
 
 test.each([

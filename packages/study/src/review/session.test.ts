@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
-import { mergeRecord } from '../records';
+import { mergeRecord, snapshotWith } from '../records';
 import { cardAt, logAt, NOW, snapshotOf } from '../test-support/records';
-import { advanceSession, answerRecords, startSession, summarise, type SessionEvent } from '.';
+import { advanceSession, answerCard, startSession, summarise, undoAnswer, type SessionEvent } from '.';
 
 const queue = [cardAt('一', 2), cardAt('二', 5)];
 const after = (...events: SessionEvent[]) => events.reduce(advanceSession, startSession('s', queue));
 const REVEAL = { type: 'reveal' } as const;
 const GOOD = { type: 'grade', grade: 'good' } as const;
-const SAVED = { type: 'saved', answer: logAt('s.1', NOW) } as const;
+const SAVED = { type: 'saved', answer: answerCard(snapshotOf(), after(), 'good', NOW) } as const;
 
 test.each([
   ['before the answer shows', []],
@@ -25,17 +25,37 @@ test('a failed save keeps the card and its grade, and can be tried again', () =>
 });
 
 test('only the last answer finishes the session', () => {
-  const types = (session = after()) => answerRecords(snapshotOf(), session, 'good', NOW).map(({ type }) => type);
+  const types = (session = after()) => answerCard(snapshotOf(), session, 'good', NOW).records.map(({ type }) => type);
   expect(types()).toEqual(['card', 'reviewLog']);
   expect(types(after(REVEAL, GOOD, SAVED))).toEqual(['card', 'reviewLog', 'sessionLog']);
 });
 
-test.each([
-  ['synced meanwhile', cardAt('一', 4, { updatedAt: NOW + 500 }), 5],
-  ['deleted meanwhile', cardAt('一', 2, { updatedAt: NOW + 500, deleted: true }), 3],
-])('the grade of a card that was %s is kept, though the clock is behind', (_name, held, stage) => {
-  const [card] = answerRecords(snapshotOf(held), after(), 'good', NOW);
-  expect(mergeRecord(held, card)).toMatchObject({ stage, deleted: false });
+test('the grade of a card that was synced meanwhile builds on that, though the clock is behind', () => {
+  const held = cardAt('一', 4, { updatedAt: NOW + 500 });
+  const [card] = answerCard(snapshotOf(held), after(), 'good', NOW).records;
+  expect(mergeRecord(held, card)).toMatchObject({ stage: 5 });
+});
+
+test('an undo shows the card again, once, and its next grade has a log of its own', () => {
+  const undone = after(REVEAL, GOOD, SAVED, { type: 'undo' }, { type: 'undone' });
+  expect(undone).toMatchObject({ answers: [], step: { name: 'revealed' } });
+  expect(advanceSession(undone, { type: 'undo' })).toBe(undone);
+  expect(answerCard(snapshotOf(), undone, 'easy', NOW).records[1].id).toBe('s.2');
+});
+
+test('undoing the last answer restores the card and unfinishes the session, unless the card has moved on', () => {
+  const answer = answerCard(snapshotOf(), after(REVEAL, GOOD, SAVED), 'again', NOW);
+  const graded = snapshotOf(...answer.records);
+  const { cards, sessionLogs } = snapshotWith(graded, undoAnswer(graded, answer));
+  expect([cards.get(queue[1].id), sessionLogs]).toMatchObject([{ stage: 5, lapses: 0, dueAt: queue[1].dueAt }, []]);
+
+  const movedOn = snapshotOf(cardAt('二', 2, { lastReviewedAt: NOW + 5 }));
+  expect(undoAnswer(movedOn, answer).map(({ type }) => type)).toEqual(['reviewLog', 'sessionLog']);
+});
+
+test('Again on a new card is no step up', () => {
+  const answer = { ...logAt('a', NOW), grade: 'again', stageBefore: 0, stageAfter: 1 } as const;
+  expect(summarise([answer])).toMatchObject({ movedUp: 0, movedDown: 0, unmoved: 1 });
 });
 
 test('accuracy is Good and Easy over all grades', () => {

@@ -1,5 +1,11 @@
-import type { Card, Grade, ReviewLog, SessionLog, Snapshot } from '../records';
-import { gradeCard } from './stages';
+import type { Card, Grade, ReviewLog, SessionLog, Snapshot, StudyRecord } from '../records';
+import { gradeCard, revertCard } from './stages';
+
+/** One grade: what it stores, as one change, and the card as it was. */
+export interface Answer {
+  before: Card;
+  records: [Card, ReviewLog, ...SessionLog[]];
+}
 
 /** A review that is under way. Its queue is fixed at the start, so nothing is reviewed twice or early. */
 export interface Session {
@@ -7,22 +13,30 @@ export interface Session {
   queue: readonly Card[];
   /** One for each card that has been graded and stored. The next card is at this list's length. */
   answers: readonly ReviewLog[];
-  step: { name: 'asking' } | { name: 'revealed' } | { name: 'saving' | 'failed'; grade: Grade };
+  /** Counts undone grades too, since each has a log of its own. */
+  gradesGiven: number;
+  /** The last grade, until it is undone. */
+  undoable: Answer | null;
+  step: { name: 'asking' | 'revealed' | 'undoing' } | { name: 'saving' | 'failed'; grade: Grade };
 }
 
 export type SessionEvent =
-  { type: 'reveal' } | { type: 'grade'; grade: Grade } | { type: 'saved'; answer: ReviewLog } | { type: 'saveFailed' };
+  | { type: 'reveal' | 'saveFailed' | 'undo' | 'undone' | 'undoFailed' }
+  | { type: 'grade'; grade: Grade }
+  | { type: 'saved'; answer: Answer };
 
 export const startSession = (id: string, queue: readonly Card[]): Session => ({
   id,
   queue,
   answers: [],
+  gradesGiven: 0,
+  undoable: null,
   step: { name: 'asking' },
 });
 
 /** An event that doesn't fit the step gives the same session back, which is how a double tap grades once. */
 export function advanceSession(session: Session, event: SessionEvent): Session {
-  const { step, answers, queue } = session;
+  const { step, answers, queue, gradesGiven, undoable } = session;
   switch (event.type) {
     case 'reveal':
       return step.name === 'asking' && answers.length < queue.length
@@ -34,32 +48,49 @@ export function advanceSession(session: Session, event: SessionEvent): Session {
         : session;
     case 'saved':
       return step.name === 'saving'
-        ? { ...session, answers: [...answers, event.answer], step: { name: 'asking' } }
+        ? {
+            ...session,
+            answers: [...answers, event.answer.records[1]],
+            gradesGiven: gradesGiven + 1,
+            undoable: event.answer,
+            step: { name: 'asking' },
+          }
         : session;
     case 'saveFailed':
       return step.name === 'saving' ? { ...session, step: { ...step, name: 'failed' } } : session;
+    case 'undo':
+      return undoable && (step.name === 'asking' || step.name === 'revealed')
+        ? { ...session, step: { name: 'undoing' } }
+        : session;
+    case 'undone':
+      return step.name === 'undoing'
+        ? { ...session, answers: answers.slice(0, -1), undoable: null, step: { name: 'revealed' } }
+        : session;
+    case 'undoFailed':
+      return step.name === 'undoing' ? { ...session, step: { name: 'asking' } } : session;
   }
 }
 
 /**
- * What grading the current card stores, to be written as one change. The ids follow from the session, so a retry
- * replaces a failed attempt. The last answer also records that the session was finished.
+ * Grades the current card. The ids follow from the session, so a retry replaces a failed attempt. The last answer also
+ * records that the session was finished.
  */
-export function answerRecords(
-  { cards }: Snapshot,
-  { id, queue, answers }: Session,
-  grade: Grade,
-  now: number,
-): [Card, ReviewLog, ...SessionLog[]] {
+export function answerCard({ cards }: Snapshot, session: Session, grade: Grade, now: number): Answer {
+  const { id, queue, answers, gradesGiven } = session;
   const queued = queue[answers.length];
-  const held = cards.get(queued.id);
   // A sync may have brought a later version since the queue was made.
-  const latest = held && !held.deleted ? held : { ...queued, updatedAt: held?.updatedAt ?? queued.updatedAt };
+  const before = cards.get(queued.id) ?? queued;
+  const logId = `${id}.${gradesGiven + 1}`;
   const cardsReviewed = answers.length + 1;
-  const graded = gradeCard(latest, grade, `${id}.${cardsReviewed}`, now);
-  return cardsReviewed < queue.length
-    ? graded
-    : [...graded, { type: 'sessionLog', id, finishedAt: now, cardsReviewed }];
+  const finished: SessionLog[] =
+    cardsReviewed < queue.length ? [] : [{ type: 'sessionLog', id: logId, finishedAt: now, cardsReviewed }];
+  return { before, records: [...gradeCard(before, grade, logId, now), ...finished] };
+}
+
+/** What takes an answer back. Its logs stay and are marked, since other devices may hold them already. */
+export function undoAnswer({ cards }: Snapshot, { before, records: [, review, ...finished] }: Answer): StudyRecord[] {
+  const logs = [review, ...finished].map((log) => ({ ...log, undone: true as const }));
+  return [...revertCard(cards.get(before.id), before, review.reviewedAt), ...logs];
 }
 
 interface SessionSummary {
@@ -73,11 +104,14 @@ interface SessionSummary {
 
 export function summarise(answers: readonly ReviewLog[]): SessionSummary {
   const count = (test: (answer: ReviewLog) => boolean) => answers.filter(test).length;
+  // Again puts a new card at stage 1 too, but that is no step up.
+  const movedUp = count(({ grade, stageBefore, stageAfter }) => grade !== 'again' && stageAfter > stageBefore);
+  const movedDown = count(({ stageBefore, stageAfter }) => stageAfter < stageBefore);
   return {
     cardsReviewed: answers.length,
     accuracy: Math.round((100 * count(({ grade }) => grade !== 'again')) / Math.max(1, answers.length)),
-    movedUp: count(({ stageBefore, stageAfter }) => stageAfter > stageBefore),
-    movedDown: count(({ stageBefore, stageAfter }) => stageAfter < stageBefore),
-    unmoved: count(({ stageBefore, stageAfter }) => stageAfter === stageBefore),
+    movedUp,
+    movedDown,
+    unmoved: answers.length - movedUp - movedDown,
   };
 }

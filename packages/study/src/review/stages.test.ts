@@ -21,11 +21,6 @@ test.each([
 });
 
 test('a character is learned once its recognise card is at stage 3', () => {
-  const { cards } = snapshotOf(
-    cardAt('一', 2),
-    cardAt('二', 3),
-    cardAt('三', 6, { mode: 'recall' }),
-    cardAt('四', 6, { deleted: true }),
-  );
+  const { cards } = snapshotOf(cardAt('一', 2), cardAt('二', 3), cardAt('三', 6, { mode: 'recall' }));
   expect([...learnedIds(cards)]).toEqual(['二']);
 });

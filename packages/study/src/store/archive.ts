@@ -1,5 +1,5 @@
+import { chunksOf } from '../batches';
 import { Bucket } from './bucket';
-import { chunksOf } from './chunks';
 import { decodeRecords } from './decode';
 import type { KeyValue, KeyValueEntry } from './key-value';
 import { bucketOfPage, holdsReviewLogs, namesUnder, RECORDS, UNSENT } from './layout';
@@ -50,22 +50,24 @@ export class Archive {
     return Promise.all(names.map((name) => this.open(name)));
   }
 
-  /** Marks are raised before their pages are written and removed after, so a crash can only make a record go twice. */
+  /** Marks grow before their pages are written and shrink after, so a crash can only make a record go twice. */
   async write(): Promise<void> {
     await this.setAside.write();
     const changed = [...this.opened.values()].flatMap(({ pages }) => pages.filter((page) => page.changed));
     for (const pages of chunksOf(changed, PAGES_PER_WRITE)) {
-      const marked = pages.filter((page) => page.unsent.size > 0);
+      const marked = pages.filter((page) => page.markGrew && page.unsent.size > 0);
+      const shrunk = pages.filter((page) => page.markShrank && page.unsent.size > 0);
       const cleared = pages.filter((page) => page.unsent.size === 0 && this.markedPages.has(page.name));
       const rewritten = pages.filter((page) => page.recordsChanged);
       for (const { name } of marked) this.markedPages.add(name);
-      await this.setMany(marked.map((page) => [UNSENT + page.name, page.encodeMark()]));
+      await this.setMany(marked.map((page) => [UNSENT + page.name, page.markShrank ? ALL_UNSENT : page.encodeMark()]));
       await this.setMany(rewritten.map((page) => [RECORDS + page.name, page.encodeRecords()]));
+      await this.setMany(shrunk.map((page) => [UNSENT + page.name, page.encodeMark()]));
       if (cleared.length > 0) await this.keyValue.removeMany(cleared.map(({ name }) => UNSENT + name));
       for (const { name } of cleared) this.markedPages.delete(name);
       for (const page of pages) {
         this.notePage(page.name);
-        page.recordsChanged = page.markChanged = false;
+        page.recordsChanged = page.markGrew = page.markShrank = false;
       }
     }
   }

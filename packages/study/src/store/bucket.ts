@@ -1,4 +1,4 @@
-import type { StudyRecord } from '../records';
+import type { AnyRecord } from '../records';
 import { recordsPerPage } from './layout';
 import { Page } from './page';
 
@@ -13,16 +13,20 @@ export class Bucket {
     for (const page of pages) for (const id of page.records.keys()) this.pageById.set(id, page);
   }
 
-  get(id: string): StudyRecord | undefined {
+  get(id: string): AnyRecord | undefined {
     return this.pageById.get(id)?.records.get(id);
   }
 
-  records(): StudyRecord[] {
+  isUnsent(id: string): boolean {
+    return this.pageById.get(id)?.unsent.has(id) ?? false;
+  }
+
+  records(): AnyRecord[] {
     return this.pages.flatMap((page) => [...page.records.values()]);
   }
 
-  unsent(limit: number): StudyRecord[] {
-    const found: StudyRecord[] = [];
+  unsent(limit: number): AnyRecord[] {
+    const found: AnyRecord[] = [];
     for (const { records, unsent } of this.pages) {
       if (found.length >= limit) break;
       found.push(...[...unsent].flatMap((id) => records.get(id) ?? []));
@@ -30,8 +34,8 @@ export class Bucket {
     return found.slice(0, limit);
   }
 
-  put(record: StudyRecord, isUnsent: boolean): void {
-    const page = this.pageById.get(record.id) ?? this.pageWithRoom(recordsPerPage(record.type));
+  put(record: AnyRecord, isUnsent: boolean): void {
+    const page = this.pageById.get(record.id) ?? this.pageWithRoom(recordsPerPage(record));
     this.pageById.set(record.id, page);
     page.put(record, isUnsent);
   }

@@ -1,4 +1,4 @@
-import { studyRecordSchema, type StudyRecord } from '../records';
+import { isRecord, type AnyRecord } from '../records';
 
 /** The list that a stored value holds, or null if it holds anything else. */
 export function decodeList(text: string): unknown[] | null {
@@ -11,12 +11,8 @@ export function decodeList(text: string): unknown[] | null {
 }
 
 /** The valid records of a page or a journal entry, and whether it held anything besides. */
-export function decodeRecords(text: string): { records: StudyRecord[]; damaged: boolean } {
+export function decodeRecords(text: string): { records: AnyRecord[]; damaged: boolean } {
   const items = decodeList(text);
-  const records: StudyRecord[] = [];
-  for (const item of items ?? []) {
-    const parsed = studyRecordSchema.safeParse(item);
-    if (parsed.success) records.push(parsed.data);
-  }
+  const records = items?.filter(isRecord) ?? [];
   return { records, damaged: records.length !== items?.length };
 }

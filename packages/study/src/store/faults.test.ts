@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { HOUR_MS } from '../days';
 import { GRADES, type ReviewLog, type StudyRecord } from '../records';
-import { answerRecords, startSession } from '../review';
+import { answerCard, startSession } from '../review';
 import { atEveryWrite } from '../test-support/failing-storage';
-import { cardAt, inKeyOrder, logAt, NOW, nthGlyph, PROFILE } from '../test-support/records';
+import { cardAt, inKeyOrder, logAt, NOW, nthGlyph, SETTINGS } from '../test-support/records';
 import { memoryKeyValue, NewerStorageError, openStudyStore, type KeyValue, type StudyStore } from '.';
 
 const opened = (values: Map<string, string>) => openStudyStore(memoryKeyValue(values));
@@ -24,9 +24,9 @@ describe('a review session that is long enough to fold the journal into the page
     const store = await openStudyStore(keyValue);
     const answers: ReviewLog[] = [];
     for (const [index, grade] of grades.entries()) {
-      const session = { ...startSession('s', queue), answers };
+      const session = { ...startSession('s', queue), answers, gradesGiven: index };
       for (let attempt = 0; attempt < attemptsEach && answers.length === index; attempt++) {
-        const records = answerRecords(store.snapshot(), session, grade, NOW + index * HOUR_MS + attempt);
+        const records = answerCard(store.snapshot(), session, grade, NOW + index * HOUR_MS + attempt).records;
         await store
           .update(() => records)
           .then(
@@ -75,7 +75,7 @@ describe('a review session that is long enough to fold the journal into the page
   });
 });
 
-const RECORDS = [PROFILE, cardAt('一', 1), cardAt('二', 2), logAt('a', NOW)];
+const RECORDS = [...SETTINGS, cardAt('一', 1), cardAt('二', 2), logAt('a', NOW)];
 const KILLED = { lands: false, isFatal: true };
 const ignore = () => undefined;
 
@@ -94,22 +94,57 @@ test('whatever an import that is cut short has stored awaits sync', async () => 
   });
 });
 
+test.each([false, true])(
+  'an import that runs out of space is taken back and never shown (the write lands: %s)',
+  async (lands) => {
+    const held = [cardAt('一', 5, { updatedAt: 1, startedAt: 1 }), cardAt('三', 1)];
+    await atEveryWrite(await storageWith(held), { lands, isFatal: false }, async (failing, healthy) => {
+      const store = await openStudyStore(failing);
+      const before = store.snapshot();
+      if (await store.importRecords(RECORDS).catch(ignore)) return;
+      expect(store.snapshot()).toBe(before);
+      for (const view of [store, await openStudyStore(healthy)]) expect(await view.allRecords()).toEqual(held);
+    });
+  },
+);
+
+test('of records from the server, the snapshot shows just those that were stored', async () => {
+  await atEveryWrite(await storageWith([]), KILLED, async (failing, healthy) => {
+    const store = await openStudyStore(failing);
+    await store.mergeRemote(RECORDS).catch(ignore);
+    const { cards, profile } = (await openStudyStore(healthy)).snapshot();
+    expect(store.snapshot()).toMatchObject({ cards, profile });
+  });
+});
+
+test('a record stays unsent until the server’s correction of it is stored', async () => {
+  const [sent, other] = [cardAt('一', 2, { updatedAt: NOW + 1e10 }), cardAt('二', 1)];
+  const values = new Map<string, string>();
+  await (await opened(values)).importRecords([sent, other]);
+  await atEveryWrite(values, KILLED, async (failing, healthy) => {
+    await (await openStudyStore(failing)).acknowledge([sent], [cardAt('一', 3)]).catch(ignore);
+    const store = await openStudyStore(healthy);
+    if (store.snapshot().cards.get(sent.id)?.stage === 2) expect(await store.unsent(9)).toContainEqual(sent);
+    expect(await store.unsent(9)).toContainEqual(other);
+  });
+});
+
 test('a damaged record is set aside and the rest loads', async () => {
   const values = await storageWith(RECORDS);
-  const damaged = values.get('records/card/all/0')!.replace('"stage":1', '"stage":"one"');
-  values.set('records/card/all/0', damaged).set('journal/1', '[{"type":"car');
+  const damaged = values.get('records/card/main/0')!.replace('"stage":1', '"stage":"one"');
+  values.set('records/card/main/0', damaged).set('changes/1', '[{"type":"car');
   const store = await opened(values);
-  expect(inKeyOrder(await store.allRecords())).toEqual(inKeyOrder([PROFILE, cardAt('二', 2), logAt('a', NOW)]));
+  expect(inKeyOrder(await store.allRecords())).toEqual(inKeyOrder([...SETTINGS, cardAt('二', 2), logAt('a', NOW)]));
   expect(store.damagedValues()).toBe(2);
   expect([...values].filter(([key]) => key.startsWith('set-aside/'))).toEqual([
-    ['set-aside/1/journal/1', '[{"type":"car'],
-    ['set-aside/2/records/card/all/0', damaged],
+    ['set-aside/1/changes/1', '[{"type":"car'],
+    ['set-aside/2/records/card/main/0', damaged],
   ]);
   expect((await opened(values)).damagedValues()).toBe(0);
 });
 
 test('a damaged value is never overwritten before its copy is stored', async () => {
-  const values = (await storageWith(RECORDS)).set('records/card/all/0', '[{"ty');
+  const values = (await storageWith(RECORDS)).set('records/card/main/0', '[{"ty');
   await atEveryWrite(values, { lands: false, isFatal: false }, async (failing, healthy) => {
     await (await openStudyStore(failing)).mergeRemote([cardAt('三', 3)]).catch(ignore);
     expect(await healthy.getMany(await healthy.keys())).toContain('[{"ty');
@@ -117,7 +152,7 @@ test('a damaged value is never overwritten before its copy is stored', async () 
 });
 
 test('records in a newer format are left untouched', async () => {
-  const values = (await storageWith(RECORDS)).set('format', '2');
+  const values = (await storageWith(RECORDS)).set('format', '3');
   const before = new Map(values);
   await expect(opened(values)).rejects.toBeInstanceOf(NewerStorageError);
   expect(values).toEqual(before);

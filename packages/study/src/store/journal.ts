@@ -1,12 +1,12 @@
-import type { StudyRecord } from '../records';
-import { chunksOf } from './chunks';
+import { chunksOf } from '../batches';
+import type { AnyRecord } from '../records';
 import { decodeRecords } from './decode';
 import type { KeyValue, KeyValueEntry } from './key-value';
 import { JOURNAL, namesUnder } from './layout';
 import type { SetAside } from './set-aside';
 
-// Only saving or deleting a very large pack needs more than one entry.
-const RECORDS_PER_ENTRY = 2000;
+// Only saving very many subjects at once needs more than one entry.
+const RECORDS_PER_ENTRY = 400;
 
 /**
  * Each local change is first stored as one small value, so a card and its log are kept together or not at all.
@@ -29,7 +29,7 @@ export class Journal {
     return this.entries.length;
   }
 
-  async read(setAside: SetAside): Promise<StudyRecord[]> {
+  async read(setAside: SetAside): Promise<AnyRecord[]> {
     const values = await this.keyValue.getMany(this.entries);
     return values.flatMap((value, index) => {
       if (value === null) return [];
@@ -40,7 +40,7 @@ export class Journal {
   }
 
   /** After a failure the next change takes the same key, and so replaces whatever the failed write left there. */
-  async append(records: readonly StudyRecord[]): Promise<void> {
+  async append(records: readonly AnyRecord[]): Promise<void> {
     const entries = chunksOf(records, RECORDS_PER_ENTRY).map((chunk, index): KeyValueEntry => [
       JOURNAL + (this.next + index),
       JSON.stringify(chunk),

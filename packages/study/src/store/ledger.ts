@@ -1,37 +1,54 @@
+import { chunksOf, eachBatch } from '../batches';
 import { addDays, utcDayOf } from '../days';
-import { mergeRecord, sameRecord, type ReviewLog, type StudyRecord } from '../records';
+import { isOfType, mergeRecord, sameRecord, type AnyRecord, type ReviewLog } from '../records';
 import { Archive } from './archive';
 import type { Bucket } from './bucket';
 import { prepareStorage } from './format';
 import { Journal } from './journal';
 import type { KeyValue } from './key-value';
 import { bucketOf, holdsReviewLogs, reviewLogBucket } from './layout';
-import { SetAside } from './set-aside';
+import type { SetAside } from './set-aside';
 
 const JOURNAL_ENTRIES_BEFORE_FOLDING = 50;
+const DAYS_OF_LOGS_PER_BATCH = 10;
 
 /** A record with the bucket that it belongs in. */
-type Placed = readonly [StudyRecord, Bucket];
+type Placed = readonly [AnyRecord, Bucket];
 
 const wins = ([record, bucket]: Placed) => {
   const held = bucket.get(record.id);
   return mergeRecord(held, record) !== held;
 };
 
+const isHeld = ([record, bucket]: Placed) => {
+  const held = bucket.get(record.id);
+  return held !== undefined && sameRecord(held, record);
+};
+
+/** What to hold of a record that arrives, and whether the server still needs it. Null leaves things as they are. */
+export type Intake = (
+  incoming: AnyRecord,
+  held: AnyRecord | undefined,
+  isHeldUnsent: boolean,
+) => { record: AnyRecord; isUnsent: boolean } | null;
+
 /** The journal and the archive as one set of records. Its methods must be called one at a time. */
 export class Ledger {
-  private readonly setAside: SetAside;
   private readonly journal: Journal;
   private readonly archive: Archive;
 
-  private constructor(keyValue: KeyValue, keys: readonly string[]) {
-    this.setAside = new SetAside(keyValue, keys);
+  private constructor(
+    keyValue: KeyValue,
+    keys: readonly string[],
+    private readonly setAside: SetAside,
+  ) {
     this.journal = new Journal(keyValue, keys);
     this.archive = new Archive(keyValue, this.setAside, keys);
   }
 
   static async open(keyValue: KeyValue): Promise<Ledger> {
-    const ledger = new Ledger(keyValue, await prepareStorage(keyValue));
+    const { keys, setAside } = await prepareStorage(keyValue);
+    const ledger = new Ledger(keyValue, keys, setAside);
     const journaled = await ledger.place(await ledger.journal.read(ledger.setAside));
     for (const [record, bucket] of journaled) bucket.put(mergeRecord(bucket.get(record.id), record), true);
     return ledger;
@@ -42,7 +59,7 @@ export class Ledger {
   }
 
   /** Stores local changes in the journal, and only then takes them in. Resolves with those that changed anything. */
-  async commit(records: readonly StudyRecord[]): Promise<StudyRecord[]> {
+  async commit(records: readonly AnyRecord[]): Promise<AnyRecord[]> {
     const winners = (await this.place(records)).filter(wins);
     const changed = winners.map(([record]) => record);
     if (changed.length > 0) await this.journal.append(changed);
@@ -51,14 +68,17 @@ export class Ledger {
   }
 
   /** Takes in records from elsewhere, in memory until `fold`. Resolves with those that changed anything. */
-  async absorb(
-    records: readonly StudyRecord[],
-    isUnsent: boolean,
-    overrules: (record: StudyRecord) => boolean = () => false,
-  ): Promise<StudyRecord[]> {
-    const winners = (await this.place(records)).filter((placed) => overrules(placed[0]) || wins(placed));
-    for (const [record, bucket] of winners) bucket.put(record, isUnsent);
-    return winners.map(([record]) => record);
+  async absorb(records: readonly AnyRecord[], intake: Intake): Promise<AnyRecord[]> {
+    return (await this.place(records)).flatMap(([incoming, bucket]) => {
+      const taken = intake(incoming, bucket.get(incoming.id), bucket.isUnsent(incoming.id));
+      if (taken) bucket.put(taken.record, taken.isUnsent);
+      return taken ? [taken.record] : [];
+    });
+  }
+
+  /** Those of `records` that are held just as they are. */
+  async holding(records: readonly AnyRecord[]): Promise<AnyRecord[]> {
+    return (await this.place(records)).filter(isHeld).map(([record]) => record);
   }
 
   /** Writes the changed pages, after which the journal has nothing to add. */
@@ -73,9 +93,14 @@ export class Ledger {
     this.archive.closeIdleBuckets();
   }
 
-  async records({ withReviewLogs }: { withReviewLogs: boolean }): Promise<StudyRecord[]> {
-    const names = this.archive.bucketNames().filter((name) => withReviewLogs || !holdsReviewLogs(name));
-    return (await this.archive.openAll(names)).flatMap((bucket) => bucket.records());
+  async records({ withReviewLogs }: { withReviewLogs: boolean }): Promise<AnyRecord[]> {
+    const names = this.archive.bucketNames();
+    const logDays = withReviewLogs ? chunksOf(names.filter(holdsReviewLogs), DAYS_OF_LOGS_PER_BATCH) : [];
+    const found: AnyRecord[][] = [];
+    await eachBatch([names.filter((name) => !holdsReviewLogs(name)), ...logDays], async (batch) => {
+      for (const bucket of await this.archive.openAll(batch)) found.push(bucket.records());
+    });
+    return found.flat();
   }
 
   async reviewLogsBetween(from: number, until: number): Promise<ReviewLog[]> {
@@ -83,12 +108,12 @@ export class Ledger {
     for (let day = utcDayOf(from); day <= utcDayOf(until); day = addDays(day, 1)) names.push(reviewLogBucket(day));
     return (await this.archive.openAll(names))
       .flatMap((bucket) => bucket.records())
-      .filter((record) => record.type === 'reviewLog')
+      .filter((record) => isOfType(record, 'reviewLog'))
       .filter(({ reviewedAt }) => reviewedAt >= from && reviewedAt < until);
   }
 
-  async unsent(limit: number): Promise<StudyRecord[]> {
-    let found: StudyRecord[] = [];
+  async unsent(limit: number): Promise<AnyRecord[]> {
+    let found: AnyRecord[] = [];
     for (const name of this.archive.markedBucketNames()) {
       if (found.length >= limit) break;
       found = found.concat((await this.archive.open(name)).unsent(limit - found.length));
@@ -96,11 +121,8 @@ export class Ledger {
     return found;
   }
 
-  async acknowledge(records: readonly StudyRecord[]): Promise<void> {
-    for (const [record, bucket] of await this.place(records)) {
-      const held = bucket.get(record.id);
-      if (held && sameRecord(held, record)) bucket.mark(record.id, false);
-    }
+  async acknowledge(records: readonly AnyRecord[]): Promise<void> {
+    for (const [{ id }, bucket] of (await this.place(records)).filter(isHeld)) bucket.mark(id, false);
     await this.fold();
   }
 
@@ -109,7 +131,7 @@ export class Ledger {
     await this.archive.markAllUnsent();
   }
 
-  private async place(records: readonly StudyRecord[]): Promise<Placed[]> {
+  private async place(records: readonly AnyRecord[]): Promise<Placed[]> {
     const names = records.map(bucketOf);
     const buckets = await this.archive.openAll([...new Set(names)]);
     const byName = Object.fromEntries(buckets.map((bucket) => [bucket.name, bucket]));

@@ -1,4 +1,4 @@
-import type { StudyRecord } from '../records';
+import type { AnyRecord } from '../records';
 import { decodeList } from './decode';
 
 /** The mark of a page of which the server has nothing. A guest's pages all carry it. */
@@ -6,15 +6,17 @@ export const ALL_UNSENT = 'all';
 
 /** The records of one stored value, and which of them the server has not acknowledged. */
 export class Page {
-  readonly records: Map<string, StudyRecord>;
+  readonly records: Map<string, AnyRecord>;
   readonly unsent: Set<string>;
   recordsChanged = false;
-  markChanged = false;
+  /** Whether records have been marked as unsent, or as sent, since it was written. */
+  markGrew = false;
+  markShrank = false;
 
   /** `mark` is what `encodeMark` gave. One that can't be read counts as all unsent, since sending twice is harmless. */
   constructor(
     readonly name: string,
-    records: readonly StudyRecord[] = [],
+    records: readonly AnyRecord[] = [],
     mark: string | null = null,
   ) {
     this.records = new Map(records.map((record) => [record.id, record]));
@@ -25,10 +27,10 @@ export class Page {
   }
 
   get changed(): boolean {
-    return this.recordsChanged || this.markChanged;
+    return this.recordsChanged || this.markGrew || this.markShrank;
   }
 
-  put(record: StudyRecord, isUnsent: boolean): void {
+  put(record: AnyRecord, isUnsent: boolean): void {
     this.records.set(record.id, record);
     this.recordsChanged = true;
     this.mark(record.id, isUnsent);
@@ -37,7 +39,8 @@ export class Page {
   mark(id: string, isUnsent: boolean): void {
     if (isUnsent) this.unsent.add(id);
     else this.unsent.delete(id);
-    this.markChanged = true;
+    this.markShrank ||= !isUnsent;
+    this.markGrew ||= isUnsent;
   }
 
   encodeRecords(): string {

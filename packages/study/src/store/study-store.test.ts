@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DAY_MS } from '../days';
 import { MAX_TAPPED_CHARACTERS, mergeRecord, recordKey, type StudyRecord } from '../records';
-import { anyRecord, cardAt, inKeyOrder, logAt, NOW, nthGlyph, PROFILE } from '../test-support/records';
+import { anyRecord, cardAt, inKeyOrder, logAt, NOW, LATER_RECORDS, nthGlyph, SETTINGS } from '../test-support/records';
+import { gradeCard } from '../review';
 import { memoryKeyValue, openStudyStore } from '.';
 
 const times = <Item>(length: number, make: (index: number) => Item) =>
@@ -10,7 +11,7 @@ const times = <Item>(length: number, make: (index: number) => Item) =>
 
 test('any mix of edits, syncs and restarts ends with the merged records, and knows which are unsent', () => {
   const step = fc.tuple(
-    fc.constantFrom('update', 'importRecords', 'mergeRemote', 'send', 'markAllUnsent', 'restart'),
+    fc.constantFrom('update', 'mergeRemote', 'send', 'markAllUnsent', 'restart'),
     fc.array(anyRecord, { maxLength: 4 }),
   );
   return fc.assert(
@@ -40,7 +41,7 @@ test('any mix of edits, syncs and restarts ends with the merged records, and kno
           for (const record of sent) unsent.delete(recordKey(record));
           take(records, true);
         } else {
-          await (action === 'update' ? store.update(() => records) : store[action](records));
+          await (action === 'update' ? store.update(() => records) : store.mergeRemote(records));
           take(records, action !== 'mergeRemote');
         }
         expect(inKeyOrder(await store.allRecords())).toEqual(inKeyOrder([...held.values()]));
@@ -56,10 +57,33 @@ test('any mix of edits, syncs and restarts ends with the merged records, and kno
 test('the account’s profile can replace a newer one, for good', async () => {
   const keyValue = memoryKeyValue();
   const store = await openStudyStore(keyValue);
-  const ofAccount = { ...PROFILE, dailyGoal: 50, updatedAt: 1 };
-  await store.update(() => [PROFILE]);
+  const ofAccount = { type: 'setting', id: 'dailyGoal', value: 50, updatedAt: 1 };
+  await store.update(() => SETTINGS);
   await store.mergeRemote([ofAccount], { replaceProfile: true });
-  expect((await openStudyStore(keyValue)).snapshot().profile).toEqual(ofAccount);
+  expect((await openStudyStore(keyValue)).snapshot().profile).toMatchObject({ dailyGoal: 50 });
+});
+
+test('what a later version wrote lasts through an edit and a restart, and a setting that it widened has its default', async () => {
+  const keyValue = memoryKeyValue();
+  const store = await openStudyStore(keyValue);
+  const script = { type: 'setting', id: 'script', value: 'both', updatedAt: NOW + 1 };
+  await store.mergeRemote([...SETTINGS, script, ...LATER_RECORDS]);
+  await store.update(({ cards }) => gradeCard(cards.get('学:recognise')!, 'good', 'log', NOW));
+  const reopened = await openStudyStore(keyValue);
+  const graded = expect.objectContaining({ stage: 3, ease: [2.5] });
+  expect(await reopened.allRecords()).toEqual(expect.arrayContaining([script, LATER_RECORDS[0], graded]));
+  expect([reopened.snapshot().profile?.script, reopened.damagedValues()]).toEqual(['simplified', 0]);
+});
+
+test.each([
+  ['a card begun anew since', { startedAt: NOW }, 1, 6],
+  ['a lapse since', { startedAt: 5, lapses: 1 }, 1, 1],
+])('importing a card at stage 6 over %s', async (_name, fields, stage, expected) => {
+  const store = await openStudyStore(memoryKeyValue());
+  await store.update(() => [cardAt('我', stage, { ...fields, updatedAt: NOW })]);
+  await store.importRecords([cardAt('我', 6, { startedAt: 5 })]);
+  expect(await store.unsent(9)).toMatchObject([{ stage: expected }]);
+  expect(store.snapshot().cards.get('我:recognise')?.updatedAt).toBeGreaterThanOrEqual(NOW);
 });
 
 test('changes that are made at once each see the one before', async () => {

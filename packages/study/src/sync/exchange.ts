@@ -1,9 +1,9 @@
 import { editProfile } from '../profile';
-import type { StudyRecord } from '../records';
+import type { AnyRecord } from '../records';
 import type { StudyStore } from '../store';
 import { parseReply, RefusedError } from './api-call';
 import type { Link } from './link';
-import { firstPage, PAGE_LIMIT, syncReplySchema, UNKNOWN_CURSOR, type SyncRequest } from './protocol';
+import { firstPage, PAGE_LIMIT, SYNC_VERSION, syncReplySchema, UNKNOWN_CURSOR, type SyncRequest } from './protocol';
 import type { Session } from './session';
 
 interface Exchange {
@@ -16,9 +16,7 @@ interface Exchange {
 }
 
 export const setProfileAccount = (store: StudyStore, accountId: string | null, now: number): Promise<void> =>
-  store.update(({ profile }) =>
-    profile && profile.accountId !== accountId ? [editProfile(profile, { accountId }, now)] : [],
-  );
+  store.update((snapshot) => (snapshot.profile ? editProfile(snapshot, { accountId }, now) : []));
 
 const nextPage = async (store: StudyStore) =>
   firstPage(await store.unsent(PAGE_LIMIT.records), (record) => JSON.stringify(record));
@@ -33,11 +31,12 @@ export async function exchangeRecords(exchange: Exchange): Promise<void> {
   const advance = (change: Partial<Link>) => keepLink((link = { ...link, ...change }));
 
   /** Resolves with whether the server has more. */
-  async function tradePage(records: StudyRecord[]): Promise<boolean> {
-    const body: SyncRequest = { cursor: link.cursor, records };
+  async function tradePage(records: AnyRecord[]): Promise<boolean> {
+    const body: SyncRequest = { version: SYNC_VERSION, cursor: link.cursor, sentAt: now(), records };
     const reply = parseReply(syncReplySchema, await session.call({ method: 'POST', path: '/sync', body, signal }));
-    if (records.length > 0) await store.acknowledge(records);
-    if (reply.records.length > 0) await store.mergeRemote(reply.records, { replaceProfile: link.isJoining });
+    if (records.length > 0) await store.acknowledge(records, reply.corrections);
+    const joining = { replaceProfile: link.isJoining, keepsHigherStage: link.isJoining };
+    if (reply.records.length > 0) await store.mergeRemote(reply.records, joining);
     await advance({ cursor: reply.cursor });
     return reply.more;
   }

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
-import { studyRecordSchema } from '../records';
+import { anyRecordSchema, isRecord } from '../records';
+import { RECORD_FORMAT } from '../upgrade';
 
 export const PASSWORD_LENGTH = { min: 8, max: 200 } as const;
 const EMAIL_MAX_LENGTH = 254;
@@ -33,17 +34,39 @@ export const signedInSchema = z.extend(tokensSchema, { account: z.object({ id: z
 /** A place in the account's history of changes, which only the server gives out. A device starts from 0. */
 const cursor = z.int().check(z.gte(0));
 
+/** It rises only for a change that the other side can't simply keep and pass on. Release 0.1 stated none. */
+export const SYNC_VERSION = RECORD_FORMAT;
+
 export const syncRequestSchema = z.object({
+  version: z.literal(SYNC_VERSION),
   cursor,
-  records: z.array(studyRecordSchema).check(z.maxLength(PAGE_LIMIT.records)),
+  /** By the device's clock, so that the server can tell how wrong that is. */
+  sentAt: z.int(),
+  records: z.array(anyRecordSchema).check(z.maxLength(PAGE_LIMIT.records)),
 });
 
-export const syncReplySchema = z.object({ cursor, records: z.array(studyRecordSchema), more: z.boolean() });
+/** One record that can't be read must not stop every later sync. The server still has it. */
+const readableRecords = z.pipe(
+  z.array(z.unknown()),
+  z.transform((values) => values.filter(isRecord)),
+);
+
+export const syncReplySchema = z.object({
+  cursor,
+  records: readableRecords,
+  /** What the server holds in place of records just sent, where the device couldn't work that out. */
+  corrections: readableRecords,
+  more: z.boolean(),
+});
 
 export const refusalSchema = z.object({ error: z.string(), message: z.string() });
 
 /** The refusal of a cursor that the server never gave out, as after it was restored from a backup. */
 export const UNKNOWN_CURSOR = 'unknown-cursor';
+
+/** The refusals of a version of sync that is older, or newer, than the server's. */
+export const UPDATE_APP = 'update-app';
+export const UPDATE_SERVER = 'update-server';
 
 /** The refusal of records that would take an account past its size limit. */
 export const ACCOUNT_FULL = 'account-full';

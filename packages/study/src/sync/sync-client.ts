@@ -149,7 +149,7 @@ export async function openSyncClient(options: SyncOptions): Promise<SyncClient> 
     if (!profile) return;
     // The choices of onboarding stay, so that the app is usable until the account's own Profile arrives.
     const { script, startLevel, dailyGoal, timezone } = profile;
-    await store.update(() => [newProfile({ script, startLevel, dailyGoal, timezone }, now())]);
+    await store.update(() => newProfile({ script, startLevel, dailyGoal, timezone }, now()));
   }
 
   /** Every sign-in trades all records anew, since the session may have ended with a restore that lost some of them. */

@@ -1,1 +1,1 @@
-export { logAt, nthGlyph } from './records';
+export { LATER_RECORDS, logAt, nthGlyph } from './records';

@@ -1,9 +1,10 @@
-import { exportHeader } from '@mandarin/study/backup';
+import { EXPORT_CLOSING, EXPORT_SEPARATOR, exportOpening } from '@mandarin/study/backup';
 import { and, eq, gt } from 'drizzle-orm';
 import { notSignedIn } from '../../common/http-error';
 import type { Services } from '../../common/services';
 import type { Database } from '../../db/database';
 import { accounts, records } from '../../db/schema';
+import { lockUpgraded } from '../sync/upgrade';
 
 const RECORDS_PER_READ = 5000;
 
@@ -17,7 +18,7 @@ async function* recordsAsJson(db: Database, accountId: string): AsyncGenerator<s
       .orderBy(records.key)
       .limit(RECORDS_PER_READ);
     if (rows.length === 0) return;
-    yield (after ? ',' : '') + rows.map((row) => row.json).join(',');
+    yield (after ? EXPORT_SEPARATOR : '') + rows.map((row) => row.json).join(EXPORT_SEPARATOR);
     after = rows[rows.length - 1].key;
   }
 }
@@ -29,13 +30,12 @@ export async function exportAccount({ db, now }: Services, accountId: string): P
     .from(accounts)
     .where(eq(accounts.id, accountId));
   if (!account) throw notSignedIn();
-  const withoutRecords = JSON.stringify({ ...exportHeader(now().getTime()), account, records: [] });
-  const ending = ']}';
+  await db.transaction((transaction) => lockUpgraded(transaction, accountId, now().getTime()));
 
   return (async function* () {
-    yield withoutRecords.slice(0, -ending.length);
+    yield exportOpening(now().getTime(), { account });
     yield* recordsAsJson(db, accountId);
-    yield ending;
+    yield EXPORT_CLOSING;
   })();
 }
 

@@ -26,7 +26,7 @@ describe.each(ENGINES)('accounts on $engine', ({ open }) => {
   const refresh = (refreshToken: string) => post(send, '/auth/refresh', { refreshToken });
   const refreshed = async (refreshToken: string) => (await refresh(refreshToken)).json();
   const syncStatus = async (tokens: { accessToken: string }) =>
-    (await post(send, '/sync', { cursor: 0, records: [] }, bearer(tokens))).status;
+    (await post(send, '/sync', { version: 2, cursor: 0, sentAt: 0, records: [] }, bearer(tokens))).status;
 
   it('signs in to the account that was made, whatever the case of the email', async () => {
     const credentials = newCredentials();

@@ -1,9 +1,13 @@
-import { mergeRecord, mergeRecords, recordKey, type StudyRecord } from '@mandarin/study/records';
+import { admit, mergeRecord, mergeRecords, recordKey, type AnyRecord, type Clocks } from '@mandarin/study/records';
 import { ACCOUNT_FULL, firstPage, PAGE_LIMIT, UNKNOWN_CURSOR, type SyncRequest } from '@mandarin/study/sync';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { RECORD_FORMAT } from '@mandarin/study/upgrade';
+import { and, eq, gt, lte } from 'drizzle-orm';
 import { HttpError, notSignedIn } from '../../common/http-error';
+import type { Services } from '../../common/services';
 import type { Database } from '../../db/database';
-import { accounts, records } from '../../db/schema';
+import { records } from '../../db/schema';
+import { bytesOf, heldVersions, standingOf, store } from './stored-records';
+import { lockUpgraded } from './upgrade';
 
 /** Over a million review logs. Anyone can sign up, so there has to be some limit. */
 export const ACCOUNT_LIMIT_BYTES = 200_000_000;
@@ -18,46 +22,21 @@ interface Changes {
   more: boolean;
 }
 
-/** One parameter however long the list is, which keeps the query quick to build and to plan. */
-const textArray = (values: string[]) => sql`${sql.param(values)}::text[]`;
-
-const standingOf = (db: Database, accountId: string) =>
-  db
-    .select({ revision: accounts.revision, storedBytes: accounts.storedBytes })
-    .from(accounts)
-    .where(eq(accounts.id, accountId));
-
-const bytesOf = (record?: StudyRecord) => (record ? Buffer.byteLength(JSON.stringify(record)) : 0);
-
-/** One index look-up a key. Given `key = any(...)`, the planner takes a large account for a small one and scans it all. */
-async function heldVersions(db: Database, accountId: string, keys: string[]): Promise<Map<string, StudyRecord>> {
-  const rows = await db.select({ key: sql<string>`sent.key`, json: sql<string>`held.json` }).from(
-    sql`unnest(${textArray(keys)}) as sent (key),
-        lateral (select json from ${records} where account_id = ${accountId} and key = sent.key limit 1) as held`,
-  );
-  return new Map(rows.map(({ key, json }) => [key, JSON.parse(json)]));
-}
-
-/** The records that beat the versions held, and how many bytes storing them would add. */
-async function findWinners(db: Database, accountId: string, incoming: StudyRecord[]) {
+/** The versions to store, how many bytes that adds, and those that their sender has to be told of. */
+async function findWinners(db: Database, accountId: string, incoming: AnyRecord[], clocks: Clocks) {
   const held = await heldVersions(db, accountId, incoming.map(recordKey));
-  const rivalOf = (record: StudyRecord) => held.get(recordKey(record));
-  const winners = incoming.filter((record) => mergeRecord(rivalOf(record), record) === record);
-  return { winners, growth: winners.reduce((sum, record) => sum + bytesOf(record) - bytesOf(rivalOf(record)), 0) };
-}
-
-/** Stores records under the revisions that follow `after`. One statement, since every sync of new work runs it. */
-async function store(db: Database, accountId: string, winners: StudyRecord[], after: number, storedBytes: number) {
-  const keys = textArray(winners.map(recordKey));
-  const texts = textArray(winners.map((record) => JSON.stringify(record)));
-  await db.execute(sql`
-    with counted as (
-      update ${accounts} set revision = ${after + winners.length}, stored_bytes = ${storedBytes} where id = ${accountId}
-    )
-    insert into ${records} (account_id, key, revision, json)
-    select ${accountId}::uuid, key, ${after}::bigint + place, json
-    from unnest(${keys}, ${texts}) with ordinality as sent (key, json, place)
-    on conflict (account_id, key) do update set revision = excluded.revision, json = excluded.json`);
+  const winners: AnyRecord[] = [];
+  const corrections: AnyRecord[] = [];
+  let growth = 0;
+  for (const sent of incoming) {
+    const rival = held.get(recordKey(sent));
+    const kept = admit(rival, sent, clocks);
+    if (kept !== rival) winners.push(kept);
+    if (kept !== rival) growth += bytesOf(kept) - bytesOf(rival);
+    // A held version that simply outranks the sent one reaches the device with the other changes.
+    if (kept !== sent && (kept !== rival || mergeRecord(kept, sent) === sent)) corrections.push(kept);
+  }
+  return { winners, growth, corrections };
 }
 
 async function changesBetween(db: Database, accountId: string, cursor: number, last: number): Promise<Changes> {
@@ -76,19 +55,25 @@ async function changesBetween(db: Database, accountId: string, cursor: number, l
 }
 
 /** Merges a device's records into the account, and returns a page of what others changed since its cursor. */
-export async function sync(db: Database, accountId: string, request: SyncRequest): Promise<Changes> {
+export async function sync(
+  { db, now }: Services,
+  accountId: string,
+  request: SyncRequest,
+): Promise<Changes & { corrections: AnyRecord[] }> {
   const incoming = mergeRecords(request.records);
   if (incoming.length === 0) {
     const [account] = await standingOf(db, accountId);
     if (!account) throw notSignedIn();
-    return changesBetween(db, accountId, request.cursor, account.revision);
+    if (account.recordFormat >= RECORD_FORMAT) {
+      return { ...(await changesBetween(db, accountId, request.cursor, account.revision)), corrections: [] };
+    }
   }
 
   return db.transaction(async (transaction) => {
+    const clocks = { server: now().getTime(), device: request.sentAt };
     // Under this lock an account's revisions commit in order, so a cursor can never pass one that is still to appear.
-    const [account] = await standingOf(transaction, accountId).for('no key update');
-    if (!account) throw notSignedIn();
-    const { winners, growth } = await findWinners(transaction, accountId, incoming);
+    const account = await lockUpgraded(transaction, accountId, clocks.server);
+    const { winners, growth, corrections } = await findWinners(transaction, accountId, incoming, clocks);
     const storedBytes = account.storedBytes + growth;
     if (growth > 0 && storedBytes > ACCOUNT_LIMIT_BYTES) {
       throw new HttpError(403, ACCOUNT_FULL, `This account is full: it can hold ${ACCOUNT_LIMIT_BYTES / 1e6} MB.`);
@@ -96,6 +81,6 @@ export async function sync(db: Database, accountId: string, request: SyncRequest
     if (winners.length > 0) await store(transaction, accountId, winners, account.revision, storedBytes);
     const changes = await changesBetween(transaction, accountId, request.cursor, account.revision);
     // A device that has caught up steps over what it just sent.
-    return changes.more ? changes : { ...changes, cursor: account.revision + winners.length };
+    return { ...changes, corrections, cursor: changes.more ? changes.cursor : account.revision + winners.length };
   });
 }

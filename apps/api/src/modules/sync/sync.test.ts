@@ -1,6 +1,6 @@
 import { readBackup } from '@mandarin/study/backup';
-import type { Pack, ReadingLog } from '@mandarin/study/records';
-import { gradeCard, newCard } from '@mandarin/study/review';
+import { newCard, type Pack, type ReadingLog } from '@mandarin/study/records';
+import { gradeCard } from '@mandarin/study/review';
 import { PAGE_LIMIT } from '@mandarin/study/sync';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
@@ -14,6 +14,7 @@ import {
   reviewLog,
   reviewLogs,
   signUp,
+  syncBody,
   syncPage,
 } from '../../test-support/api-user';
 import { ENGINES } from '../../test-support/databases';
@@ -44,9 +45,9 @@ describe.each(ENGINES)('records on $engine', ({ open }) => {
 
   it('keeps a reviewed card over one saved later', async () => {
     const user = await signUp(send);
-    const [reviewed] = gradeCard(newCard('好', 'recognise', 10), 'easy', 'log', 20);
+    const [reviewed] = gradeCard(newCard('好', 'recognise'), 'easy', 'log', 20);
     await syncPage(send, user, 0, [reviewed]);
-    await syncPage(send, user, 0, [newCard('好', 'recognise', 30)]);
+    await syncPage(send, user, 0, [newCard('好', 'recognise')]);
     expect(await pullAll(send, user)).toEqual([reviewed]);
   });
 
@@ -117,7 +118,7 @@ describe.each(ENGINES)('records on $engine', ({ open }) => {
     'keeps %j as text',
     async (name) => {
       const user = await signUp(send);
-      const card = newCard([...name][0], 'recall', 1);
+      const card = newCard([...name][0], 'recall');
       await syncPage(send, user, 0, [pack(name, 1), card]);
       expect(await pullAll(send, user)).toEqual([pack(name, 1), card]);
     },
@@ -126,31 +127,35 @@ describe.each(ENGINES)('records on $engine', ({ open }) => {
   it('keeps accounts apart, even where their ids are the same', async () => {
     const [mei, jun] = [await signUp(send), await signUp(send)];
     await syncPage(send, mei, 0, [pack('Mei’s', 1), reviewLog('only-mei')]);
-    const naming = {
-      cursor: 0,
-      accountId: mei.account.id,
-      records: [{ ...pack('Jun’s', 2), accountId: mei.account.id }],
-    };
+    const junsPack = { ...pack('Jun’s', 2), accountId: mei.account.id };
+    const naming = { ...syncBody(0, [junsPack]), accountId: mei.account.id };
     await post(send, '/sync', naming, bearer(jun));
     expect(await pullAll(send, mei)).toEqual([pack('Mei’s', 1), reviewLog('only-mei')]);
-    expect(await pullAll(send, jun)).toEqual([pack('Jun’s', 2)]);
+    expect(await pullAll(send, jun)).toEqual([junsPack]);
   });
 
   it.each([
-    ['no cursor', { records: [] }, 400, /^cursor/],
+    ['no cursor', { cursor: undefined }, 400, /^cursor/],
     ['a negative cursor', { cursor: -1, records: [] }, 400, /^cursor/],
     ['a cursor too large to hold', { cursor: 1e30, records: [] }, 400, /^cursor/],
     ['a cursor never given out', { cursor: 7, records: [reviewLog()] }, 409, /Start again from 0/],
-    ['an unknown kind of record', { cursor: 0, records: [{ type: 'note' }] }, 400, /^records\.0\.type/],
+    ['a record without an id', { cursor: 0, records: [{ type: 'note' }] }, 400, /^records\.0\.id/],
+    [
+      'an app of release 0.1',
+      { version: undefined, records: [{ type: 'card', characterId: '好' }] },
+      426,
+      /^Update the app/,
+    ],
+    ['an app newer than the server', { version: 3, records: [reviewLog()] }, 409, /^The server needs an update/],
     ['one bad record', { cursor: 0, records: [reviewLog(), pack('\u0000', 1)] }, 400, /^records\.1\.name/],
     ['too many records', { cursor: 0, records: reviewLogs(1001) }, 400, /^records: .*1000/],
     ['too many bytes', { cursor: 0, records: [], padding: 'x'.repeat(1e6) }, 413, /1000000 bytes/],
   ])('refuses %s, and stores nothing', async (_, body, status, message) => {
     const user = await signUp(send);
-    const response = await post(send, '/sync', body, bearer(user));
+    const response = await post(send, '/sync', { ...syncBody(0), ...body }, bearer(user));
     expect(response.status).toBe(status);
     expect((await response.json()).message).toMatch(message);
-    expect(await syncPage(send, user, 0)).toEqual({ cursor: 0, more: false, records: [] });
+    expect(await syncPage(send, user, 0)).toEqual({ cursor: 0, more: false, records: [], corrections: [] });
   });
 
   it.each([

@@ -1,33 +1,33 @@
-import type { Gloss } from '@mandarin/content/passages';
 import { READING_PACK_ID } from '@mandarin/study/records';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
-import { savedCharactersOf } from '@/features/packs/saved-characters';
+import { subjectsOf } from '@/features/packs/savable';
 import { logReading } from '@/features/study/actions';
 import { useContentPack } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
 import { routes } from '@/lib/routes';
+import type { TappedItem } from './tapped';
 
-/** The choices on Passage Rating, and saving them in one write. Every tapped character starts ticked. */
-export function useRating(passageId: string, tapped: readonly Gloss[]) {
+/** The choices on Passage Rating, and saving them in one write. The characters start ticked, and their words don't. */
+export function useRating(passageId: string, tapped: readonly TappedItem[]) {
   const content = useContentPack();
   const script = useScript();
   const [score, setScore] = useState<number | null>(null);
   const [packId, setPackId] = useState(READING_PACK_ID);
-  const [unticked, setUnticked] = useState<readonly string[]>([]);
-  const ticked = tapped.filter(({ simplified }) => !unticked.includes(simplified));
-  const toggle = ({ simplified }: Gloss) =>
-    setUnticked((ids) => (ids.includes(simplified) ? ids.filter((id) => id !== simplified) : [...ids, simplified]));
+  const [flipped, setFlipped] = useState<readonly number[]>([]);
+  const ticked = tapped.filter(({ isWord }, index) => isWord === flipped.includes(index));
+  const toggle = (index: number) =>
+    setFlipped((rows) => (rows.includes(index) ? rows.filter((row) => row !== index) : [...rows, index]));
 
   // The button is disabled only a moment after a tap, which a double tap beats.
   const isSubmitted = useRef(false);
   const saving = useMutation({
     async mutationFn(comprehension: number) {
-      const glyphs = ticked.map((character) => character[script]);
-      const characters = await savedCharactersOf(content, glyphs, script);
-      const tappedCharacterIds = tapped.map(({ simplified }) => simplified);
-      await logReading({ passageId, comprehension, tappedCharacterIds }, { packId, characters });
+      const found = ticked.map(({ gloss, sentence }) => subjectsOf(content, { word: gloss, sentence }, script));
+      const subjects = (await Promise.all(found)).flat();
+      const tappedCharacterIds = tapped.filter(({ isWord }) => !isWord).map(({ gloss }) => gloss.simplified);
+      await logReading({ passageId, comprehension, tappedCharacterIds }, { packId, subjects });
     },
     onError: () => (isSubmitted.current = false),
     onSuccess() {

@@ -1,58 +1,67 @@
 import { taughtCharacters } from '@mandarin/content/characters';
-import { flashcardFor, type Flashcard, type Prompt } from '@mandarin/content/flashcards';
+import { flashcardFor, levelWords, type Flashcard, type Prompt } from '@mandarin/content/flashcards';
 import type { ContentPack } from '@mandarin/content/pack';
 import type { Script } from '@mandarin/content/text';
 import { addDays, startOfDay, type Day } from '@mandarin/study/days';
 import type { Card, Mode } from '@mandarin/study/records';
-import { countDue, dueTimes, savedForm, studyDay } from '@mandarin/study/review';
+import {
+  begunSessionSchema,
+  lastPointBy,
+  resumeSession,
+  studyDay,
+  turningPoints,
+  type Session,
+  type StudyDay,
+} from '@mandarin/study/review';
 import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import * as z from 'zod/mini';
 import { useLocks } from '@/features/billing/use-locks';
-import { useCards, useProfile, useScreenSnapshot, useToday } from '@/features/study/queries';
+import { useProfile, useScreenSnapshot, useToday } from '@/features/study/queries';
 import { getStudyStore, useSnapshot } from '@/features/study/store';
 import { useClock } from '@/hooks/use-clock';
 import { useContentPack } from '@/hooks/use-content';
+import { deviceValue } from '@/lib/storage/device-value';
 
-/** How many cards are due, and when the next one will be. It updates as cards fall due. */
-export function useDue() {
-  const cards = useCards();
-  const times = useMemo(() => dueTimes(cards), [cards]);
-  const dueCount = useClock((now) => countDue(times, now));
-  return {
-    dueCount,
-    nextDueAt: dueCount < times.length ? times[dueCount] : null,
-    latestDueAt: dueCount > 0 ? times[dueCount - 1] : 0,
-  };
-}
+export const lastBegun = deviceValue('last-session', z.nullable(begunSessionSchema), null);
 
-/** The taught characters, and how many reviews were done on `day`. */
+/** What the levels teach, and the reviews that were done on `day`. */
 export async function loadDay(content: ContentPack, day: Day, zone: string) {
-  const [characters, logs] = await Promise.all([
+  const [characters, words, logs, begun] = await Promise.all([
     taughtCharacters(content),
+    levelWords(content),
     getStudyStore().reviewLogsBetween(startOfDay(day, zone), startOfDay(addDays(day, 1), zone)),
+    lastBegun.read(),
   ]);
-  return { characters, reviewsToday: logs.length };
+  return { characters, words, logs, begun, reviewsToday: logs.filter(({ undone }) => !undone).length };
 }
 
-/** What Home and Quiz setup count from. */
+export interface Today extends StudyDay {
+  /** The session that was left unfinished today. */
+  cutOff: Session | null;
+}
+
+/** What Home, Quiz setup and the summary count from. It updates as cards fall due. */
 export function useStudyDay() {
   const content = useContentPack();
   const profile = useProfile();
   const { openLevels } = useLocks();
   const snapshot = useScreenSnapshot((whole) => whole);
   const today = useToday();
-  // Between two due times the same cards are due, so this stands for the present and changes far less often.
-  const { latestDueAt } = useDue();
+  const points = useMemo(() => turningPoints(snapshot.cards.values()), [snapshot.cards]);
+  const present = useClock((now) => lastPointBy(points, now));
   const { data, isError, refetch } = useQuery({
     queryKey: ['study-day', today, profile.timezone, snapshot.reviewLogVersion],
     queryFn: () => loadDay(content, today, profile.timezone),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  const day = useMemo(
-    () => data && studyDay(snapshot, profile, { ...data, openLevels }, latestDueAt),
-    [data, snapshot, profile, openLevels, latestDueAt],
-  );
+  const day = useMemo((): Today | undefined => {
+    if (!data) return undefined;
+    const { logs, begun, ...offer } = data;
+    const counted = studyDay(snapshot, profile, { ...offer, openLevels }, present);
+    return { ...counted, cutOff: begun && resumeSession(counted, begun, logs) };
+  }, [data, snapshot, profile, openLevels, present]);
   return { data: day, isError, refetch };
 }
 
@@ -63,9 +72,8 @@ const PROMPTS: Record<Mode, Prompt['shows']> = {
   listening: 'sound',
 };
 
-export function flashcardQuery(content: ContentPack, script: Script, { characterId, mode }: Card) {
-  const form = savedForm(useSnapshot.getState().cards, characterId);
-  const request = { subjectId: form ? `${characterId}|${form}|` : characterId, shows: PROMPTS[mode] };
+export function flashcardQuery(content: ContentPack, script: Script, { subjectId, mode }: Card) {
+  const request = { subjectId, own: useSnapshot.getState().ownEntries.get(subjectId), shows: PROMPTS[mode] };
   return queryOptions<Flashcard>({
     queryKey: ['content', 'flashcard', request, script],
     queryFn: () => flashcardFor(content, request, script),

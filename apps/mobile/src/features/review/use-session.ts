@@ -1,7 +1,9 @@
 import type { Grade } from '@mandarin/study/records';
 import { advanceSession, type Session, type SessionEvent } from '@mandarin/study/review';
 import { useMemo, useRef, useState } from 'react';
-import { storeAnswer } from './actions';
+import { i18n } from '@/lib/i18n';
+import { showNotice } from '@/lib/notices';
+import { storeAnswer, storeUndo } from './actions';
 
 /** Runs a session. Events go through its reducer at once, so two that arrive before a render can't both grade. */
 export function useSession(initial: Session) {
@@ -22,6 +24,17 @@ export function useSession(initial: Session) {
         storeAnswer(latest.current, grade).then(
           (answer) => send({ type: 'saved', answer }),
           () => send({ type: 'saveFailed' }),
+        );
+      },
+      undo(): void {
+        const { undoable } = latest.current;
+        if (!undoable || !send({ type: 'undo' })) return;
+        storeUndo(undoable).then(
+          () => send({ type: 'undone' }),
+          () => {
+            send({ type: 'undoFailed' });
+            showNotice({ text: i18n.t('review.undoFailed') });
+          },
         );
       },
     };

@@ -1,4 +1,5 @@
-import { readBackup, writeBackup } from '@mandarin/study/backup';
+import { readBackup, skippedByImport, writeBackup, type Skipped } from '@mandarin/study/backup';
+import type { AnyRecord } from '@mandarin/study/records';
 import { router } from 'expo-router';
 import { forgetAccount } from '@/features/account/actions';
 import { getStudyStore } from '@/features/study/store';
@@ -8,19 +9,24 @@ import { saveExport } from '@/lib/save-export';
 import { pickFile } from '@/lib/user-files';
 
 export async function exportRecords(): Promise<void> {
-  await saveExport('mandarin-reading-study', writeBackup(await getStudyStore().allRecords(), Date.now()));
+  await saveExport('mandarin-reading-study', await writeBackup(await getStudyStore().allRecords(), Date.now()));
 }
 
-/** Resolves with how many records were new, or null if no file was chosen. Rejects with `BackupError` if it is refused. */
-export async function importRecords(): Promise<number | null> {
+/** Resolves with null if no file was chosen. Rejects with `BackupError` if it is refused. */
+export async function importRecords() {
   const file = await pickFile();
   if (!file) return null;
   const records = await readBackup(file);
   const store = getStudyStore();
-  // A file signs nobody in or out.
-  const accountId = store.snapshot().profile?.accountId ?? null;
-  return store.importRecords(records.map((record) => (record.type === 'profile' ? { ...record, accountId } : record)));
+  const newCount = await store.importRecords(records);
+  return { records, newCount, skipped: skippedByImport(store.snapshot(), records, Date.now()) };
 }
+
+export const bringBack = (imported: readonly AnyRecord[], kinds: readonly (keyof Skipped)[]): Promise<void> =>
+  getStudyStore().update((snapshot) => {
+    const skipped = skippedByImport(snapshot, imported, Date.now());
+    return kinds.map((kind) => skipped[kind]).flat();
+  });
 
 /** Leads to Onboarding, and from there to Home. */
 export async function resetApp(): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Entitlement } from '@mandarin/study/entitlement';
-import { addToPack, type SavedCharacter } from '@mandarin/study/packs';
+import { addToPack, type SavedSubject } from '@mandarin/study/packs';
 import { editProfile, newProfile, type OnboardingChoices, type ProfileEdit } from '@mandarin/study/profile';
 import { ENTITLEMENT_ID, MAX_TAPPED_CHARACTERS, type ReadingLog } from '@mandarin/study/records';
 import { randomUUID } from 'expo-crypto';
@@ -11,22 +11,24 @@ import { getStudyStore } from './store';
 export const newRecordId = (): string => randomUUID().replaceAll('-', '').slice(-16);
 
 export const createProfile = (choices: OnboardingChoices): Promise<void> =>
-  getStudyStore().update(() => [newProfile(choices, Date.now())]);
+  getStudyStore().update(() => newProfile(choices, Date.now()));
 
 export const updateProfile = (edit: ProfileEdit): Promise<void> =>
-  getStudyStore().update(({ profile }) => (profile ? [editProfile(profile, edit, Date.now())] : []));
+  getStudyStore().update((snapshot) => (snapshot.profile ? editProfile(snapshot, edit, Date.now()) : []));
 
 /** Merges it with the stored one. */
 export const saveEntitlement = (entitlement: Entitlement): Promise<void> =>
-  getStudyStore().update(() => [{ ...entitlement, type: 'entitlement', id: ENTITLEMENT_ID }]);
+  getStudyStore().update(({ entitlement: held }) => [
+    { ...held, ...entitlement, type: 'entitlement', id: ENTITLEMENT_ID },
+  ]);
 
-export const saveCharacters = (packId: string, characters: readonly SavedCharacter[]): Promise<void> =>
-  getStudyStore().update((snapshot) => addToPack(snapshot, packId, characters, Date.now()));
+export const saveSubjects = (packId: string, subjects: readonly SavedSubject[]): Promise<void> =>
+  getStudyStore().update((snapshot) => addToPack(snapshot, packId, subjects, Date.now()));
 
-/** Logs a rated passage, and in the same write saves the characters that were chosen from it. */
+/** Logs a rated passage, and in the same write saves what was chosen from it. */
 export const logReading = (
   { passageId, comprehension, tappedCharacterIds }: Omit<ReadingLog, 'type' | 'id' | 'readAt'>,
-  saved?: { packId: string; characters: readonly SavedCharacter[] },
+  saved?: { packId: string; subjects: readonly SavedSubject[] },
 ): Promise<void> =>
   getStudyStore().update((snapshot) => {
     const readAt = Date.now();
@@ -38,5 +40,5 @@ export const logReading = (
       readAt,
       tappedCharacterIds: [...new Set(tappedCharacterIds)].slice(0, MAX_TAPPED_CHARACTERS),
     };
-    return [log, ...(saved ? addToPack(snapshot, saved.packId, saved.characters, readAt) : [])];
+    return [log, ...(saved ? addToPack(snapshot, saved.packId, saved.subjects, readAt) : [])];
   });

@@ -40,12 +40,18 @@ export const useCards = () => useScreenSnapshot(({ cards }) => cards);
 // Shared, since one screen may ask in a dozen places.
 const learnedByCards = new WeakMap<Snapshot['cards'], ReadonlySet<string>>();
 
-/** The simplified glyphs of the characters that count as learned. */
+/** The subjects that count as learned. That of a character in its everyday form is its simplified glyph. */
 export function useLearnedIds(): ReadonlySet<string> {
   const cards = useCards();
   const learned = learnedByCards.get(cards) ?? learnedIds(cards);
   learnedByCards.set(cards, learned);
   return learned;
+}
+
+/** The subjects that have a card in any mode. */
+export function useStudiedIds(): ReadonlySet<string> {
+  const cards = useCards();
+  return useMemo(() => new Set(Array.from(cards.values(), ({ subjectId }) => subjectId)), [cards]);
 }
 
 /** In no particular order. */

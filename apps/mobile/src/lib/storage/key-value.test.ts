@@ -8,9 +8,9 @@ import { keyValue } from './key-value';
 beforeEach(() => AsyncStorage.clear());
 
 test('the records outlive the app in AsyncStorage', async () => {
-  const profile = newProfile({ script: 'traditional', startLevel: 2, dailyGoal: 30, timezone: 'Asia/Taipei' }, 5);
-  await (await openStudyStore(keyValue)).update(() => [profile]);
-  expect((await openStudyStore(keyValue)).snapshot().profile).toEqual(profile);
+  const profile = { script: 'traditional', startLevel: 2, dailyGoal: 30, timezone: 'Asia/Taipei' } as const;
+  await (await openStudyStore(keyValue)).update(() => newProfile(profile, 5));
+  expect((await openStudyStore(keyValue)).snapshot().profile).toMatchObject(profile);
 });
 
 test('a key that the native side leaves out reads as null', async () => {

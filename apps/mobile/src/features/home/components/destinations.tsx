@@ -1,5 +1,6 @@
 import type { Spelling } from '@mandarin/content/text';
 import { rollingComprehension } from '@mandarin/study/reading';
+import { isEverydayCharacter } from '@mandarin/study/records';
 import { router, type Href } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +50,7 @@ export function Destinations() {
   const styles = useStyles();
   const logs = useReadingLogs();
   const percent = useMemo(() => rollingComprehension(logs), [logs]);
-  const learned = useLearnedIds().size;
+  const learned = [...useLearnedIds()].filter(isEverydayCharacter).length;
   const destinations: DestinationProps[] = [
     {
       title: t('shell.tabs.read'),

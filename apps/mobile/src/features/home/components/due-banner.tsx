@@ -1,4 +1,4 @@
-import { currentLevel, EVERYTHING_DUE, firstLevel, newCards, type StudyDay } from '@mandarin/study/review';
+import { currentLevel, dueCards, EVERYTHING_DUE, firstLevel, newCards, nextDueAt } from '@mandarin/study/review';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { RaisedButton } from '@/components/raised-button';
 import { describeDueTime } from '@/features/review/describe-time';
-import { useDue } from '@/features/review/queries';
+import type { Today } from '@/features/review/queries';
 import { useProfile, useToday } from '@/features/study/queries';
 import { routes } from '@/lib/routes';
 import { corner, space, usePalette } from '@/theme';
@@ -14,17 +14,21 @@ import { corner, space, usePalette } from '@/theme';
 const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
 /** What is due and what is new, with the button that reviews all of it. */
-export function DueBanner({ day }: { day: StudyDay }) {
+export function DueBanner({ day }: { day: Today }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { timezone } = useProfile();
   const today = useToday();
-  const { dueCount, nextDueAt } = useDue();
-  const { course } = day;
+  const dueCount = dueCards(day, EVERYTHING_DUE).length;
+  const nextAt = nextDueAt(day.scheduled, day.now);
+  const { course, cutOff } = day;
   const count = newCards(day, EVERYTHING_DUE).length;
+  const leftOver = dueCount + count === 0 && cutOff ? cutOff.queue.length - cutOff.answers.length : 0;
   const lines = [
-    dueCount === 0 && nextDueAt !== null && t('home.nextDue', { when: describeDueTime(t, nextDueAt, today, timezone) }),
+    leftOver > 0 && t('home.leftOver', { count: leftOver }),
+    dueCount === 0 && nextAt !== null && t('home.nextDue', { when: describeDueTime(t, nextAt, today, timezone) }),
     count > 0 && t(dueCount > 0 ? 'home.andNew' : 'home.newCards', { count }),
+    count > 0 && day.scheduled.length === 0 && t('home.invitation'),
     firstLevel(course) < course.startLevel &&
       t('settings.startLevel.locked', { level: course.startLevel, open: firstLevel(course) }),
   ].filter((line) => line !== false);
@@ -44,8 +48,12 @@ export function DueBanner({ day }: { day: StudyDay }) {
           </AppText>
         ))}
       </View>
-      {dueCount + count > 0 ? (
-        <RaisedButton kind="plain" label={t('home.review')} onPress={() => router.push(routes.reviewSession())} />
+      {dueCount + count + leftOver > 0 ? (
+        <RaisedButton
+          kind="plain"
+          label={t(leftOver > 0 ? 'home.finishReview' : 'home.review')}
+          onPress={() => router.push(routes.reviewSession())}
+        />
       ) : (
         <RaisedButton kind="plain" label={t('home.readInstead')} onPress={() => router.navigate(routes.read)} />
       )}

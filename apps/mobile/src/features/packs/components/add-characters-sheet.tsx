@@ -1,15 +1,14 @@
-import { hanGlyphs } from '@mandarin/content/text';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RaisedButton } from '@/components/raised-button';
 import { Sheet } from '@/components/sheet';
 import { TextField } from '@/components/text-field';
-import { saveCharacters } from '@/features/study/actions';
+import { saveSubjects } from '@/features/study/actions';
 import { useContentPack } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
 import { showNotice } from '@/lib/notices';
-import { savedCharactersOf } from '../saved-characters';
+import { subjectsOf } from '../savable';
 import type { SavedPack } from '../types';
 
 export function AddCharactersSheet({ pack, onClose }: { pack: SavedPack; onClose: () => void }) {
@@ -19,21 +18,17 @@ export function AddCharactersSheet({ pack, onClose }: { pack: SavedPack; onClose
   const [text, setText] = useState('');
   const [hasNone, setHasNone] = useState(false);
   const adding = useMutation({
-    async mutationFn(glyphs: readonly string[]) {
-      const characters = await savedCharactersOf(content, glyphs, script);
-      await saveCharacters(pack.id, characters);
-      const held = new Set([...pack.characterIds, ...characters.map(({ characterId }) => characterId)]);
-      showNotice({ text: t('packs.addedCount', { count: held.size - pack.characterIds.length }) });
+    async mutationFn() {
+      const subjects = await subjectsOf(content, { glyphs: [...text] }, script);
+      setHasNone(subjects.length === 0);
+      if (subjects.length === 0) return;
+      await saveSubjects(pack.id, subjects);
+      const held = new Set([...pack.subjectIds, ...subjects.map(({ subjectId }) => subjectId)]);
+      showNotice({ text: t('packs.addedCount', { count: held.size - pack.subjectIds.length }) });
       onClose();
     },
   });
-
-  function add() {
-    // Text copied from a PDF often holds look-alike radicals and compatibility forms in place of characters.
-    const glyphs = [...new Set(hanGlyphs(text.normalize('NFKC')))];
-    setHasNone(glyphs.length === 0);
-    if (glyphs.length > 0) adding.mutate(glyphs);
-  }
+  const add = () => adding.mutate();
 
   return (
     <Sheet title={t('packs.add')} onClose={onClose}>

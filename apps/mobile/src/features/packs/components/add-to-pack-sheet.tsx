@@ -1,4 +1,4 @@
-import { hasCardFor, type SavedCharacter } from '@mandarin/study/packs';
+import type { SavedSubject } from '@mandarin/study/packs';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,16 +9,14 @@ import { LinkRow } from '@/components/link-row';
 import { QueryView } from '@/components/query-view';
 import { RaisedButton } from '@/components/raised-button';
 import { Sheet } from '@/components/sheet';
-import { saveCharacters } from '@/features/study/actions';
-import { useCards } from '@/features/study/queries';
-import { useContentPack, useContentQuery } from '@/hooks/use-content';
+import { saveSubjects } from '@/features/study/actions';
+import { useContentQuery } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
 import { showNotice } from '@/lib/notices';
 import { textSize } from '@/theme';
-import { createPack, removeCharacters } from '../actions';
+import { createPack, removeSubjects } from '../actions';
 import { useSavedPacks } from '../queries';
-import { shownText } from '../savable';
-import { savedCharactersOf } from '../saved-characters';
+import { shownText, subjectsOf } from '../savable';
 import type { Savable, SavedPack } from '../types';
 import { PackNameForm } from './pack-name-form';
 
@@ -26,33 +24,28 @@ export function AddToPackSheet({ onClose, ...savable }: Savable & { onClose: () 
   const { t } = useTranslation();
   const script = useScript();
   const text = shownText(savable, script);
-  const saved = useContentQuery(['saved-characters', text, script], (pack) =>
-    savedCharactersOf(pack, [...text], script),
-  );
+  const saved = useContentQuery(['savable', savable, script], (pack) => subjectsOf(pack, savable, script));
   return (
     <Sheet title={t('packs.addToPack')} onClose={onClose}>
       <HanText size={textSize.display}>{text}</HanText>
       <QueryView query={saved}>
-        {(characters) => <PackOptions characters={characters} text={text} onDone={onClose} />}
+        {(subjects) => <PackOptions subjects={subjects} text={text} onDone={onClose} />}
       </QueryView>
     </Sheet>
   );
 }
 
 interface PackOptionsProps {
-  characters: readonly SavedCharacter[];
+  subjects: readonly SavedSubject[];
   text: string;
   onDone: () => void;
 }
 
-function PackOptions({ characters, text, onDone }: PackOptionsProps) {
+function PackOptions({ subjects, text, onDone }: PackOptionsProps) {
   const { t } = useTranslation();
-  const content = useContentPack();
   const packs = useSavedPacks();
-  const cards = useCards();
   const [isNaming, setIsNaming] = useState(false);
-  const holdsAll = (pack: SavedPack) =>
-    characters.every((character) => pack.characterIds.includes(character.characterId) && hasCardFor(cards, character));
+  const holdsAll = (pack: SavedPack) => subjects.every(({ subjectId }) => pack.subjectIds.includes(subjectId));
 
   function finish(outcome: 'added' | 'removed', pack: string) {
     showNotice({ text: t(`packs.${outcome}`, { text, pack }) });
@@ -62,14 +55,14 @@ function PackOptions({ characters, text, onDone }: PackOptionsProps) {
   const toggling = useMutation({
     async mutationFn(pack: SavedPack) {
       const isHeld = holdsAll(pack);
-      const ids = characters.map(({ characterId }) => characterId);
-      await (isHeld ? removeCharacters(content, pack.id, ids) : saveCharacters(pack.id, characters));
+      const ids = subjects.map(({ subjectId }) => subjectId);
+      await (isHeld ? removeSubjects(pack.id, ids) : saveSubjects(pack.id, subjects));
       finish(isHeld ? 'removed' : 'added', pack.name);
     },
   });
 
   async function createWith(name: string) {
-    await createPack(name, characters);
+    await createPack(name, subjects);
     finish('added', name.trim());
   }
 
@@ -81,7 +74,7 @@ function PackOptions({ characters, text, onDone }: PackOptionsProps) {
           <LinkRow
             key={pack.id}
             title={pack.name}
-            detail={isHeld ? t('packs.alreadyHeld') : t('packs.characterCount', { count: pack.characterIds.length })}
+            detail={isHeld ? t('packs.alreadyHeld') : t('packs.size.cards', { count: pack.subjectIds.length })}
             trailing={<Icon name={isHeld ? 'check-circle' : 'plus-circle-outline'} color="primary" />}
             disabled={toggling.isPending}
             onPress={() => toggling.mutate(pack)}

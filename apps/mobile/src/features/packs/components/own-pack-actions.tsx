@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { IconAction } from '@/components/icon-action';
 import { Sheet } from '@/components/sheet';
-import { useContentPack } from '@/hooks/use-content';
 import { showNotice } from '@/lib/notices';
 import { routes } from '@/lib/routes';
 import { discardPack, renamePack } from '../actions';
@@ -15,12 +14,11 @@ import { PackNameForm } from './pack-name-form';
 /** Rename and delete, for the title bar. */
 export function OwnPackActions({ pack }: { pack: SavedPack }) {
   const { t } = useTranslation();
-  const content = useContentPack();
   const [sheet, setSheet] = useState<'rename' | 'delete' | null>(null);
   const close = () => setSheet(null);
   const deleting = useMutation({
     async mutationFn() {
-      await discardPack(content, pack.id);
+      await discardPack(pack.id);
       showNotice({ text: t('packs.deleted', { pack: pack.name }) });
       router.dismissTo(routes.packs);
     },

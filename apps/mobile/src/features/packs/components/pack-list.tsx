@@ -8,7 +8,7 @@ import { useLocks } from '@/features/billing/use-locks';
 import { useLearnedIds } from '@/features/study/queries';
 import { routes } from '@/lib/routes';
 import { useLevelPacks, useSavedPacks } from '../queries';
-import type { SavedPack } from '../types';
+import type { LevelPack, SavedPack } from '../types';
 import { NewPackButton } from './new-pack-button';
 
 export function PackList() {
@@ -19,9 +19,9 @@ export function PackList() {
   const { isLocked } = useLocks();
   const open = (packId: string) => router.push(routes.pack(packId));
 
-  const row = ({ id, name, characterIds }: SavedPack, locked = false) => {
-    const learned = characterIds.filter((characterId) => learnedIds.has(characterId)).length;
-    const size = t('packs.characterCount', { count: characterIds.length });
+  const row = ({ id, name, subjectIds }: SavedPack, holds: LevelPack['holds'] | 'cards', locked = false) => {
+    const learned = subjectIds.filter((subjectId) => learnedIds.has(subjectId)).length;
+    const size = t(`packs.size.${holds}`, { count: subjectIds.length });
     return (
       <LinkRow
         key={id}
@@ -35,14 +35,20 @@ export function PackList() {
   return (
     <>
       <RaisedCard title={t('packs.own')}>
-        {savedPacks.map((pack) => row(pack))}
+        {savedPacks.map((pack) => row(pack, 'cards'))}
         <NewPackButton onCreated={open} />
       </RaisedCard>
-      <RaisedCard title={t('packs.levels')}>
-        <QueryView query={levelPacks}>
-          {(packs) => packs.map((pack) => row(pack, isLocked({ level: pack.level })))}
-        </QueryView>
-      </RaisedCard>
+      <QueryView query={levelPacks}>
+        {(packs) =>
+          (['characters', 'words'] as const).map((holds) => (
+            <RaisedCard key={holds} title={t(`packs.levels.${holds}`)}>
+              {packs
+                .filter((pack) => pack.holds === holds)
+                .map((pack) => row(pack, holds, isLocked({ level: pack.level })))}
+            </RaisedCard>
+          ))
+        }
+      </QueryView>
     </>
   );
 }

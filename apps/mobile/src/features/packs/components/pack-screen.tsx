@@ -15,11 +15,11 @@ import { LockGate } from '@/features/billing/components/lock-gate';
 import { routes } from '@/lib/routes';
 import { space } from '@/theme';
 import { useLevelPacks, useSavedPacks } from '../queries';
-import type { SavedPack } from '../types';
+import type { LevelPack, SavedPack } from '../types';
 import { useRemoval } from '../use-removal';
 import { AddCharactersSheet } from './add-characters-sheet';
 import { OwnPackActions } from './own-pack-actions';
-import { PackCharacterRow } from './pack-character-row';
+import { SubjectRow } from './subject-row';
 
 export function PackScreen({ packId }: { packId: string }) {
   const { t } = useTranslation();
@@ -37,14 +37,17 @@ export function PackScreen({ packId }: { packId: string }) {
 function LevelPackScreen({ packId, level }: { packId: string; level: number }) {
   const { t } = useTranslation();
   const query = useLevelPacks();
+  const pack = query.data && (query.data.find(({ id }) => id === packId) ?? null);
   return (
     <LockGate content={{ level }}>
       <Screen
         scrolls={false}
-        bar={<TitleBar title={t('common.level', { level })} />}
+        bar={<TitleBar title={pack?.name ?? t('common.level', { level })} />}
         footer={<ReviewButton packId={packId} />}
       >
-        <QueryView query={query}>{(packs) => <Characters characterIds={packs[level - 1].characterIds} />}</QueryView>
+        <QueryView query={{ ...query, data: pack }} notFound={t('packs.notFound')}>
+          {({ subjectIds, holds }) => <Subjects subjectIds={subjectIds} holds={holds} />}
+        </QueryView>
       </Screen>
     </LockGate>
   );
@@ -55,7 +58,7 @@ function SavedPackScreen({ pack }: { pack: SavedPack }) {
   const [isAdding, setIsAdding] = useState(false);
   const remove = useRemoval(pack);
   const add = { label: t('packs.add'), onPress: () => setIsAdding(true) };
-  const isEmpty = pack.characterIds.length === 0;
+  const isEmpty = pack.subjectIds.length === 0;
   const bar = <TitleBar title={pack.name}>{pack.id !== READING_PACK_ID && <OwnPackActions pack={pack} />}</TitleBar>;
   const footer = !isEmpty && (
     <View style={styles.buttons}>
@@ -68,7 +71,7 @@ function SavedPackScreen({ pack }: { pack: SavedPack }) {
       {isEmpty ? (
         <StatePanel glyph="卡" message={t('packs.empty')} action={add} />
       ) : (
-        <Characters characterIds={pack.characterIds} onRemove={remove} />
+        <Subjects subjectIds={pack.subjectIds} holds="cards" onRemove={remove} />
       )}
       {isAdding && <AddCharactersSheet pack={pack} onClose={() => setIsAdding(false)} />}
     </Screen>
@@ -81,26 +84,27 @@ function ReviewButton({ packId }: { packId: string }) {
   return <RaisedButton label={t('packs.review')} onPress={() => router.push(setup)} style={styles.button} />;
 }
 
-interface CharactersProps {
-  characterIds: readonly string[];
+interface SubjectsProps {
+  subjectIds: readonly string[];
+  holds: LevelPack['holds'] | 'cards';
   onRemove?: ReturnType<typeof useRemoval>;
 }
 
-function Characters({ characterIds, onRemove }: CharactersProps) {
+function Subjects({ subjectIds, holds, onRemove }: SubjectsProps) {
   const { t } = useTranslation();
   return (
     <FlatList
-      data={characterIds}
-      keyExtractor={(characterId) => characterId}
+      data={subjectIds}
+      keyExtractor={(subjectId) => subjectId}
       initialNumToRender={14}
       windowSize={5}
       ListHeaderComponent={
         <AppText variant="overline" color="softText">
-          {t('packs.characterCount', { count: characterIds.length })}
+          {t(`packs.size.${holds}`, { count: subjectIds.length })}
         </AppText>
       }
       ItemSeparatorComponent={Separator}
-      renderItem={({ item }) => <PackCharacterRow characterId={item} onRemove={onRemove} />}
+      renderItem={({ item }) => <SubjectRow subjectId={item} onRemove={onRemove} />}
     />
   );
 }

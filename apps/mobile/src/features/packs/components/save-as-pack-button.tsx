@@ -7,7 +7,7 @@ import { useContentPack } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
 import { showNotice } from '@/lib/notices';
 import { createPack } from '../actions';
-import { savedCharactersOf } from '../saved-characters';
+import { subjectsOf } from '../savable';
 import { PackNameForm } from './pack-name-form';
 
 interface SaveAsPackButtonProps extends Pick<ComponentProps<typeof RaisedButton>, 'kind' | 'style'> {
@@ -25,7 +25,7 @@ export function SaveAsPackButton({ name, glyphs, kind = 'plain', style }: SaveAs
   const [isOpen, setIsOpen] = useState(false);
 
   async function save(chosenName: string) {
-    await createPack(chosenName, await savedCharactersOf(content, glyphs, script));
+    await createPack(chosenName, await subjectsOf(content, { glyphs }, script));
     showNotice({ text: t('packs.created', { pack: chosenName.trim() }) });
     setIsOpen(false);
   }
@@ -41,7 +41,7 @@ export function SaveAsPackButton({ name, glyphs, kind = 'plain', style }: SaveAs
       />
       {isOpen && (
         <Sheet title={t('packs.saveAsPack')} onClose={() => setIsOpen(false)}>
-          <AppText color="softText">{t('packs.characterCount', { count: glyphs.length })}</AppText>
+          <AppText color="softText">{t('packs.size.characters', { count: glyphs.length })}</AppText>
           <PackNameForm initialName={name} submitLabel={t('packs.create')} onSubmit={save} />
         </Sheet>
       )}

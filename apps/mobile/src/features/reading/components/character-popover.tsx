@@ -1,4 +1,5 @@
 import type { LookUp } from '@mandarin/content/passages';
+import type { Spelling } from '@mandarin/content/text';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { PinyinText } from '@/components/pinyin-text';
 import { RaisedButton } from '@/components/raised-button';
 import { Tappable } from '@/components/tappable';
 import { AddToPackButton } from '@/features/packs/components/add-to-pack-button';
+import { AddToPackIcon } from '@/features/packs/components/add-to-pack-icon';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useScript } from '@/hooks/use-script';
 import { moveFocusTo } from '@/lib/focus';
@@ -43,11 +45,13 @@ function WordRow({ word }: { word: NonNullable<LookUp['word']> }) {
 
 interface CharacterPopoverProps {
   lookUp: LookUp;
+  /** Goes on the back of a card that is saved from here. */
+  sentence?: Spelling;
   placement: Placement;
   onClose: () => void;
 }
 
-export function CharacterPopover({ lookUp: { character, word }, placement, onClose }: CharacterPopoverProps) {
+export function CharacterPopover({ lookUp: { character, word }, sentence, placement, onClose }: CharacterPopoverProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const glyph = character[useScript()];
@@ -81,9 +85,14 @@ export function CharacterPopover({ lookUp: { character, word }, placement, onClo
               style={styles.close}
             />
           </View>
-          {word && <WordRow word={word} />}
+          {word && (
+            <View style={styles.wordLine}>
+              <WordRow word={word} />
+              <AddToPackIcon word={word} sentence={sentence} />
+            </View>
+          )}
           <View style={styles.actions}>
-            <AddToPackButton glyphs={[glyph]} style={styles.action} />
+            <AddToPackButton word={character} sentence={sentence} style={styles.action} />
             <RaisedButton
               kind="plain"
               label={t('reading.popover.openDetail')}
@@ -118,7 +127,9 @@ const useStyles = themedStyles((palette) => ({
   head: { flexDirection: 'row', alignItems: 'flex-start' },
   gloss: { flex: 1, flexDirection: 'row', outlineStyle: 'solid', outlineWidth: 0 },
   close: { marginTop: -space.xs, marginRight: -space.sm },
+  wordLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   word: {
+    flex: 1,
     minHeight: layout.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,13 +7,13 @@ import { PinyinText } from '@/components/pinyin-text';
 import { useScript } from '@/hooks/use-script';
 import { space, textSize } from '@/theme';
 
-/** A character beside its reading and meaning. */
+/** A character or word beside its reading and meaning. */
 export function GlossLine({ gloss, large }: { gloss: Gloss; large?: boolean }) {
   const { t } = useTranslation();
   const script = useScript();
   return (
     <View style={styles.line}>
-      <HanText size={large ? space.page : textSize.display} maxFontSizeMultiplier={1.3}>
+      <HanText size={large ? space.page : textSize.display} maxFontSizeMultiplier={1.3} style={styles.text}>
         {gloss[script]}
       </HanText>
       <View style={styles.words}>
@@ -28,5 +28,6 @@ export function GlossLine({ gloss, large }: { gloss: Gloss; large?: boolean }) {
 
 const styles = StyleSheet.create({
   line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  text: { maxWidth: '55%' },
   words: { flex: 1 },
 });

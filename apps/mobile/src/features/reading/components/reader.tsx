@@ -12,7 +12,7 @@ import { usePassageAudio } from '@/features/audio/use-passage-audio';
 import { lightTap } from '@/lib/haptics';
 import { goBack } from '@/lib/routes';
 import { space } from '@/theme';
-import { encodePlaces, lookUpPlace } from '../tapped';
+import { encodePlaces, lookUpPlace, sentenceAt } from '../tapped';
 import type { Place } from '../types';
 import { useReaderView } from '../use-reader-view';
 import { CharacterPopover } from './character-popover';
@@ -74,7 +74,14 @@ export function Reader({ passage }: { passage: Passage }) {
   // The popover may cover the bars, since a small phone leaves too little room between them.
   const overlay = (
     <View ref={overlayRef} collapsable={false} style={styles.overlay}>
-      {selection && lookUp && <CharacterPopover lookUp={lookUp} placement={selection.placement} onClose={close} />}
+      {selection && lookUp && (
+        <CharacterPopover
+          lookUp={lookUp}
+          sentence={sentenceAt(passage, selection.place)}
+          placement={selection.placement}
+          onClose={close}
+        />
+      )}
     </View>
   );
   return (

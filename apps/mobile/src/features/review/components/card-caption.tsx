@@ -1,26 +1,33 @@
 import type { Card } from '@mandarin/study/records';
-import { savedForm } from '@mandarin/study/review';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { Tappable } from '@/components/tappable';
+import { useSubject } from '@/features/packs/use-subject';
 import { StageBadge } from '@/features/study/components/stage-badge';
-import { useSnapshot } from '@/features/study/store';
-import { routes } from '@/lib/routes';
 import { layout, space } from '@/theme';
+import { UndoButton } from './undo-button';
 
-/** Above the card: its mode and stage, and once the answer shows, the way to the character's page. */
-export function CardCaption({ card, revealed }: { card: Card; revealed: boolean }) {
+interface CardCaptionProps {
+  card: Card;
+  revealed: boolean;
+  onUndo?: () => void;
+}
+
+/** Above the card: its mode and stage, and once the answer shows, the way to its subject's page. */
+export function CardCaption({ card, revealed, onUndo }: CardCaptionProps) {
   const { t } = useTranslation();
-  const form = useSnapshot(({ cards }) => savedForm(cards, card.characterId));
+  const { page } = useSubject(card.subjectId);
   return (
     <View style={styles.caption}>
       <Badge accent="reading" label={t(`review.mode.${card.mode}.name`)} />
       <StageBadge stage={card.stage} />
-      {revealed && (
-        <Tappable style={styles.link} onPress={() => router.push(routes.character(form ?? card.characterId))}>
+      <View style={styles.gap} />
+      {onUndo && !revealed && <UndoButton onUndo={onUndo} />}
+      {revealed && page && (
+        <Tappable style={styles.link} onPress={() => router.push(page)}>
           <AppText variant="button" color="primary">
             {t('review.openDetail')}
           </AppText>
@@ -39,5 +46,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: space.sm,
   },
-  link: { minHeight: layout.touchTarget, marginLeft: 'auto', justifyContent: 'center' },
+  gap: { flexGrow: 1 },
+  link: { minHeight: layout.touchTarget, justifyContent: 'center' },
 });

@@ -1,4 +1,6 @@
-import type { Cue, Flashcard } from '@mandarin/content/flashcards';
+import type { Cue, Flashcard, Prompt } from '@mandarin/content/flashcards';
+import { hanGlyphs } from '@mandarin/content/text';
+import { sentenceOf } from '@mandarin/study/packs';
 import type { Card } from '@mandarin/study/records';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +10,14 @@ import { HanText } from '@/components/han-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { PlayButton } from '@/features/audio/components/play-button';
 import { useSpeechPlan } from '@/features/audio/queries';
-import { corner, space, textSize, themedStyles } from '@/theme';
+import { useSubject } from '@/features/packs/use-subject';
+import { useSnapshot } from '@/features/study/store';
+import { useScript } from '@/hooks/use-script';
+import { clamp } from '@/lib/clamp';
+import { corner, layout, space, textSize, themedStyles } from '@/theme';
 
 const GLYPH_SIZE = { front: 144, back: 96, backInShortWindow: 56 };
-// A card that scrolls can't be swiped up, so in a short window the back gives up size, and then its example.
-const WINDOW_HEIGHT_FOR = { largeGlyph: 780, example: 640 };
+const SHORT_WINDOW = 780;
 
 interface FaceProps {
   card: Card;
@@ -23,7 +28,7 @@ export function CardFront({ card, flashcard, onReveal }: FaceProps & { onReveal:
   const { t } = useTranslation();
   const styles = useStyles();
   const { prompt, glyph } = flashcard;
-  // A character that the content lacks is asked by its glyph in every mode.
+  // A subject that the content lacks is asked by its glyph in every mode.
   const question = prompt.shows === 'glyph' && card.mode !== 'pinyin' ? 'recognise' : card.mode;
   return (
     <>
@@ -33,32 +38,61 @@ export function CardFront({ card, flashcard, onReveal }: FaceProps & { onReveal:
         <AppText variant="overline" color="softText" centered>
           {t(`review.mode.${question}.question`)}
         </AppText>
-        {prompt.shows === 'glyph' && (
-          <HanText size={GLYPH_SIZE.front} allowFontScaling={false}>
-            {glyph}
-          </HanText>
-        )}
+        {prompt.shows === 'glyph' && <Headword text={glyph} largest={GLYPH_SIZE.front} />}
         {prompt.shows === 'meaning' && (
           <AppText variant="title" centered>
             {prompt.meaning}
           </AppText>
         )}
       </View>
-      {prompt.shows === 'sound' && <SoundPrompt characterId={card.characterId} pinyin={prompt.pinyin} />}
-      {prompt.shows !== 'glyph' && (
-        <View style={styles.tapsThrough}>
-          {prompt.shows === 'sound' && prompt.meaning !== null && <AppText centered>{prompt.meaning}</AppText>}
-          {prompt.cue && <WordNote {...prompt.cue} />}
-        </View>
-      )}
+      {prompt.shows === 'sound' && <SoundPrompt card={card} pinyin={prompt.pinyin} />}
+      {prompt.shows !== 'glyph' && <Hints prompt={prompt} />}
     </>
   );
 }
 
-/** Without a recording the pinyin stands in, so that the card can still be answered. */
-function SoundPrompt({ characterId, pinyin }: { characterId: string; pinyin: string }) {
+/** As large as fits on one line. A long phrase wraps instead. */
+function Headword({ text, largest }: { text: string; largest: number }) {
+  const styles = useStyles();
+  const room = Math.min(useWindowDimensions().width, layout.contentMaxWidth) - 5 * space.lg;
+  const size = clamp(Math.floor(room / [...text].length), textSize.display, largest);
+  return (
+    <HanText size={size} allowFontScaling={false} style={styles.centered}>
+      {text}
+    </HanText>
+  );
+}
+
+/** What leaves a prompt with one answer. */
+function Hints({ prompt }: { prompt: Exclude<Prompt, { shows: 'glyph' }> }) {
   const { t } = useTranslation();
-  const speech = useMemo(() => [{ simplified: characterId, pinyin }], [characterId, pinyin]);
+  const styles = useStyles();
+  return (
+    <View style={styles.tapsThrough}>
+      {prompt.shows === 'sound' && prompt.meaning !== null && <AppText centered>{prompt.meaning}</AppText>}
+      <AppText variant="small" color="softText" centered>
+        {t('review.answerLength', { count: prompt.length })}
+      </AppText>
+      {prompt.not.length > 0 && (
+        <AppText color="softText" centered>
+          {t('review.ruledOut')} <HanText size={textSize.heading}>{prompt.not.join('、')}</HanText>
+        </AppText>
+      )}
+      {prompt.cue && <WordNote {...prompt.cue} />}
+    </View>
+  );
+}
+
+/** A phrase's pinyin has nothing for its punctuation. */
+function useSpeech({ subjectId }: Card, pinyin: string) {
+  const { simplified } = useSubject(subjectId);
+  return useMemo(() => [{ simplified: hanGlyphs(simplified).join(''), pinyin }], [simplified, pinyin]);
+}
+
+/** Without a recording the pinyin stands in, so that the card can still be answered. */
+function SoundPrompt({ card, pinyin }: { card: Card; pinyin: string }) {
+  const { t } = useTranslation();
+  const speech = useSpeech(card, pinyin);
   const isUnavailable = useSpeechPlan(speech) === null;
   return (
     <>
@@ -73,38 +107,45 @@ export function CardBack({ card, flashcard: { glyph, readings, example } }: Face
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const [main, ...others] = readings;
+  const speech = useSpeech(card, readings.at(0)?.pinyin ?? '');
+  const script = useScript();
+  const sentence = useSnapshot((snapshot) => sentenceOf(snapshot, card.subjectId));
   return (
     <>
-      <HanText
-        size={height < WINDOW_HEIGHT_FOR.largeGlyph ? GLYPH_SIZE.backInShortWindow : GLYPH_SIZE.back}
-        allowFontScaling={false}
-      >
-        {glyph}
-      </HanText>
+      <Headword text={glyph} largest={height < SHORT_WINDOW ? GLYPH_SIZE.backInShortWindow : GLYPH_SIZE.back} />
       {readings.length === 0 ? (
         <AppText color="softText" centered>
-          {t('review.unknownCharacter')}
+          {t('review.unknownSubject')}
         </AppText>
       ) : (
         <>
           <View style={styles.reading}>
-            <PinyinText pinyin={main.pinyin} size={textSize.display} />
-            <PlayButton
-              speech={{ simplified: card.characterId, pinyin: main.pinyin }}
-              label={t('audio.playText', { text: glyph })}
+            <PinyinText
+              pinyin={main.pinyin}
+              size={[...glyph].length > 2 ? textSize.heading : textSize.display}
+              style={styles.centered}
             />
+            <PlayButton speech={speech} label={t('audio.playText', { text: glyph })} />
           </View>
           <AppText variant="heading" centered>
             {main.meaning}
           </AppText>
         </>
       )}
+      {sentence && (
+        <View style={styles.note}>
+          <AppText variant="overline" color="softText">
+            {t('review.metIn')}
+          </AppText>
+          <HanText size={textSize.heading}>{sentence[script]}</HanText>
+        </View>
+      )}
       {others.map(({ pinyin, meaning }) => (
         <AppText key={pinyin} variant="small" color="softText" centered>
           <PinyinText pinyin={pinyin} size={textSize.small} /> {meaning}
         </AppText>
       ))}
-      {example && height >= WINDOW_HEIGHT_FOR.example && <WordNote {...example} />}
+      {example && !sentence && <WordNote {...example} />}
     </>
   );
 }
@@ -130,6 +171,7 @@ function WordNote({ word, pinyin, meaning }: Cue & { pinyin?: string }) {
 
 const useStyles = themedStyles((palette) => ({
   tapsThrough: { alignSelf: 'stretch', alignItems: 'center', gap: space.md, pointerEvents: 'none' },
+  centered: { maxWidth: '100%', textAlign: 'center' },
   reading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

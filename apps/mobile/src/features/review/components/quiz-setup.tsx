@@ -1,5 +1,4 @@
-import { levelPackId } from '@mandarin/study/packs';
-import { LEVELS, MODES } from '@mandarin/study/records';
+import { MODES } from '@mandarin/study/records';
 import { dueCards, newCards, queueFor, type Quiz, type StudyDay } from '@mandarin/study/review';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -13,13 +12,10 @@ import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { LockBadge } from '@/features/billing/components/lock-badge';
-import { useLocks } from '@/features/billing/use-locks';
-import { useSavedPacks } from '@/features/packs/queries';
-import { routes } from '@/lib/routes';
 import { space } from '@/theme';
 import { useStudyDay } from '../queries';
 import { quizAddress } from '../quiz-address';
+import { QuizPackChoice } from './quiz-pack-choice';
 
 const LIMITS = [10, 20, 50, 100, null];
 
@@ -52,16 +48,6 @@ export function QuizSetup({ packId }: { packId: string | null }) {
 
 function QuizChoices({ day, quiz, onChange }: { day: StudyDay; quiz: Quiz; onChange: (quiz: Quiz) => void }) {
   const { t } = useTranslation();
-  const { isLocked } = useLocks();
-  const packs = [
-    { id: null, name: t('review.setup.allDue'), locked: false },
-    ...useSavedPacks().map(({ id, name }) => ({ id, name, locked: false })),
-    ...LEVELS.map((level) => ({
-      id: levelPackId(level),
-      name: t('common.level', { level }),
-      locked: isLocked({ level }),
-    })),
-  ];
   const holdings = (choice: Quiz) => (
     <AppText variant="small" color="softText">
       {t('review.setup.holds', { due: dueCards(day, choice).length, fresh: newCards(day, choice).length })}
@@ -69,6 +55,11 @@ function QuizChoices({ day, quiz, onChange }: { day: StudyDay; quiz: Quiz; onCha
   );
   return (
     <>
+      <QuizPackChoice
+        chosen={quiz.packId}
+        onChoose={(packId) => onChange({ ...quiz, packId })}
+        holdings={(packId) => holdings({ ...quiz, packId })}
+      />
       <RaisedCard title={t('review.setup.mode')}>
         <View role="radiogroup" aria-label={t('review.setup.mode')} style={styles.modes}>
           {[...MODES, 'all' as const].map((mode) => (
@@ -90,19 +81,6 @@ function QuizChoices({ day, quiz, onChange }: { day: StudyDay; quiz: Quiz; onCha
           chosen={quiz.limit}
           onChoose={(limit) => onChange({ ...quiz, limit })}
         />
-      </RaisedCard>
-      <RaisedCard title={t('review.setup.cards')}>
-        <View role="radiogroup" aria-label={t('review.setup.cards')}>
-          {packs.map(({ id: packId, name, locked }) => (
-            <RadioRow
-              key={packId}
-              title={name}
-              trailing={locked ? <LockBadge /> : holdings({ ...quiz, packId })}
-              isChosen={packId === quiz.packId}
-              onPress={() => (locked ? router.push(routes.paywall) : onChange({ ...quiz, packId }))}
-            />
-          ))}
-        </View>
       </RaisedCard>
     </>
   );

@@ -40,5 +40,9 @@ export function ReviewSession({ quiz }: { quiz: Quiz }) {
 function StartedSession({ initial }: { initial: Session }) {
   const running = useSession(initial);
   const { queue, answers } = running.session;
-  return answers.length < queue.length ? <RunningSession {...running} /> : <SessionSummary session={running.session} />;
+  return answers.length < queue.length ? (
+    <RunningSession {...running} />
+  ) : (
+    <SessionSummary session={running.session} onUndo={running.undo} />
+  );
 }

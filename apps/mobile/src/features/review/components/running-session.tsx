@@ -1,9 +1,9 @@
 import type { Grade } from '@mandarin/study/records';
 import type { Session } from '@mandarin/study/review';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ExerciseBar } from '@/components/exercise-bar';
 import { Screen } from '@/components/screen';
 import { useContentPack } from '@/hooks/use-content';
@@ -24,38 +24,31 @@ interface RunningSessionProps {
   session: Session;
   reveal: () => void;
   grade: (grade: Grade) => void;
+  undo: () => void;
 }
 
-export function RunningSession({ session, reveal, grade }: RunningSessionProps) {
+export function RunningSession({ session, reveal, grade, undo }: RunningSessionProps) {
   const { t } = useTranslation();
   const { queue, answers, step } = session;
   const position = answers.length;
-  const revealed = step.name !== 'asking';
-  const isPreviousLeaving = useLagging(position, LEAVING_MS) !== position;
-  const [heights, setHeights] = useState({ window: 0, content: 0 });
-  const overflows = heights.content > heights.window + 1;
-  const scroller = useRef<ScrollView>(null);
-  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [position]);
+  const revealed = step.name !== 'asking' && step.name !== 'undoing';
+  const isPreviousLeaving = useLagging(position, LEAVING_MS) < position;
   useReviewKeys(reveal, grade);
   useReadAhead(session);
 
   const count = t('review.position', { position: position + 1, total: queue.length });
-  const shared = { sidewaysOnly: overflows, onReveal: reveal, onGrade: grade };
+  const shared = { onReveal: reveal, onGrade: grade };
   return (
     <Screen
       bar={
         <ExerciseBar label={t('review.progress')} done={position} total={queue.length} count={count} onClose={goBack} />
       }
+      // Only a window too short for the smallest card scrolls, and a bounce would take the swipe up.
+      scrollProps={{ bounces: false }}
       footer={<SessionFooter session={session} onReveal={reveal} onGrade={grade} />}
-      scrollProps={{
-        ref: scroller,
-        scrollEnabled: overflows,
-        onLayout: ({ nativeEvent: { layout } }) => setHeights((known) => ({ ...known, window: layout.height })),
-        onContentSizeChange: (_width, content) => setHeights((known) => ({ ...known, content })),
-      }}
     >
       <View style={styles.stage}>
-        <CardCaption card={queue[position]} revealed={revealed} />
+        <CardCaption card={queue[position]} revealed={revealed} onUndo={session.undoable ? undo : undefined} />
         <View aria-live="polite" style={[styles.deck, isPreviousLeaving && styles.untouchable]}>
           {/* A graded card keeps its key, and so its motion, while it flies off over the next one. */}
           {[

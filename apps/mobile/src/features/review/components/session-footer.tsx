@@ -24,7 +24,7 @@ export function SessionFooter({ session: { queue, answers, step }, onReveal, onG
       </>
     );
   }
-  const isAsking = step.name === 'asking';
+  const isAsking = step.name === 'asking' || step.name === 'undoing';
   return (
     <SettlingView key={isAsking ? 'question' : 'answer'}>
       <AppText variant="caption" color="softText" centered>

@@ -1,6 +1,5 @@
 import type { Card, ReviewLog } from '@mandarin/study/records';
-import { summarise, type Session } from '@mandarin/study/review';
-import { useQuery } from '@tanstack/react-query';
+import { dueCards, EVERYTHING_DUE, nextDueAt, summarise, type Session } from '@mandarin/study/review';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -13,22 +12,32 @@ import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
+import { useSubject } from '@/features/packs/use-subject';
 import { useDayStreak, useProfile, useToday } from '@/features/study/queries';
-import { useContentPack } from '@/hooks/use-content';
-import { useScript } from '@/hooks/use-script';
 import { routes } from '@/lib/routes';
 import { space, textSize, type Accent } from '@/theme';
 import { describeDueTime } from '../describe-time';
 import { GRADE_LOOKS } from '../grades';
-import { flashcardQuery, useDue } from '../queries';
+import { useStudyDay } from '../queries';
 import { SettlingView } from './settling-view';
+import { UndoButton } from './undo-button';
 
-export function SessionSummary({ session: { queue, answers } }: { session: Session }) {
+export function SessionSummary({
+  session: { queue, answers, undoable },
+  onUndo,
+}: {
+  session: Session;
+  onUndo: () => void;
+}) {
   const { t } = useTranslation();
   return (
     <Screen
       scrolls={false}
-      bar={<TitleBar topLevel title={t('review.summary.title')} />}
+      bar={
+        <TitleBar topLevel title={t('review.summary.title')}>
+          {undoable && <UndoButton onUndo={onUndo} />}
+        </TitleBar>
+      }
       footer={
         <SettlingView>
           <RaisedButton label={t('review.summary.done')} onPress={() => router.dismissTo(routes.home)} />
@@ -50,12 +59,14 @@ function Figures({ answers }: { answers: readonly ReviewLog[] }) {
   const { timezone } = useProfile();
   const today = useToday();
   const streak = useDayStreak();
-  const { dueCount, nextDueAt } = useDue();
+  const { data: day } = useStudyDay();
+  const dueCount = day ? dueCards(day, EVERYTHING_DUE).length : 0;
+  const nextAt = day ? nextDueAt(day.scheduled, day.now) : null;
   const { cardsReviewed, accuracy, ...changes } = summarise(answers);
   const nextDue =
-    dueCount > 0 || nextDueAt === null
+    dueCount > 0 || nextAt === null
       ? t('review.summary.dueNow', { count: dueCount })
-      : describeDueTime(t, nextDueAt, today, timezone);
+      : describeDueTime(t, nextAt, today, timezone);
   return (
     <View style={styles.figures}>
       <View style={styles.row}>
@@ -72,7 +83,7 @@ function Figures({ answers }: { answers: readonly ReviewLog[] }) {
         <Figure accent="sound" value={String(streak)} name={t('review.summary.streak')} />
       </View>
       <RaisedCard>
-        <FactRow name={t('review.summary.nextDue')} value={nextDue} />
+        <FactRow name={t('review.summary.nextDue')} value={day ? nextDue : ''} />
       </RaisedCard>
       <View>
         <AppText variant="heading" role="heading" aria-level={2}>
@@ -101,21 +112,26 @@ function Figure({ value, name, accent }: { value: string; name: string; accent: 
 
 function AnswerRow({ card, answer: { grade, stageBefore, stageAfter } }: { card: Card; answer: ReviewLog }) {
   const { t } = useTranslation();
-  const { data } = useQuery(flashcardQuery(useContentPack(), useScript(), card));
-  const glyph = data?.glyph ?? card.characterId;
+  const { text, meaning, page } = useSubject(card.subjectId);
   return (
     <LinkRow
-      leading={<HanText size={textSize.display}>{glyph}</HanText>}
-      title={data?.readings.at(0)?.meaning ?? ''}
+      leading={
+        <HanText size={[...text].length > 2 ? textSize.heading : textSize.display} style={styles.subject}>
+          {text}
+        </HanText>
+      }
+      title={meaning ?? ''}
       detail={t(stageBefore === 0 ? 'review.summary.fromNew' : 'review.summary.fromStage', { stageBefore, stageAfter })}
       trailing={<Badge accent={GRADE_LOOKS[grade].accent} label={t(`review.grade.${grade}`)} />}
-      onPress={() => router.push(routes.character(glyph))}
+      disabled={!page}
+      onPress={() => page && router.push(page)}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { gap: space.sm, paddingBottom: space.lg },
+  subject: { maxWidth: '35%' },
   figures: { gap: space.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   figure: { flexGrow: 1, minWidth: '30%', alignItems: 'center', gap: 0, paddingHorizontal: space.xs },

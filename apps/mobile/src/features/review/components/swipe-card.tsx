@@ -1,7 +1,7 @@
 import { GRADES, type Grade } from '@mandarin/study/records';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -20,7 +20,6 @@ export const LEAVING_MS = 240;
 const DEGREES_PER_PIXEL = 1 / 24;
 /** How far a card follows the finger before its answer is shown. */
 const RESISTED_SHARE = 0.2;
-const SIDEWAYS_SLOP = 12;
 const SNAP_BACK = { duration: 320, dampingRatio: 0.75 };
 
 interface SwipeCardProps {
@@ -28,15 +27,13 @@ interface SwipeCardProps {
   revealed: boolean;
   /** Sends the card off the screen; going back to null brings it home. */
   leavesAs: Grade | null;
-  /** While the screen scrolls, vertical drags belong to it. */
-  sidewaysOnly: boolean;
   onReveal: () => void;
   onGrade: (grade: Grade) => void;
   children: ReactNode;
 }
 
 /** Follows the finger, names the grade that it is heading for, and gives that grade when it is let go. */
-export function SwipeCard({ revealed, leavesAs, sidewaysOnly, onReveal, onGrade, children }: SwipeCardProps) {
+export function SwipeCard({ revealed, leavesAs, onReveal, onGrade, children }: SwipeCardProps) {
   const { width, height } = useWindowDimensions();
   const x = useSharedValue(0);
   const y = useSharedValue(0);
@@ -49,7 +46,7 @@ export function SwipeCard({ revealed, leavesAs, sidewaysOnly, onReveal, onGrade,
   }, [leavesAs, width, height, x, y]);
 
   const pan = useMemo(() => {
-    const gesture = Gesture.Pan()
+    return Gesture.Pan()
       .withTestId('card-swipe')
       .enabled(leavesAs === null)
       .onUpdate(({ translationX, translationY }) => {
@@ -67,16 +64,14 @@ export function SwipeCard({ revealed, leavesAs, sidewaysOnly, onReveal, onGrade,
         scheduleOnRN(lightTap);
         scheduleOnRN(onGrade, grade);
       });
-    // A browser takes the scrolling touches itself, through `touchAction`, and leaves a mouse free to drag up.
-    return sidewaysOnly && Platform.OS !== 'web' ? gesture.activeOffsetX([-SIDEWAYS_SLOP, SIDEWAYS_SLOP]) : gesture;
-  }, [leavesAs, revealed, sidewaysOnly, onGrade, onReveal, x, y]);
+  }, [leavesAs, revealed, onGrade, onReveal, x, y]);
 
   const following = useAnimatedStyle(() => ({
     transform: [{ translateX: x.get() }, { translateY: y.get() }, { rotate: `${x.get() * DEGREES_PER_PIXEL}deg` }],
   }));
 
   return (
-    <GestureDetector gesture={pan} touchAction={sidewaysOnly ? 'pan-y' : 'none'}>
+    <GestureDetector gesture={pan} touchAction="none">
       <Animated.View testID={leavesAs ? undefined : 'review-card'} style={[styles.card, following]}>
         {children}
         {revealed && GRADES.map((grade) => <GradeStamp key={grade} grade={grade} x={x} y={y} />)}

@@ -6,10 +6,12 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { corner, raisedSurface, space, themedStyles } from '@/theme';
+import { corner, raisedSurface, themedStyles } from '@/theme';
 import { useLagging } from '../use-lagging';
+import { FittedFace } from './fitted-face';
 
 const FLIP_MS = 240;
+const LEAST_HEIGHT = 140;
 const PERSPECTIVE = 1200;
 
 /** Turns over, changing its face as it stands edge on. Only the face that shows is rendered. */
@@ -30,17 +32,18 @@ export function TwoSidedCard({ flipped, front, back }: { flipped: boolean; front
   const turning = useAnimatedStyle(() => ({
     transform: [{ perspective: PERSPECTIVE }, { rotateY: `${degrees.get()}deg` }],
   }));
-  return <Animated.View style={[styles.card, turning]}>{showsBack ? back : front}</Animated.View>;
+  return (
+    <Animated.View style={[styles.card, turning]}>
+      <FittedFace>{showsBack ? back : front}</FittedFace>
+    </Animated.View>
+  );
 }
 
 const useStyles = themedStyles((palette) => ({
   card: {
     ...raisedSurface(palette),
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.md,
-    padding: space.lg,
+    minHeight: LEAST_HEIGHT,
     borderRadius: corner.sheet,
   },
 }));

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { instant } from '../records/fields';
+import { instant } from './fields';
 
 export const PLANS = ['monthly', 'yearly'] as const;
 /** In the order that a subscription passes through them between two successful checks. */

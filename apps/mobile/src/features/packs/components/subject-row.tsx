@@ -1,4 +1,3 @@
-import type { SavedCharacter } from '@mandarin/study/packs';
 import { cardId } from '@mandarin/study/records';
 import { router } from 'expo-router';
 import { memo } from 'react';
@@ -11,32 +10,33 @@ import { PinyinText } from '@/components/pinyin-text';
 import { Tappable } from '@/components/tappable';
 import { StageBadge } from '@/features/study/components/stage-badge';
 import { useSnapshot } from '@/features/study/store';
-import { routes } from '@/lib/routes';
 import { space, textSize } from '@/theme';
-import { useStudiedForm } from '../queries';
+import { useSubject } from '../use-subject';
 
-interface PackCharacterRowProps {
-  characterId: string;
+const LONGEST_BESIDE_ITS_MEANING = 2;
+
+interface SubjectRowProps {
+  subjectId: string;
   /** Left out for a level pack, which can't be changed. */
-  onRemove?: (character: SavedCharacter, glyph: string) => void;
+  onRemove?: (subjectId: string, text: string) => void;
 }
 
-export const PackCharacterRow = memo(function PackCharacterRow({ characterId, onRemove }: PackCharacterRowProps) {
+export const SubjectRow = memo(function SubjectRow({ subjectId, onRemove }: SubjectRowProps) {
   const { t } = useTranslation();
-  const card = useSnapshot(({ cards }) => cards.get(cardId(characterId, 'recognise')));
-  const form = card?.form ?? null;
-  const { text: glyph = characterId, pinyin, meaning } = useStudiedForm({ characterId, form }).data ?? {};
-  const source = form ?? glyph;
+  const card = useSnapshot(({ cards }) => cards.get(cardId(subjectId, 'recognise')));
+  const { text, form, pinyin, meaning, page } = useSubject(subjectId);
+  const isLong = [...text].length > LONGEST_BESIDE_ITS_MEANING;
   return (
     <View style={styles.row}>
-      <Tappable style={[styles.row, styles.link]} onPress={() => router.push(routes.character(source))}>
-        <HanText size={textSize.display}>{glyph}</HanText>
+      <Tappable style={[styles.row, styles.link]} disabled={!page} onPress={() => page && router.push(page)}>
+        {!isLong && <HanText size={textSize.display}>{text}</HanText>}
         <View style={styles.words}>
+          {isLong && <HanText>{text}</HanText>}
           <View style={styles.reading}>
-            {pinyin ? <PinyinText pinyin={pinyin} /> : null}
-            {source !== glyph && (
+            {pinyin !== null && <PinyinText pinyin={pinyin} style={styles.shrinks} />}
+            {form !== text && (
               <HanText script="traditional" size={textSize.body} color="softText">
-                {source}
+                {form}
               </HanText>
             )}
           </View>
@@ -44,14 +44,14 @@ export const PackCharacterRow = memo(function PackCharacterRow({ characterId, on
             {meaning}
           </AppText>
         </View>
-        {card && !card.deleted && <StageBadge stage={card.stage} />}
+        {card && <StageBadge stage={card.stage} />}
       </Tappable>
       {onRemove && (
         <IconAction
           icon="minus-circle-outline"
           color="softText"
-          label={t('packs.remove', { glyph })}
-          onPress={() => onRemove({ characterId, form }, glyph)}
+          label={t('packs.remove', { glyph: text })}
+          onPress={() => onRemove(subjectId, text)}
         />
       )}
     </View>
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   link: { flex: 1, gap: space.md, paddingVertical: space.sm },
   words: { flex: 1 },
+  shrinks: { flexShrink: 1 },
   reading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });
