@@ -1,5 +1,6 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
 import { textSize, typeface, usePalette, type ColorName } from '@/theme';
+import { AriaText } from './aria-text';
 
 const type = (fontFamily: string, fontSize: number) => ({
   fontFamily,
@@ -32,5 +33,7 @@ interface AppTextProps extends TextProps {
 /** Interface text, in Nunito. */
 export function AppText({ variant = 'body', color = 'text', centered, style, ...rest }: AppTextProps) {
   const palette = usePalette();
-  return <Text {...rest} style={[variants[variant], { color: palette[color] }, centered && styles.centered, style]} />;
+  return (
+    <AriaText {...rest} style={[variants[variant], { color: palette[color] }, centered && styles.centered, style]} />
+  );
 }

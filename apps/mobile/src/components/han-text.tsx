@@ -1,7 +1,8 @@
 import type { Script } from '@mandarin/content/text';
-import { Platform, Text, type TextProps } from 'react-native';
+import { Platform, type TextProps } from 'react-native';
 import { useScript } from '@/hooks/use-script';
 import { textSize, usePalette, type ColorName } from '@/theme';
+import { AriaText } from './aria-text';
 
 const LANGUAGE: Record<Script, string> = { simplified: 'zh-Hans', traditional: 'zh-Hant' };
 // iOS takes no language tag, so the font's name chooses the regional glyph shapes.
@@ -30,5 +31,5 @@ export function HanText({ size = textSize.title, color = 'text', script, style, 
   const palette = usePalette();
   const chosen = useScript();
   const han = hanTextProps(script ?? chosen, size, palette[color]);
-  return <Text {...rest} {...han} style={[han.style, style]} />;
+  return <AriaText {...rest} {...han} style={[han.style, style]} />;
 }

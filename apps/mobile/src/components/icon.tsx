@@ -1,5 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { layout, usePalette, type ColorName } from '@/theme';
+import { HIDDEN_TEXT } from './aria-text';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -12,5 +13,5 @@ interface IconProps {
 /** An icon is decoration: the control around it carries the label. */
 export function Icon({ name, color = 'text', size = layout.icon }: IconProps) {
   const palette = usePalette();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={palette[color]} />;
+  return <MaterialCommunityIcons {...HIDDEN_TEXT} name={name} size={size} color={palette[color]} />;
 }

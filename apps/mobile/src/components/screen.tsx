@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, space, themedStyles } from '@/theme';
+import { KeyboardRoom } from './keyboard-room';
 
 interface ScreenProps {
   /** A `TitleBar` or an `ExerciseBar`. */
@@ -29,8 +30,7 @@ export function Screen({ bar, footer, overlay, scrolls = true, scrollProps, chil
     paddingBottom: isInTabs ? 0 : insets.bottom,
   };
   return (
-    // Android draws edge to edge, so there too the window no longer shrinks for the keyboard.
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+    <KeyboardRoom role="main" style={styles.screen}>
       <View style={[styles.fill, safeArea]}>
         {bar && <View style={styles.column}>{bar}</View>}
         {scrolls ? (
@@ -47,7 +47,7 @@ export function Screen({ bar, footer, overlay, scrolls = true, scrollProps, chil
         {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </View>
       {overlay && <View style={[styles.overlay, safeArea]}>{overlay}</View>}
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 }
 

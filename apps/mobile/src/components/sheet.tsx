@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, layout, space, themedStyles } from '@/theme';
 import { AppText } from './app-text';
 import { IconAction } from './icon-action';
+import { KeyboardRoom } from './keyboard-room';
 
 interface SheetProps {
   title: string;
@@ -29,7 +30,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.page }]}>
+      <KeyboardRoom style={[styles.scrim, { paddingTop: insets.top + space.page }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
@@ -42,7 +43,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             {children}
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
     </Modal>
   );
 }

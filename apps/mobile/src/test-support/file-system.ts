@@ -1,18 +1,20 @@
 /**
  * Stands in for expo-file-system. It refuses what the native code refuses: a file in a folder that is not there, and
- * creating, opening, moving onto or deleting the wrong thing.
+ * creating, opening, moving onto or deleting the wrong thing. As on iOS, reading bytes takes leave to write,
+ * which the app's bundle never gives.
  */
 
 /** By URI. */
 export const files = new Map<string, Uint8Array>();
 const folders = new Set<string>();
-export const disk = { isFull: false };
+export const disk = { isFull: false, opens: 0 };
+export const APP_BUNDLE = 'file:///Bundle/My%20App.app/';
 
 export function wipeDisk(): void {
   files.clear();
   folders.clear();
   folders.add(Paths.document.uri).add(Paths.cache.uri);
-  disk.isFull = false;
+  Object.assign(disk, { isFull: false, opens: 0 });
 }
 
 function insist(condition: boolean, complaint: string): void {
@@ -66,6 +68,7 @@ export class File {
   }
 
   async bytes(): Promise<Uint8Array> {
+    this.insistWritable();
     return this.contents();
   }
 
@@ -77,29 +80,42 @@ export class File {
   }
 
   delete(): void {
+    this.insistWritable();
     insist(files.delete(this.uri), `${this.uri} does not exist`);
   }
 
-  move(destination: File): void {
+  copy(destination: File): void {
+    destination.insistWritable();
     insist(!destination.exists, `${destination.uri} already exists`);
     files.set(destination.uri, this.contents());
+  }
+
+  move(destination: File): void {
+    this.copy(destination);
     this.delete();
     this.uri = destination.uri;
   }
 
   open() {
+    this.insistWritable();
+    disk.opens++;
     const handle = {
       offset: 0,
       size: this.size,
       writeBytes: (bytes: Uint8Array) => {
         insist(!disk.isFull, 'No space left on device');
-        const before = [...this.contents()];
-        before.splice(handle.offset, bytes.length, ...bytes);
-        files.set(this.uri, Uint8Array.from(before));
+        const after = new Uint8Array(Math.max(this.size, handle.offset + bytes.length));
+        after.set(this.contents());
+        after.set(bytes, handle.offset);
+        files.set(this.uri, after);
       },
       close: () => undefined,
     };
     return handle;
+  }
+
+  private insistWritable(): void {
+    insist(!this.uri.startsWith(APP_BUNDLE), `Missing permission for uri ${this.uri}`);
   }
 
   private contents(): Uint8Array {

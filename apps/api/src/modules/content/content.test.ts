@@ -63,9 +63,12 @@ it('refuses a range beyond the end', async () => {
   expect([response.status, response.headers.get('Content-Range')]).toEqual([416, 'bytes */10']);
 });
 
-it.each(['123/voice-2.bin', 'abc/stray.txt', 'abc/..%2Fmanifest.json', 'abc'])('has no %s', async (path) => {
-  expect((await routes.request(`/content/${path}`)).status).toBe(404);
-});
+it.each(['123/voice-2.bin', 'abc/stray.txt', 'abc/..%2Fmanifest.json', 'abc/..%2Fabc%2Fvoice-2.bin', 'abc'])(
+  'has no %s',
+  async (path) => {
+    expect((await routes.request(`/content/${path}`)).status).toBe(404);
+  },
+);
 
 it('has the manifest checked on every use', async () => {
   const { headers } = await routes.request('/content/manifest.json');

@@ -2,51 +2,58 @@ import type { ContentPack } from '@mandarin/content/pack';
 import {
   bundledStyle,
   loadVoice,
-  planSpeech,
+  SPARE_VOICE,
   VOICE_STYLES,
   voicePart,
-  type SpeechPlan,
-  type SpeechToken,
+  type RecordedVoice,
   type Voice,
-  type VoiceStyle,
 } from '@mandarin/content/speech';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { useLocks } from '@/features/billing/use-locks';
 import { usePresentParts } from '@/features/downloads/use-parts';
 import { useProfile } from '@/features/study/queries';
 import { contentQuery, useContentPack } from '@/hooks/use-content';
+import type { DeviceVoice } from '@/lib/audio/device-voice';
+import { useDeviceVoice, useExtraVoice } from './extra-voice';
 
-interface Styles {
+interface RecordedVoices {
   /** The learner's choice, unless it is locked or not in this content pack. */
-  chosen?: VoiceStyle;
+  chosen?: RecordedVoice;
   /** The bundled style stands in until the chosen one is downloaded. */
-  speaking?: VoiceStyle;
+  speaking?: RecordedVoice;
 }
 
-export function useVoiceStyles(): Styles {
+export function useRecordedVoices(): RecordedVoices {
   const { audioStyle } = useProfile();
   const { isLocked } = useLocks();
   const pack = useContentPack();
   const present = usePresentParts();
+  const isSpareChosen = useExtraVoice() === SPARE_VOICE && pack.has(voicePart(SPARE_VOICE));
   const bundled = bundledStyle(pack.manifest);
   const isOpen = pack.has(voicePart(audioStyle)) && !isLocked({ voice: audioStyle });
-  const chosen = VOICE_STYLES.find((style) => isOpen && style === audioStyle) ?? bundled;
+  const chosen = isSpareChosen
+    ? SPARE_VOICE
+    : (VOICE_STYLES.find((style) => isOpen && style === audioStyle) ?? bundled);
   return { chosen, speaking: chosen && present.has(voicePart(chosen)) ? chosen : bundled };
 }
 
-export const voiceQuery = (pack: ContentPack, style: VoiceStyle | undefined) =>
-  contentQuery(pack, ['voice', style], async () => (style ? loadVoice(pack, style) : null));
+export const voiceQuery = (pack: ContentPack, voice: RecordedVoice | undefined) =>
+  contentQuery(pack, ['voice', voice], async () => (voice ? loadVoice(pack, voice) : null));
 
-/** Undefined while it loads, and null when there is no bank or it is damaged. */
-export function useVoice(): Voice | null | undefined {
-  const { speaking } = useVoiceStyles();
-  const query = useQuery(voiceQuery(useContentPack(), speaking));
-  return query.isError ? null : query.data;
+/** Each is undefined while it loads. */
+interface Voices {
+  /** Null when there is no bank or it is damaged. */
+  recorded: Voice | null | undefined;
+  /** Null unless the device has a voice, and it was chosen or there is no recorded one. */
+  synthetic: DeviceVoice | null | undefined;
 }
 
-/** Undefined while the voice loads, and null when the text can't be voiced. */
-export function useSpeechPlan(tokens: readonly SpeechToken[]): SpeechPlan | null | undefined {
-  const voice = useVoice();
-  return useMemo(() => voice && planSpeech(tokens, voice), [tokens, voice]);
+export function useVoices(): Voices {
+  const extra = useExtraVoice();
+  const bank = useQuery(voiceQuery(useContentPack(), useRecordedVoices().speaking));
+  const recorded = bank.isError ? null : bank.data;
+  const isDeviceWanted = extra === 'device' || recorded === null;
+  const device = useDeviceVoice(isDeviceWanted);
+  if (extra === undefined) return { recorded: undefined, synthetic: undefined };
+  return { recorded, synthetic: isDeviceWanted ? device : null };
 }

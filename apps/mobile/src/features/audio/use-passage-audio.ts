@@ -1,8 +1,9 @@
-import { timingAt, type SpeechPlan, type SpeechToken } from '@mandarin/content/speech';
+import { timingAt, type SpeechToken } from '@mandarin/content/speech';
 import { useState } from 'react';
 import type { PlayOptions } from '@/lib/audio/types';
-import { useSpeechPlan } from './queries';
+import type { Speech } from './speech';
 import { useSpeaker, type Speaker } from './use-speaker';
+import { useSpeech } from './use-speech';
 
 export interface PassageAudio extends Speaker {
   /** The token that is being said, or at which the audio is paused. */
@@ -17,16 +18,16 @@ export interface PassageAudio extends Speaker {
 /** Starting a little before a word keeps a seek from clipping it. It is within the word's own lead-in. */
 const RUN_UP_MS = 40;
 
-const startOf = (plan: SpeechPlan | null | undefined, token: number | null) =>
-  plan?.timings.find(({ tokenIndex }) => tokenIndex === token)?.ms ?? 0;
+const startOf = (speech: Speech | null | undefined, token: number | null) =>
+  speech?.timings.find(({ tokenIndex }) => tokenIndex === token)?.ms ?? 0;
 
 /** Plays a passage and follows it word by word. After a pause it goes on from the start of the word. */
 export function usePassageAudio(tokens: readonly SpeechToken[]): PassageAudio {
-  const plan = useSpeechPlan(tokens);
+  const speech = useSpeech(tokens);
   const [spokenToken, setSpokenToken] = useState<number | null>(null);
   const [rate, setRate] = useState(1);
 
-  function optionsFor(playing: SpeechPlan): PlayOptions {
+  function optionsFor(playing: Speech): PlayOptions {
     const wordStart = startOf(playing, spokenToken);
     return {
       rate,
@@ -35,13 +36,13 @@ export function usePassageAudio(tokens: readonly SpeechToken[]): PassageAudio {
       onEnd: (ending) => ending !== 'stopped' && setSpokenToken(null),
     };
   }
-  const speaker = useSpeaker(plan, { optionsFor });
+  const speaker = useSpeaker(speech, { optionsFor });
 
   return {
     ...speaker,
     spokenToken,
-    positionMs: startOf(plan, spokenToken),
-    durationMs: plan?.durationMs ?? 0,
+    positionMs: startOf(speech, spokenToken),
+    durationMs: speech?.durationMs ?? 0,
     rate,
     setRate(next) {
       setRate(next);

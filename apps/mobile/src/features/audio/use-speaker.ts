@@ -1,11 +1,10 @@
-import { joinSegments, type SpeechPlan } from '@mandarin/content/speech';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { playMp3 } from '@/lib/audio/player';
 import type { Playback, PlayOptions } from '@/lib/audio/types';
+import type { Speech } from './speech';
 
 export interface Speaker {
-  /** There is no plan, or the device could not play it. */
+  /** No voice can say it, or the device could not play it. */
   isUnavailable: boolean;
   isPlaying: boolean;
   toggle(): void;
@@ -13,20 +12,20 @@ export interface Speaker {
 }
 
 /**
- * Plays a speech plan, and stops when its screen is left. A tap that comes while the voice loads takes effect once it
+ * Plays a speech, and stops when its screen is left. A tap that comes while the voice loads takes effect once it
  * has. `optionsFor` is asked each time the sound starts.
  */
 export function useSpeaker(
-  plan: SpeechPlan | null | undefined,
-  { autoPlay = false, optionsFor }: { autoPlay?: boolean; optionsFor?: (plan: SpeechPlan) => PlayOptions } = {},
+  speech: Speech | null | undefined,
+  { autoPlay = false, optionsFor }: { autoPlay?: boolean; optionsFor?: (speech: Speech) => PlayOptions } = {},
 ): Speaker {
   const [state, setState] = useState<'silent' | 'playing' | 'failed'>(autoPlay ? 'playing' : 'silent');
   const playback = useRef<Playback | null>(null);
 
   useEffect(() => {
-    if (state !== 'playing' || !plan || playback.current) return;
-    const options = optionsFor?.(plan);
-    playback.current = playMp3(joinSegments(plan.segments), {
+    if (state !== 'playing' || !speech || playback.current) return;
+    const options = optionsFor?.(speech);
+    playback.current = speech.play({
       ...options,
       onEnd(ending) {
         playback.current = null;
@@ -34,7 +33,7 @@ export function useSpeaker(
         options?.onEnd?.(ending);
       },
     });
-  }, [state, plan, optionsFor]);
+  }, [state, speech, optionsFor]);
 
   // Coming back to a screen also gives a sound that failed another chance.
   const silence = useCallback(() => {
@@ -44,8 +43,8 @@ export function useSpeaker(
   useFocusEffect(useCallback(() => silence, [silence]));
 
   return {
-    isUnavailable: plan === null || state === 'failed',
-    isPlaying: state === 'playing' && plan !== null,
+    isUnavailable: speech === null || state === 'failed',
+    isPlaying: state === 'playing' && speech !== null,
     toggle: () => (state === 'playing' ? silence() : setState('playing')),
     setRate: (rate) => playback.current?.setRate(rate),
   };

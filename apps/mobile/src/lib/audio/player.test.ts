@@ -1,4 +1,5 @@
 import * as Audio from 'expo-av/build/Audio';
+import { AppState, Platform } from 'react-native';
 import { playMp3 } from './player';
 
 const mockFiles = new Set<string>();
@@ -8,6 +9,7 @@ class FakeSound {
   status: object = { isLoaded: true, isPlaying: true, isBuffering: false, positionMillis: 0 };
   report: (status: object) => void = () => undefined;
   loadAsync = jest.fn(async () => undefined);
+  setPositionAsync = jest.fn(async () => undefined);
   playAsync = jest.fn(async () => undefined);
   unloadAsync = jest.fn(async () => undefined);
   setStatusAsync = jest.fn(async () => undefined);
@@ -47,16 +49,14 @@ async function play(options = {}) {
 
 beforeAll(() => jest.useFakeTimers());
 
-test('plays a file with the silent switch on and the pitch kept, and leaves no file behind', async () => {
+test('plays a file from an exact place with the pitch kept, and leaves no file behind', async () => {
   mockFiles.add('file:///cache/speech/left-by-a-killed-run.mp3');
   const { playback, sound, onEnd } = await play({ rate: 0.75, fromMs: 500 });
   const pitch = { shouldCorrectPitch: true, pitchCorrectionQuality: 'medium' };
-  expect(Audio.setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ playsInSilentModeIOS: true }));
   expect(mockFiles.size).toBe(1);
-  expect(sound.loadAsync).toHaveBeenCalledWith(
-    { uri: [...mockFiles][0] },
-    expect.objectContaining({ positionMillis: 500, rate: 0.75, ...pitch }),
-  );
+  expect(sound.loadAsync).toHaveBeenCalledWith({ uri: [...mockFiles][0] }, { rate: 0.75, ...pitch });
+  // iOS heeds tolerances only once the sound has loaded.
+  expect(sound.setPositionAsync).toHaveBeenCalledWith(500, { toleranceMillisBefore: 0, toleranceMillisAfter: 0 });
 
   playback.setRate(1.25);
   await pass();
@@ -105,6 +105,25 @@ test('a sound that the system pauses ends as stopped', async () => {
   sound.status = { ...sound.status, isPlaying: false };
   await pass(2000);
   expect(onEnd.mock.calls).toEqual([['stopped']]);
+});
+
+test('a sound ends as stopped when the app goes to the background, and stays silent on its return', async () => {
+  const [[, changeState]] = jest.mocked(AppState.addEventListener).mock.calls;
+  const { sound, onEnd } = await play();
+  changeState('inactive');
+  expect(onEnd).not.toHaveBeenCalled();
+  changeState('background');
+  changeState('active');
+  await pass(100);
+  expect([onEnd.mock.calls, sound.unloadAsync.mock.calls.length, mockFiles.size]).toEqual([[['stopped']], 1, 0]);
+});
+
+test('iOS is asked once to sound with the silent switch on, and Android’s audio mode is left alone', async () => {
+  await play();
+  await play();
+  expect(jest.mocked(Audio.setAudioModeAsync).mock.calls).toEqual(
+    Platform.OS === 'ios' ? [[expect.objectContaining({ playsInSilentModeIOS: true })]] : [],
+  );
 });
 
 test('a file that won’t load, or that fails later, ends as failed', async () => {

@@ -2,6 +2,8 @@ import type { AVPlaybackStatus } from 'expo-av';
 // The package's index also loads its video player, and logs a deprecation warning at every launch.
 import * as Audio from 'expo-av/build/Audio';
 import { InterruptionModeIOS } from 'expo-av/build/Audio.types';
+import { Platform } from 'react-native';
+import { playAlone } from './sole-sound';
 import { createSoundFile } from './sound-file';
 import type { Ending, Playback, PlayOptions, SoundFile } from './types';
 
@@ -25,13 +27,20 @@ const atRate = (rate: number) => ({
 /** A browser refuses to start a sound that no tap asked for. A tap will start it. */
 const wasBlocked = (error: unknown) => error instanceof Error && error.name === 'NotAllowedError';
 
-let sounding: Playback | null = null;
+// Android's defaults are right, and there the call also resets the whole phone's audio mode and speakerphone.
+let isModeSet = Platform.OS !== 'ios';
+
+async function soundInSilentMode(): Promise<void> {
+  if (isModeSet) return;
+  await Audio.setAudioModeAsync({ playsInSilentModeIOS: true, interruptionModeIOS: InterruptionModeIOS.DuckOthers });
+  isModeSet = true;
+}
 
 /** Plays an MP3 file in place of whatever is playing, and cleans up after it. */
-export function playMp3(
-  mp3: Uint8Array<ArrayBuffer>,
-  { fromMs = 0, rate = 1, onPosition, onEnd }: PlayOptions,
-): Playback {
+export const playMp3 = (mp3: Uint8Array<ArrayBuffer>, options: PlayOptions): Playback =>
+  playAlone(() => startSound(mp3, options));
+
+function startSound(mp3: Uint8Array<ArrayBuffer>, { fromMs = 0, rate = 1, onPosition, onEnd }: PlayOptions): Playback {
   const sound = new Audio.Sound();
   let file: SoundFile | undefined;
   let poll: ReturnType<typeof setInterval> | undefined;
@@ -40,11 +49,12 @@ export function playMp3(
   let hasEnded = false;
 
   async function load(): Promise<void> {
-    await Audio.setAudioModeAsync({ playsInSilentModeIOS: true, interruptionModeIOS: InterruptionModeIOS.DuckOthers });
+    await soundInSilentMode();
     if (hasEnded) return;
     file = createSoundFile(mp3);
-    const exactly = { seekMillisToleranceBefore: 0, seekMillisToleranceAfter: 0 };
-    await sound.loadAsync({ uri: file.uri }, { positionMillis: fromMs, ...exactly, ...atRate(rate) });
+    await sound.loadAsync({ uri: file.uri }, atRate(rate));
+    // iOS seeks only roughly to a position that comes with the load.
+    if (fromMs > 0) await sound.setPositionAsync(fromMs, { toleranceMillisBefore: 0, toleranceMillisAfter: 0 });
   }
 
   async function release(): Promise<void> {
@@ -83,13 +93,12 @@ export function playMp3(
     if (!hasEnded) poll = setInterval(() => sound.getStatusAsync().then(follow, fail), POLL_MS);
   }
 
-  sounding?.stop();
   const loading = load();
   loading.then(start).catch(fail);
-  return (sounding = {
+  return {
     stop: () => end('stopped'),
     setRate(next) {
       loading.then(() => (hasEnded ? undefined : sound.setStatusAsync(atRate(next)))).catch(fail);
     },
-  });
+  };
 }

@@ -3,8 +3,16 @@ import { createContentPack, type Manifest, type PartInfo } from '@mandarin/conte
 import { Asset } from 'expo-asset';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { fetch } from 'expo/fetch';
-import { disk, files, Paths, wipeDisk } from '@/test-support/file-system';
-import { pauseDownload, removeDownload, resumeDownloads, startDownload, takeStock, useDownloads } from './downloads';
+import { APP_BUNDLE, disk, files, Paths, wipeDisk } from '@/test-support/file-system';
+import {
+  pauseDownload,
+  removeAllDownloads,
+  removeDownload,
+  resumeDownloads,
+  startDownload,
+  takeStock,
+  useDownloads,
+} from './downloads';
 import { partLoader } from './pack-files';
 
 jest.mock('expo-file-system', () => jest.requireActual('@/test-support/file-system'));
@@ -87,10 +95,30 @@ describe('a download', () => {
 
     const url = `http://127.0.0.1:1/content/${voice.sha256}/voice-2.bin`;
     expect(requests()).toEqual([
-      [url, {}],
-      [url, { Range: 'bytes=4-', 'If-Range': `"${voice.sha256}"` }],
+      [url, { 'Cache-Control': 'no-store' }],
+      [url, { 'Cache-Control': 'no-store', Range: 'bytes=4-', 'If-Range': `"${voice.sha256}"` }],
     ]);
     expect([stateOfVoice()?.status, await readVoice()]).toEqual(['present', 'abcdefgh']);
+  });
+
+  it('that comes 8 kB at a time is written and shown in a few batches', async () => {
+    const pieces = Array.from({ length: 250 }, (_, index) => String(index).padEnd(8192, '.'));
+    const large = packOf('build1', { 'voice-2': partOf('voice-2.bin', pieces.join('')) });
+    const onChange = jest.fn();
+    const stopWatching = useDownloads.subscribe(onChange);
+    reply(200, [...pieces]);
+    await startDownload(large, 'voice-2');
+    stopWatching();
+    expect(await readVoice(large)).toBe(pieces.join(''));
+    expect([disk.opens, onChange.mock.calls.length]).toEqual([5, 7]);
+  });
+
+  it('is stopped and leaves nothing when all are removed', async () => {
+    reply(200, ['ab', 'cd'], 'stalls');
+    const running = startDownload(manifest, 'voice-2');
+    await jest.advanceTimersByTimeAsync(100);
+    await Promise.all([removeAllDownloads(), running]);
+    expect([stateOfVoice(), files.size]).toEqual([{ status: 'absent', received: 0 }, 0]);
   });
 
   it('starts over when the server ignores the range', async () => {
@@ -176,6 +204,17 @@ describe('a bundled part', () => {
     await openDictionary();
     expect(openDatabaseAsync).toHaveBeenCalledWith('ExponentAsset-new.db', {}, 'file:///My%20App/cache/');
     expect([...files.keys()]).toEqual([UNPACKED, font]);
+  });
+
+  it('is read from a copy where it lies in the app’s read-only bundle, as on iOS', async () => {
+    const asset = { hash: 'new', localUri: `${APP_BUNDLE}assets/dictionary.bin` };
+    jest.mocked(Asset.fromModule).mockReturnValue({ ...asset, downloadAsync: async () => asset } as unknown as Asset);
+    files.set(asset.localUri, bytesOf('words'));
+    files.set(`${Paths.cache.uri}ExponentAsset-new.bin`, bytesOf('wo'));
+    for (let launches = 0; launches < 2; launches++) {
+      expect(await createContentPack(manifest, partLoader()).bytes('dictionary')).toEqual(bytesOf('words'));
+    }
+    expect(files.size).toBe(2);
   });
 
   it('is not handed to SQLite when it is missing or cut short', async () => {

@@ -19,7 +19,7 @@ export const useDownloads = create<Partial<Record<string, Download>>>(() => ({})
 
 const update = (name: string, download: Download) => useDownloads.setState({ [name]: download });
 
-const running = new Map<string, { pause: () => void }>();
+const running = new Map<string, { connection: AbortController; ended: Promise<void>; isPaused: boolean }>();
 
 async function onShelf(part: PartInfo): Promise<Download> {
   try {
@@ -40,37 +40,40 @@ export async function takeStock(manifest: Manifest): Promise<void> {
   useDownloads.setState(Object.fromEntries(found));
 }
 
-/** Starts or resumes a download. The outcome shows in `useDownloads`, so this never rejects. */
-export async function startDownload(manifest: Manifest, name: string): Promise<void> {
-  const before = useDownloads.getState()[name];
-  if (!before || before.status === 'present' || running.has(name)) return;
-  if (API_ADDRESS === null) return update(name, { ...before, status: 'failed', fault: 'no-server' });
-
-  const part = manifest.parts[name];
-  const connection = new AbortController();
-  let isPaused = false;
-  running.set(name, {
-    pause() {
-      isPaused = true;
-      connection.abort();
-    },
-  });
-  const onProgress = (received: number) => update(name, { status: 'running', received });
-  onProgress(before.received);
-
+async function transfer(name: string, part: PartInfo, connection: AbortController): Promise<void> {
   const url = `${API_ADDRESS}/content/${partPath(part)}`;
+  const onProgress = (received: number) => update(name, { status: 'running', received });
   const fault = await fetchPart({ url, part, connection, onProgress }).then(
     () => null,
     (error: DownloadError) => error.fault,
   );
   const after = await onShelf(part);
+  const isPaused = running.get(name)?.isPaused;
   running.delete(name);
   update(name, fault && !isPaused ? { ...after, status: 'failed', fault } : after);
   if (!fault)
     void queryClient.resetQueries({ queryKey: ['content'], predicate: ({ state }) => state.status === 'error' });
 }
 
-export const pauseDownload = (name: string): void => running.get(name)?.pause();
+/** Starts or resumes a download. The outcome shows in `useDownloads`, so this never rejects. */
+export async function startDownload(manifest: Manifest, name: string): Promise<void> {
+  const before = useDownloads.getState()[name];
+  if (!before || before.status === 'present' || running.has(name)) return;
+  if (API_ADDRESS === null) return update(name, { ...before, status: 'failed', fault: 'no-server' });
+
+  const connection = new AbortController();
+  const ended = transfer(name, manifest.parts[name], connection);
+  running.set(name, { connection, ended, isPaused: false });
+  update(name, { status: 'running', received: before.received });
+  await ended;
+}
+
+export function pauseDownload(name: string): void {
+  const download = running.get(name);
+  if (!download) return;
+  download.isPaused = true;
+  download.connection.abort();
+}
 
 /** Takes up again the downloads that the network broke. */
 export function resumeDownloads(manifest: Manifest): void {
@@ -82,6 +85,14 @@ export function resumeDownloads(manifest: Manifest): void {
 export async function removeDownload(name: string, part: PartInfo): Promise<void> {
   await partShelf.remove(part);
   update(name, NOTHING_YET);
+}
+
+/** Stops the downloads that are under way, and frees the space of all. */
+export async function removeAllDownloads(): Promise<void> {
+  for (const name of running.keys()) pauseDownload(name);
+  await Promise.all([...running.values()].map(({ ended }) => ended));
+  await partShelf.removeAllBut([]);
+  for (const name of Object.keys(useDownloads.getState())) update(name, NOTHING_YET);
 }
 
 /** For a part that we took to be present and that did not open. An unfinished download is left alone. */

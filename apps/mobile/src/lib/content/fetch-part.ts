@@ -1,6 +1,7 @@
 import type { PartInfo } from '@mandarin/content/pack';
 // React Native's own fetch can't stream, so a broken connection would lose all that had come.
 import { fetch } from 'expo/fetch';
+import { batchedWriter } from './batched-writer';
 import { matchesPart } from './part-hash';
 import { partShelf } from './part-shelf';
 
@@ -41,9 +42,10 @@ function fromNetwork<Value>(step: Promise<Value>, connection: AbortController): 
 }
 
 async function receiveFrom(offset: number, { url, part, connection, onProgress }: Transfer): Promise<void> {
-  const headers: Record<string, string> =
-    offset > 0 ? { Range: `bytes=${offset}-`, 'If-Range': `"${part.sha256}"` } : {};
-  // The shelf is our cache. A second copy in the browser's would take space, and repeat any damage.
+  // The shelf is our cache. A second copy in the system's would take space, and repeat any damage. Browsers heed the
+  // option, and phones only the header.
+  const range = offset > 0 && { Range: `bytes=${offset}-`, 'If-Range': `"${part.sha256}"` };
+  const headers = { 'Cache-Control': 'no-store', ...range };
   const request = { headers, signal: connection.signal, cache: 'no-store' };
   const response = await fromNetwork(fetch(url, request), connection);
   // A Wi-Fi sign-in page can answer for any address, and must not take the place of what has come so far.
@@ -56,13 +58,19 @@ async function receiveFrom(offset: number, { url, part, connection, onProgress }
   if (received < offset) await partShelf.remove(part);
 
   const reader = response.body.getReader();
-  while (received < part.bytes) {
-    const { value } = await fromNetwork(reader.read(), connection);
-    if (!value) throw new DownloadError('network');
-    if (value.length === 0) continue;
-    await partShelf.appendPartial(part, value);
-    received += value.length;
+  const writer = batchedWriter(async (bytes) => {
+    await partShelf.appendPartial(part, bytes);
     onProgress(received);
+  });
+  try {
+    while (received < part.bytes) {
+      const { value } = await fromNetwork(reader.read(), connection);
+      if (!value) throw new DownloadError('network');
+      received += value.length;
+      await writer.add(value);
+    }
+  } finally {
+    await writer.flush();
   }
 }
 

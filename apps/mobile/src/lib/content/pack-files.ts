@@ -6,6 +6,7 @@ import { bundledAssets, bundledManifest } from '../../../generated/bundled-conte
 import { shelvedFile } from './part-shelf';
 import { asContentDatabase } from './sqlite-database';
 
+/** expo-asset's name for what it unpacks on Android. Our copies on iOS take it too. */
 const UNPACKED_ASSET = /^ExponentAsset-(\w+)\.(?:db|bin)$/;
 
 export async function loadManifest(): Promise<Manifest> {
@@ -18,6 +19,15 @@ async function removeOlderUnpackedParts(assets: readonly Asset[]): Promise<void>
     const [, hash] = UNPACKED_ASSET.exec(entry.name) ?? [];
     if (hash && !assets.some((asset) => asset.hash === hash)) entry.delete();
   }
+}
+
+/** iOS asks for leave to write before it reads a file's bytes, and refuses that in the app's bundle. It allows a copy. */
+function readableCopy(file: File, part: PartInfo, assetHash: string | null): File {
+  if (file.uri.startsWith(Paths.cache.uri)) return file;
+  const copy = new File(Paths.cache, `ExponentAsset-${assetHash}.bin`);
+  if (copy.exists && copy.size !== part.bytes) copy.delete();
+  if (!copy.exists) file.copy(copy);
+  return copy;
 }
 
 /**
@@ -45,7 +55,10 @@ export function partLoader(): PartLoader {
   }
 
   return {
-    readBytes: async (name, part) => (await fileOf(name, part)).bytes(),
+    async readBytes(name, part) {
+      const [file, asset] = [await fileOf(name, part), assets.get(name)];
+      return (asset ? readableCopy(file, part, asset.hash) : file).bytes();
+    },
     async openDatabase(name, part) {
       const file = await fileOf(name, part);
       // Both platforms parse the folder as a URI, so a bare path with a space or a percent sign would go astray.

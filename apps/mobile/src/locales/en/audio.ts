@@ -18,5 +18,13 @@ export const audio = {
     style2: { speaker: 'Cheng Ya Li', about: 'Brisk, made for sentences · GPL' },
     style3: { speaker: 'The gcin speaker', about: 'Male, from Taiwan · LGPL' },
     style4: { speaker: 'Yue Tan', about: 'Whole words, with Wang Chen in the gaps · CC BY-SA' },
+    style5: { speaker: 'Chu Lo', about: 'Female, from Taiwan · Free · CC BY' },
+  },
+  device: {
+    name: 'This device’s voice (synthetic)',
+    about: 'Free, with the intonation of whole sentences',
+    absent: 'This device has no offline Mandarin voice. Add one in its speech settings.',
+    caution:
+      'A synthetic voice chooses its own readings, and can differ from the pinyin shown. It runs on this device, and sends nothing away.',
   },
 } as const;

@@ -7,9 +7,11 @@ export const billing = {
   seePlans: 'See plans',
   benefits: {
     title: 'The paid plan adds',
-    levels: 'HSK 4 to 9: lists, packs, notes and sentences',
-    tiers: 'Intermediate, Advanced and Expert passages',
-    voices: 'Three more voices',
+    levels: 'HSK 4 to 9: lists, packs and notes',
+    levelsWithSentences: 'HSK 4 to 9: lists, packs, notes and sentences',
+    tiers: '{{count, number}} Intermediate, Advanced and Expert passages',
+    voices_one: 'One more recorded voice',
+    voices_other: '{{count}} more recorded voices',
     alwaysFree: 'The dictionary, handwriting, character links and your saved cards are always free.',
   },
   plans: 'Plans',
@@ -25,7 +27,7 @@ export const billing = {
   nothingToRestore: 'There is no running plan to restore. If you subscribed on another device, sign in first.',
   yourPlan: 'Your plan',
   standing: {
-    none: 'Free: HSK 1 to 3, two reading tiers and one voice',
+    none: 'Free: HSK 1 to 3 and two reading tiers',
     renews: '{{plan}} plan, active. Renews on {{date}}.',
     ends: '{{plan}} plan, cancelled. Ends on {{date}}.',
     grace: 'Grace period: your plan could not be checked. It stays open until {{date}}.',

@@ -1,6 +1,6 @@
 export const downloads = {
   title: 'Downloads',
-  summary: 'More sentences, passages and voices for offline use',
+  summary: 'The rest of the content, for offline use',
   spaceUsed: '{{size}} MB on this device',
   about:
     'The dictionary, every character and all free content came with the app. Download the rest once to use it offline.',

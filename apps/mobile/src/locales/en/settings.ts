@@ -69,7 +69,7 @@ export const settings = {
       sentences: 'Example sentences',
       passages: 'Reading passages',
       topics: 'Topics',
-      voices: 'Voices',
+      voices: 'Recorded voices',
     },
     number: '{{value, number}}',
     levelsEstimated: 'HSK levels are estimated: this content was built without the official lists.',

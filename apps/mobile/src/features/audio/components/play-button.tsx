@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { RaisedButton } from '@/components/raised-button';
 import { corner, layout, space } from '@/theme';
-import { useSpeechPlan } from '../queries';
 import { useSpeaker } from '../use-speaker';
+import { useSpeech } from '../use-speech';
 
 const LARGE_SIZE = 2 * layout.touchTarget;
 
@@ -39,7 +39,7 @@ interface SpeechButtonProps extends Omit<PlayButtonProps, 'speech'> {
 function SpeechButton({ tokens: given, label, autoPlay, large }: SpeechButtonProps) {
   const { t } = useTranslation();
   const [tokens] = useState(given);
-  const { isUnavailable, isPlaying, toggle } = useSpeaker(useSpeechPlan(tokens), { autoPlay });
+  const { isUnavailable, isPlaying, toggle } = useSpeaker(useSpeech(tokens), { autoPlay });
   return (
     <View style={styles.place}>
       <RaisedButton

@@ -1,4 +1,4 @@
-import { voicePart, type VoiceStyle } from '@mandarin/content/speech';
+import { SPARE_VOICE, voicePart, type RecordedVoice } from '@mandarin/content/speech';
 import { useTranslation } from 'react-i18next';
 import { RadioRow } from '@/components/radio-row';
 import { LockBadge } from '@/features/billing/components/lock-badge';
@@ -6,7 +6,7 @@ import { useLocks } from '@/features/billing/use-locks';
 import { useContentPack } from '@/hooks/use-content';
 
 interface VoiceOptionProps {
-  style: VoiceStyle;
+  style: RecordedVoice;
   isChosen: boolean;
   onChoose: () => void;
   onLocked: () => void;
@@ -15,7 +15,8 @@ interface VoiceOptionProps {
 export function VoiceOption({ style, isChosen, onChoose, onLocked }: VoiceOptionProps) {
   const { t } = useTranslation();
   const isInPack = useContentPack().has(voicePart(style));
-  const isLocked = useLocks().isLocked({ voice: style }) && isInPack;
+  const isLocked = useLocks().isLocked({ voice: style }) && isInPack && style !== SPARE_VOICE;
+  if (!isInPack && style === SPARE_VOICE) return null;
   return (
     <RadioRow
       isChosen={isChosen}

@@ -1,4 +1,4 @@
-import { VOICE_STYLES, voicePart, type VoiceStyle } from '@mandarin/content/speech';
+import { RECORDED_VOICES, voicePart } from '@mandarin/content/speech';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -9,10 +9,11 @@ import { ErrorText } from '@/components/error-text';
 import { RaisedButton } from '@/components/raised-button';
 import { Sheet } from '@/components/sheet';
 import { DownloadGate } from '@/features/downloads/components/download-gate';
-import { updateProfile } from '@/features/study/actions';
 import { routes } from '@/lib/routes';
 import { space } from '@/theme';
-import { useVoice, useVoiceStyles } from '../queries';
+import { chooseVoice } from '../actions';
+import { useRecordedVoices, useVoices } from '../queries';
+import { DeviceVoiceOption } from './device-voice-option';
 import { PlayButton } from './play-button';
 import { VoiceOption } from './voice-option';
 
@@ -27,8 +28,9 @@ const SAMPLE = [
 
 export function VoiceSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { chosen } = useVoiceStyles();
-  const choosing = useMutation({ mutationFn: (audioStyle: VoiceStyle) => updateProfile({ audioStyle }) });
+  const { chosen } = useRecordedVoices();
+  const isSynthetic = Boolean(useVoices().synthetic);
+  const choosing = useMutation({ mutationFn: chooseVoice });
   const openPaywall = () => {
     onClose();
     router.push(routes.paywall);
@@ -36,21 +38,25 @@ export function VoiceSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet title={t('audio.style')} onClose={onClose}>
       <View role="radiogroup" aria-label={t('audio.style')} style={styles.options}>
-        {VOICE_STYLES.map((style) => (
+        {RECORDED_VOICES.map((style) => (
           <VoiceOption
             key={style}
             style={style}
-            isChosen={style === chosen}
+            isChosen={!isSynthetic && style === chosen}
             onChoose={() => choosing.mutate(style)}
             onLocked={openPaywall}
           />
         ))}
+        <DeviceVoiceOption isChosen={isSynthetic} onChoose={() => choosing.mutate('device')} />
       </View>
       {choosing.isError && <ErrorText>{t('common.saveFailed')}</ErrorText>}
-      <AppText variant="small" color="softText">
-        {t('audio.assembled')}
-      </AppText>
-      {chosen && (
+      {(isSynthetic || chosen) && (
+        <AppText variant="small" color="softText">
+          {t(isSynthetic ? 'audio.device.caution' : 'audio.assembled')}
+        </AppText>
+      )}
+      {isSynthetic && <PlayButton speech={SAMPLE} label={t('audio.sample')} />}
+      {!isSynthetic && chosen && (
         <DownloadGate inCard parts={[voicePart(chosen)]} what={t(`audio.voices.style${chosen}.speaker`)}>
           <SampleAndLicence key={chosen} />
         </DownloadGate>
@@ -61,7 +67,7 @@ export function VoiceSheet({ onClose }: { onClose: () => void }) {
 
 function SampleAndLicence() {
   const { t } = useTranslation();
-  const voice = useVoice();
+  const voice = useVoices().recorded;
   const [showsLicence, setShowsLicence] = useState(false);
   return (
     <>

@@ -21,8 +21,8 @@ export function DownloadStatus({ what, download, centered }: DownloadStatusProps
         <ProgressTrack label={t('downloads.progress', { what })} done={received} total={bytes} />
       )}
       {status === 'failed' && fault && (
-        <View role="alert">
-          <AppText variant="smallStrong" color="danger" centered={centered}>
+        <View>
+          <AppText variant="smallStrong" color="danger" role="alert" centered={centered}>
             {t('downloads.failed')}
           </AppText>
           <AppText variant="small" color="softText" centered={centered}>

@@ -9,7 +9,7 @@ import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { PlayButton } from '@/features/audio/components/play-button';
-import { useSpeechPlan } from '@/features/audio/queries';
+import { useSpeech } from '@/features/audio/use-speech';
 import { useSubject } from '@/features/packs/use-subject';
 import { useSnapshot } from '@/features/study/store';
 import { useScript } from '@/hooks/use-script';
@@ -84,7 +84,7 @@ function Hints({ prompt }: { prompt: Exclude<Prompt, { shows: 'glyph' }> }) {
 }
 
 /** A phrase's pinyin has nothing for its punctuation. */
-function useSpeech({ subjectId }: Card, pinyin: string) {
+function useSpokenTokens({ subjectId }: Card, pinyin: string) {
   const { simplified } = useSubject(subjectId);
   return useMemo(() => [{ simplified: hanGlyphs(simplified).join(''), pinyin }], [simplified, pinyin]);
 }
@@ -92,8 +92,8 @@ function useSpeech({ subjectId }: Card, pinyin: string) {
 /** Without a recording the pinyin stands in, so that the card can still be answered. */
 function SoundPrompt({ card, pinyin }: { card: Card; pinyin: string }) {
   const { t } = useTranslation();
-  const speech = useSpeech(card, pinyin);
-  const isUnavailable = useSpeechPlan(speech) === null;
+  const speech = useSpokenTokens(card, pinyin);
+  const isUnavailable = useSpeech(speech) === null;
   return (
     <>
       <PlayButton speech={speech} label={t('review.playPrompt')} autoPlay large />
@@ -107,7 +107,7 @@ export function CardBack({ card, flashcard: { glyph, readings, example } }: Face
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const [main, ...others] = readings;
-  const speech = useSpeech(card, readings.at(0)?.pinyin ?? '');
+  const speech = useSpokenTokens(card, readings.at(0)?.pinyin ?? '');
   const script = useScript();
   const sentence = useSnapshot((snapshot) => sentenceOf(snapshot, card.subjectId));
   return (

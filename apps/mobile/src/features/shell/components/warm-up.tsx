@@ -2,9 +2,9 @@ import { DICTIONARY_PART, openDictionary } from '@mandarin/content/dictionary';
 import { linkCatalogue } from '@mandarin/content/links';
 import type { ContentPack } from '@mandarin/content/pack';
 import { CATALOGUE_PART, type Tier } from '@mandarin/content/passages';
-import type { VoiceStyle } from '@mandarin/content/speech';
+import type { RecordedVoice } from '@mandarin/content/speech';
 import { useEffect, useState } from 'react';
-import { useVoiceStyles, voiceQuery } from '@/features/audio/queries';
+import { useRecordedVoices, voiceQuery } from '@/features/audio/queries';
 import { passageListQuery } from '@/features/reading/queries';
 import { useStartingTier } from '@/features/reading/use-library-filter';
 import { useContentPack } from '@/hooks/use-content';
@@ -17,7 +17,7 @@ const PAUSE_MS = 30;
 const LULL_MS = 500;
 
 /** Small parts come first, since a step that has begun holds up whatever the learner asks for next. */
-const stepsFor = (pack: ContentPack, tier: Tier, voice: VoiceStyle | undefined) => [
+const stepsFor = (pack: ContentPack, tier: Tier, voice: RecordedVoice | undefined) => [
   () => preloadPart(CATALOGUE_PART, () => queryClient.prefetchQuery(passageListQuery(pack, tier, null))),
   () => preloadPart('glyphs', pack.database),
   () => queryClient.prefetchQuery(voiceQuery(pack, voice)),
@@ -30,7 +30,7 @@ const stepsFor = (pack: ContentPack, tier: Tier, voice: VoiceStyle | undefined) 
 export function WarmUp() {
   const pack = useContentPack();
   const tier = useStartingTier();
-  const { speaking } = useVoiceStyles();
+  const { speaking } = useRecordedVoices();
   const [steps] = useState(() => stepsFor(pack, tier, speaking));
 
   useEffect(() => {

@@ -1,0 +1,36 @@
+import { SPARE_VOICE } from '@mandarin/content/speech';
+import { useQuery } from '@tanstack/react-query';
+import * as z from 'zod/mini';
+import { findDeviceVoice, type DeviceVoice } from '@/lib/audio/device-voice';
+import { queryClient } from '@/lib/query-client';
+import { deviceValue } from '@/lib/storage/device-value';
+
+/* The free voices beside the four styles. Which of them exist depends on the device, so the choice is never synced. */
+
+const extraSchema = z.nullable(z.literal(['device', SPARE_VOICE]));
+
+export type ExtraVoice = NonNullable<z.infer<typeof extraSchema>>;
+
+const stored = deviceValue('extra-voice', extraSchema, null);
+const choiceQuery = { queryKey: ['extra-voice'], queryFn: () => stored.read() };
+
+/** Null while the Profile's style applies, and undefined until that is known. */
+export function useExtraVoice(): ExtraVoice | null | undefined {
+  const { data, isError } = useQuery(choiceQuery);
+  return isError ? null : data;
+}
+
+export async function chooseExtraVoice(voice: ExtraVoice | null): Promise<void> {
+  await stored.write(voice);
+  queryClient.setQueryData(choiceQuery.queryKey, voice);
+}
+
+/** Undefined while it is looked for. Asking starts a phone's speech engine, so that waits until it is wanted. */
+export const useDeviceVoice = (isWanted: boolean): DeviceVoice | null | undefined =>
+  useQuery({
+    queryKey: ['device-voice'],
+    queryFn: findDeviceVoice,
+    enabled: isWanted,
+    // The learner may install a voice, and a slow engine may answer the next time.
+    staleTime: ({ state }) => (state.data ? Infinity : 0),
+  }).data;

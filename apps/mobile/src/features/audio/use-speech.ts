@@ -1,0 +1,30 @@
+import { lookUpGlyph } from '@mandarin/content/characters';
+import type { SpeechToken } from '@mandarin/content/speech';
+import { useMemo } from 'react';
+import { useContentQuery } from '@/hooks/use-content';
+import { useVoices } from './queries';
+import { recordedSpeech, syntheticSpeech, type Speech } from './speech';
+
+/** A synthetic voice gets only the characters, so it gives one that stands alone its main reading: 长 is never zhǎng. */
+function useWouldMisread(tokens: readonly SpeechToken[], isSynthetic: boolean): boolean | undefined {
+  const { simplified = '', pinyin } = tokens.at(0) ?? {};
+  const isInDoubt = isSynthetic && tokens.length === 1 && [...simplified].length === 1;
+  const mainReading = useContentQuery(
+    ['main-reading', isInDoubt && simplified],
+    async (pack) => (await lookUpGlyph(pack, simplified))?.readings[0].pinyin ?? null,
+    { enabled: isInDoubt },
+  );
+  if (!isInDoubt) return false;
+  return mainReading.isPending ? undefined : mainReading.data !== pinyin?.toLowerCase();
+}
+
+/** The text in the learner's voice. Undefined while that loads, and null when no voice can say it. */
+export function useSpeech(tokens: readonly SpeechToken[]): Speech | null | undefined {
+  const { recorded, synthetic } = useVoices();
+  const wouldMisread = useWouldMisread(tokens, Boolean(synthetic));
+  return useMemo(() => {
+    if (synthetic === undefined || wouldMisread === undefined) return undefined;
+    if (synthetic && !wouldMisread) return syntheticSpeech(tokens, synthetic);
+    return recorded && recordedSpeech(tokens, recorded);
+  }, [tokens, recorded, synthetic, wouldMisread]);
+}
