@@ -29,6 +29,7 @@ export const SCREENS: readonly ScreenVisit[] = [
   visit('passage/[id]/index', '/passage/written-1-cats', /Model-written/),
   visit('passage/[id]/rating', '/passage/written-1-cats/rating?tapped=0.0', /Save rating and 1 character/),
   visit('paywall', '/paywall', /Yearly/),
+  visit('phrase', '/phrase?text=我迷路了。&english=I am lost.', /Its words/),
   visit('radical/[glyph]', '/radical/水', /By strokes/),
   visit('reading-stats', '/reading-stats', /Last 30 days/),
   visit('review/index', '/review', /Card limit/),

@@ -9,11 +9,14 @@ import { LINK_STEPS } from './links/steps';
 import { notesStep } from './notes/notes-step';
 import { passagesStep } from './passages/passages-step';
 import { wikipediaStep } from './passages/wikipedia-step';
+import { phrasesStep } from './phrases/phrases-step';
+import { sentenceIndexStep } from './phrases/sentence-index-step';
 import type { Step } from './pipeline/step';
 import { glossesStep } from './senses/glosses-step';
 import { pairsStep } from './sentences/pairs-step';
 import { sentencesStep } from './sentences/sentences-step';
 import { strokesStep } from './strokes/strokes-step';
+import { usageStep } from './usage/usage-step';
 import { VOICE_STEPS } from './voices/steps';
 
 /** Every step of the build. Their order here is the order of the credits. */
@@ -27,6 +30,9 @@ export const STEPS: readonly Step[] = [
   sentencesStep,
   notesStep,
   dictionaryStep,
+  sentenceIndexStep,
+  phrasesStep,
+  usageStep,
   strokesStep,
   handwritingTrainingStep,
   handwritingStep,

@@ -28,6 +28,8 @@ export const routes = {
   }),
   level: (level: number): Href => ({ pathname: '/level/[level]', params: { level } }),
   word: (id: string): Href => ({ pathname: '/word/[id]', params: { id: pathSafe(id) } }),
+  /** `text` is simplified. */
+  phrase: (text: string, english: string): Href => ({ pathname: '/phrase', params: { text, english } }),
   pack: (id: string): Href => ({ pathname: '/packs/[id]', params: { id } }),
   /** Without parameters it takes everything that is due. */
   reviewSession: (params: { mode?: string; pack?: string; limit?: number } = {}): Href => ({

@@ -1,11 +1,11 @@
 import type { Credit } from '@mandarin/content/pack';
-import { baseForms, FILLER_WORDS } from '@mandarin/content/search';
+import { baseForms, FILLER_WORDS, type EnglishForms } from '@mandarin/content/search';
 import { groupBy, memoized } from '../collections';
 import { requireData } from '../package-files';
+import { derivedWords, readWordNet, WORDNET_CREDIT, type WordNet } from './wordnet';
 
-export interface EnglishData {
-  usSpellings: Map<string, string>;
-  irregularForms: Map<string, string[]>;
+export interface EnglishData extends EnglishForms {
+  wordNet: WordNet;
   /** The real words that a word is an inflection of. */
   basesOf(word: string): readonly string[];
   /** The terms that find a gloss which mentions a word: "book" for "books", but "building" as well as "build". */
@@ -19,6 +19,7 @@ export interface EnglishData {
 }
 
 export const ENGLISH_CREDITS: Credit[] = [
+  WORDNET_CREDIT,
   {
     what: 'English inflections',
     credit: 'WordNet, Princeton University, packaged in wink-lexicon',
@@ -99,20 +100,22 @@ const NO_IRREGULARS = new Map<string, string[]>();
 /** British words that the list of spellings lacks. */
 const MORE_SPELLINGS = { mum: 'mom', maths: 'math', okay: 'ok' };
 
-export function readEnglishData(): EnglishData {
+const classesIn = (wink: WinkLexicon, word: string) =>
+  Object.hasOwn(wink.wnWords, word) ? wink.wnWordSenses[wink.wnWords[word]].map((at) => wink.wnSenses[at]) : [];
+
+export function readEnglishForms(): EnglishForms {
   const wink: WinkLexicon = requireData('wink-lexicon');
   const british: Record<string, string> = requireData(
     'american-british-english-translator/data/british_spellings.json',
   );
-  const classesOf = (word: string) =>
-    Object.hasOwn(wink.wnWords, word) ? wink.wnWordSenses[wink.wnWords[word]].map((at) => wink.wnSenses[at]) : [];
 
   // Comparatives are listed and not guessed, since most words in -er are none.
   const comparatives = Object.keys(wink.lexicon)
     .filter((word) => word.length <= LONGEST_COMPARED && wink.lexicon[word]?.includes('JJ'))
     .flatMap((word) => ['er', 'est'].map((ending): [string, string] => [word.replace(/e$/, '') + ending, word]))
     .filter(
-      ([form]) => classesOf(form).every((name) => !name.startsWith('noun')) || wink.lexicon[form]?.includes('JJR'),
+      ([form]) =>
+        classesIn(wink, form).every((name) => !name.startsWith('noun')) || wink.lexicon[form]?.includes('JJR'),
     );
   const exceptions = [wink.wnVerbExceptions, wink.wnNounExceptions, wink.wnAdjectiveExceptions]
     .flatMap((forms) => Object.entries(forms))
@@ -123,6 +126,23 @@ export function readEnglishData(): EnglishData {
       .map(([form, pairs]): [string, string[]] => [form, [...new Set(pairs.map(([, base]) => base))]])
       .filter(([form, bases]) => !bases.every((base) => baseForms(form, NO_IRREGULARS).includes(base))),
   );
+  return {
+    usSpellings: new Map(
+      Object.entries({ ...british, ...MORE_SPELLINGS }).filter((pair) => /^[a-z]+$/.test(pair.join(''))),
+    ),
+    irregularForms,
+  };
+}
+
+export function readEnglishData(): EnglishData {
+  const wink: WinkLexicon = requireData('wink-lexicon');
+  const { usSpellings, irregularForms } = readEnglishForms();
+  const wordNet = readWordNet();
+  const derived = derivedWords(wordNet);
+  const classesOf = (word: string) => classesIn(wink, word);
+  // An ending alone would make "gingerly" a form of "ginger".
+  const isDerived = (word: string, other: string) =>
+    [...(derived.get(word) ?? [])].some((link) => link === other || derived.get(link)?.has(other));
 
   function findBases(word: string): readonly string[] {
     const wordClass = CLASS_BY_ENDING.find(([ending]) => ending.test(word))?.[1];
@@ -149,13 +169,12 @@ export function readEnglishData(): EnglishData {
     return DERIVATIONS.flatMap(([a, b, leastStem]) => [
       ...swapped(a, b, leastStem),
       ...swapped(b, a, leastStem),
-    ]).filter((relative) => classesOf(relative).length > 0);
+    ]).filter((relative) => isDerived(word, relative));
   }
 
   return {
-    usSpellings: new Map(
-      Object.entries({ ...british, ...MORE_SPELLINGS }).filter((pair) => /^[a-z]+$/.test(pair.join(''))),
-    ),
+    usSpellings,
+    wordNet,
     irregularForms,
     basesOf,
     termsOfWord: memoized(findTerms),

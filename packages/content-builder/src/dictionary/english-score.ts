@@ -27,7 +27,6 @@ const USUAL_RENDERING = { leastCount: 2, leastShare: 0.35 };
 
 const renderedCount = ({ renderings, term }: Candidate) => renderings?.byTerm.get(term) ?? 0;
 const secondOpinion = ({ meanings, term }: Candidate) => meanings.second?.get(term);
-const isOneCharacter = ({ entry }: Candidate) => isSingleGlyph(entry);
 const placeOf = ({ gloss }: Occurrence) => 1 + gloss.senseIndex + gloss.index / 2;
 
 /** True of "Chinese" for 中文, but not of "driving" for 驾校, which is only ever part of "driving school". */
@@ -47,25 +46,27 @@ export function isTranslation(candidate: Candidate): boolean {
   return !isRomanisedName && (isWholeSense(occurrence) || isUsualRendering(candidate));
 }
 
-type Signal = [weight: number, measure: (candidate: Candidate) => number | boolean];
+type Signal<Subject = Candidate> = [weight: number, measure: (subject: Subject) => number | boolean];
+
+/** What speaks for and against a word, whatever it translates. */
+const WORD_SIGNALS: Record<string, Signal<Entry>> = {
+  frequency: [1.1, (entry) => Math.log10(Math.min(entry.frequency, FREQUENCY_CEILING) + 30)],
+  listed: [0.5, (entry) => entry.hskLevel !== null],
+  elementary: [0.3, (entry) => (7 - (entry.hskLevel ?? 7)) / 6],
+  oneCharacter: [-1, isSingleGlyph],
+  basicCharacter: [0.4, (entry) => isSingleGlyph(entry) && entry.hskLevel === 1],
+  boundCharacter: [-0.8, (entry) => isSingleGlyph(entry) && entry.hskLevel === null],
+  saying: [-0.2, (entry) => entry.simplified.length > 3],
+  addition: [-0.8, (entry) => entry.source !== 'cedict'],
+  variant: [-0.3, (entry) => entry.variantOf.length > 0],
+  name: [-0.2, isName],
+};
 
 /**
  * What speaks for and against a translation. The weights were fitted to the model-written English test cases, and so
  * that a pack without the corpora agrees with one that has them.
  */
 const SIGNALS: Record<string, Signal> = {
-  // The word
-  frequency: [1.1, ({ entry }) => Math.log10(Math.min(entry.frequency, FREQUENCY_CEILING) + 30)],
-  listed: [0.5, ({ entry }) => entry.hskLevel !== null],
-  elementary: [0.3, ({ entry }) => (7 - (entry.hskLevel ?? 7)) / 6],
-  oneCharacter: [-1, isOneCharacter],
-  basicCharacter: [0.4, (candidate) => isOneCharacter(candidate) && candidate.entry.hskLevel === 1],
-  boundCharacter: [-0.8, (candidate) => isOneCharacter(candidate) && candidate.entry.hskLevel === null],
-  saying: [-0.2, ({ entry }) => entry.simplified.length > 3],
-  addition: [-0.8, ({ entry }) => entry.source !== 'cedict'],
-  variant: [-0.3, ({ entry }) => entry.variantOf.length > 0],
-  name: [-0.2, ({ entry }) => isName(entry)],
-
   // The gloss
   paraphrased: [-0.5, ({ occurrence }) => occurrence.closeness !== 'whole'],
   derived: [-1.2, ({ occurrence }) => occurrence.closeness === 'derived'],
@@ -109,10 +110,16 @@ const SIGNALS: Record<string, Signal> = {
   ],
 };
 
-const ALL_SIGNALS = Object.values(SIGNALS);
+function scorer<Subject>(named: Record<string, Signal<Subject>>) {
+  const signals = Object.values(named);
+  return (subject: Subject): number =>
+    signals.reduce((score, [weight, measure]) => score + weight * Number(measure(subject)), 0);
+}
 
-export const translationScore = (candidate: Candidate): number =>
-  ALL_SIGNALS.reduce((score, [weight, measure]) => score + weight * Number(measure(candidate)), 0);
+export const wordScore = scorer(WORD_SIGNALS);
+const fitScore = scorer(SIGNALS);
+
+export const translationScore = (candidate: Candidate): number => wordScore(candidate.entry) + fitScore(candidate);
 
 /** Any character is part of many words, so that says less for it. */
 const COMPOUND_WEIGHT = { word: 1, character: 0.4 };

@@ -35,11 +35,16 @@ export const notesStep: Step<null> = {
       return notes;
     }
 
+    const words = new Set(usage.flatMap((note) => note.words));
+    const subjects: [string, Note[]][] = [
+      ...characters.map(({ id }): [string, Note[]] => [id, notesOf(id)]),
+      ...[...words].map((word): [string, Note[]] => [word, usage.filter((note) => note.words.includes(word))]),
+    ];
     const noteIds = new Map<Note, number>();
-    const attachment = characters.flatMap(({ id }) =>
-      notesOf(id).map((note, place): SqlValue[] => {
+    const attachment = subjects.flatMap(([subject, notes]) =>
+      notes.map((note, place): SqlValue[] => {
         if (!noteIds.has(note)) noteIds.set(note, noteIds.size);
-        return [id, place, noteIds.get(note) ?? null];
+        return [subject, place, noteIds.get(note) ?? null];
       }),
     );
     const note = [...noteIds].map(([{ kind, title, markdown }, id]) => [id, NOTE_KINDS.indexOf(kind), title, markdown]);

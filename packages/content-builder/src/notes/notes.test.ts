@@ -18,6 +18,7 @@ test('a usage note gets both scripts and pinyin, and keeps the forms that its au
   expect(parseUsageNotes(lines, 'notes.md', annotate)).toEqual([
     {
       characters: ['从'],
+      words: [],
       title: 'From',
       markdown: '**{从|從}** or {只|隻}.\n\n> {从|從}家。\\\n> *Cóng jiā.*\\\n> From \\*home\\*.',
     },

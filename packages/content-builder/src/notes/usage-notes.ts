@@ -10,9 +10,12 @@ export const NOTES_FOLDER = join(WRITTEN_FOLDER, 'notes');
 
 const HEADING = /^## ([\p{Script=Han} ]+) \| (.+)$/u;
 const EXAMPLE = /^- (.+) \| (.+)$/;
+const BOLD_WORD = /(?<=\*\*)\p{Script=Han}{2,}(?=\*\*)/gu;
 
 interface UsageNote {
   characters: string[];
+  /** The longer words that it sets in bold. */
+  words: string[];
   title: string;
   markdown: string;
 }
@@ -24,12 +27,18 @@ export function parseUsageNotes(lines: readonly string[], file: string, annotate
     if (!line.trim()) return;
     const [heading, bullet, note] = [HEADING.exec(line), EXAMPLE.exec(line), notes.at(-1)];
     if (heading) {
-      notes.push({ characters: hanGlyphs(heading[1]), title: convertProse(heading[2], annotate), blocks: [] });
+      notes.push({
+        characters: hanGlyphs(heading[1]),
+        words: [],
+        title: convertProse(heading[2], annotate),
+        blocks: [],
+      });
     } else if (!note || line.startsWith('#')) {
       throw new CorpusError(file, index + 1, 'expected a heading such as "## 的 得 地 | Title"');
     } else if (line.startsWith('-') && !bullet) {
       throw new CorpusError(file, index + 1, 'expected an example such as "- 你好。 | Hello."');
     } else {
+      note.words.push(...(line.match(BOLD_WORD) ?? []));
       note.blocks.push(bullet ? example(bullet[1], bullet[2], annotate) : convertProse(line, annotate));
     }
   });

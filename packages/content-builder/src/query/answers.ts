@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { answerCharacter } from './character';
 import { answerSearch } from './search';
 import { answerStrokes } from './strokes';
+import { answerWord } from './word';
 
 /** Answers one kind of request, given the value under its key. It throws when that value has the wrong shape. */
 type Answerer = (pack: ContentPack, value: unknown) => Promise<object>;
@@ -17,5 +18,6 @@ export const ANSWERERS: Record<string, Answerer> = {
   }),
   strokes: answerStrokes,
   character: answerCharacter,
+  word: answerWord,
   stats: async (pack) => pack.manifest.counts,
 };

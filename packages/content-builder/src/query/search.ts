@@ -1,8 +1,8 @@
 import type { ContentPack } from '@mandarin/content/pack';
-import { search } from '@mandarin/content/search';
+import { search, textOfRow } from '@mandarin/content/search';
 import { z } from 'zod';
 
 export const answerSearch = async (pack: ContentPack, value: unknown) => {
   const { groups } = await search(pack, z.string().parse(value));
-  return { words: groups.flatMap(({ entries }) => entries.map(({ simplified }) => simplified)) };
+  return { words: groups.flatMap(({ rows }) => rows.map(textOfRow)) };
 };

@@ -1,3 +1,4 @@
+export * from './english-senses';
 export * from './entry';
 export * from './entry-record';
 export * from './look-up';

@@ -1,12 +1,12 @@
 import type { ContentPack } from '../pack';
 import { toneless } from '../pinyin';
-import { isHan } from '../text';
+import { isHan, type Script } from '../text';
 import { parseEntryId, type Entry, type WordReference } from './entry';
 import { entriesByRank, openDictionary } from './open-dictionary';
-import { entriesKeyedAs, ranksContaining } from './spellings';
+import { entriesKeyedAs, ranksWrittenWith } from './spellings';
 
 /** The entries that have these ids. An id that this pack lacks is left out. */
-async function entriesById(pack: ContentPack, ids: readonly string[]): Promise<Map<string, Entry>> {
+export async function entriesById(pack: ContentPack, ids: readonly string[]): Promise<Map<string, Entry>> {
   const spellings = ids.flatMap((id) => parseEntryId(id)?.simplified ?? []);
   const found = await entriesKeyedAs(await openDictionary(pack), spellings);
   const wanted = new Set(ids);
@@ -56,9 +56,25 @@ export function charactersOf(word: Entry): WordReference[] {
     .filter((character) => isHan(character.simplified));
 }
 
-/** The commonest longer words that contain a glyph or a word of either script. */
-export async function wordsWith(pack: ContentPack, text: string, limit: number): Promise<Entry[]> {
+/** A word may weaken a character's tone (头发), unless that makes it another of the character's readings (觉得). */
+async function syllableGlob(pack: ContentPack, glyph: string, reading: string): Promise<string> {
+  const weakened = `${toneless(reading)}5`;
+  const isOwnReading = (await entriesSpelled(pack, glyph)).some(({ pinyin }) => pinyin === weakened);
+  return isOwnReading ? reading : `${toneless(reading)}[${reading.slice(-1)}5]`;
+}
+
+/**
+ * The commonest longer words that contain a glyph or a word as a script writes them: traditional 后 is not in 然後.
+ * The other script serves for a text that this one never writes, and any reading for one that no word has.
+ */
+export async function wordsWith(pack: ContentPack, text: string, script: Script, limit: number, reading?: string) {
   const dictionary = await openDictionary(pack);
-  const ranks = await ranksContaining(dictionary, text, limit);
-  return [...(await entriesByRank(dictionary, ranks)).values()];
+  const syllables = reading ? [await syllableGlob(pack, text, reading.toLowerCase()), '*'] : ['*'];
+  for (const writtenIn of [script, script === 'simplified' ? 'traditional' : 'simplified'] as const) {
+    for (const syllable of syllables) {
+      const ranks = await ranksWrittenWith(dictionary, { text, script: writtenIn, syllable }, limit);
+      if (ranks.length) return [...(await entriesByRank(dictionary, ranks)).values()];
+    }
+  }
+  return [];
 }

@@ -9,8 +9,6 @@ export interface Dictionary {
   simplifiedGlyphs: ReadonlyMap<string, string>;
   usSpellings: ReadonlyMap<string, string>;
   irregularForms: ReadonlyMap<string, readonly string[]>;
-  phrasesByEnglish: ReadonlyMap<string, string>;
-  phrasesByPinyin: ReadonlyMap<string, string>;
 }
 
 export const openDictionary = oncePerPack(async (pack): Promise<Dictionary> => {
@@ -24,8 +22,6 @@ export const openDictionary = oncePerPack(async (pack): Promise<Dictionary> => {
     simplifiedGlyphs: new Map(list('simplifiedGlyphs')),
     usSpellings: new Map(list('usSpellings')),
     irregularForms: new Map(list('irregularForms')),
-    phrasesByEnglish: new Map(list('phrasesByEnglish')),
-    phrasesByPinyin: new Map(list('phrasesByPinyin')),
   };
 });
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { commonRanks, packRanks, unpackRanks } from './ranks';
+import { commonRanks, commonSortedRanks, packRanks, unpackRanks } from './ranks';
 
 test('unpacking undoes packing, up to a limit', () => {
   fc.assert(
@@ -24,4 +24,12 @@ test('common ranks keep their order', () => {
       [2, 3, 4, 7, 9],
     ]),
   ).toEqual([2, 9]);
+});
+
+test('sorted lists have the same ranks in common when they stay packed', () => {
+  const sorted = fc.uniqueArray(fc.nat(40), { maxLength: 30 }).map((ranks) => ranks.sort((a, b) => a - b));
+  const holds = fc.property(fc.array(sorted, { maxLength: 3 }), (lists) => {
+    expect(commonSortedRanks(lists.map(packRanks))).toEqual(commonRanks(lists));
+  });
+  fc.assert(holds, { seed: 1 });
 });

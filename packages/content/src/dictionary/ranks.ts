@@ -16,11 +16,15 @@ function packRank(rank: number): string {
 
 export const packRanks = (ranks: readonly number[]): string => ranks.map(packRank).join('');
 
+const rankAt = (packed: string, at: number) =>
+  ((packed.charCodeAt(at) - ZERO) << (2 * BITS)) |
+  ((packed.charCodeAt(at + 1) - ZERO) << BITS) |
+  (packed.charCodeAt(at + 2) - ZERO);
+
 export function unpackRanks(packed: string, limit = Infinity): number[] {
   const ranks: number[] = [];
-  const digit = (at: number) => packed.charCodeAt(at) - ZERO;
   for (let at = 0; at < packed.length && ranks.length < limit; at += DIGITS_PER_RANK) {
-    ranks.push((digit(at) << (2 * BITS)) | (digit(at + 1) << BITS) | digit(at + 2));
+    ranks.push(rankAt(packed, at));
   }
   return ranks;
 }
@@ -36,4 +40,22 @@ export function commonRanks(lists: readonly (readonly number[])[]): number[] {
     },
     [...shortest],
   );
+}
+
+/** The same for packed lists in rising order. Only the shortest is unpacked, and the others are searched as they are. */
+export function commonSortedRanks(packedLists: readonly string[]): number[] {
+  const [shortest = '', ...others] = [...packedLists].sort((a, b) => a.length - b.length);
+  return unpackRanks(shortest).filter((rank) => others.every((packed) => hasRank(packed, rank)));
+}
+
+function hasRank(packed: string, rank: number): boolean {
+  let [low, high] = [0, packed.length / DIGITS_PER_RANK];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    const found = rankAt(packed, middle * DIGITS_PER_RANK);
+    if (found === rank) return true;
+    if (found < rank) low = middle + 1;
+    else high = middle;
+  }
+  return false;
 }

@@ -23,7 +23,7 @@ export const DICTIONARY_SCHEMA = `
   ) WITHOUT ROWID;
   CREATE INDEX everyday_reading ON reading (letters) WHERE rank <= ${EVERYDAY_RANK};
   CREATE TABLE initials (key TEXT PRIMARY KEY, ranks TEXT) WITHOUT ROWID;
-  CREATE TABLE english (term TEXT PRIMARY KEY, place INTEGER, senses TEXT, mentions TEXT) WITHOUT ROWID;
+  CREATE TABLE english (term TEXT PRIMARY KEY, place INTEGER, senses TEXT, mentions TEXT, written TEXT) WITHOUT ROWID;
   CREATE INDEX everyday_english ON english (term, place) WHERE place <= ${EVERYDAY_RANK};
   CREATE TABLE skeleton (key TEXT PRIMARY KEY, terms TEXT) WITHOUT ROWID;
   CREATE TABLE word_list (name TEXT PRIMARY KEY, json TEXT)`;
@@ -35,11 +35,7 @@ export interface WordLists {
   /** Each British spelling with the US one, which the index uses. */
   usSpellings: [string, string][];
   /** Each irregular English form with its base forms. */
-  irregularForms: [string, string[]][];
-  /** Everyday sentences, as the packed ranks of their words. */
-  phrasesByEnglish: [string, string][];
-  /** The same by the letters of their pinyin. */
-  phrasesByPinyin: [string, string][];
+  irregularForms: [string, readonly string[]][];
 }
 
 /** One key for a word in either script, or in a mix of both: 學习 and 学习 are 学习. Punctuation and case are dropped. */

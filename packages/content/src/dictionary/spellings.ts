@@ -1,4 +1,4 @@
-import { hanGlyphs } from '../text';
+import { hanGlyphs, type Script } from '../text';
 import type { Entry } from './entry';
 import { fromEntryRecord, type EntryRecord } from './entry-record';
 import { selectRanks, type Dictionary } from './open-dictionary';
@@ -81,4 +81,25 @@ export async function ranksContaining(dictionary: Dictionary, text: string, limi
   if (!hanGlyphs(text).length) return [];
   const literal = text.toLowerCase().replace(/[*?[]/g, '[$&]');
   return ranksMatching(dictionary, { glob: `*${literal}*`, leastLength: [...text].length + 1 }, limit);
+}
+
+const SPELLING_COLUMN: Record<Script, string> = {
+  simplified: 'simplified',
+  traditional: 'coalesce(traditional, simplified)',
+};
+
+/** The same in one script alone, among the words that have a syllable which matches a GLOB. */
+export async function ranksWrittenWith(
+  dictionary: Dictionary,
+  { text, script, syllable }: { text: string; script: Script; syllable: string },
+  limit: number,
+): Promise<number[]> {
+  const glyphs = hanGlyphs(spellingKey(text, dictionary.simplifiedGlyphs));
+  return selectRanks(
+    dictionary,
+    `SELECT rank FROM json_each(?1) AS word CROSS JOIN entry ON entry.rank = word.value
+     WHERE instr(${SPELLING_COLUMN[script]}, ?2) AND length(simplified) > length(?2)
+     AND ' ' || lower(pinyin) || ' ' GLOB ?3 LIMIT ?4`,
+    [JSON.stringify(await ranksWithGlyphs(dictionary, glyphs)), text, `* ${syllable} *`, limit],
+  );
 }

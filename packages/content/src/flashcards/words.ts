@@ -24,7 +24,7 @@ export async function wordsUsing(pack: ContentPack, subject: Subject): Promise<E
   const { simplified, traditional, pinyin, character } = subject;
   if (!character || !pinyin) return [];
   const readings = [pinyin, `${toneless(pinyin)}5`];
-  const fitting = (await wordsWith(pack, traditional, WORDS_CONSIDERED)).filter((entry) => {
+  const fitting = (await wordsWith(pack, traditional, 'traditional', WORDS_CONSIDERED)).filter((entry) => {
     const characters = charactersOf(entry);
     const own = characters.find((other) => other.simplified === simplified);
     return (

@@ -15,10 +15,10 @@ export interface Note {
 
 export const NOTES_PART = 'notes';
 
-/** A character's notes are in the order of `place`. */
+/** A subject's notes are in the order of `place`. */
 export const NOTES_SCHEMA = `
   CREATE TABLE note (id INTEGER PRIMARY KEY, kind INTEGER, title TEXT, markdown TEXT);
-  CREATE TABLE attachment (character TEXT, place INTEGER, note INTEGER, PRIMARY KEY (character, place)) WITHOUT ROWID`;
+  CREATE TABLE attachment (subject TEXT, place INTEGER, note INTEGER, PRIMARY KEY (subject, place)) WITHOUT ROWID`;
 
 /** A note is stored once for both scripts, with {发|髮} wherever they differ. */
 export const inBothScripts = ({ simplified, traditional }: Spelling): string =>
@@ -26,15 +26,15 @@ export const inBothScripts = ({ simplified, traditional }: Spelling): string =>
 
 export const SCRIPT_CHOICE = /\{([^{}|]+)\|([^{}|]+)\}/g;
 
-const inOneScript = (text: string, script: Script) =>
+export const inOneScript = (text: string, script: Script): string =>
   text.replace(SCRIPT_CHOICE, script === 'simplified' ? '$1' : '$2');
 
-/** The notes on a character, given its id, in the learner's script. */
-export async function notesOn(pack: ContentPack, characterId: string, script: Script): Promise<Note[]> {
+/** The notes on a character, given its id, or on a longer word, given its simplified text, in the learner's script. */
+export async function notesOn(pack: ContentPack, subject: string, script: Script): Promise<Note[]> {
   const database = await pack.database(NOTES_PART);
   const rows = await database.all<{ kind: number; title: string | null; markdown: string }>(
-    'SELECT kind, title, markdown FROM attachment JOIN note ON note.id = note WHERE character = ? ORDER BY place',
-    [characterId],
+    'SELECT kind, title, markdown FROM attachment JOIN note ON note.id = note WHERE subject = ? ORDER BY place',
+    [subject],
   );
   return rows.map(({ kind, title, markdown }) => ({
     kind: NOTE_KINDS[kind],

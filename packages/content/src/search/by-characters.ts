@@ -1,6 +1,7 @@
 import { entriesKeyedAs, ranksContaining, readWithEntries, spellingKey, type Dictionary } from '../dictionary';
+import { withMeanings } from '../senses';
 import { hanGlyphs } from '../text';
-import type { Found } from './found';
+import { foundHits, type Found, type Hit } from './found';
 import { LONGEST_WORD } from './query';
 
 const AS_WRITTEN = new Map<string, string>();
@@ -28,7 +29,7 @@ export async function byCharacters(dictionary: Dictionary, text: string, limit: 
   return { kind: 'characters', ranks: [...exact, ...containing], exactCount: exact.length };
 }
 
-/** The words of a sentence in their order, each with the reading that it has there. */
+/** The words of a sentence in their order, each with the reading and the meaning that it has there. */
 export async function bySentence(dictionary: Dictionary, text: string): Promise<Found> {
   const { tokens, weighed } = await readWithEntries(dictionary, text);
   const rankById = new Map(weighed.map(({ rank, entry }) => [entry.id, rank]));
@@ -36,18 +37,22 @@ export async function bySentence(dictionary: Dictionary, text: string): Promise<
     const spelled = weighed.filter(({ entry }) => entry.simplified === glyph);
     return (spelled.find(({ entry }) => entry.pinyin === syllable) ?? spelled.at(0))?.rank ?? [];
   };
-  const ranks = tokens.flatMap(({ entryId, simplified, pinyin }) => {
-    // A name or a long number has no entry, so its characters stand for it.
-    const syllables = pinyin?.toLowerCase().split(' ');
-    return (
-      rankById.get(entryId ?? '') ?? hanGlyphs(simplified).flatMap((glyph, at) => rankOfGlyph(glyph, syllables?.[at]))
-    );
-  });
-  return { kind: 'sentence', ranks, exactCount: ranks.length };
+  const hits = (await withMeanings(dictionary.pack, tokens)).flatMap(
+    ({ entryId, simplified, pinyin, meaning }): Hit[] => {
+      const rank = rankById.get(entryId ?? '');
+      if (rank) return [{ type: 'rank', rank, meaning: meaning ?? undefined }];
+      // A name or a long number has no entry, so its characters stand for it.
+      const syllables = pinyin?.toLowerCase().split(' ');
+      return hanGlyphs(simplified)
+        .flatMap((glyph, at) => rankOfGlyph(glyph, syllables?.[at]))
+        .map((one) => ({ type: 'rank', rank: one }));
+    },
+  );
+  return foundHits('sentence', hits);
 }
 
 /** The word that a text with a spelled number is, or else each word that it is said with. */
 export async function bySpelledNumber(dictionary: Dictionary, text: string, limit: number): Promise<Found> {
   const words = await byCharacters(dictionary, text, limit);
-  return words.exactCount > 0 ? words : { ...(await bySentence(dictionary, text)), keepsRepeats: true };
+  return words.exactCount > 0 ? words : bySentence(dictionary, text);
 }

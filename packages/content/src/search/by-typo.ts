@@ -75,6 +75,10 @@ async function termsNear(dictionary: Dictionary, text: string) {
   );
 }
 
+/** The word that an unknown one is likeliest to be a slip for. */
+export const correctedWord = async (dictionary: Dictionary, word: string): Promise<string | undefined> =>
+  isCorrectable(word) ? (await termsNear(dictionary, word)).at(0)?.term : undefined;
+
 export async function byEnglishTypo(dictionary: Dictionary, text: string): Promise<Correction | null> {
   const terms = isCorrectable(text) ? await termsNear(dictionary, text) : [];
   if (!terms.length) return null;

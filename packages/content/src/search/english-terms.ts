@@ -9,6 +9,8 @@ export interface Term {
   /** The entries of which it is a whole sense. */
   senses: string;
   mentions: string;
+  /** Its model-written senses, as JSON. */
+  written: string | null;
 }
 
 /** Those of these terms that the index has, in the order given. */

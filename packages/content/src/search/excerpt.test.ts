@@ -11,7 +11,7 @@ test.each<[string[], Highlight | undefined, string]>([
   [
     ['(before a verb or adjective) so', '(Tw) so', '(exclamatory particle)'],
     undefined,
-    'so; (Tw) so; (exclamatory particle)',
+    'so; (Taiwan) so; exclamatory particle',
   ],
   [['length; long', 'forever'], { words: ['long'] }, '[long]; length; forever'],
   [['very long', 'long (of time)'], { words: ['long'] }, '[long] (of time); very long'],

@@ -1,6 +1,7 @@
+import { everydaySenses, labelledSenses } from '../senses';
 import { baseForms, englishPhrase, englishWords, FILLER_WORDS } from './english-words';
 
-interface ExcerptPiece {
+export interface ExcerptPiece {
   text: string;
   isMatch: boolean;
 }
@@ -19,7 +20,6 @@ const EXCERPT_LENGTH = 110;
 const LONGEST_LEAD_IN = 36;
 const LEAST_STEM = 6;
 const WORD = /([\p{Script=Latin}\d]+(?:['’][a-z]+)?)/u;
-const BOUND_FORM = /\(bound form\) /g;
 /** An explanation, unlike a label such as (Tw) or (vulgar). */
 const LONG_ASIDE = /\s*\([^()]{14,}\)/g;
 const NO_IRREGULARS = new Map<string, string[]>();
@@ -57,18 +57,32 @@ function inBrief(glosses: readonly string[]): string {
   return [...new Set(brief)].join('; ').slice(0, EXCERPT_LENGTH);
 }
 
-/** The start of an entry's senses for a result row: the gloss that matched comes first, with the match marked. */
-export function excerptOf(senses: readonly string[], highlight?: Highlight): ExcerptPiece[] {
-  const glosses = senses.flatMap((sense) => sense.replace(BOUND_FORM, '').split(/; (?![^(]*\))/));
-  if (!highlight || !glosses.length) return [{ text: inBrief(glosses), isMatch: false }];
-  const [closest, ...others] = closestFirst(glosses, highlight);
+/** The everyday senses, and a rarer one under its label only where that is what matched. */
+function sensesToShow(senses: readonly string[], highlight: Highlight | undefined): string[] {
+  const everyday = everydaySenses(senses);
+  if (!highlight || everyday.some((sense) => isMatch(sense, highlight))) return everyday;
+  const matched = labelledSenses(senses).find(({ text }) => isMatch(text, highlight));
+  return matched ? [matched.label ? `(${matched.label}) ${matched.text}` : matched.text, ...everyday] : everyday;
+}
+
+/** Some English, cut where the words that matched start and end. */
+export function markedPieces(english: string, highlight: Highlight): ExcerptPiece[] {
   const pieces: ExcerptPiece[] = [];
-  closest.split(WORD).forEach((text, index) => {
+  english.split(WORD).forEach((text, index) => {
     const piece = { text, isMatch: index % 2 === 1 && isMatch(text, highlight) };
     const last = pieces.at(-1);
     if (last?.isMatch === piece.isMatch) last.text += text;
     else if (text) pieces.push(piece);
   });
+  return pieces;
+}
+
+/** The start of an entry's senses for a result row: the gloss that matched comes first, with the match marked. */
+export function excerptOf(senses: readonly string[], highlight?: Highlight): ExcerptPiece[] {
+  const glosses = sensesToShow(senses, highlight).flatMap((sense) => sense.split(/; (?![^(]*\))/));
+  if (!highlight || !glosses.length) return [{ text: inBrief(glosses), isMatch: false }];
+  const [closest, ...others] = closestFirst(glosses, highlight);
+  const pieces = markedPieces(closest, highlight);
   const [leadIn] = pieces;
   if (pieces.length > 1 && !leadIn.isMatch && leadIn.text.length > LONGEST_LEAD_IN) {
     leadIn.text = leadIn.text.slice(-LONGEST_LEAD_IN).replace(/^\S*\s/, '…');

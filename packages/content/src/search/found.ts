@@ -1,4 +1,6 @@
+import type { Dictionary } from '../dictionary';
 import type { Highlight } from './excerpt';
+import type { ResultRow, WordRow } from './rows';
 
 /** How the text was understood for a group of results. */
 export type GroupKind =
@@ -7,6 +9,15 @@ export type GroupKind =
   | 'pinyin'
   | 'english'
   | 'initials'
+  | 'phrase'
+  | 'similar-phrase'
+  | 'examples'
+  | 'mentions'
+  | 'grammar'
+  | 'parts'
+  | 'measure-words'
+  | 'opposites'
+  | 'contrast'
   | 'sentence'
   | 'pinyin-sentence'
   | 'english-sentence'
@@ -14,17 +25,36 @@ export type GroupKind =
   | 'pinyin-typo'
   | 'english-typo';
 
+/** A row, or a word's row whose entry is loaded only if it gets onto the page. */
+export type Hit = ResultRow | ({ type: 'rank'; rank: number } & Omit<WordRow, 'type' | 'entry'>);
+
+/** So many sentences of a level that was not searched have the words. */
+export interface FurtherSentences {
+  level: number;
+  count: number;
+}
+
 /** What one way of understanding the text finds. */
 export interface Found {
   kind: GroupKind;
+  /** These come before the ranks. */
+  hits?: Hit[];
   /** The best first. */
   ranks: number[];
   /** How many of them match all of the text and no more. These come first. */
   exactCount: number;
   highlight?: Highlight;
-  /** A word shows as often as it occurs, since 333 without its repeats would be another number. */
-  keepsRepeats?: boolean;
+  /** How many rows it shows at first when another group follows, where the usual few would hide too much. */
+  firstRows?: number;
+  further?: FurtherSentences[];
 }
+
+export const foundHits = (kind: GroupKind, hits: Hit[]): Found => ({ kind, hits, ranks: [], exactCount: hits.length });
+
+export const hasRows = (found: Found | null | undefined): found is Found =>
+  Boolean(found?.ranks.length || found?.hits?.length);
+
+export const isExact = (found: Found): boolean => found.exactCount > 0;
 
 /** Sorts after every term or reading that starts with the text. */
 export const afterAllStartingWith = (text: string): string => `${text}~`;
@@ -32,7 +62,17 @@ export const afterAllStartingWith = (text: string): string => `${text}~`;
 /** The order of the groups on the screen. */
 export interface Plan {
   /** Each may be what was meant, so all but the last are cut short to keep the next in view. */
-  rivals: Found[];
+  rivals: (Found | null | undefined)[];
   /** These follow once the last rival has been scrolled to its end. */
-  afterwards?: Found[];
+  afterwards?: (Found | null | undefined)[];
+}
+
+/** What every way of understanding a text is given. */
+export interface Scope {
+  dictionary: Dictionary;
+  /** No group needs more rows than this. */
+  limit: number;
+  /** The levels whose sentences the learner can open. */
+  sentenceLevels: readonly number[];
+  signal?: AbortSignal;
 }

@@ -8,14 +8,8 @@ const LENGTH = { least: 2, most: 7 };
 const CANDIDATES_PER_PLACE = 40;
 const SUGGESTIONS = 5;
 
-interface WrongCharacter {
-  found: Found;
-  /** The wrong character sounds or looks like the right one, which explains the text better than a split does. */
-  isLikely: boolean;
-}
-
-/** Words that differ from the text in one character: 已经 for 己经, and 再见 for 在见. */
-export async function byWrongCharacter(dictionary: Dictionary, text: string): Promise<WrongCharacter | null> {
+/** Words that differ from the text in one character that sounds or looks alike: 已经 for 己经, and 再见 for 在见. */
+export async function byWrongCharacter(dictionary: Dictionary, text: string): Promise<Found | null> {
   const glyphs = hanGlyphs(text);
   if (glyphs.length < LENGTH.least || glyphs.length > LENGTH.most) return null;
   const patterns = glyphs.map((_, wrong) => ({
@@ -37,14 +31,19 @@ export async function byWrongCharacter(dictionary: Dictionary, text: string): Pr
     );
   const looksAlike = (word: Entry, at: number) =>
     [word.simplified, word.traditional].some((spelling) => lookAlikes[at].includes([...spelling][at]));
+  const isTyped = (word: Entry, at: number) =>
+    [word.simplified, word.traditional].some((text) => [...text][at] === glyphs[at]);
   // Two characters are one away from many rare words by chance.
   const isLikely = (rank: number, at: number) => {
     const word = entries.get(rank);
     return (
-      word && (isEveryday(rank) || glyphs.length > LENGTH.least) && (soundsAlike(word, at) || looksAlike(word, at))
+      word &&
+      !isTyped(word, at) &&
+      (isEveryday(rank) || glyphs.length > LENGTH.least) &&
+      (soundsAlike(word, at) || looksAlike(word, at))
     );
   };
   const likely = ranksByPlace.flatMap((ranks, at) => ranks.filter((rank) => isLikely(rank, at)));
-  const ranks = (likely.length ? likely : ranksByPlace.flat()).sort((a, b) => a - b).slice(0, SUGGESTIONS);
-  return { found: { kind: 'wrong-character', ranks, exactCount: 0 }, isLikely: likely.length > 0 };
+  if (!likely.length) return null;
+  return { kind: 'wrong-character', ranks: likely.sort((a, b) => a - b).slice(0, SUGGESTIONS), exactCount: 0 };
 }

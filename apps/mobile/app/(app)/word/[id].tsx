@@ -4,20 +4,18 @@ import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
 import { WordLevel } from '@/features/search/components/word-level';
-import { WordView } from '@/features/search/components/word-view';
-import { useWordDetails } from '@/features/search/queries';
+import { WordView } from '@/features/word/components/word-view';
+import { useWordDetails } from '@/features/word/queries';
 
 export default function WordScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const details = useWordDetails(id);
-  const bar = (
-    <TitleBar title={t('search.word.title')}>{details.data && <WordLevel entry={details.data.entry} />}</TitleBar>
-  );
+  const bar = <TitleBar title={t('word.title')}>{details.data && <WordLevel entry={details.data.entry} />}</TitleBar>;
   return (
     <Screen bar={bar}>
-      <QueryView query={details} notFound={t('search.word.notFound')}>
-        {(word) => <WordView word={word} />}
+      <QueryView query={details} notFound={t('word.notFound')}>
+        {(word) => <WordView key={id} word={word} />}
       </QueryView>
     </Screen>
   );

@@ -18,6 +18,7 @@ import { settings } from './settings';
 import { shell } from './shell';
 import { strokes } from './strokes';
 import { study } from './study';
+import { word } from './word';
 
 export const en = {
   account,
@@ -40,4 +41,5 @@ export const en = {
   shell,
   strokes,
   study,
+  word,
 };

@@ -73,8 +73,9 @@ export const HandwritingPad = memo(function HandwritingPad({ onPreview, onChoose
               iconOnly
               icon="backspace-outline"
               label={t('handwriting.deleteLast')}
-              disabled={!onDelete}
-              onPress={onDelete}
+              disabled={isBlank && !onDelete}
+              // What is on the pad is the last character that the field shows.
+              onPress={isBlank ? onDelete : clear}
               style={styles.last}
             />
           </View>

@@ -1,4 +1,5 @@
 import type { GlyphInfo } from '@mandarin/content/characters';
+import type { Entry } from '@mandarin/content/dictionary';
 import type { Note } from '@mandarin/content/notes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,11 +31,11 @@ function FoldingNote({ note, startsOpen }: { note: Note; startsOpen: boolean }) 
   );
 }
 
-function NotesCard({ characterId }: { characterId: string }) {
+function NotesCard({ subject }: { subject: string }) {
   const { t } = useTranslation();
   return (
     <RaisedCard title={t('notes.title')}>
-      <QueryView query={useNotes(characterId)}>
+      <QueryView query={useNotes(subject)}>
         {(notes) =>
           notes.map((note, index) => (
             // Six patterns with their examples would push the sentences far down.
@@ -52,7 +53,18 @@ export function CharacterNotes({ info: { id, level } }: { info: GlyphInfo }) {
   if (level === null) return null;
   return (
     <LockGate content={{ level }} section={t('notes.title')}>
-      <NotesCard characterId={id} />
+      <NotesCard subject={id} />
+    </LockGate>
+  );
+}
+
+/** The usage notes that explain a word. Most words have none. */
+export function WordNotes({ entry: { simplified, hskLevel } }: { entry: Entry }) {
+  const { t } = useTranslation();
+  if (!useNotes(simplified).data?.length) return null;
+  return (
+    <LockGate content={{ level: hskLevel ?? 1 }} section={t('notes.title')}>
+      <NotesCard subject={simplified} />
     </LockGate>
   );
 }

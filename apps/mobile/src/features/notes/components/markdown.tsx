@@ -44,7 +44,8 @@ function Inline({ tokens, isStrong }: { tokens: readonly Token[]; isStrong?: boo
 /** A link's address is the id of an entry. */
 function LinkedWord({ link: { text, href } }: { link: Tokens.Link }) {
   const styles = useStyles();
-  const open = () => router.push(isHan(text) ? routes.character(text) : routes.word(href));
+  const open = () =>
+    router.push(isHan(text) ? routes.character(text, parseEntryId(href)?.pinyin.toLowerCase()) : routes.word(href));
   return (
     <Tappable role="link" onPress={open} style={styles.chip} pressedStyle={sunk}>
       <HanText size={textSize.lead}>{text}</HanText>

@@ -1,18 +1,18 @@
 import type { Entry } from '@mandarin/content/dictionary';
-import { Fragment } from 'react';
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { EntryRow } from './entry-row';
 
+interface EntryListProps {
+  /** Each may come with what its row says of it. */
+  words: readonly (Entry | { entry: Entry; note?: string; meaning?: string })[];
+}
+
 /** A few entries within a card. */
-export function EntryList({ entries }: { entries: readonly Entry[] }) {
+export function EntryList({ words }: EntryListProps) {
   return (
     <View>
-      {entries.map((entry, index) => (
-        <Fragment key={entry.id}>
-          {index > 0 && <Divider />}
-          <EntryRow entry={entry} />
-        </Fragment>
+      {words.map((word, index) => (
+        <EntryRow key={index} {...('entry' in word ? word : { entry: word })} isRuled={index > 0} />
       ))}
     </View>
   );

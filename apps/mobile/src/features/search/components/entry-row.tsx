@@ -2,78 +2,72 @@ import type { Entry } from '@mandarin/content/dictionary';
 import { excerptOf, type Highlight } from '@mandarin/content/search';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { Tappable } from '@/components/tappable';
+import { AddToPackIcon } from '@/features/packs/components/add-to-pack-icon';
 import { useScript } from '@/hooks/use-script';
 import { useSensesInScript } from '@/hooks/use-senses-in-script';
-import { layout, space, textSize, typeface } from '@/theme';
+import { space, textSize } from '@/theme';
 import { entryRoute } from '../entry-route';
+import { markedText } from './marked-text';
+import { RowNote } from './row-note';
+import { useRowStyles } from './row-styles';
 import { WordLevel } from './word-level';
-
-/** A longer word takes a line of its own, above its reading. */
-const LONGEST_BESIDE = 3;
 
 interface EntryRowProps {
   entry: Entry;
   highlight?: Highlight;
+  /** When it is used. */
+  note?: string;
+  /** What it means in one sentence, in place of its senses. */
+  meaning?: string;
+  /** A line parts it from the row above. */
+  isRuled?: boolean;
   /** Called just before the entry opens. */
-  onOpen?: (entry: Entry) => void;
+  onOpen?: () => void;
 }
 
 /** A word in a list: both of its forms, its reading, its meaning and its level. A tap opens it. */
-export const EntryRow = memo(function EntryRow({ entry, highlight, onOpen }: EntryRowProps) {
+export const EntryRow = memo(function EntryRow({ entry, highlight, note, meaning, isRuled, onOpen }: EntryRowProps) {
+  const row = useRowStyles();
   const script = useScript();
   const otherScript = script === 'simplified' ? 'traditional' : 'simplified';
-  const isLong = [...entry[script]].length > LONGEST_BESIDE;
-  const headword = <HanText size={isLong ? textSize.title : textSize.title + space.xs}>{entry[script]}</HanText>;
   const senses = useSensesInScript(entry.senses);
   const open = () => {
-    onOpen?.(entry);
+    onOpen?.();
     router.push(entryRoute(entry, script));
   };
   return (
-    <Tappable role="link" onPress={open} style={styles.row}>
-      {!isLong && headword}
-      <View style={styles.words}>
-        {isLong && headword}
-        <View style={styles.reading}>
+    <View style={[row.row, isRuled && row.ruled]}>
+      <Tappable role="link" onPress={open} style={[row.link, styles.link]}>
+        <View style={styles.words}>
+          <HanText size={textSize.title} style={styles.shrinks}>
+            {entry[script]}
+          </HanText>
           <PinyinText pinyin={entry.pinyin} style={styles.shrinks} />
           {entry[otherScript] !== entry[script] && (
             <HanText script={otherScript} size={textSize.body} color="softText" style={styles.shrinks}>
               {entry[otherScript]}
             </HanText>
           )}
+          {note !== undefined && <RowNote note={note} />}
+          <AppText variant="small" color="softText" numberOfLines={note === undefined ? 2 : 1} style={styles.line}>
+            {meaning ?? markedText(excerptOf(senses, highlight))}
+          </AppText>
         </View>
-        <AppText variant="small" color="softText" numberOfLines={2}>
-          {excerptOf(senses, highlight).map(({ text, isMatch }, index) =>
-            isMatch ? (
-              <Text key={index} style={styles.match}>
-                {text}
-              </Text>
-            ) : (
-              text
-            ),
-          )}
-        </AppText>
-      </View>
-      <WordLevel entry={entry} />
-    </Tappable>
+        <WordLevel entry={entry} />
+      </Tappable>
+      <AddToPackIcon word={entry} />
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: layout.touchTarget + space.lg,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.sm,
-  },
-  words: { flex: 1 },
-  reading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  link: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   shrinks: { flexShrink: 1 },
-  match: { fontFamily: typeface.heavy },
+  line: { width: '100%' },
 });

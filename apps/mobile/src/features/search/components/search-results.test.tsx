@@ -8,6 +8,8 @@ import '@/lib/i18n';
 import { SearchResults } from './search-results';
 
 jest.mock('@mandarin/content/search', () => ({ ...jest.requireActual('@mandarin/content/search'), search: jest.fn() }));
+jest.mock('@/features/billing/use-locks', () => ({ useLocks: () => ({ isLocked: () => false }) }));
+jest.mock('@/features/downloads/use-parts', () => ({ usePresentParts: () => new Set() }));
 
 function found(simplified: string): Results {
   const entry: Entry = {
@@ -26,7 +28,7 @@ function found(simplified: string): Results {
     wordClasses: '',
     source: 'cedict',
   };
-  return { groups: [{ kind: 'pinyin', entries: [entry], hasMore: false }], isAmbiguous: false };
+  return { groups: [{ kind: 'pinyin', rows: [{ type: 'word', entry }], hasMore: false }], isAmbiguous: false };
 }
 
 test('the last answer stays until the next is there, and a slow one never replaces a newer one', async () => {

@@ -26,10 +26,10 @@ export function SearchResults({ text, onChoose }: SearchResultsProps) {
   const shownText = query.data?.text ?? '';
 
   const showMore = useCallback(
-    ({ kind, entries }: ResultGroup) =>
+    ({ kind, rows }: ResultGroup) =>
       setGrown((before) => ({
         text: shownText,
-        lengths: { ...(before.text === shownText && before.lengths), [kind]: entries.length + PAGE_ROWS },
+        lengths: { ...(before.text === shownText && before.lengths), [kind]: rows.length + PAGE_ROWS },
       })),
     [shownText],
   );

@@ -15,9 +15,13 @@ const EXAMPLES = [
   { kind: 'pinyin', simplified: 'ni hao' },
   { kind: 'tones', simplified: 'mai3' },
   { kind: 'english', simplified: 'to learn' },
+  { kind: 'phrase', simplified: 'I’m lost' },
+  { kind: 'grammar', simplified: '太…了' },
+  { kind: 'contrast', simplified: '会 vs 能', traditional: '會 vs 能' },
   { kind: 'sentence', simplified: '我去银行取钱', traditional: '我去銀行取錢' },
   { kind: 'mixed', simplified: '图shu馆', traditional: '圖shu館' },
   { kind: 'wildcard', simplified: '*生' },
+  { kind: 'parts', simplified: '木木木' },
 ] as const;
 
 function RecentSearches({ onChoose }: { onChoose: (text: string) => void }) {

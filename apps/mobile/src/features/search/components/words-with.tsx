@@ -8,19 +8,19 @@ import { EntryList } from './entry-list';
 
 const ROWS = { first: 5, more: 15 };
 
-/** The commonest words that contain a glyph or a word. It shows nothing where there are none. */
-export function WordsWith({ text }: { text: string }) {
+/** The commonest words that contain a glyph or a word, in one reading if that is given. It shows nothing where there are none. */
+export function WordsWith({ text, pinyin }: { text: string; pinyin?: string }) {
   const { t } = useTranslation();
   const [shown, setShown] = useState(ROWS.first);
   // One row more than is shown tells whether there are more.
-  const words = useWordsWith(text, shown + 1);
+  const words = useWordsWith(text, shown + 1, pinyin);
   if (words.data?.length === 0) return null;
   return (
     <RaisedCard title={t('search.wordsWith', { text })}>
       <QueryView query={words}>
         {(entries) => (
           <>
-            <EntryList entries={entries.slice(0, shown)} />
+            <EntryList words={entries.slice(0, shown)} />
             {(entries.length > shown || words.isPlaceholderData) && (
               <RaisedButton kind="plain" label={t('search.moreWords')} onPress={() => setShown(shown + ROWS.more)} />
             )}

@@ -1,0 +1,42 @@
+import type {
+  EnglishSense,
+  FurtherSentences,
+  GroupKind,
+  Highlight,
+  ResultGroup,
+  ResultRow,
+  SearchResults,
+} from '@mandarin/content/search';
+
+/** One item of the list of results. */
+export type Line =
+  | { type: 'label'; kind: GroupKind; isFirst: boolean }
+  /** Without a sense it heads the words that follow the written senses. */
+  | { type: 'sense'; sense?: EnglishSense }
+  | { type: 'row'; row: ResultRow; highlight?: Highlight; isRuled: boolean }
+  | { type: 'more'; group: ResultGroup }
+  | { type: 'further'; further: FurtherSentences[] };
+
+/** These say just what was typed, so they need a label only to tell them from another group. */
+const SELF_EVIDENT: readonly GroupKind[] = ['characters', 'pattern', 'pinyin', 'english', 'phrase'];
+
+const senseOf = (row: ResultRow | undefined) => (row && 'sense' in row ? row.sense : undefined);
+
+const rowLines = ({ rows, highlight }: ResultGroup): Line[] =>
+  rows.flatMap((row, at): Line[] => {
+    const sense = senseOf(row);
+    const startsSense = sense !== senseOf(rows[at - 1]);
+    const line: Line = { type: 'row', row, highlight, isRuled: at > 0 && !startsSense };
+    return startsSense ? [{ type: 'sense', sense }, line] : [line];
+  });
+
+export const linesOf = ({ groups, isAmbiguous }: SearchResults): Line[] =>
+  groups.flatMap((group, index) => {
+    const { kind, hasMore, further } = group;
+    const lines: Line[] = [];
+    if (isAmbiguous || !SELF_EVIDENT.includes(kind)) lines.push({ type: 'label', kind, isFirst: index === 0 });
+    lines.push(...rowLines(group));
+    if (hasMore && index < groups.length - 1) lines.push({ type: 'more', group });
+    if (further?.length) lines.push({ type: 'further', further });
+    return lines;
+  });

@@ -1,0 +1,86 @@
+import type { WordDetails } from '@mandarin/content/usage';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { Badge } from '@/components/badge';
+import { HanText } from '@/components/han-text';
+import { PinyinText } from '@/components/pinyin-text';
+import { RaisedCard } from '@/components/raised-card';
+import { PlayButton } from '@/features/audio/components/play-button';
+import { AddToPackButton } from '@/features/packs/components/add-to-pack-button';
+import { useScript } from '@/hooks/use-script';
+import { space, textSize } from '@/theme';
+import { WordSenses } from './word-senses';
+
+/** A saying would fill the screen at the size of a word. */
+const HEADWORD = { size: 48, longSize: 36, longFrom: 5 };
+
+function OtherReading({ label, pinyin }: { label: string; pinyin: string }) {
+  return (
+    <View style={styles.line}>
+      <AppText variant="small" color="softText">
+        {label}
+      </AppText>
+      <PinyinText pinyin={pinyin} />
+    </View>
+  );
+}
+
+/** The word itself: its forms, readings, classes and senses. */
+export function WordHeader({ word: { entry, classes, saidAs, usage } }: { word: WordDetails }) {
+  const { t } = useTranslation();
+  const script = useScript();
+  const otherScript = script === 'simplified' ? 'traditional' : 'simplified';
+  const glyphs = [...entry[script]];
+  return (
+    <RaisedCard>
+      <View style={styles.line}>
+        <HanText
+          selectable
+          size={glyphs.length < HEADWORD.longFrom ? HEADWORD.size : HEADWORD.longSize}
+          style={styles.shrinks}
+        >
+          {entry[script]}
+        </HanText>
+        {entry[otherScript] !== entry[script] && (
+          <HanText selectable script={otherScript} size={textSize.heading} color="softText" style={styles.shrinks}>
+            {entry[otherScript]}
+          </HanText>
+        )}
+      </View>
+      <View style={styles.line}>
+        <PinyinText selectable pinyin={entry.pinyin} size={textSize.title} style={styles.shrinks} />
+        {saidAs && <OtherReading label={t('word.saidAs')} pinyin={saidAs} />}
+        {entry.taiwanPinyin && <OtherReading label={t('word.inTaiwan')} pinyin={entry.taiwanPinyin} />}
+        {entry.otherPinyin.map((pinyin) => (
+          <OtherReading key={pinyin} label={t('word.alsoRead')} pinyin={pinyin} />
+        ))}
+      </View>
+      {classes.length > 0 && (
+        <View style={styles.line}>
+          {classes.map((wordClass) => (
+            <Badge key={wordClass} accent="meaning" label={t(`word.classes.${wordClass}`)} />
+          ))}
+          {usage.isSeparable && <Badge accent="sound" label={t('word.separable')} />}
+        </View>
+      )}
+      {usage.isSeparable && (
+        <AppText variant="small" color="softText">
+          {t('word.separableHint', { verb: glyphs[0], rest: glyphs.slice(1).join('') })}
+        </AppText>
+      )}
+      <WordSenses senses={entry.senses} />
+      <View style={styles.actions}>
+        <PlayButton speech={entry} />
+        <AddToPackButton word={entry} style={styles.fills} />
+      </View>
+    </RaisedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
+  shrinks: { flexShrink: 1 },
+  fills: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+});

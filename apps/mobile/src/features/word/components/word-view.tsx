@@ -1,0 +1,32 @@
+import type { WordDetails } from '@mandarin/content/usage';
+import { useTranslation } from 'react-i18next';
+import { AfterFirstPaint } from '@/components/after-first-paint';
+import { WordNotes } from '@/features/notes/components/character-notes';
+import { WordsWith } from '@/features/search/components/words-with';
+import { ExampleSentences } from '@/features/sentences/components/example-sentences';
+import { useScript } from '@/hooks/use-script';
+import { EntriesCard } from './entries-card';
+import { WordHeader } from './word-header';
+import { WordUsage } from './word-usage';
+
+/** A word's entry, with everything that it leads to. Its first example is in view under it. */
+export function WordView({ word }: { word: WordDetails }) {
+  const { t } = useTranslation();
+  const script = useScript();
+  const { entry } = word;
+  return (
+    <>
+      <WordHeader word={word} />
+      <EntriesCard title={t('word.variantOf')} words={word.variantOf} />
+      <ExampleSentences subject={{ simplified: entry.simplified }} readings={[entry.pinyin]} />
+      <AfterFirstPaint>
+        <EntriesCard title={t('word.otherReadings')} words={word.otherReadings} />
+        <WordUsage entry={entry} usage={word.usage} />
+        <WordNotes entry={entry} />
+        <EntriesCard title={t('word.characters')} words={word.characters} />
+        <EntriesCard title={t('word.seeAlso')} words={word.seeAlso} />
+        <WordsWith text={entry[script]} />
+      </AfterFirstPaint>
+    </>
+  );
+}

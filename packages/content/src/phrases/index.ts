@@ -1,0 +1,3 @@
+export * from './look-up';
+export * from './phrase';
+export * from './schema';

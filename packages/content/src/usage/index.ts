@@ -1,0 +1,4 @@
+export * from './schema';
+export * from './spoken-tones';
+export * from './word-details';
+export * from './word-usage';
