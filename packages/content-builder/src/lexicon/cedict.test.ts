@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { parseCedict } from './cedict';
 import { alignReading } from './marked-readings';
-import { shortMeaning } from './short-meaning';
 import { wiktionarySenses } from './wiktionary';
 import { readWrittenEntries } from './written-entries';
 
@@ -85,12 +84,6 @@ test('the characters of a word decide where its marked pinyin is cut', () => {
 test('Wiktionary senses of other Chinese languages, and bare cross-references, are dropped', () => {
   const senses = ['(Cantonese) bubblegum', 'Alternative form of 好.', 'freighter (Classifier: 艘 m)'];
   expect(wiktionarySenses(senses.map((sense) => `<li>${sense}</li>`).join(''))).toEqual(['freighter']);
-});
-
-test('a short meaning keeps to what two dictionaries agree on, without Chinese', () => {
-  expect(shortMeaning(['cat', '(coll.) modem'], 'cat')).toBe('cat');
-  expect(shortMeaning(['cyanogen (CN)2'])).toBe('cyanogen');
-  expect(shortMeaning(['prefix as in 第六 (dìliù)'])).toBe('prefix');
 });
 
 test('an added line leads the senses of the entry with its spellings and reading, or else is a new entry', () => {

@@ -6,6 +6,8 @@ import { newEntry, type Draft, type Standing } from './draft';
 import { everydayFirst, isFragment, isMarginal, isSurname, phrasesOf } from './senses';
 
 const LINE = /^(\S+) (\S+) \[([^\]]*)\] \/(.*)\/$/;
+/** It gives the word in full, and not what that means. */
+const BARE_ABBREVIATION = /^abbr\. (?:for|of) \S+ \([^()]*\)$/;
 
 function standingOf({ senses, pinyin, variantOf }: Entry): Standing {
   if (senses.length === 0) return variantOf.length > 0 ? 'variant' : 'marginal';
@@ -42,6 +44,8 @@ function followPointers(drafts: readonly Draft[], pointers: ReadonlyMap<Entry, s
 
   for (const entry of entries) {
     if (entry.senses.length === 0) entry.senses = pointers.get(entry) ?? [];
+    const inFull = entry.senses.every((sense) => BARE_ABBREVIATION.test(sense)) && entry.seeAlso.at(0);
+    if (inFull) entry.senses = [...(targetOf(inFull, entry)?.senses.slice(0, 1) ?? []), ...entry.senses];
     // "used in 葡萄 (pútao)" says little without the grape.
     entry.senses = entry.senses.map((sense) => {
       const word = isFragment(sense) && entry.seeAlso.find(({ simplified }) => sense.includes(`in ${simplified} (`));

@@ -1,11 +1,11 @@
 import type { GlyphInfo, GlyphReading } from '@mandarin/content/characters';
 import type { Entry } from '@mandarin/content/dictionary';
+import { headline } from '@mandarin/content/senses';
 import { inStandardForms, isHan } from '@mandarin/content/text';
 import { addTo, groupBy, uniqueBy } from '../collections';
 import type { CoreMeaning } from './core-meanings';
 import { glyphUses } from './draft';
 import { everydayFirst } from './senses';
-import { shortMeaning } from './short-meaning';
 import type { UnihanGlyph } from './unihan';
 
 /** A form in fewer of its character's uses than this is a rare variant, not a sibling. */
@@ -34,7 +34,18 @@ export function measureUsage(entries: readonly Entry[]): GlyphUsage {
   return usage;
 }
 
-function readingsOf(entries: readonly Entry[]): GlyphReading[] {
+/** A glyph that writes another character in fewer of its uses than this has none of that character's meanings. */
+const BORROWED_SHARE = 0.01;
+
+/** 化 was once a way to write 花, but is no flower, and 朵 is not its measure word. */
+function withoutBorrowed(entry: Entry, main: Entry): Entry {
+  const lender = entry.variantOf.at(0)?.simplified ?? entry.simplified;
+  const isBorrowed = lender !== entry.simplified && entry.frequency < BORROWED_SHARE * main.frequency;
+  return isBorrowed ? { ...entry, senses: [`(rare) variant of ${lender}`], measureWords: [] } : entry;
+}
+
+function readingsOf(uses: readonly Entry[]): GlyphReading[] {
+  const entries = uses.map((entry) => withoutBorrowed(entry, uses[0]));
   return [...groupBy(entries, (entry) => entry.pinyin.toLowerCase())].map(([pinyin, group]) => ({
     pinyin,
     meanings: everydayFirst(group.flatMap((entry) => entry.senses)),
@@ -82,7 +93,7 @@ export function describeGlyphs(
     const [main] = uses;
     const readings = readingsOf(uses);
     const written = isCore(main) ? core.get(main.simplified)?.meaning : undefined;
-    const meaning = written ?? shortMeaning(readings[0].meanings, unihan.get(glyph)?.definition);
+    const meaning = written ?? headline(readings[0].meanings, unihan.get(glyph)?.definition);
     return { id: main.simplified, level: levels.get(main.simplified) ?? null, meaning, readings };
   }
 

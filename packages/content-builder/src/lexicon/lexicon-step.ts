@@ -11,6 +11,7 @@ import { assignFrequencies } from './frequency';
 import { assignWordLevels, words2021, words2025 } from './hsk';
 import { readJieba } from './jieba';
 import { assignOlderLevels } from './older-levels';
+import { labelStraySenses, SENSE_LABELS_FILE } from './sense-labels';
 import { orderSensesByUse, preferTranslatedEntries, senseMeter } from './sense-order';
 import { readUnihan, unihanDrafts } from './unihan';
 import { wiktionaryDrafts } from './wiktionary';
@@ -38,7 +39,7 @@ export const lexiconStep: Step<Lexicon> = {
   name: 'lexicon',
   module: import.meta.url,
   needs: [pairsStep],
-  inputs: [CORE_MEANINGS_FILE, WRITTEN_ENTRIES_FOLDER],
+  inputs: [CORE_MEANINGS_FILE, SENSE_LABELS_FILE, WRITTEN_ENTRIES_FOLDER],
   corpora: ['hsk-2025', 'hsk-2021', 'wiktionary'],
   async run({ corpusFolder, dataOf }) {
     const added = readWrittenEntries();
@@ -84,6 +85,7 @@ export const lexiconStep: Step<Lexicon> = {
     preferTranslatedEntries(entries, meter);
     entries.sort((a, b) => b.frequency - a.frequency);
     readCoreMeanings(entries).forEach(leadWithCoreMeaning);
+    labelStraySenses(entries);
     return { data: { entries }, counts: { entries: entries.length }, credits: CREDITS };
   },
 };

@@ -2,11 +2,11 @@ import type { GlyphInfo } from '@mandarin/content/characters';
 import type { Entry } from '@mandarin/content/dictionary';
 import { inBothScripts } from '@mandarin/content/notes';
 import { markedPinyin } from '@mandarin/content/pinyin';
+import { headline } from '@mandarin/content/senses';
 import { groupBy, uniqueBy } from '../collections';
 import { glyphUses, isSingleGlyph } from '../lexicon/draft';
 import { ownReading } from '../lexicon/glyph-readings';
 import { ADVANCED_BAND } from '../lexicon/hsk';
-import { shortMeaning } from '../lexicon/short-meaning';
 import { escapeMarkdown, wordLink } from './markdown';
 
 const WORDS_IN_A_LINE = 3;
@@ -52,7 +52,7 @@ function readingLines(info: GlyphInfo, hosts: readonly Host[], standsAlone: (pin
     const words = entriesOf(hosts.filter(({ reading }) => reading === pinyin)).filter(isKnown);
     if (words.length === 0 && !standsAlone(pinyin)) return [];
     const label = pinyin === 'r5' ? '-r' : markedPinyin(pinyin);
-    const meaning = pinyin === info.readings[0].pinyin ? info.meaning : shortMeaning(meanings);
+    const meaning = pinyin === info.readings[0].pinyin ? info.meaning : headline(meanings);
     return [line(`**${label}** ${escapeMarkdown(meaning)}`, words)];
   });
   return lines.length > 1 ? lines : [];

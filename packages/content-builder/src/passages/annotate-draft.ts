@@ -1,7 +1,7 @@
 import type { StoredPassage, TranslatedSentence } from '@mandarin/content/passages';
 import { hanGlyphs, type Script, type Spelling, type Token } from '@mandarin/content/text';
-import type { Annotator } from '../annotate/annotator';
 import { textOf, type Draft } from './draft';
+import type { MarkedToken } from './marks';
 
 /** Enough to fill a card's line on a phone. */
 const OPENING_LENGTH = 24;
@@ -13,7 +13,7 @@ function withQuotesOf(script: Script, text: string): string {
 }
 
 /** Each script has its own quotation marks. */
-const quoted = (token: Token): Token => ({
+const quoted = (token: MarkedToken): MarkedToken => ({
   ...token,
   simplified: withQuotesOf('simplified', token.simplified),
   traditional: withQuotesOf('traditional', token.traditional),
@@ -24,11 +24,11 @@ function spellingOf(tokens: readonly Token[], length?: number): Spelling {
   return { simplified: spelled('simplified'), traditional: spelled('traditional') };
 }
 
-export function annotateDraft(draft: Draft, annotate: Annotator): StoredPassage {
+export function annotateDraft(draft: Draft, annotate: (text: string) => MarkedToken[]): StoredPassage {
   const { title, sentences, ...facts } = draft;
   // Text without a translation is annotated whole, since its script is surer from more of it.
   const runs = sentences.every(({ english }) => english) ? sentences : [{ chinese: textOf(draft), english: null }];
-  const tokens: Token[] = [];
+  const tokens: MarkedToken[] = [];
   const translations: TranslatedSentence[] = [];
   for (const { chinese, english } of runs) {
     const start = tokens.length;
@@ -44,6 +44,6 @@ export function annotateDraft(draft: Draft, annotate: Annotator): StoredPassage 
     titleTokens,
     tokens,
     translations,
-    fixedMeanings: [],
+    fixedMeanings: [...titleTokens, ...tokens].flatMap(({ meaning }, at) => (meaning ? [[at, meaning]] : [])),
   };
 }

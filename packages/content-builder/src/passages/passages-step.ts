@@ -18,6 +18,7 @@ import { WRITTEN_FOLDER } from '../paths';
 import type { Part, Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { annotateDraft } from './annotate-draft';
+import { markedAnnotator } from './marks';
 import { wikipediaStep } from './wikipedia-step';
 import { checkTiers, readWritten } from './written';
 
@@ -42,7 +43,8 @@ export const passagesStep: Step<null> = {
       byId: (id: string) => byId.get(id),
       bySimplified: (glyph: string) => bySimplified.get(glyph) ?? [],
     };
-    const passages = [...written, ...dataOf(wikipediaStep)].map((draft) => annotateDraft(draft, annotate));
+    const marked = markedAnnotator(annotate, new Map(written.flatMap(({ marks }) => marks)), finder.bySimplified);
+    const passages = [...written, ...dataOf(wikipediaStep)].map((draft) => annotateDraft(draft, marked));
     const inTier = (tier: number) => passages.filter((passage) => passage.tier === tier);
 
     const catalogue = await writeDatabase(CATALOGUE_SCHEMA, { passage: passages.map(catalogueRow) });

@@ -35,6 +35,8 @@ test.each([
   [`${passage('cats')}猫很小。`, 'animals.txt:4: expected "Chinese | English"'],
   [`${passage('cats')}猫 | a | b`, 'animals.txt:4: expected "Chinese | English"'],
   [`${passage('cats')}Cats | 猫`, 'animals.txt:4: expected "Chinese | English"'],
+  [`${passage('cats')}{猫 mao1 mao1}。 | Cat.`, 'animals.txt:4: expected a mark'],
+  [`${passage('cats')}{猫。 | Cat.`, 'animals.txt:4: expected a mark'],
   ['\n@ cats', 'animals.txt:2: cats must have 60 to 500 characters'],
   [passage('cats') + `${SENTENCE}\n`.repeat(8), 'animals.txt:1: cats must have 60 to 500 characters'],
 ])('refuses a malformed file with its line (%#)', (source, message) => {

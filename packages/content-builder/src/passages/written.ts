@@ -5,15 +5,18 @@ import { hanGlyphs } from '@mandarin/content/text';
 import { CorpusError } from '../corpora/corpus-error';
 import { PASSAGE_LENGTH, textOf, type Draft } from './draft';
 import { tierOf, type LevelOf } from './grade';
+import { parseMarks, type Mark } from './marks';
 
 /*
  * The model-written passages lie in tier-N/<topic>.txt. Each is a line "@ name", a line "title | English title", and a
- * line "sentence | translation" for each sentence.
+ * line "sentence | translation" for each sentence. The Chinese may hold the marks of marks.ts.
  */
 
 interface WrittenDraft extends Draft {
   file: string;
   line: number;
+  /** By the text of the title or sentence that has them. */
+  marks: [chinese: string, marks: Mark[]][];
 }
 
 interface Line {
@@ -21,12 +24,14 @@ interface Line {
   text: string;
 }
 
-function parsePair({ number, text }: Line, file: string): { chinese: string; english: string } {
+function parsePair({ number, text }: Line, file: string): { chinese: string; english: string; marks: Mark[] } {
   const [chinese, english, extra] = text.split('|').map((side) => side.trim());
   if (!english || extra !== undefined || hanGlyphs(chinese).length === 0) {
     throw new CorpusError(file, number, 'expected "Chinese | English"');
   }
-  return { chinese, english };
+  const marked = parseMarks(chinese);
+  if (!marked) throw new CorpusError(file, number, 'expected a mark like {面 麵 mian4 = noodles}');
+  return { ...marked, english };
 }
 
 function parsePassage([head, ...lines]: Line[], file: string, tier: Tier, topic: Topic): WrittenDraft {
@@ -44,7 +49,8 @@ function parsePassage([head, ...lines]: Line[], file: string, tier: Tier, topic:
     topic,
     title: title.chinese,
     englishTitle: title.english,
-    sentences,
+    sentences: sentences.map(({ chinese, english }) => ({ chinese, english })),
+    marks: [title, ...sentences].flatMap(({ chinese, marks }) => (marks.length > 0 ? [[chinese, marks]] : [])),
     sourceUrl: null,
     file,
     line: head.number,

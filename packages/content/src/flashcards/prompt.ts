@@ -30,9 +30,10 @@ export async function promptFor(
     pinyin: pinyin ?? '',
   };
   const meaning = safeMeaning(subject.meaning ?? '', answer);
-  const [peers, meaningOf] = await Promise.all([peersOf(pack, subject, script), entryMeanings(pack)]);
+  const asked = { simplified, traditional, pinyin: answer.pinyin.toLowerCase(), meaning };
+  const [peers, meaningOf] = await Promise.all([peersOf(pack, asked, script), entryMeanings(pack)]);
 
-  const sameSound = (peer: Rival) => peer.pinyin === answer.pinyin.toLowerCase();
+  const sameSound = (peer: Rival) => peer.pinyin === asked.pinyin;
   const rivals = shows === 'sound' ? peers.filter(sameSound) : meaningRivals(peers, meaning);
   // A meaning such as "(particle)" or "part of “grape”" names no character by itself either.
   const isVague =

@@ -12,32 +12,6 @@ export interface Rival extends Spelling {
   meaning: string;
 }
 
-/** By how many characters they have, since a prompt tells that. */
-const taughtByLength = oncePerPack(async (pack) => {
-  const [characters, words, meanings] = await Promise.all([
-    taughtCharacters(pack),
-    levelWords(pack),
-    levelMeanings(pack),
-  ]);
-  const byLength: Rival[][] = [[], [...characters]];
-  words.forEach(({ id }, at) => {
-    const word = parseEntryId(id);
-    if (word)
-      (byLength[[...word.simplified].length] ??= []).push({
-        ...word,
-        pinyin: word.pinyin.toLowerCase(),
-        meaning: meanings[at],
-      });
-  });
-  return byLength;
-});
-
-/** The other taught characters or words that are as long as this one. */
-export async function peersOf(pack: ContentPack, answer: Spelling, script: Script): Promise<Rival[]> {
-  const peers = (await taughtByLength(pack)).at([...answer.simplified].length) ?? [];
-  return peers.filter((peer) => peer[script] !== answer[script]);
-}
-
 /** The glosses of a meaning without their notes, so that "to see (someone)" and "see" compare equal. */
 export const glossesOf = (meaning: string): string[] =>
   withoutBrackets(meaning)
@@ -45,11 +19,42 @@ export const glossesOf = (meaning: string): string[] =>
     .map((gloss) => gloss.trim().replace(/^to /, ''))
     .filter(Boolean);
 
+const cluesOf = ({ pinyin, meaning }: Pick<Rival, 'pinyin' | 'meaning'>) => [pinyin, meaning, ...glossesOf(meaning)];
+
+/** Gives those of some length by each of their readings and glosses. A length is indexed when it is first asked for. */
+const taughtOfLength = oncePerPack(async (pack) => {
+  const [characters, words, meanings] = await Promise.all([
+    taughtCharacters(pack),
+    levelWords(pack),
+    levelMeanings(pack),
+  ]);
+  const listed = words.flatMap(({ id }, at) => {
+    const word = parseEntryId(id);
+    return word ? { ...word, pinyin: word.pinyin.toLowerCase(), meaning: meanings[at] } : [];
+  });
+  const indexes = new Map<number, Map<string, Rival[]>>();
+  function indexOf(length: number) {
+    const byClue = new Map<string, Rival[]>();
+    for (const rival of [...characters, ...listed].filter(({ simplified }) => simplified.length === length)) {
+      for (const clue of cluesOf(rival)) byClue.set(clue, [...(byClue.get(clue) ?? []), rival]);
+    }
+    indexes.set(length, byClue);
+    return byClue;
+  }
+  return (length: number) => indexes.get(length) ?? indexOf(length);
+});
+
+/** The other taught characters or words that are as long as this one, and share its sound or one of its glosses. */
+export async function peersOf(pack: ContentPack, answer: Rival, script: Script): Promise<Rival[]> {
+  const byClue = (await taughtOfLength(pack))([...answer.simplified].length);
+  const peers = new Set(cluesOf(answer).flatMap((clue) => byClue.get(clue) ?? []));
+  return [...peers].filter((peer) => peer[script] !== answer[script]);
+}
+
 /** Those that a meaning would also bring to mind, the likest first: one that has its first gloss, or most of them. */
 export function meaningRivals(peers: readonly Rival[], meaning: string): Rival[] {
   const glosses = glossesOf(meaning);
   return peers
-    .filter((peer) => peer.meaning === meaning || glosses.some((gloss) => peer.meaning.includes(gloss)))
     .map((peer) => {
       const own = glossesOf(peer.meaning);
       const shared = glosses.filter((gloss) => own.includes(gloss));

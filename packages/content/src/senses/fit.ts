@@ -1,6 +1,7 @@
 import type { Entry } from '../dictionary/entry';
 import type { NameKind, Token } from '../text';
 import { charactersOf, meaningKey, wordSensesOf, type Meanings, type Reading, type WordSenses } from './glossary';
+import type { Glosses, Sense } from './glosses';
 import { isSurname } from './labels';
 import { holdsAt, isName, neighbourOf, SLOTS, type Place } from './neighbours';
 import { numberMeaning } from './number-meaning';
@@ -50,40 +51,57 @@ function weightOfSlot(sense: string, wordClasses: string, place: Place): number 
   return /^[nq]/.test(wordClasses) && wordClasses.includes('v') && holdsAt(place, SLOTS.verb) ? WEIGHTS.slot : 0;
 }
 
-/** A word's senses on one line, the likeliest first. */
-function lineFor({ usual, reserve, wordClasses }: WordSenses, english: ReadonlySet<string>, place?: Place): string {
-  const isTranslated = usual.some(({ text }) => isSaidIn(english, text));
-  const asked = isTranslated ? [] : reserve.filter((text) => isSaidIn(english, text)).slice(0, 1);
-  const weighed = [...usual, ...asked.map((text) => ({ text, cues: [] }))].map(({ text, cues }) => ({
-    text,
-    weight:
-      (isSaidIn(english, text) ? WEIGHTS.translation : 0) +
-      (place ? weightOfSlot(text, wordClasses, place) + (holdsAt(place, cues) ? WEIGHTS.cue : 0) : 0),
-  }));
-  return lineOf(weighed.sort((a, b) => b.weight - a.weight).map(({ text }) => text));
+/** The first sense in reserve that passes a test which none of the usual ones does. */
+const calledUp = (usual: readonly Sense[], reserve: readonly Sense[], test: (sense: string) => boolean) =>
+  usual.some(({ text }) => test(text)) ? [] : reserve.filter(({ text }) => test(text)).slice(0, 1);
+
+/** Some senses on one line, the weightiest first. */
+const lineBy = (senses: readonly Sense[], weightOf: (sense: Sense) => number): string =>
+  lineOf(
+    senses
+      .map((sense) => ({ text: sense.text, weight: weightOf(sense) }))
+      .sort((a, b) => b.weight - a.weight)
+      .map(({ text }) => text),
+  );
+
+function lineAt(place: Place, { usual, reserve, wordClasses }: WordSenses, english: ReadonlySet<string>): string {
+  const isSaid = (sense: string) => isSaidIn(english, sense);
+  // A word with cues has had all its everyday senses written out.
+  const isOpen = usual.every(({ cues }) => cues.length === 0);
+  const senses = [
+    ...usual,
+    ...(isOpen ? calledUp(usual, reserve, isSaid) : []),
+    ...(isOpen && wordClasses.includes('q') && holdsAt(place, SLOTS.measureWord)
+      ? calledUp(usual, reserve, isMeasureWord)
+      : []),
+  ];
+  return lineBy(
+    senses,
+    ({ text, cues }) =>
+      (holdsAt(place, cues) ? WEIGHTS.cue : 0) +
+      (isSaid(text) ? WEIGHTS.translation : 0) +
+      weightOfSlot(text, wordClasses, place),
+  );
 }
 
-const NO_ENGLISH: ReadonlySet<string> = new Set();
-
 /** What an entry means where nothing is known of its place. */
-export const usualMeaning = ({ id, wordClasses, senses }: Entry, glosses: ReadonlyMap<string, string>): string =>
-  lineFor(wordSensesOf({ entryId: id, wordClasses, senses: everydaySenses(senses) }, glosses), NO_ENGLISH);
+export const usualMeaning = ({ id, wordClasses, senses }: Entry, glosses: Glosses): string =>
+  lineBy(wordSensesOf({ entryId: id, wordClasses, senses: everydaySenses(senses) }, glosses).usual, () => 0);
 
 /** What a character means in a word that means `wordMeaning`: the 面 of 面粉 is flour before it is noodles. */
 export function meaningInWord(character: Reading, wordMeaning: string | null, meanings: Meanings): string | null {
   const senses = meanings.get(meaningKey(character));
-  return senses
-    ? lineFor(
-        senses,
-        new Set(
-          stemsOf(
-            wordingsOf(wordMeaning ?? '')
-              .slice(0, 2)
-              .join(' '),
-          ),
-        ),
-      )
-    : null;
+  if (!senses) return null;
+  const english = new Set(
+    stemsOf(
+      wordingsOf(wordMeaning ?? '')
+        .slice(0, 2)
+        .join(' '),
+    ),
+  );
+  const isSaid = (sense: string) => isSaidIn(english, sense);
+  const { inWords, reserve } = senses;
+  return lineBy([...inWords, ...calledUp(inWords, reserve, isSaid)], ({ text }) => Number(isSaid(text)));
 }
 
 /** A word that the dictionary lacks, by its characters: "to look (doubled)", or "stone + bridge". */
@@ -98,7 +116,7 @@ function meaningAt(token: Token, place: Place, meanings: Meanings, english: Read
   if (token.name) return NAMES[token.name];
   const senses = token.entryId ? meanings.get(meaningKey(token)) : undefined;
   if (!senses) return isName(token) ? A_NAME : (numberMeaning(token.simplified) ?? meaningOfParts(token, meanings));
-  const line = lineFor(senses, english, place);
+  const line = lineAt(place, senses, english);
   if (!isName(token)) return line;
   return isSurname(line) ? NAMES.surname : line === A_VULGAR_WORD ? A_NAME : line;
 }

@@ -1,7 +1,8 @@
 import type { Entry } from '../dictionary/entry';
 import { toneless } from '../pinyin';
 import { inRunningForms, type Spelling, type Token } from '../text';
-import { parseGloss, type Sense } from './glosses';
+import { parseGloss, type Glosses, type Sense } from './glosses';
+import { wordingsOf } from './phrases';
 import { everydaySenses } from './wording';
 
 /** Later senses are seldom the one in a text, and often match its translation by chance. */
@@ -24,8 +25,10 @@ export interface EntrySenses {
 export interface WordSenses {
   wordClasses: string;
   usual: Sense[];
-  /** The dictionary's, where ours are the usual ones. They show only when a translation asks for them. */
-  reserve: string[];
+  /** Those of a character inside a longer word, where 就 is seldom "then". */
+  inWords: Sense[];
+  /** The dictionary's, where ours are the usual ones. They show only when a translation or a number asks for them. */
+  reserve: Sense[];
 }
 
 /** The senses of a text's words and of their characters, by `meaningKey`. */
@@ -88,18 +91,15 @@ export function entrySensesOf(tokens: readonly Token[], entries: EntryFinder): M
   return found;
 }
 
+const uncued = (senses: readonly string[]): Sense[] => senses.map((text) => ({ text, cues: [] }));
+
 /** An entry's senses, under those that were written for it. */
-export function wordSensesOf(
-  { entryId, wordClasses, senses }: EntrySenses,
-  glosses: ReadonlyMap<string, string>,
-): WordSenses {
-  const gloss = glosses.get(entryId);
-  return gloss
-    ? { wordClasses, usual: parseGloss(gloss), reserve: senses }
-    : { wordClasses, usual: senses.map((text) => ({ text, cues: [] })), reserve: [] };
+export function wordSensesOf({ entryId, wordClasses, senses }: EntrySenses, glosses: Glosses): WordSenses {
+  const [gloss, headline] = [glosses.ofWords.get(entryId), glosses.ofCharacters.get(entryId)];
+  const inWords = headline ? uncued(wordingsOf(headline)) : null;
+  const usual = gloss ? parseGloss(gloss) : (inWords ?? uncued(senses));
+  return { wordClasses, usual, inWords: inWords ?? usual, reserve: gloss || headline ? uncued(senses) : [] };
 }
 
-export const meaningsFrom = (
-  entries: Iterable<readonly [string, EntrySenses]>,
-  glosses: ReadonlyMap<string, string>,
-): Meanings => new Map(Array.from(entries, ([key, entry]) => [key, wordSensesOf(entry, glosses)]));
+export const meaningsFrom = (entries: Iterable<readonly [string, EntrySenses]>, glosses: Glosses): Meanings =>
+  new Map(Array.from(entries, ([key, entry]) => [key, wordSensesOf(entry, glosses)]));

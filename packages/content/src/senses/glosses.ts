@@ -32,11 +32,18 @@ export const parseGloss = (gloss: string): Sense[] =>
     cues: [...sense.matchAll(/\[([^\]]*)\]/g)].map(([, cue]) => parseCue(cue)),
   }));
 
-export const packGlosses = (glosses: ReadonlyMap<string, string>): Uint8Array =>
-  new TextEncoder().encode(JSON.stringify([...glosses]));
+/** What the app says in place of the dictionary's senses, by entry id. */
+export interface Glosses {
+  /** Of a word in running text, unparsed. */
+  ofWords: ReadonlyMap<string, string>;
+  /** The headline of each taught character. */
+  ofCharacters: ReadonlyMap<string, string>;
+}
 
-/** The meanings that were written for the app, unparsed, by entry id. They take the place of the dictionary's. */
-export const writtenGlosses = oncePerPack(
-  async (pack): Promise<ReadonlyMap<string, string>> =>
-    new Map(JSON.parse(new TextDecoder().decode(await pack.bytes(GLOSSES_PART)))),
-);
+export const packGlosses = ({ ofWords, ofCharacters }: Glosses): Uint8Array =>
+  new TextEncoder().encode(JSON.stringify([[...ofWords], [...ofCharacters]]));
+
+export const writtenGlosses = oncePerPack(async (pack): Promise<Glosses> => {
+  const [ofWords, ofCharacters] = JSON.parse(new TextDecoder().decode(await pack.bytes(GLOSSES_PART)));
+  return { ofWords: new Map(ofWords), ofCharacters: new Map(ofCharacters) };
+});

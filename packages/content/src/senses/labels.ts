@@ -21,13 +21,13 @@ const NOTES: readonly (readonly [SenseLabel, RegExp])[] = [
   ['literary', /^(?:literary|classical)(?: Chinese)?$/i],
 ];
 const SURNAME = /^(?:\([^)]*\) )?(?:a |two-character |Japanese )?surname\b(?! and|;|$)|^a surname$/i;
-const FRAGMENT = /^(?:\([^)]*\) )?used in \p{Script=Han}/u;
+const FRAGMENT = /^(?:\([^)]*\) )?used in /;
 const OBSCENE =
-  /\b(?:\w*fuck\w*|(?:bull)?shit(?:ty)?|cunt|pussy(?! ?(?:cat|willow))|dickhead|boobs|tits|goddamn\w*|damn(?:ed)?|asshole|bitch|slut|whore|wank\w*|jerk off|blow ?job|piss(?:ed)?)\b/i;
+  /\b(?:\w*fuck\w*|(?:bull)?shit(?:ty)?|cunt|pussy(?! ?(?:cat|willow))|dickhead|boob(?:ie)?s|tits|goddamn\w*|damn(?:ed)?|asshole|bitch|slut|whore|wank\w*|jerk off|blow ?job|piss(?:ed)?)\b/i;
 const SEXUAL =
   /\b(?:penis|vagina|vulva|genital\w*|testicles?|semen|condom|prostitut\w+|brothel|porn\w*|lewd|lecherous|lustful|erotic\w*|masturbat\w+|orgasm|ejaculat\w+|rape|fornicat\w+|copulat\w+|(?:have|having|oral|anal) sex|sexual(?:ly)?|make love)\b|\((?:derog\.|derogatory|pejorative)\)/i;
 /** What a sense says of the character or its sound, and not of what the word means. */
-const LORE = /Kangxi radical|radical in Chinese characters|^ancient Chinese compass point/;
+const LORE = /Kangxi radical|radical in Chinese characters|^ancient Chinese compass point|^opposite: /;
 const ONLY_A_READING = /^\(?(?:also|Taiwan|colloquial|old) pr\. /;
 
 const notesIn = (aside: string) => aside.split(/,\s*| or | and /);
@@ -39,7 +39,8 @@ export const isFragment = (sense: string): boolean => FRAGMENT.test(sense);
 /** Whether a sense is no thing to put before a learner who didn't ask for it, in however neutral words. */
 export const isIndelicate = (sense: string): boolean => OBSCENE.test(sense) || SEXUAL.test(sense);
 
-function labelled(sense: string): LabelledSense {
+/** A sense under the label that its own words give it. */
+export function labelled(sense: string): LabelledSense {
   const noted = new Set<SenseLabel | undefined>();
   const text = mapAsides(sense, (aside) => {
     const notes = notesIn(aside);
@@ -49,6 +50,7 @@ function labelled(sense: string): LabelledSense {
     return others.join(', ');
   });
   if (OBSCENE.test(sense)) noted.add('vulgar');
+  if (/^Internet slang\b/.test(sense)) noted.add('slang');
   const label = NOTES.find(([known]) => noted.has(known))?.[0];
   return {
     text: text || sense,

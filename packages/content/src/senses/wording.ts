@@ -14,17 +14,19 @@ export const A_VULGAR_WORD = 'a vulgar word';
 
 const HAN = /\p{Script=Han}/u;
 const FOR_A_LEXICOGRAPHER =
-  /^(?:bound form|loanword.*|idiom|attributive|name|(?:in)?transitive|lit\. and fig\.)$|\bpr\. |\p{Script=Han}/u;
+  /^(?:bound form|loanword.*|idiom|attributive|name|(?:in)?transitive|lit\. and fig\.|literally|PRC|esp\.|pronoun|specifier|bird species of China)$|\bpr\. |\p{Script=Han}/u;
+/** "sunflower (Helianthus annuus)", but not "horse (Chinese chess)". */
+const SPECIES = /^(?![A-Z]\w*(?:ese|ish|ist|an|ern)\b)[A-Z][a-z]+ [a-z]+(?:us|a|um|is|ii|ae|ens|on|ix|o)$/;
 /** Its brackets are no aside: "cyanogen (CN)2". */
 const FORMULA = /\s\S*\([A-Z]\w*\)\d\w*/g;
 const QUOTED_WORD = String.raw`[\p{Script=Han}·，]+[^\s(),;]*(?: \([^()]*\))?`;
 /** The Chinese that follows its own English: "Hubei Province 湖北省 (Húběi Shěng)". */
 const RESTATED = new RegExp(
-  String.raw`([A-Z][^\s]*(?: (?:province|county|district|city|dynasty))?) ${QUOTED_WORD}`,
+  String.raw`([A-Z][^\s,]*(?: (?:province|county|district|city|dynasty))?) ${QUOTED_WORD}`,
   'gu',
 );
 const QUOTED = new RegExp(QUOTED_WORD, 'gu');
-const POINTER = /^(?:abbr\. (?:for|of|to)|also written|same as|see|equivalent to|cf\.?) \p{Script=Han}/u;
+const POINTER = /^(?:abbr\. (?:for|of|to)|also written|same as|see|equivalent to|cf\.?) 字(?:(?:,| or| and) 字)*,? ?/;
 const PLAIN_WORDS: Readonly<Record<string, string>> = {
   sb: 'someone',
   sth: 'something',
@@ -32,18 +34,22 @@ const PLAIN_WORDS: Readonly<Record<string, string>> = {
   Classifier: 'measure word',
   'abbr.': 'short',
   'coll.': 'informal',
+  'lit.': 'literally',
   'onom.': 'sound',
   Tw: 'Taiwan',
 };
-const JARGON = /\b(?:(?:sb|sth|[cC]lassifier|Tw)\b|abbr\.(?= for)|coll\.|onom\.)/g;
+const JARGON = /\b(?:(?:sb|sth|[cC]lassifier|Tw)\b|abbr\.(?= for)|lit\.|coll\.|onom\.)/g;
 
 /** Only the clauses that quote no Chinese, which would be in one script, and might give away a quiz's answer. */
 function withoutChinese(wording: string): string {
   if (!HAN.test(wording)) return wording;
-  const [first, ...others] = wording.replace(QUOTED, '字').split(/,? (?=as in|e\.g\.|such as)|, /);
+  const [first, ...others] = wording
+    .replace(QUOTED, '字')
+    .replace(POINTER, '')
+    .split(/,? (?=as in|e\.g\.|such as)|, /);
   const until = others.findIndex((clause) => HAN.test(clause));
   const kept = [first, ...others.slice(0, until < 0 ? undefined : until)].join(', ');
-  return POINTER.test(kept) ? '' : kept.replace(/(?: (?:in|of|for|with|to|as|and|or|by))? ?字/g, '').trim();
+  return kept.replace(/(?: (?:in|of|for|with|to|as|and|or|by))? ?字/g, '');
 }
 
 /** A sense in a learner's words. Empty when it only points at another word. */
@@ -54,12 +60,12 @@ function worded(sense: string): string {
   }
   const plain = sense.replace(FORMULA, '').replace(RESTATED, '$1');
   const brief = mapAsides(plain, (aside) =>
-    FOR_A_LEXICOGRAPHER.test(aside) || aside.length > LONGEST_ASIDE ? null : aside,
+    FOR_A_LEXICOGRAPHER.test(aside) || SPECIES.test(aside) || aside.length > LONGEST_ASIDE ? null : aside,
   );
   // Some senses are nothing but a description: "(completed action marker)".
   const said = phrasesOf(brief).length > 0 ? brief : plain.replace(/^(?:\([^()]*\) )*\((.*)\)$/, '$1');
   return wordingsOf(said)
-    .map(withoutChinese)
+    .map((wording) => withoutChinese(wording).replace(/^[\s,]+|[\s,]+$/g, ''))
     .filter((wording) => /[a-z\d]/i.test(wording))
     .join('; ')
     .replace(JARGON, (jargon) => PLAIN_WORDS[jargon]);

@@ -1,0 +1,26 @@
+import { charactersOf, wordingsOf, type GlossedToken } from '@mandarin/content/senses';
+import type { Passage } from '@mandarin/content/passages';
+
+/** `word(traditional) pinyin [meaning]`, with the first two wordings of the meaning. */
+function printToken(token: GlossedToken): string {
+  const { simplified, traditional, pinyin, meaning } = token;
+  if (!pinyin) return simplified;
+  const form = traditional === simplified ? '' : `(${traditional})`;
+  const reading = charactersOf(token)
+    .map((character) => character.pinyin)
+    .join('');
+  return ` ${simplified}${form} ${reading} [${wordingsOf(meaning ?? '')
+    .slice(0, 2)
+    .join('; ')}]`;
+}
+
+/** A passage as its taps show it, a sentence on each line, for a reader to check. */
+export const printPassage = ({ id, titleTokens, tokens }: Passage): string =>
+  [
+    `@ ${id}`,
+    titleTokens.map(printToken).join(''),
+    tokens
+      .map(printToken)
+      .join('')
+      .replace(/[。！？]”?/g, '$&\n'),
+  ].join('\n');

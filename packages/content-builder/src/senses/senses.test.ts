@@ -1,0 +1,61 @@
+import { lookUpGlyph, taughtCharacters } from '@mandarin/content/characters';
+import { entriesSpelled, readText } from '@mandarin/content/dictionary';
+import { briefMeaning, isIndelicate, labelledSenses, withMeanings } from '@mandarin/content/senses';
+import { expect, test } from 'vitest';
+import { openBuiltPack } from '../open-pack';
+
+const pack = await openBuiltPack();
+
+/** The first wording of the meaning of the word in brackets. */
+async function tapped(marked: string, translation?: string) {
+  const [before, word, after] = marked.split(/[[\]]/);
+  let end = 0;
+  const tokens = await withMeanings(pack, await readText(pack, before + word + after), translation);
+  return tokens.find(({ simplified }) => (end += simplified.length) > before.length)?.meaning?.split(';')[0];
+}
+
+test.each([
+  ['他[花]了很多钱。', 'to spend'],
+  ['这朵[花]很好看。', 'flower'],
+  ['我买了三[把]刀。', 'measure word for things with a handle, or a handful'],
+  ['请[把]门关上。', 'puts the object before the verb'],
+  ['这棵树有十[米]高。', 'meter'],
+  ['我去买[米]。', 'rice'],
+  ['我[在]写信。', 'to be doing'],
+  ['我[在]学校。', 'at'],
+  ['请[等]我。', 'to wait'],
+  ['苹果、香蕉[等]水果', 'and so on'],
+  ['她[想]学钢琴。', 'to want to'],
+  ['我有[三百六十五]本书。', '365'],
+])('in %s a tap says "%s" first', async (marked, meaning) => {
+  expect(await tapped(marked)).toBe(meaning);
+});
+
+test('a translation settles what the neighbours leave open', async () => {
+  expect(await tapped('我喜欢这个[菜]。')).toBe('dish');
+  expect(await tapped('我喜欢这个[菜]。', 'I like these vegetables.')).toBe('vegetables');
+});
+
+test.each([
+  ['鸟', /damn/],
+  ['喝茶', /engaged/],
+  ['老朋友', /menstruation/],
+  ['黄色', /pornographic/],
+])('%s keeps %s for its full entry, labelled', async (word, stray) => {
+  const [{ senses }] = await entriesSpelled(pack, word);
+  expect(briefMeaning(senses, Infinity)).not.toMatch(stray);
+  expect(labelledSenses(senses).find(({ text }) => stray.test(text))?.label).toEqual(expect.any(String));
+});
+
+test('a headline is a few clean words', async () => {
+  const isGarbled = (meaning: string) =>
+    meaning.length > 48 || /\p{Script=Han}|,,|…$|earthly branch|transliterat/u.test(meaning) || isIndelicate(meaning);
+  expect((await taughtCharacters(pack)).filter(({ meaning }) => isGarbled(meaning))).toEqual([]);
+  expect((await lookUpGlyph(pack, '宀'))?.meaning).toBe('roof');
+});
+
+test('a glyph that once wrote another character has none of its meanings or measure words', async () => {
+  const { readings } = (await lookUpGlyph(pack, '化'))!;
+  expect(readings.flatMap(({ measureWords }) => measureWords)).toEqual([]);
+  expect(readings.flatMap(({ meanings }) => meanings)).not.toContain('flower');
+});
