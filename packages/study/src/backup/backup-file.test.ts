@@ -72,3 +72,13 @@ test('an export is plain JSON, an empty one too, and one that lost its end is re
     new BackupError('wrongFile'),
   );
 });
+
+test.each([1, 2])(
+  'a long file of version %i is never cut inside a name that looks like a boundary',
+  async (version) => {
+    const pack = { type: 'pack', name: '},{"type":" },{', deleted: false, updatedAt: 1 };
+    const records = Array.from({ length: 12_000 }, (_, index) => ({ ...pack, id: `p${index}` }));
+    const text = version === 1 ? JSON.stringify({ ...HEADER, version, records }) : await writeBackup(records, NOW);
+    expect(await readBackup(fileOf(text))).toEqual(records);
+  },
+);

@@ -24,12 +24,12 @@ export class BackupError extends Error {
 /** An export is JSON with one record a line, so that it can be read a few lines at a time. */
 export const EXPORT_SEPARATOR = ',\n';
 export const EXPORT_CLOSING = '\n]}';
-const RECORDS_OPENING = '"records":[\n';
+const RECORDS_OPENING = '"records":[';
 
 /** All that comes before the first record. */
 export function exportOpening(now: number, otherFields: object = {}): string {
   const header = { format: FORMAT, version: RECORD_FORMAT, exportedAt: new Date(now).toISOString(), ...otherFields };
-  return `${JSON.stringify(header).slice(0, -1)},${RECORDS_OPENING}`;
+  return `${JSON.stringify(header).slice(0, -1)},${RECORDS_OPENING}\n`;
 }
 
 export async function writeBackup(records: readonly AnyRecord[], now: number): Promise<string> {
@@ -61,25 +61,30 @@ function parseJson(text: string): unknown {
 
 const CHARACTERS_PER_BATCH = 300_000;
 
-function* linesInBatches(lines: string): Generator<unknown[]> {
-  for (let start = 0; start < lines.length;) {
-    const cut = lines.indexOf(`}${EXPORT_SEPARATOR}{"`, start + CHARACTERS_PER_BATCH);
-    const end = cut < 0 ? lines.length : cut + 1;
-    yield [parseJson(`[${lines.slice(start, end)}]`)].flat();
-    start = end + EXPORT_SEPARATOR.length;
+/** Found only between two records. Version 1 was all on one line, but had no objects inside its records. */
+const boundaryOf = (version: number) => (version === 1 ? '},{"type":"' : `}${EXPORT_SEPARATOR}{"`);
+
+function* inBatches(list: string, boundary: string): Generator<unknown[]> {
+  for (let start = 0; start < list.length;) {
+    const cut = list.indexOf(boundary, start + CHARACTERS_PER_BATCH);
+    const end = cut < 0 ? list.length : cut + '}'.length;
+    yield [parseJson(`[${list.slice(start, end)}]`)].flat();
+    start = end + ','.length;
   }
 }
 
-/** A file of version 1, or one that an editor has laid out anew, has to be parsed in one go. */
+/** Only a file that an editor has laid out anew is parsed in one go. */
 function openExport(text: string): { version: number; batches: Iterable<unknown[]> } {
-  const firstLine = text.slice(0, text.indexOf('\n') + 1);
-  const isInLines = firstLine.endsWith(RECORDS_OPENING) && text.endsWith(EXPORT_CLOSING);
-  const { data } = headerSchema.safeParse(parseJson(isInLines ? firstLine + EXPORT_CLOSING : text));
+  const closing = EXPORT_CLOSING.trim();
+  const opening = text.endsWith(closing) ? text.indexOf(RECORDS_OPENING) : -1;
+  const start = opening + RECORDS_OPENING.length;
+  const { data } = headerSchema.safeParse(parseJson(opening < 0 ? text : text.slice(0, start) + closing));
   if (data && data.version > RECORD_FORMAT) throw new BackupError('newerFormat');
   if (!Array.isArray(data?.records)) throw new BackupError('wrongFile');
-  const batches = isInLines
-    ? linesInBatches(text.slice(firstLine.length, -EXPORT_CLOSING.length))
-    : chunksOf(data.records, RECORDS_PER_BATCH);
+  const batches =
+    opening < 0
+      ? chunksOf(data.records, RECORDS_PER_BATCH)
+      : inBatches(text.slice(start, -closing.length), boundaryOf(data.version));
   return { version: data.version, batches };
 }
 

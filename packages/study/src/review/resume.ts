@@ -24,6 +24,7 @@ export const asBegun = ({ id, queue }: Session): BegunSession => ({
 export function resumeSession(day: StudyDay, begun: BegunSession, logsToday: readonly ReviewLog[]): Session | null {
   const numberOf = ({ id }: ReviewLog) => Number(id.slice(begun.id.length + 1));
   const given = logsToday.filter(({ id }) => id.startsWith(`${begun.id}.`)).sort((a, b) => numberOf(a) - numberOf(b));
+  if (given.length === 0) return null;
   const answers = given.filter(({ undone }) => !undone);
   const queued = new Map(
     begun.queue.map(({ subjectId, mode }) => newCard(subjectId, mode)).map((card) => [card.id, card]),
@@ -34,6 +35,6 @@ export function resumeSession(day: StudyDay, begun: BegunSession, logsToday: rea
     .filter((card) => !answered.includes(card))
     .map(({ subjectId, mode }) => cardFor(day.cards, subjectId, mode))
     .filter((card) => !isScheduled(card) || due.has(card));
-  if (given.length === 0 || left.length === 0) return null;
+  if (left.length === 0) return null;
   return { ...startSession(begun.id, [...answered, ...left]), answers, gradesGiven: Math.max(...given.map(numberOf)) };
 }
