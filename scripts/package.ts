@@ -20,7 +20,7 @@ main(async () => {
     [WORKER_FOLDER, 'web'],
     [CONTENT_FOLDER, 'content'],
     [MIGRATIONS_FOLDER, 'migrations'],
-    [fromRoot('apps/api/src/db/pglite-thread.js'), 'pglite-thread.js'],
+    [fromRoot('apps/api/src/db/pglite-process.js'), 'pglite-process.js'],
   ];
   for (const [from, to] of copies) cpSync(from, join(PACKAGE_FOLDER, to), { recursive: true });
 

@@ -26,8 +26,8 @@ export async function startApp({
   const server = spawn(command[0], [...command.slice(1), '--port', String(port), '--data', dataFolder], {
     cwd,
     detached,
-    // Tests must never write to a database that the developer's shell happens to name.
-    env: { ...process.env, DATABASE_URL: '', ...env },
+    // Tests must never use a database or a mail server that the developer's shell happens to name.
+    env: { ...process.env, DATABASE_URL: '', SMTP_URL: '', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(server, 'close');

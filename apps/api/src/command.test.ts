@@ -1,32 +1,13 @@
-import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, afterEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { readOptions } from './server/options';
 import { idsOf, newCredentials, post, pullAll, reviewLogs, signUp, syncPage } from './test-support/api-user';
-import { createPostgresDatabase, HAS_POSTGRES, onServer } from './test-support/databases';
-import { runToEnd, startServer, type ServerProcess } from './test-support/server-process';
+import { HAS_POSTGRES, onServer } from './test-support/databases';
+import { runToEnd, type ServerProcess } from './test-support/server-process';
+import { serversOfTest } from './test-support/servers-of-test';
 
-const scratch = mkdtempSync(join(tmpdir(), 'mandarin-command-'));
-const newFolder = () => mkdtempSync(join(scratch, 'data-'));
-const cleanUps: (() => Promise<unknown>)[] = [];
-
-async function start(args: string[], env?: NodeJS.ProcessEnv): Promise<ServerProcess> {
-  const server = await startServer(args, env);
-  cleanUps.unshift(server.stop);
-  return server;
-}
-
-async function newDatabase() {
-  const database = await createPostgresDatabase();
-  cleanUps.unshift(database.drop);
-  return database;
-}
-
-afterEach(async () => {
-  for (const cleanUp of cleanUps.splice(0)) await cleanUp();
-});
-afterAll(() => rmSync(scratch, { recursive: true }));
+const { newFolder, newDatabase, start } = serversOfTest();
 
 /** Kills the server while four devices are sending, and checks what a new one has. */
 async function expectToSurviveKill(launch: () => Promise<ServerProcess>): Promise<void> {
@@ -73,6 +54,9 @@ describe('options', () => {
     [['--host='], {}, /--host needs/],
     [['--data='], {}, /--data needs/],
     [[], { DATABASE_URL: 'mysql://127.0.0.1' }, /must begin with postgres/],
+    [['--reset-code', 'anna'], {}, /--reset-code takes the email/],
+    [[], { SMTP_URL: 'mail.example.com' }, /SMTP_URL must look like/],
+    [[], { SMTP_URL: 'smtp://127.0.0.1' }, /set MAIL_FROM/],
     [[], { TOKEN_SECRET: 'secret' }, /32 characters or more/],
   ])('refuses %j %j', (args, env, message) => {
     expect(() => readOptions(args, env, '/data')).toThrow(message);
@@ -184,10 +168,14 @@ describe.runIf(HAS_POSTGRES)('with a PostgreSQL server', () => {
     expect((await post(send, '/auth/sign-in', credentials)).status).toBe(200);
   });
 
-  it('outlives its database connections', async () => {
+  it('answers 503 while its database is away, and outlives it', async () => {
     const { url, name } = await newDatabase();
     const server = await start([], { DATABASE_URL: url });
+    await onServer(`alter database ${name} allow_connections false`);
     await onServer(`select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`);
+    expect((await server.send('/health')).status).toBe(503);
+    expect((await post(server.send, '/auth/sign-in', newCredentials())).status).toBe(503);
+    await onServer(`alter database ${name} allow_connections true`);
     await expect.poll(async () => (await server.send('/health')).status).toBe(200);
   });
 

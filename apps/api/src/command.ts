@@ -2,13 +2,17 @@ import type { Server } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
 import { createApi } from './app';
 import { logFailure } from './common/log';
+import { within } from './common/within';
 import { contentRoutes } from './modules/content/routes';
 import { webRoutes } from './modules/web/routes';
 import { openBacking, type Backing } from './server/backing';
 import { addressesOf, callerAddress, listen, stopListening } from './server/network';
+import { openOperatorDesk, requestResetCode } from './server/operator';
 import { readOptions, usage, type Options } from './server/options';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+/** After this the process ends whatever the database is doing. What it acknowledged is on disk already. */
+const STOP_TIMEOUT_MS = 8000;
 
 /** Where this copy of the app keeps its files: in a checkout, or in an installed package. */
 interface Installation {
@@ -35,8 +39,7 @@ function stopOnSignal(server: Server, backing: Backing): void {
   let stopping: Promise<void> | undefined;
   async function stop() {
     try {
-      await stopListening(server);
-      await backing.close();
+      await within(STOP_TIMEOUT_MS, stopListening(server).then(backing.close));
       process.exit(0);
     } catch (error) {
       logFailure('Stopping', error);
@@ -56,10 +59,13 @@ function announce(server: Server): void {
 export async function runCommand(args: string[], installation: Installation): Promise<void> {
   const options = readOptions(args, process.env, installation.defaultDataFolder);
   if (options.help) return console.log(usage(installation.defaultDataFolder));
+  if (options.resetCodeFor) {
+    return console.log(await requestResetCode(options.resetCodeFor, options, installation.migrationsFolder));
+  }
 
   // Preparing can take minutes, so a busy port or folder is found out first.
   await stopListening(await listen(options));
-  const backing = await openBacking(options, installation.migrationsFolder);
+  const backing = await openOperatorDesk(await openBacking(options, installation.migrationsFolder), options);
   let server: Server | undefined;
   try {
     server = await serve(options, installation, backing);

@@ -1,6 +1,7 @@
 import type { Refusal } from '@mandarin/study/sync';
 import type { ErrorHandler } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import { isDatabaseDown } from '../db/faults';
 import { logFailure } from './log';
 
 /** A refusal whose message is fit to show to a learner. */
@@ -18,10 +19,15 @@ export class HttpError extends Error {
 export const notSignedIn = (): HttpError =>
   new HttpError(401, 'not-signed-in', 'Sign in again.', { 'WWW-Authenticate': 'Bearer' });
 
+export const noDatabase = (): HttpError =>
+  new HttpError(503, 'no-database', 'The database does not answer. Try again later.', { 'Retry-After': '30' });
+
+const serverFault = () => new HttpError(500, 'server-fault', 'The server failed. Try again later.');
+
 export const answerError: ErrorHandler = (error, context) => {
-  if (error instanceof HttpError) {
-    return context.json({ error: error.code, message: error.message } satisfies Refusal, error.status, error.headers);
-  }
+  const refuse = ({ code, message, status, headers }: HttpError) =>
+    context.json({ error: code, message } satisfies Refusal, status, headers);
+  if (error instanceof HttpError) return refuse(error);
   logFailure(`${context.req.method} ${context.req.path}`, error);
-  return context.json({ error: 'server-fault', message: 'The server failed. Try again later.' } satisfies Refusal, 500);
+  return refuse(isDatabaseDown(error) ? noDatabase() : serverFault());
 };

@@ -36,5 +36,5 @@ export async function openPostgres(url: string, migrationsFolder: string): Promi
     await pool.end();
     throw error;
   }
-  return { db: drizzle(pool), close: () => pool.end() };
+  return { db: drizzle(pool), check: async () => void (await pool.query('select 1')), close: () => pool.end() };
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { bigint, index, integer, pgTable, primaryKey, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 const moment = (name: string) => timestamp(name, { withTimezone: true }).notNull();
@@ -8,6 +9,10 @@ export const accounts = pgTable('accounts', {
   passwordHash: text('password_hash').notNull(),
   /** The highest revision given to any of this account's records. */
   revision: bigint('revision', { mode: 'number' }).notNull().default(0),
+  /** Names the latest write of its records, as "slot.random". */
+  mark: text('mark')
+    .notNull()
+    .default(sql`'0.' || gen_random_uuid()`),
   /** The size of its records' JSON. */
   storedBytes: bigint('stored_bytes', { mode: 'number' }).notNull().default(0),
   /** The format of its records. An older one is upgraded when the account is next used. */
@@ -32,6 +37,20 @@ export const sessions = pgTable(
     expiresAt: moment('expires_at'),
   },
   (table) => [index('sessions_by_account').on(table.accountId)],
+);
+
+/** The one code with which an account's password can be replaced. */
+export const resetCodes = pgTable('reset_codes', {
+  accountId: owner().primaryKey(),
+  codeHash: text('code_hash').notNull(),
+  expiresAt: moment('expires_at'),
+});
+
+/** The marks that an account had before its latest writes, in a ring. See modules/sync/marks.ts. */
+export const pastMarks = pgTable(
+  'past_marks',
+  { accountId: owner(), slot: integer('slot').notNull(), mark: text('mark').notNull() },
+  (table) => [primaryKey({ columns: [table.accountId, table.slot] })],
 );
 
 /** The winning version of each of a learner's records. */

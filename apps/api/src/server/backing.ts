@@ -8,6 +8,7 @@ import { PASSWORD_COST } from '../modules/auth/passwords';
 import { signEveryoneOut } from '../modules/auth/service';
 import { loadTokenKey } from '../modules/auth/tokens';
 import { lockFolder } from './folder-lock';
+import { smtpSender } from './mail';
 import type { Options } from './options';
 
 export interface Backing {
@@ -16,9 +17,13 @@ export interface Backing {
   close(): Promise<void>;
 }
 
-async function servicesOn({ db }: OpenDatabase, { tokenSecret, endSessions }: Options): Promise<Services> {
+async function servicesOn(database: OpenDatabase, { tokenSecret, endSessions, mail }: Options): Promise<Services> {
+  const { db, check, expectQuiet } = database;
   if (endSessions) await signEveryoneOut(db);
-  return { db, tokenKey: await loadTokenKey(db, tokenSecret), passwordCost: PASSWORD_COST, now: () => new Date() };
+  const tokenKey = await loadTokenKey(db, tokenSecret);
+  expectQuiet?.();
+  const sendMail = mail ? smtpSender(mail) : null;
+  return { db, checkDatabase: check, sendMail, tokenKey, passwordCost: PASSWORD_COST, now: () => new Date() };
 }
 
 function backedBy(opening: Promise<OpenDatabase>, options: Options, explain: (reason: string) => string): Backing {
@@ -48,9 +53,10 @@ export async function openBacking(options: Options, migrationsFolder: string): P
     return backing;
   }
   const unlock = lockFolder(dataFolder);
-  const explain = (reason: string) =>
-    `The database in ${dataFolder} can't be opened (${reason}). Restore that folder from a backup, or choose another ` +
-    'with --data.';
+  const explain = (reason: string) => {
+    const remedy = /no space left/i.test(reason) ? 'Make room on its disk' : 'Restore that folder from a backup';
+    return `The database in ${dataFolder} can't be opened (${reason}). ${remedy}, or choose another folder with --data.`;
+  };
   const backing = backedBy(openEmbedded(join(dataFolder, 'database'), migrationsFolder), options, explain);
   return { services: backing.services, close: () => backing.close().finally(unlock) };
 }

@@ -6,7 +6,7 @@ import { getConnInfo } from '@hono/node-server/conninfo';
 import { reasonOf } from '../common/log';
 import type { AddressOf } from '../modules/auth/routes';
 import type { Options } from './options';
-import { codeOf } from './system-error';
+import { codeOf } from '../common/system-error';
 
 /** How long requests that are under way get to finish when the server stops. */
 const DRAIN_MS = 3000;

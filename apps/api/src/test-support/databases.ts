@@ -29,8 +29,8 @@ export const openPglite = (): Promise<OpenDatabase> => openInMemory(MIGRATIONS_F
 
 async function openOnServer(): Promise<OpenDatabase> {
   const { url, drop } = await createPostgresDatabase();
-  const { db, close } = await openPostgres(url, MIGRATIONS_FOLDER);
-  return { db, close: () => close().then(drop) };
+  const database = await openPostgres(url, MIGRATIONS_FOLDER);
+  return { ...database, close: () => database.close().then(drop) };
 }
 
 export const ENGINES = [

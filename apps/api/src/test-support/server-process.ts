@@ -7,15 +7,17 @@ const SCRIPT = fileURLToPath(new URL('serve.ts', import.meta.url));
 
 export interface ServerProcess {
   address: string;
+  pid: number;
   send: Send;
   output(): string;
   /** Resolves with the exit code. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-function launch(args: string[], env: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, ['--import', 'tsx', SCRIPT, ...args], {
-    env: { ...process.env, DATABASE_URL: '', TOKEN_SECRET: '', ...env },
+function launch(args: string[], env: NodeJS.ProcessEnv, under: string[] = []) {
+  const [program, ...rest] = [...under, process.execPath, '--import', 'tsx', SCRIPT, ...args];
+  const child = spawn(program, rest, {
+    env: { ...process.env, DATABASE_URL: '', TOKEN_SECRET: '', SMTP_URL: '', ...env },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
@@ -29,9 +31,13 @@ export async function runToEnd(args: string[], env: NodeJS.ProcessEnv = {}) {
   return { code: await exited, output: output() };
 }
 
-/** Starts the API in a process of its own, on a free port of 127.0.0.1. */
-export async function startServer(args: string[], env: NodeJS.ProcessEnv = {}): Promise<ServerProcess> {
-  const { child, exited, output } = launch(['--port', '0', ...args], env);
+/** Starts the API in a process of its own, on a free port of 127.0.0.1. `under` is a program that runs it. */
+export async function startServer(
+  args: string[],
+  env: NodeJS.ProcessEnv = {},
+  under?: string[],
+): Promise<ServerProcess> {
+  const { child, exited, output } = launch(['--port', '0', ...args], env, under);
   const address = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {
       const [, found] = /is at (\S+)\n/.exec(output()) ?? [];
@@ -40,5 +46,5 @@ export async function startServer(args: string[], env: NodeJS.ProcessEnv = {}): 
     void exited.then(() => reject(new Error(output())));
   });
   const stop = (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), exited);
-  return { address, send: overHttp(address), output, stop };
+  return { address, pid: child.pid!, send: overHttp(address), output, stop };
 }

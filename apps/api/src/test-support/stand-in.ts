@@ -28,8 +28,9 @@ export function standInOn(open: () => Promise<OpenDatabase>): StandIn {
 
   beforeAll(async () => {
     database = await open();
-    const { db } = database;
-    services = { db, tokenKey: await loadTokenKey(db), passwordCost: 4, now: () => new Date(now) };
+    const { db, check: checkDatabase } = database;
+    const tokenKey = await loadTokenKey(db);
+    services = { db, checkDatabase, sendMail: null, tokenKey, passwordCost: 4, now: () => new Date(now) };
   });
   afterAll(() => database.close());
 

@@ -2,34 +2,8 @@ import * as z from 'zod/mini';
 import { anyRecordSchema, isRecord } from '../records';
 import { RECORD_FORMAT } from '../upgrade';
 
-export const PASSWORD_LENGTH = { min: 8, max: 200 } as const;
-const EMAIL_MAX_LENGTH = 254;
-
 /** One page of a sync, in either direction. `characters` keeps a page quick on a slow connection. */
 export const PAGE_LIMIT = { records: 1000, characters: 300_000 } as const;
-
-const BAD_EMAIL = 'Enter an email address, such as name@example.com.';
-const BAD_PASSWORD = `Choose a password of ${PASSWORD_LENGTH.min} to ${PASSWORD_LENGTH.max} characters.`;
-const NO_PASSWORD = 'Enter your password.';
-
-const email = z.pipe(
-  z.string(BAD_EMAIL).check(z.trim(), z.toLowerCase(), z.maxLength(EMAIL_MAX_LENGTH, BAD_EMAIL)),
-  z.email(BAD_EMAIL),
-);
-
-const password = (minLength: number, message: string) =>
-  z.string(message).check(z.minLength(minLength, message), z.maxLength(PASSWORD_LENGTH.max, message));
-
-export const signUpSchema = z.object({ email, password: password(PASSWORD_LENGTH.min, BAD_PASSWORD) });
-
-/** A wrong password is only wrong, whatever the rules for new ones are. */
-export const signInSchema = z.object({ email, password: password(1, NO_PASSWORD) });
-
-export const refreshSchema = z.object({ refreshToken: z.string().check(z.minLength(1), z.maxLength(200)) });
-
-export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
-
-export const signedInSchema = z.extend(tokensSchema, { account: z.object({ id: z.string(), email: z.string() }) });
 
 /** A place in the account's history of changes, which only the server gives out. A device starts from 0. */
 const cursor = z.int().check(z.gte(0));
@@ -71,9 +45,6 @@ export const UPDATE_SERVER = 'update-server';
 /** The refusal of records that would take an account past its size limit. */
 export const ACCOUNT_FULL = 'account-full';
 
-export type Credentials = z.infer<typeof signInSchema>;
-export type Tokens = z.infer<typeof tokensSchema>;
-export type SignedIn = z.infer<typeof signedInSchema>;
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 export type Refusal = z.infer<typeof refusalSchema>;
 

@@ -1,7 +1,7 @@
 import { decodeJwt } from 'jose/jwt/decode';
 import * as z from 'zod/mini';
 import { callApi, isUnauthorised, parseReply, type Call, type Connection } from './api-call';
-import { tokensSchema } from './protocol';
+import { tokensSchema } from './auth-protocol';
 
 const REFRESH_BEFORE_EXPIRY_MS = 60_000;
 

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { DAY_MS } from '@mandarin/study/days';
 import { SignJWT, UnsecuredJWT, decodeJwt } from 'jose';
 import { describe, expect, it, vi } from 'vitest';
@@ -5,6 +6,7 @@ import { accounts, attempts, sessions } from '../../db/schema';
 import { bearer, newCredentials, post, signUp } from '../../test-support/api-user';
 import { ENGINES } from '../../test-support/databases';
 import { FROM, standInOn } from '../../test-support/stand-in';
+import { inHashingTurn } from './hashing-turn';
 import { hashPassword, isPassword, PASSWORD_COST } from './passwords';
 import { loadTokenKey } from './tokens';
 
@@ -16,6 +18,20 @@ it('salts a password, and takes it however its letters were composed', async () 
   expect(await hashPassword('lǚxíng 2027', 4)).not.toBe(await hashPassword('lǚxíng 2027', 4));
   expect(await isPassword('lǚxíng ２０２７'.normalize('NFD'), stored)).toBe(true);
   expect(await isPassword('lǔxíng 2027', stored)).toBe(false);
+});
+
+it('leaves threads free for other work while hashing, and turns away a queue that is too long', async () => {
+  let running = 0;
+  let most = 0;
+  async function work() {
+    most = Math.max(most, ++running);
+    await setImmediate();
+    running--;
+  }
+  const outcomes = await Promise.allSettled(Array.from({ length: 110 }, () => inHashingTurn(work)));
+  expect(most).toBeLessThanOrEqual(2);
+  expect(outcomes[99].status).toBe('fulfilled');
+  expect(outcomes[109]).toMatchObject({ reason: { status: 503, code: 'busy' } });
 });
 
 describe.each(ENGINES)('accounts on $engine', ({ open }) => {
@@ -144,10 +160,33 @@ describe.each(ENGINES)('accounts on $engine', ({ open }) => {
     expect((await signIn(credentials, 'café')).status).toBe(200);
   });
 
-  it('does not count right passwords', async () => {
+  it('does not count right passwords, even at once', async () => {
     const credentials = newCredentials();
     await signUp(send, credentials);
-    for (let count = 0; count < 12; count++) expect((await signIn(credentials, 'school')).status).toBe(200);
+    const replies = await Promise.all(Array.from({ length: 15 }, () => signIn(credentials, 'school')));
+    expect(replies.map(({ status }) => status)).toEqual(Array(15).fill(200));
+  });
+
+  it('tells a device that its account is gone, as opposed to its session', async () => {
+    const credentials = newCredentials();
+    const phone = await signUp(send, credentials);
+    const tablet = await (await signIn(credentials)).json();
+    const ask = () => post(send, '/auth/refresh', { refreshToken: phone.refreshToken, accountId: phone.account.id });
+    await send('/auth/sign-out', { method: 'POST', headers: bearer(phone) });
+    expect((await ask()).status).toBe(401);
+    await send('/account', { method: 'DELETE', headers: bearer(tablet) });
+    expect(await (await ask()).json()).toMatchObject({ error: 'account-gone' });
+  });
+
+  it('answers 503 when the database says that its disk is full', async () => {
+    const log = vi.spyOn(console, 'error').mockImplementation(() => undefined);
+    const { db } = api.services;
+    await db.execute(`create function full_disk() returns trigger language plpgsql as 'begin raise disk_full; end'`);
+    await db.execute('create trigger full_disk before insert on accounts execute function full_disk()');
+    const response = await post(send, '/auth/sign-up', newCredentials());
+    await db.execute('drop function full_disk cascade');
+    expect([response.status, log.mock.calls]).toEqual([503, [['POST /auth/sign-up failed: disk_full']]]);
+    log.mockRestore();
   });
 
   it.each([

@@ -30,3 +30,10 @@ export async function isPassword(password: string, stored: string): Promise<bool
   const derived = await derive(password, Buffer.from(salt, 'base64url'), Number(cost));
   return timingSafeEqual(derived, Buffer.from(hash, 'base64url'));
 }
+
+/** Takes as long where nothing is stored, so that the time of a refusal tells no one which emails exist. */
+export async function matches(secret: string, stored: string | undefined, cost: number): Promise<boolean> {
+  if (stored !== undefined) return isPassword(secret, stored);
+  await hashPassword(secret, cost);
+  return false;
+}

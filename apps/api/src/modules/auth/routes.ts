@@ -1,7 +1,15 @@
-import { refreshSchema, signInSchema, signUpSchema } from '@mandarin/study/sync';
+import {
+  changePasswordSchema,
+  forgotPasswordSchema,
+  refreshSchema,
+  resetPasswordSchema,
+  signInSchema,
+  signUpSchema,
+} from '@mandarin/study/sync';
 import { Hono, type Context } from 'hono';
 import { limitBody, readBody } from '../../common/json-body';
 import type { ServicesSource } from '../../common/services';
+import { changePassword, mailResetCode, resetPassword } from './new-password';
 import { refresh, signIn, signOut, signUp } from './service';
 import { signedIn } from './signed-in';
 
@@ -23,8 +31,21 @@ export const authRoutes = (source: ServicesSource, addressOf: AddressOf) =>
       return context.json(await signIn(await source(), credentials, addressOf(context)));
     })
     .post('/refresh', async (context) => {
-      const { refreshToken } = await readBody(context, refreshSchema);
-      return context.json(await refresh(await source(), refreshToken));
+      const request = await readBody(context, refreshSchema);
+      return context.json(await refresh(await source(), request));
+    })
+    .post('/change-password', signedIn(source), async (context) => {
+      const change = await readBody(context, changePasswordSchema);
+      await changePassword(context.var.services, context.var.caller, change, addressOf(context));
+      return context.json({ changed: true });
+    })
+    .post('/forgot-password', async (context) => {
+      const { email } = await readBody(context, forgotPasswordSchema);
+      return context.json(await mailResetCode(await source(), email, addressOf(context)), 202);
+    })
+    .post('/reset-password', async (context) => {
+      const reset = await readBody(context, resetPasswordSchema);
+      return context.json(await resetPassword(await source(), reset, addressOf(context)));
     })
     .post('/sign-out', signedIn(source), async (context) => {
       await signOut(context.var.services, context.var.caller);

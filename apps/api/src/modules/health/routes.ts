@@ -1,16 +1,18 @@
-import { sql } from 'drizzle-orm';
 import { Hono } from 'hono';
-import { HttpError } from '../../common/http-error';
+import { noDatabase } from '../../common/http-error';
 import { logFailure } from '../../common/log';
 import type { ServicesSource } from '../../common/services';
+import { within } from '../../common/within';
+
+const PATIENCE_MS = 8000;
 
 export const healthRoutes = (source: ServicesSource) =>
   new Hono().get('/health', async (context) => {
     try {
-      await (await source()).db.execute(sql`select 1`);
+      await within(PATIENCE_MS, (await source()).checkDatabase());
     } catch (error) {
       logFailure('The health check', error);
-      throw new HttpError(503, 'no-database', 'The database does not answer.');
+      throw noDatabase();
     }
     return context.json({ status: 'ok' });
   });
