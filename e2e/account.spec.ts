@@ -1,42 +1,16 @@
-import { randomUUID } from 'node:crypto';
 import { recordKey } from '@mandarin/study/records';
 import type { Page } from '@playwright/test';
-import { PHONE } from './support/chromium';
+import { createAccount, expectSynced, PASSWORD, signInFromWelcome, submit, test } from './support/account';
 import { button } from './support/controls';
 import { takeFile } from './support/files';
 import { recordsByKey, reviewedCard, seedLearner, storedRecords } from './support/learner';
+import { untilInstalled } from './support/offline';
 import { gradeButton, reveal } from './support/review';
-import { test as base, expect } from './support/test';
-
-const PASSWORD = '好好学习 every day';
-
-const test = base.extend<{ email: string; tablet: Page }>({
-  email: ({}, run) => run(`${randomUUID().slice(0, 8)}@example.com`),
-  async tablet({ browser, baseURL }, run) {
-    const context = await browser.newContext({ ...PHONE, baseURL, serviceWorkers: 'block' });
-    await run(await context.newPage());
-    await context.close();
-  },
-});
+import { subscribe } from './support/subscriber';
+import { expect } from './support/test';
 
 test.describe.configure({ mode: 'default' });
 test.use({ expectedLogs: /Failed to load resource/ });
-
-async function submit(page: Page, action: 'Sign in' | 'Create account', email: string, password = PASSWORD) {
-  await page.getByRole('radio', { name: action === 'Sign in' ? 'I have an account' : 'New account' }).click();
-  await page.getByLabel('Email').fill(email);
-  await page.getByLabel('Password').fill(password);
-  await button(page, action).click();
-}
-
-const expectSynced = (page: Page) => expect(page.getByText(/^Last synced/)).toBeVisible();
-
-async function createAccount(page: Page, email: string, glyphs = '好') {
-  const records = [...glyphs].map((glyph) => reviewedCard(glyph, 2));
-  await seedLearner(page, { at: '/account', profile: { dailyGoal: 10 }, records });
-  await submit(page, 'Create account', email);
-  await expectSynced(page);
-}
 
 /** Opens a review, which loads its content, then loses the network and grades every card. */
 async function reviewOffline(page: Page, grade: 'Good' | 'Again'): Promise<number> {
@@ -60,9 +34,7 @@ test('two browsers study offline on one account, sync, and end with the same rec
   email,
 }) => {
   await createAccount(phone, email, '好学');
-  await tablet.goto('/');
-  await tablet.getByRole('button', { name: 'I have an account' }).click();
-  await submit(tablet, 'Sign in', email);
+  await signInFromWelcome(tablet, email);
   await expect(tablet.getByRole('heading', { name: '2 cards due' })).toBeVisible();
 
   const reviews = (await reviewOffline(phone, 'Good')) + (await reviewOffline(tablet, 'Again'));
@@ -94,7 +66,7 @@ test('a refused sign-in says why and changes nothing', async ({ page, context, e
   await context.setOffline(true);
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText('The server could not be reached');
-  await expect(page.getByLabel('Password')).toHaveValue(PASSWORD);
+  await expect(page.getByLabel('Password', { exact: true })).toHaveValue(PASSWORD);
   expect(await recordsByKey(page)).toEqual(before);
 });
 
@@ -114,40 +86,84 @@ test('a server fault is no sign-out, and a refused refresh asks to sign in again
   await expectSynced(page);
 });
 
-test('an account can be exported and deleted, and the progress stays on the device', async ({ page, email }) => {
+test('an account is exported, but a Wi-Fi portal’s page is not saved in its place', async ({ page, email }) => {
   await createAccount(page, email);
+  await page.route('**/export', (route) => route.fulfill({ body: '<h1>Wi-Fi</h1>' }), { times: 1 });
+  await button(page, 'Export account data').click();
+  await expect(page.getByRole('alert')).toContainText('The server could not be reached');
   const exported = JSON.parse((await takeFile(button(page, 'Export account data'))).text);
   expect([exported.account.email, exported.records.map(recordKey)]).toEqual([
     email,
     expect.arrayContaining(['card/好:recognise']),
   ]);
-
-  await button(page, 'Delete account').click();
-  await button(page, 'Delete for good').click();
-  await submit(page, 'Sign in', email);
-  await expect(page.getByText('The email or password is wrong.')).toBeVisible();
-  expect(await storedRecords(page, 'card')).toHaveLength(1);
 });
 
-test('another account gets the device only once it is cleared, and a reset signs out', async ({ page, email }) => {
+test('a first sync that fails on Welcome says so, after a reload too', async ({ page, tablet, email }) => {
   await createAccount(page, email);
-  await button(page, 'Sign out').click();
-  await submit(page, 'Create account', `other-${email}`);
-  await expect(page.getByText(`belongs to ${email}`)).toBeVisible();
-  await button(page, 'Remove and switch').click();
-  await expect(page.getByText('You have switched accounts.')).toBeVisible();
-  await page.goto('/account');
-  await expectSynced(page);
-  expect(await storedRecords(page, 'card')).toEqual([]);
+  await tablet.route('**/sync', (route) => route.fulfill({ status: 503 }));
+  await signInFromWelcome(tablet, email);
+  await expect(tablet.getByRole('alert')).toContainText('Your progress could not be fetched');
+  await tablet.reload();
+  await expect(tablet.getByRole('alert')).toContainText('Your progress could not be fetched');
+  await tablet.unrouteAll();
+  await expect(tablet.getByRole('heading', { name: '1 card due' })).toBeVisible();
+});
 
-  await page.goto('/settings');
-  await page.getByRole('button', { name: 'Reset the app' }).click();
-  const [signOut] = await Promise.all([
-    page.waitForResponse('**/auth/sign-out'),
-    button(page, 'Delete everything').click(),
-  ]);
-  expect(signOut.status()).toBe(204);
-  await page.getByRole('button', { name: 'I have an account' }).click();
-  await submit(page, 'Sign in', email);
-  await expect(page.getByRole('heading', { name: '1 card due' })).toBeVisible();
+test('a sync that arrives in mid-review leaves the review be, and no grade is lost', async ({
+  page,
+  tablet,
+  email,
+}) => {
+  await createAccount(page, email, '好学');
+  await signInFromWelcome(tablet, email);
+  await expect(tablet.getByRole('heading', { name: '2 cards due' })).toBeVisible();
+  await page.goto('/');
+  await button(page, 'Review').click();
+  await reveal(page);
+  const place = await page.getByText(/^1 \/ \d+$/).textContent();
+  await page.context().setOffline(true);
+
+  const reviews = await reviewOffline(tablet, 'Good');
+  await Promise.all([tablet.waitForResponse('**/sync'), tablet.context().setOffline(false)]);
+  await page.context().setOffline(false);
+  await expect.poll(() => storedRecords(page, 'reviewLog')).toHaveLength(reviews);
+
+  await expect(page.getByText(place!)).toBeVisible();
+  await gradeButton(page, 'Good').click();
+  await expect.poll(() => storedRecords(page, 'reviewLog')).toHaveLength(reviews + 1);
+  const cards = await recordsByKey(page);
+  for (const glyph of '好学') expect(cards[`card/${glyph}:recognise`]).not.toMatchObject({ stage: 2 });
+});
+
+test('Restore purchase on a second device asks the account', async ({ page, tablet, email }) => {
+  await createAccount(page, email);
+  await signInFromWelcome(tablet, email);
+  await expect(tablet.getByRole('heading', { name: '1 card due' })).toBeVisible();
+  await tablet.goto('/paywall');
+  await button(tablet, 'Restore purchase').click();
+  await expect(tablet.getByRole('alert')).toContainText('on this device or in your account');
+
+  await page.goto('/paywall');
+  const planSent = page.waitForResponse((response) => Boolean(response.request().postData()?.includes('yearly')));
+  await subscribe(page);
+  await planSent;
+  await button(tablet, 'Restore purchase').click();
+  await expect(tablet.getByText('Everything is unlocked.')).toBeVisible();
+});
+
+test.describe('launched offline', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('it syncs as soon as the network is back', async ({ page, context, email }) => {
+    await createAccount(page, email);
+    await untilInstalled(page);
+    await context.setOffline(true);
+    await page.clock.install();
+    await page.reload();
+    await expect(page.getByRole('alert')).toContainText('will sync by itself later');
+    // With timers stopped, only the reconnection can start a sync.
+    await page.clock.pauseAt(Date.now() + 60_000);
+    const [reply] = await Promise.all([page.waitForResponse('**/sync'), context.setOffline(false)]);
+    expect(reply.status()).toBe(200);
+  });
 });

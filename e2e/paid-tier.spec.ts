@@ -70,7 +70,18 @@ test('a purchase that is cancelled, refused or unreachable says so and unlocks n
   }
   await setBilling(page, 'Unreachable');
   await expect(page.getByText('Billing can’t be reached')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(1);
+  await button(page, 'Restore purchase').click();
+  await expect(page.getByRole('alert')).toHaveText([/Billing can’t be reached/]);
+  await setBilling(page, 'Working');
+  await expect(page.getByRole('alert')).toHaveCount(0);
   expect(await storedRecords(page, 'entitlement')).toEqual([]);
+});
+
+test('a cancelled plan with time left that can’t be checked says how to get it back', async ({ page }) => {
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await seedLearner(page, { at: '/settings', records: [{ ...subscription(Date.now() - 8 * DAY_MS), renews: false }] });
+  await expect(planRow(page)).toContainText(/paid until .* Go online to get it back/);
 });
 
 test('a subscriber who comes back online after a month is not turned away', async ({ page }) => {

@@ -1,8 +1,10 @@
 import type { Server } from 'node:http';
+import { join } from 'node:path';
 import { getRequestListener } from '@hono/node-server';
 import { createApi } from './app';
 import { logFailure } from './common/log';
 import { within } from './common/within';
+import { archiveParts } from './modules/content/archive';
 import { contentRoutes } from './modules/content/routes';
 import { webRoutes } from './modules/web/routes';
 import { openBacking, type Backing } from './server/backing';
@@ -28,8 +30,12 @@ interface Installation {
 
 async function serve(options: Options, installation: Installation, backing: Backing): Promise<Server> {
   await installation.prepare?.();
+  const archive = join(options.dataFolder, 'content');
+  await archiveParts(installation.contentFolder, archive).catch((error: unknown) =>
+    logFailure("Keeping this release's downloads for phones that update late", error),
+  );
   const app = createApi(backing.services, callerAddress(options.behindProxy))
-    .route('/', contentRoutes(installation.contentFolder))
+    .route('/', contentRoutes(installation.contentFolder, archive))
     .route('/', webRoutes(installation.webFolders));
   return listen(options, getRequestListener(app.fetch));
 }

@@ -1,4 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
 import { codeOf } from '../common/system-error';
 
 /** The embedded database has died, or could not start. */
@@ -13,6 +14,8 @@ export function isDatabaseDown(error: unknown): boolean {
   if (error instanceof DatabaseDownError) return true;
   if (!(error instanceof DrizzleQueryError)) return false;
   const state = String(codeOf(error.cause));
+  // A server that turns a connection away says FATAL, whatever the state.
+  if (error.cause instanceof pg.DatabaseError && error.cause.severity === 'FATAL') return true;
   // A failure without a state never reached PostgreSQL.
   return OUTAGE_STATE.test(state) || !ANY_STATE.test(state);
 }

@@ -11,6 +11,7 @@ import {
   type Credentials,
   type HeldTokens,
   type Kept,
+  type PasswordReset,
   type WayIn,
   type Link,
   type SyncClient,
@@ -58,8 +59,8 @@ export class Device<Line extends Connection = Connection> {
   }
 
   /** Resolves when the sync that follows is over too. */
-  async enter(way: WayIn, credentials: Credentials): Promise<void> {
-    await this.client.enter(way, credentials);
+  async enter(way: WayIn, credentials: Credentials | PasswordReset): Promise<void> {
+    if (await this.client.enter(way, credentials)) throw new Error('The sign-in waits for an answer');
     await this.idle();
   }
 

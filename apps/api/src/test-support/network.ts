@@ -3,7 +3,8 @@ import type { Send } from './api-user';
 
 export const FAULTS = ['request lost', 'reply lost', 'repeated', 'late', 'stalled', '500', '500 after', '401'] as const;
 
-type Fault = (typeof FAULTS)[number];
+/** A `portal` is a Wi-Fi sign-in page that answers in the server's place. */
+type Fault = (typeof FAULTS)[number] | 'portal';
 
 const refusal = (status: number, error: string) => Response.json({ error, message: error }, { status });
 
@@ -34,6 +35,7 @@ export class Network implements Connection {
     const deliver = async () => this.send(path, init);
     const fault = this.faults.shift();
     if (fault === '401') return refusal(401, 'not-signed-in');
+    if (fault === 'portal') return new Response('<h1>Welcome to our Wi-Fi</h1>');
     if (fault === '500') return refusal(500, 'server-fault');
     if (fault === 'stalled') return new Promise((_, reject) => signal?.addEventListener('abort', reject));
     if (fault === 'late') this.late.push(deliver);

@@ -8,12 +8,16 @@ export const PAGE_LIMIT = { records: 1000, characters: 300_000 } as const;
 /** A place in the account's history of changes, which only the server gives out. A device starts from 0. */
 const cursor = z.int().check(z.gte(0));
 
+/** Names a write of the account's records. A device presents the last that it was given, so that a restore shows. */
+const mark = z.string().check(z.regex(/^\d{1,9}\.[\da-f-]{36}$/));
+
 /** It rises only for a change that the other side can't simply keep and pass on. Release 0.1 stated none. */
 export const SYNC_VERSION = RECORD_FORMAT;
 
 export const syncRequestSchema = z.object({
   version: z.literal(SYNC_VERSION),
   cursor,
+  mark: z.optional(mark),
   /** By the device's clock, so that the server can tell how wrong that is. */
   sentAt: z.int(),
   records: z.array(anyRecordSchema).check(z.maxLength(PAGE_LIMIT.records)),
@@ -27,6 +31,7 @@ const readableRecords = z.pipe(
 
 export const syncReplySchema = z.object({
   cursor,
+  mark: z.string(),
   records: readableRecords,
   /** What the server holds in place of records just sent, where the device couldn't work that out. */
   corrections: readableRecords,
@@ -35,7 +40,7 @@ export const syncReplySchema = z.object({
 
 export const refusalSchema = z.object({ error: z.string(), message: z.string() });
 
-/** The refusal of a cursor that the server never gave out, as after it was restored from a backup. */
+/** The refusal of a cursor or a mark that the server doesn't know, as after it was restored from a backup. */
 export const UNKNOWN_CURSOR = 'unknown-cursor';
 
 /** The refusals of a version of sync that is older, or newer, than the server's. */

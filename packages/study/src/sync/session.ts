@@ -1,7 +1,7 @@
 import { decodeJwt } from 'jose/jwt/decode';
 import * as z from 'zod/mini';
-import { callApi, isUnauthorised, parseReply, type Call, type Connection } from './api-call';
-import { tokensSchema } from './auth-protocol';
+import { callApi, isUnauthorised, parseReply, RefusedError, type Call, type Connection } from './api-call';
+import { ACCOUNT_GONE, tokensSchema, type RefreshRequest } from './auth-protocol';
 
 const REFRESH_BEFORE_EXPIRY_MS = 60_000;
 
@@ -15,14 +15,17 @@ export type HeldTokens = z.infer<typeof heldTokensSchema>;
 
 /** The server no longer accepts this device's tokens. */
 export class SessionEndedError extends Error {
-  constructor() {
+  constructor(readonly reason: 'session-ended' | 'account-gone' = 'session-ended') {
     super('The session has ended');
   }
 }
 
+/** Both reject as `callApi` does, or with a `SessionEndedError`. */
 export interface Session {
-  /** Signs a call, with at most one refresh. Rejects as `callApi` does, or with a `SessionEndedError`. */
+  /** Signs a call, with at most one refresh. */
   call(call: Call): Promise<string>;
+  /** Resolves once the server has shown that the session, and so the account, still exists. */
+  confirm(): Promise<void>;
 }
 
 interface SessionOptions {
@@ -30,7 +33,8 @@ interface SessionOptions {
   tokens: HeldTokens;
   now: () => number;
   /** Must have stored them when it resolves: once they are used, the ones before are void. */
-  keepTokens: (tokens: HeldTokens) => Promise<void>;
+  keepTokens?: (tokens: HeldTokens) => Promise<void>;
+  onEnded?: (error: SessionEndedError) => void;
 }
 
 /** Measures the token's lifetime from when it arrived, since the device's clock may be hours from the server's. */
@@ -43,15 +47,15 @@ function isAboutToExpire({ accessToken, receivedAt }: HeldTokens, now: number): 
   }
 }
 
-export function createSession({ connection, tokens, now, keepTokens }: SessionOptions): Session {
+export function createSession({ connection, tokens, now, keepTokens, onEnded }: SessionOptions): Session {
   let held = tokens;
   let refreshing: Promise<void> | undefined;
 
   async function renewTokens(signal?: AbortSignal): Promise<void> {
-    const body = { refreshToken: held.refreshToken };
+    const body: RefreshRequest = { refreshToken: held.refreshToken, accountId: held.accountId };
     const reply = await callApi(connection, { method: 'POST', path: '/auth/refresh', body, signal });
     const renewed = { ...held, ...parseReply(tokensSchema, reply), receivedAt: now() };
-    await keepTokens(renewed);
+    await keepTokens?.(renewed);
     held = renewed;
   }
 
@@ -73,10 +77,24 @@ export function createSession({ connection, tokens, now, keepTokens }: SessionOp
     return signed(call);
   }
 
+  function noticeEnd(error: unknown): never {
+    const isGone = error instanceof RefusedError && error.code === ACCOUNT_GONE;
+    if (!isGone && !isUnauthorised(error)) throw error;
+    const ended = new SessionEndedError(isGone ? 'account-gone' : 'session-ended');
+    onEnded?.(ended);
+    throw ended;
+  }
+
   return {
-    call: (call) =>
-      callWithOneRefresh(call).catch((error: unknown) => {
-        throw isUnauthorised(error) ? new SessionEndedError() : error;
-      }),
+    call: (call) => callWithOneRefresh(call).catch(noticeEnd),
+    async confirm() {
+      // The answer to a refresh that is already on its way may be from before what the caller has just done.
+      await refreshing?.catch(() => undefined);
+      await refresh().catch(noticeEnd);
+    },
   };
 }
+
+/** If this never arrives, the session lapses by itself, and nobody holds its tokens meanwhile. */
+export const endOnServer = (session: Session): void =>
+  void session.call({ method: 'POST', path: '/auth/sign-out' }).catch(() => undefined);

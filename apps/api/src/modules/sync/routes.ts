@@ -23,7 +23,7 @@ export const syncRoutes = (source: ServicesSource) =>
     const { services, caller } = context.var;
     checkVersion((await readBody(context, versionSchema)).version);
     const request = await readBody(context, syncRequestSchema);
-    const { cursor, more, records, corrections } = await sync(services, caller.accountId, request);
-    const reply = `{"cursor":${cursor},"more":${more},"records":[${records.join(',')}],"corrections":${JSON.stringify(corrections)}}`;
+    const { records, ...rest } = await sync(services, caller.accountId, request);
+    const reply = `${JSON.stringify(rest).slice(0, -1)},"records":[${records.join(',')}]}`;
     return context.body(reply, 200, { 'Content-Type': 'application/json' });
   });

@@ -1,11 +1,12 @@
 import { admit, mergeRecord, mergeRecords, recordKey, type AnyRecord, type Clocks } from '@mandarin/study/records';
-import { ACCOUNT_FULL, firstPage, PAGE_LIMIT, UNKNOWN_CURSOR, type SyncRequest } from '@mandarin/study/sync';
+import { ACCOUNT_FULL, firstPage, PAGE_LIMIT, type SyncRequest } from '@mandarin/study/sync';
 import { RECORD_FORMAT } from '@mandarin/study/upgrade';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { HttpError, notSignedIn } from '../../common/http-error';
 import type { Services } from '../../common/services';
 import type { Database } from '../../db/database';
 import { records } from '../../db/schema';
+import { checkMark, unknownCursor } from './marks';
 import { bytesOf, heldVersions, standingOf, store } from './stored-records';
 import { lockUpgraded } from './upgrade';
 
@@ -40,7 +41,7 @@ async function findWinners(db: Database, accountId: string, incoming: AnyRecord[
 }
 
 async function changesBetween(db: Database, accountId: string, cursor: number, last: number): Promise<Changes> {
-  if (cursor > last) throw new HttpError(409, UNKNOWN_CURSOR, 'This cursor was never given out. Start again from 0.');
+  if (cursor > last) throw unknownCursor();
   if (cursor === last) return { records: [], cursor, more: false };
   const until = Math.min(last, cursor + REVISIONS_PER_PAGE);
   const rows = await db
@@ -59,13 +60,15 @@ export async function sync(
   { db, now }: Services,
   accountId: string,
   request: SyncRequest,
-): Promise<Changes & { corrections: AnyRecord[] }> {
+): Promise<Changes & { mark: string; corrections: AnyRecord[] }> {
   const incoming = mergeRecords(request.records);
   if (incoming.length === 0) {
     const [account] = await standingOf(db, accountId);
     if (!account) throw notSignedIn();
     if (account.recordFormat >= RECORD_FORMAT) {
-      return { ...(await changesBetween(db, accountId, request.cursor, account.revision)), corrections: [] };
+      await checkMark(db, accountId, account.mark, request.mark);
+      const changes = await changesBetween(db, accountId, request.cursor, account.revision);
+      return { ...changes, mark: account.mark, corrections: [] };
     }
   }
 
@@ -73,14 +76,15 @@ export async function sync(
     const clocks = { server: now().getTime(), device: request.sentAt };
     // Under this lock an account's revisions commit in order, so a cursor can never pass one that is still to appear.
     const account = await lockUpgraded(transaction, accountId, clocks.server);
+    await checkMark(transaction, accountId, account.mark, request.mark);
     const { winners, growth, corrections } = await findWinners(transaction, accountId, incoming, clocks);
     const storedBytes = account.storedBytes + growth;
     if (growth > 0 && storedBytes > ACCOUNT_LIMIT_BYTES) {
       throw new HttpError(403, ACCOUNT_FULL, `This account is full: it can hold ${ACCOUNT_LIMIT_BYTES / 1e6} MB.`);
     }
-    if (winners.length > 0) await store(transaction, accountId, winners, account.revision, storedBytes);
+    const head = winners.length > 0 ? await store(transaction, accountId, winners, account, storedBytes) : account;
     const changes = await changesBetween(transaction, accountId, request.cursor, account.revision);
     // A device that has caught up steps over what it just sent.
-    return { ...changes, corrections, cursor: changes.more ? changes.cursor : account.revision + winners.length };
+    return { ...changes, corrections, mark: head.mark, cursor: changes.more ? changes.cursor : head.revision };
   });
 }

@@ -35,7 +35,7 @@ export async function lockUpgraded(transaction: Database, accountId: string, now
     account.storedBytes -
     rows.reduce((sum, { json }) => sum + Buffer.byteLength(json), 0) +
     upgraded.reduce((sum, record) => sum + bytesOf(record), 0);
-  await store(transaction, accountId, upgraded, account.revision, storedBytes);
+  const head = await store(transaction, accountId, upgraded, account, storedBytes);
   await transaction.update(accounts).set({ recordFormat: RECORD_FORMAT }).where(eq(accounts.id, accountId));
-  return { revision: account.revision + upgraded.length, storedBytes, recordFormat: RECORD_FORMAT };
+  return { ...head, storedBytes, recordFormat: RECORD_FORMAT };
 }

@@ -1,25 +1,35 @@
-import type { Credentials, HeldSignIn, WayIn } from '@mandarin/study/sync';
+import type { Credentials, PasswordChange, PasswordReset, SyncState, WayIn } from '@mandarin/study/sync';
 import { saveExport } from '@/lib/save-export';
 import { getSyncClient } from './client';
+
+/** Resolves with how things stand afterwards. */
+export async function syncAndWait(): Promise<SyncState> {
+  const client = await getSyncClient();
+  await client.sync();
+  return client.state();
+}
 
 /** Returns at once. What comes of it shows in `useSyncState`. */
 export function syncNow(): void {
   // Storage that can't be read has its own screen, and the next trigger tries again.
-  getSyncClient().then(
-    (client) => client.sync(),
-    () => undefined,
-  );
+  syncAndWait().catch(() => undefined);
 }
 
-export const enterAccount = async (way: WayIn, credentials: Credentials): Promise<HeldSignIn | null> =>
-  (await getSyncClient()).enter(way, credentials);
+export const enterAccount = async (way: WayIn, proof: Credentials | PasswordReset) =>
+  (await getSyncClient()).enter(way, proof);
 
-export const signOut = async (): Promise<void> => (await getSyncClient()).signOut();
+export const askForResetCode = async (email: string) => (await getSyncClient()).askForResetCode(email);
 
-/** Comes before a reset, so that no sync under way can refill the device. */
-export const forgetAccount = async (): Promise<void> => (await getSyncClient()).forget();
+export const changePassword = async (change: PasswordChange) => (await getSyncClient()).changePassword(change);
 
-export const deleteAccount = async (): Promise<void> => (await getSyncClient()).deleteAccount();
+export const signOut = async () => (await getSyncClient()).signOut();
+
+export const lastSync = async () => (await getSyncClient()).lastSync();
+
+/** Through the client, so that no sync under way can refill the device. */
+export const eraseDevice = async () => (await getSyncClient()).erase();
+
+export const deleteAccount = async () => (await getSyncClient()).deleteAccount();
 
 export async function exportAccount(): Promise<void> {
   const text = await (await getSyncClient()).exportAccount();

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { create } from 'zustand';
 import { getStudyStore } from '@/features/study/store';
 import { API_ADDRESS } from '@/lib/api-address';
+import { queryClient } from '@/lib/query-client';
 import { deviceValue } from '@/lib/storage/device-value';
 import { tokenVault } from '@/lib/token-vault';
 
@@ -19,6 +20,12 @@ const connection: Connection = {
   },
 };
 
+/** Recent searches, a review under way and the like. Only the content and the open store belong to nobody. */
+const dropLearnerQueries = () =>
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => queryKey[0] !== 'content' && queryKey[0] !== 'study-store',
+  });
+
 async function open(): Promise<SyncClient> {
   const client = await openSyncClient({
     store: getStudyStore(),
@@ -27,6 +34,7 @@ async function open(): Promise<SyncClient> {
     keptTokens: tokenVault,
     now: Date.now,
     random: Math.random,
+    onErased: dropLearnerQueries,
   });
   const mirror = () => useSyncState.setState({ state: client.state() });
   client.subscribe(mirror);

@@ -1,6 +1,7 @@
 import { checkEntitlement, type LocalBehaviour } from '@mandarin/study/billing';
 import { afterAnswer, type Entitlement, type Plan } from '@mandarin/study/entitlement';
 import { create } from 'zustand';
+import { syncAndWait, syncNow } from '@/features/account/actions';
 import { saveEntitlement } from '@/features/study/actions';
 import { queryClient } from '@/lib/query-client';
 import { billing, localBehaviour, storedEntitlement } from './service';
@@ -22,9 +23,14 @@ async function keep(entitlement: Entitlement): Promise<Entitlement> {
 
 const keepAnswer = (answer: Entitlement) => keep(afterAnswer(storedEntitlement(), answer, Date.now()));
 
-export const buyPlan = (plan: Plan): Promise<Entitlement> => billing.purchase(plan).then(keepAnswer);
+/** Goes up at once, so that the learner's other devices can restore it. */
+export const buyPlan = (plan: Plan): Promise<Entitlement> => billing.purchase(plan).then(keepAnswer).finally(syncNow);
 
-export const restorePlan = (): Promise<Entitlement> => billing.restore().then(keepAnswer);
+/** A plan that was bought on another device is in the account, so that is asked first. */
+export const restorePlan = (): Promise<Entitlement> =>
+  syncAndWait()
+    .then(() => billing.restore())
+    .then(keepAnswer);
 
 export const cancelPlan = (): Promise<Entitlement> => billing.cancel().then(keepAnswer);
 

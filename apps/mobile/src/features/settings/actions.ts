@@ -1,10 +1,6 @@
 import { readBackup, skippedByImport, writeBackup, type Skipped } from '@mandarin/study/backup';
 import type { AnyRecord } from '@mandarin/study/records';
-import { router } from 'expo-router';
-import { forgetAccount } from '@/features/account/actions';
 import { getStudyStore } from '@/features/study/store';
-import { queryClient } from '@/lib/query-client';
-import { routes } from '@/lib/routes';
 import { saveExport } from '@/lib/save-export';
 import { pickFile } from '@/lib/user-files';
 
@@ -27,13 +23,3 @@ export const bringBack = (imported: readonly AnyRecord[], kinds: readonly (keyof
     const skipped = skippedByImport(snapshot, imported, Date.now());
     return kinds.map((kind) => skipped[kind]).flat();
   });
-
-/** Leads to Onboarding, and from there to Home. */
-export async function resetApp(): Promise<void> {
-  await forgetAccount();
-  await getStudyStore().reset();
-  router.dismissTo(routes.home);
-  queryClient.removeQueries({
-    predicate: ({ queryKey }) => queryKey[0] !== 'content' && queryKey[0] !== 'study-store',
-  });
-}

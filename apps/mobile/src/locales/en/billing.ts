@@ -25,6 +25,8 @@ export const billing = {
   unlocked: 'Everything is unlocked.',
   upToDate: 'Your plan is up to date.',
   nothingToRestore: 'There is no running plan to restore. If you subscribed on another device, sign in first.',
+  nothingInAccount: 'There is no running plan to restore, on this device or in your account.',
+  accountNotAsked: 'There is no running plan on this device, and your account could not be checked. Try again later.',
   yourPlan: 'Your plan',
   standing: {
     none: 'Free: HSK 1 to 3 and two reading tiers',
@@ -32,6 +34,8 @@ export const billing = {
     ends: '{{plan}} plan, cancelled. Ends on {{date}}.',
     grace: 'Grace period: your plan could not be checked. It stays open until {{date}}.',
     unconfirmed: 'Expired: your plan could not be checked for 7 days. Go online to get it back.',
+    unconfirmedUntil:
+      'Your cancelled plan is paid until {{date}}, but could not be checked for 7 days. Go online to get it back.',
     ended: 'Expired. Your saved cards can still be reviewed.',
   },
   cancel: {

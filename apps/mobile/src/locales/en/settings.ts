@@ -54,7 +54,7 @@ export const settings = {
     resetDetail: 'Deletes everything on this device',
     resetTitle: 'Reset the app?',
     resetConsequence:
-      'This deletes your settings, packs, cards and history from this device, and can’t be undone. Export them first if you may want them back. The copy in an account is not deleted.',
+      'This deletes your settings, packs, cards, history and downloads from this device, and can’t be undone. Export them first if you may want them back. The copy in an account is not deleted.',
     resetConfirm: 'Delete everything',
   },
   about: {

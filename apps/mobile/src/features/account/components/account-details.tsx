@@ -11,11 +11,13 @@ import { showNotice } from '@/lib/notices';
 import { deleteAccount, exportAccount, syncNow } from '../actions';
 import { describeFailure } from '../describe-failure';
 import { useLastSync } from '../use-last-sync';
+import { ChangePasswordSheet } from './change-password-sheet';
 import { SignOutButton } from './sign-out-button';
 
 function SyncCard({ state }: { state: SyncState }) {
   const { t } = useTranslation();
   const lastSync = useLastSync(state.lastSyncedAt);
+  const [isChangingPassword, setIsChangingPassword] = useState(false);
   return (
     <RaisedCard title={t('account.signedIn')}>
       <AppText variant="strong">{state.email}</AppText>
@@ -24,12 +26,14 @@ function SyncCard({ state }: { state: SyncState }) {
       </AppText>
       {state.fault && <ErrorText>{t(`account.syncFault.${state.fault}`)}</ErrorText>}
       <RaisedButton icon="sync" label={t('account.syncNow')} busy={state.isSyncing} onPress={syncNow} />
+      <RaisedButton kind="plain" label={t('account.password.change')} onPress={() => setIsChangingPassword(true)} />
       <SignOutButton label={t('account.signOut')} />
+      {isChangingPassword && <ChangePasswordSheet onClose={() => setIsChangingPassword(false)} />}
     </RaisedCard>
   );
 }
 
-function ServerCopyCard() {
+function ServerCopyCard({ state }: { state: SyncState }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const exporting = useMutation({ mutationFn: exportAccount });
@@ -57,13 +61,17 @@ function ServerCopyCard() {
       />
       {exporting.error && <ErrorText>{describeFailure(t, exporting.error)}</ErrorText>}
       <RaisedButton kind="plain" icon="trash-can-outline" label={t('account.copy.delete')} onPress={confirmDeletion} />
+      {!isConfirming && state.standing === 'deleting' && <ErrorText>{t('account.copy.inDoubt')}</ErrorText>}
+      {!isConfirming && state.wasNotDeleted && <ErrorText>{t('account.copy.notDeleted')}</ErrorText>}
       {isConfirming && (
         <ConfirmSheet
           title={t('account.copy.deleteTitle')}
           consequence={t('account.copy.deleteConsequence')}
           confirmLabel={t('account.copy.deleteConfirm')}
           busy={deleting.isPending}
-          error={deleting.error && describeFailure(t, deleting.error)}
+          error={
+            state.wasNotDeleted ? t('account.copy.notDeleted') : deleting.error && describeFailure(t, deleting.error)
+          }
           onConfirm={() => deleting.mutate()}
           onClose={() => setIsConfirming(false)}
         />
@@ -76,7 +84,7 @@ export function AccountDetails({ state }: { state: SyncState }) {
   return (
     <>
       <SyncCard state={state} />
-      <ServerCopyCard />
+      <ServerCopyCard state={state} />
     </>
   );
 }

@@ -9,6 +9,12 @@ import { AccountDetails } from './account-details';
 import { SignInForm } from './sign-in-form';
 import { SignOutButton } from './sign-out-button';
 
+const PREAMBLES = {
+  guest: { title: 'account.pitchTitle', about: 'account.pitch' },
+  'sign-in-again': { title: 'account.signInAgain', about: 'account.lapsed' },
+  'account-gone': { title: 'account.goneTitle', about: 'account.gone' },
+} as const;
+
 export function AccountPanel() {
   const { t } = useTranslation();
   const { state } = useSyncState();
@@ -16,16 +22,16 @@ export function AccountPanel() {
   if (!state) return <Loading />;
   if (state.status === 'signed-in') return <AccountDetails state={state} />;
 
-  const hasLapsed = state.status === 'sign-in-again';
+  const { title, about } = PREAMBLES[state.status];
   return (
     <>
-      <RaisedCard title={t(hasLapsed ? 'account.signInAgain' : 'account.pitchTitle')}>
-        <AppText color="softText">{t(hasLapsed ? 'account.lapsed' : 'account.pitch')}</AppText>
+      <RaisedCard title={t(title)}>
+        <AppText color="softText">{t(about, { email: state.email })}</AppText>
+        {state.status !== 'guest' && <SignOutButton label={t('account.stayGuest')} />}
       </RaisedCard>
       <RaisedCard>
         <SignInForm knownEmail={state.email} />
       </RaisedCard>
-      {hasLapsed && <SignOutButton label={t('account.stayGuest')} />}
     </>
   );
 }

@@ -16,9 +16,10 @@ export function AccountRow() {
     guest: { title: t('account.signInOrCreate'), detail: t('account.benefit') },
     'signed-in': { title: t('account.title'), detail: `${state?.email}\n${lastSync}` },
     'sign-in-again': { title: t('account.signInAgain'), detail: t('account.syncPaused') },
+    'account-gone': { title: t('account.goneTitle'), detail: t('account.syncStopped') },
   };
   const icon =
-    status === 'sign-in-again' ? (
+    status === 'sign-in-again' || status === 'account-gone' ? (
       <Icon name="alert-circle-outline" color="danger" />
     ) : (
       <Icon name="account-outline" color="softText" />

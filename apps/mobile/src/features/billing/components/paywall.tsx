@@ -6,10 +6,11 @@ import { AppText } from '@/components/app-text';
 import { ErrorText } from '@/components/error-text';
 import { Loading } from '@/components/query-view';
 import { RaisedButton } from '@/components/raised-button';
+import { useSyncState } from '@/features/account/client';
 import { useEntitlement } from '@/features/study/queries';
 import { onReconnect } from '@/lib/network';
 import { showNotice } from '@/lib/notices';
-import { buyPlan, restorePlan } from '../actions';
+import { buyPlan, restorePlan, useLastCheck } from '../actions';
 import { describeFailure } from '../describe-failure';
 import { usePlanOffers } from '../queries';
 import { useLocks } from '../use-locks';
@@ -25,7 +26,25 @@ export function Paywall({ onUnlocked }: { onUnlocked: () => void }) {
   const { data: offers, error: offersError, refetch } = usePlanOffers();
   const [chosen, setChosen] = useState<Plan>(held.plan ?? 'yearly');
   const asking = useMutation({ mutationFn: (plan: Plan | null) => (plan ? buyPlan(plan) : restorePlan()) });
+  const [answeredAtCheck, setAnsweredAtCheck] = useState<number | null>(null);
+  const { state: account } = useSyncState();
+  const checkedAt = useLastCheck(({ at }) => at);
   useEffect(() => onReconnect(() => void refetch()), [refetch]);
+
+  // A check follows each change of circumstances (the network, the trial options, a plan that came by sync).
+  const isCurrent = checkedAt === answeredAtCheck;
+
+  function whyNoPlan(): string {
+    if (account?.status !== 'signed-in') return t('billing.nothingToRestore');
+    return t(account.fault ? 'billing.accountNotAsked' : 'billing.nothingInAccount');
+  }
+
+  /** One line at most: that of the last try, or else why there are no plans to show. */
+  function trouble(): string | null {
+    if (isCurrent && asking.error) return describeFailure(t, asking.error);
+    if (isCurrent && asking.data && !subscribed) return whyNoPlan();
+    return !offers && offersError ? describeFailure(t, offersError) : null;
+  }
 
   /** Buys a plan, or with null restores one. */
   function ask(plan: Plan | null) {
@@ -34,9 +53,20 @@ export function Paywall({ onUnlocked }: { onUnlocked: () => void }) {
       showNotice({ text: t(subscribed ? 'billing.upToDate' : 'billing.unlocked') });
       if (!subscribed) onUnlocked();
     };
-    asking.mutate(plan, { onSuccess });
+    asking.mutate(plan, { onSuccess, onSettled: () => setAnsweredAtCheck(useLastCheck.getState().at) });
   }
 
+  function retry() {
+    asking.reset();
+    void refetch();
+  }
+
+  function choose(plan: Plan) {
+    if (!asking.isPending) asking.reset();
+    setChosen(plan);
+  }
+
+  const problem = trouble();
   const isHeld = subscribed && held.plan === chosen;
   const buyLabel = subscribed ? t(isHeld ? 'billing.resume' : `billing.switchTo.${chosen}`) : t('billing.subscribe');
   const isRestoring = asking.isPending && asking.variables === null;
@@ -44,16 +74,10 @@ export function Paywall({ onUnlocked }: { onUnlocked: () => void }) {
     <>
       {held.status !== 'none' && <CurrentPlan />}
       <PaidBenefits />
-      {offers && <PlanOffers offers={offers} chosen={chosen} onChoose={setChosen} />}
+      {offers && <PlanOffers offers={offers} chosen={chosen} onChoose={choose} />}
       {!offers && !offersError && <Loading />}
-      {!offers && offersError && (
-        <>
-          <ErrorText>{describeFailure(t, offersError)}</ErrorText>
-          <RaisedButton label={t('common.retry')} onPress={() => void refetch()} />
-        </>
-      )}
-      {asking.isError && <ErrorText>{describeFailure(t, asking.error)}</ErrorText>}
-      {asking.data && !givesAccess(asking.data.status) && <ErrorText>{t('billing.nothingToRestore')}</ErrorText>}
+      {problem && <ErrorText>{problem}</ErrorText>}
+      {!offers && offersError && <RaisedButton label={t('common.retry')} onPress={retry} />}
       {offers && !(isHeld && held.renews) && (
         <RaisedButton label={buyLabel} busy={asking.isPending && !isRestoring} onPress={() => ask(chosen)} />
       )}

@@ -2,11 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
-import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Icon } from '@/components/icon';
 import { LinkRow } from '@/components/link-row';
 import { RaisedCard } from '@/components/raised-card';
-import { exportRecords, resetApp } from '../actions';
+import { ResetSheet } from '@/features/account/components/reset-sheet';
+import { exportRecords } from '../actions';
 import { ImportRow } from './import-row';
 import { TaskRow } from './task-row';
 
@@ -14,7 +14,6 @@ export function DataSettings() {
   const { t } = useTranslation();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const exporting = useMutation({ mutationFn: exportRecords });
-  const resetting = useMutation({ mutationFn: resetApp });
   return (
     <RaisedCard title={t('settings.data.title')}>
       <TaskRow
@@ -34,17 +33,7 @@ export function DataSettings() {
         trailing={<Icon name="trash-can-outline" color="danger" />}
         onPress={() => setIsConfirmingReset(true)}
       />
-      {isConfirmingReset && (
-        <ConfirmSheet
-          title={t('settings.data.resetTitle')}
-          consequence={t('settings.data.resetConsequence')}
-          confirmLabel={t('settings.data.resetConfirm')}
-          busy={resetting.isPending}
-          error={resetting.error && t('common.saveFailed')}
-          onConfirm={() => resetting.mutate()}
-          onClose={() => setIsConfirmingReset(false)}
-        />
-      )}
+      {isConfirmingReset && <ResetSheet onClose={() => setIsConfirmingReset(false)} />}
     </RaisedCard>
   );
 }
