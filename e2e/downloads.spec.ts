@@ -117,3 +117,15 @@ test('a free learner is led to the Paywall, and downloads nothing', async ({ pag
   await expect(page).toHaveURL(/\/paywall/);
   expect(line.requests).toEqual([]);
 });
+
+test('a reset removes the downloads too', async ({ page }) => {
+  await seedLearner(page, { at: '/downloads', records: [subscription()] });
+  await button(page, `Download ${VOICE}`).click();
+  await expect(page.getByText(/^Downloaded/)).toBeVisible();
+  await page.goto('/settings');
+  await button(page, /^Reset the app/).click();
+  await button(page, 'Delete everything').click();
+  await expect(page.getByRole('heading', { name: 'Welcome' })).toBeVisible();
+  await seedLearner(page, { at: '/downloads', records: [subscription()] });
+  await expect(button(page, `Download ${VOICE}`)).toBeVisible();
+});

@@ -81,6 +81,7 @@ describe('with the embedded database', () => {
     const sameFolder = await runToEnd(['--port', '0', '--data', folder]);
     expect(sameFolder).toEqual({ code: 1, output: expect.stringContaining(`${folder} is in use by process`) });
 
+    await server.send('/health');
     expect(await server.stop('SIGINT')).toBe(0);
     expect(readdirSync(folder)).toEqual(['database']);
   });

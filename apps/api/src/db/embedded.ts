@@ -22,8 +22,7 @@ async function start(migrationsFolder: string, folder?: string): Promise<OpenDat
   return {
     db,
     close: client.close,
-    // A monitor's checks must not keep it from resting.
-    check: async () => void (client.isResting() || (await client.driver.query('select 1'))),
+    check: client.check,
     expectQuiet: () => client.restIn(FIRST_REST_MS),
   };
 }
