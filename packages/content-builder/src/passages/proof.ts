@@ -1,5 +1,7 @@
-import { charactersOf, wordingsOf, type GlossedToken } from '@mandarin/content/senses';
 import type { Passage } from '@mandarin/content/passages';
+import { charactersOf, wordingsOf, type GlossedToken } from '@mandarin/content/senses';
+import type { Sentence } from '@mandarin/content/sentences';
+import { exampleHash } from '../sentences/dropped-examples';
 
 /** `word(traditional) pinyin [meaning]`, with the first two wordings of the meaning. */
 function printToken(token: GlossedToken): string {
@@ -24,3 +26,7 @@ export const printPassage = ({ id, titleTokens, tokens }: Passage): string =>
       .join('')
       .replace(/[。！？]”?/g, '$&\n'),
   ].join('\n');
+
+/** An example with its hash, as its taps show it. */
+export const printExample = ({ id, translation }: Sentence, tokens: readonly GlossedToken[]): string =>
+  `${exampleHash(id)}${tokens.map(printToken).join('')} ${translation}`;

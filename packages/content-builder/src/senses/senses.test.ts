@@ -26,6 +26,9 @@ test.each([
   ['请[等]我。', 'to wait'],
   ['苹果、香蕉[等]水果', 'and so on'],
   ['她[想]学钢琴。', 'to want to'],
+  ['[在]没有电的时候', 'at'],
+  ['这里有[好]几千人。', 'very'],
+  ['他买了[一]张票。', 'one'],
   ['我有[三百六十五]本书。', '365'],
 ])('in %s a tap says "%s" first', async (marked, meaning) => {
   expect(await tapped(marked)).toBe(meaning);

@@ -3,9 +3,9 @@ import type { NameKind, Token } from '../text';
 import { charactersOf, meaningKey, wordSensesOf, type Meanings, type Reading, type WordSenses } from './glossary';
 import type { Glosses, Sense } from './glosses';
 import { isSurname } from './labels';
-import { holdsAt, isName, neighbourOf, SLOTS, type Place } from './neighbours';
-import { numberMeaning } from './number-meaning';
-import { phrasesOf, stemsOf, wordingsOf } from './phrases';
+import { holdsAt, isName, neighboursOf, SLOTS, withoutClasses, type Neighbour, type Place } from './neighbours';
+import { numberMeaning, ordinalMeaning } from './number-meaning';
+import { isVerb, phrasesOf, stemsOf, wordingsOf } from './phrases';
 import { A_VULGAR_WORD, everydaySenses, lineOf } from './wording';
 
 export interface GlossedToken extends Token {
@@ -14,12 +14,13 @@ export interface GlossedToken extends Token {
 }
 
 /** How much each kind of evidence says for a sense. Without any, the dictionary's order stands. */
-const WEIGHTS = { cue: 8, measureWord: 5, translation: 3, slot: 2 };
+const WEIGHTS = { cue: 8, cueOfWords: 4, measureWord: 5, translation: 3, slot: 2 };
 /** Any translation has some of these, whatever the word means. */
 const SAYS_LITTLE = new Set(
   stemsOf(
     'in on at by for from with as and or but not no so it is are was do have has get go make take one this that there ' +
-      'then up out also very will can all some someone something what when',
+      'then up out also very will can all some someone something what when than over more only just again still ' +
+      'already before after off down away even first time want need must should cannot through last like now early if soon once year',
   ),
 );
 
@@ -31,7 +32,6 @@ const NAMES: Record<NameKind, string> = {
   place: 'a name (of a place)',
 };
 
-const isVerb = (sense: string) => /^(?:\([^)]*\) )*to [a-z(]/.test(sense);
 const isMeasureWord = (sense: string) => /^(?:\([^)]*\) )*(?:general )?measure word/.test(sense);
 
 /** Whether some English holds all the telling words of one of a sense's phrases. */
@@ -64,23 +64,27 @@ const lineBy = (senses: readonly Sense[], weightOf: (sense: Sense) => number): s
       .map(({ text }) => text),
   );
 
-function lineAt(place: Place, { usual, reserve, wordClasses }: WordSenses, english: ReadonlySet<string>): string {
-  const isSaid = (sense: string) => isSaidIn(english, sense);
-  // A word with cues has had all its everyday senses written out.
-  const isOpen = usual.every(({ cues }) => cues.length === 0);
+/** What is known of the text around a word. */
+interface Setting extends Place {
+  words: readonly Neighbour[];
+  english: ReadonlySet<string>;
+}
+
+function lineAt(setting: Setting, { usual, reserve, wordClasses }: WordSenses): string {
+  const isSaid = (sense: string) => isSaidIn(setting.english, sense);
+  const isCounted = wordClasses.includes('q') && holdsAt(setting, SLOTS.measureWord);
   const senses = [
     ...usual,
-    ...(isOpen ? calledUp(usual, reserve, isSaid) : []),
-    ...(isOpen && wordClasses.includes('q') && holdsAt(place, SLOTS.measureWord)
-      ? calledUp(usual, reserve, isMeasureWord)
-      : []),
+    ...calledUp(usual, reserve, isSaid),
+    ...(isCounted ? calledUp(usual, reserve, isMeasureWord) : []),
   ];
   return lineBy(
     senses,
     ({ text, cues }) =>
-      (holdsAt(place, cues) ? WEIGHTS.cue : 0) +
+      (holdsAt(setting, cues) ? WEIGHTS.cue : 0) +
+      (holdsAt({ neighbours: setting.words, at: setting.at }, cues) ? WEIGHTS.cueOfWords : 0) +
       (isSaid(text) ? WEIGHTS.translation : 0) +
-      weightOfSlot(text, wordClasses, place),
+      weightOfSlot(text, wordClasses, setting),
   );
 }
 
@@ -111,19 +115,21 @@ function meaningOfParts(token: Token, meanings: Meanings): string | null {
   return parts.length === 2 && parts[0] === parts[1] ? `${parts[0]} (doubled)` : [...new Set(parts)].join(' + ');
 }
 
-function meaningAt(token: Token, place: Place, meanings: Meanings, english: ReadonlySet<string>): string | null {
+function meaningAt(token: Token, setting: Setting, meanings: Meanings): string | null {
   if (!token.pinyin) return null;
   if (token.name) return NAMES[token.name];
+  const ordinal = ordinalMeaning(token.simplified);
+  if (ordinal) return ordinal;
   const senses = token.entryId ? meanings.get(meaningKey(token)) : undefined;
   if (!senses) return isName(token) ? A_NAME : (numberMeaning(token.simplified) ?? meaningOfParts(token, meanings));
-  const line = lineAt(place, senses, english);
+  const line = lineAt(setting, senses);
   if (!isName(token)) return line;
   return isSurname(line) ? NAMES.surname : line === A_VULGAR_WORD ? A_NAME : line;
 }
 
 /** Gives each token of a text the meaning that it has there, going by its neighbours and by a translation, if any. */
 export function fitMeanings(tokens: readonly Token[], meanings: Meanings, translation = ''): GlossedToken[] {
-  const neighbours = tokens.map((token) => neighbourOf(token, meanings));
-  const english = new Set(stemsOf(translation));
-  return tokens.map((token, at) => ({ ...token, meaning: meaningAt(token, { neighbours, at }, meanings, english) }));
+  const neighbours = neighboursOf(tokens, meanings);
+  const text = { neighbours, words: withoutClasses(neighbours), english: new Set(stemsOf(translation)) };
+  return tokens.map((token, at) => ({ ...token, meaning: meaningAt(token, { ...text, at }, meanings) }));
 }

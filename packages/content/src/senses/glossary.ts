@@ -27,7 +27,7 @@ export interface WordSenses {
   usual: Sense[];
   /** Those of a character inside a longer word, where 就 is seldom "then". */
   inWords: Sense[];
-  /** The dictionary's, where ours are the usual ones. They show only when a translation or a number asks for them. */
+  /** The dictionary's, where a headline stands for them. They show only when a translation or a number asks for them. */
   reserve: Sense[];
 }
 
@@ -98,7 +98,7 @@ export function wordSensesOf({ entryId, wordClasses, senses }: EntrySenses, glos
   const [gloss, headline] = [glosses.ofWords.get(entryId), glosses.ofCharacters.get(entryId)];
   const inWords = headline ? uncued(wordingsOf(headline)) : null;
   const usual = gloss ? parseGloss(gloss) : (inWords ?? uncued(senses));
-  return { wordClasses, usual, inWords: inWords ?? usual, reserve: gloss || headline ? uncued(senses) : [] };
+  return { wordClasses, usual, inWords: inWords ?? usual, reserve: headline && !gloss ? uncued(senses) : [] };
 }
 
 export const meaningsFrom = (entries: Iterable<readonly [string, EntrySenses]>, glosses: Glosses): Meanings =>

@@ -2,6 +2,7 @@ import type { Token } from '../text';
 import { meaningKey, type Meanings } from './glossary';
 import { parseGloss, type Cue } from './glosses';
 import { numberMeaning } from './number-meaning';
+import { isVerb } from './phrases';
 
 /** A token as its neighbours see it. Punctuation has no word. */
 export interface Neighbour {
@@ -19,12 +20,33 @@ const CLAUSE_BREAK = /[，。！？；：,!?;\n]|^[.:]/;
 
 export const isName = ({ pinyin }: Pick<Token, 'pinyin'>): boolean => /^\p{Lu}\p{Ll}*[1-5]/u.test(pinyin ?? '');
 
-export function neighbourOf(token: Token, meanings: Meanings): Neighbour {
+/** They take no complement, so what follows them is not "after a verb". */
+const AUXILIARIES = new Set(
+  '是 就是 不是 有 没有 还有 会 不会 能 不能 要 就要 可以 需要 必须 应该 可能 想要'.split(' '),
+);
+
+function neighbourOf(token: Token, meanings: Meanings, previous: Neighbour | undefined): Neighbour {
   const { simplified: word, pinyin } = token;
   if (/^\p{Nd}/u.test(word) || (pinyin && !isName(token) && numberMeaning(word))) return { word, wordClass: 'm' };
   if (!pinyin) return { word: CLAUSE_BREAK.test(word) ? null : word, wordClass: /\p{L}/u.test(word) ? 'N' : '' };
-  return { word, wordClass: isName(token) ? 'N' : (meanings.get(meaningKey(token))?.wordClasses.charAt(0) ?? '') };
+  if (isName(token)) return { word, wordClass: 'N' };
+  if (AUXILIARIES.has(word)) return { word, wordClass: 'x' };
+  const { wordClasses = '', usual = [] } = meanings.get(meaningKey(token)) ?? {};
+  if (previous?.wordClass === 'm' && wordClasses.includes('q')) return { word, wordClass: 'q' };
+  // Most words that no list classes are nouns, and the lists call a verb with its object (回家) one too.
+  const listed = wordClasses.charAt(0) || 'n';
+  return { word, wordClass: listed === 'n' && isVerb(usual.at(0)?.text ?? '') ? 'v' : listed };
 }
+
+export function neighboursOf(tokens: readonly Token[], meanings: Meanings): Neighbour[] {
+  const neighbours: Neighbour[] = [];
+  for (const token of tokens) neighbours.push(neighbourOf(token, meanings, neighbours.at(-1)));
+  return neighbours;
+}
+
+/** The same with only their words, numbers and measure words, which say more than a word class does. */
+export const withoutClasses = (neighbours: readonly Neighbour[]): Neighbour[] =>
+  neighbours.map(({ word, wordClass }) => ({ word, wordClass: /[mq]/.test(wordClass) ? wordClass : '' }));
 
 function isChoice(choice: string, neighbour: Neighbour | undefined): boolean {
   if (!neighbour?.word) return choice === '^' || choice === '$';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { numberMeaning } from './number-meaning';
+import { numberMeaning, ordinalMeaning } from './number-meaning';
 
 test.each([
   ['二十五', '25'],
@@ -20,4 +20,8 @@ test.each([
   ['瑞克', null],
 ])('%s is %s', (numeral, figures) => {
   expect(numberMeaning(numeral)).toBe(figures);
+});
+
+test('an ordinal is given in figures', () => {
+  expect(['第三', '第十二', '第二十一', '第', '第几'].map(ordinalMeaning)).toEqual(['3rd', '12th', '21st', null, null]);
 });

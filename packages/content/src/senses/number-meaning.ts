@@ -36,3 +36,10 @@ export function numberMeaning(simplified: string): string | null {
   const digits = [...numeral].map((glyph) => DIGITS.indexOf(glyph));
   return digits.includes(-1) ? null : digits.join('');
 }
+
+/** "3rd" for 第三. Null for any other text. */
+export function ordinalMeaning(simplified: string): string | null {
+  const figures = /^第./.test(simplified) ? numberMeaning(simplified.slice(1)) : null;
+  if (!figures) return null;
+  return figures + (/1\d$/.test(figures) ? 'th' : (['th', 'st', 'nd', 'rd'][Number(figures.at(-1))] ?? 'th'));
+}

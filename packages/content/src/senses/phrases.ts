@@ -23,6 +23,8 @@ export const wordingsOf = (sense: string): string[] => sense.split(/\s*;\s*(?![^
 /** The same without the asides. */
 export const phrasesOf = (sense: string): string[] => wordingsOf(withoutBrackets(sense));
 
+export const isVerb = (sense: string): boolean => /^(?:\([^)]*\) )*to [a-z(]/.test(sense);
+
 const FILLERS = new Set("a an the to be sb sth sb's one's oneself of etc".split(' '));
 
 /** Crude, but the same for a word and its regular inflections: live, lives, lived, living. */

@@ -26,7 +26,8 @@ const RESTATED = new RegExp(
   'gu',
 );
 const QUOTED = new RegExp(QUOTED_WORD, 'gu');
-const POINTER = /^(?:abbr\. (?:for|of|to)|also written|same as|see|equivalent to|cf\.?) 字(?:(?:,| or| and) 字)*,? ?/;
+const POINTER =
+  /^(?:abbr\. (?:for|of|to)|short (?:name )?for|variant of|also written|same as|see|equivalent to|cf\.?) 字(?:(?:,| or| and) 字)*,? ?/;
 const PLAIN_WORDS: Readonly<Record<string, string>> = {
   sb: 'someone',
   sth: 'something',
