@@ -20,9 +20,12 @@ const readWordExamples = (file: string): Pair[] =>
     return { chinese, english };
   });
 
+/** One that needs marks would be misread without them. */
 const passageSentences = (): Pair[] =>
-  readWritten(PASSAGES_FOLDER).flatMap(({ sentences }) =>
-    sentences.flatMap(({ chinese, english }) => (english ? { chinese, english } : [])),
+  readWritten(PASSAGES_FOLDER).flatMap(({ sentences, marks }) =>
+    sentences.flatMap(({ chinese, english }) =>
+      english && !marks.some(([marked]) => marked === chinese) ? { chinese, english } : [],
+    ),
   );
 
 /** The translated sentences that were written for this app. Every pack has them, whichever corpora it lacks. */
