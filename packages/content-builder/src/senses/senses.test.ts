@@ -34,6 +34,11 @@ test.each([
   expect(await tapped(marked)).toBe(meaning);
 });
 
+test('a word also means the name that is written and read like it', async () => {
+  const [{ meaning }] = await withMeanings(pack, await readText(pack, '旧约'));
+  expect(meaning).toContain('Old Testament');
+});
+
 test('a translation settles what the neighbours leave open', async () => {
   expect(await tapped('我喜欢这个[菜]。')).toBe('dish');
   expect(await tapped('我喜欢这个[菜]。', 'I like these vegetables.')).toBe('vegetables');

@@ -18,5 +18,6 @@ test.each([
 test('a wording that was only the answer is left out', () => {
   const answer = { glyphs: ['汉'], pinyin: 'han4' };
   expect(safeMeaning('Han; Han ethnic group; man', answer)).toBe('＿ ethnic group; man');
+  expect(safeMeaning('Han, a dynasty', answer)).toBe('a dynasty');
   expect(safeMeaning('Han', answer)).toBe('');
 });

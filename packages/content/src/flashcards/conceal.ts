@@ -37,6 +37,6 @@ export function conceal(meaning: string, { glyphs, pinyin }: Answer): string {
 
 /** A concealed meaning, without the wordings that were nothing but the answer. Empty when all were. */
 export const safeMeaning = (meaning: string, answer: Answer): string =>
-  wordingsOf(conceal(meaning, answer))
+  wordingsOf(conceal(meaning, answer).replaceAll(`${BLANK}, `, ''))
     .filter((wording) => /[\p{L}\d]/u.test(wording))
     .join('; ');

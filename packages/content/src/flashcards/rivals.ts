@@ -12,11 +12,11 @@ export interface Rival extends Spelling {
   meaning: string;
 }
 
-/** The glosses of a meaning without their notes, so that "to see (someone)" and "see" compare equal. */
+/** The glosses of a meaning without their notes, so that "to see (someone)" and "to see" compare equal. */
 export const glossesOf = (meaning: string): string[] =>
   withoutBrackets(meaning)
     .split(/[;,]/)
-    .map((gloss) => gloss.trim().replace(/^to /, ''))
+    .map((gloss) => gloss.trim())
     .filter(Boolean);
 
 const cluesOf = ({ pinyin, meaning }: Pick<Rival, 'pinyin' | 'meaning'>) => [pinyin, meaning, ...glossesOf(meaning)];
@@ -51,7 +51,7 @@ export async function peersOf(pack: ContentPack, answer: Rival, script: Script):
   return [...peers].filter((peer) => peer[script] !== answer[script]);
 }
 
-/** Those that a meaning would also bring to mind, the likest first: one that has its first gloss, or most of them. */
+/** Those that a meaning would also bring to mind, the likest first: one that leads with its first gloss, or has most. */
 export function meaningRivals(peers: readonly Rival[], meaning: string): Rival[] {
   const glosses = glossesOf(meaning);
   return peers
@@ -59,7 +59,7 @@ export function meaningRivals(peers: readonly Rival[], meaning: string): Rival[]
       const own = glossesOf(peer.meaning);
       const shared = glosses.filter((gloss) => own.includes(gloss));
       const share = peer.meaning === meaning ? 2 : shared.length / glosses.length;
-      return { peer, likeness: share + (own.includes(glosses[0]) ? 0.5 : 0) };
+      return { peer, likeness: share + (own.slice(0, 2).includes(glosses[0]) ? 0.5 : 0) };
     })
     .filter(({ likeness }) => likeness > 0.5)
     .sort((a, b) => b.likeness - a.likeness)

@@ -30,7 +30,7 @@ export async function byCharacters(dictionary: Dictionary, text: string, limit: 
 }
 
 /** The words of a sentence in their order, each with the reading and the meaning that it has there. */
-export async function bySentence(dictionary: Dictionary, text: string): Promise<Found> {
+export async function bySentence(dictionary: Dictionary, text: string, noWord?: RegExp): Promise<Found> {
   const { tokens, weighed } = await readWithEntries(dictionary, text);
   const rankById = new Map(weighed.map(({ rank, entry }) => [entry.id, rank]));
   const rankOfGlyph = (glyph: string, syllable: string | undefined) => {
@@ -40,7 +40,7 @@ export async function bySentence(dictionary: Dictionary, text: string): Promise<
   const hits = (await withMeanings(dictionary.pack, tokens)).flatMap(
     ({ entryId, simplified, pinyin, meaning }): Hit[] => {
       const rank = rankById.get(entryId ?? '');
-      if (rank) return [{ type: 'rank', rank, meaning: meaning ?? undefined }];
+      if (rank && !noWord?.test(simplified)) return [{ type: 'rank', rank, meaning: meaning ?? undefined }];
       // A name or a long number has no entry, so its characters stand for it.
       const syllables = pinyin?.toLowerCase().split(' ');
       return hanGlyphs(simplified)
@@ -51,8 +51,11 @@ export async function bySentence(dictionary: Dictionary, text: string): Promise<
   return foundHits('sentence', hits);
 }
 
+/** Digits that are said one by one make no word: the 三八 of a phone number is not Women's Day. */
+const DIGITS = /^[零幺一二三四五六七八九点]{2,}$/;
+
 /** The word that a text with a spelled number is, or else each word that it is said with. */
 export async function bySpelledNumber(dictionary: Dictionary, text: string, limit: number): Promise<Found> {
   const words = await byCharacters(dictionary, text, limit);
-  return words.exactCount > 0 ? words : bySentence(dictionary, text);
+  return words.exactCount > 0 ? words : bySentence(dictionary, text, DIGITS);
 }

@@ -1,6 +1,6 @@
 import type { Entry } from '../dictionary/entry';
 import { toneless } from '../pinyin';
-import { inRunningForms, type Spelling, type Token } from '../text';
+import { inRunningForms, isHan, type Spelling, type Token } from '../text';
 import { parseGloss, type Glosses, type Sense } from './glosses';
 import { wordingsOf } from './phrases';
 import { everydaySenses } from './wording';
@@ -71,7 +71,14 @@ export function characterEntry({ traditional, pinyin }: Reading, entries: readon
 export interface EntryFinder {
   byId(id: string): Entry | undefined;
   /** The commonest first. */
-  bySimplified(glyph: string): readonly Entry[];
+  bySimplified(spelling: string): readonly Entry[];
+}
+
+/** A word outside the syllabus is as often the name that is written and read like it: 旧约 is the Old Testament. */
+function namesakeSenses({ id, simplified, hskLevel }: Entry, entries: EntryFinder): string[] {
+  if (hskLevel !== null || isHan(simplified)) return [];
+  const namesake = entries.bySimplified(simplified).find((other) => other.id !== id && other.id.toLowerCase() === id);
+  return everydaySenses(namesake?.senses ?? []).slice(0, 1);
 }
 
 /** The entries of some tokens' words and characters, by `meaningKey`. */
@@ -80,7 +87,8 @@ export function entrySensesOf(tokens: readonly Token[], entries: EntryFinder): M
   function add(reading: Reading, find: () => Entry | undefined): void {
     const entry = found.has(meaningKey(reading)) ? undefined : find();
     if (!entry) return;
-    const senses = everydaySenses(entry.senses).slice(0, MOST_SENSES);
+    const [first, ...others] = everydaySenses(entry.senses);
+    const senses = [first, ...namesakeSenses(entry, entries), ...others].slice(0, MOST_SENSES);
     found.set(meaningKey(reading), { entryId: entry.id, wordClasses: entry.wordClasses, senses });
   }
   const words = tokens.filter(({ pinyin }) => pinyin);

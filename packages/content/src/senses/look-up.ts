@@ -16,7 +16,7 @@ export async function meaningsOf(pack: ContentPack, tokens: readonly Token[]): P
   const byId = new Map(entries.map((entry) => [entry.id, entry]));
   const found = entrySensesOf(tokens, {
     byId: (id) => byId.get(id),
-    bySimplified: (glyph) => entries.filter(({ simplified }) => simplified === glyph),
+    bySimplified: (spelling) => entries.filter(({ simplified }) => simplified === spelling),
   });
   return meaningsFrom(found, glosses);
 }

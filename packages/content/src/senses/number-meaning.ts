@@ -1,5 +1,6 @@
 const DIGITS = '零一二三四五六七八九';
 const PLACES: Partial<Record<string, number>> = { 十: 10, 百: 100, 千: 1000, 万: 1e4, 亿: 1e8 };
+const NUMERALS = /^[〇零幺一二两三四五六七八九十百千万亿]+$/;
 const MYRIAD = 1e4;
 /** Neighbouring digits give a rough amount: 七八十 is seventy or eighty. */
 const ROUGH = /一二|二三|三[四五]|四五|五六|六七|七八|八九/;
@@ -26,7 +27,8 @@ function amountOf(numeral: string): number {
 
 /** A number that is written in characters, in figures. Null for any other text. */
 export function numberMeaning(simplified: string): string | null {
-  const numeral = simplified.replaceAll('两', '二').replaceAll('〇', '零');
+  if (!NUMERALS.test(simplified)) return null;
+  const numeral = simplified.replaceAll('幺', '一').replaceAll('两', '二').replaceAll('〇', '零');
   const rough = ROUGH.exec(numeral)?.[0];
   const readings = rough ? [...rough].map((digit) => numeral.replace(rough, digit)) : [numeral];
   if (readings.every((reading) => WELL_FORMED.test(reading))) {

@@ -132,7 +132,7 @@ const NOTATIONS: readonly Notation[] = [
     pattern: String.raw`(\d{1,3})[/⁄]([1-9]\d{0,3})(?![\d/])`,
     say: ([top = '', bottom = '']) => `${asNumber(bottom)}分之${asNumber(top)}`,
   },
-  { pattern: String.raw`(\d+)(?:st|nd|rd|th)\b`, say: ([place = '']) => `第${asNumber(place)}` },
+  { pattern: String.raw`(\d+)(?:st|nd|rd|th|ST|ND|RD|TH)\b`, say: ([place = '']) => `第${asNumber(place)}` },
   { pattern: `([-−])?([¥$€£])?(${NUMBER})${UNIT}(?:${DASH}(${NUMBER})${UNIT})?`, say: amount },
 ];
 
