@@ -1,4 +1,4 @@
-import { exportHeader } from '@mandarin/study/backup';
+import { writeBackup } from '@mandarin/study/backup';
 import { DAY_MS } from '@mandarin/study/days';
 import type { Page } from '@playwright/test';
 import { button } from './support/controls';
@@ -91,8 +91,8 @@ test('a subscriber who comes back online after a month is not turned away', asyn
 
 test('a plan that arrives with an old check is checked at once', async ({ page }) => {
   await seedLearner(page, { at: '/settings' });
-  const backup = { ...exportHeader(Date.now()), records: [subscription(Date.now() - 30 * DAY_MS)] };
-  await giveFile(button(page, /^Import a file/), JSON.stringify(backup));
+  const backup = await writeBackup([subscription(Date.now() - 30 * DAY_MS)], Date.now());
+  await giveFile(button(page, /^Import a file/), backup);
   await expect(planRow(page)).toContainText('active');
 });
 

@@ -14,18 +14,22 @@ export function useCheckedForm<Fields extends Record<string, string>, Body, Resu
   const sending = useMutation({ mutationFn: send, gcTime: 0 });
   const parsed = schema.safeParse(typed);
 
-  function type(change: Partial<Fields>) {
-    setTyped((before) => ({ ...before, ...change }));
-    if (sending.isError) sending.reset();
-  }
+  /** The props of that field's input. */
+  const field = (name: keyof Fields) => ({
+    value: typed[name],
+    isRefused: wasTried && Boolean(parsed.error?.issues.some(({ path }) => path[0] === name)),
+    onChangeText(text: string) {
+      setTyped((before) => ({ ...before, [name]: text }));
+      if (sending.isError) sending.reset();
+    },
+  });
 
   return {
     typed,
-    type,
+    field,
     result: sending.data,
     isBusy: sending.isPending,
     failure: sending.error,
-    isRefused: (field: keyof Fields) => wasTried && Boolean(parsed.error?.issues.some(({ path }) => path[0] === field)),
     submit() {
       setWasTried(true);
       if (parsed.success && !sending.isPending) sending.mutate(parsed.data);

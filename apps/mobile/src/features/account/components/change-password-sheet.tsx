@@ -24,20 +24,16 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
       <PasswordField
         isNew={false}
         label={t('account.password.current')}
-        value={form.typed.currentPassword}
-        isRefused={form.isRefused('currentPassword')}
+        {...form.field('currentPassword')}
         enterKeyHint="next"
         submitBehavior="submit"
-        onChangeText={(currentPassword) => form.type({ currentPassword })}
         onSubmitEditing={() => newField.current?.focus()}
       />
       <PasswordField
         isNew
         ref={newField}
         label={t('account.password.new')}
-        value={form.typed.password}
-        isRefused={form.isRefused('password')}
-        onChangeText={(password) => form.type({ password })}
+        {...form.field('password')}
         onSubmitEditing={form.submit}
       />
       {form.failure && <ErrorText>{describeFailure(t, form.failure)}</ErrorText>}

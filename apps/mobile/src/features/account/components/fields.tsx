@@ -1,4 +1,4 @@
-import { PASSWORD_LENGTH } from '@mandarin/study/sync';
+import { PASSWORD_LENGTH, RESET_CODE } from '@mandarin/study/sync';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,6 +20,20 @@ export function EmailField({ isRefused, ...rest }: FieldProps) {
       autoComplete="email"
       autoCapitalize="none"
       autoCorrect={false}
+      {...rest}
+    />
+  );
+}
+
+export function CodeField({ isRefused, ...rest }: FieldProps) {
+  const { t } = useTranslation();
+  const error = isRefused ? t('account.forgot.badCode', RESET_CODE) : null;
+  return (
+    <TextField
+      label={t('account.forgot.code')}
+      error={error}
+      inputMode="numeric"
+      autoComplete="one-time-code"
       {...rest}
     />
   );

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { ErrorText } from '@/components/error-text';
 import { RaisedButton } from '@/components/raised-button';
-import { TextField } from '@/components/text-field';
 import { showNotice } from '@/lib/notices';
 import { askForResetCode, enterAccount } from '../actions';
 import { describeFailure } from '../describe-failure';
 import { useCheckedForm } from '../use-checked-form';
-import { EmailField, PasswordField } from './fields';
+import { CodeField, EmailField, PasswordField } from './fields';
 import { OtherProgressSheet } from './other-progress-sheet';
 
 interface Asked {
@@ -26,13 +25,7 @@ function AskForCode({ knownEmail, onAsked }: { knownEmail: string; onAsked: (ask
   return (
     <>
       <AppText color="softText">{t('account.forgot.about')}</AppText>
-      <EmailField
-        value={form.typed.email}
-        isRefused={form.isRefused('email')}
-        enterKeyHint="go"
-        onChangeText={(email) => form.type({ email })}
-        onSubmitEditing={form.submit}
-      />
+      <EmailField {...form.field('email')} enterKeyHint="go" onSubmitEditing={form.submit} />
       {form.failure && <ErrorText>{describeFailure(t, form.failure)}</ErrorText>}
       <RaisedButton label={t('account.forgot.ask')} busy={form.isBusy} onPress={form.submit} />
       <RaisedButton kind="plain" label={t('account.forgot.haveCode')} onPress={() => onAsked(form.typed)} />
@@ -52,25 +45,12 @@ function UseCode({ email, delivery }: Asked) {
       {delivery && (
         <AppText role="status">{t(`account.forgot.delivery.${delivery}`, { email, ...RESET_CODE })}</AppText>
       )}
-      <EmailField
-        value={form.typed.email}
-        isRefused={form.isRefused('email')}
-        onChangeText={(typed) => form.type({ email: typed })}
-      />
-      <TextField
-        label={t('account.forgot.code')}
-        value={form.typed.code}
-        error={form.isRefused('code') ? t('account.forgot.badCode', RESET_CODE) : null}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        onChangeText={(code) => form.type({ code })}
-      />
+      <EmailField {...form.field('email')} />
+      <CodeField {...form.field('code')} />
       <PasswordField
         isNew
         label={t('account.password.new')}
-        value={form.typed.password}
-        isRefused={form.isRefused('password')}
-        onChangeText={(password) => form.type({ password })}
+        {...form.field('password')}
         onSubmitEditing={form.submit}
       />
       {form.failure && <ErrorText>{describeFailure(t, form.failure)}</ErrorText>}

@@ -44,20 +44,16 @@ export function SignInForm({ knownEmail = '' }: { knownEmail?: string }) {
         }}
       />
       <EmailField
-        value={form.typed.email}
-        isRefused={form.isRefused('email')}
+        {...form.field('email')}
         enterKeyHint="next"
         submitBehavior="submit"
-        onChangeText={(email) => form.type({ email })}
         onSubmitEditing={() => passwordField.current?.focus()}
       />
       <PasswordField
         ref={passwordField}
         label={t('account.form.password')}
         isNew={way === 'sign-up'}
-        value={form.typed.password}
-        isRefused={form.isRefused('password')}
-        onChangeText={(password) => form.type({ password })}
+        {...form.field('password')}
         onSubmitEditing={form.submit}
       />
       {form.failure && <ErrorText>{describeFailure(t, form.failure)}</ErrorText>}
