@@ -1,3 +1,4 @@
+import { annotatorStep } from './annotate/annotator-step';
 import { dictionaryStep } from './dictionary/dictionary-step';
 import { renderingsStep } from './dictionary/renderings-step';
 import { levelWordsStep } from './flashcards/level-words-step';
@@ -24,6 +25,7 @@ export const STEPS: readonly Step[] = [
   pairsStep,
   lexiconStep,
   glyphsStep,
+  annotatorStep,
   glossesStep,
   levelWordsStep,
   renderingsStep,

@@ -1,4 +1,5 @@
 import { DICTIONARY_PART, DICTIONARY_SCHEMA, toEntryRecord, type WordLists } from '@mandarin/content/dictionary';
+import { annotatorStep } from '../annotate/annotator-step';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
 import type { Step } from '../pipeline/step';
@@ -17,7 +18,7 @@ import { readWrittenSenses, SENSES_FOLDER } from './written-senses';
 export const dictionaryStep: Step<null> = {
   name: 'dictionary',
   module: import.meta.url,
-  needs: [lexiconStep, glyphsStep, renderingsStep],
+  needs: [lexiconStep, glyphsStep, renderingsStep, annotatorStep],
   inputs: [SENSES_FOLDER],
   corpora: ['wiktionary', 'wiktionary-english'],
   async run({ dataOf, corpusFolder, log }) {
@@ -28,7 +29,7 @@ export const dictionaryStep: Step<null> = {
     const meaningsOf = meaningsReader(ranked, english, corpusFolder('wiktionary'));
     const simplified = simplifiedGlyphs(glyphs);
     const ranks = new Map(ranked.map((entry, index) => [entry, index + 1]));
-    const written = readWrittenSenses(ranks, createWordReader(entries), english, log);
+    const written = readWrittenSenses(ranks, createWordReader(entries, dataOf(annotatorStep)), english, log);
     const listed = readTranslatedSenses(corpusFolder('wiktionary-english'));
     const wordLists: WordLists = {
       simplifiedGlyphs: [...simplified],

@@ -1,4 +1,5 @@
 import { createAnnotator } from '../annotate/annotator';
+import { annotatorStep } from '../annotate/annotator-step';
 import { memoized, uniqueBy } from '../collections';
 import { lexiconStep } from '../lexicon/lexicon-step';
 import type { Step } from '../pipeline/step';
@@ -11,11 +12,11 @@ import { countRenderings, type Renderings } from './translation-counts';
 export const renderingsStep: Step<Map<string, Renderings>> = {
   name: 'renderings',
   module: import.meta.url,
-  needs: [lexiconStep, pairsStep],
+  needs: [lexiconStep, annotatorStep, pairsStep],
   corpora: ['wiktionary'],
   async run({ dataOf, corpusFolder }) {
     const { entries } = dataOf(lexiconStep);
-    const annotate = createAnnotator(entries);
+    const annotate = createAnnotator(entries, dataOf(annotatorStep));
     const sentences = uniqueBy(dataOf(pairsStep).pairs, ({ chinese }) => chinese).map(({ chinese, english }) => ({
       entryIds: annotate(chinese).flatMap(({ entryId }) => entryId ?? []),
       english,

@@ -1,6 +1,7 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { isEverydayCorpus } from '@mandarin/content/sentences';
 import { createAnnotator } from '../annotate/annotator';
+import { trainModel } from '../annotate/train';
 import { uniqueBy } from '../collections';
 import type { CorpusPair } from '../sentences/pairs-step';
 import { leastFrequency } from './frequency';
@@ -19,7 +20,9 @@ interface EverydayUse {
 
 /** Counts words in conversation and daily life, which make up for jieba's newspapers. */
 export function observeEverydayUse(entries: readonly Entry[], pairs: readonly CorpusPair[]): EverydayUse {
-  const annotate = createAnnotator(entries);
+  if (pairs.length === 0) return { translations: new Map(), wordCount: 0 };
+  // The full model is trained on these frequencies, so the counting is done by one that has seen no corpus.
+  const annotate = createAnnotator(entries, trainModel(entries, new Map()));
   const use: EverydayUse = { translations: new Map(), wordCount: 0 };
   const sentences = uniqueBy(
     pairs.filter(({ corpus }) => isEverydayCorpus(corpus)),

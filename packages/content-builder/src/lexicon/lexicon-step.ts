@@ -1,4 +1,5 @@
 import type { Entry } from '@mandarin/content/dictionary';
+import { LABELLED_FOLDER } from '../annotate/lessons/written';
 import { groupBy } from '../collections';
 import { requireData } from '../package-files';
 import type { Step } from '../pipeline/step';
@@ -39,7 +40,7 @@ export const lexiconStep: Step<Lexicon> = {
   name: 'lexicon',
   module: import.meta.url,
   needs: [pairsStep],
-  inputs: [CORE_MEANINGS_FILE, SENSE_LABELS_FILE, WRITTEN_ENTRIES_FOLDER],
+  inputs: [CORE_MEANINGS_FILE, SENSE_LABELS_FILE, WRITTEN_ENTRIES_FOLDER, LABELLED_FOLDER],
   corpora: ['hsk-2025', 'hsk-2021', 'wiktionary'],
   async run({ corpusFolder, dataOf }) {
     const added = readWrittenEntries();

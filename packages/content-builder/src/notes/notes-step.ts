@@ -1,6 +1,7 @@
 import { NOTE_KINDS, NOTES_PART, NOTES_SCHEMA, type Note } from '@mandarin/content/notes';
 import type { SqlValue } from '@mandarin/content/pack';
 import { createAnnotator } from '../annotate/annotator';
+import { annotatorStep } from '../annotate/annotator-step';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
 import type { Step } from '../pipeline/step';
@@ -12,13 +13,13 @@ import { vocabularyWriter } from './vocabulary-notes';
 export const notesStep: Step<null> = {
   name: 'notes',
   module: import.meta.url,
-  needs: [lexiconStep, glyphsStep],
+  needs: [lexiconStep, glyphsStep, annotatorStep],
   corpora: ['grammar-patterns'],
   inputs: [NOTES_FOLDER],
   async run({ dataOf, corpusFolder }) {
     const { entries } = dataOf(lexiconStep);
     const { characters, glyphs } = dataOf(glyphsStep);
-    const annotate = createAnnotator(entries);
+    const annotate = createAnnotator(entries, dataOf(annotatorStep));
     const patterns = corpusFolder('grammar-patterns');
     const usage = readUsageNotes(annotate).map((note) => ({ ...note, kind: 'usage' as const }));
     const grammar = grammarNotes(patterns ? readPatterns(patterns) : [], annotate);

@@ -3,15 +3,17 @@ import { notesOn, type NoteKind } from '@mandarin/content/notes';
 import type { Script } from '@mandarin/content/text';
 import { expect, test } from 'vitest';
 import { createAnnotator } from '../annotate/annotator';
+import { learnVocabulary } from '../annotate/vocabulary';
 import { newEntry } from '../lexicon/draft';
 import { openBuiltPack } from '../open-pack';
 import { grammarNotes } from './grammar-notes';
 import { parseUsageNotes } from './usage-notes';
 
-const annotate = createAnnotator([
+const words = [
   newEntry({ simplified: '从', traditional: '從', pinyin: 'cong2' }, 'cedict'),
   newEntry({ simplified: '家', traditional: '家', pinyin: 'jia1' }, 'cedict'),
-]);
+].map((word) => ({ ...word, frequency: 1e6 }));
+const annotate = createAnnotator(words, learnVocabulary(words, new Map()).file);
 
 test('a usage note gets both scripts and pinyin, and keeps the forms that its author chose', () => {
   const lines = ['## 从 | From', '**从** or {只|隻}.', '', '- 从家。 | From *home*.'];

@@ -11,6 +11,7 @@ import {
 } from '@mandarin/content/passages';
 import { entrySensesOf } from '@mandarin/content/senses';
 import { createAnnotator } from '../annotate/annotator';
+import { annotatorStep } from '../annotate/annotator-step';
 import { groupBy } from '../collections';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
@@ -28,7 +29,7 @@ const LAST_BUNDLED_TIER = 2;
 export const passagesStep: Step<null> = {
   name: 'passages',
   module: import.meta.url,
-  needs: [lexiconStep, glyphsStep, wikipediaStep],
+  needs: [lexiconStep, glyphsStep, wikipediaStep, annotatorStep],
   inputs: [PASSAGES_FOLDER],
   async run({ dataOf }) {
     const { glyphs, levelsEstimated } = dataOf(glyphsStep);
@@ -36,7 +37,7 @@ export const passagesStep: Step<null> = {
     if (!levelsEstimated) checkTiers(written, (glyph) => glyphs.get(glyph)?.level ?? null);
 
     const { entries } = dataOf(lexiconStep);
-    const annotate = createAnnotator(entries);
+    const annotate = createAnnotator(entries, dataOf(annotatorStep));
     const byId = new Map(entries.map((entry) => [entry.id, entry]));
     const bySimplified = groupBy(entries, (entry) => entry.simplified);
     const finder = {

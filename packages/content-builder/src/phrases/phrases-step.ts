@@ -10,6 +10,7 @@ import {
   type PhraseRecord,
 } from '@mandarin/content/phrases';
 import { isTelling, keyStems, readingKey, stemsOf, type EnglishForms } from '@mandarin/content/search';
+import { annotatorStep } from '../annotate/annotator-step';
 import { memoized, uniqueBy } from '../collections';
 import { readEnglishForms } from '../dictionary/english-data';
 import { readTranslatedSenses, type TranslatedSense } from '../dictionary/wiktionary-english';
@@ -48,12 +49,12 @@ const glossStems = ({ senses }: Entry, forms: EnglishForms) =>
 export const phrasesStep: Step<null> = {
   name: 'phrases',
   module: import.meta.url,
-  needs: [lexiconStep, sentenceIndexStep],
+  needs: [lexiconStep, sentenceIndexStep, annotatorStep],
   inputs: [PHRASEBOOK_FOLDER, COLLOCATIONS_FILE, PATTERNS_FILE],
   corpora: ['wiktionary-english', 'grammar-patterns'],
   async run({ dataOf, corpusFolder, log }) {
     const { entries } = dataOf(lexiconStep);
-    const [reader, forms] = [createWordReader(entries), readEnglishForms()];
+    const [reader, forms] = [createWordReader(entries, dataOf(annotatorStep)), readEnglishForms()];
     const entryById = new Map(entries.map((entry) => [entry.id, entry]));
     const stemsOfEntry = memoized((id: string | null) => {
       const entry = entryById.get(id ?? '');

@@ -1,8 +1,8 @@
+import type { Annotation } from '@mandarin/content/annotate';
 import type { GlyphInfo } from '@mandarin/content/characters';
 import type { Entry } from '@mandarin/content/dictionary';
 import type { Sentence, SentenceOrigin } from '@mandarin/content/sentences';
 import { hanGlyphs, isHan, type Token } from '@mandarin/content/text';
-import type { Annotator } from '../annotate/annotator';
 import { addTo } from '../collections';
 import { isUnsuitable } from '../text/unsuitable';
 import type { Pairs } from './pairs-step';
@@ -21,8 +21,10 @@ interface Sources extends Pick<Pairs, 'tatoeba'> {
   pairs: readonly (Pair & { corpus: SentenceOrigin })[];
 }
 
+export type WeighedSentence = Sentence & Annotation;
+
 interface Collection {
-  sentences: Sentence[];
+  sentences: WeighedSentence[];
   /** How many rows were left out, by reason. */
   dropped: Map<string, number>;
 }
@@ -30,7 +32,7 @@ interface Collection {
 /** The distinct, clean and suitable sentences, annotated and graded. */
 export function collectSentences(
   { pairs, tatoeba }: Sources,
-  annotate: Annotator,
+  annotate: (text: string) => Annotation,
   glyphs: ReadonlyMap<string, GlyphInfo>,
   entries: ReadonlyMap<string, Entry>,
 ): Collection {
@@ -52,7 +54,7 @@ export function collectSentences(
   }
   const originals = new Map(tatoeba.map((original) => [keyOf(tidyChinese(original.text)), original]));
 
-  const sentences = new Map<string, Sentence>();
+  const sentences = new Map<string, WeighedSentence>();
   const dropped = new Map<string, number>();
   const tidied = pairs.map((pair) => ({
     ...pair,
@@ -65,7 +67,7 @@ export function collectSentences(
     // One of the Tatoeba collections was converted to simplified glyph by glyph, so its author's text is better.
     const original = pair.corpus.startsWith('tatoeba') ? originals.get(key) : undefined;
     const chinese = original && pair.corpus === 'tatoeba-2025' ? tidyChinese(original.text) : pair.chinese;
-    const tokens = annotate(withoutLoneQuotes(chinese, /["“”]/g));
+    const { tokens, sureness } = annotate(withoutLoneQuotes(chinese, /["“”]/g));
     const [id, translation] = [simplifiedText(tokens), withoutLoneQuotes(pair.english, /["“”]/g)];
 
     const fault =
@@ -80,6 +82,7 @@ export function collectSentences(
     sentences.set(key, {
       id,
       tokens,
+      sureness,
       translation,
       level: levelOf(id),
       source: pair.isNews ? 'news' : 'community',

@@ -4,7 +4,8 @@ import { storedForm, type Place, type Sentence } from '@mandarin/content/sentenc
 import { inStandardForms, type Spelling, type Token } from '@mandarin/content/text';
 import { glyphUses, isSingleGlyph } from '../lexicon/draft';
 import { ownReading } from '../lexicon/glyph-readings';
-import { hostCost, inVariedOrder, sentenceCost, type Candidate } from './usefulness';
+import type { WeighedSentence } from './collect';
+import { doubtCost, hostCost, inVariedOrder, sentenceCost, type Candidate } from './usefulness';
 
 const LAST_ORDER = 255;
 
@@ -21,7 +22,7 @@ const keyOf = ({ simplified, traditional }: Spelling, pinyin: string) =>
 
 /** Ranks the sentences of one level, and lists for each character and word those that use it, the best first. */
 export function indexLevel(
-  sentences: readonly Sentence[],
+  sentences: readonly WeighedSentence[],
   entries: ReadonlyMap<string, Entry>,
   glyphs: ReadonlyMap<string, GlyphInfo>,
 ): IndexedLevel {
@@ -47,14 +48,15 @@ export function indexLevel(
     .map((sentence) => ({ sentence, cost: sentenceCost(sentence, entries) }))
     .sort((a, b) => a.cost - b.cost);
   const lists = new Map<string, Candidate[]>();
-  ranked.forEach(({ sentence: { tokens, translation }, cost }, rank) => {
+  ranked.forEach(({ sentence: { tokens, sureness, translation }, cost }, rank) => {
     tokens.forEach((token, at) => {
       const setting = (tokens[at - 1]?.simplified ?? '') + token.simplified;
+      const doubt = doubtCost(sureness[at]);
       for (const [key, extra] of knownSubjectsOf(token)) {
         const list = lists.get(key) ?? [];
         if (list.length === 0) lists.set(key, list);
         if (list.at(-1)?.rank !== rank)
-          list.push({ rank, cost: cost + extra, setting, host: token.simplified, translation });
+          list.push({ rank, cost: cost + extra + doubt, setting, host: token.simplified, translation });
       }
     });
   });

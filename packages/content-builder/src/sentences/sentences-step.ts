@@ -9,13 +9,15 @@ import {
   sentencesPart,
   type Sentence,
 } from '@mandarin/content/sentences';
-import { createAnnotator } from '../annotate/annotator';
+import { createWeighingAnnotator } from '../annotate/annotator';
+import { annotatorStep } from '../annotate/annotator-step';
 import { addTo } from '../collections';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
 import type { Part, Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { collectSentences, HARDEST_LEVEL } from './collect';
+import { DROPPED_EXAMPLES_FILE, withoutDropped } from './dropped-examples';
 import { indexLevel } from './index-level';
 import { pairsStep } from './pairs-step';
 import { WRITTEN_SENTENCE_FOLDERS, writtenPairs } from './written-pairs';
@@ -28,15 +30,17 @@ export type RankedSentences = (Pick<Sentence, 'level' | 'translation' | 'corpus'
 export const sentencesStep: Step<RankedSentences> = {
   name: 'sentences',
   module: import.meta.url,
-  needs: [pairsStep, lexiconStep, glyphsStep],
-  inputs: WRITTEN_SENTENCE_FOLDERS,
+  needs: [pairsStep, lexiconStep, glyphsStep, annotatorStep],
+  inputs: [...WRITTEN_SENTENCE_FOLDERS, DROPPED_EXAMPLES_FILE],
   async run({ dataOf, log }) {
     const { entries } = dataOf(lexiconStep);
     const { glyphs } = dataOf(glyphsStep);
     const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
     const { pairs, tatoeba } = dataOf(pairsStep);
     const sources = { pairs: [...pairs, ...writtenPairs()], tatoeba };
-    const { sentences, dropped } = collectSentences(sources, createAnnotator(entries), glyphs, entriesById);
+    const annotate = createWeighingAnnotator(entries, dataOf(annotatorStep));
+    const { sentences: collected, dropped } = collectSentences(sources, annotate, glyphs, entriesById);
+    const sentences = withoutDropped(collected);
     if (dropped.size > 0) log(`left out ${[...dropped].map(([reason, rows]) => `${rows} ${reason}`).join(', ')}`);
 
     const levelBits = new Map<string, number>();

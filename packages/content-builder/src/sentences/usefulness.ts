@@ -1,7 +1,8 @@
 import type { Entry } from '@mandarin/content/dictionary';
-import type { Sentence, SentenceOrigin } from '@mandarin/content/sentences';
+import type { SentenceOrigin } from '@mandarin/content/sentences';
 import { hanGlyphs, type Token } from '@mandarin/content/text';
 import { sum } from '../collections';
+import type { WeighedSentence } from './collect';
 
 // Each cost is in characters of extra length that a learner would rather read instead.
 
@@ -23,12 +24,14 @@ const BEST_LENGTH = 7;
 const NAME_COST = 3;
 const FOREIGN_TEXT_COST = 4;
 const UNLISTED_WORD_COST = 1.5;
+/** For each word that the annotator expects to have got wrong, and besides when that word is the one to be shown. */
+const [MISREADING_COST, WRONG_SUBJECT_COST] = [10, 30];
 const GRIM_COST = 10;
 /** Allowed, but no first example of a word that needn't be about it. */
 const GRIM = /死|杀|尸|枪|恨|蠢|笨|傻|胖|丑|闭嘴|滚/;
 
 /** How much less useful a sentence is than a short, plain one made of listed words. */
-export function sentenceCost(sentence: Sentence, entries: ReadonlyMap<string, Entry>): number {
+export function sentenceCost(sentence: WeighedSentence, entries: ReadonlyMap<string, Entry>): number {
   const length = hanGlyphs(sentence.id).length;
   const tokenCost = ({ simplified, pinyin, entryId }: Token) => {
     if (!pinyin) return /[A-Za-z\d]/.test(simplified) ? FOREIGN_TEXT_COST : 0;
@@ -38,10 +41,14 @@ export function sentenceCost(sentence: Sentence, entries: ReadonlyMap<string, En
   return (
     (length < BEST_LENGTH ? 1.5 * (BEST_LENGTH - length) : length - BEST_LENGTH) +
     sum(sentence.tokens.map(tokenCost)) +
+    MISREADING_COST * sum(sentence.sureness.map((sureness) => 1 - sureness)) +
     (CORPUS_COST[sentence.corpus] ?? OTHER_CORPUS_COST) +
     (GRIM.test(sentence.id) ? GRIM_COST : 0)
   );
 }
+
+/** What it costs that the word may not be in the sentence at all, as 你好 isn't in 我给你好东西. */
+export const doubtCost = (sureness: number): number => WRONG_SUBJECT_COST * (1 - sureness);
 
 /** What it costs to meet a character inside this word, rather than alone or in a listed word. */
 export function hostCost({ simplified, pinyin, entryId }: Token, entries: ReadonlyMap<string, Entry>): number {

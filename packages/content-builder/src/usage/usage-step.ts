@@ -9,6 +9,7 @@ import {
   type PackedPhrase,
   type UsageRecord,
 } from '@mandarin/content/usage';
+import { annotatorStep } from '../annotate/annotator-step';
 import { groupBy, uniqueBy } from '../collections';
 import { readTable } from '../corpora/files';
 import { lexiconStep } from '../lexicon/lexicon-step';
@@ -49,12 +50,12 @@ const isCollocation = ({ tokens, english }: Phrase) =>
 export const usageStep: Step<null> = {
   name: 'usage',
   module: import.meta.url,
-  needs: [lexiconStep],
+  needs: [lexiconStep, annotatorStep],
   inputs: [MEASURE_WORDS_FILE, COLLOCATIONS_FILE, OPPOSITES_FILE, CONTRASTS_FOLDER, PHRASEBOOK_FOLDER],
   corpora: ['hsk-2021'],
   async run({ dataOf, corpusFolder, log }) {
     const { entries } = dataOf(lexiconStep);
-    const reader = createWordReader(entries);
+    const reader = createWordReader(entries, dataOf(annotatorStep));
     const records = new Map<string, UsageRecord>();
     function recordOf(id: string): UsageRecord {
       const record = records.get(id) ?? {};

@@ -21,8 +21,8 @@ const plainReading = (pinyin: string) => pinyin.toLowerCase().replace(/u:|v/g, '
 const syllablesOf = (reading: string) => plainReading(reading).match(/\D+\d/g) ?? [];
 
 /** `entries` has the commonest first. */
-export function createWordReader(entries: readonly Entry[]): WordReader {
-  const annotate = createAnnotator(entries);
+export function createWordReader(entries: readonly Entry[], modelFile: Uint8Array): WordReader {
+  const annotate = createAnnotator(entries, modelFile);
   const bySpelling = groupBy(entries, ({ simplified }) => simplified);
   const entriesRead = (spelling: string, reading?: string) =>
     (bySpelling.get(spelling) ?? []).filter(({ pinyin }) => !reading || plainReading(pinyin) === plainReading(reading));

@@ -1,3 +1,4 @@
+import { ANNOTATOR_PART } from '@mandarin/content/annotate';
 import { fromEntryRecord, openDictionary, type EntryRecord } from '@mandarin/content/dictionary';
 import { textOf } from '@mandarin/content/phrases';
 import fc from 'fast-check';
@@ -18,7 +19,7 @@ import { createWordReader } from './words';
 const pack = await openBuiltPack();
 const { database } = await openDictionary(pack);
 const entries = (await database.all<EntryRecord>('SELECT * FROM entry ORDER BY frequency DESC')).map(fromEntryRecord);
-const reader = createWordReader(entries);
+const reader = createWordReader(entries, await pack.bytes(ANNOTATOR_PART));
 
 test('a bad line is named by its file and number, and the others are read in their blocks', () => {
   const file = join(mkdtempSync(join(tmpdir(), 'written-')), 'list.txt');

@@ -1,3 +1,14 @@
 export * from './annotate';
+export * from './choice-features';
+export * from './choose';
+export * from './cut';
+export * from './cut-features';
+export * from './lattice';
+export * from './model';
+export * from './names';
 export * from './packed-tokens';
-export type { Word } from './word';
+export * from './pieces';
+export * from './spellings';
+export * from './table';
+export * from './units';
+export * from './word';

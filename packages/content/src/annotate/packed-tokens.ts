@@ -1,12 +1,12 @@
-import { entryId } from '../dictionary/entry';
-import type { Token } from '../text';
+import { entryId, type NameKind, type Token } from '../text';
 
-// Tokens are stored as text: simplified, pinyin without its spaces, traditional and entry id, with the fields that
-// can be worked out left empty. That is about 10 bytes a character, and needs no dictionary to read.
+// Tokens are stored as text: simplified, pinyin without its spaces, traditional, entry id and kind of name, with the
+// fields that can be worked out left empty. That is about 10 bytes a character, and needs no dictionary to read.
 
 const TOKEN_END = '\x1e';
 const FIELD_END = '\x1f';
 const NO_ENTRY = '-';
+const NAME_KINDS: readonly NameKind[] = ['person', 'surname', 'place', 'foreign'];
 
 const ownEntryId = ({ simplified, traditional, pinyin }: Omit<Token, 'entryId'>) =>
   pinyin && entryId({ simplified, traditional, pinyin });
@@ -16,21 +16,23 @@ const storable = (text: string) => text.replaceAll(TOKEN_END, ' ').replaceAll(FI
 function packToken(token: Token): string {
   const fields = [
     storable(token.simplified),
-    token.pinyin?.replaceAll(' ', '') ?? '',
+    token.pinyin?.replace(/(\d) /g, '$1') ?? '',
     token.traditional === token.simplified ? '' : storable(token.traditional),
     token.entryId === ownEntryId(token) ? '' : (token.entryId ?? NO_ENTRY),
+    token.name?.slice(0, 2) ?? '',
   ];
   return fields.slice(0, fields.findLastIndex(Boolean) + 1).join(FIELD_END);
 }
 
 function unpackToken(packed: string): Token {
-  const [simplified, syllables, traditional, entry] = packed.split(FIELD_END);
+  const [simplified, syllables, traditional, entry, kind] = packed.split(FIELD_END);
   const word = {
     simplified,
     traditional: traditional || simplified,
     pinyin: syllables ? syllables.replace(/\d(?!$)/g, '$& ') : null,
   };
-  return { ...word, entryId: entry === NO_ENTRY ? null : entry || ownEntryId(word) };
+  const name = kind && NAME_KINDS.find((known) => known.startsWith(kind));
+  return { ...word, entryId: entry === NO_ENTRY ? null : entry || ownEntryId(word), ...(name && { name }) };
 }
 
 /** Annotated text as one compact string. The two control characters that part its fields are stored as spaces. */

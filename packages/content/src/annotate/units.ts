@@ -1,0 +1,44 @@
+import { inStandardForms, type Script } from '../text';
+import { glyphIndex, type AnnotatorModel } from './model';
+import { hashOf } from './table';
+
+/** The least that a word is made of: a Chinese character, a number, a Latin word or a run of punctuation. */
+export interface Unit {
+  written: string;
+  type: 'glyph' | 'figures' | 'letters' | 'signs';
+  /** The same for a glyph in either script, and for letters in either case or width. */
+  code: number;
+}
+
+const UNIT =
+  /(\p{Script=Han})|((?:(?!\p{Script=Han})[\p{L}\p{N}])+(?:[.,:'’-](?:(?!\p{Script=Han})[\p{L}\p{N}])+)*%?)|[^\p{L}\p{N}\p{Script=Han}]+/gu;
+const HAS_LETTER = /\p{L}/u;
+
+export function unitsOf(text: string, { simplifiedCodes }: AnnotatorModel): Unit[] {
+  return Array.from(inStandardForms(text).matchAll(UNIT), ([written, glyph, alphanumeric]): Unit => {
+    const code = written.codePointAt(0) ?? 0;
+    if (glyph) return { written, type: 'glyph', code: simplifiedCodes[glyphIndex(code)] || code };
+    const type = !alphanumeric ? 'signs' : HAS_LETTER.test(written) ? 'letters' : 'figures';
+    return { written, type, code: hashOf(written.normalize('NFKC').trim().toLowerCase()) };
+  });
+}
+
+/** Stands before and after a text, so that every word has two neighbours. */
+const MARGIN: Unit = { written: '', type: 'signs', code: hashOf('。') };
+
+export const withMargins = (units: readonly Unit[]): Unit[] => [MARGIN, ...units, MARGIN];
+
+export const writtenOf = (units: readonly Unit[]): string => units.map((unit) => unit.written).join('');
+
+/** Glyph by glyph in simplified, which is how the dictionary may list a word that is written half in each script. */
+export const foldedOf = (units: readonly Unit[]): string =>
+  units
+    .map(({ type, code, written }) => (type === 'glyph' ? String.fromCodePoint(code) : written.normalize('NFKC')))
+    .join('');
+
+/** The script that most of a text's telling glyphs belong to, if any tells. */
+export function scriptOf(units: readonly Unit[], { leanings }: AnnotatorModel): Script | null {
+  let leaning = 0;
+  for (const { written } of units) leaning += leanings[glyphIndex(written.charCodeAt(0))];
+  return leaning > 0 ? 'traditional' : leaning < 0 ? 'simplified' : null;
+}
