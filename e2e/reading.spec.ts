@@ -132,6 +132,34 @@ test('acceptance 7: a rating of 75% with 3 saved characters makes 3 cards and sh
   await expect(cards(page).filter({ hasText: 'Cats' })).toContainText('Rated 75%');
 });
 
+test('面 and 麵 are two rows, and what is saved from a passage keeps the meaning that it had there', async ({
+  page,
+}) => {
+  await seedLearner(page, { at: '/passage/written-1-chopsticks', profile: { script: 'traditional' } });
+  await tapAndClose(page, '面麵');
+  await button(page, 'Finish').click();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/^面/, /^麵.*noodles/]);
+  await page.getByRole('radio', { name: '50%' }).click();
+  await button(page, 'Save rating and 2 characters').click();
+  await figure(page, 'Comprehension').waitFor();
+
+  await page.goto('/passage/written-1-pandas');
+  await character(page, '長').click();
+  await button(popover(page), 'Add to pack').click();
+  await button(page, /Saved from reading/).click();
+  await page.getByText('Added 長 to Saved from reading').waitFor();
+  await page.goto('/packs/reading');
+  await expect(button(page, /New$/)).toHaveText([/^面miàn.*face/, /^麵miàn.*noodles/, /^長zhǎng.*grow/]);
+
+  await page.goto('/review/session');
+  for (const [position, front] of [/面$/, /麵As in.*吃麵條/, /長As in.*長大/].entries()) {
+    await page.getByText(`${position + 1} / 20`).waitFor();
+    await expect(page.getByTestId('review-card')).toHaveText(front);
+    await page.keyboard.press('Space');
+    await page.keyboard.press('2');
+  }
+});
+
 test('the rating survives a reload, ignores places that do not exist, and counts 0%', async ({ page }) => {
   await seedLearner(page, { at: `${CATS}/rating?tapped=0.0-9999.0-0.7-x` });
   await expect(page.getByRole('checkbox')).toHaveCount(1);

@@ -17,7 +17,9 @@ export function useSubject(subjectId: string) {
   const pinyin = own?.pinyin ?? data?.pinyin ?? null;
   /** The traditional form that tells 麵 from 面, which Simplified writes alike. */
   const form = isHan(simplified) && !isEverydayCharacter(subjectId) ? traditional : text;
-  const wordPage = data?.entryId ? routes.word(data.entryId) : null;
+  const meaning = own?.meaning ?? data?.meaning ?? null;
+  const phrasePage = own?.meaning ? routes.phrase(simplified, own.meaning) : null;
+  const wordPage = data?.entryId ? routes.word(data.entryId) : phrasePage;
   const page: Href | null = isHan(simplified) ? routes.character(form, data?.pinyin ?? undefined) : wordPage;
-  return { simplified, text, form, pinyin, meaning: own?.meaning ?? data?.meaning ?? null, page };
+  return { simplified, text, form, pinyin, meaning, page };
 }

@@ -1,7 +1,7 @@
 import type { Cue, Flashcard, Prompt } from '@mandarin/content/flashcards';
-import { hanGlyphs } from '@mandarin/content/text';
+import { hanGlyphs, isHan } from '@mandarin/content/text';
 import { sentenceOf } from '@mandarin/study/packs';
-import type { Card } from '@mandarin/study/records';
+import { isEverydayCharacter, type Card } from '@mandarin/study/records';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -27,7 +27,10 @@ interface FaceProps {
 export function CardFront({ card, flashcard, onReveal }: FaceProps & { onReveal: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { prompt, glyph } = flashcard;
+  const { prompt, glyph, example } = flashcard;
+  const sentence = useSentence(card);
+  // 长 alone doesn't say that zhǎng is meant, nor 面 noodles.
+  const context = isHan(glyph) && !isEverydayCharacter(card.subjectId) ? (sentence ?? example?.word) : undefined;
   // A subject that the content lacks is asked by its glyph in every mode.
   const question = prompt.shows === 'glyph' && card.mode !== 'pinyin' ? 'recognise' : card.mode;
   return (
@@ -39,6 +42,7 @@ export function CardFront({ card, flashcard, onReveal }: FaceProps & { onReveal:
           {t(`review.mode.${question}.question`)}
         </AppText>
         {prompt.shows === 'glyph' && <Headword text={glyph} largest={GLYPH_SIZE.front} />}
+        {prompt.shows === 'glyph' && context && <TextNote title={t('review.asIn')} text={context} />}
         {prompt.shows === 'meaning' && (
           <AppText variant="title" centered>
             {prompt.meaning}
@@ -108,8 +112,7 @@ export function CardBack({ card, flashcard: { glyph, readings, example } }: Face
   const { height } = useWindowDimensions();
   const [main, ...others] = readings;
   const speech = useSpokenTokens(card, readings.at(0)?.pinyin ?? '');
-  const script = useScript();
-  const sentence = useSnapshot((snapshot) => sentenceOf(snapshot, card.subjectId));
+  const sentence = useSentence(card);
   return (
     <>
       <Headword text={glyph} largest={height < SHORT_WINDOW ? GLYPH_SIZE.backInShortWindow : GLYPH_SIZE.back} />
@@ -132,14 +135,7 @@ export function CardBack({ card, flashcard: { glyph, readings, example } }: Face
           </AppText>
         </>
       )}
-      {sentence && (
-        <View style={styles.note}>
-          <AppText variant="overline" color="softText">
-            {t('review.metIn')}
-          </AppText>
-          <HanText size={textSize.heading}>{sentence[script]}</HanText>
-        </View>
-      )}
+      {sentence && <TextNote title={t('review.metIn')} text={sentence} />}
       {others.map(({ pinyin, meaning }) => (
         <AppText key={pinyin} variant="small" color="softText" centered>
           <PinyinText pinyin={pinyin} size={textSize.small} /> {meaning}
@@ -147,6 +143,23 @@ export function CardBack({ card, flashcard: { glyph, readings, example } }: Face
       ))}
       {example && !sentence && <WordNote {...example} />}
     </>
+  );
+}
+
+function useSentence({ subjectId }: Card): string | undefined {
+  const script = useScript();
+  return useSnapshot((snapshot) => sentenceOf(snapshot, subjectId))?.[script];
+}
+
+function TextNote({ title, text }: { title: string; text: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.note}>
+      <AppText variant="overline" color="softText">
+        {title}
+      </AppText>
+      <HanText size={textSize.heading}>{text}</HanText>
+    </View>
   );
 }
 
