@@ -17,6 +17,7 @@ export const packs = {
   saveText: 'Save {{text}}',
   saveAsPack: 'Save as pack',
   saveTo: 'Pack to save to',
+  tooLong: 'This is too long for a card. Save its words instead.',
   alreadyHeld: 'In this pack. Tap to remove.',
   added: 'Added {{text}} to {{pack}}',
   removed: 'Removed {{text}} from {{pack}}',

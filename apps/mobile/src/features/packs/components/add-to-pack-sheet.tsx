@@ -1,4 +1,5 @@
 import type { SavedSubject } from '@mandarin/study/packs';
+import { SUBJECT_MAX_LENGTH } from '@mandarin/study/records';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -66,6 +67,9 @@ function PackOptions({ subjects, text, onDone }: PackOptionsProps) {
     finish('added', name.trim());
   }
 
+  if (subjects.some(({ subjectId }) => [...subjectId].length > SUBJECT_MAX_LENGTH)) {
+    return <ErrorText>{t('packs.tooLong')}</ErrorText>;
+  }
   return (
     <>
       {packs.map((pack) => {
