@@ -1,7 +1,7 @@
 import { dayOf } from '@mandarin/study/days';
 import { deviceZone } from './device-zone';
-import { saveJsonFile } from './user-files';
+import { saveTextFile } from './user-files';
 
 /** Saves an export under `name` and today's date. */
 export const saveExport = (name: string, text: string): Promise<void> =>
-  saveJsonFile(`${name}-${dayOf(Date.now(), deviceZone())}.json`, text);
+  saveTextFile(`${name}-${dayOf(Date.now(), deviceZone())}.json`, text, 'application/json');

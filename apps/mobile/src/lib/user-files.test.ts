@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
-import { pickFile, saveJsonFile } from './user-files';
+import { pickFile, saveTextFile } from './user-files';
 
 const mockFiles = new Map<string, string>();
 
@@ -25,8 +25,8 @@ jest.mock('expo-file-system', () => ({
 }));
 
 test('a second export of the day replaces the first, and goes to the share sheet', async () => {
-  await saveJsonFile('export.json', '[1]');
-  await saveJsonFile('export.json', '[2]');
+  await saveTextFile('export.json', '[1]', 'application/json');
+  await saveTextFile('export.json', '[2]', 'application/json');
   expect(mockFiles.get('file:///cache/export.json')).toBe('[2]');
   expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/export.json', expect.anything());
 });
