@@ -1,7 +1,7 @@
-import type { Tier, Topic } from '@mandarin/content/passages';
+import type { PassageSummary, Tier, Topic } from '@mandarin/content/passages';
 
 /** A passage before it is annotated. Its text may be in either script. */
-export interface Draft {
+export interface Draft extends Pick<PassageSummary, 'isStarter' | 'isDialogue' | 'series'> {
   id: string;
   tier: Tier;
   topic: Topic;

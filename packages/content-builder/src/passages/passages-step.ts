@@ -21,7 +21,7 @@ import { writeDatabase } from '../sqlite';
 import { annotateDraft } from './annotate-draft';
 import { markedAnnotator } from './marks';
 import { wikipediaStep } from './wikipedia-step';
-import { checkTiers, readWritten } from './written';
+import { readWritten } from './written';
 
 const PASSAGES_FOLDER = join(WRITTEN_FOLDER, 'passages');
 const LAST_BUNDLED_TIER = 2;
@@ -32,9 +32,7 @@ export const passagesStep: Step<null> = {
   needs: [lexiconStep, glyphsStep, wikipediaStep, annotatorStep],
   inputs: [PASSAGES_FOLDER],
   async run({ dataOf }) {
-    const { glyphs, levelsEstimated } = dataOf(glyphsStep);
     const written = readWritten(PASSAGES_FOLDER);
-    if (!levelsEstimated) checkTiers(written, (glyph) => glyphs.get(glyph)?.level ?? null);
 
     const { entries } = dataOf(lexiconStep);
     const annotate = createAnnotator(entries, dataOf(annotatorStep));

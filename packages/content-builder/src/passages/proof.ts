@@ -1,4 +1,4 @@
-import type { Passage } from '@mandarin/content/passages';
+import { gradedWords, percentWithin, STARTER_RULE, TIER_RULES, UNLISTED, type Passage, type WordList } from '@mandarin/content/passages';
 import { charactersOf, wordingsOf, type GlossedToken } from '@mandarin/content/senses';
 import type { Sentence } from '@mandarin/content/sentences';
 import { exampleHash } from '../sentences/dropped-examples';
@@ -26,6 +26,17 @@ export const printPassage = ({ id, titleTokens, tokens }: Passage): string =>
       .join('')
       .replace(/[。！？]”?/g, '$&\n'),
   ].join('\n');
+
+/** The share of a passage's words within its tier, and the words above that with their levels. */
+export function printGrade({ id, tier, isStarter, tokens, titleTokens }: Passage, list: WordList): string {
+  const words = gradedWords(tokens, titleTokens, list);
+  const { topLevel } = isStarter ? STARTER_RULE : TIER_RULES[Math.min(tier, TIER_RULES.length) - 1];
+  const above = words
+    .filter(({ level }) => level > topLevel)
+    .map(({ simplified, level }) => `${simplified}${level === UNLISTED ? '?' : level}`);
+  const share = `${percentWithin(words, topLevel).toFixed(1)}% of ${words.length} words within HSK ${topLevel}`;
+  return `${id}: ${share}; above: ${above.join(' ')}`;
+}
 
 /** An example with its hash, as its taps show it. */
 export const printExample = ({ id, translation }: Sentence, tokens: readonly GlossedToken[]): string =>

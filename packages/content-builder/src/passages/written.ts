@@ -2,17 +2,19 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import { TIERS, TOPICS, type Tier, type Topic } from '@mandarin/content/passages';
 import { hanGlyphs } from '@mandarin/content/text';
+import { groupBy } from '../collections';
 import { CorpusError } from '../corpora/corpus-error';
 import { PASSAGE_LENGTH, textOf, type Draft } from './draft';
-import { tierOf, type LevelOf } from './grade';
 import { parseMarks, type Mark } from './marks';
 
 /*
  * The model-written passages lie in tier-N/<topic>.txt. Each is a line "@ name", a line "title | English title", and a
  * line "sentence | translation" for each sentence. The Chinese may hold the marks of marks.ts.
+ * After the name may come "starter", "dialogue", "series=name", and "id=" with the id that learners' ratings know it by.
  */
 
-interface WrittenDraft extends Draft {
+export interface WrittenDraft extends Draft {
+  seriesName: string | undefined;
   file: string;
   line: number;
   /** By the text of the title or sentence that has them. */
@@ -34,9 +36,15 @@ function parsePair({ number, text }: Line, file: string): { chinese: string; eng
   return { ...marked, english };
 }
 
+const HEAD = /^@ ([a-z\d-]+)((?: (?:starter|dialogue|(?:series|id)=[a-z\d-]+))*)$/;
+
 function parsePassage([head, ...lines]: Line[], file: string, tier: Tier, topic: Topic): WrittenDraft {
-  const name = /^@ ([a-z\d-]+)$/.exec(head.text)?.[1];
-  if (!name) throw new CorpusError(file, head.number, 'expected "@ name", in small letters, digits and hyphens');
+  const [, name, written = ''] = HEAD.exec(head.text) ?? [];
+  if (!name) {
+    const expected = '"@ name", in small letters, digits and hyphens, then only starter, dialogue, series= or id=';
+    throw new CorpusError(file, head.number, `expected ${expected}`);
+  }
+  const options = new Map(written.split(' ').map((option) => [option.split('=')[0], option.split('=')[1]]));
   const [title, ...sentences] = lines.map((line) => parsePair(line, file));
   const text = textOf({ sentences });
   if (hanGlyphs(text).length < PASSAGE_LENGTH.least || [...text].length > PASSAGE_LENGTH.most) {
@@ -44,8 +52,12 @@ function parsePassage([head, ...lines]: Line[], file: string, tier: Tier, topic:
     throw new CorpusError(file, head.number, `${name} must have ${least} to ${most} characters after its title`);
   }
   return {
-    id: `written-${tier}-${name}`,
+    id: options.get('id') ?? `written-${tier}-${name}`,
     tier,
+    isStarter: options.has('starter'),
+    isDialogue: options.has('dialogue'),
+    seriesName: options.get('series'),
+    series: null,
     topic,
     title: title.chinese,
     englishTitle: title.english,
@@ -68,19 +80,28 @@ export function parseWritten(source: string, file: string, tier: Tier, topic: To
   return passages.map((lines) => parsePassage(lines, file, tier, topic));
 }
 
+/** A file's passages as the library shows them: a series stays together, and any other passage stands alone. */
+const shelvesOf = (drafts: readonly WrittenDraft[]): WrittenDraft[][] =>
+  [...groupBy(drafts, (draft) => draft.seriesName ?? `@${draft.line}`).values()].map((shelf) =>
+    shelf.map((draft, at) => ({ ...draft, series: shelf.length > 1 ? { part: at + 1, parts: shelf.length } : null })),
+  );
+
 function readTier(folder: string, tier: Tier): WrittenDraft[] {
   const files = existsSync(folder) ? readdirSync(folder).filter((name) => name.endsWith('.txt')) : [];
   const byTopic = files.sort().map((name) => {
     const file = join(folder, name);
     const topic = TOPICS.find((known) => known === parse(name).name);
     if (!topic) throw new CorpusError(file, 1, `the file's name must be a topic: ${TOPICS.join(', ')}`);
-    return parseWritten(readFileSync(file, 'utf8'), file, tier, topic);
+    return shelvesOf(parseWritten(readFileSync(file, 'utf8'), file, tier, topic));
   });
-  // One of each topic in turn, so that the top of the library is varied.
-  return byTopic
-    .flatMap((drafts) => drafts.map((draft, turn) => ({ draft, turn })))
-    .sort((a, b) => a.turn - b.turn)
-    .map(({ draft }) => draft);
+  // Starters first, and one of each topic in turn, so that the top of the library is varied.
+  return [true, false].flatMap((isStarter) =>
+    byTopic
+      .map((shelves) => shelves.filter(([first]) => first.isStarter === isStarter))
+      .flatMap((shelves) => shelves.map((shelf, turn) => ({ shelf, turn })))
+      .sort((a, b) => a.turn - b.turn)
+      .flatMap(({ shelf }) => shelf),
+  );
 }
 
 export function readWritten(folder: string): WrittenDraft[] {
@@ -88,13 +109,4 @@ export function readWritten(folder: string): WrittenDraft[] {
   const repeat = drafts.find(({ id }, index) => drafts.findIndex((other) => other.id === id) < index);
   if (repeat) throw new CorpusError(repeat.file, repeat.line, `another passage of tier ${repeat.tier} has this name`);
   return drafts;
-}
-
-export function checkTiers(drafts: readonly WrittenDraft[], levelOf: LevelOf): void {
-  for (const draft of drafts) {
-    const graded = tierOf(textOf(draft), levelOf);
-    if (graded !== draft.tier) {
-      throw new CorpusError(draft.file, draft.line, `its characters make it tier ${graded}, not tier ${draft.tier}`);
-    }
-  }
 }

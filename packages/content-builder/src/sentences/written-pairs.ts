@@ -20,11 +20,11 @@ const readWordExamples = (file: string): Pair[] =>
     return { chinese, english };
   });
 
-/** One that needs marks would be misread without them. */
+/** One that needs marks would be misread without them, and a dialogue's turn starts with its speaker. */
 const passageSentences = (): Pair[] =>
-  readWritten(PASSAGES_FOLDER).flatMap(({ sentences, marks }) =>
+  readWritten(PASSAGES_FOLDER).flatMap(({ sentences, marks, isDialogue }) =>
     sentences.flatMap(({ chinese, english }) =>
-      english && !marks.some(([marked]) => marked === chinese) ? { chinese, english } : [],
+      english && !isDialogue && !marks.some(([marked]) => marked === chinese) ? { chinese, english } : [],
     ),
   );
 

@@ -4,21 +4,11 @@ import type { Spelling, Token } from '../text';
 export const TIERS = [1, 2, 3, 4, 5] as const;
 export type Tier = (typeof TIERS)[number];
 
-/** A passage's tier is the first whose `percent` of its characters are taught by `topLevel`. The rest are tier 5. */
-export const TIER_RULES = [
-  { tier: 1, topLevel: 2, percent: 90 },
-  { tier: 2, topLevel: 3, percent: 90 },
-  { tier: 3, topLevel: 4, percent: 90 },
-  { tier: 4, topLevel: 6, percent: 95 },
-] as const;
-
-/** The tier that suits a learner at this HSK level. */
-export const tierForLevel = (level: number): Tier => TIER_RULES.find(({ topLevel }) => level <= topLevel)?.tier ?? 5;
-
 export const TOPICS = [
   'animals',
   'arts',
   'culture',
+  'everyday',
   'food',
   'health',
   'history',
@@ -47,6 +37,12 @@ export interface PassageSummary {
   opening: Spelling;
   /** Chinese characters, without punctuation, digits and letters. */
   characterCount: number;
+  /** For true beginners: see `STARTER_RULE`. */
+  isStarter: boolean;
+  /** Each of its sentences is one speaker's turn. */
+  isDialogue: boolean;
+  /** Its place, from 1, among passages that continue each other. They follow each other in the library. */
+  series: { part: number; parts: number } | null;
 }
 
 /** The tokens from `start` up to, but not including, `end`. */

@@ -1,6 +1,6 @@
 import { packTokens, unpackTokens } from '../annotate/packed-tokens';
 import type { ContentPack, SqlValue } from '../pack';
-import { fitMeanings, meaningKeys, meaningsFrom, writtenGlosses, type EntrySenses } from '../senses';
+import { fitMeanings, meaningKeys, meaningsFrom, writtenGlosses, type EntrySenses, type Meanings } from '../senses';
 import {
   CATALOGUE_PART,
   tierPart,
@@ -9,7 +9,6 @@ import {
   type StoredPassage,
   type Tier,
   type Topic,
-  type TranslatedSentence,
 } from './passage';
 
 /** Rows lie in the order of the library. */
@@ -17,7 +16,8 @@ export const CATALOGUE_SCHEMA = `
   CREATE TABLE passage (
     id TEXT NOT NULL UNIQUE, tier INTEGER NOT NULL, topic TEXT NOT NULL, characterCount INTEGER NOT NULL,
     title TEXT NOT NULL, traditionalTitle TEXT NOT NULL, englishTitle TEXT,
-    opening TEXT NOT NULL, traditionalOpening TEXT NOT NULL
+    opening TEXT NOT NULL, traditionalOpening TEXT NOT NULL,
+    isStarter INTEGER NOT NULL, isDialogue INTEGER NOT NULL, part INTEGER NOT NULL, parts INTEGER NOT NULL
   );
   CREATE INDEX passage_by_tier ON passage (tier)`;
 
@@ -30,7 +30,8 @@ export const TIER_SCHEMA = `
     key TEXT PRIMARY KEY, entryId TEXT NOT NULL, wordClasses TEXT NOT NULL, senses TEXT NOT NULL
   ) WITHOUT ROWID`;
 
-type SummaryRow = Omit<PassageSummary, 'title' | 'opening'> &
+type SummaryRow = Pick<PassageSummary, 'id' | 'tier' | 'topic' | 'englishTitle' | 'characterCount'> &
+  Record<'isStarter' | 'isDialogue' | 'part' | 'parts', number> &
   Record<'title' | 'traditionalTitle' | 'opening' | 'traditionalOpening', string>;
 type TextRow = Record<'title' | 'tokens' | 'translations' | 'fixedMeanings', string> & Pick<Passage, 'sourceUrl'>;
 type MeaningRow = Record<'key' | keyof EntrySenses, string>;
@@ -45,6 +46,10 @@ export const catalogueRow = (summary: PassageSummary): SqlValue[] => [
   summary.englishTitle,
   summary.opening.simplified,
   summary.opening.traditional,
+  Number(summary.isStarter),
+  Number(summary.isDialogue),
+  summary.series?.part ?? 0,
+  summary.series?.parts ?? 0,
 ];
 
 export const textRow = (passage: StoredPassage): SqlValue[] => [
@@ -66,8 +71,11 @@ export const meaningRow = ([key, { entryId, wordClasses, senses }]: [string, Ent
 async function summariesWhere(pack: ContentPack, condition: string, params: SqlValue[]): Promise<PassageSummary[]> {
   const catalogue = await pack.database(CATALOGUE_PART);
   const rows = await catalogue.all<SummaryRow>(`SELECT * FROM passage WHERE ${condition} ORDER BY rowid`, params);
-  return rows.map(({ title, traditionalTitle, opening, traditionalOpening, ...facts }) => ({
+  return rows.map(({ title, traditionalTitle, opening, traditionalOpening, part, parts, ...facts }) => ({
     ...facts,
+    isStarter: facts.isStarter === 1,
+    isDialogue: facts.isDialogue === 1,
+    series: parts > 0 ? { part, parts } : null,
     title: { simplified: title, traditional: traditionalTitle },
     opening: { simplified: opening, traditional: traditionalOpening },
   }));
@@ -94,14 +102,20 @@ export async function readPassage(pack: ContentPack, id: string): Promise<Passag
     rows.map(({ key, senses, ...entry }) => [key, { ...entry, senses: senses.split('\n') }]),
     glosses,
   );
+  const [translations, fixedMeanings] = [JSON.parse(row.translations), JSON.parse(row.fixedMeanings)];
+  const { sourceUrl } = row;
+  return glossPassage({ ...summary, titleTokens: title, tokens: text, translations, fixedMeanings, sourceUrl }, meanings);
+}
 
-  const translations: TranslatedSentence[] = JSON.parse(row.translations);
+/** Gives each word the meaning that it has in its sentence. */
+export function glossPassage({ fixedMeanings, ...stored }: StoredPassage, meanings: Meanings): Passage {
+  const { titleTokens: title, tokens: text, translations } = stored;
   const sentences = translations.length > 0 ? translations : [{ start: 0, end: text.length, english: '' }];
-  const fixed = new Map<number, string>(JSON.parse(row.fixedMeanings));
+  const fixed = new Map(fixedMeanings);
   const glossed = [
-    ...fitMeanings(title, meanings, summary.englishTitle ?? ''),
+    ...fitMeanings(title, meanings, stored.englishTitle ?? ''),
     ...sentences.flatMap(({ start, end, english }) => fitMeanings(text.slice(start, end), meanings, english)),
   ].map((token, at) => ({ ...token, meaning: fixed.get(at) ?? token.meaning }));
   const [titleTokens, tokens] = [glossed.slice(0, title.length), glossed.slice(title.length)];
-  return { ...summary, titleTokens, tokens, translations, meanings, sourceUrl: row.sourceUrl };
+  return { ...stored, titleTokens, tokens, meanings };
 }

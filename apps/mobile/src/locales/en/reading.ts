@@ -5,6 +5,7 @@ export const reading = {
     animals: 'Animals',
     arts: 'Arts',
     culture: 'Culture',
+    everyday: 'Everyday life',
     food: 'Food',
     health: 'Health',
     history: 'History',

@@ -18,7 +18,7 @@ const LEAST_SCORE = 4;
 const LEAST_LEAD = 2;
 
 const anyOf = (cues: string) => `(?:${cues.trim().split(/\s+/).join('|')})`;
-const PATTERNS = TOPICS.map((topic) => ({
+const PATTERNS = TOPICS.filter((topic) => topic !== 'everyday').map((topic) => ({
   topic,
   kind: new RegExp(`${anyOf(TOPIC_CUES[topic].kinds)}$`),
   word: new RegExp(anyOf(TOPIC_CUES[topic].words), 'g'),

@@ -1,10 +1,11 @@
+import { TIERS } from '@mandarin/content/passages';
 import { hanGlyphs } from '@mandarin/content/text';
 import { uniqueBy } from '../../collections';
 import { sha256 } from '../../pipeline/fingerprint';
 import { isUnsuitable } from '../../text/unsuitable';
 import { textOf, type Draft } from '../draft';
-import { percentKnown, tierOf, type LevelOf } from '../grade';
 import type { Article } from './articles';
+import { easeOf, percentKnown, type LevelOf } from './character-ease';
 import { classify } from './classify';
 import { tidyParagraph } from './clean';
 import { excerptOf, longestExcerpt, standsAlone } from './excerpt';
@@ -74,7 +75,10 @@ function draftsOf({ article, title, simpleTitle, qualifier, simpleText }: Subjec
     if (isUnsuitable(text)) continue;
     drafts.push({
       id: `wiki-${sha256(article.name).slice(0, 10)}-${number}`,
-      tier: tierOf(text, levelOf),
+      tier: TIERS[TIERS.length - 1 - easeOf(text, levelOf)],
+      isStarter: false,
+      isDialogue: false,
+      series: null,
       topic,
       title,
       englishTitle: null,

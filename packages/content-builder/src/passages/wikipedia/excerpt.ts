@@ -1,8 +1,8 @@
 import { hanGlyphs } from '@mandarin/content/text';
 import { maxBy } from '../../collections';
 import { PASSAGE_LENGTH } from '../draft';
-import { percentKnown, tierOf, type LevelOf } from '../grade';
 import type { Article } from './articles';
+import { easeOf, percentKnown, type LevelOf } from './character-ease';
 import { soundOpening } from './clean';
 
 /** A passage from a corpus that ran sections together stops early, before the subject changes too often. */
@@ -41,7 +41,7 @@ function isReadable(text: string, title: string, levelOf: LevelOf): boolean {
 
 /**
  * The longest start of a paragraph that reads well and ends well: two sentences or more, or none. Easy text is scarce,
- * so a shorter start is taken when it is a tier easier than the whole.
+ * so a shorter start is taken when it is a band easier than the whole.
  */
 export function excerptOf(paragraph: string, title: string, longest: number, levelOf: LevelOf): string[] {
   let length = 0;
@@ -52,7 +52,7 @@ export function excerptOf(paragraph: string, title: string, longest: number, lev
     .map((start) => ({ start, text: start.join('') }))
     .filter(({ text }) => isReadable(text, title, levelOf));
   const easiest = maxBy(starts, ({ text }) =>
-    text.length < SHORTEST_EASIER_START ? -Infinity : -tierOf(text, levelOf),
+    text.length < SHORTEST_EASIER_START ? -Infinity : easeOf(text, levelOf),
   );
   return easiest?.start ?? [];
 }

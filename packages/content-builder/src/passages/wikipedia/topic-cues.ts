@@ -8,7 +8,7 @@ interface TopicCues {
 }
 
 /** Model-written, in simplified script. Each cue is a regular expression, and spaces part them. */
-export const TOPIC_CUES: Record<Topic, TopicCues> = {
+export const TOPIC_CUES: Record<Exclude<Topic, 'everyday'>, TopicCues> = {
   animals: {
     kinds: `动物 鱼类? 鸟类? 雀 蛇[种属类]? 恐龙 .龙属? 昆虫 蝶 蛾 蜂 蚁 蛛 蟹 虾 螺 蛙 蟾 蜥蜴? 龟 鳄 鲸 豚 鲨 鸭属? 雁 雉 鹰 隼 鸮 鹦鹉
       鸽 鸠 秧鸡 涉禽 猫科? 犬种? 狐 狸 獭 鼬 鼠 兔 鹿 猴 猿 蝠 羚 [山绵]羊 齿虎 齿目 有袋类 乌鸦 演化支 [超亚]科`,

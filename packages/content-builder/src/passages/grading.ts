@@ -1,0 +1,22 @@
+import type { Entry } from '@mandarin/content/dictionary';
+import {
+  gradedWords,
+  meetsRule,
+  STARTER_RULE,
+  tierOf,
+  type ListRow,
+  type StoredPassage,
+  type WordList,
+} from '@mandarin/content/passages';
+
+export const listedRows = (entries: readonly Entry[]): ListRow[] =>
+  entries.flatMap(({ simplified, pinyin, hskLevel, wordClasses }) =>
+    hskLevel === null ? [] : [[simplified, pinyin, hskLevel, wordClasses] as const],
+  );
+
+/** How a passage's words belie what it declares, or null when they bear it out. */
+export function gradeFault({ tokens, titleTokens, tier, isStarter }: StoredPassage, list: WordList): string | null {
+  const words = gradedWords(tokens, titleTokens, list);
+  if (tierOf(words) !== tier) return `its words make it tier ${tierOf(words)}, not tier ${tier}`;
+  return isStarter && !meetsRule(words, STARTER_RULE) ? `a starter needs ${STARTER_RULE.percent}% HSK 1 words` : null;
+}
