@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { basename, dirname, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createAnnotator } from '@mandarin/content-builder/annotate/annotator';
+import { annotatorStep } from '@mandarin/content-builder/annotate/annotator-step';
 import { buildSteps } from '@mandarin/content-builder/build-pack';
 import { lexiconStep } from '@mandarin/content-builder/lexicon/lexicon-step';
 import { annotateDraft } from '@mandarin/content-builder/passages/annotate-draft';
@@ -30,11 +31,11 @@ main(async () => {
   });
   if (positionals.length === 0) throw new Error('Usage: proof [--taps] [--faults] FILE...');
   const drafts = positionals.flatMap(readFile);
-  const dataOf = await buildSteps([lexiconStep, glossesStep], console.error);
+  const dataOf = await buildSteps([lexiconStep, glossesStep, annotatorStep], console.error);
   const [{ entries }, glosses] = [dataOf(lexiconStep), dataOf(glossesStep)];
   const [finder, list] = [entryFinder(entries), wordListOf(listedRows(entries))];
   const marksByText = new Map(drafts.flatMap(({ marks }) => marks));
-  const annotate = markedAnnotator(createAnnotator(entries), marksByText, finder.bySimplified);
+  const annotate = markedAnnotator(createAnnotator(entries, dataOf(annotatorStep)), marksByText, finder.bySimplified);
 
   let faults = 0;
   for (const draft of drafts) {

@@ -12,7 +12,7 @@ import {
 import { entrySensesOf } from '@mandarin/content/senses';
 import { createAnnotator } from '../annotate/annotator';
 import { annotatorStep } from '../annotate/annotator-step';
-import { groupBy } from '../collections';
+import { groupBy, uniqueBy } from '../collections';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
 import { WRITTEN_FOLDER } from '../paths';
@@ -43,7 +43,9 @@ export const passagesStep: Step<null> = {
       bySimplified: (glyph: string) => bySimplified.get(glyph) ?? [],
     };
     const marked = markedAnnotator(annotate, new Map(written.flatMap(({ marks }) => marks)), finder.bySimplified);
-    const passages = [...written, ...dataOf(wikipediaStep)].map((draft) => annotateDraft(draft, marked));
+    const passages = uniqueBy([...written, ...dataOf(wikipediaStep)], ({ id }) => id).map((draft) =>
+      annotateDraft(draft, marked),
+    );
     const inTier = (tier: number) => passages.filter((passage) => passage.tier === tier);
 
     const catalogue = await writeDatabase(CATALOGUE_SCHEMA, { passage: passages.map(catalogueRow) });

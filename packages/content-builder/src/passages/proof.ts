@@ -1,4 +1,12 @@
-import { gradedWords, percentWithin, STARTER_RULE, TIER_RULES, UNLISTED, type Passage, type WordList } from '@mandarin/content/passages';
+import {
+  gradedWords,
+  percentWithin,
+  STARTER_RULE,
+  TIER_RULES,
+  UNLISTED,
+  type Passage,
+  type WordList,
+} from '@mandarin/content/passages';
 import { charactersOf, wordingsOf, type GlossedToken } from '@mandarin/content/senses';
 import type { Sentence } from '@mandarin/content/sentences';
 import { exampleHash } from '../sentences/dropped-examples';

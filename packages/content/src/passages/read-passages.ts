@@ -104,7 +104,10 @@ export async function readPassage(pack: ContentPack, id: string): Promise<Passag
   );
   const [translations, fixedMeanings] = [JSON.parse(row.translations), JSON.parse(row.fixedMeanings)];
   const { sourceUrl } = row;
-  return glossPassage({ ...summary, titleTokens: title, tokens: text, translations, fixedMeanings, sourceUrl }, meanings);
+  return glossPassage(
+    { ...summary, titleTokens: title, tokens: text, translations, fixedMeanings, sourceUrl },
+    meanings,
+  );
 }
 
 /** Gives each word the meaning that it has in its sentence. */

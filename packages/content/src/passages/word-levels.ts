@@ -30,13 +30,13 @@ export function wordListOf(rows: readonly ListRow[]): WordList {
   return list;
 }
 
-const NUMERAL = '[〇零一二两三四五六七八九十百千万亿]';
+const NUMERAL = '[〇零一二两三四五六七八九十百千万亿几]';
 const NUMBER = new RegExp(`^(?:第|百分之)?${NUMERAL}+(?:(?:点|分之)${NUMERAL}+)?多?$`);
 const setOf = (words: string) => new Set(words.split(' '));
-const POINTERS = setOf('这 那 哪 每 几 各 半 多 上 下 前 后');
-const MODIFIERS = setOf('不 没 很 太 最 更 都 也 还 就 真 才 只 又 再 别 好 大 小 男 女 新');
+const POINTERS = setOf('这 那 哪 每 各 半 多 上 下 前 后');
+const MODIFIERS = setOf('不 没 很 太 最 更 都 也 还 就 真 才 只 又 再 别 想 要 好 大 小 男 女 新');
 const COMPLEMENTS = setOf('到 完 见 好 懂 会 错 上 下 来 去 进 出 回 起 在 给 成 住 开 走 过 着 了 得 掉 满');
-const ENDINGS = setOf('们 的 里 上 下 中 前 后 边 外 内 时 儿');
+const ENDINGS = setOf('们 的 里 上 下 中 前 后 边 外 内 时');
 
 /** Whether two listed words, side by side, mean no more than they say. 中子 (neutron) is not 中 and 子. */
 function isPlainPair(first: string, second: string, list: WordList): boolean {
@@ -60,6 +60,7 @@ function plainParts(word: string, list: WordList): string[] | undefined {
   return [
     ...splits.filter(([first, second]) => isPlainPair(first, second, list)),
     ...(/^.[不得一了].$/.test(word) ? [[...word]] : []),
+    ...(/.儿$/.test(word) ? [[word.slice(0, -1)]] : []),
     ...(/^(.)\1(.)\2$/.test(word) ? [[word.slice(1, 3)]] : []),
   ]
     .filter((parts) => levelOfParts(parts, list) < UNLISTED)
