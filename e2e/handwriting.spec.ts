@@ -53,6 +53,11 @@ test.describe('the pad', () => {
     await button(page, 'Clear').click();
     await expect(candidatesOf(page)).toHaveCount(0);
 
+    // With a guess previewed, deleting takes the guess and leaves the accepted 你.
+    await drawWithMouse(page, DRAWINGS.好.slice(0, 3));
+    await button(page, 'Delete the last character').click();
+    await expect(candidatesOf(page)).toHaveCount(0);
+
     await drawWithMouse(page, DRAWINGS.好);
     await expect(resultFor(page, '你好')).toBeVisible();
     await button(page, 'Use the keyboard').click();

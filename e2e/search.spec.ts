@@ -31,7 +31,7 @@ test('acceptance 10: with Traditional chosen, 学 is found and opens as 學', as
   await goBack(page);
   await field(page).fill('fa4');
   await rows(page).filter({ hasText: /^髮fà/ }).click();
-  await expect(page).toHaveURL(`/character/${encodeURIComponent('髮')}`);
+  await expect(page).toHaveURL(`/character/${encodeURIComponent('髮')}?reading=fa4`);
 });
 
 test('text that is both English and pinyin gives two labelled groups, and the first can grow', async ({ page }) => {
@@ -88,11 +88,11 @@ test('a word shows its senses, measure words and characters, and can be saved', 
   await page.getByRole('dialog').getByText('Saved from reading').click();
   await expect
     .poll(async () => (await storedRecords(page, 'card')).map(({ subjectId }) => subjectId).sort())
-    .toEqual(['行', '银']);
+    .toEqual(['银行|銀行|yin2 hang2']);
 
   await page.reload();
   await page.getByRole('link', { name: /^行 ?háng/ }).click();
-  await expect(page).toHaveURL(`/character/${encodeURIComponent('行')}`);
+  await expect(page).toHaveURL(`/character/${encodeURIComponent('行')}?reading=hang2`);
 
   await page.goto('/word/no-such-word');
   await expect(shown(page, 'The dictionary has no such word.')).toBeVisible();

@@ -55,7 +55,13 @@ function withBorrowed(
       .slice(0, BORROWED.rows)
       .map((match, at) => ({ ...match, score: Math.min(match.score - penalty, ceiling - at) })),
   );
-  return uniqueBy(bestFirst([...own, ...borrowed]), ({ rank }) => rank);
+  // "cultivated" and "becoming" are adjectives too, whose word must not be lost behind all of the verb's.
+  const isAdjective = [...(english.wordNet.sharesByWord.get(term)?.keys() ?? [])].some((id) => id.startsWith('a'));
+  const [best, ...rest] = bestFirst([...own, ...borrowed]);
+  const kept = translationsAmong(own).filter(
+    ({ rank }) => isAdjective && !borrowed.some((match) => match.rank === rank),
+  );
+  return uniqueBy([best, ...(leaders > 0 ? [] : kept.slice(0, 1)), ...rest], ({ rank }) => rank);
 }
 
 /** "to book" and "a book" get lists of their own, where the marker changes what comes first. */

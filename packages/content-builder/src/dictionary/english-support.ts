@@ -16,6 +16,8 @@ const KINSHIP = { synonym: 1, derived: 0.8, broader: 0.25 };
 const KIN = {
   /** So many of each related word's translations are heard. */
   rows: 5,
+  /** A word's translations say nothing of a sense that is less than this share of its uses. */
+  leastShare: 0.15,
   weight: 1.6,
   /** A translation that only related words have needs this much support, and starts so far behind. */
   leastSupport: 0.2,
@@ -24,6 +26,8 @@ const KIN = {
   /** A term with this many everyday translations of its own takes no others. */
   enough: 4,
 };
+
+const ABSTRACT_NOUN = /(?:ion|ment|ness|ity|[ae]nc[ey]|ism|ude|ure|age|al)$/;
 
 const unlistedMatch = (entry: Entry, rank: number, score: number, isVerb: boolean): Match => ({
   entry,
@@ -67,10 +71,12 @@ export function addListedTranslations(
 }
 
 /** The words that share a sense with a term, by how much of the term's use and of their own that sense is. */
-function kinOf(term: string, { synsets, sharesByWord }: WordNet): Map<string, number> {
-  const kin = new Map<string, number>();
+function kinOf(term: string, { synsets, sharesByWord }: WordNet) {
+  const kin: { word: string; wordClass: string; weight: number }[] = [];
   const hear = (word: string, id: string, weight: number) => {
-    if (word !== term) addTo(kin, word, weight * Math.sqrt(sharesByWord.get(word)?.get(id) ?? 0));
+    const share = sharesByWord.get(word)?.get(id) ?? 0;
+    if (word !== term && share >= KIN.leastShare)
+      kin.push({ word, wordClass: id[0], weight: weight * Math.sqrt(share) });
   };
   for (const [id, share] of sharesByWord.get(term) ?? []) {
     const { words = [], derivations = [], broader = [] } = synsets.get(id) ?? {};
@@ -104,13 +110,20 @@ export function addKinTranslations(
   for (const [term, shares] of wordNet.sharesByWord) {
     const matches = byTerm.get(term) ?? [];
     const isVerb = [...shares.keys()].every((id) => id.startsWith('v'));
-    const isInUse = term.includes(' ') ? isVerb : english.mainClassOf(term) !== undefined && term.length > 3;
-    if (!matches.length && (!isInUse || english.basesOf(term).length > 0 || english.usSpellings.has(term))) continue;
+    // WordNet's nouns are mostly the names of species and substances, and its phrases too.
+    const isNoun = [...shares.keys()].every((id) => id.startsWith('n'));
+    const isInUse = term.includes(' ')
+      ? isVerb
+      : term.length > 3 && (!isNoun || ABSTRACT_NOUN.test(term) || english.mainClassOf(term));
+    const isNew = isInUse && !english.basesOf(term).length && !english.usSpellings.has(term);
+    if (numberedPinyin(term, 1) || (!matches.length && !isNew)) continue;
 
     const support = new Map<number, number>();
     const lent = new Map<number, Entry>();
-    for (const [word, weight] of kinOf(term, wordNet)) {
-      leaders.get(word)?.forEach(({ rank, entry }, place) => {
+    for (const { word, wordClass, weight } of kinOf(term, wordNet)) {
+      // The verb "book" has nothing to learn from 书.
+      const ofClass = (leaders.get(word) ?? []).filter(({ isEverVerb }) => isEverVerb === (wordClass === 'v'));
+      (ofClass.length ? ofClass : leaders.get(word))?.forEach(({ rank, entry }, place) => {
         addTo(support, rank, weight / (1 + place / 2));
         lent.set(rank, entry);
       });

@@ -38,5 +38,9 @@ export function readGrammarPatterns(reader: WordReader, corpus: string | null, r
       ...patternOf(structure.replaceAll('……', '…'), meaning, chinese, english),
       wordings: [meaning.replace(PLACEHOLDER, ' ')],
     }));
-  return [...readWritten(PATTERNS_FILE, parse, report), ...listed];
+  // The corpus's placeholders say what goes in each gap. Without any, it only repeats a written pattern.
+  const keyOf = ({ structure }: WordedPattern) => structure.simplified.replace(/[^\p{L}]/gu, '');
+  const written = readWritten(PATTERNS_FILE, parse, report);
+  const known = new Set(written.map(keyOf));
+  return [...written, ...listed.filter((pattern) => !known.has(keyOf(pattern)))];
 }

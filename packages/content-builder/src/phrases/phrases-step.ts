@@ -9,7 +9,7 @@ import {
   type PatternRecord,
   type PhraseRecord,
 } from '@mandarin/content/phrases';
-import { isTelling, keyStems, readingKey, stemsOf, type EnglishForms } from '@mandarin/content/search';
+import { isTelling, readingKey, stemsOf, type EnglishForms } from '@mandarin/content/search';
 import { annotatorStep } from '../annotate/annotator-step';
 import { memoized, uniqueBy } from '../collections';
 import { readEnglishForms } from '../dictionary/english-data';
@@ -20,6 +20,7 @@ import { writeDatabase } from '../sqlite';
 import { isUnsuitable } from '../text/unsuitable';
 import { COLLOCATIONS_FILE, readCollocations } from '../usage/written-usage';
 import { createWordReader, type WordReader } from '../written/words';
+import { isBorneOut } from './borne-out';
 import { holderRows, wordsIn } from './holders';
 import { PATTERNS_FILE, readGrammarPatterns } from './patterns';
 import { PHRASEBOOK_FOLDER, readPhrasebook, type WordedPhrase } from './phrasebook';
@@ -61,9 +62,17 @@ export const phrasesStep: Step<null> = {
       return entry ? glossStems(entry, forms) : [];
     });
     const keyOf = ({ tokens }: WordedPhrase) => spellingKey(textOf(tokens), AS_WRITTEN);
-    const stemmed = (wordings: readonly string[]) => wordings.map((wording) => stemsOf(wording, forms));
+    // "check-in" is also typed as one word.
+    const stemmed = (wordings: readonly string[]) =>
+      wordings.flatMap((wording) => [wording, wording.replaceAll('-', '')]).map((wording) => stemsOf(wording, forms));
 
     const collocations = readCollocations(reader, log).flatMap(({ phrases }) => phrases);
+    const mined = dataOf(sentenceIndexStep).map(({ tokens, english }): WordedPhrase => ({
+      tokens: unpackTokens(tokens),
+      english,
+      origin: 'sentences',
+      wordings: [english],
+    }));
     const all: WordedPhrase[] = [
       ...readPhrasebook(reader, log),
       ...collocations.map((phrase) => ({
@@ -72,12 +81,7 @@ export const phrasesStep: Step<null> = {
         wordings: phrase.english.split('; '),
       })),
       ...listedPhrases(readTranslatedSenses(corpusFolder('wiktionary-english')), reader),
-      ...dataOf(sentenceIndexStep).map(({ tokens, english }) => ({
-        tokens: unpackTokens(tokens),
-        english,
-        origin: 'sentences' as const,
-        wordings: [english],
-      })),
+      ...mined.filter((phrase) => isBorneOut(phrase, entryById, forms)),
     ];
     const phrases = uniqueBy(all, (phrase) => `${keyOf(phrase)} ${stemsOf(phrase.english, forms)}`).map(
       (phrase, id) => {
@@ -97,7 +101,7 @@ export const phrasesStep: Step<null> = {
           wordings: packWordings(wordings),
           related: related.join(' '),
         };
-        return { record, keys: [...wordsIn(tokens), ...wordings.flatMap(keyStems), ...related] };
+        return { record, keys: [...wordsIn(tokens), ...wordings.flat(), ...related] };
       },
     );
     const patterns = readGrammarPatterns(reader, corpusFolder('grammar-patterns'), log).map(

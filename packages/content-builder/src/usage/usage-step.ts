@@ -34,10 +34,15 @@ const LONGEST_COLLOCATION = 3;
 const packPhrase = ({ tokens, english }: Phrase): PackedPhrase => [packTokens(tokens), english];
 const isVerb = ({ wordClasses }: Entry) => wordClasses.includes('v');
 
-/** The 2021 standard prints a separable verb's reading with ∥, and a verb with its complement too (看∥见). */
+/** Only 得 or 不 can come before these (看不见), so their verbs are not what a learner knows as separable. */
+const COMPLEMENT = /[来去见到开住成破上回倒通准掉高动过]$/;
+
+/** The 2021 standard prints ∥ in the reading of a separable verb, and of a verb with its complement. */
 function separableVerbs(folder: string | null, reader: WordReader): Entry[] {
   const rows = folder ? readTable(join(folder, 'hsk30-expanded.csv'), ['Simplified', 'WebPinyin']) : [];
-  return rows.flatMap((row) => (row.WebPinyin.includes('∥') ? (reader.entryOf(row.Simplified, isVerb) ?? []) : []));
+  return rows
+    .filter((row) => row.WebPinyin.includes('∥') && !COMPLEMENT.test(row.Simplified))
+    .flatMap((row) => reader.entryOf(row.Simplified, isVerb) ?? []);
 }
 
 /** The phrasebook's sentences start with a capital, and its collocations don't. */

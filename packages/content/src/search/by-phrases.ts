@@ -8,11 +8,11 @@ import {
   type PhraseRecord,
 } from '../phrases';
 import { foundHits, type Found, type Hit } from './found';
-import { LIKENESS, likeness } from './likeness';
+import { isOnTopic, isPartOf, LIKENESS, likeness } from './likeness';
 import { keyStems, weightOf } from './stems';
 
 /** So many of the phrases that have the most of what was asked are read. */
-const CANDIDATES = 60;
+const CANDIDATES = 40;
 
 export interface ScoredHit {
   hit: Hit;
@@ -25,11 +25,16 @@ const hitOf = (record: PhraseRecord): Hit => ({ type: 'phrase', phrase: fromPhra
 export async function phrasesLike({ pack }: Dictionary, asked: readonly string[]) {
   const database = await pack.database(PHRASES_PART);
   const keys = keyStems(asked);
+  const stems = [...new Set([...keys, ...asked])];
   const weights = new Map<number, number>();
-  (await holdersOf(database, keys)).forEach((ids, at) => {
-    for (const id of unpackRanks(ids)) weights.set(id, (weights.get(id) ?? 0) + weightOf(keys[at]));
+  // The slighter stems bring no phrase in, but choose among those that the key stems do.
+  (await holdersOf(database, stems)).forEach((ids, at) => {
+    for (const id of unpackRanks(ids)) {
+      const weight = weights.get(id) ?? (at < keys.length ? 0 : null);
+      if (weight !== null) weights.set(id, weight + weightOf(stems[at]));
+    }
   });
-  const least = keys.reduce((total, stem) => total + weightOf(stem), 0) * LIKENESS.least;
+  const least = stems.reduce((total, stem) => total + weightOf(stem), 0) * LIKENESS.least;
   const candidates = [...weights].filter(([, weight]) => weight >= least).sort((a, b) => b[1] - a[1] || a[0] - b[0]);
   const records = await phraseRecords(
     database,
@@ -40,7 +45,8 @@ export async function phrasesLike({ pack }: Dictionary, asked: readonly string[]
       const wordings = unpackWordings(record.wordings);
       const related = [...wordings.flat(), ...record.related.split(' ')];
       const [shown, ...others] = wordings.map((wording) => likeness(asked, wording, related));
-      return { record, shown, likeness: Math.max(shown, ...others) };
+      const isRelevant = isOnTopic(asked, related) || wordings.some((wording) => isPartOf(asked, wording));
+      return { record, shown, likeness: isRelevant ? Math.max(shown, ...others) : 0 };
     })
     .filter((one) => one.likeness >= LIKENESS.least)
     .sort((a, b) => b.likeness - a.likeness || a.record.origin - b.record.origin || b.shown - a.shown)

@@ -1,4 +1,5 @@
 import type { Dictionary } from '../dictionary';
+import { numberedPinyin } from '../pinyin';
 import { byEnglish } from './by-english';
 import { byPinyin } from './by-pinyin';
 import { englishPhrase } from './english-words';
@@ -11,7 +12,7 @@ const COMPARED_ROWS = 60;
 
 async function wordsThatFit(dictionary: Dictionary, sound: string[], meaning: string[]): Promise<Found | null> {
   const [pinyin, english] = [parsePinyin(sound.join(' ')), englishPhrase(meaning.join(' '))];
-  if (!pinyin || !english.words.length) return null;
+  if (!pinyin || !english.words.length || !numberedPinyin(pinyin.letters)) return null;
   const read = await byPinyin(dictionary, pinyin, COMPARED_ROWS);
   const spelled = new Set(read.ranks.slice(0, COMPARED_ROWS));
   if (!read.exactCount) return null;

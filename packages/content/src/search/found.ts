@@ -34,6 +34,12 @@ export interface FurtherSentences {
   count: number;
 }
 
+/** What some sentences were searched by: simplified words, or else English stems. */
+export interface Sought {
+  words?: readonly string[];
+  stems?: readonly string[];
+}
+
 /** What one way of understanding the text finds. */
 export interface Found {
   kind: GroupKind;
@@ -47,6 +53,8 @@ export interface Found {
   /** How many rows it shows at first when another group follows, where the usual few would hide too much. */
   firstRows?: number;
   further?: FurtherSentences[];
+  /** It is marked only in the sentences that get onto the page. */
+  sought?: Sought;
 }
 
 export const foundHits = (kind: GroupKind, hits: Hit[]): Found => ({ kind, hits, ranks: [], exactCount: hits.length });

@@ -1,4 +1,4 @@
-import { isTelling, weightOf } from './stems';
+import { isTelling, isWeighty, weightOf } from './stems';
 
 /** From 0 to 1. At `same`, two texts differ in little more than a pronoun. Below `least` they only share a word. */
 export const LIKENESS = { same: 0.88, least: 0.46 };
@@ -13,7 +13,7 @@ const OPPOSITE_SHARE = 0.6;
 const ORDER_SHARE = 0.1;
 /** "Where is the station?" is near "station", but never the same. */
 const UNEQUAL_SHARE = 0.87;
-const NEGATIONS = ['not', 'never', 'without', 'unabl', 'noth'];
+const NEGATIONS = ['not', 'never', 'without', 'unabl', 'nothing'];
 const NOTHING_RELATED: readonly string[] = [];
 
 const totalWeight = (stems: readonly string[]) => stems.reduce((total, stem) => total + weightOf(stem), 0);
@@ -36,4 +36,16 @@ export function likeness(asked: readonly string[], wording: readonly string[], r
     (isUnequal ? UNEQUAL_SHARE : 1) *
     (isNegative(asked) === isNegative(wording) ? 1 : OPPOSITE_SHARE)
   );
+}
+
+/** True when some stems have all that was asked about, or of three things or more all but one. */
+export function isOnTopic(asked: readonly string[], stems: readonly string[]): boolean {
+  const topics = asked.filter(isWeighty);
+  return topics.filter((stem) => !stems.includes(stem)).length <= Math.floor(topics.length / 3);
+}
+
+/** True of "I can't find it" for "I can't find my keys": a phrase that says a part of it, and nothing else. */
+export function isPartOf(asked: readonly string[], wording: readonly string[]): boolean {
+  const telling = wording.filter(isTelling);
+  return telling.length > 1 && telling.every((stem) => asked.includes(stem));
 }

@@ -1,6 +1,7 @@
 import { entriesByRank, type Dictionary } from '../dictionary';
 import type { Highlight } from './excerpt';
 import type { Found, FurtherSentences, GroupKind, Hit } from './found';
+import { withMatchesMarked } from './mark-sentences';
 import { textOfRow, type ResultRow } from './rows';
 
 export interface ResultGroup {
@@ -19,7 +20,7 @@ export const PAGE_ROWS = 20;
 /** So few that the next group starts within the first five rows. */
 export const RIVAL_ROWS = 3;
 
-type CutGroup = Omit<ResultGroup, 'rows'> & { hits: Hit[] };
+type CutGroup = Omit<ResultGroup, 'rows'> & Pick<Found, 'sought'> & { hits: Hit[] };
 
 /** A text that is split into words keeps them all, since 333 without its repeats would be another number. */
 const isSplit = (kind: GroupKind) => kind.endsWith('sentence');
@@ -42,13 +43,13 @@ function cutToLength(rivals: readonly Found[], afterwards: readonly Found[], len
   const page: CutGroup[] = [];
   const shown = new Set<number>();
   for (const [index, found] of [...rivals, ...afterwards].entries()) {
-    const { kind, highlight, further } = found;
+    const { kind, highlight, further, sought } = found;
     const isCutShort = index < rivals.length - 1;
     const length = lengths[kind] ?? (isCutShort ? rivalRows(found, rivals[index + 1]) : PAGE_ROWS);
     const unseen = unseenHits(found, shown);
     const [hits, hasMore] = [unseen.slice(0, length), unseen.length > length];
     for (const hit of hits) shown.add(rankOf(hit));
-    page.push({ kind, hits, highlight, hasMore, further });
+    page.push({ kind, hits, highlight, hasMore, further, sought });
     if (hasMore && !isCutShort) break;
   }
   return page;
@@ -80,10 +81,11 @@ export async function pageOf(
     typeByText.set(text, earlier ?? row.type);
     return !earlier || (row.type === 'word' && earlier === 'word') || row.type === 'pattern' || 'sense' in row;
   }
-  return page
-    .map(({ hits, ...group }) => ({
-      ...group,
-      rows: hits.flatMap(rowsOf).filter((row) => isSplit(group.kind) || isNew(row)),
-    }))
-    .filter(({ rows, further }) => rows.length || further?.length);
+  const groups = await Promise.all(
+    page.map(async ({ hits, sought, ...group }) => {
+      const rows = hits.flatMap(rowsOf).filter((row) => isSplit(group.kind) || isNew(row));
+      return { ...group, rows: sought && rows.length ? await withMatchesMarked(dictionary, rows, sought) : rows };
+    }),
+  );
+  return groups.filter(({ rows, further }) => rows.length || further?.length);
 }

@@ -18,7 +18,7 @@ import { byWrongCharacter } from './wrong-character';
 
 /** A word is taken for a slip only when the other is this many times higher in rank. */
 const SLIP_MARGIN = 20;
-/** The sentences have slips of their own, so a text must be in this many to count as right. */
+/** A text that is in this many sentences is likelier meant than a slip. They have slips of their own. */
 const LEAST_WITNESSES = 3;
 /** In words. A longer text is only split, since no other sentence would have all of it. */
 const LONGEST_PHRASE = 10;
@@ -106,19 +106,18 @@ const asSeveralWords: Strategy<Spelled> = async (scope, { text, words }) => {
         patternsWith(dictionary, [text]),
       ])
     : [];
-  // What people really write is no slip, and no character taken apart.
-  const isAttested =
-    phrases.length > 0 || plain !== null || hasRows(similar) || (sentences?.exactCount ?? 0) >= LEAST_WITNESSES;
-  const [wrong, parts] = isAttested
-    ? []
-    : await Promise.all([byWrongCharacter(dictionary, text), byParts(dictionary, text)]);
+  // What the phrasebook has is no slip, and no character taken apart.
+  const isKnown = phrases.length > 0 || plain !== null || hasRows(similar);
+  const guesses = isKnown ? [] : await Promise.all([byParts(dictionary, text), byWrongCharacter(dictionary, text)]);
+  const inOrder = { ...split, firstRows: PAGE_ROWS };
+  const meant = (sentences?.exactCount ?? 0) >= LEAST_WITNESSES ? [inOrder, ...guesses] : [...guesses, inOrder];
   const whole = foundHits(
     'phrase',
     phrases.slice(0, 1).map((phrase) => ({ type: 'phrase', phrase })),
   );
   const spelled = plain ? { ...plain, ranks: [...plain.ranks, ...words.ranks] } : words;
   const leading = plain ? [spelled, whole] : [whole, spelled];
-  return { rivals: [...leading, patterns, parts, wrong, { ...split, firstRows: PAGE_ROWS }, similar, sentences] };
+  return { rivals: [...leading, patterns, ...meant, similar, sentences] };
 };
 
 const asCharacters: Strategy<ChineseQuery> = async (scope, { text }) =>

@@ -1,13 +1,15 @@
-import { isEveryday } from '../dictionary';
-import { bySpelledNumber, ranksSpelled } from './by-characters';
+import { isEveryday, readText } from '../dictionary';
+import { SYLLABLES } from '../pinyin';
+import { bySentence, bySpelledNumber, ranksSpelled } from './by-characters';
 import { patternsMeaning } from './by-grammar';
 import { byPattern } from './by-pattern';
 import { byPhrasePinyin } from './by-phrases';
 import { byPinyinSentence } from './by-pinyin';
 import { byPinyinAndEnglish } from './by-pinyin-and-english';
-import { planEnglishPhrase } from './english-phrase-plan';
+import { timeInChinese } from './clock-time';
+import { englishPhraseGroups } from './english-phrase';
 import { numberInChinese } from './figures';
-import { hasRows, isExact, type Found, type Plan, type Scope } from './found';
+import { foundHits, hasRows, isExact, type Found, type Plan, type Scope } from './found';
 import { guessesAt, hasOnlyPlainWords } from './latin-guesses';
 import { bestRankOf, readingsOf, type Readings } from './latin-readings';
 import type { LatinQuery } from './query';
@@ -37,14 +39,12 @@ const asPinyinWithMeaning: Strategy<Readings> = async ({ dictionary }, readings)
 const asEnglishPhrase: Strategy<Readings> = async (scope, readings) => {
   const { query, english } = readings;
   if (!english || !query.english || query.english.words.length < 2 || isWordIn('pinyin', readings)) return null;
-  const { corrected, split } = await guessesAt(scope.dictionary, readings);
-  // "wo men qu" is pinyin, though "men" is English.
-  if (split && (english.unknown.length > 0 || !isWordIn('english', readings))) return null;
-  const plan = await planEnglishPhrase(scope, query.english, english, english.unknown.length ? corrected : []);
-  return {
-    ...plan,
-    afterwards: [...(plan.afterwards ?? []), ...shownOf(readings).filter(({ kind }) => kind !== 'english')],
-  };
+  // "wo men qu" is pinyin, though "men" is English, but that "running late" splits into syllables is chance.
+  const isSyllables = query.english.words.every((word) => SYLLABLES.has(word)) && !isWordIn('english', readings);
+  const guesses = english.unknown.length > 0 || isSyllables ? await guessesAt(scope.dictionary, readings) : null;
+  if (guesses?.split) return null;
+  const rivals = await englishPhraseGroups(scope, query.english, english, guesses?.corrected ?? []);
+  return { rivals, afterwards: shownOf(readings).filter(({ kind }) => kind !== 'english') };
 };
 
 /** One word in either language, a word with a mistake in it, or a sentence in pinyin. */
@@ -79,10 +79,18 @@ const asNumber: Strategy<LatinQuery> = async ({ dictionary, limit }, { text }) =
   return { rivals: [{ kind: 'characters', ranks: slang, exactCount: slang.length }, said] };
 };
 
+/** "half past three" */
+const asTimeOfDay: Strategy<LatinQuery> = async ({ dictionary }, { text }) => {
+  const chinese = timeInChinese(text);
+  if (!chinese) return null;
+  const phrase = { tokens: await readText(dictionary.pack, chinese), english: text };
+  return { rivals: [foundHits('phrase', [{ type: 'phrase', phrase }]), await bySentence(dictionary, chinese)] };
+};
+
 /** These all start from what the text finds as one word. */
 const asLanguage: Strategy<LatinQuery> = async (scope, query) =>
   firstPlan([asPhraseInPinyin, asPinyinWithMeaning, asEnglishPhrase, asWords], scope, await readingsOf(scope, query));
 
 /** Text without characters. */
 export const planLatin = (scope: Scope, query: LatinQuery): Promise<Plan> =>
-  firstPlan([asWildcards, asNumber, asLanguage], scope, query);
+  firstPlan([asWildcards, asNumber, asTimeOfDay, asLanguage], scope, query);

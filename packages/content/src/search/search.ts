@@ -11,8 +11,6 @@ import { stopIfOvertaken } from './strategy';
 
 export interface SearchResults {
   groups: ResultGroup[];
-  /** The text has more than one meaning, so each group needs its label. */
-  isAmbiguous: boolean;
 }
 
 export interface SearchOptions {
@@ -53,6 +51,5 @@ export async function search(pack: ContentPack, text: string, options: SearchOpt
   const [rivals, afterwards] = [plan.rivals, plan.afterwards].map(worthShowing);
   return {
     groups: await pageOf(scope.dictionary, rivals, afterwards, lengths),
-    isAmbiguous: rivals.length + afterwards.length > 1,
   };
 }

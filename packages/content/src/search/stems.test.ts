@@ -22,6 +22,9 @@ test.each([
   ['brushed your teeth', "to brush one's teeth"],
   ['picked someone up', 'pick up'],
   ['stopped studying', 'stop studies'],
+  ['making plans', 'make planning'],
+  ['tried', 'try'],
+  ['goes', 'go'],
   ['the colour', 'a color'],
 ])('"%s" and "%s" have the same stems', (a, b) => {
   expect(stemsOf(a, forms)).toEqual(stemsOf(b, forms));
@@ -31,6 +34,9 @@ test.each([
   ['turn left', 'turn leave'],
   ['thing', 'the'],
   ['need', 'ne'],
+  ['care', 'car'],
+  ['note', 'not'],
+  ['hating', 'hat'],
 ])('"%s" and "%s" have not', (a, b) => {
   expect(stemsOf(a, forms)).not.toEqual(stemsOf(b, forms));
 });

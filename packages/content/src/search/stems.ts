@@ -12,7 +12,7 @@ const DROPPED = wordSet('a an the to sb sth someone somebody something oneself')
 const SET_STEMS = new Map([
   ...sameAs('be', 'be am is are was were been being'),
   ...sameAs('do', 'do does did doing'),
-  ...sameAs('hav', 'have has had having'),
+  ...sameAs('have', 'have has had having'),
   ...sameAs('ones', 'my your his our their its ones someones somebodys sbs'),
   ...sameAs('can', 'can could'),
   ...sameAs('will', 'will would shall'),
@@ -21,26 +21,36 @@ const SET_STEMS = new Map([
   ...sameAs('not', 'not no'),
   ...sameAs('want', 'wanna'),
   ...sameAs('go', 'gonna'),
-  ...'left bit us yes news better best more most less as her one some here there where please he she we me they the'
+  ...'left bit us yes news better best more most less as please why nothing'
     .split(' ')
     .map((word): [string, string] => [word, word]),
 ]);
+/** As in Porter's stemmer, a short word keeps its e, so that "care" is not "car", nor "note" "not". */
 const ENDINGS: readonly [RegExp, string][] = [
   [/(.[^su])s$/, '$1'],
+  [/^([^aeiou]*[aeiouy][^aeiouwxy])(?:ing|ed)$/, '$1e'],
   [/^(.*[aeiouy].*)(?:ing|(?<!e)ed)$/, '$1'],
   [/(..)([bdgmnprt])\2$/, '$1$2'],
-  [/(..[^e])e$/, '$1'],
-  [/(...)[iy]$/, '$1'],
+  [/^(?![^aeiou]*[aeiouy][^aeiouwxy]e$)(.+[^e])e$/, '$1'],
+  [/(.[^aeiou])y$/, '$1i'],
 ];
 
+const stemsByForms = new WeakMap<EnglishForms, Map<string, string>>();
+
 /** The same for every form of a word, though it may be no word itself: "charge" and "charging" are both "charg". */
-export function stemOf(typed: string, { usSpellings, irregularForms }: EnglishForms): string {
-  const word = usSpellings.get(typed) ?? typed;
-  const base = SET_STEMS.has(word) ? word : (irregularForms.get(word)?.[0] ?? word);
-  return SET_STEMS.get(base) ?? ENDINGS.reduce((stem, [ending, kept]) => stem.replace(ending, kept), base);
+export function stemOf(typed: string, forms: EnglishForms): string {
+  // A search stems hundreds of words, nearly all of them met before.
+  const known = stemsByForms.get(forms) ?? new Map<string, string>();
+  const remembered = known.get(typed);
+  if (remembered) return remembered;
+  const word = forms.usSpellings.get(typed) ?? typed;
+  const base = SET_STEMS.has(word) ? word : (forms.irregularForms.get(word)?.[0] ?? word);
+  const stem = SET_STEMS.get(base) ?? ENDINGS.reduce((left, [ending, kept]) => left.replace(ending, kept), base);
+  stemsByForms.set(forms, known.set(typed, stem));
+  return stem;
 }
 
-/** An English text without its contractions, tenses, articles and owners: "I've lost my keys" is "i hav los ones key". */
+/** An English text without its contractions, tenses, articles and owners: "I've lost my keys" is "i have lose ones key". */
 export const stemsOf = (text: string, forms: EnglishForms): string[] =>
   englishWords(text)
     .filter((word) => !DROPPED.has(word))
@@ -50,11 +60,11 @@ const WEIGHT = { slight: 0.1, light: 0.25, middling: 0.6, full: 1 };
 const WEIGHTS = new Map(
   (
     [
-      [WEIGHT.slight, 'be do ones it please some any'],
-      [WEIGHT.light, 'i you he she we they me him her them us this that there one will hav get of for at in on with'],
-      [WEIGHT.light, 'and or as by from so ver real just'],
+      [WEIGHT.slight, 'be do ones it please some ani'],
+      [WEIGHT.light, 'i you he she we they me him her them us this that there one will have get of for at in on with'],
+      [WEIGHT.light, 'and or as by from so veri realli just'],
       [WEIGHT.middling, 'not can may what where when who why how which here up down out off over back about into too'],
-      [WEIGHT.middling, 'go tak mak giv put want need lik'],
+      [WEIGHT.middling, 'go take make give put want need like'],
     ] as const
   ).flatMap(([weight, stems]) => stems.split(' ').map((stem): [string, number] => [stem, weight])),
 );

@@ -8,6 +8,9 @@ const LENGTH = { least: 2, most: 7 };
 const CANDIDATES_PER_PLACE = 40;
 const SUGGESTIONS = 5;
 
+/** Many speakers, and their input methods, don't tell zh from z or -ng from -n: 因该 for 应该. */
+const blurred = (syllable: string) => toneless(syllable).replace(/(?<=^[zcs])h|(?<=[ie]n)g$/g, '');
+
 /** Words that differ from the text in one character that sounds or looks alike: 已经 for 己经, and 再见 for 在见. */
 export async function byWrongCharacter(dictionary: Dictionary, text: string): Promise<Found | null> {
   const glyphs = hanGlyphs(text);
@@ -27,7 +30,7 @@ export async function byWrongCharacter(dictionary: Dictionary, text: string): Pr
     typed.some(
       ({ entry }) =>
         [entry.simplified, entry.traditional].includes(glyphs[at]) &&
-        toneless(entry.pinyin) === toneless(word.pinyin).split(' ')[at],
+        blurred(entry.pinyin) === blurred(word.pinyin.split(' ')[at] ?? ''),
     );
   const looksAlike = (word: Entry, at: number) =>
     [word.simplified, word.traditional].some((spelling) => lookAlikes[at].includes([...spelling][at]));

@@ -17,8 +17,9 @@ export type Line =
   | { type: 'more'; group: ResultGroup }
   | { type: 'further'; further: FurtherSentences[] };
 
-/** These say just what was typed, so they need a label only to tell them from another group. */
+/** These say just what was typed, so they need a label only to tell them from another reading of it. */
 const SELF_EVIDENT: readonly GroupKind[] = ['characters', 'pattern', 'pinyin', 'english', 'phrase'];
+const OTHER_READINGS: readonly GroupKind[] = ['pinyin', 'english', 'initials', 'pinyin-typo', 'english-typo'];
 
 const senseOf = (row: ResultRow | undefined) => (row && 'sense' in row ? row.sense : undefined);
 
@@ -30,11 +31,13 @@ const rowLines = ({ rows, highlight }: ResultGroup): Line[] =>
     return startsSense ? [{ type: 'sense', sense }, line] : [line];
   });
 
-export const linesOf = ({ groups, isAmbiguous }: SearchResults): Line[] =>
+export const linesOf = ({ groups }: SearchResults): Line[] =>
   groups.flatMap((group, index) => {
     const { kind, hasMore, further } = group;
     const lines: Line[] = [];
-    if (isAmbiguous || !SELF_EVIDENT.includes(kind)) lines.push({ type: 'label', kind, isFirst: index === 0 });
+    const isRivalled = groups.some((other) => other !== group && OTHER_READINGS.includes(other.kind));
+    if (index > 0 || isRivalled || !SELF_EVIDENT.includes(kind))
+      lines.push({ type: 'label', kind, isFirst: index === 0 });
     lines.push(...rowLines(group));
     if (hasMore && index < groups.length - 1) lines.push({ type: 'more', group });
     if (further?.length) lines.push({ type: 'further', further });

@@ -28,7 +28,7 @@ function found(simplified: string): Results {
     wordClasses: '',
     source: 'cedict',
   };
-  return { groups: [{ kind: 'pinyin', rows: [{ type: 'word', entry }], hasMore: false }], isAmbiguous: false };
+  return { groups: [{ kind: 'pinyin', rows: [{ type: 'word', entry }], hasMore: false }] };
 }
 
 test('the last answer stays until the next is there, and a slow one never replaces a newer one', async () => {

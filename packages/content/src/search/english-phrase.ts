@@ -6,7 +6,7 @@ import { sentencesByEnglish } from './by-sentences';
 import { correctedWord } from './by-typo';
 import { termsStarting } from './english-terms';
 import type { EnglishPhrase } from './english-words';
-import { hasRows, type Found, type Hit, type Plan, type Scope } from './found';
+import { hasRows, type Found, type Hit, type Scope } from './found';
 import { LIKENESS } from './likeness';
 import { RIVAL_ROWS } from './page';
 import { stemsOf } from './stems';
@@ -17,6 +17,8 @@ const LONGEST_PHRASE = 24;
 const MOST_REPAIRS = 2;
 const MOST_FIRST_ROWS = 8;
 const COMMON_RANK = 5000;
+/** A rarer word, like a lone character with a dozen senses, is nothing that a learner should say. */
+const LAST_NEAR_RANK = 60_000;
 /** A rare word whose gloss says nearly the same is a poorer answer than a phrase that does. */
 const RARE_WORD_SHARE = 0.85;
 
@@ -33,13 +35,13 @@ async function repaired(dictionary: Dictionary, words: readonly string[], unknow
 const hitsOf = (scored: readonly ScoredHit[]) => scored.map(({ hit }) => hit);
 
 /** What says the same comes first, then what comes near it, and each word's own translation last. */
-export async function planEnglishPhrase(
+export async function englishPhraseGroups(
   scope: Scope,
   { words }: EnglishPhrase,
   { found, near, completed, unknown, wordByWord }: EnglishFindings,
   corrections: readonly Found[],
-): Promise<Plan> {
-  if (words.length > LONGEST_PHRASE) return { rivals: [wordByWord] };
+): Promise<(Found | null)[]> {
+  if (words.length > LONGEST_PHRASE) return [wordByWord];
   const { dictionary } = scope;
   const asked = stemsOf((await repaired(dictionary, words, unknown)).join(' '), dictionary);
   const [phrases, patterns, sentences] = await Promise.all([
@@ -66,10 +68,12 @@ export async function planEnglishPhrase(
   const firstRows = Math.min(MOST_FIRST_ROWS, Math.max(RIVAL_ROWS, hits.length));
   const translations: Found = { ...found, hits, ranks: [...whole, ...completed], exactCount, firstRows };
 
-  const nearWords = near.map(({ rank, likeness }): ScoredHit => ({
-    hit: { type: 'rank', rank },
-    likeness: likeness * (isEveryday(rank) ? 1 : RARE_WORD_SHARE),
-  }));
+  const nearWords = near
+    .filter(({ rank, isCharacter }) => rank <= LAST_NEAR_RANK && !isCharacter)
+    .map(({ rank, likeness }): ScoredHit => ({
+      hit: { type: 'rank', rank },
+      likeness: likeness * (isEveryday(rank) ? 1 : RARE_WORD_SHARE),
+    }));
   const close = [...phrases.slice(same.length), ...nearWords.filter(({ likeness }) => likeness >= LIKENESS.least)].sort(
     (a, b) => b.likeness - a.likeness,
   );
@@ -85,5 +89,5 @@ export async function planEnglishPhrase(
   };
   const gloss = exactCount > 0 || hasRows(patterns) ? null : wordByWord;
   const meant = completed.length ? [translations, ...corrections] : [...corrections, translations];
-  return { rivals: [...meant, patterns, ...related, mentions, gloss] };
+  return [...meant, patterns, ...related, mentions, gloss];
 }

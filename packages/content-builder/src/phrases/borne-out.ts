@@ -1,0 +1,27 @@
+import type { Entry } from '@mandarin/content/dictionary';
+import type { Phrase } from '@mandarin/content/phrases';
+import { isTelling, stemsOf, type EnglishForms } from '@mandarin/content/search';
+import { isSingleGlyph } from '../lexicon/draft';
+import { isMeasureWord } from '../usage/written-usage';
+
+/** English has no word for these inside a phrase. */
+const UNTRANSLATED = ['的', '地', '了', '很'];
+
+/**
+ * Whether the dictionary agrees with a mined pair, word for word. Counting alone also pairs "nobody knows" with 人知道,
+ * which only ever follows 没.
+ */
+export function isBorneOut(
+  { tokens, english }: Phrase,
+  entries: ReadonlyMap<string, Entry>,
+  forms: EnglishForms,
+): boolean {
+  const words = tokens.flatMap(({ entryId }) => entries.get(entryId ?? '') ?? []);
+  const stems = stemsOf(english, forms);
+  const senses = words.map((word) => stemsOf(word.senses.join(' ').replace(/\([^)]*\)/g, ''), forms));
+  const isSaid = (word: Entry, at: number) =>
+    senses[at].some((stem) => stems.includes(stem) && isTelling(stem)) ||
+    (at > 0 && at < words.length - 1 && (UNTRANSLATED.includes(word.simplified) || isMeasureWord(word)));
+  if (words.length === 1) return !isSingleGlyph(words[0]) && isSaid(words[0], 0);
+  return words.every(isSaid) && stems.filter(isTelling).every((stem) => senses.some((own) => own.includes(stem)));
+}
