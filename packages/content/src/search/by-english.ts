@@ -40,6 +40,10 @@ export interface EnglishFindings {
   found: Found;
   /** The text is a term just as it was typed, not an inflection of one. */
   isBaseForm: boolean;
+  /** The entries of which the text is a whole sense. */
+  whole: number[];
+  /** The best of those, unless it is a lone character and the text a phrase. */
+  usual?: number;
   /** For a phrase, the entries that have its words without being it, the closest first. */
   near: { rank: number; likeness: number; isCharacter: boolean }[];
   /** The words of the terms that the text begins. */
@@ -67,15 +71,18 @@ export async function byEnglish(
   const isKnownWord = !isPhrase && terms.some((term) => term.term === typed && isKnown(term));
   const meant = terms.filter(({ term }) => (isKnownWord ? term.split(' ').at(-1) === typed : readings.includes(term)));
   const alike = isPhrase ? await entriesLike(dictionary, forms, terms) : [];
-  const near = alike.filter((one) => one.likeness < LIKENESS.same);
+  const near = alike.filter((one) => one.likeness < LIKENESS.same || one.isCharacter);
   const ranksOf = (some: typeof alike) => some.map(({ rank }) => rank);
   const withSenses = meant.find(({ written }) => written);
   const hits = withSenses ? senseHits(withSenses, phrase.marker) : [];
 
-  const whole = [
-    ...meant.flatMap(({ senses }) => unpackRanks(senses, limit)),
-    ...ranksOf(alike.slice(0, alike.length - near.length)),
-  ];
+  const ofTerms = meant.flatMap(({ senses }) => unpackRanks(senses, limit));
+  // That "to run a fever" is one of the dozen senses of 烧 doesn't make that the way to say it.
+  const characters = ranksOf(alike.filter(({ isCharacter }) => isCharacter));
+  const wholeWords = [...ofTerms, ...ranksOf(alike.filter((one) => !near.includes(one)))].filter(
+    (rank) => !characters.includes(rank),
+  );
+  const whole = [...new Set([...wholeWords, ...ofTerms])];
   const mentions = [...meant.flatMap((term) => unpackRanks(term.mentions, limit)), ...ranksOf(near)];
   const completed = completions.flatMap((term) => unpackRanks(term.senses || term.mentions, ROWS_PER_COMPLETION));
   // "fri" is mentioned here and there, but it is more likely on its way to "friend".
@@ -98,10 +105,12 @@ export async function byEnglish(
       kind: 'english',
       hits,
       ranks,
-      exactCount: Math.max(new Set(whole).size, hits.length),
+      exactCount: Math.max(whole.length, hits.length),
       highlight: { words, beginning: completed.length ? phrase.words.at(-1) : undefined },
     },
     isBaseForm: !forms.some(([, ...bases]) => terms.some(({ term, senses }) => senses && bases.includes(term))),
+    whole,
+    usual: wholeWords.at(0),
     near,
     completed,
     unknown: phrase.words.filter(
