@@ -18,16 +18,20 @@ export const candidatesOf = (page: Page) =>
   page.getByRole('group', { name: 'Matching characters' }).getByRole('button');
 
 /** Where on the page each point of some strokes lies. */
-export async function onPad(page: Page, strokes: readonly Stroke[]): Promise<{ x: number; y: number }[][]> {
-  const box = await padOf(page).boundingBox();
+export async function onPad(
+  page: Page,
+  strokes: readonly Stroke[],
+  pad = padOf(page),
+): Promise<{ x: number; y: number }[][]> {
+  const box = await pad.boundingBox();
   if (!box) throw new Error('The pad is not showing');
   return strokes.map((stroke) =>
     stroke.map(([x, y]) => ({ x: box.x + (box.width * x) / 100, y: box.y + (box.height * y) / 100 })),
   );
 }
 
-export async function drawWithMouse(page: Page, strokes: readonly Stroke[]): Promise<void> {
-  for (const [first, ...rest] of await onPad(page, strokes)) {
+export async function drawWithMouse(page: Page, strokes: readonly Stroke[], pad = padOf(page)): Promise<void> {
+  for (const [first, ...rest] of await onPad(page, strokes, pad)) {
     await page.mouse.move(first.x, first.y);
     await page.mouse.down();
     for (const { x, y } of rest) await page.mouse.move(x, y, { steps: 3 });

@@ -36,4 +36,5 @@ export const SCREENS: readonly ScreenVisit[] = [
   visit('review/session', '/review/session', /What does it mean/),
   visit('settings', '/settings', /Daily goal/),
   visit('word/[id]', '/word/朋友|朋友|peng2 you5', /Words with 朋友/),
+  visit('write/[glyph]', '/write/木', /Trace each stroke/),
 ];

@@ -14,7 +14,7 @@ const watchBrush = (page: Page) =>
   page.evaluateHandle(() => {
     const seen: Record<string, number[]> = {};
     new MutationObserver(() => {
-      const brush = document.querySelector('path[clip-path]');
+      const brush = document.querySelector('path[clip-path][stroke-dasharray]');
       if (brush) (seen[brush.getAttribute('d') ?? ''] ??= []).push(Number(brush.getAttribute('stroke-dashoffset')));
     }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['stroke-dashoffset'] });
     return seen;

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { router } from 'expo-router';
+import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { goBack } from '@/lib/routes';
+import { goBack, routes } from '@/lib/routes';
 import { layout, space } from '@/theme';
 import { AppText } from './app-text';
 import { IconAction } from './icon-action';
@@ -16,6 +18,18 @@ interface TitleBarProps {
 
 export function TitleBar({ title, topLevel, children }: TitleBarProps) {
   const { t } = useTranslation();
+  const navigation = use(NavigationContext);
+  const [stack] = useState(() => navigation?.getState());
+  // A screen that was opened by its address has no tabs under it.
+  const hasTabsBelow = stack?.routes[0].name === '(tabs)';
+  // One screen above the tabs, Back is enough.
+  const isDeep = !topLevel && (stack?.index ?? 0) > Number(hasTabsBelow);
+
+  function leaveStack() {
+    router.dismissAll();
+    if (!hasTabsBelow) router.replace(routes.home);
+  }
+
   return (
     <View style={styles.bar}>
       {!topLevel && <IconAction icon="chevron-left" label={t('common.back')} onPress={goBack} style={styles.back} />}
@@ -29,6 +43,7 @@ export function TitleBar({ title, topLevel, children }: TitleBarProps) {
         {title}
       </AppText>
       {children}
+      {isDeep && <IconAction icon="home-outline" label={t('common.toTabs')} onPress={leaveStack} />}
     </View>
   );
 }

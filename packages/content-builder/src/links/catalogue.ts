@@ -1,17 +1,26 @@
-import { allParts, type Excerpt, type GlyphPart, type LinkedGlyph, type Radical } from '@mandarin/content/links';
+import {
+  allParts,
+  type BareGlyph,
+  type Excerpt,
+  type GlyphPart,
+  type LinkedGlyph,
+  type Radical,
+} from '@mandarin/content/links';
 import { groupBy } from '../collections';
 import { KANGXI_RADICALS, radicalOfForm } from './radical-table';
 import type { Roster } from './roster-step';
 import { readingsOf, type Sources } from './sources/read-sources';
 import type { Anatomy } from './structure-step';
-import { chooseRadical } from './structure/radical-choice';
+import { chooseRadical, type RadicalChoice } from './structure/radical-choice';
 import { soundsOf } from './structure/split';
+import { hasStrokeCount, strokeCountOf } from './structure/visual-split';
 
 /** A rare glyph needs only enough of its meaning for a tile. */
 const firstPhrase = (meaning: string) => meaning.split('; ')[0];
 
 function meaningOf({ glyphs, etymologies, partNotes }: Sources, glyph: string, isListed: boolean): string {
-  const ofPart = partNotes.get(glyph)?.meaning ?? (isListed ? undefined : radicalOfForm(glyph)?.name);
+  const noted = glyphs.get(glyph)?.level ? undefined : partNotes.get(glyph);
+  const ofPart = noted?.meaning ?? (isListed ? undefined : radicalOfForm(glyph)?.name);
   const told = etymologies.get(glyph)?.meaning.replace(/^\[.*\]$/, '');
   return ofPart ?? glyphs.get(glyph)?.meaning ?? told ?? '';
 }
@@ -43,15 +52,24 @@ export function linkedGlyphs(sources: Sources, roster: Roster, anatomies: Readon
     appearances.get(glyph)?.strokes.length ??
     0;
 
+  // The 戈 of 戴 shares a stroke with the rest, and still counts for four.
+  const countRadicalStrokes = ({ form, strokes }: RadicalChoice) =>
+    hasStrokeCount(sources, form, strokes.length) ? strokes.length : countStrokes(form);
+
   return [...new Set([...drawn, ...appearances.keys(), ...radicalForms])].map((glyph): LinkedGlyph => {
     const { layout = 'single', parts = [], radical = chooseRadical(sources, glyph, []) } = anatomies.get(glyph) ?? {};
-    const { id = glyph, level = null, common = false, scripts = [] } = roster.get(glyph) ?? {};
+    const listing = roster.get(glyph);
+    const { id = glyph, subject = glyph, level = null, common = false, scripts = [], inTraditional } = listing ?? {};
     const meaning = meaningOf(sources, glyph, common);
     const meaningPart = parts.find((part) => part.role === 'meaning' && part.glyph);
     return {
       glyph,
       id,
-      readings: readingsOf(sources, glyph),
+      subject,
+      readings:
+        listing && (sources.glyphs.get(glyph)?.level || !sources.partNotes.has(glyph))
+          ? listing.readings
+          : readingsOf(sources, glyph).slice(0, 1),
       meaning: common ? meaning : firstPhrase(meaning),
       level,
       common,
@@ -59,24 +77,47 @@ export function linkedGlyphs(sources: Sources, roster: Roster, anatomies: Readon
       strokeCount: countStrokes(glyph),
       radical: radical?.radical ?? '',
       radicalForm: radical?.form ?? '',
-      remainingStrokes: Math.max(
-        0,
-        countStrokes(glyph) - (radical ? radical.strokes.length || countStrokes(radical.form) : 0),
-      ),
+      remainingStrokes: Math.max(0, countStrokes(glyph) - (radical ? countRadicalStrokes(radical) : 0)),
       layout,
       sounds: soundsOf(parts),
       meaningPart: meaningPart?.glyph ? { glyph: meaningPart.glyph, standsFor: meaningPart.standsFor } : null,
       components: allParts(parts)
         .flatMap((part) => part.glyph ?? [])
         .join(''),
+      mainPartCount: parts.every((part) => part.glyph) ? parts.length : 0,
+      inTraditional: inTraditional
+        ? { ...inTraditional, meaning: sources.glyphs.get(glyph)?.inTraditional?.meaning ?? meaning }
+        : null,
+      asPart: sources.partNotes.get(glyph)?.meaning ?? null,
       excerpt: anatomies.has(glyph) ? null : (appearances.get(glyph) ?? null),
     };
   });
 }
 
+/** The dictionary's glyphs that the catalogue doesn't list, mostly for want of strokes, each under its radical. */
+export function bareGlyphs(sources: Sources, listed: ReadonlySet<string>): BareGlyph[] {
+  return [...sources.glyphs.values()].flatMap(({ glyph, simplified, traditional, readings }) => {
+    const choice = listed.has(glyph) ? null : chooseRadical(sources, glyph, []);
+    if (!choice) return [];
+    const facts = sources.unihan.get(glyph);
+    const isFiledSo = KANGXI_RADICALS[(facts?.radicals[0] ?? 0) - 1]?.glyph === choice.radical;
+    const besides = Math.max(0, strokeCountOf(sources, glyph) - strokeCountOf(sources, choice.form));
+    return {
+      glyph,
+      readings: [readings[0].pinyin],
+      scripts: (['simplified', 'traditional'] as const).filter(
+        (script) => ({ simplified, traditional })[script] === glyph,
+      ),
+      radical: choice.radical,
+      radicalForm: choice.form,
+      remainingStrokes: facts && isFiledSo ? facts.remainingStrokes : besides,
+    };
+  });
+}
+
 /** The radicals that have any characters, in the order of the Kangxi dictionary. */
-export function radicalsInUse(entries: readonly LinkedGlyph[]): Radical[] {
-  const byRadical = groupBy(entries, ({ radical }) => radical);
+export function radicalsInUse(entries: readonly LinkedGlyph[], bare: readonly BareGlyph[]): Radical[] {
+  const byRadical = groupBy([...entries, ...bare], ({ radical }) => radical);
   return KANGXI_RADICALS.flatMap(({ glyph, name }) => {
     const byForm = [...groupBy(byRadical.get(glyph) ?? [], ({ radicalForm }) => radicalForm)];
     const forms = byForm.sort(([, a], [, b]) => b.length - a.length).map(([form]) => form);

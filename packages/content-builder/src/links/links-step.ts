@@ -1,17 +1,17 @@
-import { codeOfGlyph, LINKS_SCHEMA, packLinkedGlyph, packStructure } from '@mandarin/content/links';
+import { codeOfGlyph, LINKS_SCHEMA, packBareGlyph, packLinkedGlyph, packStructure } from '@mandarin/content/links';
 import type { Credit } from '@mandarin/content/pack';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import type { Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { strokesStep } from '../strokes/strokes-step';
-import { linkedGlyphs, radicalsInUse } from './catalogue';
+import { bareGlyphs, linkedGlyphs, radicalsInUse } from './catalogue';
 import { lookAlikesStep } from './look-alikes-step';
+import { readOldForms } from './old-forms';
 import { ORIGINS_FOLDER } from './origins/written-origins';
 import { rosterStep } from './roster-step';
 import { PART_NOTES_FOLDER } from './sources/part-notes';
 import { readSources } from './sources/read-sources';
 import { structureStep } from './structure-step';
-import { chooseRadical } from './structure/radical-choice';
 import { glyphStructures } from './structures';
 
 const CREDITS: Credit[] = [
@@ -22,7 +22,7 @@ const CREDITS: Credit[] = [
     url: 'https://github.com/amake/cjk-decomp',
   },
   {
-    what: 'Roles of parts',
+    what: 'Roles of parts, and tracings of early forms',
     credit: 'Peter Olson, chinese-lexicon',
     licence: 'ISC',
     url: 'https://github.com/peterolson/chinese-lexicon',
@@ -46,18 +46,18 @@ export const linksStep: Step<null> = {
     const anatomies = dataOf(structureStep);
     const entries = linkedGlyphs(sources, dataOf(rosterStep), anatomies);
     const structures = glyphStructures(sources, entries, anatomies, dataOf(lookAlikesStep));
-    const undrawn = [...sources.glyphs.keys()].filter((glyph) => !structures.has(glyph));
+    const listed = new Set(entries.flatMap(({ glyph, scripts }) => (scripts.length ? glyph : [])));
+    const bare = bareGlyphs(sources, listed);
+    const oldForms = readOldForms([...structures.keys()], sources.glyphs);
 
     const bytes = await writeDatabase(LINKS_SCHEMA, {
-      catalogue: [[JSON.stringify(entries.map(packLinkedGlyph)), JSON.stringify(radicalsInUse(entries))]],
+      catalogue: [[JSON.stringify(entries.map(packLinkedGlyph)), JSON.stringify(radicalsInUse(entries, bare))]],
       structure: [...structures].map(([glyph, structure]) => [
         codeOfGlyph(glyph),
         JSON.stringify(packStructure(structure)),
       ]),
-      bare_radical: undrawn.flatMap((glyph) => {
-        const choice = chooseRadical(sources, glyph, []);
-        return choice ? [[codeOfGlyph(glyph), choice.radical, choice.form]] : [];
-      }),
+      bare_radical: bare.map(packBareGlyph),
+      old_forms: [...oldForms].map(([glyph, forms]) => [codeOfGlyph(glyph), JSON.stringify(forms)]),
     });
     return { data: null, parts: [{ file: 'links.db', bytes, bundled: true }], credits: CREDITS };
   },

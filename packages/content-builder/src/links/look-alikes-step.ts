@@ -1,15 +1,18 @@
-import type { Resemblance } from '@mandarin/content/links';
+import { shareSound, type Resemblance } from '@mandarin/content/links';
 import type { Script } from '@mandarin/content/text';
 import { groupBy } from '../collections';
 import type { Step } from '../pipeline/step';
 import { strokesStep } from '../strokes/strokes-step';
+import { unboxed } from '../strokes/unboxed';
 import { closestTo, confusablePairs, withKnownPairs } from './look-alikes/closest';
-import { differenceBetween, unitsOf, type Figure } from './look-alikes/comparison';
+import { unitsOf, type Figure } from './look-alikes/comparison';
+import { differenceBetween } from './look-alikes/difference';
 import { distinctiveInk } from './look-alikes/ink';
 import { readWrittenPairs, WRITTEN_SETS_FILE } from './look-alikes/written-sets';
 import { rosterStep } from './roster-step';
 import { readDrawings } from './sources/read-sources';
 import { structureStep } from './structure-step';
+import { soundsOf } from './structure/split';
 
 const SCRIPTS: readonly Script[] = ['simplified', 'traditional'];
 
@@ -25,7 +28,8 @@ export const lookAlikesStep: Step<Map<string, Resemblance[]>> = {
     const inks = distinctiveInk(drawings.map(([glyph]) => strokes.get(glyph)?.strokes ?? []));
     const figures = drawings.map(([glyph, { lines, shape }], index): Figure => {
       const units = unitsOf(glyph, lines.length, anatomies.get(glyph)?.parts ?? []);
-      return { glyph, lines, shape, ink: inks[index], units };
+      const medians = strokes.get(glyph)?.strokes.map(({ median }) => unboxed(median)) ?? [];
+      return { glyph, lines, medians, shape, ink: inks[index], units };
     });
 
     const isCommon = (glyph: string) => Boolean(roster.get(glyph)?.common);
@@ -42,11 +46,13 @@ export const lookAlikesStep: Step<Map<string, Resemblance[]>> = {
       known.filter(({ length }) => length === 2),
     );
 
+    const withSounds = (glyph: string) => ({ glyph, sounds: soundsOf(anatomies.get(glyph)?.parts) });
     const links = SCRIPTS.flatMap((script) => {
       const isWritten = ({ glyph }: Figure) => roster.get(glyph)?.scripts.includes(script);
       const lists = closestTo(
         pairs.filter(({ one, other }) => isWritten(one) && isWritten(other)),
         isCommon,
+        (one, other) => shareSound(withSounds(one), withSounds(other)),
       );
       return [...lists].flatMap(([owner, others]) => others.map((other, place) => ({ owner, other, place, script })));
     });
@@ -57,19 +63,11 @@ export const lookAlikesStep: Step<Map<string, Resemblance[]>> = {
           own.sort((a, b) => a.place - b.place),
           (link) => link.other,
         ),
-      ].map(([other, inScripts]): Resemblance => {
-        const {
-          strokes: [ownStrokes, otherStrokes],
-          otherPart,
-        } = differenceBetween(owner, other);
-        return {
-          glyph: other.glyph,
-          scripts: inScripts.map(({ script }) => script),
-          ownStrokes,
-          otherStrokes,
-          otherPart,
-        };
-      });
+      ].map(([other, inScripts]): Resemblance => ({
+        glyph: other.glyph,
+        scripts: inScripts.map(({ script }) => script),
+        contrast: differenceBetween(owner, other),
+      }));
       data.set(owner.glyph, resemblances);
     }
     return { data };

@@ -1,4 +1,6 @@
-import { isInSystemFonts, type LinkedGlyph } from '@mandarin/content/links';
+import { inScript, type GlyphInfo } from '@mandarin/content/characters';
+import { entryId } from '@mandarin/content/dictionary';
+import { isInSystemFonts, type GlyphUse, type LinkedGlyph } from '@mandarin/content/links';
 import type { Script } from '@mandarin/content/text';
 import { addTo } from '../collections';
 import { glyphsStep } from '../lexicon/glyphs-step';
@@ -6,8 +8,13 @@ import { lexiconStep } from '../lexicon/lexicon-step';
 import type { Step } from '../pipeline/step';
 import { strokesStep } from '../strokes/strokes-step';
 import { piecesWithin, readDecompositions } from './sources/decompositions';
+import { wordUsage } from './word-usage';
 
-export type Listing = Pick<LinkedGlyph, 'id' | 'level' | 'common' | 'scripts'>;
+type Use = Omit<GlyphUse, 'meaning'>;
+
+export interface Listing extends Use, Pick<LinkedGlyph, 'common' | 'scripts'> {
+  inTraditional: Use | null;
+}
 
 /** The glyphs that lists show: the taught ones by level, then the others, each by frequency. */
 export type Roster = Map<string, Listing>;
@@ -27,8 +34,9 @@ export const rosterStep: Step<Roster> = {
   async run({ dataOf }) {
     const { glyphs, glyphFrequency } = dataOf(glyphsStep);
     const strokes = dataOf(strokesStep);
+    const { entries } = dataOf(lexiconStep);
     const traditionalUses = new Map<string, number>();
-    for (const { traditional, frequency } of dataOf(lexiconStep).entries) {
+    for (const { traditional, frequency } of entries) {
       for (const glyph of traditional) addTo(traditionalUses, glyph, frequency);
     }
     const decompositions = readDecompositions();
@@ -41,7 +49,23 @@ export const rosterStep: Step<Roster> = {
     const untaught = known.filter(({ glyph, id, level }) => glyph === id && level === null);
     const commonIds = new Set(untaught.slice(0, COMMON_UNTAUGHT).map(({ id }) => id));
 
-    const listings = known.map(({ glyph, id, traditional, level }): [string, Listing] => {
+    const usage = { simplified: wordUsage(entries, 'simplified'), traditional: wordUsage(entries, 'traditional') };
+
+    function usedIn(script: Script, info: GlyphInfo): Use {
+      const { glyph, id, level, readings } = inScript(info, script);
+      const isUsual = glyphs.get(id)?.[script] === glyph;
+      // 麵 and the traditional 后 are not what their character's level teaches, and are met with their own words.
+      const wordLevel = usage[script].easiestLevel(glyph);
+      return {
+        id,
+        subject: isUsual ? id : entryId({ simplified: id, traditional: glyph, pinyin: readings[0].pinyin }),
+        level: isUsual ? level : level && wordLevel && Math.max(level, wordLevel),
+        readings: usage[script].everydayReadings(glyph, readings),
+      };
+    }
+
+    const listings = known.map((info): [string, Listing] => {
+      const { glyph, id, traditional, level } = info;
       // 裏 and 爲 write taught characters, but they aren't the forms that are taught.
       const isEveryday = glyph === id || Boolean(glyphs.get(id)?.siblings.includes(glyph));
       const isTraditional =
@@ -49,7 +73,10 @@ export const rosterStep: Step<Roster> = {
       const scripts: Script[] = glyph === id ? ['simplified'] : [];
       if (isTraditional && (glyph !== id || !hasSimplifiedPart(glyph))) scripts.push('traditional');
       const common = isEveryday && (level !== null || commonIds.has(id));
-      return [glyph, { id, level: isEveryday ? level : null, common, scripts }];
+      const use = usedIn(glyph === id ? 'simplified' : 'traditional', info);
+      const differs = glyph === id && (info.inTraditional !== null || (scripts.length > 1 && traditional !== glyph));
+      const inTraditional = differs ? usedIn('traditional', info) : null;
+      return [glyph, { ...use, id, level: isEveryday ? use.level : null, common, scripts, inTraditional }];
     });
     const rankOf = ([, { level, common }]: [string, Listing]) => level ?? (common ? 10 : 11);
     return { data: new Map(listings.sort((a, b) => rankOf(a) - rankOf(b))) };

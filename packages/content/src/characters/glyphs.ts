@@ -91,8 +91,11 @@ export const lookUpGlyph = async (pack: ContentPack, glyph: string): Promise<Gly
 
 /** A glyph as text of this script uses it. */
 export function inScript(info: GlyphInfo, script: Script): GlyphInfo {
-  const other = script === 'traditional' && info.inTraditional;
-  return other ? { ...info, ...other, simplified: other.id } : info;
+  const other = info.inTraditional;
+  if (script === 'traditional') return other ? { ...info, ...other, simplified: other.id } : info;
+  // Simplified text writes zhe as 着, never as 著.
+  const own = info.readings.filter(({ entryIds }) => entryIds.some((id) => id.startsWith(`${info.glyph}|`)));
+  return info.id === info.glyph && own.length > 0 ? { ...info, readings: own } : info;
 }
 
 export const readingsIn = (info: GlyphInfo, script: Script): GlyphReading[] => inScript(info, script).readings;

@@ -1,3 +1,4 @@
+export { cheapestPairing } from './assignment';
 export { simplified, type Drawing, type Line } from './drawing';
 export { closeEvidence, glanceEvidence, weighed, type Evidence } from './evidence';
 export { describeDrawing, type View } from './features/describe';
@@ -8,3 +9,5 @@ export { FINALISTS, rankedAtAGlance, suspectsFor, type Suspect } from './rank';
 export { CANDIDATE_COUNT, loadHandwritingModel, recognise } from './recognise';
 export { sketchOf, type Sketch } from './sketch';
 export { AXES, project, STEPS_PER_DEVIATION, type Projection } from './space';
+export { formCost, placeCost } from './stroke-costs';
+export { evenlySpaced, shapeOf as strokeShapeOf } from './stroke-shape';

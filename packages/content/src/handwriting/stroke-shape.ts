@@ -5,6 +5,14 @@ export const POINTS_PER_STROKE = 5;
 /** A stroke's form is measured against its size plus this, so that a dot may point or bend any way. */
 export const DOT_SIZE = 0.2;
 
+// The cosine series of five points: each weight is about |cos((2 * point + 1) * term * π / 10)| * √2 / 5.
+// The zigzag's are the run's, exchanged.
+const RUN_OUTER = 0.269;
+const RUN_INNER = 0.166;
+const BOW_OUTER = 0.229;
+const BOW_INNER = 0.087;
+const BOW_MIDDLE = 0.284;
+
 /**
  * A stroke as five evenly spaced points, held as their cosine series: the centre, then the run from end to end, the
  * bow to one side, and the zigzag. Reversing a stroke only negates its run and its zigzag.
@@ -48,10 +56,10 @@ export function shapeOf(points: number[]): StrokeShape {
   const outerY = points[9] - points[1];
   const innerX = points[6] - points[2];
   const innerY = points[7] - points[3];
-  const runX = 0.269 * outerX + 0.166 * innerX;
-  const runY = 0.269 * outerY + 0.166 * innerY;
-  const bowX = 0.229 * (points[0] + points[8]) - 0.087 * (points[2] + points[6]) - 0.284 * points[4];
-  const bowY = 0.229 * (points[1] + points[9]) - 0.087 * (points[3] + points[7]) - 0.284 * points[5];
+  const runX = RUN_OUTER * outerX + RUN_INNER * innerX;
+  const runY = RUN_OUTER * outerY + RUN_INNER * innerY;
+  const bowX = BOW_OUTER * (points[0] + points[8]) - BOW_INNER * (points[2] + points[6]) - BOW_MIDDLE * points[4];
+  const bowY = BOW_OUTER * (points[1] + points[9]) - BOW_INNER * (points[3] + points[7]) - BOW_MIDDLE * points[5];
   return {
     points,
     x: (points[0] + points[2] + points[4] + points[6] + points[8]) / POINTS_PER_STROKE,
@@ -60,8 +68,8 @@ export function shapeOf(points: number[]): StrokeShape {
     runY,
     bowX,
     bowY,
-    zigX: 0.166 * outerX - 0.269 * innerX,
-    zigY: 0.166 * outerY - 0.269 * innerY,
+    zigX: RUN_INNER * outerX - RUN_OUTER * innerX,
+    zigY: RUN_INNER * outerY - RUN_OUTER * innerY,
     size: Math.sqrt(runX * runX + runY * runY + bowX * bowX + bowY * bowY),
   };
 }

@@ -42,8 +42,23 @@ export const linkCatalogue = oncePerPack(async (pack): Promise<LinkCatalogue> =>
   };
 });
 
+/** A glyph as text of this script uses it. */
+export const usedIn = (script: Script, entry: LinkedGlyph): LinkedGlyph =>
+  script === 'traditional' && entry.inTraditional ? { ...entry, ...entry.inTraditional } : entry;
+
+export function entryIn({ byGlyph }: LinkCatalogue, script: Script, glyph: string): LinkedGlyph | undefined {
+  const entry = byGlyph.get(glyph);
+  return entry && usedIn(script, entry);
+}
+
 export const writtenIn = (script: Script, entries: readonly LinkedGlyph[] = []): LinkedGlyph[] =>
-  entries.filter(({ scripts }) => scripts.includes(script));
+  entries.filter(({ scripts }) => scripts.includes(script)).map((entry) => usedIn(script, entry));
+
+/** Whether two shapes are one radical or one glyph: 水 and 氵. */
+export function areFormsOfOne({ byGlyph }: LinkCatalogue, glyph: string, other: string): boolean {
+  const [one, two] = [byGlyph.get(glyph), byGlyph.get(other)];
+  return glyph === other || (one?.radicalForm === glyph && two?.radicalForm === other && one.radical === two.radical);
+}
 
 /** The script of a glyph's links: the learner's, unless only the other one writes it. */
 export const scriptFor = (entry: LinkedGlyph | undefined, preferred: Script): Script =>
@@ -54,5 +69,5 @@ export function partMeaning({ radicals, byGlyph }: LinkCatalogue, { glyph, stand
   const entry = byGlyph.get(glyph);
   const named = radicals.get(standsFor ?? '');
   const own = entry?.radicalForm === glyph ? radicals.get(entry.radical) : undefined;
-  return (named?.forms.includes(glyph) ? named : own)?.name ?? entry?.meaning ?? '';
+  return (named?.forms.includes(glyph) ? named.name : null) ?? entry?.asPart ?? own?.name ?? entry?.meaning ?? '';
 }

@@ -1,8 +1,8 @@
 import type { ContentPack } from '../pack';
 import type { Script } from '../text';
-import { linkCatalogue, scriptFor, type LinkCatalogue } from './catalogue';
+import { entryIn, linkCatalogue, scriptFor, usedIn, writtenIn, type LinkCatalogue } from './catalogue';
 import { codeOfGlyph, unpackStructure } from './rows';
-import { soundFamily, type SoundFamily } from './series';
+import { shareSound, soundFamily, type SoundFamily } from './series';
 import {
   POSITIONS,
   type GlyphPart,
@@ -10,11 +10,15 @@ import {
   type Origin,
   type Position,
   type Radical,
-  type Resemblance,
+  type Difference,
+  type OldForm,
 } from './types';
 
-export interface LookAlike extends Omit<Resemblance, 'glyph' | 'scripts'> {
+export interface LookAlike {
   entry: LinkedGlyph;
+  contrast: Difference;
+  /** It is in the glyph's sound family, where the learner has met it already. */
+  isKin: boolean;
 }
 
 export interface ContainerGroup {
@@ -37,6 +41,7 @@ export interface CharacterLinks {
   families: SoundFamily[];
   /** Its form in the other script, where that takes its sound from elsewhere (鸡 and 雞). */
   divergentForm: LinkedGlyph | null;
+  /** The closest first. */
   lookAlikes: LookAlike[];
   appearsIn: ContainerGroup[];
 }
@@ -101,15 +106,15 @@ export async function characterLinks(
   const { parts, radicalStrokes, origin, resemblances, containers, divergentForm } = structure;
   const script = scriptFor(entry, preferredScript);
   const membersAt = (position: Position) =>
-    [...(containers[position] ?? '')].flatMap((container) => {
-      const member = catalogue.byGlyph.get(container);
-      return member?.scripts.includes(script) ? member : [];
-    });
+    writtenIn(
+      script,
+      [...(containers[position] ?? '')].flatMap((container) => catalogue.byGlyph.get(container) ?? []),
+    );
   return {
     glyph,
     script,
     catalogue,
-    entry,
+    entry: usedIn(preferredScript, entry),
     radical: radicalLink(catalogue, entry.radical, entry.radicalForm, radicalStrokes),
     parts,
     origin,
@@ -117,9 +122,11 @@ export async function characterLinks(
       .flatMap((head) => soundFamily(catalogue, head, script) ?? [])
       .sort((a, b) => b.core.length - a.core.length),
     divergentForm: catalogue.byGlyph.get(divergentForm ?? '') ?? null,
-    lookAlikes: resemblances.flatMap(({ glyph: other, scripts, ...difference }) => {
-      const lookAlike = catalogue.byGlyph.get(other);
-      return lookAlike && scripts.includes(script) ? { entry: lookAlike, ...difference } : [];
+    lookAlikes: resemblances.flatMap(({ glyph: other, scripts, contrast }) => {
+      const lookAlike = entryIn(catalogue, script, other);
+      return lookAlike && scripts.includes(script)
+        ? { entry: lookAlike, contrast, isKin: shareSound(entry, lookAlike) }
+        : [];
     }),
     appearsIn: POSITIONS.map((position) => ({ position, members: membersAt(position) })).filter(
       ({ members }) => members.length > 0,
@@ -130,4 +137,13 @@ export async function characterLinks(
 /** The glyphs, of either script, that are easily mistaken for this one. */
 export async function lookAlikeGlyphs(pack: ContentPack, glyph: string): Promise<string[]> {
   return ((await structureOf(pack, glyph))?.resemblances ?? []).map((resemblance) => resemblance.glyph);
+}
+
+/** The oldest first. Few glyphs have any. */
+export async function oldFormsOf(pack: ContentPack, glyph: string): Promise<OldForm[]> {
+  const database = await pack.database('links');
+  const [row] = await database.all<{ forms: string }>('SELECT forms FROM old_forms WHERE code = ?', [
+    codeOfGlyph(glyph),
+  ]);
+  return row ? JSON.parse(row.forms) : [];
 }

@@ -1,6 +1,8 @@
+import type { ContentPack } from '../pack';
 import { numberedPinyin, toneless } from '../pinyin';
 import type { Script } from '../text';
-import { partMeaning, writtenIn, type LinkCatalogue } from './catalogue';
+import { areFormsOfOne, linkCatalogue, partMeaning, writtenIn, type LinkCatalogue } from './catalogue';
+import { mainPartsOf } from './parts';
 import { LAYOUTS, type Layout, type LinkedGlyph } from './types';
 
 interface PartsQuestion {
@@ -44,6 +46,24 @@ export function findByParts(catalogue: LinkCatalogue, script: Script, { parts, l
     furtherParts: [...uses].sort((a, b) => b[1] - a[1]).flatMap(([part]) => catalogue.byGlyph.get(part) ?? []),
     layouts: LAYOUTS.filter((one) => holders.some((entry) => entry.layout === one)),
   };
+}
+
+/** The glyphs of either script that are exactly these parts, the commonest first. 水 may stand for 氵. */
+export async function glyphsMadeOf(pack: ContentPack, parts: readonly string[]): Promise<string[]> {
+  const catalogue = await linkCatalogue(pack);
+  function isMadeOf(entry: LinkedGlyph): boolean {
+    const left = mainPartsOf(entry);
+    return parts.every((part) => {
+      const at = left.findIndex((own) => areFormsOfOne(catalogue, own, part));
+      return at >= 0 && left.splice(at, 1).length > 0;
+    });
+  }
+  return catalogue.entries
+    .filter(
+      (entry) =>
+        parts.length > 0 && entry.mainPartCount === parts.length && entry.scripts.length > 0 && isMadeOf(entry),
+    )
+    .map(({ glyph }) => glyph);
 }
 
 /** The parts that some typed text points at: by English name, by pinyin, as themselves, or as parts of a character. */

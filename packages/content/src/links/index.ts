@@ -1,6 +1,8 @@
-export { linkCatalogue, partMeaning, scriptFor, type LinkCatalogue } from './catalogue';
+export { areFormsOfOne, entryIn, linkCatalogue, partMeaning, scriptFor, type LinkCatalogue } from './catalogue';
 export * from './character-links';
+export * from './contrast';
 export * from './find-by-parts';
+export * from './learner';
 export * from './neighbours';
 export * from './parts';
 export * from './radicals';

@@ -1,6 +1,8 @@
+import type { ContentPack } from '../pack';
 import type { Script } from '../text';
 import { fileUnder, writtenIn, type LinkCatalogue } from './catalogue';
-import type { LinkedGlyph, Radical } from './types';
+import { unpackBareGlyph, type BareRow } from './rows';
+import type { BareGlyph, LinkedGlyph, Radical } from './types';
 
 /** One form of a radical, with the characters of one script that show it in that form. */
 export interface RadicalForm {
@@ -16,6 +18,15 @@ export const radicalOf = ({ radicals }: LinkCatalogue, glyph: string): Radical |
 export const radicalMembers = (catalogue: LinkCatalogue, radical: string, script: Script): LinkedGlyph[] =>
   writtenIn(script, catalogue.byRadical.get(radical));
 
+/** The rest of a radical's characters in the dictionary, which have no strokes. */
+export async function bareRadicalMembers(pack: ContentPack, radical: string, script: Script): Promise<BareGlyph[]> {
+  const database = await pack.database('links');
+  const rows = await database.all<BareRow>('SELECT * FROM bare_radical WHERE radical = ? ORDER BY remaining, code', [
+    radical,
+  ]);
+  return rows.map(unpackBareGlyph).filter(({ scripts }) => scripts.includes(script));
+}
+
 /** The forms that a radical takes in a script, the commonest first. */
 export function radicalForms(catalogue: LinkCatalogue, radical: Radical, script: Script): RadicalForm[] {
   const all = radicalMembers(catalogue, radical.glyph, script);
@@ -24,6 +35,14 @@ export function radicalForms(catalogue: LinkCatalogue, radical: Radical, script:
     const members = all.filter(({ radicalForm }) => radicalForm === glyph);
     return form && members.length ? { radical, form, members } : [];
   });
+}
+
+/** The numbers of strokes that common glyphs draw a form with: 艹 has three, but four in glyphs that are only traditional. */
+export function strokeCountsOf({ form, members }: RadicalForm): number[] {
+  const drawn = members
+    .filter(({ common, remainingStrokes }) => common && remainingStrokes > 0)
+    .map(({ strokeCount, remainingStrokes }) => strokeCount - remainingStrokes);
+  return [...new Set([form.strokeCount, ...drawn])].sort((a, b) => a - b);
 }
 
 interface Group<Item> {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { Script } from '../text';
 import { packLinkedGlyph, packStructure, unpackLinkedGlyph, unpackStructure } from './rows';
-import { LAYOUTS, PART_ROLES, type GlyphPart, type GlyphStructure, type LinkedGlyph } from './types';
+import { DIFFERENCE_KINDS, LAYOUTS, PART_ROLES, type GlyphPart, type GlyphStructure, type LinkedGlyph } from './types';
 
 const record = <Value>(model: { [Key in keyof Value]: fc.Arbitrary<Value[Key]> }) =>
   fc.record<Value>(model, { noNullPrototype: true });
@@ -18,12 +18,22 @@ const partWith = (parts: fc.Arbitrary<GlyphPart[]>) =>
     strokes,
     parts,
   });
+const side = record({
+  strokes,
+  part: name,
+  spans: fc.array(record({ stroke: fc.nat(40), from: fc.constant(0), to: fc.constant(0.25) }), { maxLength: 2 }),
+});
+const contrast = record({ kind: fc.constantFrom(...DIFFERENCE_KINDS), sides: fc.tuple(side, side) });
 const stored = <Row>(row: Row): Row => JSON.parse(JSON.stringify(row));
 
 test('a catalogue entry survives storage', () => {
   const entry = record<LinkedGlyph>({
     glyph,
     id: glyph,
+    subject: fc.constantFrom('请', '面|麵|mian4'),
+    asPart: fc.option(fc.string({ minLength: 1 })),
+    mainPartCount: fc.nat(4),
+    inTraditional: fc.option(fc.constant({ id: '着', subject: '着', readings: ['zhe5'], meaning: '-ing', level: 1 })),
     readings: fc.subarray(['qing3', 'lü4']),
     meaning: fc.string(),
     level: fc.option(fc.integer({ min: 1, max: 9 })),
@@ -50,7 +60,7 @@ test('a structure survives storage, beyond 32 strokes too', () => {
     parts: fc.array(partWith(fc.array(partWith(fc.constant([])), { maxLength: 3 })), { maxLength: 3 }),
     radicalStrokes: strokes,
     origin: fc.option(fc.record({ kind: fc.constantFrom('origin', 'aid'), text: fc.string() })),
-    resemblances: fc.array(record({ glyph, scripts, ownStrokes: strokes, otherStrokes: strokes, otherPart: name })),
+    resemblances: fc.array(record({ glyph, scripts, contrast })),
     containers: fc.constant({ left: '请清' }),
     divergentForm: fc.option(glyph),
   });

@@ -1,13 +1,16 @@
 // How the builder stores links and the app reads them. Rows are JSON arrays, a third of the size of objects.
 import type { Script } from '../text';
 import {
+  DIFFERENCE_KINDS,
   LAYOUTS,
   PART_ROLES,
+  type BareGlyph,
   type GlyphPart,
   type GlyphStructure,
   type LinkedGlyph,
   type PartName,
   type Resemblance,
+  type Side,
 } from './types';
 
 const SCRIPT_SETS: readonly (readonly Script[])[] = [
@@ -55,6 +58,10 @@ export function packLinkedGlyph(entry: LinkedGlyph) {
     packName(entry.meaningPart),
     entry.components,
     excerpt ? ([excerpt.glyph, packStrokeSet(excerpt.strokes)] as const) : 0,
+    entry.mainPartCount,
+    entry.subject === id ? '' : entry.subject,
+    entry.inTraditional ?? 0,
+    entry.asPart ?? '',
   ] as const;
 }
 
@@ -78,6 +85,10 @@ export const unpackLinkedGlyph = (row: LinkedGlyphRow): LinkedGlyph => ({
   meaningPart: unpackName(row[13]),
   components: row[14],
   excerpt: row[15] ? { glyph: row[15][0], strokes: unpackStrokeSet(row[15][1]) } : null,
+  mainPartCount: row[16],
+  subject: row[17] || row[1] || row[0],
+  inTraditional: row[18] || null,
+  asPart: row[19] || null,
 });
 
 type PartRow = [glyph: string, standsFor: string, role: number, strokes: number, ...parts: PartRow[]];
@@ -98,15 +109,26 @@ const unpackPart = ([glyph, standsFor, role, strokes, ...parts]: PartRow): Glyph
   parts: parts.map(unpackPart),
 });
 
-const packResemblance = ({ glyph, scripts, ownStrokes, otherStrokes, otherPart }: Resemblance) =>
-  [glyph, packScripts(scripts), packStrokeSet(ownStrokes), packStrokeSet(otherStrokes), packName(otherPart)] as const;
+const packSide = ({ strokes, part, spans }: Side) =>
+  [
+    packStrokeSet(strokes),
+    packName(part),
+    ...spans.map(({ stroke, from, to }) => [stroke, from, to] as const),
+  ] as const;
 
-const unpackResemblance = ([glyph, scripts, own, other, part]: ReturnType<typeof packResemblance>): Resemblance => ({
+const unpackSide = ([strokes, part, ...spans]: ReturnType<typeof packSide>): Side => ({
+  strokes: unpackStrokeSet(strokes),
+  part: unpackName(part),
+  spans: spans.map(([stroke, from, to]) => ({ stroke, from, to })),
+});
+
+const packResemblance = ({ glyph, scripts, contrast: { kind, sides } }: Resemblance) =>
+  [glyph, packScripts(scripts), DIFFERENCE_KINDS.indexOf(kind), packSide(sides[0]), packSide(sides[1])] as const;
+
+const unpackResemblance = ([glyph, scripts, kind, own, other]: ReturnType<typeof packResemblance>): Resemblance => ({
   glyph,
   scripts: SCRIPT_SETS[scripts],
-  ownStrokes: unpackStrokeSet(own),
-  otherStrokes: unpackStrokeSet(other),
-  otherPart: unpackName(part),
+  contrast: { kind: DIFFERENCE_KINDS[kind], sides: [unpackSide(own), unpackSide(other)] },
 });
 
 export const packStructure = (structure: GlyphStructure) =>
@@ -131,11 +153,39 @@ export function unpackStructure(row: ReturnType<typeof packStructure>): GlyphStr
   };
 }
 
-/** `bare_radical` holds all that is known of the glyphs without strokes. */
+export interface BareRow {
+  code: number;
+  radical: string;
+  form: string;
+  remaining: number;
+  reading: string;
+  scripts: number;
+}
+
+export const packBareGlyph = ({ glyph, radical, radicalForm, remainingStrokes, readings, scripts }: BareGlyph) => [
+  codeOfGlyph(glyph),
+  radical,
+  radicalForm,
+  remainingStrokes,
+  readings[0],
+  packScripts(scripts),
+];
+
+export const unpackBareGlyph = ({ code, radical, form, remaining, reading, scripts }: BareRow): BareGlyph => ({
+  glyph: String.fromCodePoint(code),
+  radical,
+  radicalForm: form,
+  remainingStrokes: remaining,
+  readings: [reading],
+  scripts: SCRIPT_SETS[scripts],
+});
+
 export const LINKS_SCHEMA = `
   CREATE TABLE catalogue (glyphs TEXT NOT NULL, radicals TEXT NOT NULL);
   CREATE TABLE structure (code INTEGER PRIMARY KEY, facts TEXT NOT NULL);
-  CREATE TABLE bare_radical (code INTEGER PRIMARY KEY, radical TEXT NOT NULL, form TEXT NOT NULL)`;
+  CREATE TABLE bare_radical (code INTEGER PRIMARY KEY, radical TEXT NOT NULL, form TEXT NOT NULL,
+    remaining INTEGER NOT NULL, reading TEXT NOT NULL, scripts INTEGER NOT NULL);
+  CREATE TABLE old_forms (code INTEGER PRIMARY KEY, forms TEXT NOT NULL)`;
 
 /** The key of a glyph's row. Text that isn't one glyph gets one that no row has. */
 export const codeOfGlyph = (glyph: string): number => ([...glyph].length === 1 && glyph.codePointAt(0)) || 0;

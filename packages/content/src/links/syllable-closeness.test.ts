@@ -1,9 +1,12 @@
 import { expect, test } from 'vitest';
-import { closeness } from './syllable-closeness';
+import { closeness, nearestReading } from './syllable-closeness';
 
 test.each([
   ['qing3', 'qing1', 'same'],
-  ['jing1', 'qing1', 'rhyme'],
+  ['jing1', 'qing1', 'shift'],
+  ['pang2', 'fang1', 'shift'],
+  ['hen3', 'gen4', 'shift'],
+  ['guan1', 'gan1', 'rhyme'],
   ['cai1', 'qing1', 'drifted'],
   ['huang2', 'fang1', 'rhyme'],
   ['liu2', 'you3', 'rhyme'],
@@ -16,9 +19,10 @@ test.each([
   ['zhi1', 'ji1', 'drifted'],
   ['jie2', 'ge1', 'drifted'],
 ])('%s against %s: %s', (reading, head, grade) => {
-  expect(closeness(reading, [head])).toBe(grade);
+  expect(closeness(reading, head)).toBe(grade);
 });
 
-test('any reading of the head counts', () => {
-  expect(closeness('zhang1', ['chang2', 'zhang3'])).toBe('same');
+test('the nearest reading of a head is the one in the same tone, or else the same syllable', () => {
+  expect(nearestReading('zhang1', ['chang2', 'zhang3'])).toBe('zhang3');
+  expect(nearestReading('ji1', ['ji3', 'ji1'])).toBe('ji1');
 });

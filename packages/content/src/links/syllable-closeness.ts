@@ -1,7 +1,7 @@
 import { toneless } from '../pinyin';
 
-/** How near two readings are, tones aside. */
-export const CLOSENESSES = ['same', 'rhyme', 'drifted'] as const;
+/** How near two readings are, tones aside. A "shift" rhymes, and its first sound is a near relative. */
+export const CLOSENESSES = ['same', 'shift', 'rhyme', 'drifted'] as const;
 export type Closeness = (typeof CLOSENESSES)[number];
 
 interface SyllableParts {
@@ -32,8 +32,24 @@ export function syllableParts(numbered: string): SyllableParts {
   return { initial, final, rhyme: final.replace(/^[iü]e$/, 'ê').replace(/^[iuü](?=[aeo])/, '') };
 }
 
-export function closeness(reading: string, others: readonly string[]): Closeness {
-  if (others.some((other) => toneless(other) === toneless(reading))) return 'same';
-  const { rhyme } = syllableParts(reading);
-  return others.some((other) => syllableParts(other).rhyme === rhyme) ? 'rhyme' : 'drifted';
+/** First sounds that are made in one place in the mouth, and often trade places within a sound family. */
+const SHIFTS = ['b p f', 'd t', 'g k h', 'j q x', 'zh ch sh', 'z c s'].map((series) => series.split(' '));
+
+/** The series of related first sounds that a reading starts with: b, p and f for bao. */
+export function shiftSeries(reading: string): readonly string[] {
+  const { initial } = syllableParts(reading);
+  return SHIFTS.find((series) => series.includes(initial)) ?? [];
+}
+
+export function closeness(reading: string, other: string): Closeness {
+  if (toneless(other) === toneless(reading)) return 'same';
+  const [one, two] = [syllableParts(reading), syllableParts(other)];
+  if (one.rhyme !== two.rhyme) return 'drifted';
+  return one.initial !== two.initial && shiftSeries(reading).includes(two.initial) ? 'shift' : 'rhyme';
+}
+
+/** Of some readings, the one that sounds most like `reading`; the earliest among equals. */
+export function nearestReading(reading: string, others: readonly string[]): string {
+  const distance = (other: string) => (other === reading ? -1 : CLOSENESSES.indexOf(closeness(reading, other)));
+  return others.reduce((nearest, other) => (distance(other) < distance(nearest) ? other : nearest), others[0] ?? '');
 }

@@ -46,15 +46,21 @@ export interface Excerpt {
   strokes: number[];
 }
 
-/** What a list needs to know of a glyph, or of a named part. */
-export interface LinkedGlyph {
-  glyph: string;
-  /** The id of its character, for learned marks and packs. */
+/** How one script uses a glyph. */
+export interface GlyphUse {
+  /** The id of its character. */
   id: string;
-  /** Numbered pinyin, the main reading first. A mere part may have none. */
+  /** What a learner's cards call it: its character's id, unless it is not that character's usual form. */
+  subject: string;
+  /** Its everyday readings in numbered pinyin, the main one first. A mere part may have none. */
   readings: string[];
   meaning: string;
   level: number | null;
+}
+
+/** What a list needs to know of a glyph, or of a named part. */
+export interface LinkedGlyph extends GlyphUse {
+  glyph: string;
   /** Taught, or often met in print. */
   common: boolean;
   /** The scripts whose lists show it. A mere part is in none. */
@@ -71,8 +77,20 @@ export interface LinkedGlyph {
   meaningPart: PartName | null;
   /** Its named parts at every depth, with repeats, as one string. */
   components: string;
+  /** How many of those, from the first, make up the whole glyph. It is 0 if one of its main parts has no name. */
+  mainPartCount: number;
+  /** What it means as a part, where we have written that down: 元 is a head there. */
+  asPart: string | null;
   excerpt: Excerpt | null;
+  /** Set where both scripts write it, for different words: 后 is only an empress in traditional text. */
+  inTraditional: GlyphUse | null;
 }
+
+/** All that is known of a glyph without strokes. */
+export type BareGlyph = Pick<
+  LinkedGlyph,
+  'glyph' | 'readings' | 'scripts' | 'radical' | 'radicalForm' | 'remainingStrokes'
+>;
 
 export interface PartName {
   glyph: string;
@@ -87,14 +105,48 @@ export interface Radical {
   forms: string[];
 }
 
+/** A length of one stroke, in shares of the way from where it starts. */
+export interface StrokeSpan {
+  stroke: number;
+  from: number;
+  to: number;
+}
+
+/** What one of two look-alikes has that the other lacks. */
+export interface Side {
+  strokes: number[];
+  /** Set where those strokes are one whole part. */
+  part: PartName | null;
+  /** The ends that run further than in the other glyph, the plainest first. */
+  spans: StrokeSpan[];
+}
+
+/**
+ * Two glyphs differ in some "strokes", in the "reach" of a stroke, in a part that has "moved", in that the first is
+ * "wider" or "narrower", or in too much to name, so that only their "outline" is alike.
+ */
+export const DIFFERENCE_KINDS = ['strokes', 'reach', 'moved', 'wider', 'narrower', 'outline'] as const;
+
+export interface Difference {
+  kind: (typeof DIFFERENCE_KINDS)[number];
+  /** That of the glyph whose list this is in, then that of its look-alike. */
+  sides: [Side, Side];
+}
+
 export interface Resemblance {
   glyph: string;
   scripts: readonly Script[];
-  /** The strokes that tell the two apart: those of the glyph that this is listed under, and those of this one. */
-  ownStrokes: number[];
-  otherStrokes: number[];
-  /** Set where the difference is one whole part of this glyph. */
-  otherPart: PartName | null;
+  contrast: Difference;
+}
+
+export const OLD_SCRIPTS = ['oracle', 'bronze', 'seal'] as const;
+
+/** A tracing of an early form. Its SVG path has y pointing up. */
+export interface OldForm {
+  script: (typeof OLD_SCRIPTS)[number];
+  width: number;
+  height: number;
+  path: string;
 }
 
 /** An "origin" is the accepted history of a glyph. An "aid" only helps to remember it. */

@@ -12,6 +12,24 @@ export function lengthOfLine(points: readonly Point[]): number {
   return length;
 }
 
+/** The part of a line between two shares of its length. */
+export function stretchOf(points: readonly Point[], from: number, to: number): Point[] {
+  const total = lengthOfLine(points);
+  const stretch: Point[] = [];
+  let walked = 0;
+  for (let index = 1; index < points.length; index++) {
+    const [start, end] = [points[index - 1], points[index]];
+    const length = distanceBetween(start, end);
+    const shares = [from, to].map((share) => Math.max(0, Math.min(1, (share * total - walked) / length)));
+    if (shares[0] < shares[1]) {
+      for (const share of shares)
+        stretch.push([start[0] + share * (end[0] - start[0]), start[1] + share * (end[1] - start[1])]);
+    }
+    walked += length;
+  }
+  return stretch;
+}
+
 interface Box {
   left: number;
   top: number;

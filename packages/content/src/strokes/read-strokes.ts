@@ -9,11 +9,16 @@ interface StrokesRow {
   drawn_as: string | null;
 }
 
+export interface StandardStrokes extends GlyphStrokes {
+  /** Whose shapes and stroke order these are. */
+  standard: 'mainland';
+}
+
 /** The strokes of those glyphs that have any, by glyph. */
 export async function strokesOfGlyphs(
   pack: ContentPack,
   glyphs: readonly string[],
-): Promise<Map<string, GlyphStrokes>> {
+): Promise<Map<string, StandardStrokes>> {
   const database = await pack.database('strokes');
   const rows = await database.all<StrokesRow>(
     `SELECT glyph, hex(strokes) AS strokes, radical_strokes, drawn_as FROM glyph
@@ -28,10 +33,11 @@ export async function strokesOfGlyphs(
         strokes: unpackStrokes(bytesOfHex(strokes)),
         radicalStrokes: JSON.parse(radical_strokes),
         drawnAs: drawn_as,
+        standard: 'mainland',
       },
     ]),
   );
 }
 
-export const strokesOf = async (pack: ContentPack, glyph: string): Promise<GlyphStrokes | null> =>
+export const strokesOf = async (pack: ContentPack, glyph: string): Promise<StandardStrokes | null> =>
   (await strokesOfGlyphs(pack, [glyph])).get(glyph) ?? null;

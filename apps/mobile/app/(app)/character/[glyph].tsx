@@ -5,17 +5,26 @@ import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
 import { CharacterDetail } from '@/features/characters/components/character-detail';
+import { SectionLinks } from '@/features/characters/components/sections';
 import { useCharacter } from '@/features/characters/queries';
+import { useSections } from '@/features/characters/use-sections';
 
 export default function CharacterRoute() {
   const { t } = useTranslation();
-  const { glyph } = useLocalSearchParams<{ glyph: string }>();
-  const character = useCharacter(glyph);
-  const level = character.data?.info?.level;
+  const { glyph, reading } = useLocalSearchParams<{ glyph: string; reading?: string }>();
+  const character = useCharacter(glyph, reading);
+  const sections = useSections();
+  const { level, info } = character.data ?? {};
+  const bar = (
+    <>
+      <TitleBar title={t('characters.title')}>{level ? <HskBadge level={level} /> : null}</TitleBar>
+      {info && <SectionLinks {...sections} />}
+    </>
+  );
   return (
-    <Screen bar={<TitleBar title={t('characters.title')}>{level ? <HskBadge level={level} /> : null}</TitleBar>}>
+    <Screen bar={bar} scrollProps={sections.scrollProps}>
       <QueryView query={character} notFound={t('characters.notFound')}>
-        {(found) => <CharacterDetail key={glyph} {...found} />}
+        {(found) => <CharacterDetail key={glyph} {...found} onHeight={sections.onHeight} />}
       </QueryView>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
@@ -11,6 +11,7 @@ export default function MapRoute() {
   const { glyph } = useLocalSearchParams<{ glyph: string }>();
   return (
     <Screen bar={<TitleBar title={t('links.map.title')} />}>
+      <Stack.Screen options={{ animation: 'fade' }} />
       <QueryView query={useCharacterLinks(glyph)} notFound={t('links.map.notFound')}>
         {(links) => <MapView links={links} />}
       </QueryView>

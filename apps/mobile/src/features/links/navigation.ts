@@ -2,7 +2,7 @@ import type { Script } from '@mandarin/content/text';
 import { router } from 'expo-router';
 import { pathSafe, routes } from '@/lib/routes';
 
-export const openCharacter = (glyph: string): void => router.push(routes.character(glyph));
+export const openCharacter = (glyph: string, reading?: string): void => router.push(routes.character(glyph, reading));
 
 /** `radical` is the full form, and `form` the one whose characters to show first. */
 export const openRadical = (radical: string, form: string, script: Script): void =>
@@ -17,5 +17,3 @@ export const openFamily = opener('/family/[glyph]');
 export const openAppearances = opener('/appears-in/[glyph]');
 export const openComparison = opener('/compare/[glyph]');
 export const openMap = opener('/map/[glyph]');
-
-export const recentreMap = (glyph: string): void => router.setParams({ glyph: pathSafe(glyph) });

@@ -1,7 +1,16 @@
-import { characterLinks, linkCatalogue } from '@mandarin/content/links';
-import { keepPreviousData } from '@tanstack/react-query';
+import {
+  bareRadicalMembers,
+  characterLinks,
+  knowledgeOf,
+  linkCatalogue,
+  oldFormsOf,
+  type Knowledge,
+  type LinkCatalogue,
+  type Standing,
+} from '@mandarin/content/links';
 import { useLocalSearchParams } from 'expo-router';
 import type { Script } from '@mandarin/content/text';
+import { useLearnedIds, useProfile, useStudiedIds } from '@/features/study/queries';
 import { useContentQuery } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
 
@@ -14,10 +23,30 @@ export function useListScript(): Script {
   return script === 'simplified' || script === 'traditional' ? script : chosen;
 }
 
-/** While one glyph's links load, those of the glyph before it stay. */
 export function useCharacterLinks(glyph: string) {
   const script = useListScript();
-  return useContentQuery(['links', glyph, script], (pack) => characterLinks(pack, glyph, script), {
-    placeholderData: keepPreviousData,
-  });
+  return useContentQuery(['links', glyph, script], (pack) => characterLinks(pack, glyph, script));
+}
+
+export const useOldForms = (glyph: string) => useContentQuery(['old-forms', glyph], (pack) => oldFormsOf(pack, glyph));
+
+export const useBareRadicalMembers = (radical: string, script: Script) =>
+  useContentQuery(['bare-radical-members', radical, script], (pack) => bareRadicalMembers(pack, radical, script));
+
+// Shared, as every part of every page asks.
+const knowledgeByLearned = new WeakMap<ReadonlySet<string>, Knowledge>();
+
+export function useKnowledge(catalogue: LinkCatalogue, script: Script): Knowledge {
+  const learned = useLearnedIds();
+  const kept = knowledgeByLearned.get(learned);
+  const knowledge =
+    kept?.script === script && kept.catalogue === catalogue ? kept : knowledgeOf(catalogue, script, learned);
+  knowledgeByLearned.set(learned, knowledge);
+  return knowledge;
+}
+
+export function useStanding({ catalogue, script }: { catalogue: LinkCatalogue; script: Script }): Standing {
+  const { startLevel } = useProfile();
+  const knowledge = useKnowledge(catalogue, script);
+  return { studied: useStudiedIds(), level: Math.max(startLevel, knowledge.level) };
 }

@@ -1,11 +1,11 @@
 import {
   isInSystemFonts,
   partMeaning,
+  type CharacterLinks,
   type GlyphPart,
   type LinkCatalogue,
   type LinkedGlyph,
   type PartName,
-  type SoundFamily,
 } from '@mandarin/content/links';
 import { markedPinyin } from '@mandarin/content/pinyin';
 import type { TFunction } from 'i18next';
@@ -16,15 +16,21 @@ export const printable = (glyph: string | null): string => (glyph !== null && is
 export const joined = (separator: string, ...phrases: (string | false | null | undefined)[]): string =>
   phrases.filter(Boolean).join(separator);
 
-export const firstMeaning = (meaning: string): string => meaning.split(/[;,] /)[0];
+export const firstMeaning = (meaning: string): string => meaning.split(/[;,] (?![^(]*\))/)[0];
 
-/** "qīng, blue-green". */
-const readingAndMeaning = ({ readings, meaning }: LinkedGlyph): string =>
-  joined(', ', markedPinyin(readings[0] ?? ''), meaning);
+/** "qīng, blue-green", with each everyday reading. */
+const readingAndMeaning = ({ readings, meaning, asPart }: LinkedGlyph): string =>
+  joined(', ', readings.map(markedPinyin).join('/'), asPart ?? meaning);
 
 /** "青 qīng": a series head, which may have no printable glyph or no reading. */
 export const headName = (t: TFunction, { glyph, readings }: LinkedGlyph): string =>
   joined(' ', printable(glyph), markedPinyin(readings[0] ?? '')) || t('links.unnamedPart');
+
+/** The same within a sentence, where a bare reading would not be understood. */
+const partInSentence = (t: TFunction, part: LinkedGlyph): string =>
+  printable(part.glyph) || !part.readings.length
+    ? headName(t, part)
+    : t('links.partRead', { reading: headName(t, part) });
 
 /** "氵 water". A form that fonts may lack is written in full: 竹 for ⺮. */
 export const partCaption = (catalogue: LinkCatalogue, part: PartName): string =>
@@ -40,26 +46,24 @@ export function describePart(t: TFunction, catalogue: LinkCatalogue, { glyph, st
       ? readingAndMeaning(entry)
       : partMeaning(catalogue, { glyph: name, standsFor: null });
   const source = printable(standsFor);
-  if (role === 'shorthand' && standsFor) return t('links.inPlaceOf', { part: joined(' ', source, gist) });
+  if (role === 'shorthand' && standsFor)
+    return t('links.inPlaceOf', { part: source ? joined(' ', source, gist) : partInSentence(t, entry) });
   if (role === 'sound' && source) return t('links.formOf', { glyph: joined(' ', source, gist) });
+  // A mere shape brings no meaning: the 土 of 去 has nothing to do with earth.
+  if (role === 'shape' && !standsFor && gist)
+    return printable(name) ? t('links.looksLike', { part: `${name} “${gist}”` }) : t('links.called', { name: gist });
   return joined(' · ', gist, source && t('links.formOf', { glyph: source })) || t('links.onlyAPart');
 }
 
-/** "Of 9 common characters, 4 are read qing and 4 jing." */
-export function describeFamily(t: TFunction, { core, members, syllables }: SoundFamily): string {
-  const [first, second] = syllables;
-  const scope = t(core.length < members.length ? 'links.family.common' : 'links.family.all', { count: core.length });
-  if (core.length === 1) return t('links.family.sole', { syllable: first.syllable });
-  if (!second) return t('links.family.allRead', { scope, syllable: first.syllable });
-  if (first.count === 1) return t('links.family.allDiffer', { scope });
-  const values = {
-    scope,
-    first: first.syllable,
-    firstCount: first.count,
-    second: second.syllable,
-    secondCount: second.count,
-  };
-  return t(second.count > 1 || syllables.length === 2 ? 'links.family.twoRead' : 'links.family.oneRead', values);
+/** What simplification did to a glyph's link by sound, if anything. */
+export function describeOtherScript(t: TFunction, { entry, divergentForm: other, catalogue }: CharacterLinks) {
+  if (!entry || !other) return undefined;
+  const isSimplified = entry.id === entry.glyph;
+  const head = catalogue.byGlyph.get(other.sounds[0] ?? '');
+  const withoutOwn = isSimplified ? 'broken' : 'gained';
+  const withoutOthers = isSimplified ? 'made' : 'lost';
+  const change = !head ? withoutOthers : entry.sounds.length ? 'changed' : withoutOwn;
+  return t(`links.otherScript.${change}`, { form: other.glyph, sound: head ? partInSentence(t, head) : '' });
 }
 
 /** What "Save as a pack" takes from a long list: the members worth learning. */

@@ -1,5 +1,6 @@
 export const common = {
   appName: 'Mandarin Reading Study',
+  toTabs: 'Return to the tabs',
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',

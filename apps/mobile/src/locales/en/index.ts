@@ -19,6 +19,7 @@ import { shell } from './shell';
 import { strokes } from './strokes';
 import { study } from './study';
 import { word } from './word';
+import { writing } from './writing';
 
 export const en = {
   account,
@@ -42,4 +43,5 @@ export const en = {
   strokes,
   study,
   word,
+  writing,
 };

@@ -6,6 +6,7 @@ export const strokes = {
   previous: 'Previous stroke',
   next: 'Next stroke',
   replay: 'Replay strokes',
+  standard: { mainland: 'Mainland standard' },
   variant: 'Drawn in its variant form {{form}}',
   none: 'No stroke order for this character',
 } as const;

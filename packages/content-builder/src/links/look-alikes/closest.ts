@@ -3,6 +3,8 @@ import { confusability, type Figure, type Unit } from './comparison';
 import { inkLikeness } from './ink';
 
 const MOST_LOOK_ALIKES = 8;
+/** Sound families fill most lists, so a glyph gets up to this many more that are no kin, if they score this much. */
+const STRANGERS_TO_FAMILY = { most: 4, leastScore: 0.55 };
 /** Below this a glyph is a stranger, and a list stays short. Lower is more lenient. */
 const LEAST_CONFUSABILITY = 0.5;
 /** From here on a pair is listed on both sides or on neither. */
@@ -95,7 +97,11 @@ export function withKnownPairs(pairs: readonly Pair[], known: readonly (readonly
 }
 
 /** Each glyph's look-alikes among `pairs`. A rare glyph is listed only where it is close: 嬴 beside 赢. */
-export function closestTo(pairs: readonly Pair[], isCommon: (glyph: string) => boolean): Map<Figure, Figure[]> {
+export function closestTo(
+  pairs: readonly Pair[],
+  isCommon: (glyph: string) => boolean,
+  areKin: (one: string, other: string) => boolean,
+): Map<Figure, Figure[]> {
   const chosen = new Map<Figure, Pair[]>();
   const ranked = pairs.toSorted(closestFirst);
   const partnerIn = ({ one, other }: Pair, owner: Figure) => (owner === one ? other : one);
@@ -114,7 +120,15 @@ export function closestTo(pairs: readonly Pair[], isCommon: (glyph: string) => b
       for (const owner of withRoom) chosen.set(owner, [...(chosen.get(owner) ?? []), pair]);
     }
   }
-  return new Map(
-    [...chosen].map(([owner, list]) => [owner, list.sort(closestFirst).map((pair) => partnerIn(pair, owner))]),
-  );
+  for (const list of chosen.values()) list.sort(closestFirst);
+  const isNews = ({ one, other }: Pair) => !areKin(one.glyph, other.glyph);
+  for (const pair of ranked) {
+    if (pair.score < STRANGERS_TO_FAMILY.leastScore || !isCommon(pair.one.glyph) || !isNews(pair)) continue;
+    for (const owner of [pair.one, pair.other]) {
+      const list = chosen.get(owner) ?? [];
+      if (!list.includes(pair) && list.filter(isNews).length < STRANGERS_TO_FAMILY.most)
+        chosen.set(owner, [...list, pair]);
+    }
+  }
+  return new Map([...chosen].map(([owner, list]) => [owner, list.map((pair) => partnerIn(pair, owner))]));
 }

@@ -1,7 +1,6 @@
-import { allParts, type GlyphPart, type PartName } from '@mandarin/content/links';
-import { distanceBetween } from '@mandarin/content/strokes';
-import { maxBy, sum } from '../../collections';
-import { pairStrokes, pick, sameStrokes, shapeOf, without, type Line, type Shape } from '../shapes';
+import { allParts, type GlyphPart } from '@mandarin/content/links';
+import { sum } from '../../collections';
+import { pairStrokes, type Line, type Shape } from '../shapes';
 import { inkLikeness } from './ink';
 import { oneStrokeApart } from './one-stroke-apart';
 
@@ -9,6 +8,8 @@ import { oneStrokeApart } from './one-stroke-apart';
 export interface Figure {
   glyph: string;
   lines: readonly Line[];
+  /** The same strokes in full detail. */
+  medians: readonly Line[];
   shape: Shape;
   ink: Float32Array;
   /** The glyph itself and its parts at every depth, the largest first. */
@@ -23,13 +24,6 @@ export interface Unit extends Pick<GlyphPart, 'glyph' | 'standsFor' | 'strokes'>
   /** It is a part of a part, where the eye hardly picks it out: the 月 of 输. */
   isBuried: boolean;
 }
-
-/** Strokes further apart than this, in a unit square, are different strokes. */
-const SAME_STROKE = 0.2;
-/** Beside a shared part, single strokes are marked (体 and 休) only in a part this large that differs by this few. */
-const FEW_STROKES = { part: 3, apart: 2 };
-/** Where strokes only shift, those that shift by this share of the largest shift are marked. */
-const NOTABLE_SHIFT = 0.7;
 
 export function unitsOf(glyph: string, strokeCount: number, parts: readonly GlyphPart[]): Unit[] {
   const keyOf = (part: GlyphPart): string | null => {
@@ -57,12 +51,18 @@ export function unitsOf(glyph: string, strokeCount: number, parts: readonly Glyp
 }
 
 /** The largest units that two glyphs have in common, none within another. */
-function sharedUnits(one: Figure, other: Figure): [Unit, Unit][] {
+export function sharedUnits(
+  one: Figure,
+  other: Figure,
+  isSame: (pair: [Unit, Unit]) => boolean = () => true,
+): [Unit, Unit][] {
   const pairs: [Unit, Unit][] = [];
   const isFree = (unit: Unit, side: 0 | 1) => !pairs.some((pair) => pair[side].strokes.includes(unit.strokes[0]));
   for (const unit of one.units) {
     if (!unit.key || unit.strokes.length < 2 || !isFree(unit, 0)) continue;
-    const twin = other.units.find((candidate) => candidate.key === unit.key && isFree(candidate, 1));
+    const twin = other.units.find(
+      (candidate) => candidate.key === unit.key && isFree(candidate, 1) && isSame([unit, candidate]),
+    );
     if (twin) pairs.push([unit, twin]);
   }
   return pairs;
@@ -121,54 +121,4 @@ export function confusability(one: Figure, other: Figure, rarityOf: (key: string
     : ONE_STROKE_BONUS * oneStrokeApart(one, other) * inkLikeness(one.ink, other.ink);
   const partScore = tellingShare * (isBuried ? BURIED_WEIGHT : 1) + soundBonus;
   return overallLikeness(one, other) * (1 - commonplaceShare) + partScore + strokeBonus;
-}
-
-interface Difference {
-  strokes: [number[], number[]];
-  /** Set where the difference in the second glyph is one whole part. */
-  otherPart: PartName | null;
-}
-
-function differingStrokes(one: Figure, other: Figure): [number[], number[]] {
-  const shared = sharedUnits(one, other);
-  const [left, otherLeft] = [one, other].map(({ lines }, side) =>
-    without(
-      lines.keys(),
-      shared.flatMap((pair) => pair[side].strokes),
-    ),
-  );
-  // The same parts in other places, as in 陪 and 部: the smallest is the one that seems to move.
-  if (!left.length && !otherLeft.length)
-    return [shared[shared.length - 1][0].strokes, shared[shared.length - 1][1].strokes];
-  if (!left.length || !otherLeft.length) return [left, otherLeft];
-
-  const [shape, otherShape] = [shapeOf(pick(one.lines, left)), shapeOf(pick(other.lines, otherLeft))];
-  const pairs = pairStrokes(shape, otherShape, SAME_STROKE);
-  const unpaired: [number[], number[]] = [
-    without(
-      left,
-      pairs.map((pair) => left[pair.one]),
-    ),
-    without(
-      otherLeft,
-      pairs.map((pair) => otherLeft[pair.other]),
-    ),
-  ];
-  const longest = Math.max(left.length, otherLeft.length);
-  if (shared.length && (longest <= FEW_STROKES.part || unpaired.flat().length > FEW_STROKES.apart))
-    return [left, otherLeft];
-  if (unpaired.some((strokes) => strokes.length)) return unpaired;
-
-  // Every stroke has a twin, so the glyphs differ in where some stroke starts or ends: 己 and 已, 土 and 士.
-  const shiftOf = (pair: (typeof pairs)[number]) =>
-    Math.max(...shape[pair.one].map((point, index) => distanceBetween(point, otherShape[pair.other][index])));
-  const largest = shiftOf(maxBy(pairs, shiftOf) ?? pairs[0]);
-  const shifted = pairs.filter((pair) => shiftOf(pair) >= NOTABLE_SHIFT * largest);
-  return [shifted.map((pair) => left[pair.one]), shifted.map((pair) => otherLeft[pair.other])];
-}
-
-export function differenceBetween(one: Figure, other: Figure): Difference {
-  const strokes = differingStrokes(one, other);
-  const part = other.units.slice(1).find((unit) => unit.strokes.length > 1 && sameStrokes(unit.strokes, strokes[1]));
-  return { strokes, otherPart: part?.glyph ? { glyph: part.glyph, standsFor: part.standsFor } : null };
 }

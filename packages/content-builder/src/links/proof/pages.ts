@@ -75,5 +75,7 @@ export async function readPages(pack: ContentPack): Promise<Pages> {
   };
 }
 
-export const readingsOfPart = ({ catalogue, partNotes }: Pages, glyph: string): string[] =>
-  partNotes.get(glyph)?.readings ?? catalogue.byGlyph.get(glyph)?.readings ?? [];
+export const readingsOfPart = ({ catalogue, partNotes, glyphs }: Pages, glyph: string): string[] =>
+  (glyphs.get(glyph)?.level ? undefined : partNotes.get(glyph)?.readings) ??
+  catalogue.byGlyph.get(glyph)?.readings ??
+  [];

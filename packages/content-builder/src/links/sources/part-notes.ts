@@ -5,7 +5,7 @@ import { writtenLines } from '../written-lines';
 
 export const PART_NOTES_FOLDER = join(WRITTEN_FOLDER, 'part-names');
 
-/** How a shape that isn't taught is read, and what it means, when it is a part. */
+/** How a shape is read, and what it means, when it is a part. A taught one keeps its own readings and headline. */
 export interface PartNote {
   readings: string[];
   meaning: string;

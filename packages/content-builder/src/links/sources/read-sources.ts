@@ -18,7 +18,7 @@ export interface Drawing {
 export interface Sources {
   glyphs: ReadonlyMap<string, GlyphInfo>;
   drawings: ReadonlyMap<string, Drawing>;
-  /** How a part looks where it has more strokes than in its own drawing. */
+  /** How a part looks where it has another number of strokes than in its own drawing. */
   variantShapes: ReadonlyMap<string, Shape>;
   decompositions: ReadonlyMap<string, Decomposition>;
   etymologies: ReadonlyMap<string, Etymology>;
@@ -42,11 +42,15 @@ export async function readSources(glyphs: Sources['glyphs'], strokes: StrokesDat
   return {
     glyphs,
     drawings,
-    // Traditional glyphs part the bar of 艹 in two.
-    variantShapes: new Map([['艹', shapeOf(drawings.get('藍')?.lines.slice(0, 4) ?? [])]]),
+    // Traditional glyphs part the bar of 艹 in two, and give 骨 another stroke.
+    variantShapes: new Map([
+      ['艹', shapeOf(drawings.get('藍')?.lines.slice(0, 4) ?? [])],
+      ['骨', shapeOf(drawings.get('體')?.lines.slice(0, 10) ?? [])],
+      ['禸', shapeOf(drawings.get('离')?.lines.slice(-4) ?? [])],
+    ]),
     decompositions: readDecompositions(),
     etymologies: readEtymologies(),
-    partNotes: new Map([...readPartNotes()].filter(([glyph]) => !glyphs.get(glyph)?.level)),
+    partNotes: readPartNotes(),
     unihan: await readUnihanFacts(),
     mainlandRadical: (glyph) => radicalsOf(glyph)[0].radical,
   };
@@ -54,7 +58,7 @@ export async function readSources(glyphs: Sources['glyphs'], strokes: StrokesDat
 
 /** Its Mandarin readings, the main one first. Parts that no dictionary lists have theirs from elsewhere. */
 export function readingsOf({ glyphs, etymologies, partNotes, unihan }: Sources, glyph: string): string[] {
-  const noted = partNotes.get(glyph);
+  const noted = glyphs.get(glyph)?.level ? undefined : partNotes.get(glyph);
   if (noted) return noted.readings;
   const listed = glyphs.get(glyph)?.readings.map(({ pinyin }) => pinyin);
   const told = etymologies.get(glyph)?.reading;

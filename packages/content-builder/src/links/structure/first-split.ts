@@ -7,7 +7,7 @@ import type { ToldPart } from '../sources/etymologies';
 import { simplifiedOf, traditionalOf, type Sources } from '../sources/read-sources';
 import { measuredLayout } from './layout';
 import { characterOf, WHOLE, type Piece, type Split } from './split';
-import { distanceFrom, resembles, surelyIs, visualSplit } from './visual-split';
+import { distanceFrom, hasStrokeCount, resembles, surelyIs, visualSplit } from './visual-split';
 
 const UNTOLD: ToldPart = { source: null, role: 'shape', ranges: [] };
 /** A glyph of this many strokes is easier to learn in pieces, even if none of them has a name. */
@@ -148,6 +148,17 @@ export function firstSplit(sources: Sources, glyph: string, lines: readonly Line
 
   // Stroke ranges are sometimes wrong, which shows when the division by look finds more of the told parts.
   if (byLook && showsSound(byLook) && (shownCount(byLook) > shownCount(byOrigin) || !showsSound(byOrigin)))
+    return byLook;
+  const isCounted = ({ pieces }: Split) =>
+    pieces.every(({ glyph: name, strokes }) => !name || hasStrokeCount(sources, name, strokes.length));
+  if (
+    byLook &&
+    byOrigin &&
+    !isCounted(byOrigin) &&
+    isCounted(byLook) &&
+    !soundIn(byOrigin) &&
+    shownCount(byLook) >= shownCount(byOrigin)
+  )
     return byLook;
   if (byOrigin && (soundIn(byOrigin) || byOrigin.pieces.every((piece) => piece.glyph !== null))) return byOrigin;
   const isRadical = Boolean(radicalOfForm(glyph));

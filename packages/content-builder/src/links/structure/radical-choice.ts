@@ -5,7 +5,7 @@ import { piecesWithin } from '../sources/decompositions';
 import { isBoundForm, KANGXI_RADICALS, radicalOfForm, type KangxiRadical } from '../radical-table';
 import { pick, sameStrokes } from '../shapes';
 import { traditionalOf, type Sources } from '../sources/read-sources';
-import { distanceFrom, resembles } from './visual-split';
+import { distanceFrom, hasStrokeCount, resembles } from './visual-split';
 
 export interface RadicalChoice {
   radical: string;
@@ -32,7 +32,9 @@ function locate(
   // Any strokes would pass for a form that has no drawing, as 才 would for 龵.
   const drawnForms = forms.filter((form) => sources.drawings.has(form));
   const form = maxBy(drawnForms, (drawn) => -distanceFrom(sources, drawn, marked));
-  return form && resembles(sources, form, marked) ? { radical, form, strokes: radicalStrokes } : null;
+  if (!form || !resembles(sources, form, marked)) return null;
+  // The data marks only some strokes of the 戈 in 戴, and too many for the 衣 in 袁.
+  return { radical, form, strokes: hasStrokeCount(sources, form, marked.length) ? radicalStrokes : [] };
 }
 
 /** Where its strokes can't be told: the form that cjk-decomp names among its pieces. */

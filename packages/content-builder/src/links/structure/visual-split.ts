@@ -35,6 +35,10 @@ export function strokeCountOf(sources: Sources, piece: string): number {
   return known ?? Math.max(1, strokeCountOfAll(sources, pieces));
 }
 
+/** Whether a piece is ever written with this many strokes. */
+export const hasStrokeCount = (sources: Sources, piece: string, count: number): boolean =>
+  strokeCountOf(sources, piece) === count || sources.variantShapes.get(piece)?.length === count;
+
 const strokeCountOfAll = (sources: Sources, pieces: readonly string[]) =>
   sum(pieces.map((piece) => strokeCountOf(sources, piece)));
 

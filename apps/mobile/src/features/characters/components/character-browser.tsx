@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoicePills } from '@/components/choice-pills';
 import { QueryView } from '@/components/query-view';
 import { BestFamilies } from '@/features/links/components/best-families';
+import { NearlyFreeCard } from '@/features/links/components/nearly-free';
 import { RadicalIndex } from '@/features/links/components/radical-index';
 import { useLinkCatalogue } from '@/features/links/queries';
 import { useStudyDay } from '@/features/review/queries';
@@ -22,7 +23,7 @@ export function CharacterBrowser() {
   return (
     <>
       <ChoicePills fills label={t('characters.browse')} choices={choices} chosen={view} onChoose={setView} />
-      {view === 'levels' && <LevelCards />}
+      {view === 'levels' && <LevelCards>{catalogue.data && <NearlyFreeCard catalogue={catalogue.data} />}</LevelCards>}
       {view === 'radicals' && <QueryView query={catalogue}>{(links) => <RadicalIndex catalogue={links} />}</QueryView>}
       {view === 'sounds' && (
         <QueryView query={day}>

@@ -5,31 +5,24 @@ import { AfterFirstPaint } from '@/components/after-first-paint';
 import { RaisedCard } from '@/components/raised-card';
 import { VoiceRow } from '@/features/audio/components/voice-row';
 import { MadeOf } from '@/features/links/components/made-of';
+import { OriginCard } from '@/features/links/components/origin-card';
 import { Relatives } from '@/features/links/components/relatives';
 import { colorsByPart } from '@/features/links/stroke-colors';
 import { CharacterNotes } from '@/features/notes/components/character-notes';
 import { WordsWith } from '@/features/search/components/words-with';
 import { CharacterSentences } from '@/features/sentences/components/character-sentences';
-import type { Character } from '../queries';
+import { CharacterUsage } from '@/features/word/components/word-usage';
+import type { Character } from '../leading-reading';
 import { CharacterHero } from './character-hero';
 import { Meanings } from './meanings';
 import { PartHero } from './part-hero';
+import { Section, type Sections } from './sections';
 
-/** The sections that rest on the dictionary, which a mere part is not in. */
-const InUse = memo(function InUse({ info }: { info: GlyphInfo }) {
-  return (
-    <>
-      <WordsWith text={info.glyph} />
-      <CharacterNotes info={info} />
-      <CharacterSentences info={info} />
-      <RaisedCard>
-        <VoiceRow />
-      </RaisedCard>
-    </>
-  );
-});
+type CharacterDetailProps = Character & Pick<Sections, 'onHeight'>;
 
-export function CharacterDetail({ info, links }: Character) {
+/** The glyph and its parts, which light its strokes. */
+function Anatomy(character: Character) {
+  const { info, links } = character;
   const [lit, setLit] = useState<readonly number[]>();
   const colors = useMemo(() => colorsByPart(links?.parts ?? []), [links]);
   // Without strokes of its own, a glyph that fonts may lack is drawn from a character that has it.
@@ -37,16 +30,54 @@ export function CharacterDetail({ info, links }: Character) {
   return (
     <>
       {info && !isExcerpt ? (
-        <CharacterHero info={info} colors={colors} lit={lit} />
+        <CharacterHero {...character} info={info} colors={colors} lit={lit} />
       ) : (
         links?.entry && <PartHero entry={links.entry} colors={colors} lit={lit} />
       )}
       {links && <MadeOf links={links} lit={lit} onLight={setLit} />}
-      <AfterFirstPaint>
-        {info && <Meanings info={info} />}
-        {links && <Relatives links={links} />}
-        <AfterFirstPaint>{info && <InUse info={info} />}</AfterFirstPaint>
-      </AfterFirstPaint>
+      {links && <OriginCard links={links} />}
     </>
   );
 }
+
+/** The sections that rest on the dictionary, which a mere part is not in. */
+function InUse({ info, links, isUnderReading, onHeight }: CharacterDetailProps & { info: GlyphInfo }) {
+  const { pinyin } = info.readings[0];
+  // Notes tell of a character's everyday words, which 麵 and the traditional 后 don't write.
+  const hasNotes = links?.entry?.subject === links?.entry?.id;
+  return (
+    <>
+      <Section name="words" onHeight={onHeight}>
+        <CharacterUsage glyph={info.glyph} pinyin={pinyin} />
+        <WordsWith text={info.glyph} pinyin={isUnderReading ? pinyin : undefined} />
+        {hasNotes && <CharacterNotes info={info} />}
+      </Section>
+      <Section name="examples" onHeight={onHeight}>
+        <CharacterSentences info={info} />
+      </Section>
+      <RaisedCard>
+        <VoiceRow />
+      </RaisedCard>
+    </>
+  );
+}
+
+export const CharacterDetail = memo(function CharacterDetail(props: CharacterDetailProps) {
+  const { info, links, onHeight } = props;
+  return (
+    <>
+      <Section name="parts" onHeight={onHeight}>
+        <Anatomy {...props} />
+      </Section>
+      <AfterFirstPaint>
+        <Section name="meanings" onHeight={onHeight}>
+          {info && <Meanings info={info} everydayReadings={links?.entry?.readings} />}
+        </Section>
+        <Section name="related" onHeight={onHeight}>
+          {links && <Relatives links={links} />}
+        </Section>
+        <AfterFirstPaint>{info && <InUse {...props} info={info} />}</AfterFirstPaint>
+      </AfterFirstPaint>
+    </>
+  );
+});

@@ -1,4 +1,4 @@
-import { readingsIn, type GlyphInfo } from '@mandarin/content/characters';
+import type { GlyphInfo } from '@mandarin/content/characters';
 import { markedPinyin } from '@mandarin/content/pinyin';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,30 +6,40 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { PinyinText } from '@/components/pinyin-text';
+import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
 import { PlayButton } from '@/features/audio/components/play-button';
 import { AddToPackButton } from '@/features/packs/components/add-to-pack-button';
 import { StrokeOrder } from '@/features/strokes/components/stroke-order';
 import { useLearnedIds } from '@/features/study/queries';
-import { useScript } from '@/hooks/use-script';
+import { openPractice } from '@/features/writing/navigation';
 import { space, textSize } from '@/theme';
+import type { Character } from '../leading-reading';
 import { SiblingForms } from './sibling-forms';
 
 export type StrokeLook = Pick<ComponentProps<typeof StrokeOrder>, 'colors' | 'lit'>;
 
-export function CharacterHero({ info, ...look }: StrokeLook & { info: GlyphInfo }) {
+type CharacterHeroProps = StrokeLook & Character & { info: GlyphInfo };
+
+export function CharacterHero({ info, links, subject, colors, lit }: CharacterHeroProps) {
   const { t } = useTranslation();
-  const [reading, ...others] = readingsIn(info, useScript());
-  const isLearned = useLearnedIds().has(info.id);
+  const [reading] = info.readings;
+  const others = (links?.entry?.readings ?? info.readings.map(({ pinyin }) => pinyin)).filter(
+    (pinyin) => pinyin !== reading.pinyin,
+  );
+  const isLearned = useLearnedIds().has(subject);
+  const [simplified, traditional] = reading.entryIds[0].split('|');
+  const hasStrokes = Boolean(links?.entry && !links.entry.excerpt);
   return (
     <RaisedCard>
       <StrokeOrder
-        {...look}
+        colors={colors}
+        lit={lit}
         glyph={info.glyph}
         actions={
           <>
             <PlayButton speech={{ simplified: info.glyph, pinyin: reading.pinyin }} />
-            <AddToPackButton glyphs={[info.glyph]} style={styles.add} />
+            <AddToPackButton word={{ simplified, traditional, pinyin: reading.pinyin }} style={styles.add} />
           </>
         }
       >
@@ -40,7 +50,7 @@ export function CharacterHero({ info, ...look }: StrokeLook & { info: GlyphInfo 
         <AppText variant="strong">{info.meaning}</AppText>
         {others.length > 0 && (
           <AppText variant="small" color="softText">
-            {t('characters.alsoRead', { readings: others.map(({ pinyin }) => markedPinyin(pinyin)).join(', ') })}
+            {t('characters.alsoRead', { readings: others.map(markedPinyin).join(', ') })}
           </AppText>
         )}
         {isLearned && (
@@ -49,6 +59,9 @@ export function CharacterHero({ info, ...look }: StrokeLook & { info: GlyphInfo 
           </View>
         )}
       </StrokeOrder>
+      {hasStrokes && (
+        <RaisedButton kind="plain" icon="draw" label={t('writing.open')} onPress={() => openPractice(info.glyph)} />
+      )}
     </RaisedCard>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/app-text';
@@ -46,12 +47,13 @@ function LevelCard({ level, characters }: LevelList) {
   );
 }
 
-export function LevelCards() {
+export function LevelCards({ children }: { children?: ReactNode }) {
   return (
     <QueryView query={useLevelLists()}>
       {(lists) => (
         <ScrollView contentContainerStyle={styles.cards}>
           <EstimateNote />
+          {children}
           {lists.map((list) => (
             <LevelCard key={list.level} {...list} />
           ))}

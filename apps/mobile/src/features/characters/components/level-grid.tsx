@@ -28,7 +28,8 @@ export function LevelGrid({ characters }: Pick<LevelList, 'characters'>) {
           pinyin={character.pinyin}
           learned={learnedIds.has(character.id)}
           marksUnlearned
-          onPress={openCharacter}
+          // Traditional 著 is taught twice, as zhe and as zhù.
+          onPress={script === 'traditional' ? (glyph) => openCharacter(glyph, character.pinyin) : openCharacter}
         />
       )}
     />

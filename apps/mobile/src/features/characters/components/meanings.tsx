@@ -1,5 +1,6 @@
-import { readingsIn, type GlyphInfo, type GlyphReading } from '@mandarin/content/characters';
+import type { GlyphInfo, GlyphReading } from '@mandarin/content/characters';
 import { markedPinyin } from '@mandarin/content/pinyin';
+import { everydaySenses, labelledSenses } from '@mandarin/content/senses';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,9 +20,9 @@ const FIRST_LENGTH = 140;
 const BOUND_FORM = '(bound form) ';
 
 const firstOf = (meanings: readonly string[]) =>
-  meanings
+  everydaySenses(meanings)
     .slice(0, FIRST_MEANINGS)
-    .filter((_, at) => at === 0 || meanings.slice(0, at + 1).join('').length <= FIRST_LENGTH);
+    .filter((_, at, first) => at === 0 || first.slice(0, at + 1).join('').length <= FIRST_LENGTH);
 
 interface ReadingProps {
   glyph: string;
@@ -35,7 +36,11 @@ function Reading({ glyph, reading, showsAll, isPlayable }: ReadingProps) {
   const { t } = useTranslation();
   const script = useScript();
   const { pinyin, meanings, measureWords, taiwanPinyin } = reading;
-  const shown = useSensesInScript(showsAll ? meanings : firstOf(meanings));
+  const labelled = () =>
+    labelledSenses(meanings).map(({ text, label }) =>
+      label ? `(${t(`word.labels.${label}`).toLowerCase()}) ${text}` : text,
+    );
+  const shown = useSensesInScript(showsAll ? labelled() : firstOf(meanings));
   const remarks = [
     measureWords.length > 0 &&
       t('characters.measureWords', {
@@ -65,15 +70,26 @@ function Reading({ glyph, reading, showsAll, isPlayable }: ReadingProps) {
   );
 }
 
-/** Every reading with its meanings. It shows nothing where the line beside the glyph says it all. */
-export function Meanings({ info }: { info: GlyphInfo }) {
+interface MeaningsProps {
+  info: GlyphInfo;
+  /** The others wait behind "All". Left out where they aren't known. */
+  everydayReadings?: readonly string[];
+}
+
+/** Each reading with its meanings. It shows nothing where the line beside the glyph says it all. */
+export function Meanings({ info, everydayReadings }: MeaningsProps) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
-  const readings = readingsIn(info, useScript());
+  const readings = info.readings.filter(
+    ({ pinyin }, at) => showsAll || at === 0 || (everydayReadings?.includes(pinyin) ?? true),
+  );
   const addsNothing = ({ meanings, measureWords, taiwanPinyin }: GlyphReading) =>
     meanings.every((meaning) => info.meaning.includes(meaning)) && !measureWords.length && !taiwanPinyin;
-  if (readings.length === 1 && addsNothing(readings[0])) return null;
-  const hasMore = !showsAll && readings.some(({ meanings }) => meanings.length > firstOf(meanings).length);
+  if (info.readings.length === 1 && addsNothing(readings[0])) return null;
+  const hasMore =
+    !showsAll &&
+    (readings.length < info.readings.length ||
+      readings.some(({ meanings }) => meanings.length > firstOf(meanings).length));
   return (
     <RaisedCard
       title={t('characters.meanings')}

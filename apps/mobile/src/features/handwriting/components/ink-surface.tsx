@@ -1,5 +1,5 @@
 import type { Drawing, Line } from '@mandarin/content/handwriting';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -20,22 +20,34 @@ const DryStroke = memo(function DryStroke({ stroke }: { stroke: Line }) {
 interface InkSurfaceProps {
   drawing: Drawing;
   onStroke: (stroke: Line) => void;
+  /** For screen readers, where this is not the pad of Search. */
+  label?: string;
+  /** Lies under the ink. */
+  children?: ReactNode;
 }
 
 /** The paper of the pad. It fills the room that it is given. */
-export const InkSurface = memo(function InkSurface({ drawing, onStroke }: InkSurfaceProps) {
+export const InkSurface = memo(function InkSurface({ drawing, onStroke, label, children }: InkSurfaceProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
   const { gesture, wetStroke, onLayout } = usePen(drawing, onStroke);
   const wetPath = useAnimatedProps(() => ({ d: inkPath(wetStroke.get()) }));
-  const label = drawing.length > 0 ? t('handwriting.padWithInk', { count: drawing.length }) : t('handwriting.pad');
+  const padLabel = drawing.length > 0 ? t('handwriting.padWithInk', { count: drawing.length }) : t('handwriting.pad');
   return (
     <View style={styles.paper}>
       <GestureDetector gesture={gesture}>
-        <View accessible role="img" aria-label={label} collapsable={false} onLayout={onLayout} style={styles.fill}>
+        <View
+          accessible
+          role="img"
+          aria-label={label ?? padLabel}
+          collapsable={false}
+          onLayout={onLayout}
+          style={styles.fill}
+        >
           <View style={styles.ink}>
             <GuideLines />
+            {children}
             <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
               <G stroke={palette.text} strokeWidth={INK_WIDTH} strokeLinecap="round" strokeLinejoin="round">
                 {drawing.map((stroke, index) => (

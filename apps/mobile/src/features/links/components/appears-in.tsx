@@ -6,7 +6,7 @@ import { NotFound } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
 import { useLearnedIds } from '@/features/study/queries';
 import { openAppearances } from '../navigation';
-import { CardGrid } from './card-grid';
+import { TileRows } from './tile-rows';
 import { GridList } from './grid-list';
 import { tileFor } from './linked-tile';
 import { MoreButton } from './more-button';
@@ -31,7 +31,7 @@ export function AppearsInCard({ links: { glyph, script, appearsIn } }: { links: 
       }
     >
       {appearsIn.slice(0, MOST_POSITIONS).map(({ position, members }) => (
-        <CardGrid
+        <TileRows
           key={position}
           title={t(`links.appears.position.${position}`)}
           items={members}

@@ -1,4 +1,4 @@
-import type { CharacterLinks, LinkedGlyph } from '@mandarin/content/links';
+import { nearestToLearner, type CharacterLinks, type LinkedGlyph, type Side } from '@mandarin/content/links';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,30 +7,27 @@ import { HskBadge } from '@/components/badge';
 import { PinyinText } from '@/components/pinyin-text';
 import { NotFound } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
-import { SaveAsPackButton } from '@/features/packs/components/save-as-pack-button';
-import { GlyphDrawing } from '@/features/strokes/components/glyph-drawing';
 import { useLearnedIds } from '@/features/study/queries';
 import { raised, space, textSize, usePalette } from '@/theme';
 import { openCharacter } from '../navigation';
-import { colorStrokes } from '../stroke-colors';
+import { useStanding } from '../queries';
 import { CaptionTile } from './caption-tile';
-import { CardGrid } from './card-grid';
+import { TileRows } from './tile-rows';
+import { DifferenceText } from './difference-text';
+import { MarkedGlyph } from './marked-glyph';
 import { PartGlyph } from './part-glyph';
+import { SaveLookAlikes } from './save-look-alikes';
 
 const LARGEST_DRAWING = 200;
 /** Of the window's width. Two drawings, their cards and the margins fill it. */
 const DRAWING_SHARE = 0.34;
 const MOST_READINGS = 2;
 
-function Side({ entry, marked }: { entry: LinkedGlyph; marked: readonly number[] }) {
-  const { t } = useTranslation();
+function SideCard({ entry, side }: { entry: LinkedGlyph; side: Side }) {
   const size = Math.min(LARGEST_DRAWING, Math.floor(useWindowDimensions().width * DRAWING_SHARE));
   return (
     <RaisedCard onPress={() => openCharacter(entry.glyph)} style={styles.side}>
-      <GlyphDrawing glyph={entry.glyph} colors={colorStrokes(marked, 'danger')} size={size} label={entry.glyph} />
-      <AppText variant="badge" color={marked.length ? 'danger' : 'softText'} centered>
-        {t('links.confuse.marked', { count: marked.length })}
-      </AppText>
+      <MarkedGlyph glyph={entry.glyph} side={side} size={size} label={entry.glyph} />
       <View style={styles.readings}>
         {entry.readings.slice(0, MOST_READINGS).map((reading) => (
           <PinyinText key={reading} pinyin={reading} size={textSize.heading} />
@@ -45,21 +42,26 @@ function Side({ entry, marked }: { entry: LinkedGlyph; marked: readonly number[]
 }
 
 /** A glyph beside one of its look-alikes, with the strokes marked that tell them apart. */
-export function Comparison({ links: { glyph, entry, lookAlikes } }: { links: CharacterLinks }) {
+export function Comparison({ links }: { links: CharacterLinks }) {
+  const { glyph, entry } = links;
   const { t } = useTranslation();
   const palette = usePalette();
   const learnedIds = useLearnedIds();
-  const [chosenGlyph, setChosenGlyph] = useState<string>();
+  const standing = useStanding(links);
+  // Fixed at first, or saving one would reorder them under the learner's finger.
+  const [lookAlikes] = useState(() => nearestToLearner(links.lookAlikes, standing));
+  /** In the order of choosing, with repeats. */
+  const [viewed, setViewed] = useState(() => lookAlikes.slice(0, 1).map((lookAlike) => lookAlike.entry));
   if (!entry || !lookAlikes.length) return <NotFound message={t('links.confuse.notFound')} />;
-  const chosen = lookAlikes.find((lookAlike) => lookAlike.entry.glyph === chosenGlyph) ?? lookAlikes[0];
+  const chosen = lookAlikes.find((lookAlike) => lookAlike.entry === viewed.at(-1)) ?? lookAlikes[0];
   const others = lookAlikes.map((lookAlike) => lookAlike.entry);
   const tile = (other: LinkedGlyph) => (
     <CaptionTile
       role="radio"
       aria-checked={other === chosen.entry}
       label={other.glyph}
-      learned={learnedIds.has(other.id)}
-      onPress={() => setChosenGlyph(other.glyph)}
+      learned={learnedIds.has(other.subject)}
+      onPress={() => setViewed([...viewed, other])}
       style={other === chosen.entry && raised(palette.dangerTint, palette.danger, palette.danger)}
     >
       <PartGlyph entry={other} size={space.page - space.sm} />
@@ -69,20 +71,25 @@ export function Comparison({ links: { glyph, entry, lookAlikes } }: { links: Cha
   return (
     <>
       <View style={styles.pair}>
-        <Side entry={entry} marked={chosen.ownStrokes} />
-        <Side entry={chosen.entry} marked={chosen.otherStrokes} />
+        <SideCard entry={entry} side={chosen.contrast.sides[0]} />
+        <SideCard entry={chosen.entry} side={chosen.contrast.sides[1]} />
       </View>
+      <DifferenceText
+        links={links}
+        lookAlike={chosen}
+        variant="strong"
+        centered
+        aria-live="polite"
+        style={styles.contrast}
+      />
       {others.length > 1 && (
         <RaisedCard title={t('links.confuse.compareWith', { glyph })}>
           <View role="radiogroup" aria-label={t('links.confuse.compareWith', { glyph })} style={styles.choices}>
-            <CardGrid items={others} renderItem={tile} cellWidth={space.page + space.xxl} />
+            <TileRows items={others} renderItem={tile} cellWidth={space.page + space.xxl} />
           </View>
         </RaisedCard>
       )}
-      <SaveAsPackButton
-        name={t('links.confuse.pack', { glyph })}
-        glyphs={[glyph, ...others.map((other) => other.glyph)]}
-      />
+      <SaveLookAlikes name={t('links.confuse.pack', { glyph })} seen={[entry, ...new Set(viewed)]} />
     </>
   );
 }
@@ -92,5 +99,7 @@ const styles = StyleSheet.create({
   side: { flex: 1, alignItems: 'center', gap: space.xs },
   readings: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm },
   meaning: { flexGrow: 1, alignSelf: 'stretch' },
+  // Two lines, so that the choices below stay put.
+  contrast: { minHeight: space.page },
   choices: { gap: space.sm },
 });

@@ -1,49 +1,47 @@
-import { byCloseness, type SoundFamily } from '@mandarin/content/links';
+import { byCloseness, type LinkedGlyph, type SoundFamily } from '@mandarin/content/links';
 import { useTranslation } from 'react-i18next';
 import { RaisedCard } from '@/components/raised-card';
 import { useLearnedIds } from '@/features/study/queries';
 import { openFamily } from '../navigation';
+import { titleOfGroup } from '../sound-wording';
 import { headName, printable } from '../wording';
-import { CardGrid } from './card-grid';
+import { TileRows } from './tile-rows';
 import { tileFor } from './linked-tile';
 import { MoreButton } from './more-button';
-import { Reliability } from './reliability';
+import { Prediction, Reliability } from './reliability';
 
-const MOST_ROWS = 2;
-
-/** The family that `glyph` belongs to or heads. */
-export function FamilyCard({ family, glyph }: { family: SoundFamily; glyph: string }) {
+/** The family that a glyph belongs to or heads, by how close each member sounds to that glyph. */
+export function FamilyCard({ family, entry }: { family: SoundFamily; entry: LinkedGlyph }) {
+  const { glyph } = entry;
   const { t } = useTranslation();
   const tile = tileFor(useLearnedIds());
   const { head, members, core, script } = family;
   const count = members.length;
   const relatives = core.filter((member) => member.glyph !== glyph);
+  const isHead = head.glyph === glyph;
   // The rare characters that a glyph gives its sound to are under "Appears in", and need no second card.
-  const headsOnlyRare = head.glyph === glyph && !members.some(({ common }) => common);
-  if (!relatives.length || headsOnlyRare) return null;
+  if (isHead && !members.some(({ common }) => common)) return null;
+  const readings = isHead ? family.readings : entry.readings.slice(0, 1);
   return (
     <RaisedCard
-      title={
-        head.glyph === glyph
-          ? t('links.family.headed')
-          : t('links.family.titled', { glyph: printable(head.glyph) }).trim()
-      }
+      title={isHead ? t('links.family.headed') : t('links.family.titled', { glyph: printable(head.glyph) }).trim()}
       aside={
-        <MoreButton
-          label={t('links.all', { count })}
-          spokenLabel={t('links.family.seeAll', { count, name: headName(t, head) })}
-          onPress={() => openFamily(head.glyph, script)}
-        />
+        count > 1 && (
+          <MoreButton
+            label={t('links.all', { count })}
+            spokenLabel={t('links.family.seeAll', { count, name: headName(t, head) })}
+            onPress={() => openFamily(head.glyph, script)}
+          />
+        )
       }
     >
-      <Reliability family={family} />
-      {byCloseness(family, relatives).map((group) => (
-        <CardGrid
+      {isHead ? <Reliability family={family} /> : <Prediction family={family} entry={entry} />}
+      {byCloseness(readings, relatives).map((group) => (
+        <TileRows
           key={group.closeness}
-          title={t(`links.family.closeness.${group.closeness}`)}
+          title={titleOfGroup(t, readings, group)}
           items={group.members}
           renderItem={tile}
-          mostRows={MOST_ROWS}
         />
       ))}
     </RaisedCard>

@@ -23,6 +23,7 @@ import { useLearnedIds } from '@/features/study/queries';
 import { corner, raisedSurface, raisedTint, space, sunk, textSize, themedStyles } from '@/theme';
 import { openCharacter, openFamily } from '../navigation';
 import { useListScript } from '../queries';
+import { titleOfGroup } from '../sound-wording';
 import { glyphsToSave, headName, joined, partCaption } from '../wording';
 import { GridList } from './grid-list';
 import { Reliability } from './reliability';
@@ -106,17 +107,12 @@ export function FamilyView({ catalogue, glyph }: { catalogue: LinkCatalogue; gly
   );
   if (!family) return <NotFound message={t('links.family.notFound')} />;
   // Rare characters would otherwise push the common ones that merely rhyme far down the page.
-  const sections = [true, false].flatMap((isCommon) =>
-    byCloseness(
-      family,
-      family.members.filter(({ common }) => common === isCommon),
-    ).map(({ closeness, members }) => {
-      const grade = t(`links.family.closeness.${closeness}`);
-      return {
-        key: `${isCommon} ${closeness}`,
-        title: isCommon ? grade : t('links.family.rare', { grade }),
-        items: members,
-      };
+  const rare = family.members.filter((member) => !family.core.includes(member));
+  const sections = [family.core, rare].flatMap((members) =>
+    byCloseness(family.readings, members).map((group) => {
+      const grade = titleOfGroup(t, family.readings, group);
+      const title = members === rare ? t('links.family.rare', { grade }) : grade;
+      return { key: title, title, items: group.members };
     }),
   );
   return (
@@ -124,7 +120,9 @@ export function FamilyView({ catalogue, glyph }: { catalogue: LinkCatalogue; gly
       sections={sections}
       cellWidth={ROW_WIDTH}
       header={<FamilyHeader family={family} catalogue={catalogue} />}
-      renderItem={(member) => <MemberRow member={member} catalogue={catalogue} learned={learnedIds.has(member.id)} />}
+      renderItem={(member) => (
+        <MemberRow member={member} catalogue={catalogue} learned={learnedIds.has(member.subject)} />
+      )}
     />
   );
 }

@@ -1,38 +1,49 @@
-import type { CharacterLinks, LookAlike } from '@mandarin/content/links';
+import {
+  isWithinReach,
+  mainReading,
+  nearestToLearner,
+  type CharacterLinks,
+  type LookAlike,
+} from '@mandarin/content/links';
 import { markedPinyin } from '@mandarin/content/pinyin';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/app-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
-import { GlyphDrawing } from '@/features/strokes/components/glyph-drawing';
 import { useLearnedIds } from '@/features/study/queries';
 import { textSize } from '@/theme';
 import { openCharacter, openComparison } from '../navigation';
-import { colorStrokes } from '../stroke-colors';
-import { firstMeaning, joined, partCaption } from '../wording';
+import { useStanding } from '../queries';
+import { firstMeaning, joined } from '../wording';
 import { CaptionTile } from './caption-tile';
-import { CardGrid } from './card-grid';
+import { MarkedGlyph } from './marked-glyph';
 import { MoreButton } from './more-button';
+import { TileRows } from './tile-rows';
 
 const DRAWING_SIZE = 56;
 const CELL_WIDTH = 72;
 
-/** A glyph's look-alikes, each with the strokes marked that set it apart. */
-export function LookAlikeCard({ links: { glyph, script, catalogue, lookAlikes } }: { links: CharacterLinks }) {
+/** A glyph's look-alikes from outside its sound family, each with what sets it apart marked. */
+export function LookAlikeCard({ links }: { links: CharacterLinks }) {
+  const { glyph, script, lookAlikes } = links;
   const { t } = useTranslation();
   const learnedIds = useLearnedIds();
+  const standing = useStanding(links);
   if (!lookAlikes.length) return null;
+  const shown = nearestToLearner(lookAlikes, standing).filter(({ isKin }) => !isKin);
+  const near = shown.filter(({ entry }) => isWithinReach(standing, entry));
 
-  function tile({ entry, otherStrokes, otherPart }: LookAlike) {
-    const [reading = ''] = entry.readings;
-    const caption = (otherPart && partCaption(catalogue, otherPart)) || firstMeaning(entry.meaning);
+  function tile({ entry, contrast }: LookAlike) {
+    const reading = mainReading(entry);
+    const caption = firstMeaning(entry.meaning);
     return (
       <CaptionTile
         label={joined(', ', entry.glyph, markedPinyin(reading), caption)}
         caption={caption}
-        learned={learnedIds.has(entry.id)}
+        learned={learnedIds.has(entry.subject)}
         onPress={() => openCharacter(entry.glyph)}
       >
-        <GlyphDrawing glyph={entry.glyph} colors={colorStrokes(otherStrokes, 'danger')} size={DRAWING_SIZE} />
+        <MarkedGlyph glyph={entry.glyph} side={contrast.sides[1]} size={DRAWING_SIZE} />
         <PinyinText pinyin={reading} size={textSize.caption} numberOfLines={1} />
       </CaptionTile>
     );
@@ -49,7 +60,17 @@ export function LookAlikeCard({ links: { glyph, script, catalogue, lookAlikes } 
         />
       }
     >
-      <CardGrid items={lookAlikes} renderItem={tile} cellWidth={CELL_WIDTH} />
+      <TileRows
+        items={near.length ? near : shown}
+        renderItem={tile}
+        cellWidth={CELL_WIDTH}
+        mostRows={near.length ? 2 : 1}
+      />
+      {shown.length < lookAlikes.length && (
+        <AppText variant="small" color="softText">
+          {t(shown.length ? 'links.confuse.kinToo' : 'links.confuse.kinOnly')}
+        </AppText>
+      )}
     </RaisedCard>
   );
 }

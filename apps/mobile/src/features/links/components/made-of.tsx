@@ -1,6 +1,5 @@
 import type { CharacterLinks } from '@mandarin/content/links';
 import { useTranslation } from 'react-i18next';
-import { Divider } from 'react-native-paper';
 import { AppText } from '@/components/app-text';
 import { RaisedCard } from '@/components/raised-card';
 import { partColors } from '../stroke-colors';
@@ -36,14 +35,14 @@ function RadicalRow({ links, lit, onLight }: MadeOfProps) {
   );
 }
 
-/** A glyph's layout, its parts with their roles, its radical and its origin. */
+/** A glyph's layout, its parts with their roles, and its radical. */
 export function MadeOf(props: MadeOfProps) {
   const { t } = useTranslation();
   const { links } = props;
-  const { entry, parts, origin } = links;
+  const { entry, parts } = links;
   const colors = partColors(parts);
   const layout = entry && t(`links.layout.${entry.layout}`);
-  if (!parts.length && !links.radical && !origin) return null;
+  if (!parts.length && !links.radical) return null;
   return (
     <RaisedCard title={t('links.madeOf')}>
       {layout && !entry.excerpt && (
@@ -56,14 +55,6 @@ export function MadeOf(props: MadeOfProps) {
       ))}
       {!parts.some((part) => isRadicalPart(links, part)) && <RadicalRow {...props} />}
       <OtherScriptRow links={links} />
-      {origin && (
-        <>
-          <Divider />
-          <AppText variant="small">
-            <AppText variant="smallStrong">{t(`links.origin.${origin.kind}`)}</AppText> · {origin.text}
-          </AppText>
-        </>
-      )}
     </RaisedCard>
   );
 }

@@ -1,19 +1,17 @@
 import { LINK_KINDS, neighboursOf, type CharacterLinks, type LinkKind } from '@mandarin/content/links';
-import { markedPinyin } from '@mandarin/content/pinyin';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { AppText } from '@/components/app-text';
 import { LinkRow } from '@/components/link-row';
 import { NotFound } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
 import { relief, space, usePalette } from '@/theme';
 import { NEIGHBOURS_PER_KIND } from '../map-layout';
-import { openComparison, openFamily, openRadical, recentreMap } from '../navigation';
+import { openComparison, openFamily, openMap, openRadical } from '../navigation';
 import { headName, joined, printable } from '../wording';
+import { MapTrail } from './map-trail';
 import { KIND_LOOKS, NeighbourMap } from './neighbour-map';
-import { SubjectRow } from './subject-row';
 
 /** What links the centre to its neighbours of each kind, and the page that lists them all. */
 function legendOf(t: TFunction, { glyph, script, radical, families: [family], lookAlikes }: CharacterLinks) {
@@ -57,17 +55,13 @@ export function MapView({ links }: { links: CharacterLinks }) {
   const legend = legendOf(t, links);
   return (
     <>
-      <NeighbourMap centre={entry} neighbours={neighboursOf(links, NEIGHBOURS_PER_KIND)} onRecentre={recentreMap} />
-      <AppText variant="small" color="softText" centered>
-        {t('links.map.hint')}
-      </AppText>
-      <RaisedCard aria-live="polite">
-        <SubjectRow
-          entry={entry}
-          accent="primary"
-          title={markedPinyin(entry.readings[0] ?? '') || t('links.role.shape')}
-          detail={entry.meaning || t('links.onlyAPart')}
-        />
+      <MapTrail catalogue={links.catalogue} />
+      <NeighbourMap
+        centre={entry}
+        neighbours={neighboursOf(links, NEIGHBOURS_PER_KIND)}
+        onRecentre={(glyph) => openMap(glyph, links.script)}
+      />
+      <RaisedCard>
         {LINK_KINDS.map(
           (kind) =>
             legend[kind] && (

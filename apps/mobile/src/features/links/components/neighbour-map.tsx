@@ -1,20 +1,22 @@
-import { LINK_KINDS, type LinkedGlyph, type LinkKind } from '@mandarin/content/links';
+import { LINK_KINDS, mainReading, type LinkedGlyph, type LinkKind } from '@mandarin/content/links';
 import { markedPinyin } from '@mandarin/content/pinyin';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
-import { Icon } from '@/components/icon';
-import { Tappable } from '@/components/tappable';
+import Svg, { Path } from 'react-native-svg';
+import { PinyinText } from '@/components/pinyin-text';
 import { useLearnedIds } from '@/features/study/queries';
-import { corner, relief, space, usePalette, type Accent } from '@/theme';
-import { nodeSizeIn, placeOf } from '../map-layout';
-import { joined, printable } from '../wording';
+import { raised, relief, space, textSize, usePalette, type Accent } from '@/theme';
+import { MAP_CELLS, PLACES } from '../map-layout';
+import { openCharacter } from '../navigation';
+import { firstMeaning, joined, printable } from '../wording';
+import { CaptionTile } from './caption-tile';
 import { PartGlyph } from './part-glyph';
 
-const LARGEST_SIDE = 480;
-const CENTRE_SCALE = 1.35;
-const GLYPH_SHARE = 0.72;
+const LARGEST_WIDTH = 480;
+const GLYPH_SIZE = { neighbour: 34, centre: 64 };
+/** A cell holds a glyph with its frame, and two lines of text that grow with the learner's text size. */
+const CELL_HEIGHT = { fixed: 52, text: 32 };
+const CENTRE_CELLS = 1.5;
 
 /** Each kind has a line of its own as well as a colour. */
 export const KIND_LOOKS: Record<LinkKind, { accent: Accent; dashes?: number[] }> = {
@@ -33,89 +35,68 @@ export function NeighbourMap({ centre, neighbours, onRecentre }: NeighbourMapPro
   const { t } = useTranslation();
   const palette = usePalette();
   const learnedIds = useLearnedIds();
-  const side = Math.min(LARGEST_SIDE, useWindowDimensions().width - 2 * space.lg);
-  const [middle, size] = [side / 2, nodeSizeIn(side)];
-  const nodes = LINK_KINDS.flatMap((kind) =>
-    neighbours[kind].map((entry, index) => ({ kind, entry, ...placeOf(kind, index, side) })),
-  );
-  const box = (x: number, y: number, width: number) => ({
-    left: x - width / 2,
-    top: y - width / 2,
-    width,
-    height: width,
+  const window = useWindowDimensions();
+  const width = Math.min(LARGEST_WIDTH, window.width - 2 * space.lg);
+  const cell = { width: width / MAP_CELLS, height: CELL_HEIGHT.fixed + CELL_HEIGHT.text * window.fontScale };
+  const height = MAP_CELLS * cell.height;
+  const pointOf = (kind: LinkKind, index: number) => {
+    const [column, row] = PLACES[kind][index];
+    return [(column + 0.5) * cell.width, (row + 0.5) * cell.height];
+  };
+  const boxAt = ([x, y]: number[], cells = 1) => ({
+    left: x - (cells * cell.width) / 2,
+    top: y - (cells * cell.height) / 2,
+    width: cells * cell.width,
+    height: cells * cell.height,
   });
 
+  function node(entry: LinkedGlyph, kind: LinkKind | null) {
+    const reading = mainReading(entry);
+    const meaning = firstMeaning(entry.meaning);
+    const accent = kind && KIND_LOOKS[kind].accent;
+    const name = joined(', ', printable(entry.glyph), markedPinyin(reading), meaning) || t('links.unnamedPart');
+    return (
+      <CaptionTile
+        label={kind ? joined(', ', name, t(`links.map.kind.${kind}`)) : t('links.open', { name })}
+        caption={meaning}
+        learned={learnedIds.has(entry.subject)}
+        onPress={() => (kind ? onRecentre : openCharacter)(entry.glyph)}
+        style={[styles.tile, raised(palette.surface, palette[accent ?? 'text'], palette[accent ?? 'text'])]}
+      >
+        <PartGlyph entry={entry} size={GLYPH_SIZE[kind ? 'neighbour' : 'centre']} />
+        <PinyinText pinyin={reading} size={kind ? textSize.caption : textSize.body} numberOfLines={1} />
+      </CaptionTile>
+    );
+  }
+
+  const middle = [width / 2, height / 2];
   return (
-    <View style={[styles.map, { width: side, height: side }]}>
-      <Svg width={side} height={side}>
-        {nodes.map(({ kind, entry, x, y }) => {
-          const { accent, dashes } = KIND_LOOKS[kind];
-          return (
-            <Fragment key={entry.glyph}>
-              <Line
-                x1={middle}
-                y1={middle}
-                x2={x}
-                y2={y}
-                stroke={palette[accent]}
-                strokeWidth={relief.border}
-                strokeDasharray={dashes}
-              />
-              <Circle
-                cx={x}
-                cy={y}
-                r={size / 2}
-                fill={palette[`${accent}Tint`]}
-                stroke={palette[accent]}
-                strokeWidth={relief.border}
-              />
-            </Fragment>
-          );
-        })}
-        <Circle
-          cx={middle}
-          cy={middle}
-          r={(CENTRE_SCALE * size) / 2}
-          fill={palette.surface}
-          stroke={palette.text}
-          strokeWidth={relief.border}
-        />
+    <View style={[styles.map, { width, height }]}>
+      <Svg width={width} height={height}>
+        {LINK_KINDS.filter((kind) => neighbours[kind].length > 0).map((kind) => (
+          <Path
+            key={kind}
+            d={neighbours[kind].map((_, index) => `M ${middle} L ${pointOf(kind, index)}`).join(' ')}
+            stroke={palette[KIND_LOOKS[kind].accent]}
+            strokeWidth={relief.border}
+            strokeDasharray={KIND_LOOKS[kind].dashes}
+          />
+        ))}
       </Svg>
-      {/* Screen readers and keyboards can't reach shapes in a drawing, so the glyphs are buttons laid over it. */}
-      <View style={[styles.node, box(middle, middle, CENTRE_SCALE * size)]}>
-        <PartGlyph entry={centre} size={CENTRE_SCALE * GLYPH_SHARE * size} />
-      </View>
-      {nodes.map(({ kind, entry, x, y }) => {
-        const isLearned = learnedIds.has(entry.id);
-        const label = joined(
-          ', ',
-          printable(entry.glyph),
-          markedPinyin(entry.readings[0] ?? ''),
-          t(`links.map.kind.${kind}`),
-          isLearned && t('common.learned'),
-        );
-        return (
-          <Tappable
-            key={entry.glyph}
-            aria-label={label}
-            onPress={() => onRecentre(entry.glyph)}
-            style={[styles.node, box(x, y, size)]}
-          >
-            <PartGlyph entry={entry} size={GLYPH_SHARE * size} />
-            {isLearned && (
-              <View style={[styles.tick, { backgroundColor: palette.surface }]}>
-                <Icon name="check-circle" color="primary" size={space.lg} />
-              </View>
-            )}
-          </Tappable>
-        );
-      })}
+      <View style={[styles.node, boxAt(middle, CENTRE_CELLS)]}>{node(centre, null)}</View>
+      {LINK_KINDS.flatMap((kind) =>
+        neighbours[kind].map((entry, index) => (
+          <View key={entry.glyph} style={[styles.node, boxAt(pointOf(kind, index))]}>
+            {node(entry, kind)}
+          </View>
+        )),
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   map: { alignSelf: 'center' },
-  node: { position: 'absolute', alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill },
-  tick: { position: 'absolute', top: 0, right: 0, borderRadius: corner.pill },
+  node: { position: 'absolute', padding: space.xs / 2 },
+  tile: { justifyContent: 'center', paddingVertical: 0 },
 });

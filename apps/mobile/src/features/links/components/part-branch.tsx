@@ -1,4 +1,10 @@
-import { isInSystemFonts, type CharacterLinks, type GlyphPart } from '@mandarin/content/links';
+import {
+  hasLearnedPart,
+  isInSystemFonts,
+  type CharacterLinks,
+  type GlyphPart,
+  type Knowledge,
+} from '@mandarin/content/links';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +12,13 @@ import { View } from 'react-native';
 import { GlyphDrawing } from '@/features/strokes/components/glyph-drawing';
 import { relief, space, themedStyles, type ColorName } from '@/theme';
 import { openCharacter, openRadical } from '../navigation';
+import { useKnowledge } from '../queries';
 import { colorStrokes } from '../stroke-colors';
 import { describePart, joined, printable } from '../wording';
 import { PartRow } from './part-row';
 
 export const PART_SIZE = 40;
+const MOST_HOLDERS = 4;
 
 export interface Lighting {
   lit: readonly number[] | undefined;
@@ -36,6 +44,14 @@ export function radicalLink(t: TFunction, { radical, script }: CharacterLinks) {
   };
 }
 
+/** That the learner has learned a part, or else where they have met it. */
+function acquaintanceWith(t: TFunction, knowledge: Knowledge, whole: string, { glyph, standsFor, role }: GlyphPart) {
+  if (!glyph) return undefined;
+  if (hasLearnedPart(knowledge, { glyph, standsFor: role === 'shorthand' ? null : standsFor })) return t('links.known');
+  const holders = (knowledge.metIn.get(glyph) ?? []).map((entry) => entry.glyph).filter((other) => other !== whole);
+  return holders.length ? t('links.metIn', { glyphs: holders.slice(0, MOST_HOLDERS).join(' ') }) : undefined;
+}
+
 /** One part of a glyph, which opens to the parts within it. */
 export function PartBranch({ links, part, color, isNested, lit, onLight }: PartBranchProps) {
   const { t } = useTranslation();
@@ -44,6 +60,7 @@ export function PartBranch({ links, part, color, isNested, lit, onLight }: PartB
   const [isOpen, setIsOpen] = useState(
     part.role !== 'shorthand' && !isInSystemFonts(part.glyph ?? '') && !part.standsFor,
   );
+  const knowledge = useKnowledge(links.catalogue, links.script);
   const isLit = lit === part.strokes;
   const role = t(`links.role.${part.role}`);
   const description = describePart(t, links.catalogue, part);
@@ -73,6 +90,7 @@ export function PartBranch({ links, part, color, isNested, lit, onLight }: PartB
         }
         title={isNested ? description : isRadical ? t('links.alsoRadical', { role }) : role}
         detail={isNested ? undefined : description}
+        known={acquaintanceWith(t, knowledge, links.glyph, part)}
         color={isNested ? 'softText' : color}
         isLit={isLit}
         isOpen={part.parts.length ? isOpen : undefined}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
+import { Badge } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { RaisedButton } from '@/components/raised-button';
 import { Tappable } from '@/components/tappable';
@@ -10,6 +11,8 @@ interface PartRowProps {
   drawing: ReactNode;
   title: string;
   detail?: string;
+  /** Says how the learner already knows it. */
+  known?: string;
   color: ColorName;
   isLit: boolean;
   /** Left out for a part that has none within it. */
@@ -19,7 +22,7 @@ interface PartRowProps {
 }
 
 /** A tap on the row lights the part's strokes, and the button beside it goes to the part's own page. */
-export function PartRow({ drawing, title, detail, color, isLit, isOpen, onPress, link }: PartRowProps) {
+export function PartRow({ drawing, title, detail, known, color, isLit, isOpen, onPress, link }: PartRowProps) {
   const palette = usePalette();
   return (
     <View style={styles.row}>
@@ -37,6 +40,11 @@ export function PartRow({ drawing, title, detail, color, isLit, isOpen, onPress,
             <AppText variant="small" color="softText">
               {detail}
             </AppText>
+          )}
+          {known !== undefined && (
+            <View style={styles.known}>
+              <Badge icon="check-circle" label={known} />
+            </View>
           )}
         </View>
         {isOpen !== undefined && <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="softText" />}
@@ -57,5 +65,6 @@ const styles = StyleSheet.create({
     padding: space.xs,
     borderRadius: corner.tile,
   },
+  known: { flexDirection: 'row' },
   words: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import {
+  areFormsOfOne,
   findByParts,
   groupedBy,
   partsNamed,
@@ -6,33 +7,35 @@ import {
   type LinkCatalogue,
   type LinkedGlyph,
 } from '@mandarin/content/links';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { ChoicePills } from '@/components/choice-pills';
+import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
 import { StatePanel } from '@/components/state-panel';
 import { TextField } from '@/components/text-field';
+import { HandwritingPad } from '@/features/handwriting/components/handwriting-pad';
 import { useLearnedIds } from '@/features/study/queries';
 import { useScript } from '@/hooks/use-script';
 import { space } from '@/theme';
-import { CardGrid } from './card-grid';
+import { TileRows } from './tile-rows';
 import { GridList } from './grid-list';
 import { tileFor } from './linked-tile';
 import { MoreButton } from './more-button';
 import { OfferedPart, PickedPart } from './part-buttons';
 
-/** How many parts are offered before one is named. The most used come first of all. */
-const OFFERED = { all: 300, first: 15 };
+/** This many of the most used parts come before the full list. */
+const MOST_USED = 15;
 const PREVIEW = { rows: 2, surelyShown: 8 };
 const LONGEST_FILTER = 30;
 
 function usePartSections(catalogue: LinkCatalogue, parts: readonly LinkedGlyph[], filter: string) {
   const { t } = useTranslation();
   return useMemo(() => {
-    const offered = partsNamed(catalogue, parts, filter).slice(0, OFFERED.all);
-    const mostUsed = { key: 'most used', title: t('links.parts.showParts'), items: offered.slice(0, OFFERED.first) };
-    if (offered.length <= OFFERED.first) return [mostUsed];
+    const offered = partsNamed(catalogue, parts, filter);
+    const mostUsed = { key: 'most used', title: t('links.parts.showParts'), items: offered.slice(0, MOST_USED) };
+    if (offered.length <= MOST_USED) return [mostUsed];
     const byStrokes = groupedBy(offered, ({ strokeCount }) => strokeCount);
     return [
       mostUsed,
@@ -54,6 +57,7 @@ export function PartsFinder({ catalogue }: { catalogue: LinkCatalogue }) {
   const [layout, setLayout] = useState<Layout | null>(null);
   const [filter, setFilter] = useState('');
   const [listsMatches, setListsMatches] = useState(false);
+  const [isDrawing, setIsDrawing] = useState(false);
   const { matches, furtherParts, layouts } = useMemo(
     () => findByParts(catalogue, script, { parts: picked.map(({ glyph }) => glyph), layout }),
     [catalogue, script, picked, layout],
@@ -64,6 +68,18 @@ export function PartsFinder({ catalogue }: { catalogue: LinkCatalogue }) {
     setPicked(parts);
     setFilter('');
     setListsMatches(false);
+  }
+
+  const previewDrawn = useCallback((glyph: string | null) => setFilter(glyph ?? ''), []);
+
+  /** A drawn glyph that is no part here is looked into, as a typed one is. */
+  function takeDrawn(glyph: string) {
+    const part =
+      furtherParts.find((one) => one.glyph === glyph) ??
+      furtherParts.find((one) => areFormsOfOne(catalogue, one.glyph, glyph));
+    if (part) pick([...picked, part]);
+    else setFilter(glyph);
+    setIsDrawing(false);
   }
 
   const toggleLabel = t(listsMatches ? 'links.parts.showParts' : 'links.parts.showAll');
@@ -93,7 +109,7 @@ export function PartsFinder({ catalogue }: { catalogue: LinkCatalogue }) {
             ))}
           </View>
           {!listsMatches && (
-            <CardGrid
+            <TileRows
               items={matches}
               renderItem={tile}
               mostRows={matches.length > PREVIEW.surelyShown ? PREVIEW.rows : undefined}
@@ -109,29 +125,45 @@ export function PartsFinder({ catalogue }: { catalogue: LinkCatalogue }) {
         onChoose={setLayout}
       />
       {!listsMatches && furtherParts.length > 0 && (
-        <TextField
-          label={t('links.parts.filter')}
-          placeholder={t('links.parts.filterExample')}
-          value={filter}
-          onChangeText={setFilter}
-          maxLength={LONGEST_FILTER}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <>
+          <TextField
+            label={t('links.parts.filter')}
+            placeholder={t('links.parts.filterExample')}
+            value={filter}
+            onChangeText={setFilter}
+            onFocus={() => setIsDrawing(false)}
+            maxLength={LONGEST_FILTER}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <RaisedButton
+            kind="plain"
+            icon="draw"
+            label={t(isDrawing ? 'links.parts.closePad' : 'links.parts.draw')}
+            onPress={() => {
+              Keyboard.dismiss();
+              setIsDrawing(!isDrawing);
+            }}
+          />
+        </>
       )}
     </>
   );
   if (listsMatches)
     return <GridList key="matches" header={header} sections={[{ key: 'matches', items: matches }]} renderItem={tile} />;
   return (
-    <GridList
-      // A new pick starts the list from the top, where its matches are.
-      key={picked.length}
-      header={header}
-      sections={sections}
-      empty={filter ? <StatePanel glyph="空" accent="meaning" message={t('links.parts.noPart')} /> : undefined}
-      renderItem={(part) => <OfferedPart catalogue={catalogue} part={part} onPress={() => pick([...picked, part])} />}
-    />
+    <>
+      {' '}
+      <GridList
+        // A new pick starts the list from the top, where its matches are.
+        key={picked.length}
+        header={header}
+        sections={sections}
+        empty={filter ? <StatePanel glyph="空" accent="meaning" message={t('links.parts.noPart')} /> : undefined}
+        renderItem={(part) => <OfferedPart catalogue={catalogue} part={part} onPress={() => pick([...picked, part])} />}
+      />
+      {isDrawing && <HandwritingPad onPreview={previewDrawn} onChoose={takeDrawn} />}
+    </>
   );
 }
 

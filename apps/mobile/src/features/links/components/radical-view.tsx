@@ -2,6 +2,8 @@ import {
   groupedBy,
   radicalForms,
   radicalMembers,
+  strokeCountsOf,
+  type BareGlyph,
   type LinkCatalogue,
   type LinkedGlyph,
   type Radical,
@@ -12,14 +14,15 @@ import { ChoicePills } from '@/components/choice-pills';
 import { RaisedCard } from '@/components/raised-card';
 import { SaveAsPackButton } from '@/features/packs/components/save-as-pack-button';
 import { useLearnedIds } from '@/features/study/queries';
-import { useListScript } from '../queries';
+import { useBareRadicalMembers, useListScript } from '../queries';
 import { glyphsToSave, joined, printable } from '../wording';
 import { GridList } from './grid-list';
 import { tileFor } from './linked-tile';
 import { SubjectRow } from './subject-row';
 
 const ORDERS = ['byLevel', 'byStrokes'] as const;
-const UNTAUGHT = Number.MAX_SAFE_INTEGER;
+/** The sections after the nine levels. */
+const [UNTAUGHT, UNDRAWN] = [10, 11];
 
 interface RadicalViewProps {
   catalogue: LinkCatalogue;
@@ -28,16 +31,18 @@ interface RadicalViewProps {
   firstForm: string;
 }
 
-function useSections(members: readonly LinkedGlyph[], order: (typeof ORDERS)[number]) {
+type Member = LinkedGlyph | BareGlyph;
+
+function useSections(members: readonly Member[], order: (typeof ORDERS)[number]) {
   const { t } = useTranslation();
   return useMemo(() => {
+    const levelOf = (member: Member) => ('level' in member ? (member.level ?? UNTAUGHT) : UNDRAWN);
     const levelTitle = (level: number) =>
-      level === UNTAUGHT ? t('links.radical.untaught') : t('common.level', { level });
-    const strokesTitle = (count: number) =>
-      count ? t('links.radical.remaining', { count }) : t('links.radical.itself');
-    const groups = groupedBy(members, (member) =>
-      order === 'byLevel' ? (member.level ?? UNTAUGHT) : member.remainingStrokes,
-    );
+      level < UNTAUGHT
+        ? t('common.level', { level })
+        : t(level === UNTAUGHT ? 'links.radical.untaught' : 'links.radical.undrawn');
+    const strokesTitle = (count: number) => t('links.radical.remaining', { count });
+    const groups = groupedBy(members, (member) => (order === 'byLevel' ? levelOf(member) : member.remainingStrokes));
     return groups.map(({ value, items }) => ({
       key: `${order} ${value}`,
       title: (order === 'byLevel' ? levelTitle : strokesTitle)(value),
@@ -59,12 +64,26 @@ export function RadicalView({ catalogue, radical, firstForm }: RadicalViewProps)
     () => chosen?.members ?? radicalMembers(catalogue, radical.glyph, script),
     [chosen, catalogue, radical, script],
   );
-  const sections = useSections(members, order);
+  const bare = useBareRadicalMembers(radical.glyph, script).data;
+  const all = useMemo(
+    // Where no listed character has a form, its rare ones are reached under the commonest.
+    () => [
+      ...members,
+      ...(bare ?? []).filter(
+        ({ radicalForm }) => !chosen || (forms.find(({ form }) => form.glyph === radicalForm) ?? forms[0]) === chosen,
+      ),
+    ],
+    [members, bare, chosen, forms],
+  );
+  const sections = useSections(all, order);
 
   const shown = chosen?.form ?? catalogue.byGlyph.get(radical.glyph);
+  const counts = chosen ? strokeCountsOf(chosen) : [shown?.strokeCount ?? 0];
   const facts = [
-    shown?.glyph !== radical.glyph && t('links.radical.fullForm', { glyph: radical.glyph }),
-    shown && t('links.radical.strokes', { count: shown.strokeCount }),
+    counts.length > 1
+      ? t('links.radical.strokesEither', { counts: counts.join(t('links.family.or')) })
+      : t('links.radical.strokes', { count: counts[0] }),
+    shown?.glyph !== radical.glyph && t('links.formOf', { glyph: radical.glyph }),
   ];
   const formChoices = forms.map(({ form }) => ({
     value: form.glyph,
@@ -78,7 +97,7 @@ export function RadicalView({ catalogue, radical, firstForm }: RadicalViewProps)
             entry={shown}
             accent="meaning"
             title={radical.name}
-            detail={joined('\n', joined(' · ', ...facts), t('characters.count', { count: members.length }))}
+            detail={joined('\n', joined(' · ', ...facts), t('characters.count', { count: all.length }))}
           />
         )}
         {forms.length > 1 && (

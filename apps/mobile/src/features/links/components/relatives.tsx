@@ -7,11 +7,10 @@ import { MapCard } from './map-card';
 
 /** The cards of Character Detail that lead to other characters. Each is left out where it would be empty. */
 export const Relatives = memo(function Relatives({ links }: { links: CharacterLinks }) {
+  const { entry } = links;
   return (
     <>
-      {links.families.map((family) => (
-        <FamilyCard key={family.head.glyph} family={family} glyph={links.glyph} />
-      ))}
+      {entry && links.families.map((family) => <FamilyCard key={family.head.glyph} family={family} entry={entry} />)}
       <LookAlikeCard links={links} />
       <AppearsInCard links={links} />
       <MapCard links={links} />

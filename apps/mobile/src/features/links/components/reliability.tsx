@@ -1,21 +1,39 @@
-import type { Reliability as Grade, SoundFamily } from '@mandarin/content/links';
+import { reliabilityOf, type LinkedGlyph, type SoundFamily } from '@mandarin/content/links';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
-import { space, type Accent } from '@/theme';
-import { describeFamily } from '../wording';
+import { space } from '@/theme';
+import { describeFamily, predictionOf } from '../sound-wording';
 
-const ACCENTS: Record<Grade, Accent> = { strong: 'primary', fair: 'sound', weak: 'danger' };
+const GRADE_ACCENTS = { strong: 'primary', fair: 'sound', weak: 'danger' } as const;
+const CLOSENESS_ACCENTS = { same: 'primary', shift: 'sound', rhyme: 'sound', drifted: 'danger' } as const;
 
-/** How far a sound part can be trusted, and the count behind that. */
+/** How far a sound part can be trusted across its family, and the count behind that. */
 export function Reliability({ family }: { family: SoundFamily }) {
   const { t } = useTranslation();
+  const { grade } = reliabilityOf(family);
   return (
     <View style={styles.lines}>
-      <Badge accent={ACCENTS[family.reliability]} label={t(`links.family.reliability.${family.reliability}`)} />
+      {grade && <Badge accent={GRADE_ACCENTS[grade]} label={t(`links.family.reliability.${grade}`)} />}
       <AppText variant="small" color="softText">
         {describeFamily(t, family)}
+      </AppText>
+    </View>
+  );
+}
+
+/** How well a sound part foretells the reading of one character. */
+export function Prediction({ family, entry }: { family: SoundFamily; entry: LinkedGlyph }) {
+  const { t } = useTranslation();
+  const prediction = predictionOf(t, family, entry);
+  if (!prediction) return null;
+  const { closeness, sentence } = prediction;
+  return (
+    <View style={styles.lines}>
+      <Badge accent={CLOSENESS_ACCENTS[closeness]} label={t(`links.family.hint.${closeness}`)} />
+      <AppText variant="small" color="softText">
+        {sentence}
       </AppText>
     </View>
   );

@@ -10,6 +10,7 @@ import { HanText } from '@/components/han-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { PlayButton } from '@/features/audio/components/play-button';
 import { useSpeech } from '@/features/audio/use-speech';
+import { CardLinks } from '@/features/links/components/card-links';
 import { useSubject } from '@/features/packs/use-subject';
 import { useSnapshot } from '@/features/study/store';
 import { useScript } from '@/hooks/use-script';
@@ -142,6 +143,7 @@ export function CardBack({ card, flashcard: { glyph, readings, example } }: Face
         </AppText>
       ))}
       {example && !sentence && <WordNote {...example} />}
+      {isHan(glyph) && <CardLinks glyph={glyph} />}
     </>
   );
 }

@@ -1,24 +1,15 @@
-import { distanceBetween, lengthOfLine, type Point, type Stroke } from '@mandarin/content/strokes';
-import { useEffect, useId } from 'react';
+import { lengthOfLine, type Stroke } from '@mandarin/content/strokes';
+import { useEffect } from 'react';
 import Animated, { Easing, useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
-import { ClipPath, Defs, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { brushMs } from '../use-stroke-playback';
+import { BRUSH_WIDTH, StrokeClip, useClipId, withRunUp } from './stroke-clip';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-/** Wide enough to cover the thickest stroke. */
-const BRUSH_WIDTH = 160;
-
-/** The brush starts half its width before the stroke, or its round tip would ink the first part all at once. */
-function withRunUp(median: readonly Point[]): Point[] {
-  const [[x, y], next] = median;
-  const stretch = BRUSH_WIDTH / 2 / Math.max(1, distanceBetween([x, y], next));
-  return [[x + (x - next[0]) * stretch, y + (y - next[1]) * stretch], ...median];
-}
-
 /** One stroke being written: a wide line that grows along the median, clipped to the outline. */
 export function BrushedStroke({ stroke, color }: { stroke: Stroke; color: string }) {
-  const clipId = `stroke-${useId().replace(/\W/g, '')}`;
+  const clipId = useClipId();
   const course = withRunUp(stroke.median);
   const length = lengthOfLine(course);
   const remaining = useSharedValue(length);
@@ -31,11 +22,7 @@ export function BrushedStroke({ stroke, color }: { stroke: Stroke; color: string
 
   return (
     <>
-      <Defs>
-        <ClipPath id={clipId}>
-          <Path d={stroke.outline} />
-        </ClipPath>
-      </Defs>
+      <StrokeClip id={clipId} stroke={stroke} />
       <AnimatedPath
         d={`M ${course.join(' L ')}`}
         clipPath={`url(#${clipId})`}

@@ -1,10 +1,12 @@
+import type { StrokeSpan } from '@mandarin/content/links';
 import { boxAround, GLYPH_SIDE, type Stroke } from '@mandarin/content/strokes';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { HanText } from '@/components/han-text';
-import { usePalette } from '@/theme';
+import { usePalette, type ColorName } from '@/theme';
 import { useGlyphStrokes } from '../queries';
 import type { StrokeColors } from '../types';
+import { MarkedSpan } from './marked-span';
 
 /** Outlines reach about this far beyond their medians. */
 const MARGIN = 90;
@@ -23,24 +25,40 @@ interface GlyphDrawingProps {
   colors?: StrokeColors;
   /** The indexes of the strokes to draw, centred: for a part that has no character of its own. */
   only?: readonly number[];
+  /** Lengths of strokes to colour as differing. */
+  marks?: readonly StrokeSpan[];
   /** For screen readers. Without it the drawing is decoration. */
   label?: string;
 }
 
 /** A glyph in brush strokes. One that has no stroke data is shown in the system font. */
-export function GlyphDrawing({ glyph, size, colors, only, label }: GlyphDrawingProps) {
+export function GlyphDrawing({ glyph, size, colors, only, marks = [], label }: GlyphDrawingProps) {
   const palette = usePalette();
   const { data, isPending } = useGlyphStrokes(glyph);
   const strokes = data?.strokes.filter((_stroke, index) => only?.includes(index) ?? true) ?? [];
+  // One path for each colour, since a grid of drawings would otherwise hold hundreds.
+  const outlines = new Map<ColorName, string>();
+  data?.strokes.forEach((stroke, index) => {
+    const color = colors?.[index] ?? 'text';
+    if (strokes.includes(stroke)) outlines.set(color, (outlines.get(color) ?? '') + stroke.outline);
+  });
   const meaning = label === undefined ? { 'aria-hidden': true } : ({ role: 'img', 'aria-label': label } as const);
   return (
     <View {...meaning} accessible={label !== undefined} style={[styles.square, { width: size, height: size }]}>
       {data && strokes.length > 0 && (
         <Svg width={size} height={size} viewBox={only ? viewAround(strokes) : `0 0 ${GLYPH_SIDE} ${GLYPH_SIDE}`}>
-          {strokes.map((stroke) => {
-            const index = data.strokes.indexOf(stroke);
-            return <Path key={index} d={stroke.outline} fill={palette[colors?.[index] ?? 'text']} />;
-          })}
+          {[...outlines].map(([color, outline]) => (
+            <Path key={color} d={outline} fill={palette[color]} />
+          ))}
+          {marks.map(({ stroke, from, to }) => (
+            <MarkedSpan
+              key={`${stroke} ${from}`}
+              stroke={data.strokes[stroke]}
+              from={from}
+              to={to}
+              color={palette.danger}
+            />
+          ))}
         </Svg>
       )}
       {!data && !isPending && (

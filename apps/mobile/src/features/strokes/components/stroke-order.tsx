@@ -56,6 +56,11 @@ function StrokePlayer({ glyph, colors, lit, children, actions }: StrokeOrderProp
           {data ? progress : t('strokes.none')}
         </AppText>
       )}
+      {data && (
+        <AppText variant="caption" color="softText">
+          {t(`strokes.standard.${data.standard}`)}
+        </AppText>
+      )}
       {data?.drawnAs && (
         <AppText variant="caption" color="softText">
           {t('strokes.variant', { form: data.drawnAs })}

@@ -4,7 +4,7 @@ import { GLYPH_TILE_WIDTH } from '@/components/glyph-tile';
 import { relief, space } from '@/theme';
 import { CellRow, inRows, useColumnCount } from './grid-list';
 
-interface CardGridProps<Item> {
+interface TileRowsProps<Item> {
   title?: string;
   items: readonly Item[];
   renderItem: (item: Item) => ReactNode;
@@ -13,15 +13,17 @@ interface CardGridProps<Item> {
   mostRows?: number;
 }
 
+export const useCardColumns = (cellWidth: number): number => useColumnCount(cellWidth, space.md + relief.border);
+
 /** A short grid inside a card. */
-export function CardGrid<Item>({
+export function TileRows<Item>({
   title,
   items,
   renderItem,
   cellWidth = GLYPH_TILE_WIDTH,
   mostRows = Infinity,
-}: CardGridProps<Item>) {
-  const columns = useColumnCount(cellWidth, space.md + relief.border);
+}: TileRowsProps<Item>) {
+  const columns = useCardColumns(cellWidth);
   return (
     <>
       {title !== undefined && (

@@ -1,0 +1,59 @@
+import { inScript, type GlyphInfo } from '@mandarin/content/characters';
+import type { CharacterLinks, LinkedGlyph } from '@mandarin/content/links';
+import { headline } from '@mandarin/content/senses';
+import type { Script } from '@mandarin/content/text';
+
+/** A mere part has links but no entry in the dictionary, and the rarest glyphs have an entry but no links. */
+export interface Character {
+  /** In the learner's script, with the reading first that the page leads with. */
+  info: GlyphInfo | null;
+  links: CharacterLinks | null;
+  /** What the learner's cards call the glyph in that reading. */
+  subject: string;
+  level: number | null;
+  /** It leads with another reading than its main one. */
+  isUnderReading: boolean;
+}
+
+/** A glyph that is met mostly as a part goes by our name for it, unless the dictionary knows only some other word. */
+function asPartNamed(info: GlyphInfo, entry: LinkedGlyph | null | undefined): GlyphInfo | null {
+  if (!entry?.asPart || info.level !== null) return info;
+  const own = info.readings.find(({ pinyin }) => pinyin === entry.readings[0]);
+  if (own) return { ...info, meaning: entry.asPart, readings: [...new Set([own, ...info.readings])] };
+  return entry.common ? info : null;
+}
+
+/** A glyph's page under one of its readings, or under its main one if it has no such reading. */
+export function characterUnder(
+  glyphInfo: GlyphInfo | null,
+  links: CharacterLinks | null,
+  script: Script,
+  reading?: string,
+): Character {
+  const entry = links?.entry;
+  const info = glyphInfo && asPartNamed(inScript(glyphInfo, script), entry);
+  const chosen = info?.readings.slice(1).find(({ pinyin }) => pinyin === reading);
+  if (!glyphInfo || !info || !chosen) {
+    return {
+      info,
+      links,
+      subject: entry?.subject ?? info?.id ?? '',
+      level: entry?.level ?? null,
+      isUnderReading: false,
+    };
+  }
+  const readings = [chosen, ...info.readings.filter((other) => other !== chosen)];
+  // The traditional 著 mostly writes 着, but as zhù it is a taught character of its own.
+  const isOwnCharacter = glyphInfo.readings[0].pinyin === reading && glyphInfo.traditional === glyphInfo.glyph;
+  const led = isOwnCharacter ? { ...glyphInfo, readings } : { ...info, readings, meaning: headline(chosen.meanings) };
+  return {
+    info: led,
+    isUnderReading: true,
+    links: links && {
+      ...links,
+      entry: entry ? { ...entry, readings: [...new Set([chosen.pinyin, ...entry.readings])] } : null,
+    },
+    subject: isOwnCharacter ? led.id : chosen.entryIds[0].toLowerCase(),
+    level: isOwnCharacter ? led.level : (entry?.level ?? null),
+  };
+}

@@ -1,0 +1,15 @@
+import type { Side } from '@mandarin/content/links';
+import { GlyphDrawing } from '@/features/strokes/components/glyph-drawing';
+import { colorStrokes } from '../stroke-colors';
+
+interface MarkedGlyphProps {
+  glyph: string;
+  side: Side;
+  size: number;
+  label?: string;
+}
+
+/** One of two look-alikes, with the strokes or the ends of strokes marked that the other lacks. */
+export function MarkedGlyph({ side: { strokes, spans }, ...drawing }: MarkedGlyphProps) {
+  return <GlyphDrawing {...drawing} colors={colorStrokes(strokes, 'danger')} marks={spans} />;
+}

@@ -1,0 +1,78 @@
+import {
+  kindOfStroke,
+  partMeaning,
+  reachOf,
+  regionOf,
+  type Difference,
+  type LinkCatalogue,
+  type PartName,
+  type Side,
+} from '@mandarin/content/links';
+import type { GlyphStrokes } from '@mandarin/content/strokes';
+import type { TFunction } from 'i18next';
+import { firstMeaning, joined, printable } from './wording';
+
+type Marked = GlyphStrokes & { side: Side };
+
+/** A longer meaning would swamp the sentence. */
+const LONGEST_MEANING = 14;
+
+function placeOf(t: TFunction, { strokes }: Marked, indexes: readonly number[]): string {
+  const region = regionOf(strokes, indexes);
+  return region ? t(`links.differ.region.${region}`) : '';
+}
+
+function nameOfPart(catalogue: LinkCatalogue, part: PartName | null): string {
+  const glyph = part && (printable(part.glyph) || printable(part.standsFor));
+  const meaning = part ? firstMeaning(partMeaning(catalogue, part)).split(' (')[0] : '';
+  return glyph ? joined(' ', glyph, meaning !== '' && meaning.length <= LONGEST_MEANING && `(${meaning})`) : '';
+}
+
+/** "讠 (speech) on the left", or "a short stroke at the bottom". */
+function nameOfMark(t: TFunction, catalogue: LinkCatalogue, marked: Marked): string {
+  const { strokes, part } = marked.side;
+  const what =
+    strokes.length > 1
+      ? nameOfPart(catalogue, part) || t('links.differ.strokes', { count: strokes.length })
+      : t('links.differ.oneStroke', { kind: t(`links.differ.kind.${kindOfStroke(marked.strokes[strokes[0]])}`) });
+  return joined(' ', what, placeOf(t, marked, strokes));
+}
+
+function describeReach(t: TFunction, marked: Marked): string | null {
+  const { glyph, strokes, side } = marked;
+  const reach = reachOf(strokes, side);
+  if (!reach) return null;
+  const kind = t(`links.differ.kind.${kindOfStroke(strokes[reach.stroke])}`);
+  return t(`links.differ.reach.${reach.heading}`, {
+    glyph,
+    stroke: joined(' ', kind, reach.heading === 'both' && placeOf(t, marked, [reach.stroke])),
+  });
+}
+
+/** How two look-alikes differ, in a sentence or two that match the marks on their drawings. */
+export function describeDifference(
+  t: TFunction,
+  catalogue: LinkCatalogue,
+  { kind, sides }: Difference,
+  drawings: readonly [GlyphStrokes, GlyphStrokes],
+): string {
+  const [one, other] = drawings.map((drawing, at): Marked => ({ ...drawing, side: sides[at] }));
+  const glyphs = { one: one.glyph, other: other.glyph };
+  if (kind === 'reach') return joined(' ', describeReach(t, one), describeReach(t, other));
+  if (kind !== 'strokes' && kind !== 'moved') return t(`links.differ.${kind}`, glyphs);
+  if (one.side.strokes.length && other.side.strokes.length) {
+    const isNamed = ({ side }: Marked) => side.strokes.length === 1 || nameOfPart(catalogue, side.part) !== '';
+    const [place, otherPlace] = [one, other].map((marked) => placeOf(t, marked, marked.side.strokes));
+    if (isNamed(one) && isNamed(other)) {
+      const marks = { own: nameOfMark(t, catalogue, one), others: nameOfMark(t, catalogue, other) };
+      return t(kind === 'moved' ? 'links.differ.moved' : 'links.differ.swaps', { ...glyphs, ...marks });
+    }
+    if (!place || place !== otherPlace) return t('links.differ.marked', glyphs);
+    const [named, unnamed] = isNamed(one) ? [one, other] : [other, one];
+    return isNamed(named)
+      ? t('links.differ.replaces', { one: named.glyph, other: unnamed.glyph, own: nameOfMark(t, catalogue, named) })
+      : t('links.differ.markedAt', { ...glyphs, place });
+  }
+  const [larger, smaller] = one.side.strokes.length ? [one, other] : [other, one];
+  return t('links.differ.adds', { one: larger.glyph, other: smaller.glyph, own: nameOfMark(t, catalogue, larger) });
+}

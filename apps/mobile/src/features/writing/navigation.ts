@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+import { pathSafe } from '@/lib/routes';
+
+export const openPractice = (glyph: string): void =>
+  router.push({ pathname: '/write/[glyph]', params: { glyph: pathSafe(glyph) } });

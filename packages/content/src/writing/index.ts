@@ -1,0 +1,3 @@
+export * from './attempt';
+export * from './judge';
+export * from './standard-order';
