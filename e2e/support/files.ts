@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator } from '@playwright/test';
 
-/** Presses a control that asks for a file, and gives it one with this text. */
-export async function giveFile(control: Locator, text: string): Promise<void> {
+/** Presses a control that asks for a file, and gives it one with this content. */
+export async function giveFile(control: Locator, content: string | Uint8Array, name = 'progress.json'): Promise<void> {
   const [chooser] = await Promise.all([control.page().waitForEvent('filechooser'), control.click()]);
-  await chooser.setFiles({ name: 'progress.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
 
 /** Presses a control that saves a file, and reads that. */

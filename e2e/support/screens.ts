@@ -24,6 +24,7 @@ export const SCREENS: readonly ScreenVisit[] = [
   visit('level/[level]', '/level/1', /^我$/),
   visit('map/[glyph]', '/map/请', /Same radical/),
   visit('packs/index', '/packs', /Saved from reading/),
+  visit('packs/import', '/packs/import', /Or paste a list/),
   visit('packs/[id]', '/packs/reading', /This pack is empty/),
   visit('parts', '/parts', /Parts of \d stroke/),
   visit('passage/[id]/index', '/passage/written-1-cats', /Model-written/),

@@ -15,6 +15,7 @@ export const routes = {
   readingStats: '/reading-stats',
   quizSetup: '/review',
   packs: '/packs',
+  importWords: '/packs/import',
   settings: '/settings',
   about: '/about',
   account: '/account',

@@ -4,6 +4,7 @@ import { withMeanings } from '@mandarin/content/senses';
 import { cleanProse } from '@mandarin/content/text';
 import { z } from 'zod';
 import { answerCharacter } from './character';
+import { answerList } from './list';
 import { answerSearch } from './search';
 import { answerStrokes } from './strokes';
 import { answerWord } from './word';
@@ -19,5 +20,6 @@ export const ANSWERERS: Record<string, Answerer> = {
   strokes: answerStrokes,
   character: answerCharacter,
   word: answerWord,
+  list: answerList,
   stats: async (pack) => pack.manifest.counts,
 };

@@ -10,7 +10,7 @@ export class PackNameError extends Error {
 
 const tidy = (name: string) => name.normalize('NFC').replace(/\s+/g, ' ').trim();
 // Going through upper case makes ß and SS, or σ and ς, the same.
-const folded = (name: string) => tidy(name).toUpperCase().toLowerCase();
+export const packNameKey = (name: string) => tidy(name).toUpperCase().toLowerCase();
 
 /** The name as it is stored. Throws `PackNameError`. */
 export function checkPackName(typed: string, takenNames: readonly string[]): string {
@@ -18,7 +18,7 @@ export function checkPackName(typed: string, takenNames: readonly string[]): str
   if (/^\p{Cf}*$/u.test(name)) throw new PackNameError('empty');
   if ([...name].length > PACK_NAME_MAX_LENGTH) throw new PackNameError('tooLong');
   if (!packNameSchema.safeParse(name).success) throw new PackNameError('unprintable');
-  if (takenNames.some((taken) => folded(taken) === folded(name))) throw new PackNameError('taken');
+  if (takenNames.some((taken) => packNameKey(taken) === packNameKey(name))) throw new PackNameError('taken');
   return name;
 }
 
@@ -27,16 +27,16 @@ export function checkPackName(typed: string, takenNames: readonly string[]): str
  * others are shown with a number.
  */
 export function withDistinctNames<Named extends { name: string }>(packs: readonly Named[]): Named[] {
-  const stored = new Set(packs.map(({ name }) => folded(name)));
+  const stored = new Set(packs.map(({ name }) => packNameKey(name)));
   const given = new Set<string>();
   return packs.map((pack) => {
     let { name } = pack;
-    const isFree = () => !given.has(folded(name)) && (name === pack.name || !stored.has(folded(name)));
+    const isFree = () => !given.has(packNameKey(name)) && (name === pack.name || !stored.has(packNameKey(name)));
     for (let number = 2; !isFree(); number++) {
       const mark = ` (${number})`;
       name = tidy([...pack.name].slice(0, PACK_NAME_MAX_LENGTH - mark.length).join('') + mark);
     }
-    given.add(folded(name));
+    given.add(packNameKey(name));
     return { ...pack, name };
   });
 }

@@ -4,7 +4,7 @@ import { newRecordId } from '@/features/study/actions';
 import { getStudyStore } from '@/features/study/store';
 import { i18n } from '@/lib/i18n';
 
-const systemPackNames = () => [
+export const systemPackNames = (): string[] => [
   i18n.t('packs.reading'),
   ...LEVELS.flatMap((level) => [i18n.t('common.level', { level }), i18n.t('packs.levelWords', { level })]),
 ];

@@ -20,6 +20,7 @@ import { strokes } from './strokes';
 import { study } from './study';
 import { word } from './word';
 import { writing } from './writing';
+import { wordLists } from './word-lists';
 
 export const en = {
   account,
@@ -43,5 +44,6 @@ export const en = {
   strokes,
   study,
   word,
+  wordLists,
   writing,
 };

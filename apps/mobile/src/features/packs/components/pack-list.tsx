@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/link-row';
 import { QueryView } from '@/components/query-view';
+import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
 import { LockBadge } from '@/features/billing/components/lock-badge';
 import { useLocks } from '@/features/billing/use-locks';
@@ -37,6 +38,12 @@ export function PackList() {
       <RaisedCard title={t('packs.own')}>
         {savedPacks.map((pack) => row(pack, 'cards'))}
         <NewPackButton onCreated={open} />
+        <RaisedButton
+          kind="plain"
+          icon="tray-arrow-down"
+          label={t('wordLists.title')}
+          onPress={() => router.push(routes.importWords)}
+        />
       </RaisedCard>
       <QueryView query={levelPacks}>
         {(packs) =>

@@ -12,6 +12,7 @@ import { Screen } from '@/components/screen';
 import { StatePanel } from '@/components/state-panel';
 import { TitleBar } from '@/components/title-bar';
 import { LockGate } from '@/features/billing/components/lock-gate';
+import { ExportAction } from '@/features/word-lists/components/export-action';
 import { routes } from '@/lib/routes';
 import { space } from '@/theme';
 import { useLevelPacks, useSavedPacks } from '../queries';
@@ -42,7 +43,9 @@ function LevelPackScreen({ packId, level }: { packId: string; level: number }) {
     <LockGate content={{ level }}>
       <Screen
         scrolls={false}
-        bar={<TitleBar title={pack?.name ?? t('common.level', { level })} />}
+        bar={
+          <TitleBar title={pack?.name ?? t('common.level', { level })}>{pack && <ExportAction pack={pack} />}</TitleBar>
+        }
         footer={<ReviewButton packId={packId} />}
       >
         <QueryView query={{ ...query, data: pack }} notFound={t('packs.notFound')}>
@@ -59,7 +62,12 @@ function SavedPackScreen({ pack }: { pack: SavedPack }) {
   const remove = useRemoval(pack);
   const add = { label: t('packs.add'), onPress: () => setIsAdding(true) };
   const isEmpty = pack.subjectIds.length === 0;
-  const bar = <TitleBar title={pack.name}>{pack.id !== READING_PACK_ID && <OwnPackActions pack={pack} />}</TitleBar>;
+  const bar = (
+    <TitleBar title={pack.name}>
+      {!isEmpty && <ExportAction pack={pack} />}
+      {pack.id !== READING_PACK_ID && <OwnPackActions pack={pack} />}
+    </TitleBar>
+  );
   const footer = !isEmpty && (
     <View style={styles.buttons}>
       <RaisedButton kind="plain" icon="plus" {...add} style={styles.button} />
