@@ -32,7 +32,7 @@ export const standingAfter = (standing: Standing, event: LinkEvent): Standing =>
 
 export const hasSession = (standing?: Standing): boolean => standing === 'signed-in' || standing === 'deleting';
 
-export const isAccountGone = (standing?: Standing): boolean => standing === 'gone' || standing === 'orphaned';
+export const isAccountGone = (standing: Standing | null): boolean => standing === 'gone' || standing === 'orphaned';
 
 const progressSchema = z.object({
   cursor: z.number(),

@@ -1,3 +1,4 @@
+import { isAccountGone } from '@mandarin/study/sync';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { Loading } from '@/components/query-view';
@@ -30,7 +31,7 @@ export function AccountPanel() {
         {state.status !== 'guest' && <SignOutButton label={t('account.stayGuest')} />}
       </RaisedCard>
       <RaisedCard>
-        <SignInForm knownEmail={state.email} />
+        <SignInForm knownEmail={isAccountGone(state.standing) ? '' : state.email} />
       </RaisedCard>
     </>
   );
