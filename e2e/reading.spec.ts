@@ -1,8 +1,8 @@
 import { READING_PACK_ID, type ReadingLog } from '@mandarin/study/records';
 import type { Page } from '@playwright/test';
 import { timeToPaint } from '../bench/support/browser';
-import { button } from './support/controls';
-import { seedLearner, storedRecords, subscription } from './support/learner';
+import { button, openTab } from './support/controls';
+import { reviewedCard, seedLearner, storedRecords, subscription } from './support/learner';
 import { expect, test } from './support/test';
 
 const CATS = '/passage/written-1-cats';
@@ -108,12 +108,13 @@ test('a model-written passage says so, and shows its translation on request', as
 
 test('acceptance 7: a rating of 75% with 3 saved characters makes 3 cards and shows in the stats', async ({ page }) => {
   await seedLearner(page, { at: '/read' });
+  await page.getByLabel('Search tier 1 titles').fill('cats');
   await cards(page).filter({ hasText: 'Cats' }).click();
   await tapAndClose(page, '猫睡猫眼奶');
   await button(page, 'Finish').click();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(4);
   await page.getByRole('checkbox', { name: '眼', checked: true }).click();
-  const save = button(page, 'Save rating and 3 characters');
+  const save = button(page, 'Save rating and 3 characters to “Saved from reading”');
   await expect(save).toBeDisabled();
   await expect(page.getByRole('radio', { name: 'Saved from reading' })).toBeChecked();
   await page.getByRole('radio', { name: '75%' }).click();
@@ -140,7 +141,7 @@ test('面 and 麵 are two rows, and what is saved from a passage keeps the meani
   await button(page, 'Finish').click();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/^面/, /^麵.*noodles/]);
   await page.getByRole('radio', { name: '50%' }).click();
-  await button(page, 'Save rating and 2 characters').click();
+  await button(page, /^Save rating and 2 characters/).click();
   await figure(page, 'Comprehension').waitFor();
 
   await page.goto('/passage/written-1-pandas');
@@ -193,7 +194,7 @@ test('the library filters by tier and topic, marks locks, and leads to empty sta
   await seedLearner(page, { at: '/read', profile: { startLevel: 6 } });
   await expect(page.getByRole('radio', { name: 'Tier 2, Elementary' })).toBeChecked();
   await page.getByRole('radio', { name: 'Food' }).click();
-  await expect(cards(page).first()).toHaveText(/^豆腐TofuTier 2Food · \d+ characters$/);
+  await expect(cards(page).first()).toHaveText(/\d+% known.*Tier 2Food · .*\d+ characters$/);
   await expect(cards(page).filter({ hasNotText: 'Food' })).toHaveCount(0);
 
   await page.getByRole('radio', { name: 'Tier 4, Advanced, locked' }).click();
@@ -214,4 +215,94 @@ test('a subscriber downloads a tier once and reads it; an unknown passage is not
   await expect(text(page)).toContainText('酱油');
   await page.goto('/passage/nothing');
   await expect(page.getByText('This passage is not in the library.')).toBeVisible();
+});
+
+async function choosePinyin(page: Page, line: string) {
+  await button(page, 'Pinyin').click();
+  await page.getByRole('radio', { name: line }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('the pinyin line leaves out known words, moves no character, and is kept', async ({ page }) => {
+  await seedLearner(page, {
+    at: MANY_READINGS,
+    profile: { startLevel: 2 },
+    records: [reviewedCard('银行|銀行|yin2 hang2', 3)],
+  });
+  await expect(text(page)).toContainText('一起记');
+  const places = () =>
+    text(page)
+      .getByRole('button')
+      .evaluateAll((glyphs) => glyphs.slice(0, 50).map((glyph) => glyph.getBoundingClientRect().toJSON()));
+  const readings = (word: string) => text(page).getByText(word, { exact: true });
+  const before = await places();
+  await choosePinyin(page, 'All words');
+  for (const word of ['yínháng', 'de', 'zìxíngchē']) await expect(readings(word).first()).toBeVisible();
+  expect(await places()).toEqual(before);
+
+  await choosePinyin(page, 'Words I don’t know');
+  await page.reload();
+  await expect(readings('zìxíngchē').first()).toBeVisible();
+  await expect(readings('yínháng').or(readings('de'))).toHaveCount(0);
+});
+
+test('tapped characters outlive a reload, can all be unticked, and are forgotten once rated', async ({ page }) => {
+  await seedLearner(page, { at: CATS });
+  await tapAndClose(page, '猫睡');
+  await page.reload();
+  await button(page, 'Finish').click();
+  await expect(page.getByRole('radio', { name: 'Saved from reading' })).toBeInViewport();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
+  await button(page, 'Untick all').click();
+  await page.getByRole('radio', { name: '50%' }).click();
+  await button(page, 'Save rating').click();
+  await figure(page, 'Comprehension').waitFor();
+  await page.goto(CATS);
+  await button(page, 'Finish').click();
+  await expect(page.getByText('You tapped no characters')).toBeVisible();
+});
+
+test('the library sorts by known words, searches titles and hides what is read; Home suggests the next', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  const records = [{ ...reading('2027-01-01', 50), passageId: 'written-1-cats' }];
+  await seedLearner(page, { at: '/read', profile: { startLevel: 2 }, records });
+  await expect(cards(page).first()).toContainText('% known');
+  const rowOf = async (tier: number) => (await page.getByRole('radio', { name: `Tier ${tier}` }).boundingBox())?.y;
+  expect(await rowOf(5)).toBe(await rowOf(1));
+
+  await page.getByRole('checkbox', { name: 'Most known first' }).click();
+  const shares = (await cards(page).allInnerTexts()).map((card) => Number(/(\d+)% known/.exec(card)?.[1]));
+  expect(shares).toEqual(shares.toSorted((a, b) => b - a));
+  expect(shares[0]).toBeGreaterThan(70);
+
+  const cats = cards(page).filter({ hasText: /^猫\d+% knownCats/ });
+  await page.getByLabel('Search tier 1 titles').fill(' 貓');
+  await expect(cats).toHaveCount(1);
+  await page.getByRole('checkbox', { name: 'Hide read' }).click();
+  await expect(cats).toHaveCount(0);
+
+  await openTab(page, 'Home');
+  await button(page, /^Read next/).click();
+  await text(page).waitFor();
+  expect(page.url()).not.toContain(CATS);
+});
+
+test('the view follows the voice, but not once the learner has scrolled away', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await seedLearner(page, { at: MANY_READINGS });
+  const list = page.getByTestId('reader-list');
+  await button(page, 'Play').click();
+  await expect.poll(() => list.evaluate(({ scrollTop }) => scrollTop), { timeout: 30_000 }).toBeGreaterThan(0);
+  const spoken = () => page.getByTestId('spoken').allInnerTexts();
+  async function nextWord() {
+    const word = await spoken();
+    await expect.poll(spoken).not.toEqual(word);
+  }
+  await nextWord();
+  await nextWord();
+  const end = await list.evaluate((view) => ((view.scrollTop = view.scrollHeight), view.scrollTop));
+  for (let word = 0; word < 4; word++) await nextWord();
+  expect(await list.evaluate(({ scrollTop }) => scrollTop)).toBe(end);
 });

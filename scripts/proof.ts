@@ -39,7 +39,7 @@ main(async () => {
 
   let faults = 0;
   for (const draft of drafts) {
-    const stored = annotateDraft(draft, annotate);
+    const stored = annotateDraft(draft, annotate, list);
     const fault = gradeFault(stored, list);
     if (values.faults && !fault) continue;
     const senses = entrySensesOf([...stored.titleTokens, ...stored.tokens], finder);

@@ -5,7 +5,7 @@ const forPlatform = (platform) => ({
   setupFiles: ['./jest.setup.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|jose|@noble|@exodus))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|jose|@noble|@exodus|subsrt-ts))',
     '/node_modules/react-native-reanimated/plugin/',
   ],
 });

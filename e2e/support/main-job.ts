@@ -21,6 +21,7 @@ export async function walkMainJob(page: Page, at = '/'): Promise<void> {
   await button(page, 'Back').click();
 
   await openTab(page, 'Read');
+  await page.getByLabel('Search tier 1 titles').fill('cats');
   await page.getByTestId('passage-card').filter({ hasText: 'Cats' }).click();
   for (const glyph of TAPPED) {
     await button(page.getByTestId('passage-text'), glyph).first().click();
@@ -28,7 +29,7 @@ export async function walkMainJob(page: Page, at = '/'): Promise<void> {
   }
   await button(page, 'Finish').click();
   await page.getByRole('radio', { name: '75%' }).click();
-  await button(page, 'Save rating and 2 characters').click();
+  await button(page, /^Save rating and 2 characters/).click();
   await expect(page.getByRole('group', { name: 'Comprehension' })).toContainText('75%');
   await button(page, 'Back').click();
 

@@ -11,7 +11,7 @@ const visit = (route: string, at: string, shows: RegExp): ScreenVisit => ({ rout
 /** One visit to every screen: for the accessibility, layout and offline tours, and the iOS and Android renders. */
 export const SCREENS: readonly ScreenVisit[] = [
   visit('(tabs)/index', '/', /All caught up/),
-  visit('(tabs)/read', '/read', /Cats/),
+  visit('(tabs)/read', '/read', /% known/),
   visit('(tabs)/characters', '/characters', /0 of 246 learned/),
   visit('(tabs)/search', '/search', /A whole sentence/),
   visit('about', '/about', /CC-CEDICT/),
@@ -36,6 +36,8 @@ export const SCREENS: readonly ScreenVisit[] = [
   visit('review/index', '/review', /Card limit/),
   visit('review/session', '/review/session', /What does it mean/),
   visit('settings', '/settings', /Daily goal/),
+  visit('text/[id]/index', '/text/own-gone', /not on this device/),
+  visit('text/[id]/rating', '/text/own-gone/rating', /not on this device/),
   visit('word/[id]', '/word/朋友|朋友|peng2 you5', /Words with 朋友/),
   visit('write/[glyph]', '/write/木', /Trace each stroke/),
 ];

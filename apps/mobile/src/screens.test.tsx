@@ -53,6 +53,7 @@ async function press(text: string | RegExp) {
 async function openPopover() {
   jest.mocked(View.prototype.measureInWindow).mockImplementation((measured) => measured(0, 0, 320, 640));
   renderRouter('./app', { initialUrl: '/read' });
+  fireEvent.changeText(await screen.findByLabelText('Search tier 1 titles', {}, PATIENTLY), 'cats');
   await press('Cats');
   await screen.findByText(/Model-written/, {}, PATIENTLY);
   await press('睡');

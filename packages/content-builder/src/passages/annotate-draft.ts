@@ -1,4 +1,10 @@
-import type { StoredPassage, TranslatedSentence } from '@mandarin/content/passages';
+import {
+  gradedWords,
+  tierOf,
+  type StoredPassage,
+  type TranslatedSentence,
+  type WordList,
+} from '@mandarin/content/passages';
 import { hanGlyphs, type Script, type Spelling, type Token } from '@mandarin/content/text';
 import { textOf, type Draft } from './draft';
 import type { MarkedToken } from './marks';
@@ -24,7 +30,7 @@ function spellingOf(tokens: readonly Token[], length?: number): Spelling {
   return { simplified: spelled('simplified'), traditional: spelled('traditional') };
 }
 
-export function annotateDraft(draft: Draft, annotate: (text: string) => MarkedToken[]): StoredPassage {
+export function annotateDraft(draft: Draft, annotate: (text: string) => MarkedToken[], list: WordList): StoredPassage {
   const { title, sentences, ...facts } = draft;
   // Text without a translation is annotated whole, since its script is surer from more of it.
   const runs = sentences.every(({ english }) => english) ? sentences : [{ chinese: textOf(draft), english: null }];
@@ -38,6 +44,7 @@ export function annotateDraft(draft: Draft, annotate: (text: string) => MarkedTo
   const titleTokens = annotate(title).map(quoted);
   return {
     ...facts,
+    tier: draft.tier ?? tierOf(gradedWords(tokens, titleTokens, list)),
     title: spellingOf(titleTokens),
     opening: spellingOf(tokens, OPENING_LENGTH),
     characterCount: hanGlyphs(textOf(draft)).length,

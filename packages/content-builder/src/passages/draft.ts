@@ -3,7 +3,8 @@ import type { PassageSummary, Tier, Topic } from '@mandarin/content/passages';
 /** A passage before it is annotated. Its text may be in either script. */
 export interface Draft extends Pick<PassageSummary, 'isStarter' | 'isDialogue' | 'series'> {
   id: string;
-  tier: Tier;
+  /** Null where its words are left to decide. */
+  tier: Tier | null;
   topic: Topic;
   title: string;
   englishTitle: string | null;

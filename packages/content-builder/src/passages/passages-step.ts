@@ -8,17 +8,23 @@ import {
   TIER_SCHEMA,
   tierPart,
   TIERS,
+  wordListOf,
+  WORDS_PART,
+  WORDS_SCHEMA,
+  wordsRow,
 } from '@mandarin/content/passages';
 import { entrySensesOf } from '@mandarin/content/senses';
 import { createAnnotator } from '../annotate/annotator';
 import { annotatorStep } from '../annotate/annotator-step';
-import { groupBy, uniqueBy } from '../collections';
+import { uniqueBy } from '../collections';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
 import { WRITTEN_FOLDER } from '../paths';
 import type { Part, Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { annotateDraft } from './annotate-draft';
+import { entryFinder } from './entry-finder';
+import { listedRows } from './grading';
 import { markedAnnotator } from './marks';
 import { wikipediaStep } from './wikipedia-step';
 import { readWritten } from './written';
@@ -36,20 +42,24 @@ export const passagesStep: Step<null> = {
 
     const { entries } = dataOf(lexiconStep);
     const annotate = createAnnotator(entries, dataOf(annotatorStep));
-    const byId = new Map(entries.map((entry) => [entry.id, entry]));
-    const bySimplified = groupBy(entries, (entry) => entry.simplified);
-    const finder = {
-      byId: (id: string) => byId.get(id),
-      bySimplified: (glyph: string) => bySimplified.get(glyph) ?? [],
-    };
+    const [finder, listed] = [entryFinder(entries), listedRows(entries)];
+    const list = wordListOf(listed);
     const marked = markedAnnotator(annotate, new Map(written.flatMap(({ marks }) => marks)), finder.bySimplified);
+    // A Wikipedia passage that was rewritten gives way to the one that took its id.
     const passages = uniqueBy([...written, ...dataOf(wikipediaStep)], ({ id }) => id).map((draft) =>
-      annotateDraft(draft, marked),
+      annotateDraft(draft, marked, list),
     );
     const inTier = (tier: number) => passages.filter((passage) => passage.tier === tier);
 
     const catalogue = await writeDatabase(CATALOGUE_SCHEMA, { passage: passages.map(catalogueRow) });
-    const parts: Part[] = [{ file: `${CATALOGUE_PART}.db`, bytes: catalogue, bundled: true }];
+    const runningWords = await writeDatabase(WORDS_SCHEMA, {
+      list: [[JSON.stringify(listed)]],
+      passage: passages.map((passage) => wordsRow(passage, list)),
+    });
+    const parts: Part[] = [
+      { file: `${CATALOGUE_PART}.db`, bytes: catalogue, bundled: true },
+      { file: `${WORDS_PART}.db`, bytes: runningWords, bundled: true },
+    ];
     for (const tier of TIERS) {
       const words = inTier(tier).flatMap(({ titleTokens, tokens }) => [...titleTokens, ...tokens]);
       const meaning = [...entrySensesOf(words, finder)].sort(([a], [b]) => (a < b ? -1 : 1)).map(meaningRow);

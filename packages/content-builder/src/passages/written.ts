@@ -14,6 +14,7 @@ import { parseMarks, type Mark } from './marks';
  */
 
 export interface WrittenDraft extends Draft {
+  tier: Tier;
   seriesName: string | undefined;
   file: string;
   line: number;

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { chunksOf, eachBatch, RECORDS_PER_BATCH } from '../batches';
 import { anyRecordSchema, type AnyRecord } from '../records';
+import { OWN_TEXT_TYPE, ownTextSchema, type OwnText } from '../texts';
 import { readFormat1, RECORD_FORMAT, upgradeRecords } from '../upgrade';
 
 const FORMAT = 'mandarin-reading-study';
@@ -32,11 +33,16 @@ export function exportOpening(now: number, otherFields: object = {}): string {
   return `${JSON.stringify(header).slice(0, -1)},${RECORDS_OPENING}\n`;
 }
 
-export async function writeBackup(records: readonly AnyRecord[], now: number): Promise<string> {
+export async function writeBackup(
+  records: readonly AnyRecord[],
+  now: number,
+  texts: readonly OwnText[] = [],
+): Promise<string> {
   const pieces: string[] = [];
   await eachBatch(chunksOf(records, RECORDS_PER_BATCH), (batch) =>
     pieces.push(batch.map((record) => JSON.stringify(record)).join(EXPORT_SEPARATOR)),
   );
+  await eachBatch(chunksOf(texts, 1), ([text]) => pieces.push(JSON.stringify(text)));
   return exportOpening(now) + pieces.join(EXPORT_SEPARATOR) + EXPORT_CLOSING;
 }
 
@@ -100,14 +106,23 @@ async function readAll<Item>(batches: Iterable<unknown[]>, read: (value: unknown
   return items;
 }
 
-/** All the records of an export, in the present format, or a `BackupError`. A file signs nobody in or out. */
-export async function readBackup(file: BackupSource): Promise<AnyRecord[]> {
+function readItem(value: unknown): AnyRecord | OwnText | undefined {
+  const isText = typeof value === 'object' && value !== null && 'type' in value && value.type === OWN_TEXT_TYPE;
+  return (isText ? ownTextSchema : anyRecordSchema).safeParse(value).data;
+}
+
+const isOwnText = (item: AnyRecord | OwnText): item is OwnText => item.type === OWN_TEXT_TYPE;
+
+/**
+ * All the records of an export, in the present format, or a `BackupError`. A file signs nobody in or out. The learner's
+ * own texts go to `onTexts` alone, since any record would be synced.
+ */
+export async function readBackup(file: BackupSource, onTexts?: (texts: OwnText[]) => void): Promise<AnyRecord[]> {
   if (file.bytes > MAX_BYTES) throw new BackupError('tooLarge');
   // A phone's file reader keeps a byte-order mark, which `trim` counts as white space.
   const { version, batches } = openExport((await file.text()).trim());
-  const records =
-    version < RECORD_FORMAT
-      ? upgradeRecords(await readAll(batches, readFormat1))
-      : await readAll(batches, (value) => anyRecordSchema.safeParse(value).data);
-  return records.filter(({ type, id }) => !(type === 'setting' && id === 'accountId'));
+  const items: (AnyRecord | OwnText)[] =
+    version < RECORD_FORMAT ? upgradeRecords(await readAll(batches, readFormat1)) : await readAll(batches, readItem);
+  onTexts?.(items.filter(isOwnText));
+  return items.filter(({ type, id }) => type !== OWN_TEXT_TYPE && !(type === 'setting' && id === 'accountId'));
 }

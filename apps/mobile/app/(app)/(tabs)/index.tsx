@@ -8,6 +8,7 @@ import { Destinations } from '@/features/home/components/destinations';
 import { DueBanner } from '@/features/home/components/due-banner';
 import { StreakPill } from '@/features/home/components/streak-pill';
 import { TodayCard } from '@/features/home/components/today-card';
+import { NextPassage } from '@/features/reading/components/next-passage';
 import { useStudyDay } from '@/features/review/queries';
 import { routes } from '@/lib/routes';
 
@@ -27,6 +28,7 @@ export default function HomeRoute() {
           <>
             <DueBanner day={day} />
             <TodayCard done={day.reviewsToday} />
+            <NextPassage />
             <Destinations />
           </>
         )}

@@ -22,7 +22,7 @@ const startOf = (speech: Speech | null | undefined, token: number | null) =>
   speech?.timings.find(({ tokenIndex }) => tokenIndex === token)?.ms ?? 0;
 
 /** Plays a passage and follows it word by word. After a pause it goes on from the start of the word. */
-export function usePassageAudio(tokens: readonly SpeechToken[]): PassageAudio {
+export function usePassageAudio(tokens: readonly SpeechToken[], onFinish?: () => void): PassageAudio {
   const speech = useSpeech(tokens);
   const [spokenToken, setSpokenToken] = useState<number | null>(null);
   const [rate, setRate] = useState(1);
@@ -33,7 +33,10 @@ export function usePassageAudio(tokens: readonly SpeechToken[]): PassageAudio {
       rate,
       fromMs: Math.max(0, wordStart - RUN_UP_MS),
       onPosition: (ms) => setSpokenToken(timingAt(playing.timings, Math.max(ms, wordStart))?.tokenIndex ?? null),
-      onEnd: (ending) => ending !== 'stopped' && setSpokenToken(null),
+      onEnd(ending) {
+        if (ending !== 'stopped') setSpokenToken(null);
+        if (ending === 'finished') onFinish?.();
+      },
     };
   }
   const speaker = useSpeaker(speech, { optionsFor });

@@ -1,4 +1,4 @@
-import type { Passage } from '@mandarin/content/passages';
+import type { Section } from '@mandarin/content/passages';
 import { tappedItems } from './tapped';
 
 const tokens = [
@@ -10,13 +10,20 @@ const tokens = [
   ['东西', '東西', 'dong1 xi5'],
   ['！”', '！」', null],
 ].map(([simplified, traditional, pinyin]) => ({ simplified, traditional, pinyin, entryId: null }));
-const passage = { titleTokens: [], tokens, meanings: new Map() } as unknown as Passage;
+const section = { titleTokens: [], tokens, meanings: new Map() } as unknown as Section;
+const text = {
+  readSection: async (index: number) => (index === 7 ? { ...section, tokens: tokens.slice(1) } : section),
+};
 
-const rows = (places: string) =>
-  tappedItems(passage, places).map(({ gloss, isWord, sentence }) => [gloss.traditional, isWord, sentence?.traditional]);
+const rows = async (places: string) =>
+  (await tappedItems(text, places)).map(({ gloss, isWord, sentence }) => [
+    gloss.traditional,
+    isWord,
+    sentence?.traditional,
+  ]);
 
-test('面 and 麵 are two rows, each with its sentence, and a word follows its character', () => {
-  expect(rows('0.1-2.0-0.0')).toEqual([
+test('面 and 麵 are two rows, each with its sentence, and a word follows its character', async () => {
+  expect(await rows('0.1-2.0-0.0')).toEqual([
     ['面', false, '前面有麵。'],
     ['前面', true, '前面有麵。'],
     ['麵', false, '前面有麵。'],
@@ -24,9 +31,13 @@ test('面 and 麵 are two rows, each with its sentence, and a word follows its c
   ]);
 });
 
-test('a neutral tone makes no second row, and a place that is no character makes none', () => {
-  expect(rows('4.0-5.1-3.0-99.0')).toEqual([
+test('a neutral tone makes no second row, and a place that is no character makes none', async () => {
+  expect(await rows('4.0-5.1-3.0-99.0')).toEqual([
     ['西', false, '「西東西！」'],
     ['東西', true, '「西東西！」'],
   ]);
+});
+
+test('a place in a later section is looked up there', async () => {
+  expect(await rows('7.0.0')).toEqual([['有', false, '有麵。']]);
 });

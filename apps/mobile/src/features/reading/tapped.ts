@@ -1,17 +1,17 @@
-import { lookUpCharacter, type Gloss, type LookUp, type Passage } from '@mandarin/content/passages';
+import { lookUpCharacter, type Gloss, type LookUp, type ReadableText, type Section } from '@mandarin/content/passages';
 import type { Spelling } from '@mandarin/content/text';
 import { sentenceAround } from './sentence';
 import type { Place } from './types';
 
-export const lookUpPlace = ({ titleTokens, tokens, meanings }: Passage, { token, offset }: Place): LookUp | null =>
+export const lookUpPlace = ({ titleTokens, tokens, meanings }: Section, { token, offset }: Place): LookUp | null =>
   lookUpCharacter(titleTokens[token] ?? tokens[token - titleTokens.length], offset, meanings);
 
-/** The tapped places travel in the rating's address, so that a reload keeps them. */
-export const encodePlaces = (places: readonly Place[]): string =>
-  [...new Set(places.map(({ token, offset }) => `${token}.${offset}`))].join('-');
+/** As it is stored, and as it travels in the rating's address. The first section goes without saying. */
+export const encodePlace = ({ section, token, offset }: Place): string =>
+  `${section > 0 ? `${section}.` : ''}${token}.${offset}`;
 
 /** A title is no sentence. */
-export const sentenceAt = ({ titleTokens, tokens }: Passage, { token }: Place): Spelling | undefined =>
+export const sentenceAt = ({ titleTokens, tokens }: Section, { token }: Place): Spelling | undefined =>
   token < titleTokens.length ? undefined : sentenceAround(tokens, token - titleTokens.length);
 
 export interface TappedItem {
@@ -28,15 +28,21 @@ function isSameItem(a: Gloss, b: Gloss): boolean {
   return a.simplified === b.simplified && a.traditional === b.traditional && isReadAlike;
 }
 
-/** Each form and reading that was tapped, once, followed by its word. What the passage has no character for is ignored. */
-export function tappedItems(passage: Passage, encodedPlaces: string): TappedItem[] {
+/** Each form and reading that was tapped, once, followed by its word. What the text has no character for is ignored. */
+export async function tappedItems(
+  text: Pick<ReadableText, 'readSection'>,
+  encodedPlaces: string,
+): Promise<TappedItem[]> {
   const items: TappedItem[] = [];
-  for (const [, token, offset] of encodedPlaces.matchAll(/(\d+)\.(\d+)/g)) {
-    const place = { token: Number(token), offset: Number(offset) };
-    const lookUp = lookUpPlace(passage, place);
+  const sections = new Map<number, Section>();
+  for (const [, index = '0', token, offset] of encodedPlaces.matchAll(/(?:(\d+)\.)?(\d+)\.(\d+)/g)) {
+    const place = { section: Number(index), token: Number(token), offset: Number(offset) };
+    const section = sections.get(place.section) ?? (await text.readSection(place.section));
+    sections.set(place.section, section);
+    const lookUp = lookUpPlace(section, place);
     for (const gloss of [lookUp?.character, lookUp?.word]) {
       if (!gloss || items.some((item) => isSameItem(item.gloss, gloss))) continue;
-      items.push({ gloss, isWord: gloss === lookUp?.word, sentence: sentenceAt(passage, place) });
+      items.push({ gloss, isWord: gloss === lookUp?.word, sentence: sentenceAt(section, place) });
     }
   }
   return items;

@@ -1,5 +1,6 @@
-/** One character of a passage. `token` counts the title's tokens first, then the text's. */
+/** One character of a text. `token` counts its section's title first, then the rest. */
 export interface Place {
+  section: number;
   token: number;
   offset: number;
 }

@@ -11,8 +11,18 @@ export function useStartingTier(): Tier {
   return tierForLevel(firstLevel({ startLevel, openLevels }));
 }
 
+export interface LibraryFilter {
+  tier: Tier;
+  topic: Topic | null;
+  /** What a title must hold. */
+  title: string;
+  hidesRead: boolean;
+  knownFirst: boolean;
+}
+
+export const UNFILTERED = { topic: null, title: '', hidesRead: false } as const;
+
 export function useLibraryFilter() {
-  const [tier, setTier] = useState(useStartingTier());
-  const [topic, setTopic] = useState<Topic | null>(null);
-  return { tier, setTier, topic, setTopic };
+  const [filter, setFilter] = useState<LibraryFilter>({ ...UNFILTERED, tier: useStartingTier(), knownFirst: false });
+  return { filter, change: (changed: Partial<LibraryFilter>) => setFilter((before) => ({ ...before, ...changed })) };
 }

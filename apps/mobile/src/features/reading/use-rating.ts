@@ -7,6 +7,7 @@ import { logReading } from '@/features/study/actions';
 import { useContentPack } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
 import { routes } from '@/lib/routes';
+import { moveBookmark } from './bookmark';
 import type { TappedItem } from './tapped';
 
 /** The choices on Passage Rating, and saving them in one write. The characters start ticked, and their words don't. */
@@ -15,10 +16,10 @@ export function useRating(passageId: string, tapped: readonly TappedItem[]) {
   const script = useScript();
   const [score, setScore] = useState<number | null>(null);
   const [packId, setPackId] = useState(READING_PACK_ID);
-  const [flipped, setFlipped] = useState<readonly number[]>([]);
-  const ticked = tapped.filter(({ isWord }, index) => isWord === flipped.includes(index));
-  const toggle = (index: number) =>
-    setFlipped((rows) => (rows.includes(index) ? rows.filter((row) => row !== index) : [...rows, index]));
+  const [ticks, setTicks] = useState(() => tapped.map(({ isWord }) => !isWord));
+  const ticked = tapped.filter((_, index) => ticks[index]);
+  const toggle = (index: number) => setTicks((rows) => rows.map((isTicked, row) => isTicked !== (row === index)));
+  const toggleAll = () => setTicks(tapped.map(() => ticked.length === 0));
 
   // The button is disabled only a moment after a tap, which a double tap beats.
   const isSubmitted = useRef(false);
@@ -28,6 +29,7 @@ export function useRating(passageId: string, tapped: readonly TappedItem[]) {
       const subjects = (await Promise.all(found)).flat();
       const tappedCharacterIds = tapped.filter(({ isWord }) => !isWord).map(({ gloss }) => gloss.simplified);
       await logReading({ passageId, comprehension, tappedCharacterIds }, { packId, subjects });
+      await moveBookmark(passageId, () => ({ tapped: [] }));
     },
     onError: () => (isSubmitted.current = false),
     onSuccess() {
@@ -41,5 +43,5 @@ export function useRating(passageId: string, tapped: readonly TappedItem[]) {
     isSubmitted.current = true;
     saving.mutate(score);
   }
-  return { score, setScore, packId, setPackId, ticked, toggle, save, status: saving.status };
+  return { score, setScore, packId, setPackId, ticked, toggle, toggleAll, save, status: saving.status };
 }

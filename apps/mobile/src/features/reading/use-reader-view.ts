@@ -1,10 +1,11 @@
+import type { Section } from '@mandarin/content/passages';
 import { useCallback, useRef, useState } from 'react';
 import type {
+  FlatList,
   HostInstance,
   LayoutChangeEvent,
   NativeScrollEvent,
   NativeSyntheticEvent,
-  ScrollView,
   View,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -18,6 +19,7 @@ const FOLLOW_AT = 0.3;
 const SCROLL_SLACK = 4;
 
 interface Selection {
+  section: Section;
   place: Place;
   placement: Placement;
 }
@@ -26,12 +28,14 @@ const frameOf = (view: HostInstance) =>
   new Promise<Frame>((resolve) => view.measureInWindow((x, y, width, height) => resolve({ x, y, width, height })));
 
 /** The Reader's window on its text: how far it is scrolled, the open popover, and following the spoken word. */
-export function useReaderView() {
+export function useReaderView(isOneSection: boolean) {
   const textAreaRef = useRef<View>(null);
   const overlayRef = useRef<View>(null);
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<FlatList<number>>(null);
   const scroll = useRef({ y: 0, width: 0, height: 0, contentHeight: 0 });
   const anchor = useRef<{ glyph: HostInstance; y: number } | null>(null);
+  /** How far down the text the last spoken word lay, and how far the view was scrolled then. */
+  const lastSpoken = useRef<{ at: number; scrolled: number } | null>(null);
   const [selection, setSelection] = useState<Selection | null>(null);
   const [percentSeen, setPercentSeen] = useState(0);
   const reducedMotion = useReducedMotion();
@@ -47,11 +51,11 @@ export function useReaderView() {
   };
 
   const select = useCallback(
-    async (place: Place, glyph: HostInstance) => {
+    async (section: Section, place: Place, glyph: HostInstance) => {
       if (!overlayRef.current || anchor.current?.glyph === glyph) return dismiss();
       const [target, area] = await Promise.all([frameOf(glyph), frameOf(overlayRef.current)]);
       anchor.current = { glyph, y: target.y };
-      setSelection({ place, placement: placePopover(target, area) });
+      setSelection({ section, place, placement: placePopover(target, area) });
     },
     [dismiss],
   );
@@ -62,12 +66,20 @@ export function useReaderView() {
       if (!textAreaRef.current || anchor.current) return;
       const [target, area] = await Promise.all([frameOf(word), frameOf(textAreaRef.current)]);
       const top = target.y - area.y;
+      const [last, scrolled] = [lastSpoken.current, scroll.current.y];
+      lastSpoken.current = { at: scrolled + top, scrolled };
+      // Nor is someone who is scrolling, or has left the voice behind, to be pulled back.
+      const isAway = last && (last.at < scrolled - target.height || last.at > scrolled + area.height);
+      if (isAway || (last && Math.abs(scrolled - last.scrolled) > SCROLL_SLACK)) return;
       if (top >= 0 && top + 2 * target.height <= area.height) return;
-      const y = Math.max(0, scroll.current.y + top - area.height * FOLLOW_AT);
-      scrollRef.current?.scrollTo({ y, animated: !reducedMotion });
+      const offset = Math.max(0, scrolled + top - area.height * FOLLOW_AT);
+      scrollRef.current?.scrollToOffset({ offset, animated: !reducedMotion });
     },
     [reducedMotion],
   );
+
+  /** Brings the next spoken word into view, wherever that is. */
+  const followAgain = () => (lastSpoken.current = null);
 
   // The character is measured, since a scroll event may be a late one from before the tap.
   async function dismissIfMoved() {
@@ -79,7 +91,9 @@ export function useReaderView() {
 
   const track = (change: Partial<typeof scroll.current>) => {
     const { y, height, contentHeight } = Object.assign(scroll.current, change);
-    if (contentHeight > 0) setPercentSeen(Math.min(100, Math.round((100 * (y + height)) / contentHeight)));
+    // A longer text is never all laid out, so its height says nothing.
+    if (isOneSection && contentHeight > 0)
+      setPercentSeen(Math.min(100, Math.round((100 * (y + height)) / contentHeight)));
   };
 
   const scrollProps = {
@@ -97,5 +111,5 @@ export function useReaderView() {
     },
   };
 
-  return { textAreaRef, overlayRef, scrollProps, percentSeen, selection, select, close, dismiss, reveal };
+  return { textAreaRef, overlayRef, scrollProps, percentSeen, selection, select, close, dismiss, reveal, followAgain };
 }

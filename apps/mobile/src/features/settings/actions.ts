@@ -1,20 +1,25 @@
 import { readBackup, skippedByImport, writeBackup, type Skipped } from '@mandarin/study/backup';
 import type { AnyRecord } from '@mandarin/study/records';
+import type { OwnText } from '@mandarin/study/texts';
+import { importWithTexts } from '@/features/own-texts/actions';
+import { shelf } from '@/features/own-texts/shelf';
 import { getStudyStore } from '@/features/study/store';
 import { saveExport } from '@/lib/save-export';
 import { pickFile } from '@/lib/user-files';
 
 export async function exportRecords(): Promise<void> {
-  await saveExport('mandarin-reading-study', await writeBackup(await getStudyStore().allRecords(), Date.now()));
+  const [records, texts] = await Promise.all([getStudyStore().allRecords(), shelf.readAll()]);
+  await saveExport('mandarin-reading-study', await writeBackup(records, Date.now(), texts));
 }
 
 /** Resolves with null if no file was chosen. Rejects with `BackupError` if it is refused. */
 export async function importRecords() {
   const file = await pickFile();
   if (!file) return null;
-  const records = await readBackup(file);
+  let texts: OwnText[] = [];
+  const records = await readBackup(file, (found) => (texts = found));
   const store = getStudyStore();
-  const newCount = await store.importRecords(records);
+  const newCount = await importWithTexts(texts, () => store.importRecords(records));
   return { records, newCount, skipped: skippedByImport(store.snapshot(), records, Date.now()) };
 }
 

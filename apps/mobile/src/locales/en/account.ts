@@ -59,7 +59,7 @@ export const account = {
     belongsTo: 'It belongs to another account, {{email}}.',
     ifYours: 'If it is yours, its packs, cards, history and plan can be added to the account that you are entering.',
     keep: 'Add it to this account',
-    ifNot: 'If not, remove it from this device.',
+    ifNot: 'If not, remove it from this device. Anything in My texts goes too, and was never synced.',
     replace: 'Remove and switch',
     done: { keep: 'This device’s progress is being added to your account.', replace: 'You have switched accounts.' },
   },

@@ -9,6 +9,7 @@ import { home } from './home';
 import { links } from './links';
 import { notes } from './notes';
 import { onboarding } from './onboarding';
+import { ownTexts } from './own-texts';
 import { packs } from './packs';
 import { reading } from './reading';
 import { review } from './review';
@@ -34,6 +35,7 @@ export const en = {
   links,
   notes,
   onboarding,
+  ownTexts,
   packs,
   reading,
   review,

@@ -23,7 +23,7 @@ export const settings = {
   data: {
     title: 'Your data',
     export: 'Export to a file',
-    exportDetail: 'Your settings, packs, cards and history',
+    exportDetail: 'Your settings, packs, cards, history and own texts',
     exportFailed: 'The file could not be made. Check that the device has free space.',
     import: 'Import a file',
     importDetail: 'Merges an export with what is here',
@@ -54,7 +54,7 @@ export const settings = {
     resetDetail: 'Deletes everything on this device',
     resetTitle: 'Reset the app?',
     resetConsequence:
-      'This deletes your settings, packs, cards, history and downloads from this device, and can’t be undone. Export them first if you may want them back. The copy in an account is not deleted.',
+      'This deletes your settings, packs, cards, history, own texts and downloads from this device, and can’t be undone. Export them first if you may want them back. The copy in an account is not deleted.',
     resetConfirm: 'Delete everything',
   },
   about: {

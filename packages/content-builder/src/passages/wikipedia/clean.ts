@@ -120,9 +120,12 @@ const FAULTS = {
   ),
   /** Two small words meet where a noun stood between them. */
   closedGap: anyOf(
-    /(?<![目是有真])的(?:已[^知故]|都[可是会會有能]|之[一间間]|所[经經属屬]|[与與及或并並](?![会會格行列购購])|[为為于於](?![人了期数數首]))/,
+    /[从從由](?:演化|演[变變]|[发發]展|衍生|改[编編])而|[由是]以[和与與](?![平谐諧])/,
+    /(?<![目是有真])的(?:有[较較更很]|已[^知故]|都[可是会會有能]|之[一间間]|所[经經属屬]|[与與及或并並](?![会會格行列购購])|[为為于於](?![人了期数數首]))/,
     /[于於从從由][与與及或]|[种種个個位座][并並与與及]以|[与與和及、][与與及]|(?:^|，)[与與和跟](?:同[样樣]|一[样樣]|相[同比似]|不同|[类類]似)，/,
   ),
+  /** A role leads up to a name, but a pronoun follows: 是意大利诗人和电影先驱者，他在…… */
+  lostName: /(?:由|源|因|作者|代表)是[^，。]*[家者人手员員师師]，[他她]/,
   /** A sentence may end in 的 only to close a 是. */
   lostNoun: /^[^是为為]*(?<!目)的。|[，、][^，、是]{2,5}(?<![目样樣])的。/,
   pointsAway: anyOf(
@@ -151,7 +154,7 @@ export function sentenceFault(sentence: string): string | null {
   return Object.entries(FAULTS).find(([, pattern]) => pattern.test(sentence))?.[0] ?? null;
 }
 
-const HOLES: readonly (string | null)[] = ['openEnd', 'openStart', 'closedGap', 'lostNoun'];
+const HOLES: readonly (string | null)[] = ['openEnd', 'openStart', 'closedGap', 'lostName', 'lostNoun'];
 
 /** The sound sentences that a paragraph starts with. It never skips one, since the next may lean on it. */
 export function soundOpening(paragraph: string): string[] {

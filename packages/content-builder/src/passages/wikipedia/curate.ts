@@ -1,11 +1,10 @@
-import { TIERS } from '@mandarin/content/passages';
 import { hanGlyphs } from '@mandarin/content/text';
 import { uniqueBy } from '../../collections';
 import { sha256 } from '../../pipeline/fingerprint';
 import { isUnsuitable } from '../../text/unsuitable';
 import { textOf, type Draft } from '../draft';
 import type { Article } from './articles';
-import { easeOf, percentKnown, type LevelOf } from './character-ease';
+import { percentKnown, type LevelOf } from './character-ease';
 import { classify } from './classify';
 import { tidyParagraph } from './clean';
 import { excerptOf, longestExcerpt, standsAlone } from './excerpt';
@@ -27,7 +26,7 @@ const LIBRARY_SIZE = 2800;
 const MOST_FROM_ONE_ARTICLE = 8;
 /** Each further passage of an article counts as this much less well known, which spreads them through the list. */
 const REPEAT_PENALTY = 3.5;
-/** Among subjects equally well known, plain prose goes first: this many points for all of it within level 6. */
+/** Among subjects equally well known, plain prose is kept: this many points for all of it within level 6. */
 const PLAINNESS_POINTS = 10;
 const LONGEST_TITLE = 16;
 /** The start of an article says what it is about. The rest wanders into every topic. */
@@ -75,7 +74,7 @@ function draftsOf({ article, title, simpleTitle, qualifier, simpleText }: Subjec
     if (isUnsuitable(text)) continue;
     drafts.push({
       id: `wiki-${sha256(article.name).slice(0, 10)}-${number}`,
-      tier: TIERS[TIERS.length - 1 - easeOf(text, levelOf)],
+      tier: null,
       isStarter: false,
       isDialogue: false,
       series: null,
@@ -106,9 +105,13 @@ export function curate(articles: readonly Article[], vocabulary: Vocabulary): Dr
     });
     return draftsOf(subject, vocabulary).map((draft, index) => {
       const plainness = percentKnown(textOf(draft), 6, vocabulary.levelOf) / 100;
-      return { draft, score: renown - index * REPEAT_PENALTY + plainness * PLAINNESS_POINTS };
+      const fame = renown - index * REPEAT_PENALTY;
+      return { draft, fame, score: fame + plainness * PLAINNESS_POINTS };
     });
   });
-  const ranked = scored.sort((a, b) => b.score - a.score).map(({ draft }) => draft);
-  return uniqueBy(ranked, ({ sentences }) => vocabulary.simplify(sentences[0].chinese)).slice(0, LIBRARY_SIZE);
+  const ranked = scored.sort((a, b) => b.score - a.score);
+  return uniqueBy(ranked, ({ draft }) => vocabulary.simplify(draft.sentences[0].chinese))
+    .slice(0, LIBRARY_SIZE)
+    .sort((a, b) => b.fame - a.fame)
+    .map(({ draft }) => draft);
 }

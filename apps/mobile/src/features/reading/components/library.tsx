@@ -1,9 +1,9 @@
 import { TIERS, TOPICS, type Tier, type Topic } from '@mandarin/content/passages';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/app-text';
 import { ChoicePills, type Choice } from '@/components/choice-pills';
 import { QueryView } from '@/components/query-view';
-import { StatePanel } from '@/components/state-panel';
 import { useLocks } from '@/features/billing/use-locks';
 import { space } from '@/theme';
 import { usePassageList } from '../queries';
@@ -14,7 +14,8 @@ import { PassageList } from './passage-list';
 export function Library() {
   const { t } = useTranslation();
   const locks = useLocks();
-  const { tier, setTier, topic, setTopic } = useLibraryFilter();
+  const { filter, change } = useLibraryFilter();
+  const { tier, topic } = filter;
   const query = usePassageList(tier, topic);
 
   const tiers = TIERS.map((value): Choice<Tier> => {
@@ -22,7 +23,7 @@ export function Library() {
     const name = t(`reading.tierNames.${value}`);
     return {
       value,
-      label: t('reading.tier', { tier: value }),
+      label: String(value),
       icon: locked ? 'lock' : undefined,
       spokenLabel: t(locked ? 'reading.library.lockedTier' : 'reading.library.openTier', { tier: value, name }),
     };
@@ -31,24 +32,40 @@ export function Library() {
     { value: null, label: t('reading.library.allTopics') },
     ...TOPICS.map((value) => ({ value, label: t(`reading.topics.${value}`) })),
   ];
-  const showAll = { label: t('reading.library.showAll'), onPress: () => setTopic(null) };
   return (
     <>
       <View style={styles.filters}>
-        <ChoicePills fills label={t('reading.library.tiers')} choices={tiers} chosen={tier} onChoose={setTier} />
-        <ChoicePills scrolls label={t('reading.library.topics')} choices={topics} chosen={topic} onChoose={setTopic} />
+        <View style={styles.tiers}>
+          <AppText aria-hidden variant="smallStrong" color="softText">
+            {t('reading.library.tiers')}
+          </AppText>
+          <View style={styles.pills}>
+            <ChoicePills
+              fills
+              label={t('reading.library.tiers')}
+              choices={tiers}
+              chosen={tier}
+              onChoose={(value) => change({ tier: value })}
+            />
+          </View>
+        </View>
+        <ChoicePills
+          scrolls
+          label={t('reading.library.topics')}
+          choices={topics}
+          chosen={topic}
+          onChoose={(value) => change({ topic: value })}
+        />
       </View>
       <QueryView query={query}>
-        {(passages) =>
-          passages.length > 0 ? (
-            <PassageList passages={passages} />
-          ) : (
-            <StatePanel glyph="空" accent="reading" message={t('reading.library.empty')} action={showAll} />
-          )
-        }
+        {(passages) => <PassageList passages={passages} filter={filter} onChange={change} />}
       </QueryView>
     </>
   );
 }
 
-const styles = StyleSheet.create({ filters: { gap: space.sm } });
+const styles = StyleSheet.create({
+  filters: { gap: space.sm },
+  tiers: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  pills: { flex: 1 },
+});

@@ -14,18 +14,31 @@ import { space, textSize } from '@/theme';
 
 interface PassageCardProps {
   passage: PassageSummary;
+  /** The percentage of its words that the learner knows, once that is worked out. */
+  known: number | undefined;
   lastRating: number | undefined;
   locked: boolean;
 }
 
-export const PassageCard = memo(function PassageCard({ passage, lastRating, locked }: PassageCardProps) {
+export const PassageCard = memo(function PassageCard({ passage, known, lastRating, locked }: PassageCardProps) {
   const { t } = useTranslation();
   const script = useScript();
+  const facts = [
+    t(`reading.topics.${passage.topic}`),
+    passage.isDialogue && t('reading.library.dialogue'),
+    passage.series && t('reading.library.part', passage.series),
+    t('reading.characters', { count: passage.characterCount }),
+  ];
   return (
     <RaisedCard testID="passage-card" onPress={() => router.push(routes.passage(passage.id))}>
       <View>
         <View style={styles.head}>
           <HanText style={styles.title}>{passage.title[script]}</HanText>
+          {known !== undefined && (
+            <AppText variant="smallStrong" color="softText" style={styles.known}>
+              {t('reading.library.known', { percent: known })}
+            </AppText>
+          )}
           {locked && <LockBadge />}
         </View>
         {passage.englishTitle === null ? (
@@ -38,8 +51,9 @@ export const PassageCard = memo(function PassageCard({ passage, lastRating, lock
       </View>
       <View style={styles.facts}>
         <Badge accent="reading" label={t('reading.tier', { tier: passage.tier })} />
+        {passage.isStarter && <Badge accent="meaning" label={t('reading.library.starter')} />}
         <AppText variant="small" color="softText" style={styles.size}>
-          {t(`reading.topics.${passage.topic}`)} · {t('reading.characters', { count: passage.characterCount })}
+          {facts.filter(Boolean).join(' · ')}
         </AppText>
         {lastRating !== undefined && <Badge label={t('reading.library.lastRating', { percent: lastRating })} />}
       </View>
@@ -50,6 +64,7 @@ export const PassageCard = memo(function PassageCard({ passage, lastRating, lock
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
+  known: { maxWidth: '40%', textAlign: 'right' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   size: { flexGrow: 1, flexShrink: 1 },
 });

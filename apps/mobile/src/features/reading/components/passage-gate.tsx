@@ -1,5 +1,11 @@
-import { tierPart, type Passage, type PassageSummary } from '@mandarin/content/passages';
-import type { ReactNode } from 'react';
+import {
+  readablePassage,
+  tierPart,
+  type Passage,
+  type PassageSummary,
+  type ReadableText,
+} from '@mandarin/content/passages';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
@@ -9,19 +15,20 @@ import { DownloadGate } from '@/features/downloads/components/download-gate';
 import { usePartsDownload } from '@/features/downloads/use-parts';
 import { usePassage, usePassageSummary } from '../queries';
 
-type Show = (passage: Passage) => ReactNode;
+type Show = (text: ReadableText, passage: Passage) => ReactNode;
 
-function Waiting({ children }: { children: ReactNode }) {
+export function Waiting({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   return <Screen bar={<TitleBar title={t('shell.tabs.read')} />}>{children}</Screen>;
 }
 
 function Loaded({ id, children }: { id: string; children: Show }) {
   const passage = usePassage(id);
-  if (passage.data) return children(passage.data);
+  const text = useMemo(() => passage.data && readablePassage(passage.data), [passage.data]);
+  if (text && passage.data) return children(text, passage.data);
   return (
     <Waiting>
-      <QueryView query={passage}>{children}</QueryView>
+      <QueryView query={passage}>{() => null}</QueryView>
     </Waiting>
   );
 }

@@ -1,40 +1,91 @@
-import type { PassageSummary } from '@mandarin/content/passages';
-import { lastRatings } from '@mandarin/study/reading';
+import { withTitle, type PassageSummary } from '@mandarin/content/passages';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
+import { CheckRow } from '@/components/check-row';
+import { StatePanel } from '@/components/state-panel';
+import { TextField } from '@/components/text-field';
 import { useLocks } from '@/features/billing/use-locks';
-import { useReadingLogs } from '@/features/study/queries';
 import { space } from '@/theme';
-import { useTierOpenedEarly } from '../queries';
+import { useKnownShares, useLastRatings, useTierOpenedEarly } from '../queries';
+import { UNFILTERED, type LibraryFilter } from '../use-library-filter';
 import { PassageCard } from './passage-card';
 
-/** One or more passages, all of one tier. */
-export function PassageList({ passages }: { passages: readonly PassageSummary[] }) {
+interface PassageListProps {
+  /** Those of the filter's tier and topic. */
+  passages: readonly PassageSummary[];
+  filter: LibraryFilter;
+  onChange: (changed: Partial<LibraryFilter>) => void;
+}
+
+/** Passages, under the controls that search, hide and sort them. */
+export function PassageList({ passages, filter, onChange }: PassageListProps) {
   const { t } = useTranslation();
-  const [{ tier }] = passages;
+  const { tier, title, hidesRead, knownFirst } = filter;
   useTierOpenedEarly(tier);
-  const locked = useLocks().isLocked({ tier });
-  const logs = useReadingLogs();
-  const ratings = useMemo(() => lastRatings(logs), [logs]);
+  const locks = useLocks();
+  const ratings = useLastRatings();
+  const shares = useKnownShares(tier);
+  const shown = useMemo(() => {
+    const left = withTitle(passages, title).filter(({ id }) => !hidesRead || !ratings.has(id));
+    const shareOf = ({ id }: PassageSummary) => shares?.get(id) ?? 0;
+    return knownFirst ? left.sort((a, b) => shareOf(b) - shareOf(a)) : left;
+  }, [passages, title, hidesRead, knownFirst, ratings, shares]);
   const list = useRef<FlatList<PassageSummary>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [passages]);
+
+  const header = (
+    <View>
+      <TextField
+        label={t('reading.library.search', { tier })}
+        value={title}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={(typed) => onChange({ title: typed })}
+      />
+      <View style={styles.options}>
+        {(['knownFirst', 'hidesRead'] as const).map((option) => (
+          <CheckRow key={option} checked={filter[option]} onPress={() => onChange({ [option]: !filter[option] })}>
+            <AppText variant="smallStrong" style={styles.option}>
+              {t(`reading.library.${option}`)}
+            </AppText>
+          </CheckRow>
+        ))}
+      </View>
+      <AppText variant="overline" color="softText" aria-live="polite">
+        {t('reading.library.count', { name: t(`reading.tierNames.${tier}`), count: shown.length })}
+      </AppText>
+    </View>
+  );
+  const showAll = { label: t('reading.library.showAll'), onPress: () => onChange(UNFILTERED) };
   return (
     <FlatList
       ref={list}
-      data={passages}
-      initialNumToRender={8}
+      data={shown}
+      initialNumToRender={6}
       windowSize={7}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.cards}
-      ListHeaderComponent={
-        <AppText variant="overline" color="softText" aria-live="polite">
-          {t('reading.library.count', { name: t(`reading.tierNames.${tier}`), count: passages.length })}
-        </AppText>
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <StatePanel glyph="空" accent="reading" message={t('reading.library.empty')} action={showAll} />
       }
-      renderItem={({ item }) => <PassageCard passage={item} lastRating={ratings.get(item.id)} locked={locked} />}
+      renderItem={({ item }) => (
+        <PassageCard
+          passage={item}
+          known={shares?.get(item.id)}
+          lastRating={ratings.get(item.id)}
+          locked={locks.isLocked({ tier: item.tier })}
+        />
+      )}
     />
   );
 }
 
-const styles = StyleSheet.create({ cards: { gap: space.sm, paddingBottom: space.xxl } });
+const styles = StyleSheet.create({
+  cards: { gap: space.sm, paddingBottom: space.xxl },
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
+  option: { flexShrink: 1 },
+});

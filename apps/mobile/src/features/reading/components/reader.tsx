@@ -1,64 +1,87 @@
-import type { Passage } from '@mandarin/content/passages';
-import { router } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import type { ReadableText, Section } from '@mandarin/content/passages';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View, type HostInstance } from 'react-native';
+import { FlatList, Pressable, StyleSheet, View, type HostInstance } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { ExerciseBar } from '@/components/exercise-bar';
 import { RaisedButton } from '@/components/raised-button';
 import { Screen } from '@/components/screen';
 import { PassagePlayer } from '@/features/audio/components/passage-player';
-import { usePassageAudio } from '@/features/audio/use-passage-audio';
 import { lightTap } from '@/lib/haptics';
 import { goBack } from '@/lib/routes';
 import { space } from '@/theme';
-import { encodePlaces, lookUpPlace, sentenceAt } from '../tapped';
+import { moveBookmark, readBookmark } from '../bookmark';
+import { useShowsReading } from '../pinyin-line';
+import { encodePlace, lookUpPlace, sentenceAt } from '../tapped';
 import type { Place } from '../types';
 import { useReaderView } from '../use-reader-view';
+import { useSections } from '../use-sections';
+import { useTextAudio } from '../use-text-audio';
 import { CharacterPopover } from './character-popover';
-import { PassageCredit } from './passage-credit';
-import { PassageText } from './passage-text';
+import { EarlierText } from './earlier-text';
+import { PinyinLineButton } from './pinyin-line-button';
+import { SectionView } from './section-view';
 
-export function Reader({ passage }: { passage: Passage }) {
+interface ReaderProps {
+  text: ReadableText;
+  /** The section to open at. */
+  place?: number;
+  /** For a text whose title is not part of its first section. */
+  heading?: ReactNode;
+  /** Where the text comes from, said at its end. */
+  credit: ReactNode;
+  /** Gets the tapped places, encoded. */
+  onFinish: (tapped: string) => void;
+}
+
+export function Reader({ text, place = 0, heading, credit, onFinish }: ReaderProps) {
   const { t } = useTranslation();
-  const { textAreaRef, overlayRef, scrollProps, percentSeen, selection, select, close, dismiss, reveal } =
-    useReaderView();
+  const isOneSection = text.sectionLengths.length === 1;
+  const { textAreaRef, overlayRef, scrollProps, percentSeen, selection, select, close, dismiss, reveal, followAgain } =
+    useReaderView(isOneSection);
+  const sections = useSections(text, place);
+  const [heights] = useState(() => new Map<number, number>());
   const [translated, setTranslated] = useState(false);
-  const audio = usePassageAudio(passage.tokens);
-  const tapped = useRef<Place[]>([]);
-  const lookUp = selection && lookUpPlace(passage, selection.place);
+  const showsReading = useShowsReading();
+  const audio = useTextAudio(text, sections.top);
+  const lookUp = selection && lookUpPlace(selection.section, selection.place);
 
   const tap = useCallback(
-    (place: Place, glyph: HostInstance) => {
+    (section: Section, at: Place, glyph: HostInstance) => {
       lightTap();
-      tapped.current.push(place);
-      void select(place, glyph);
+      void select(section, at, glyph);
+      void moveBookmark(text.id, ({ tapped }) => ({ tapped: [...new Set([...tapped, encodePlace(at)])] }));
     },
-    [select],
+    [select, text.id],
   );
   const toggleTranslation = () => {
     dismiss();
+    followAgain();
     setTranslated(!translated);
   };
-  const finish = () => {
+  const togglePlay = () => {
+    followAgain();
+    audio.toggle();
+  };
+  const finish = async () => {
     dismiss();
-    router.push({ pathname: '/passage/[id]/rating', params: { id: passage.id, tapped: encodePlaces(tapped.current) } });
+    onFinish((await readBookmark(text.id)).tapped.join('-'));
   };
 
   const bar = (
     <ExerciseBar
       label={t('reading.reader.progress')}
-      done={percentSeen}
+      done={isOneSection ? percentSeen : Math.round(sections.percentSeen)}
       total={100}
-      count={t('reading.characters', { count: passage.characterCount })}
+      count={t('reading.characters', { count: text.characterCount })}
       onClose={goBack}
     />
   );
   const footer = (
     <>
-      <PassagePlayer audio={audio} />
+      <PassagePlayer audio={{ ...audio, toggle: togglePlay }} />
       <View style={styles.actions}>
-        {passage.translations.length > 0 && (
+        {text.atHand.some(({ translations }) => translations.length > 0) && (
           <RaisedButton
             kind="plain"
             iconOnly
@@ -67,7 +90,8 @@ export function Reader({ passage }: { passage: Passage }) {
             onPress={toggleTranslation}
           />
         )}
-        <RaisedButton label={t('reading.reader.finish')} onPress={finish} style={styles.fill} />
+        <PinyinLineButton />
+        <RaisedButton label={t('reading.reader.finish')} onPress={() => void finish()} style={styles.finish} />
       </View>
     </>
   );
@@ -77,37 +101,60 @@ export function Reader({ passage }: { passage: Passage }) {
       {selection && lookUp && (
         <CharacterPopover
           lookUp={lookUp}
-          sentence={sentenceAt(passage, selection.place)}
+          sentence={sentenceAt(selection.section, selection.place)}
           placement={selection.placement}
           onClose={close}
         />
       )}
     </View>
   );
+  const ending = (
+    <Pressable accessible={false} tabIndex={-1} onPress={dismiss} style={styles.ending}>
+      <AppText variant="small" color="softText">
+        {t('reading.reader.hint')}
+      </AppText>
+      {!audio.isUnavailable && (
+        <AppText variant="caption" color="softText">
+          {t('audio.assembled')}
+        </AppText>
+      )}
+      {credit}
+    </Pressable>
+  );
   return (
     <Screen scrolls={false} bar={bar} footer={footer} overlay={overlay}>
       <View ref={textAreaRef} collapsable={false} style={styles.fill}>
-        <ScrollView {...scrollProps} contentContainerStyle={styles.scrolled}>
-          <Pressable accessible={false} tabIndex={-1} onPress={dismiss} style={styles.page}>
-            <PassageText
-              passage={passage}
-              spokenToken={audio.spokenToken}
+        <FlatList
+          key={sections.first}
+          testID="reader-list"
+          {...scrollProps}
+          {...sections.listProps}
+          initialNumToRender={1}
+          maxToRenderPerBatch={1}
+          windowSize={5}
+          contentContainerStyle={styles.page}
+          ListHeaderComponent={
+            sections.first > 0 ? <EarlierText first={sections.first} onStartAt={sections.startAt} /> : <>{heading}</>
+          }
+          ListHeaderComponentStyle={heading !== undefined && styles.header}
+          ListFooterComponent={ending}
+          ListFooterComponentStyle={styles.grows}
+          renderItem={({ item: index }) => (
+            <SectionView
+              text={text}
+              index={index}
+              isFirst={index === sections.first}
+              heights={heights}
               translated={translated}
-              selected={selection?.place ?? null}
+              showsReading={showsReading}
+              spokenToken={audio.section === index ? audio.spokenToken : null}
+              selected={selection?.place.section === index ? selection.place : null}
               onTap={tap}
+              onTapBeside={dismiss}
               onSpoken={reveal}
             />
-            <AppText variant="small" color="softText">
-              {t('reading.reader.hint')}
-            </AppText>
-            {!audio.isUnavailable && (
-              <AppText variant="caption" color="softText">
-                {t('audio.assembled')}
-              </AppText>
-            )}
-            <PassageCredit sourceUrl={passage.sourceUrl} />
-          </Pressable>
-        </ScrollView>
+          )}
+        />
       </View>
     </Screen>
   );
@@ -115,8 +162,11 @@ export function Reader({ passage }: { passage: Passage }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  grows: { flexGrow: 1 },
+  header: { paddingBottom: space.md },
   overlay: { flex: 1, marginHorizontal: space.lg, marginVertical: space.xs, pointerEvents: 'box-none' },
-  scrolled: { flexGrow: 1 },
-  page: { flexGrow: 1, gap: space.md, paddingVertical: space.sm, cursor: 'auto' },
-  actions: { flexDirection: 'row', gap: space.sm },
+  page: { flexGrow: 1, paddingVertical: space.sm },
+  ending: { flexGrow: 1, gap: space.md, cursor: 'auto' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  finish: { flexGrow: 1 },
 });

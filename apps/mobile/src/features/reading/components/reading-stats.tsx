@@ -69,5 +69,6 @@ export function ReadingStats() {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  figure: { flexGrow: 1, flexBasis: 150, gap: 0 },
+  // As wide as its words, so that large text moves a card to the next row and breaks none of them.
+  figure: { flexGrow: 1, minWidth: '40%', maxWidth: '100%', gap: 0 },
 });

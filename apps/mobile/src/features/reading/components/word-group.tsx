@@ -1,12 +1,26 @@
 import type { Piece } from '@mandarin/content/passages';
 import { isHan } from '@mandarin/content/text';
 import { memo, useEffect, useRef } from 'react';
-import { StyleSheet, Text, View, type TextProps, type TextStyle, type HostInstance } from 'react-native';
+import {
+  StyleSheet,
+  Text,
+  View,
+  type TextProps,
+  type TextStyle,
+  type HostInstance,
+  type ViewStyle,
+} from 'react-native';
+import { space } from '@/theme';
 import type { Place } from '../types';
 
 /** Made once for a run of text, since it is shared by hundreds of characters. */
 export interface Lettering {
   text: TextProps;
+  /** Leaves room above a word for its reading. */
+  word: ViewStyle;
+  reading: TextStyle;
+  /** About the width of one letter of a reading. */
+  letterWidth: number;
   spoken: TextStyle;
   inWord: TextStyle;
   selected: TextStyle;
@@ -14,7 +28,7 @@ export interface Lettering {
 
 interface CharacterProps extends TextProps {
   piece: Piece;
-  onTap: (place: Place, glyph: HostInstance) => void;
+  onTap: (place: Omit<Place, 'section'>, glyph: HostInstance) => void;
 }
 
 function Character({ piece: { token, offset, text }, onTap, ...rest }: CharacterProps) {
@@ -26,9 +40,17 @@ function Character({ piece: { token, offset, text }, onTap, ...rest }: Character
   );
 }
 
-export interface WordGroupProps {
+/** The pieces between two places where a line may break: one word at most, with its punctuation. */
+export interface Group {
   pieces: readonly Piece[];
+  /** The word's place among the tokens, and its reading as it is shown. */
+  word: { token: number; reading: string } | null;
+}
+
+export interface WordGroupProps {
+  group: Group;
   lettering: Lettering;
+  showsReading: boolean;
   spokenToken: number | null;
   selected: Place | null;
   onTap: CharacterProps['onTap'];
@@ -36,40 +58,64 @@ export interface WordGroupProps {
   onSpoken: (word: HostInstance) => void;
 }
 
-/** A word with its punctuation. It moves to the next line whole, and breaks only when it is wider than a line. */
+/**
+ * A word with its punctuation. It moves to the next line whole, and breaks only when it is wider than a line. The room
+ * for its reading is there whether or not that shows, so that no line ever moves.
+ */
 export const WordGroup = memo(function WordGroup(props: WordGroupProps) {
-  const { pieces, lettering, spokenToken, selected, onTap, onSpoken } = props;
+  const { group, lettering, showsReading, spokenToken, selected, onTap, onSpoken } = props;
+  const { pieces, word } = group;
   const ref = useRef<View>(null);
   useEffect(() => {
     if (spokenToken !== null && ref.current) onSpoken(ref.current);
   }, [spokenToken, onSpoken]);
 
+  function drawn(piece: Piece, index: number) {
+    const isSpoken = piece.token === spokenToken;
+    const inWord = piece.token === selected?.token;
+    const isSelected = inWord && piece.offset === selected.offset;
+    const text = {
+      ...lettering.text,
+      testID: isSpoken ? 'spoken' : undefined,
+      style: [
+        lettering.text.style,
+        inWord && lettering.inWord,
+        isSpoken && lettering.spoken,
+        isSelected && lettering.selected,
+      ],
+    };
+    return isHan(piece.text) ? (
+      <Character key={index} {...text} aria-expanded={isSelected || undefined} piece={piece} onTap={onTap} />
+    ) : (
+      <Text key={index} {...text}>
+        {piece.text}
+      </Text>
+    );
+  }
+
+  const own = word ? pieces.filter(({ token }) => token === word.token) : pieces;
+  const minWidth = word ? Math.round(word.reading.length * lettering.letterWidth) + space.xs : 0;
+  const wordView = (
+    <View ref={ref} collapsable={false} style={[styles.group, styles.word, lettering.word, { minWidth }]}>
+      {own.map(drawn)}
+      {word && showsReading && !selected && (
+        <Text aria-hidden testID="reading" numberOfLines={1} style={lettering.reading}>
+          {word.reading}
+        </Text>
+      )}
+    </View>
+  );
+  if (!word || own.length === pieces.length) return wordView;
   return (
-    <View ref={ref} collapsable={false} style={styles.group}>
-      {pieces.map((piece, index) => {
-        const isSpoken = piece.token === spokenToken;
-        const inWord = piece.token === selected?.token;
-        const isSelected = inWord && piece.offset === selected.offset;
-        const text = {
-          ...lettering.text,
-          testID: isSpoken ? 'spoken' : undefined,
-          style: [
-            lettering.text.style,
-            inWord && lettering.inWord,
-            isSpoken && lettering.spoken,
-            isSelected && lettering.selected,
-          ],
-        };
-        return isHan(piece.text) ? (
-          <Character key={index} {...text} aria-expanded={isSelected || undefined} piece={piece} onTap={onTap} />
-        ) : (
-          <Text key={index} {...text}>
-            {piece.text}
-          </Text>
-        );
-      })}
+    <View style={styles.group}>
+      {pieces.filter(({ token }) => token < word.token).map(drawn)}
+      {wordView}
+      {pieces.filter(({ token }) => token > word.token).map(drawn)}
     </View>
   );
 });
 
-const styles = StyleSheet.create({ group: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', maxWidth: '100%' },
+  word: { justifyContent: 'center' },
+});

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorText } from '@/components/error-text';
 import { HandwritingPad } from '@/features/handwriting/components/handwriting-pad';
 import { PadToggle } from '@/features/handwriting/components/pad-toggle';
+import { OpenInReader } from '@/features/own-texts/components/open-in-reader';
 import { rememberSearch } from '../recent-searches';
 import { useSearchText } from '../use-search-text';
 import { SearchField } from './search-field';
@@ -36,7 +37,10 @@ export function SearchView() {
       </SearchField>
       <View style={styles.results}>
         {isInvalid ? (
-          <ErrorText>{t('search.tooLong', { most: MAX_QUERY_LENGTH })}</ErrorText>
+          <>
+            <ErrorText>{t('search.tooLong', { most: MAX_QUERY_LENGTH })}</ErrorText>
+            <OpenInReader key={searched.length} pasted={searched} onAdded={() => text.replace('')} />
+          </>
         ) : (
           <SearchResults text={searched} onChoose={text.replace} />
         )}

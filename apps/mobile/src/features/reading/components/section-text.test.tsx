@@ -1,12 +1,12 @@
-import type { Passage } from '@mandarin/content/passages';
+import { readablePassage, type Passage } from '@mandarin/content/passages';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ScriptContext } from '@/hooks/use-script';
-import { PassageText } from './passage-text';
+import { SectionText } from './section-text';
 
-const token = (simplified: string, traditional = simplified) => ({
+const token = (simplified: string, traditional = simplified, pinyin: string | null = null) => ({
   simplified,
   traditional,
-  pinyin: null,
+  pinyin,
   entryId: null,
 });
 const TITLE = { simplified: '钱', traditional: '錢' };
@@ -22,16 +22,23 @@ const PASSAGE: Passage = {
   isDialogue: false,
   series: null,
   titleTokens: [token('钱', '錢')],
-  tokens: [token('去'), token('银行', '銀行'), token('。')],
+  tokens: [token('去', '去', 'qu4'), token('银行', '銀行', 'yin2 hang2'), token('。')],
   translations: [{ start: 0, end: 3, english: 'Go to the bank.' }],
   meanings: new Map(),
   sourceUrl: null,
 };
 
 const [onTap, onSpoken] = [jest.fn(), jest.fn()];
+const [section] = readablePassage(PASSAGE).atHand;
+const showsReading = ({ simplified }: { simplified: string }) => simplified !== '去';
 const text = (spokenToken: number | null) => (
   <ScriptContext value="traditional">
-    <PassageText {...{ passage: PASSAGE, spokenToken, onTap, onSpoken }} translated={false} selected={null} />
+    <SectionText
+      {...{ section, showsReading, spokenToken, onTap, onSpoken }}
+      isFirst
+      translated={false}
+      selected={null}
+    />
   </ScriptContext>
 );
 
@@ -50,4 +57,11 @@ test('the spoken token is marked without its punctuation, and asks once to be ke
   screen.rerender(text(1));
   expect(screen.getAllByTestId('spoken').map(({ props }) => props.children)).toEqual([...'銀行']);
   expect(onSpoken).toHaveBeenCalledTimes(1);
+});
+
+test('a reading stands only over the words that are to have one', () => {
+  render(text(null));
+  expect(screen.getAllByTestId('reading', { includeHiddenElements: true }).map(({ props }) => props.children)).toEqual([
+    'yínháng',
+  ]);
 });

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import { OwnTextGate } from '@/features/own-texts/components/own-text-gate';
+import { PassageRating } from '@/features/reading/components/passage-rating';
+
+export default function OwnTextRatingRoute() {
+  const { id, tapped = '' } = useLocalSearchParams<{ id: string; tapped?: string }>();
+  return <OwnTextGate id={id}>{({ text }) => <PassageRating text={text} places={String(tapped)} />}</OwnTextGate>;
+}

@@ -1,0 +1,51 @@
+import type { Script } from '@mandarin/content/text';
+import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { hanTextProps } from '@/components/han-text';
+import { useScript } from '@/hooks/use-script';
+import { corner, layout, space, textSize, usePalette, type Palette } from '@/theme';
+import type { Lettering } from './components/word-group';
+
+const READING_HEIGHT = 18;
+/** Of the size of its type. */
+const LETTER_WIDTH = 0.6;
+
+function letteringFor(script: Script, palette: Palette, size: number, fontScale: number): Lettering {
+  const han = hanTextProps(script, size, palette.text);
+  const aboveGlyph = (layout.touchTarget - size) / 2;
+  const { text, ...marks } = StyleSheet.create({
+    text: { ...han.style, lineHeight: layout.touchTarget, paddingHorizontal: 2 },
+    word: { paddingTop: (READING_HEIGHT - aboveGlyph) * fontScale },
+    // In the system font, as in `PinyinText`, whose text for each syllable would double what a page draws.
+    reading: {
+      position: 'absolute',
+      top: 0,
+      left: -space.sm,
+      right: -space.sm,
+      maxWidth: '200%',
+      textAlign: 'center',
+      fontSize: textSize.caption,
+      lineHeight: READING_HEIGHT,
+      color: palette.softText,
+      pointerEvents: 'none',
+    },
+    spoken: { backgroundColor: palette.primaryTint, color: palette.primaryInk, textDecorationLine: 'underline' },
+    inWord: { backgroundColor: palette.readingTint },
+    selected: { backgroundColor: palette.reading, color: palette.surface, borderRadius: corner.small / 2 },
+  });
+  const letterWidth = textSize.caption * LETTER_WIDTH * fontScale;
+  return { text: { ...han, style: text, suppressHighlighting: true }, letterWidth, ...marks };
+}
+
+export function useLettering(): Record<'title' | 'body', Lettering> {
+  const script = useScript();
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  return useMemo(
+    () => ({
+      title: letteringFor(script, palette, textSize.display, fontScale),
+      body: letteringFor(script, palette, textSize.title, fontScale),
+    }),
+    [script, palette, fontScale],
+  );
+}

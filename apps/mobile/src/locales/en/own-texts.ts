@@ -1,0 +1,28 @@
+export const ownTexts = {
+  empty: 'Read anything in Chinese here: paste an article, or open a .txt, .srt or .vtt file.',
+  onDevice: 'Your texts stay on this device. They are never synced, but an export from Settings includes them.',
+  willBeKept: 'It will be kept on this device, under Read, in My texts.',
+  credit: 'Your own text, kept on this device. The app works out its readings and meanings, and may get some wrong.',
+  notFound: 'This text is not on this device.',
+  tier: 'About tier {{tier}}',
+  paste: 'Paste text',
+  openFile: 'Open a file',
+  openInReader: 'Open in the Reader',
+  body: 'Chinese text',
+  optionalTitle: 'Title (optional)',
+  saveAndRead: 'Save and read',
+  edit: 'Rename or delete {{title}}',
+  editTitle: 'Rename or delete',
+  title: 'Title',
+  noTitle: 'Enter a title.',
+  rename: 'Rename',
+  delete: 'Delete text',
+  deleteTitle: 'Delete “{{title}}”?',
+  deleteConsequence: 'This can’t be undone. Your ratings and the cards that you saved from it stay.',
+  refused: {
+    tooLong: 'That is more than {{most, number}} characters. Split it, and add each part as a text of its own.',
+    noChinese: 'There is no Chinese in this text. Add one that has Chinese characters.',
+    notUnicode:
+      'This file is not text in UTF-8. It may use an older encoding, such as GBK or Big5. Open it in a text editor and save it as UTF-8, or copy its text and paste it here.',
+  },
+} as const;

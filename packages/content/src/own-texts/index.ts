@@ -1,0 +1,3 @@
+export * from './prepare';
+export * from './readable';
+export * from './sections';

@@ -1,0 +1,2 @@
+export * from './own-text';
+export * from './shelf';
