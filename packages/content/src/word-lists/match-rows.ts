@@ -30,10 +30,21 @@ function faultOf({ word, isTitle }: ListRow, headword: Headword | null): UnreadR
   return headword.text.length > WORD_MAX_LENGTH ? 'tooLong' : null;
 }
 
-function cluesIn({ simplifiedGlyphs }: Dictionary, row: ListRow, headword: Headword, spelling: string): Unknown {
+function cluesIn(
+  { simplifiedGlyphs }: Dictionary,
+  row: ListRow,
+  headword: Headword,
+  entries: readonly Entry[],
+): Unknown {
   const keyOf = (text: string) => spellingKey(text, simplifiedGlyphs);
+  const keys = entries.slice(0, 1).flatMap(({ simplified, traditional }) => [keyOf(simplified), keyOf(traditional)]);
+  const spelling =
+    headword.spellings.find((text) => keys.includes(keyOf(text)))?.replace(/[^\p{L}\p{N}]/gu, '') ?? headword.text;
+  const isTwin = (twin: string) =>
+    keyOf(twin) === keyOf(spelling) ||
+    entries.some(({ simplified, traditional }) => twin === simplified || twin === traditional);
   const twins = [headwordIn(row.twin ?? '')?.text, headword.twin].filter((twin) => twin !== undefined);
-  const forms = [spelling, ...twins.filter((twin) => keyOf(twin) === keyOf(spelling)).slice(0, 1)];
+  const forms = [spelling, ...twins.filter(isTwin).slice(0, 1)];
   const beside = splitGloss(headword.beside, spelling);
   const given = row.pinyin ? looseReadingsIn(row.pinyin, spelling) : beside.readings;
   const gloss = splitGloss(row.meaning ?? '', given.length > 0 ? '' : spelling);
@@ -42,7 +53,7 @@ function cluesIn({ simplifiedGlyphs }: Dictionary, row: ListRow, headword: Headw
 }
 
 async function matchBatch(dictionary: Dictionary, rows: ListRow[], script: Script): Promise<(ListWord | UnreadRow)[]> {
-  const { pack, simplifiedGlyphs } = dictionary;
+  const { pack } = dictionary;
   const headwords = rows.map(({ word }) => headwordIn(word));
   const [entriesOf, usualMeaning] = await Promise.all([candidatesFor(dictionary, headwords), entryMeanings(pack)]);
   const candidates = headwords.map(entriesOf);
@@ -59,10 +70,7 @@ async function matchBatch(dictionary: Dictionary, rows: ListRow[], script: Scrip
 
   function entryFor(row: ListRow, headword: Headword, entries: Entry[]): Entry {
     if (entries.length === 1) return entries[0];
-    const keys = [entries[0].simplified, entries[0].traditional].map((text) => spellingKey(text, simplifiedGlyphs));
-    const spelling =
-      headword.spellings.find((text) => keys.includes(spellingKey(text, simplifiedGlyphs))) ?? headword.text;
-    const clues = cluesIn(dictionary, row, headword, spelling.replace(/[^\p{L}\p{N}]/gu, ''));
+    const clues = cluesIn(dictionary, row, headword, entries);
     return chooseEntry(entries, { ...clues, script, meaningOf, isEveryday });
   }
 
@@ -81,7 +89,7 @@ async function matchBatch(dictionary: Dictionary, rows: ListRow[], script: Scrip
         reason: reason ?? 'noChinese',
         text: [...row.word].slice(0, EXCERPT_LENGTH).join(''),
       };
-    } else if (candidates[index].length === 0) unknowns.set(index, cluesIn(dictionary, row, headword, headword.text));
+    } else if (candidates[index].length === 0) unknowns.set(index, cluesIn(dictionary, row, headword, []));
     else {
       const entry = entryFor(row, headword, candidates[index]);
       const { simplified, traditional, pinyin } = entry;
