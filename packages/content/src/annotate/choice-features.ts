@@ -42,6 +42,7 @@ export const glyphCues = (before: number | undefined, after: number | undefined)
 
 /** The roles of one family (givenFirst, givenLast) share a cue, and so do all roles but the surname. */
 export const roleCues = (role: NameRole): number[] => [
+  ...STANDING_CUES,
   feature(42, hashOf(role)),
   feature(43, hashOf(role.slice(0, 5))),
   feature(39, Number(role === 'surname')),
@@ -50,7 +51,7 @@ export const roleCues = (role: NameRole): number[] => [
 export function cuesOf(text: CutText, { cut, start, end, role }: Piece): number[] {
   const { units } = text;
   const near = glyphCues(units[start - 1].code, units[end].code);
-  if (role) return [...near, ...STANDING_CUES, ...roleCues(role)];
+  if (role) return [...near, ...roleCues(role)];
 
   const [before, after] = [clauseSide(text, cut, -1), clauseSide(text, cut, 1)];
   const [left, right] = [before[0], after[0]];

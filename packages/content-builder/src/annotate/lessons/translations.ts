@@ -9,7 +9,8 @@ import { isName, type Label, type Lesson } from '../lesson';
 
 const NAMELESS_SENTENCES = 7000;
 const MOST_OF_NAME = 3;
-const NAMED_WEIGHT = 0.5;
+const NAMED_WEIGHT = 0.6;
+const NAME_DOUBT = 3;
 const LONGEST_SENTENCE = 40;
 /** A word that is in more of the translations than this is there by chance too often. */
 const MOST_BACKGROUND = 0.01;
@@ -24,8 +25,11 @@ const spreadOver = <Item>(items: readonly Item[], count: number) =>
 
 /** A sentence whose English has no name has none either, and one whose English starts with a name does too. */
 export function translatedNameLessons(pairs: readonly Pair[]): Lesson[] {
-  const ordinary = new Set(pairs.flatMap(({ english }) => english.match(/(?<= )[a-z]+/g) ?? []));
-  const isUnusual = (word: string) => !ordinary.has(word.toLowerCase());
+  // Inside a sentence, "Mike" and "Rose" have their capitals often enough to be doubted at its start.
+  const inside = new Map<string, number>();
+  for (const { english } of pairs)
+    for (const word of english.match(/(?<=[a-z,] )[A-Za-z]+/g) ?? []) addTo(inside, word);
+  const isUnusual = (word: string) => (inside.get(word.toLowerCase()) ?? 0) <= NAME_DOUBT * (inside.get(word) ?? 0);
   const hasName = (english: string) =>
     /[^.!?"] (?!I\b)[A-Z]/.test(english) || (english.match(/[A-Z][a-z]+/g) ?? []).some(isUnusual);
   const short = pairs.filter(({ chinese }) => chinese.length <= LONGEST_SENTENCE);
