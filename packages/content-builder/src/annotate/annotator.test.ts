@@ -159,13 +159,16 @@ test.each([
 
 test.each([
   ['小王在看书', '小王', 'person', 'Xiao3 Wang2', '小王'],
-  ['波波是我的猫', '波波', 'person', 'Bo1 bo1', '波波'],
   ['我认识沈先生', '沈', 'surname', 'Shen3', '沈'],
   ['曾志华明天来', '曾志华', 'person', 'Zeng1 Zhi4 hua2', '曾志華'],
   ['我跟克什纳先生谈过', '克什纳', 'foreign', 'Ke4 shi2 na4', '克什納'],
   ['她出生在柳溪镇', '柳溪镇', 'place', 'Liu3 xi1 zhen4', '柳溪鎮'],
 ])('in %s, %s is a name', async (text, simplified, name, pinyin, traditional) => {
   expect(await read(text)).toContainEqual(expect.objectContaining({ simplified, name, pinyin, traditional }));
+});
+
+test('a pet’s name is not taken for the word that is spelled like it', async () => {
+  expect((await read('波波是我的猫'))[0]).toMatchObject({ simplified: '波波', name: 'person', entryId: null });
 });
 
 test.each(['他曾在这里工作', '小鸟飞上了高山', '我们向医生道谢', '白马比黄牛跑得快'])(
