@@ -3,6 +3,7 @@ import { lookUpGlyph } from '@mandarin/content/characters';
 import {
   byCloseness,
   characterLinks,
+  freshLookAlikes,
   mainReading,
   type CharacterLinks,
   type GlyphPart,
@@ -53,8 +54,9 @@ function familyLines({ families }: CharacterLinks, entry: LinkedGlyph): string[]
   });
 }
 
-async function lookAlikeLines(pack: ContentPack, { glyph, catalogue, lookAlikes }: CharacterLinks): Promise<string[]> {
-  const shown = lookAlikes.filter(({ isKin }) => !isKin).slice(0, MOST_LOOK_ALIKES);
+async function lookAlikeLines(pack: ContentPack, links: CharacterLinks): Promise<string[]> {
+  const { glyph, catalogue } = links;
+  const shown = freshLookAlikes(links).slice(0, MOST_LOOK_ALIKES);
   const drawings = await strokesOfGlyphs(pack, [glyph, ...shown.map(({ entry }) => entry.glyph)]);
   return shown.flatMap(({ entry, contrast }) => {
     const [own, other] = [drawings.get(glyph), drawings.get(entry.glyph)];

@@ -4,6 +4,7 @@ import {
   bareRadicalMembers,
   byCloseness,
   characterLinks,
+  freshLookAlikes,
   hasLearnedPart,
   knowledgeOf,
   linkCatalogue,
@@ -142,6 +143,13 @@ describe('for one learner', () => {
       undefined,
       undefined,
     ]);
+  });
+
+  test('a page repeats neither its sound family nor a small part among its look-alikes', async () => {
+    const freshOf = async (glyph: string) => freshLookAlikes(await linksOf(glyph)).map(({ entry }) => entry.glyph);
+    expect(await freshOf('请')).not.toContain('清');
+    expect(await freshOf('后')).not.toContain('口');
+    expect(await freshOf('本')).toContain('木');
   });
 
   test('the look-alikes that they study come first', async () => {

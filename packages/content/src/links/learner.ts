@@ -1,7 +1,7 @@
 // Links as one learner sees them. `learned` holds the subjects of the cards that count as learned.
 import type { Script } from '../text';
 import { areFormsOfOne, entryIn, fileUnder, writtenIn, type LinkCatalogue } from './catalogue';
-import type { LookAlike } from './character-links';
+import type { CharacterLinks, LookAlike } from './character-links';
 import { mainPartsOf } from './parts';
 import { groupedBy } from './radicals';
 import { closenessTo } from './series';
@@ -13,6 +13,8 @@ const MEETINGS_TO_KNOW = 2;
 const WELL_INTO_LEVEL = 20;
 /** A learner soon meets the characters up to this many levels above their own. */
 const LEVELS_AHEAD = 2;
+/** A glyph is taken for its own part only if it adds this few strokes: 本 for 木, but not 后 for 口. */
+const MOST_ADDED_STROKES = 2;
 
 export interface Knowledge {
   catalogue: LinkCatalogue;
@@ -67,6 +69,13 @@ export function nearlyFree(knowledge: Knowledge): NearlyFree[] {
       .find((head) => learned.has(head.subject) && closenessTo(head.readings.slice(0, 1), entry) === 'same');
     return parts.length || sound ? { entry, parts, sound: sound ?? null } : [];
   });
+}
+
+/** The look-alikes that a page has not shown already, in the glyph's sound family or as a mere piece of it. */
+export function freshLookAlikes({ entry, lookAlikes }: CharacterLinks): LookAlike[] {
+  const isPiece = ({ glyph, strokeCount }: LinkedGlyph) =>
+    entry?.components.includes(glyph) && entry.strokeCount - strokeCount > MOST_ADDED_STROKES;
+  return lookAlikes.filter((lookAlike) => !lookAlike.isKin && !isPiece(lookAlike.entry));
 }
 
 export interface Standing {

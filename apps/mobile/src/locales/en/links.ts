@@ -122,7 +122,7 @@ export const links = {
     seeAll: 'Compare {{glyph}} with its look-alikes',
     notFound: 'Nothing looks like this character.',
     kinToo: 'Some of its sound family look alike too.',
-    kinOnly: 'Only its sound family looks like it.',
+    kinOnly: 'Its look-alikes are in its sound family.',
     notTheSame: 'You also study',
     study: 'Study them together',
     studyHint: 'Each look-alike that you compare joins this list.',

@@ -1,4 +1,5 @@
 import {
+  freshLookAlikes,
   isWithinReach,
   mainReading,
   nearestToLearner,
@@ -29,8 +30,9 @@ export function LookAlikeCard({ links }: { links: CharacterLinks }) {
   const { t } = useTranslation();
   const learnedIds = useLearnedIds();
   const standing = useStanding(links);
-  if (!lookAlikes.length) return null;
-  const shown = nearestToLearner(lookAlikes, standing).filter(({ isKin }) => !isKin);
+  const shown = nearestToLearner(freshLookAlikes(links), standing);
+  const hasKin = lookAlikes.some(({ isKin }) => isKin);
+  if (!shown.length && !hasKin) return null;
   const near = shown.filter(({ entry }) => isWithinReach(standing, entry));
 
   function tile({ entry, contrast }: LookAlike) {
@@ -66,7 +68,7 @@ export function LookAlikeCard({ links }: { links: CharacterLinks }) {
         cellWidth={CELL_WIDTH}
         mostRows={near.length ? 2 : 1}
       />
-      {shown.length < lookAlikes.length && (
+      {hasKin && (
         <AppText variant="small" color="softText">
           {t(shown.length ? 'links.confuse.kinToo' : 'links.confuse.kinOnly')}
         </AppText>
