@@ -11,10 +11,10 @@ import {
 } from '@mandarin/content/links';
 import type { ContentPack } from '@mandarin/content/pack';
 import { markedPinyin } from '@mandarin/content/pinyin';
-import { briefMeaning } from '@mandarin/content/senses';
 import { strokesOfGlyphs } from '@mandarin/content/strokes';
 import type { Script } from '@mandarin/content/text';
 import { createInstance } from 'i18next';
+import { firstSenses } from '../../apps/mobile/src/features/characters/first-senses';
 import { characterUnder } from '../../apps/mobile/src/features/characters/leading-reading';
 import { describeDifference } from '../../apps/mobile/src/features/links/difference-wording';
 import { describeFamily, predictionOf, titleOfGroup } from '../../apps/mobile/src/features/links/sound-wording';
@@ -31,10 +31,10 @@ const t = await createInstance().init({
 
 const tile = (entry: LinkedGlyph) => `${entry.glyph} ${markedPinyin(mainReading(entry))}`;
 
-function partLine({ catalogue }: CharacterLinks, part: GlyphPart): string {
+function partLine(links: CharacterLinks, part: GlyphPart): string {
   const within = part.parts.map((inner) => inner.glyph ?? '?').join(' ');
   const role = t(`links.role.${part.role}`);
-  return `  [${part.glyph ?? 'drawn'}] ${role}: ${describePart(t, catalogue, part)}${within && ` (opens to ${within})`}`;
+  return `  [${part.glyph ?? 'drawn'}] ${role}: ${describePart(t, links, part)}${within && ` (opens to ${within})`}`;
 }
 
 function familyLines({ families }: CharacterLinks, entry: LinkedGlyph): string[] {
@@ -85,14 +85,15 @@ export async function printPage(pack: ContentPack, glyph: string, script: Script
     ...everyday.map(({ pinyin, meanings, measureWords }) =>
       joined(
         ' | measure words ',
-        `${markedPinyin(pinyin)}: ${briefMeaning(meanings)}`,
+        `${markedPinyin(pinyin)}: ${firstSenses(meanings, info.meaning).join(' · ')}`,
         measureWords.map((word) => word[script]).join(' '),
       ),
     ),
     joined(
       '. ',
       t(`links.layout.${entry.layout}`),
-      radical && `Radical ${radical.form.glyph} "${radical.radical.name}"`,
+      radical &&
+        `Radical ${radical.form.glyph} "${radical.radical.name}"${radical.form.glyph === radical.radical.glyph ? '' : `, a form of ${radical.radical.glyph}`}`,
     ),
     ...links.parts.map((part) => partLine(links, part)),
     describeOtherScript(t, links),

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import {
   allParts,
   type BareGlyph,
@@ -7,6 +8,7 @@ import {
   type Radical,
 } from '@mandarin/content/links';
 import { groupBy } from '../collections';
+import { WRITTEN_FOLDER } from '../paths';
 import { KANGXI_RADICALS, radicalOfForm } from './radical-table';
 import type { Roster } from './roster-step';
 import { readingsOf, type Sources } from './sources/read-sources';
@@ -14,6 +16,9 @@ import type { Anatomy } from './structure-step';
 import { chooseRadical, type RadicalChoice } from './structure/radical-choice';
 import { soundsOf } from './structure/split';
 import { hasStrokeCount, strokeCountOf } from './structure/visual-split';
+import { writtenLines } from './written-lines';
+
+export const TRADITIONAL_HEADLINES_FILE = join(WRITTEN_FOLDER, 'traditional-headlines.txt');
 
 /** A rare glyph needs only enough of its meaning for a tile. */
 const firstPhrase = (meaning: string) => meaning.split('; ')[0];
@@ -42,6 +47,9 @@ function firstAppearances(ordered: readonly string[], anatomies: ReadonlyMap<str
 export function linkedGlyphs(sources: Sources, roster: Roster, anatomies: ReadonlyMap<string, Anatomy>): LinkedGlyph[] {
   const drawn = [...new Set([...roster.keys(), ...anatomies.keys()])];
   const appearances = firstAppearances(drawn, anatomies);
+  const headlines = new Map(
+    writtenLines(TRADITIONAL_HEADLINES_FILE).map(({ glyph, fields }) => [glyph, fields.join(' ')]),
+  );
   const radicalForms = [...anatomies.values()].flatMap(({ radical }) =>
     radical ? [radical.radical, radical.form] : [],
   );
@@ -86,7 +94,10 @@ export function linkedGlyphs(sources: Sources, roster: Roster, anatomies: Readon
         .join(''),
       mainPartCount: parts.every((part) => part.glyph) ? parts.length : 0,
       inTraditional: inTraditional
-        ? { ...inTraditional, meaning: sources.glyphs.get(glyph)?.inTraditional?.meaning ?? meaning }
+        ? {
+            ...inTraditional,
+            meaning: headlines.get(glyph) ?? sources.glyphs.get(glyph)?.inTraditional?.meaning ?? meaning,
+          }
         : null,
       asPart: sources.partNotes.get(glyph)?.meaning ?? null,
       excerpt: anatomies.has(glyph) ? null : (appearances.get(glyph) ?? null),

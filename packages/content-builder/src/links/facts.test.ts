@@ -6,6 +6,7 @@ import {
   characterLinks,
   freshLookAlikes,
   hasLearnedPart,
+  kindOfStroke,
   knowledgeOf,
   linkCatalogue,
   nearestToLearner,
@@ -117,6 +118,19 @@ describe('differences', () => {
 
   test('京 has strokes that 亮 lacks', async () => {
     expect((await differenceOf('京亮')).sides[0].strokes).toContain(7);
+  });
+
+  test('本 and 末 differ in where a stroke is, not in how far one reaches', async () => {
+    expect((await differenceOf('本末')).kind).toBe('strokes');
+  });
+
+  test.each([
+    ['禾', 0, 'falling'],
+    ['禾', 1, 'horizontal'],
+    ['禾', 2, 'vertical'],
+    ['禾', 4, 'other'],
+  ])('in %s, stroke %i is %s', async (glyph, index, kind) => {
+    expect((await strokesOf(pack, glyph))?.strokes.map(kindOfStroke)[index]).toBe(kind);
   });
 
   test('日 is narrower than 曰', async () => {

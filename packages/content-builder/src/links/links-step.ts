@@ -4,7 +4,7 @@ import { glyphsStep } from '../lexicon/glyphs-step';
 import type { Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { strokesStep } from '../strokes/strokes-step';
-import { bareGlyphs, linkedGlyphs, radicalsInUse } from './catalogue';
+import { bareGlyphs, linkedGlyphs, radicalsInUse, TRADITIONAL_HEADLINES_FILE } from './catalogue';
 import { lookAlikesStep } from './look-alikes-step';
 import { readOldForms } from './old-forms';
 import { ORIGINS_FOLDER } from './origins/written-origins';
@@ -40,7 +40,7 @@ export const linksStep: Step<null> = {
   name: 'links',
   module: import.meta.url,
   needs: [glyphsStep, strokesStep, rosterStep, structureStep, lookAlikesStep],
-  inputs: [ORIGINS_FOLDER, PART_NOTES_FOLDER],
+  inputs: [ORIGINS_FOLDER, PART_NOTES_FOLDER, TRADITIONAL_HEADLINES_FILE],
   async run({ dataOf }) {
     const sources = await readSources(dataOf(glyphsStep).glyphs, dataOf(strokesStep));
     const anatomies = dataOf(structureStep);

@@ -14,7 +14,7 @@ const TABLE = `
 耳 ear|聿肀 brush|肉月 flesh|臣 minister|自 self|至 arrive|臼 mortar|舌 tongue|舛 two feet|舟 boat|艮 stubborn
 色 colour|艸艹 grass|虍 tiger|虫 insect|血 blood|行 walk|衣衤 clothes|襾覀西 cover, west|見见 see|角 horn|言讠 speech
 谷 valley|豆 bean|豕 pig|豸 beast|貝贝 shell, money|赤 red|走 run|足 foot|身 body|車车 cart|辛 bitter|辰 morning
-辵辶 movement|邑阝 city, right 阝|酉 wine jar|釆 distinguish|里 village|金钅 metal|長长镸 long|門门 gate|阜阝 mound, left 阝|隶 capture
+辵辶 movement|邑阝 town|酉 wine jar|釆 distinguish|里 village|金钅 metal|長长镸 long|門门 gate|阜阝 mound|隶 capture
 隹 small bird|雨 rain|青 blue-green|非 wrong|面 face|革 hide|韋韦 leather|韭 chives|音 sound|頁页 head, page
 風风 wind|飛飞 fly|食饣飠 food|首 head|香 fragrance|馬马 horse|骨 bone|高 tall|髟 long hair|鬥 fight|鬯 ritual wine
 鬲 cauldron|鬼 ghost|魚鱼 fish|鳥鸟 bird|鹵卤 salt|鹿 deer|麥麦 wheat|麻 hemp|黃黄 yellow|黍 millet|黑 black

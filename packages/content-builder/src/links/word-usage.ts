@@ -1,6 +1,7 @@
 // What the dictionary's words tell of how each script uses a glyph.
 import type { GlyphInfo } from '@mandarin/content/characters';
 import type { Entry } from '@mandarin/content/dictionary';
+import { labelledSenses } from '@mandarin/content/senses';
 import { inStandardForms, type Script } from '@mandarin/content/text';
 import { addTo, sum } from '../collections';
 import { glyphUses } from '../lexicon/draft';
@@ -30,8 +31,15 @@ export function wordUsage(entries: readonly Entry[], script: Script): WordUsage 
     everydayReadings(glyph, readings) {
       const usesOf = (pinyin: string) => uses.get(glyph + pinyin) ?? 0;
       const all = readings.map(({ pinyin }) => pinyin).filter((pinyin) => /^[^ ]+\d$/.test(pinyin));
+      // 朴 is pō only in the name of an old sword.
+      const hasOwnSense = (pinyin: string) =>
+        labelledSenses(readings.find((reading) => reading.pinyin === pinyin)?.meanings ?? []).some(
+          ({ label }) => label === null,
+        );
       const least = EVERYDAY_SHARE * sum(all.map(usesOf));
-      return all.filter((pinyin, at) => at === 0 || usesOf(pinyin) > least || listed.has(glyph + pinyin));
+      return all.filter(
+        (pinyin, at) => at === 0 || (usesOf(pinyin) > least && hasOwnSense(pinyin)) || listed.has(glyph + pinyin),
+      );
     },
     easiestLevel: (glyph) => levels.get(glyph) ?? null,
   };

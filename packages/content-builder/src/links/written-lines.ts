@@ -9,7 +9,7 @@ export interface WrittenLine {
   fields: string[];
 }
 
-/** The lines of every file in a folder, by file name, without blanks and comments. */
+/** The lines of a file, or of every file in a folder by file name, without blanks and comments. */
 export const writtenLines = (folder: string): WrittenLine[] =>
   filesUnder(folder).flatMap((file) =>
     readLines(file).flatMap((line, index) => {

@@ -8,7 +8,8 @@ const REGIONS = [
   ['bottom-left', 'bottom', 'bottom-right'],
 ] as const;
 export type Region = (typeof REGIONS)[number][number];
-export type StrokeKind = 'short' | 'horizontal' | 'vertical' | 'slanting' | 'bent';
+/** Only what geometry can tell surely: a long dot is much like a right-falling stroke. */
+export type StrokeKind = 'short' | 'horizontal' | 'vertical' | 'falling' | 'other';
 export type Heading = 'up' | 'down' | 'left' | 'right' | 'both';
 
 /** A stroke is in the middle while its two margins differ by less than this share of the glyph. */
@@ -20,7 +21,7 @@ const SHORT_LENGTH = 230;
 /** A stroke is bent when its ends are nearer than this share of its length. */
 const STRAIGHT_SHARE = 0.85;
 /** A stroke is level or upright when it strays by less than this share of its run. */
-const SLOPE = 0.3;
+const SLOPE = 0.2;
 
 const mediansOf = (strokes: readonly Stroke[]) => strokes.map(({ median }) => median);
 
@@ -64,11 +65,12 @@ const runOf = (line: readonly Point[]) => [
 
 export function kindOfStroke({ median }: Stroke): StrokeKind {
   const length = lengthOfLine(median);
-  const [across, down] = runOf(median).map(Math.abs);
+  const [across, down] = runOf(median);
   if (length < SHORT_LENGTH) return 'short';
-  if (distanceBetween(median[0], median[median.length - 1]) < STRAIGHT_SHARE * length) return 'bent';
-  if (down < SLOPE * across) return 'horizontal';
-  return across < SLOPE * down ? 'vertical' : 'slanting';
+  if (distanceBetween(median[0], median[median.length - 1]) < STRAIGHT_SHARE * length) return 'other';
+  if (Math.abs(down) < SLOPE * across) return 'horizontal';
+  if (Math.abs(across) < SLOPE * down) return 'vertical';
+  return across < 0 && down > 0 ? 'falling' : 'other';
 }
 
 function headingOf({ median }: Stroke, { from, to }: StrokeSpan): Heading {

@@ -71,11 +71,16 @@ export function nearlyFree(knowledge: Knowledge): NearlyFree[] {
   });
 }
 
-/** The look-alikes that a page has not shown already, in the glyph's sound family or as a mere piece of it. */
+/**
+ * The look-alikes that a page has not shown already, in the glyph's sound family or as a mere piece of it. Those of a
+ * taught glyph are taught too.
+ */
 export function freshLookAlikes({ entry, lookAlikes }: CharacterLinks): LookAlike[] {
   const isPiece = ({ glyph, strokeCount }: LinkedGlyph) =>
     entry?.components.includes(glyph) && entry.strokeCount - strokeCount > MOST_ADDED_STROKES;
-  return lookAlikes.filter((lookAlike) => !lookAlike.isKin && !isPiece(lookAlike.entry));
+  return lookAlikes.filter(
+    (lookAlike) => !lookAlike.isKin && !isPiece(lookAlike.entry) && (lookAlike.entry.level !== null || !entry?.level),
+  );
 }
 
 export interface Standing {

@@ -34,8 +34,9 @@ export function characterUnder(
   const info = glyphInfo && asPartNamed(inScript(glyphInfo, script), entry);
   const chosen = info?.readings.slice(1).find(({ pinyin }) => pinyin === reading);
   if (!glyphInfo || !info || !chosen) {
+    const meaning = script === 'traditional' ? entry?.inTraditional?.meaning : undefined;
     return {
-      info,
+      info: info && meaning ? { ...info, meaning } : info,
       links,
       subject: entry?.subject ?? info?.id ?? '',
       level: entry?.level ?? null,

@@ -23,8 +23,11 @@ function placeOf(t: TFunction, { strokes }: Marked, indexes: readonly number[]):
 }
 
 function nameOfPart(catalogue: LinkCatalogue, part: PartName | null): string {
-  const glyph = part && (printable(part.glyph) || printable(part.standsFor));
-  const meaning = part ? firstMeaning(partMeaning(catalogue, part)).split(' (')[0] : '';
+  if (!part) return '';
+  const glyph = printable(part.glyph) || printable(part.standsFor);
+  // The 月 of 肚 is flesh, and the ⺈ of 危 is what it stands for.
+  const named = glyph === part.glyph ? part : { glyph, standsFor: null };
+  const meaning = firstMeaning(partMeaning(catalogue, named)).split(' (')[0];
   return glyph ? joined(' ', glyph, meaning !== '' && meaning.length <= LONGEST_MEANING && `(${meaning})`) : '';
 }
 
@@ -65,6 +68,7 @@ export function describeDifference(
     const [place, otherPlace] = [one, other].map((marked) => placeOf(t, marked, marked.side.strokes));
     if (isNamed(one) && isNamed(other)) {
       const marks = { own: nameOfMark(t, catalogue, one), others: nameOfMark(t, catalogue, other) };
+      if (marks.own === marks.others) return t('links.differ.marked', glyphs);
       return t(kind === 'moved' ? 'links.differ.moved' : 'links.differ.swaps', { ...glyphs, ...marks });
     }
     if (!place || place !== otherPlace) return t('links.differ.marked', glyphs);

@@ -36,8 +36,26 @@ const partInSentence = (t: TFunction, part: LinkedGlyph): string =>
 export const partCaption = (catalogue: LinkCatalogue, part: PartName): string =>
   joined(' ', printable(part.glyph) || printable(part.standsFor), firstMeaning(partMeaning(catalogue, part)));
 
+/** Strokes follow the mainland standard in both scripts, but Traditional has its own code points for these shapes. */
+const TRADITIONAL_SHAPES: Readonly<Record<string, string>> = {
+  户: '戶',
+  黄: '黃',
+  内: '內',
+  兑: '兌',
+  奥: '奧',
+  吕: '呂',
+  匀: '勻',
+  虚: '虛',
+  兹: '茲',
+  囱: '囪',
+};
+
 /** What a part is, and where it comes from if it has changed shape. */
-export function describePart(t: TFunction, catalogue: LinkCatalogue, { glyph, standsFor, role }: GlyphPart): string {
+export function describePart(
+  t: TFunction,
+  { catalogue, script }: CharacterLinks,
+  { glyph, standsFor, role }: GlyphPart,
+): string {
   const name = standsFor ?? glyph;
   const entry = catalogue.byGlyph.get(name ?? '');
   if (!name || !entry) return t(role === 'shorthand' ? 'links.newShape' : 'links.unnamedPart');
@@ -51,7 +69,9 @@ export function describePart(t: TFunction, catalogue: LinkCatalogue, { glyph, st
   if (role === 'sound' && source) return t('links.formOf', { glyph: joined(' ', source, gist) });
   // A mere shape brings no meaning: the 土 of 去 has nothing to do with earth.
   if (role === 'shape' && !standsFor && gist)
-    return printable(name) ? t('links.looksLike', { part: `${name} “${gist}”` }) : t('links.called', { name: gist });
+    return printable(name)
+      ? t('links.looksLike', { part: `${(script === 'traditional' && TRADITIONAL_SHAPES[name]) || name} “${gist}”` })
+      : t('links.called', { name: gist });
   return joined(' · ', gist, source && t('links.formOf', { glyph: source })) || t('links.onlyAPart');
 }
 

@@ -10,8 +10,8 @@ import { longerEnds, twinStrokes, type Twin } from './twin-strokes';
 const SAME_PART = 0.2;
 /** Beside a shared part, single strokes are marked (体 and 休) only in a part this large that differs by this few. */
 const FEW_STROKES = { part: 3, apart: 2 };
-/** Two strokes are the same up to this cost. "The same but for these strokes" needs the rest at this mean cost. */
-const SAME_STROKE = { cost: 2, meanCost: 0.6, meanBesidePart: 0.35 };
+/** Two strokes are the same up to this cost. "The same but for these strokes" needs the rest at these mean and worst costs. */
+const SAME_STROKE = { cost: 2, meanCost: 0.6, meanBesidePart: 0.35, worst: 1.1 };
 /** Glyphs up to this size may be the same strokes in other lengths, if each pair is this alike in form and on average. */
 const RESIZED = { strokes: 7, form: 1.6, meanCost: 3 };
 /** One glyph is called wider than the other from this ratio of their proportions, if stretching makes them this alike. */
@@ -91,15 +91,14 @@ export function differenceBetween(...figures: Both<Figure>): Difference {
   const strokesOf = (some: readonly Twin[]) => both((side) => some.map(({ strokes }) => left[side][strokes[side]]));
   const odd = both((side) => without(left[side], strokesOf(twins)[side]));
   const oddCount = odd.flat().length;
+  const leastAlike = maxBy(twins, ({ cost }) => cost);
+  const isRestSame = (mean: number) => meanCost(twins) <= mean && (leastAlike?.cost ?? 0) <= SAME_STROKE.worst;
   if (shared.length) {
     const isLarge = left.some(({ length }) => length > FEW_STROKES.part);
     const isAddition = odd.some(({ length }) => length === 0) && oddCount > 0 && oddCount <= FEW_STROKES.apart;
-    return isLarge && isAddition && meanCost(twins) <= SAME_STROKE.meanBesidePart
-      ? marking(figures, 'strokes', odd)
-      : ofRest;
+    return isLarge && isAddition && isRestSame(SAME_STROKE.meanBesidePart) ? marking(figures, 'strokes', odd) : ofRest;
   }
-  const leastAlike = maxBy(twins, ({ cost }) => cost);
   if (!oddCount && leastAlike) return marking(figures, 'outline', strokesOf([leastAlike]));
-  const isClose = oddCount <= FEW_STROKES.apart && twins.length >= oddCount && meanCost(twins) <= SAME_STROKE.meanCost;
+  const isClose = oddCount <= FEW_STROKES.apart && twins.length >= oddCount && isRestSame(SAME_STROKE.meanCost);
   return marking(figures, isClose ? 'strokes' : 'outline', odd);
 }

@@ -12,6 +12,8 @@ const SAMPLES = 33;
 const TOUCH = 62;
 /** An end is longer when it runs this much further past a crossing, as a share of the glyph's side. */
 const LEAST_REACH = 0.085;
+/** One end alone is longer only than a stub of this length. Otherwise a crossing has moved, as in 本 and 末. */
+const STUB = 0.2;
 /** Of several such ends, those within this share of the longest are marked. */
 const NOTABLE_SHARE = 0.6;
 
@@ -72,10 +74,14 @@ export function longerEnds(drawings: readonly (readonly Line[])[], twins: readon
       const span = isStart ? { from: 0, to: shares[side] } : { from: 1 - shares[side], to: 1 };
       // Sticking out at all catches the eye more than sticking out further.
       const lead = Math.abs(lengths[0] - lengths[1]) / (1 + 2 * Math.min(...lengths));
-      return { side, lead, span: { stroke: twin[side], ...span } };
+      return { side, lead, isStub: Math.min(...lengths) <= STUB, span: { stroke: twin[side], ...span } };
     });
   });
   const least = Math.max(LEAST_REACH, NOTABLE_SHARE * Math.max(...ends.map(({ lead }) => lead)));
-  const notable = ends.filter(({ lead }) => lead >= least).sort((a, b) => b.lead - a.lead);
+  const isLongerBothWays = ({ side, span }: (typeof ends)[number]) =>
+    ends.filter((end) => end.side === side && end.span.stroke === span.stroke && end.lead >= least / 2).length > 1;
+  const notable = ends
+    .filter((end) => end.lead >= least && (end.isStub || isLongerBothWays(end)))
+    .sort((a, b) => b.lead - a.lead);
   return drawings.map((_, side) => notable.filter((end) => end.side === side).map(({ span }) => span));
 }

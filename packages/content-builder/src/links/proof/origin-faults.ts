@@ -1,7 +1,8 @@
 // What a machine can tell of whether an explanation agrees with its page.
-import { isInSystemFonts, type Origin } from '@mandarin/content/links';
+import { closeness, isInSystemFonts, nearestReading, type Origin } from '@mandarin/content/links';
 import { markedPinyin } from '@mandarin/content/pinyin';
 import { isInBothScripts } from '../origins/derive';
+import { soundsOf } from '../structure/split';
 import { readingsOfPart, type Pages } from './pages';
 
 const LONGEST_TEXT = 280;
@@ -10,6 +11,27 @@ const GLYPH_AND_PINYIN = /(?<!\p{Script=Han})(\p{Script=Han}) \(?([a-zü]*[āá�
 const TELLS_OF_SOUND = /\b(sound|read|rhym|pronunc)/i;
 const CREDITS_SOUND = /\b(gives?|lends?|hints? at) (the|its) sound/i;
 const TELLS_OF_OTHER_FORM = /simplif|traditional|\bold|\bonce\b|original|earl(y|ier)|ancient|full form/i;
+
+/** What an explanation may say of its sound part, and how near the page then has to find it. */
+const SOUND_CLAIMS: readonly [claim: RegExp, grades: string[]][] = [
+  [/tone and all/, ['exact']],
+  [/another tone/, ['same']],
+  [/drifted/, ['shift', 'rhyme', 'drifted']],
+  [/\bshifted to [a-z]{1,2}\b/, ['shift', 'rhyme']],
+];
+
+/** The claims that the sound family's card would contradict. */
+function soundFaults(pages: Pages, glyph: string, text: string): string[] {
+  const heads = soundsOf(pages.divisionOf(glyph).parts);
+  const [reading] = readingsOfPart(pages, glyph);
+  const nearest = heads.length === 1 && reading && nearestReading(reading, readingsOfPart(pages, heads[0]));
+  if (!nearest) return [];
+  const grade = nearest === reading ? 'exact' : closeness(reading, nearest);
+  return SOUND_CLAIMS.filter(([claim, grades]) => claim.test(text) && !grades.includes(grade)).map(
+    ([claim]) =>
+      `says "${claim.exec(text)?.[0]}" where ${heads[0]} ${markedPinyin(nearest)} is ${grade} to ${markedPinyin(reading)}`,
+  );
+}
 
 export function originFaults(pages: Pages, glyph: string, { text }: Origin): string[] {
   const { parts } = pages.divisionOf(glyph);
@@ -45,6 +67,7 @@ export function originFaults(pages: Pages, glyph: string, { text }: Origin): str
       CREDITS_SOUND.test(text) &&
       !TELLS_OF_OTHER_FORM.test(text) &&
       'tells of a sound part that the page lacks',
+    ...soundFaults(pages, glyph, text),
     ...foreign.map((name) => `has ${name}, of the other script, without saying so`),
   ].flatMap((fault) => fault || []);
 }

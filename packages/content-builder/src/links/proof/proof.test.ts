@@ -55,6 +55,7 @@ test.each([
 test.each([
   ['妈', '女 is a woman, and 马 mǎ gives the sound.', []],
   ['妈', '女 is a woman, and 马 má gives the sound.', ['reads 马 as má']],
+  ['妈', '女 is a woman, and 马 gives the sound, tone and all.', ['says "tone and all" where 马 mǎ is same to mā']],
   ['妈', 'A woman 女.', ['does not mention its part 马', 'says nothing of its sound part']],
   ['好', '女 is a woman, and 子 gives the sound.', ['tells of a sound part that the page lacks']],
 ])('"%s: %s" has the faults %j', (glyph, text, faults) => {

@@ -1,6 +1,6 @@
 import type { GlyphInfo, GlyphReading } from '@mandarin/content/characters';
 import { markedPinyin } from '@mandarin/content/pinyin';
-import { everydaySenses, labelledSenses } from '@mandarin/content/senses';
+import { labelledSenses } from '@mandarin/content/senses';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,27 +12,21 @@ import { MoreButton } from '@/features/links/components/more-button';
 import { useScript } from '@/hooks/use-script';
 import { useSensesInScript } from '@/hooks/use-senses-in-script';
 import { space } from '@/theme';
+import { firstSenses } from '../first-senses';
 
-const FIRST_MEANINGS = 4;
-/** In letters: about five lines. A particle's senses can each be a paragraph. */
-const FIRST_LENGTH = 140;
 /** A remark on words. Most characters are bound forms, so here it is only noise. */
 const BOUND_FORM = '(bound form) ';
 
-const firstOf = (meanings: readonly string[]) =>
-  everydaySenses(meanings)
-    .slice(0, FIRST_MEANINGS)
-    .filter((_, at, first) => at === 0 || first.slice(0, at + 1).join('').length <= FIRST_LENGTH);
-
 interface ReadingProps {
   glyph: string;
+  headline: string;
   reading: GlyphReading;
   showsAll: boolean;
   /** The button beside the glyph is enough for a sole reading. */
   isPlayable: boolean;
 }
 
-function Reading({ glyph, reading, showsAll, isPlayable }: ReadingProps) {
+function Reading({ glyph, headline, reading, showsAll, isPlayable }: ReadingProps) {
   const { t } = useTranslation();
   const script = useScript();
   const { pinyin, meanings, measureWords, taiwanPinyin } = reading;
@@ -40,7 +34,7 @@ function Reading({ glyph, reading, showsAll, isPlayable }: ReadingProps) {
     labelledSenses(meanings).map(({ text, label }) =>
       label ? `(${t(`word.labels.${label}`).toLowerCase()}) ${text}` : text,
     );
-  const shown = useSensesInScript(showsAll ? labelled() : firstOf(meanings));
+  const shown = useSensesInScript(showsAll ? labelled() : firstSenses(meanings, headline));
   const remarks = [
     measureWords.length > 0 &&
       t('characters.measureWords', {
@@ -89,7 +83,7 @@ export function Meanings({ info, everydayReadings }: MeaningsProps) {
   const hasMore =
     !showsAll &&
     (readings.length < info.readings.length ||
-      readings.some(({ meanings }) => meanings.length > firstOf(meanings).length));
+      readings.some(({ meanings }) => meanings.length > firstSenses(meanings, info.meaning).length));
   return (
     <RaisedCard
       title={t('characters.meanings')}
@@ -108,6 +102,7 @@ export function Meanings({ info, everydayReadings }: MeaningsProps) {
         <Reading
           key={reading.pinyin}
           glyph={info.glyph}
+          headline={info.meaning}
           isPlayable={readings.length > 1}
           reading={reading}
           showsAll={showsAll}

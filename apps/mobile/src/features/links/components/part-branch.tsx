@@ -63,7 +63,7 @@ export function PartBranch({ links, part, color, isNested, lit, onLight }: PartB
   const knowledge = useKnowledge(links.catalogue, links.script);
   const isLit = lit === part.strokes;
   const role = t(`links.role.${part.role}`);
-  const description = describePart(t, links.catalogue, part);
+  const description = describePart(t, links, part);
   const isRadical = !isNested && isRadicalPart(links, part);
   const target = (part.role === 'sound' ? part.standsFor : null) ?? part.glyph ?? part.standsFor;
   const link = target
