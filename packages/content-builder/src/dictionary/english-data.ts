@@ -14,6 +14,8 @@ export interface EnglishData extends EnglishForms {
   isMostlyInflection(word: string): boolean;
   /** The words of other classes that are made from a word, or that it is made from. */
   relativesOf(word: string): readonly string[];
+  /** Whether WordNet has a word in a class: n, v, a or r. */
+  isEver(word: string, wordClass: string): boolean;
   /** The class that running text mostly uses a word in, as in `Entry.wordClasses`. Undefined for a rare word. */
   mainClassOf(word: string): string | undefined;
 }
@@ -139,6 +141,9 @@ export function readEnglishData(): EnglishData {
   const { usSpellings, irregularForms } = readEnglishForms();
   const wordNet = readWordNet();
   const derived = derivedWords(wordNet);
+  const classesByWord = new Map(
+    [...wordNet.sharesByWord].map(([word, shares]) => [word, [...shares.keys()].map(([letter]) => letter)]),
+  );
   const classesOf = (word: string) => classesIn(wink, word);
   // An ending alone would make "gingerly" a form of "ginger".
   const isDerived = (word: string, other: string) =>
@@ -184,6 +189,7 @@ export function readEnglishData(): EnglishData {
         !Object.hasOwn(wink.lexicon, word) ||
         INFLECTED_TAG.test(wink.lexicon[word]?.[0] ?? '')),
     relativesOf: memoized(findRelatives),
+    isEver: (word, wordClass) => classesByWord.get(word)?.includes(wordClass) ?? false,
     mainClassOf: (word) => mainClasses.get(word),
   };
 }

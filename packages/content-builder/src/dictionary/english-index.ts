@@ -11,14 +11,14 @@ interface EnglishSources extends MatchSources {
 
 /** Whole senses of unheard-of words stay ahead of mentions only while there are this few whole senses before them. */
 const OBSCURE = { fromRank: 80_000, leadingRows: 3 };
-const BORROWED = { rows: 5, penalty: 1.5, belowOwn: 0.01 };
+const BORROWED = { rows: 5, penalty: 1.5, belowOwn: 0.01, afterWritten: 2 };
 /** Its least score is that of a fairly common word, since a term's best score is also its place among terms. */
 const USUAL = { leastScore: 7, lead: 0.5 };
 const LONGEST_LIST = 2000;
 const MARKER = { leaning: 1.5, otherClass: 10, comparedRows: 3 };
 const SKELETONS = { terms: 25_000, perKey: 12 };
 
-const ranksIn = (senses: readonly SenseRecord[] = []) => [
+const ranksIn = (senses: readonly SenseRecord[]) => [
   ...new Set(senses.flatMap(([, , words]) => words.flatMap(([word]) => (typeof word === 'number' ? word : [])))),
 ];
 
@@ -44,24 +44,27 @@ function withBorrowed(
 ) {
   const bases = term.includes(' ') ? [] : english.basesOf(term);
   if (!bases.length || !own.length) return own;
+  const lent = bases.map((base) => translationsAmong(byTerm.get(base)).slice(0, BORROWED.rows));
+  // A term with written senses is a word in its own right, so its base only follows.
+  if (written.has(term)) {
+    const leading = translationsAmong(own).slice(0, ranksIn(written.get(term) ?? []).length + BORROWED.afterWritten);
+    return uniqueBy([...leading, ...lent.flat(), ...own], ({ rank }) => rank);
+  }
   // "building" and "goods" are words in their own right, so an everyday translation of their own stays first.
   const isForm = english.isMostlyInflection(term) && (!term.endsWith('s') || bases.some((base) => written.has(base)));
   const keepsLead = !isForm && own[0].isWhole && isEveryday(own[0].rank);
   const penalty = isForm ? 0 : BORROWED.penalty;
-  const leaders = ranksIn(written.get(term)).length || Number(keepsLead);
-  const ceiling = leaders > 0 ? own[leaders - 1].score - BORROWED.belowOwn : Infinity;
-  const borrowed = bases.flatMap((base) =>
-    translationsAmong(byTerm.get(base))
-      .slice(0, BORROWED.rows)
-      .map((match, at) => ({ ...match, score: Math.min(match.score - penalty, ceiling - at) })),
+  const ceiling = keepsLead ? own[0].score - BORROWED.belowOwn : Infinity;
+  const borrowed = lent.flatMap((matches) =>
+    matches.map((match, at) => ({ ...match, score: Math.min(match.score - penalty, ceiling - at) })),
   );
   // "cultivated" and "becoming" are adjectives too, whose word must not be lost behind all of the verb's.
-  const isAdjective = [...(english.wordNet.sharesByWord.get(term)?.keys() ?? [])].some((id) => id.startsWith('a'));
+  const isAdjective = english.isEver(term, 'a');
   const [best, ...rest] = bestFirst([...own, ...borrowed]);
   const kept = translationsAmong(own).filter(
     ({ rank }) => isAdjective && !borrowed.some((match) => match.rank === rank),
   );
-  return uniqueBy([best, ...(leaders > 0 ? [] : kept.slice(0, 1)), ...rest], ({ rank }) => rank);
+  return uniqueBy([best, ...(keepsLead ? [] : kept.slice(0, 1)), ...rest], ({ rank }) => rank);
 }
 
 /** "to book" and "a book" get lists of their own, where the marker changes what comes first. */

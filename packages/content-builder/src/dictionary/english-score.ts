@@ -16,6 +16,8 @@ export interface Candidate {
   renderings: Renderings | undefined;
   /** The class that English mostly uses the term in, as in `Entry.wordClasses`. */
   termClass: string | undefined;
+  /** WordNet has the term as a noun. */
+  isEverNoun: boolean;
   /** Translators use the word, and the term can be a form of another. */
   isInflection: boolean;
 }
@@ -70,6 +72,12 @@ const SIGNALS: Record<string, Signal> = {
   // The gloss
   paraphrased: [-0.5, ({ occurrence }) => occurrence.closeness !== 'whole'],
   derived: [-1.2, ({ occurrence }) => occurrence.closeness === 'derived'],
+  // 傍晚 is dusk, but nothing is dusky by being 傍晚.
+  derivedFromNoun: [
+    -2,
+    ({ occurrence, entry, isEverNoun }) =>
+      occurrence.closeness === 'derived' && !isEverNoun && entry.wordClasses[0] === 'n',
+  ],
   narrowed: [-0.2, ({ occurrence }) => occurrence.gloss.isNarrowed],
   restricted: [-0.5, ({ occurrence }) => occurrence.gloss.usage === 'restricted'],
   marginal: [-1.5, ({ occurrence }) => occurrence.gloss.usage === 'marginal'],
@@ -98,7 +106,7 @@ const SIGNALS: Record<string, Signal> = {
     },
   ],
   adopted: [
-    -1.1,
+    -1.8,
     (candidate) => !isWholeSense(candidate.meanings.own.get(candidate.term)) && !isUsualRendering(candidate),
   ],
 

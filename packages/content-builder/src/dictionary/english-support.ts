@@ -11,8 +11,8 @@ import type { WordNet } from './wordnet';
 
 /** What Wiktionary's listing adds to a translation that the dictionary also gives, to one that it only mentions or lacks, and for being a sense's first. */
 const LISTED = { agreed: 1.3, mentioned: 0.3, unknown: -0.4, first: 0.5 };
-/** How much a word that is related in each way says about a term. */
-const KINSHIP = { synonym: 1, derived: 0.8, broader: 0.25 };
+/** How much a word that is related in each way says about a term. A derived noun is often a thing, not the quality. */
+const KINSHIP = { synonym: 1, derived: 0.8, noun: 0.3, broader: 0.25 };
 const KIN = {
   /** So many of each related word's translations are heard. */
   rows: 5,
@@ -86,7 +86,8 @@ function kinOf(term: string, { synsets, sharesByWord }: WordNet) {
       const relative = synsets.get(synset)?.words[place] ?? '';
       // A teacher is not a way to say "teach".
       const isDoer = [term, relative].some((one) => /(?:[eo]r|ist|ee|ian)$/.test(one));
-      if (word === term && !isDoer) hear(relative, synset, weight * KINSHIP.derived);
+      if (word === term && !isDoer)
+        hear(relative, synset, weight * (synset.startsWith('n') ? KINSHIP.noun : KINSHIP.derived));
     }
     // A trout is a fish, but 鱼 is no word for it.
     for (const other of id.startsWith('n') ? [] : broader) {

@@ -44,8 +44,9 @@ function candidatesOf(entry: Entry, meanings: Meanings, sources: MatchSources): 
     const [own, second] = [meanings.own.get(term), meanings.second?.get(term)];
     const occurrence = isWholeSense(own) ? own : (second ?? own);
     const termClass = sources.english.mainClassOf(term);
+    const isEverNoun = sources.english.isEver(term, 'n');
     const isInflection = renderings !== undefined && !term.includes(' ') && sources.english.basesOf(term).length > 0;
-    return occurrence ? { term, entry, meanings, occurrence, renderings, termClass, isInflection } : [];
+    return occurrence ? { term, entry, meanings, occurrence, renderings, termClass, isEverNoun, isInflection } : [];
   });
 }
 

@@ -22,6 +22,9 @@ export function isBorneOut(
   const isSaid = (word: Entry, at: number) =>
     senses[at].some((stem) => stems.includes(stem) && isTelling(stem)) ||
     (at > 0 && at < words.length - 1 && (UNTRANSLATED.includes(word.simplified) || isMeasureWord(word)));
-  if (words.length === 1) return !isSingleGlyph(words[0]) && isSaid(words[0], 0);
+  // A measure word at either end has lost its number or its noun: 杯水, 喜欢这首.
+  const edges = [words[0], words[words.length - 1]];
+  if (words.length === 1 ? isSingleGlyph(words[0]) : edges.some(({ wordClasses }) => wordClasses[0] === 'q'))
+    return false;
   return words.every(isSaid) && stems.filter(isTelling).every((stem) => senses.some((own) => own.includes(stem)));
 }

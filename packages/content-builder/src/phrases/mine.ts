@@ -24,9 +24,9 @@ const edgeOf = (words: string) => new Set(words.split(' '));
 const SUBJECTS = 'i you he she we they is are was were am be been has had have do does did will would can could not';
 /** A phrase that starts or ends in one of these is a scrap of a longer one. */
 const NO_START = edgeOf(
-  `${SUBJECTS} it and but or that of to the a an my your his her our their me him them us so very`,
+  `${SUBJECTS} it and but or because that of to the a an my your his her our their me him them us so very`,
 );
-const NO_END = edgeOf(`${SUBJECTS} and but or that the a an my your his her our their this very so`);
+const NO_END = edgeOf(`${SUBJECTS} and but or that the a an my your his her our their this very so in at of about`);
 const NO_CHINESE_EDGE = edgeOf(
   '的 了 着 过 得 地 吗 呢 吧 是 我 你 他 她 我们 你们 他们 和 也 都 就 很 个 一个 这 那 把 被',
 );

@@ -7,6 +7,7 @@ import { addTo } from '../collections';
 import { isUnsuitable } from '../text/unsuitable';
 import type { Pairs } from './pairs-step';
 import type { Pair } from './readers';
+import { withWordSetApart } from './set-apart';
 import { faultOf, splitParagraph, tidyChinese, tidyEnglish, withoutLoneQuotes } from './tidy';
 
 export const HARDEST_LEVEL = 9;
@@ -53,6 +54,11 @@ export function collectSentences(
     return isWhole && !hasTellTale && words.filter(isEveryday).length >= LEAST_EVERYDAY_SHARE * words.length;
   }
   const originals = new Map(tatoeba.map((original) => [keyOf(tidyChinese(original.text)), original]));
+  const listedWords = new Map(
+    [...entries.values()].flatMap((entry) =>
+      entry.hskLevel && entry.simplified.length > 1 ? [[entry.simplified, entry]] : [],
+    ),
+  );
 
   const sentences = new Map<string, WeighedSentence>();
   const dropped = new Map<string, number>();
@@ -67,7 +73,8 @@ export function collectSentences(
     // One of the Tatoeba collections was converted to simplified glyph by glyph, so its author's text is better.
     const original = pair.corpus.startsWith('tatoeba') ? originals.get(key) : undefined;
     const chinese = original && pair.corpus === 'tatoeba-2025' ? tidyChinese(original.text) : pair.chinese;
-    const { tokens, sureness } = annotate(withoutLoneQuotes(chinese, /["“”]/g));
+    const { tokens: cut, sureness } = annotate(withoutLoneQuotes(chinese, /["“”]/g));
+    const tokens = withWordSetApart(cut, listedWords.get(pair.word ?? ''), (text) => annotate(text).tokens);
     const [id, translation] = [simplifiedText(tokens), withoutLoneQuotes(pair.english, /["“”]/g)];
 
     const fault =

@@ -8,6 +8,8 @@ export interface Pair {
   chinese: string;
   english: string;
   isNews?: boolean;
+  /** The word that it was written as an example of. */
+  word?: string;
   /** Its number at Tatoeba, and who wrote it there. */
   tatoeba?: { id: number; author: string | null };
 }

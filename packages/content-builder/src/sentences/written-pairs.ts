@@ -15,9 +15,9 @@ export const WRITTEN_SENTENCE_FOLDERS = [EXAMPLES_FOLDER, NOTES_FOLDER, PASSAGES
 const readWordExamples = (file: string): Pair[] =>
   readLines(file).flatMap((line, index) => {
     if (!line.trim() || line.startsWith('#')) return [];
-    const [, chinese, english, extra] = line.split('|').map((field) => field.trim());
+    const [word, chinese, english, extra] = line.split('|').map((field) => field.trim());
     if (!english || extra !== undefined) throw new CorpusError(file, index + 1, 'expected "word | Chinese | English"');
-    return { chinese, english };
+    return { chinese, english, word: word.replace(/\[.*/, '') };
   });
 
 /** One that needs marks would be misread without them, and a dialogue's turn starts with its speaker. */

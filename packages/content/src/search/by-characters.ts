@@ -1,6 +1,6 @@
 import { entriesKeyedAs, ranksContaining, readWithEntries, spellingKey, type Dictionary } from '../dictionary';
 import { withMeanings } from '../senses';
-import { hanGlyphs } from '../text';
+import { hanGlyphs, type Token } from '../text';
 import { foundHits, type Found, type Hit } from './found';
 import { LONGEST_WORD } from './query';
 
@@ -33,21 +33,26 @@ export async function byCharacters(dictionary: Dictionary, text: string, limit: 
 export async function bySentence(dictionary: Dictionary, text: string, noWord?: RegExp): Promise<Found> {
   const { tokens, weighed } = await readWithEntries(dictionary, text);
   const rankById = new Map(weighed.map(({ rank, entry }) => [entry.id, rank]));
+  const rankOf = ({ entryId, simplified }: Token) =>
+    noWord?.test(simplified) ? undefined : rankById.get(entryId ?? '');
+  // A name or a long number has no entry, so its characters stand for it.
+  const looseGlyphs = tokens.flatMap((token) => (rankOf(token) ? [] : hanGlyphs(token.simplified)));
+  const [glossed, characters] = await Promise.all([
+    withMeanings(dictionary.pack, tokens),
+    looseGlyphs.length ? entriesKeyedAs(dictionary, looseGlyphs) : [],
+  ]);
   const rankOfGlyph = (glyph: string, syllable: string | undefined) => {
-    const spelled = weighed.filter(({ entry }) => entry.simplified === glyph);
+    const spelled = characters.filter(({ entry }) => entry.simplified === glyph);
     return (spelled.find(({ entry }) => entry.pinyin === syllable) ?? spelled.at(0))?.rank ?? [];
   };
-  const hits = (await withMeanings(dictionary.pack, tokens)).flatMap(
-    ({ entryId, simplified, pinyin, meaning }): Hit[] => {
-      const rank = rankById.get(entryId ?? '');
-      if (rank && !noWord?.test(simplified)) return [{ type: 'rank', rank, meaning: meaning ?? undefined }];
-      // A name or a long number has no entry, so its characters stand for it.
-      const syllables = pinyin?.toLowerCase().split(' ');
-      return hanGlyphs(simplified)
-        .flatMap((glyph, at) => rankOfGlyph(glyph, syllables?.[at]))
-        .map((one) => ({ type: 'rank', rank: one }));
-    },
-  );
+  const hits = glossed.flatMap((token): Hit[] => {
+    const rank = rankOf(token);
+    if (rank) return [{ type: 'rank', rank, meaning: token.meaning ?? undefined }];
+    const syllables = token.pinyin?.toLowerCase().split(' ');
+    return hanGlyphs(token.simplified)
+      .flatMap((glyph, at) => rankOfGlyph(glyph, syllables?.[at]))
+      .map((one) => ({ type: 'rank', rank: one }));
+  });
   return foundHits('sentence', hits);
 }
 

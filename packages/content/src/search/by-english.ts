@@ -11,6 +11,7 @@ const ROWS_PER_COMPLETION = 2;
 const LONGEST_PHRASE = 12;
 /** A dictionary brushes "one's teeth", or just "teeth". */
 const POSSESSIVES = new Set('my your his her our their'.split(' '));
+const PREPOSITIONS = new Set(['with', 'of', 'to', 'from']);
 /** Before "not" or a subject these only help another verb, and have no word of their own in Chinese. */
 const AUXILIARIES = new Set(['do', 'does', 'did']);
 const AFTER_AUXILIARY = new Set('not i you he she it we they'.split(' '));
@@ -29,7 +30,10 @@ function readingsOf({ marker }: EnglishPhrase, forms: readonly string[][]): stri
   const impersonal = typed.some(isOwned)
     ? [typed.map((word, at) => (isOwned(word, at) ? 'ones' : word)), typed.filter((word, at) => !isOwned(word, at))]
     : [];
-  const phrases = [typed.join(' '), typed.join(''), ...uninflected, ...impersonal.map((words) => words.join(' '))];
+  // "get along with" is listed as "get along".
+  const shortened = typed.length > 2 && PREPOSITIONS.has(typed[typed.length - 1]) ? [typed.slice(0, -1)] : [];
+  const others = [...impersonal, ...shortened].map((words) => words.join(' '));
+  const phrases = [typed.join(' '), typed.join(''), ...uninflected, ...others];
   return phrases.flatMap((phrase) => (marker ? [`${marker} ${phrase}`, phrase] : [phrase]));
 }
 

@@ -1,5 +1,5 @@
 import { entriesKeyedAs, type Dictionary } from '../dictionary';
-import { findByParts, linkCatalogue } from '../links';
+import { glyphsMadeOf } from '../links';
 import { hanGlyphs } from '../text';
 import type { Found } from './found';
 
@@ -9,11 +9,7 @@ const PARTS = { least: 2, most: 4 };
 export async function byParts(dictionary: Dictionary, text: string): Promise<Found | null> {
   const parts = hanGlyphs(text);
   if (parts.length < PARTS.least || parts.length > PARTS.most) return null;
-  const catalogue = await linkCatalogue(dictionary.pack);
-  const strokes = parts.reduce((sum, part) => sum + (catalogue.byGlyph.get(part)?.strokeCount ?? 0), 0);
-  const glyphs = findByParts(catalogue, 'simplified', { parts, layout: null })
-    .matches.filter((one) => one.strokeCount === strokes)
-    .map(({ glyph }) => glyph);
+  const glyphs = await glyphsMadeOf(dictionary.pack, parts);
   const entries = await entriesKeyedAs(dictionary, glyphs);
   const ranks = glyphs.flatMap(
     (glyph) => entries.find(({ entry }) => entry.simplified === glyph || entry.traditional === glyph)?.rank ?? [],

@@ -15,6 +15,6 @@ test('the links of a list open a word or a character', () => {
   for (const link of screen.getAllByRole('link')) fireEvent.press(link);
   expect(jest.mocked(router.push).mock.calls).toEqual([
     [routes.word('银行|銀行|yin2 hang2')],
-    [routes.character('隻')],
+    [routes.character('隻', 'zhi1')],
   ]);
 });
