@@ -8,6 +8,8 @@ import {
   type StoredPassage,
   type WordList,
 } from '@mandarin/content/passages';
+import { CorpusError } from '../corpora/corpus-error';
+import type { WrittenDraft } from './written';
 
 export const listedRows = (entries: readonly Entry[]): ListRow[] =>
   entries.flatMap(({ simplified, pinyin, hskLevel, wordClasses }) =>
@@ -15,8 +17,19 @@ export const listedRows = (entries: readonly Entry[]): ListRow[] =>
   );
 
 /** How a passage's words belie what it declares, or null when they bear it out. */
-export function gradeFault({ tokens, titleTokens, tier, isStarter }: StoredPassage, list: WordList): string | null {
+export function gradeFault(
+  { tokens, titleTokens, tier, isStarter }: Omit<StoredPassage, 'fixedMeanings'>,
+  list: WordList,
+): string | null {
   const words = gradedWords(tokens, titleTokens, list);
   if (tierOf(words) !== tier) return `its words make it tier ${tierOf(words)}, not tier ${tier}`;
   return isStarter && !meetsRule(words, STARTER_RULE) ? `a starter needs ${STARTER_RULE.percent}% HSK 1 words` : null;
+}
+
+/** Stops at the first written passage that breaks its rule. `passages` are those of the drafts, in their order. */
+export function checkGrades(drafts: readonly WrittenDraft[], passages: readonly StoredPassage[], list: WordList): void {
+  drafts.forEach(({ file, line }, at) => {
+    const fault = gradeFault(passages[at], list);
+    if (fault) throw new CorpusError(file, line, fault);
+  });
 }

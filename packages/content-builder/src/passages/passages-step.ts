@@ -17,27 +17,30 @@ import { entrySensesOf } from '@mandarin/content/senses';
 import { createAnnotator } from '../annotate/annotator';
 import { annotatorStep } from '../annotate/annotator-step';
 import { uniqueBy } from '../collections';
-import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
+import { pairsStep } from '../sentences/pairs-step';
 import { WRITTEN_FOLDER } from '../paths';
 import type { Part, Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { annotateDraft } from './annotate-draft';
 import { entryFinder } from './entry-finder';
-import { listedRows } from './grading';
+import { checkGrades, listedRows } from './grading';
 import { markedAnnotator } from './marks';
 import { wikipediaStep } from './wikipedia-step';
 import { readWritten } from './written';
 
 const PASSAGES_FOLDER = join(WRITTEN_FOLDER, 'passages');
 const LAST_BUNDLED_TIER = 2;
+/** Without one of these, a word here and there gets another cut or level, which must not stop a build. */
+const GRADING_CORPORA = [pairsStep, lexiconStep, annotatorStep].flatMap(({ corpora = [] }) => corpora);
 
 export const passagesStep: Step<null> = {
   name: 'passages',
   module: import.meta.url,
-  needs: [lexiconStep, glyphsStep, wikipediaStep, annotatorStep],
+  needs: [pairsStep, lexiconStep, wikipediaStep, annotatorStep],
+  corpora: GRADING_CORPORA,
   inputs: [PASSAGES_FOLDER],
-  async run({ dataOf }) {
+  async run({ dataOf, corpusFolder }) {
     const written = readWritten(PASSAGES_FOLDER);
 
     const { entries } = dataOf(lexiconStep);
@@ -49,6 +52,7 @@ export const passagesStep: Step<null> = {
     const passages = uniqueBy([...written, ...dataOf(wikipediaStep)], ({ id }) => id).map((draft) =>
       annotateDraft(draft, marked, list),
     );
+    if (GRADING_CORPORA.every(corpusFolder)) checkGrades(written, passages, list);
     const inTier = (tier: number) => passages.filter((passage) => passage.tier === tier);
 
     const catalogue = await writeDatabase(CATALOGUE_SCHEMA, { passage: passages.map(catalogueRow) });

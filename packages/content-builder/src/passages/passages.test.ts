@@ -1,8 +1,19 @@
-import { listPassages, lookUpCharacter, readPassage, TIERS, tierPart, type Passage } from '@mandarin/content/passages';
+import {
+  knownShares,
+  listPassages,
+  openWordList,
+  lookUpCharacter,
+  readPassage,
+  TIERS,
+  tierPart,
+  type Passage,
+} from '@mandarin/content/passages';
 import { hanGlyphs, type Script } from '@mandarin/content/text';
 import { expect, test } from 'vitest';
+import { readGaps } from '../corpora/gaps';
 import { openBuiltPack } from '../open-pack';
 import { PASSAGE_LENGTH } from './draft';
+import { gradeFault } from './grading';
 
 const pack = await openBuiltPack();
 const byTier = await Promise.all(TIERS.map((tier) => listPassages(pack, tier)));
@@ -27,14 +38,29 @@ async function lookUp(id: string, word: string, offset: number) {
 test('every pack has all five tiers and twelve topics, and bundles the first two tiers', () => {
   const counts = byTier.map(({ length }) => length);
   expect(pack.manifest.counts).toMatchObject({ passages: passages.length, passagesByTier: counts });
-  [120, 120, 5, 10, 10].forEach((least, index) => expect(counts[index]).toBeGreaterThanOrEqual(least));
+  [200, 200, 200, 10, 10].forEach((least, index) => expect(counts[index]).toBeGreaterThanOrEqual(least));
   expect(pack.manifest.counts.topics).toBeGreaterThanOrEqual(12);
   expect(TIERS.filter((tier) => pack.manifest.parts[tierPart(tier)].bundled)).toEqual([1, 2]);
 });
 
-test.skipIf(!hasEveryCorpus)('with the Wikipedia corpora there are 3,000 passages', () => {
+test.skipIf(!hasEveryCorpus)('with the Wikipedia corpora there are 3,000 passages, and 200 in each tier', () => {
   expect(passages.length).toBeGreaterThanOrEqual(3000);
+  expect(Math.min(...byTier.map(({ length }) => length))).toBeGreaterThanOrEqual(200);
   expect(fromWikipedia.every(({ sourceUrl }) => sourceUrl?.startsWith('https://zh.wikipedia.org/wiki/'))).toBe(true);
+});
+
+// Without some corpora, words are cut and levelled a little differently.
+test.skipIf(readGaps().length > 0)('every passage meets the rule of its tier, and a starter its own', async () => {
+  const list = await openWordList(pack);
+  expect(idsWhere((passage) => gradeFault(passage, list) !== null)).toEqual([]);
+  expect(passages.filter(({ isStarter }) => isStarter).length).toBeGreaterThanOrEqual(80);
+  const shares = await knownShares(pack, 1, { list, startLevel: 3, learned: new Set() });
+  expect(shares.get('written-1-cats')).toBeGreaterThan(85);
+});
+
+test('no passage that was once free is locked', () => {
+  const wasFree = ({ id }: Passage) => /^written-[12]-|^wiki-258ed91473-1$/.test(id);
+  expect(idsWhere((passage) => wasFree(passage) && passage.tier > 2)).toEqual([]);
 });
 
 test('every passage has 60 to 500 characters, as many in each script, and ends a sentence', () => {
