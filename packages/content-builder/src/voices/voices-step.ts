@@ -32,7 +32,7 @@ const SOURCES: Record<RecordedVoice, { credits: Credit[]; licenceTexts: string[]
   2: { credits: [creditFor(CORPORA['voice-ya-li'])], licenceTexts: ['GPL-3.0.txt'] },
   3: { credits: [creditFor(CORPORA['voice-gcin'])], licenceTexts: ['LGPL-3.0.txt', 'GPL-3.0.txt'] },
   4: { credits: [CORPORA['voice-yue-tan'], CORPORA['voice-chen-wang']].map(creditFor), licenceTexts: [] },
-  [SPARE_VOICE]: { credits: [CHU_LO], licenceTexts: [] },
+  [SPARE_VOICE]: { credits: [CHU_LO, creditFor(CORPORA['voice-gcin'])], licenceTexts: ['LGPL-3.0.txt', 'GPL-3.0.txt'] },
 };
 
 const CHANGES = 'Changed for this app: trimmed, levelled and encoded again, and some shortened into neutral tones.';
@@ -60,14 +60,16 @@ export const voicesStep: Step<null> = {
     const words = keyedBySound(new Map([...dataOf(yueTanFirstStep), ...dataOf(yueTanSecondStep)]), entries);
 
     const first = await syllablesOf(chenWangStep);
+    const third = await syllablesOf(gcinStep);
+    const spare = await syllablesOf(chuLoStep);
     // The fourth speaker lacks a quarter of the syllables, so she is offered only where the first can fill them in.
     const canFillIn = first.size > 0 && words.size > 0;
     const clipsOf: Record<RecordedVoice, Clips> = {
       1: first,
       2: await syllablesOf(yaLiStep),
-      3: await syllablesOf(gcinStep),
+      3: third,
       4: new Map(canFillIn ? [...first, ...(await withNeutralTones(words, syllables))] : []),
-      [SPARE_VOICE]: await syllablesOf(chuLoStep),
+      [SPARE_VOICE]: new Map(spare.size > 0 ? [...third, ...spare] : []),
     };
 
     const voices = RECORDED_VOICES.filter((voice) => clipsOf[voice].size > 0);

@@ -18,7 +18,7 @@ export const audio = {
     style2: { speaker: 'Cheng Ya Li', about: 'Brisk, made for sentences · GPL' },
     style3: { speaker: 'The gcin speaker', about: 'Male, from Taiwan · LGPL' },
     style4: { speaker: 'Yue Tan', about: 'Whole words, with Wang Chen in the gaps · CC BY-SA' },
-    style5: { speaker: 'Chu Lo', about: 'Female, from Taiwan · Free · CC BY' },
+    style5: { speaker: 'Chu Lo', about: 'Free. Female, from Taiwan, with the gcin speaker in the gaps · CC BY' },
   },
   device: {
     name: 'This device’s voice (synthetic)',
