@@ -29,6 +29,11 @@ test.each([
   ['[在]没有电的时候', 'at'],
   ['这里有[好]几千人。', 'very'],
   ['他买了[一]张票。', 'one'],
+  ['我不想[去]。', 'to go'],
+  ['他决定[走]了。', 'to leave'],
+  ['你打算[来]吗？', 'to come'],
+  ['我[在]想你。', 'to be doing'],
+  ['他[来自]中国。', 'to come from'],
   ['我有[三百六十五]本书。', '365'],
 ])('in %s a tap says "%s" first', async (marked, meaning) => {
   expect(await tapped(marked)).toBe(meaning);

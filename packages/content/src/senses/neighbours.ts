@@ -25,6 +25,11 @@ const AUXILIARIES = new Set(
   '是 就是 不是 有 没有 还有 会 不会 能 不能 要 就要 可以 需要 必须 应该 可能 想要'.split(' '),
 );
 
+/** Their object is another verb, so to what follows them they are auxiliaries. To what comes before, they are verbs. */
+const VERBS_OF_INTENT = new Set(
+  '想 不想 喜欢 打算 准备 计划 决定 希望 愿意 不愿 敢 不敢 肯 不肯 该 不该 能够 答应 同意 拒绝 记得 忘记'.split(' '),
+);
+
 function neighbourOf(token: Token, meanings: Meanings, previous: Neighbour | undefined): Neighbour {
   const { simplified: word, pinyin } = token;
   if (/^\p{Nd}/u.test(word) || (pinyin && !isName(token) && numberMeaning(word))) return { word, wordClass: 'm' };
@@ -48,9 +53,10 @@ export function neighboursOf(tokens: readonly Token[], meanings: Meanings): Neig
 export const withoutClasses = (neighbours: readonly Neighbour[]): Neighbour[] =>
   neighbours.map(({ word, wordClass }) => ({ word, wordClass: /[mq]/.test(wordClass) ? wordClass : '' }));
 
-function isChoice(choice: string, neighbour: Neighbour | undefined): boolean {
+function isChoice(choice: string, neighbour: Neighbour | undefined, isBefore: boolean): boolean {
   if (!neighbour?.word) return choice === '^' || choice === '$';
-  const { word, wordClass } = neighbour;
+  const { word } = neighbour;
+  const wordClass = isBefore && neighbour.wordClass === 'v' && VERBS_OF_INTENT.has(word) ? 'x' : neighbour.wordClass;
   return choice === word || choice === wordClass || (choice.startsWith('*') && word.endsWith(choice.slice(1)));
 }
 
@@ -63,7 +69,10 @@ function runsFrom(places: readonly string[][], neighbours: readonly Neighbour[],
       (Boolean(neighbours[at]?.word) && runsFrom(places, neighbours, at + step, step))
     );
   }
-  return choices.some((choice) => isChoice(choice, neighbours[at])) && runsFrom(further, neighbours, at + step, step);
+  return (
+    choices.some((choice) => isChoice(choice, neighbours[at], step < 0)) &&
+    runsFrom(further, neighbours, at + step, step)
+  );
 }
 
 export const holdsAt = ({ neighbours, at }: Place, cues: readonly Cue[]): boolean =>
