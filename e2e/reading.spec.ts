@@ -109,7 +109,9 @@ test('a model-written passage says so, and shows its translation on request', as
 test('acceptance 7: a rating of 75% with 3 saved characters makes 3 cards and shows in the stats', async ({ page }) => {
   await seedLearner(page, { at: '/read' });
   await page.getByLabel('Search tier 1 titles').fill('cats');
-  await cards(page).filter({ hasText: 'Cats' }).click();
+  await cards(page)
+    .filter({ has: page.getByText('Cats', { exact: true }) })
+    .click();
   await tapAndClose(page, '猫睡猫眼奶');
   await button(page, 'Finish').click();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(4);
@@ -130,7 +132,7 @@ test('acceptance 7: a rating of 75% with 3 saved characters makes 3 cards and sh
   expect(await storedRecords(page, 'card')).toHaveLength(3);
 
   await button(page, 'Back').click();
-  await expect(cards(page).filter({ hasText: 'Cats' })).toContainText('Rated 75%');
+  await expect(cards(page).filter({ has: page.getByText('Cats', { exact: true }) })).toContainText('Rated 75%');
 });
 
 test('面 and 麵 are two rows, and what is saved from a passage keeps the meaning that it had there', async ({

@@ -22,7 +22,10 @@ export async function walkMainJob(page: Page, at = '/'): Promise<void> {
 
   await openTab(page, 'Read');
   await page.getByLabel('Search tier 1 titles').fill('cats');
-  await page.getByTestId('passage-card').filter({ hasText: 'Cats' }).click();
+  await page
+    .getByTestId('passage-card')
+    .filter({ has: page.getByText('Cats', { exact: true }) })
+    .click();
   for (const glyph of TAPPED) {
     await button(page.getByTestId('passage-text'), glyph).first().click();
     await button(page.getByRole('dialog', { name: `Meaning of ${glyph}` }), 'Close').click();
