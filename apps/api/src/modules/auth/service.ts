@@ -8,7 +8,7 @@ import { accounts, sessions } from '../../db/schema';
 import { inHashingTurn } from './hashing-turn';
 import { hashPassword, matches } from './passwords';
 import { countAttempt, guess, guessLimits, type Limit } from './rate-limit';
-import { nextRefreshToken, randomSecret, sessionIdIn, sha256, signAccessToken, type Caller } from './tokens';
+import { nextRefreshToken, randomSecret, sessionIdIn, sha256, accessTokenFor, type Caller } from './tokens';
 
 /** A session ends once it has gone this long without a refresh. */
 const SESSION_DAYS = 90;
@@ -42,7 +42,7 @@ export async function startSession(services: Services, { id, email, passwordHash
       .returning(AS_CALLER);
     return started;
   });
-  return { account: { id, email }, accessToken: await signAccessToken(services, caller), refreshToken };
+  return { account: { id, email }, accessToken: await accessTokenFor(services, caller), refreshToken };
 }
 
 export async function signUp(services: Services, { email, password }: Credentials, address: string): Promise<SignedIn> {
@@ -90,7 +90,7 @@ export async function refresh(
     .where(and(isPresented, gt(sessions.expiresAt, services.now())))
     .returning(AS_CALLER);
   if (!caller) throw await whyNoSession(services, accountId);
-  return { accessToken: await signAccessToken(services, caller), refreshToken };
+  return { accessToken: await accessTokenFor(services, caller), refreshToken };
 }
 
 /** Looks the session up on every request, so that signing out and deleting the account take effect at once. */

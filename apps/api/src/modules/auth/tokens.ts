@@ -31,7 +31,7 @@ export async function loadTokenKey(db: Database, givenSecret?: string): Promise<
   return subtle.importKey('raw', secret, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
 }
 
-export function signAccessToken({ tokenKey, now }: Services, { accountId, sessionId }: Caller): Promise<string> {
+export function accessTokenFor({ tokenKey, now }: Services, { accountId, sessionId }: Caller): Promise<string> {
   const issuedAt = Math.floor(now().getTime() / 1000);
   return new SignJWT({ sid: sessionId })
     .setProtectedHeader({ alg: 'HS256' })
