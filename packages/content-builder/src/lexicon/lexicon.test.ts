@@ -91,6 +91,16 @@ test('a level belongs to a reading, and surnames come last', async () => {
   expect((await entriesSpelled(pack, '白')).map(({ pinyin }) => pinyin)).toEqual(['bai2', 'Bai2']);
 });
 
+test.each([
+  ['都', 'du1'],
+  ['喝', 'he4'],
+  ['吗', 'ma2'],
+  ['呢', 'ni2'],
+])('%s as %s lives in longer words, and is no beginner’s word', async (text, reading) => {
+  const { hskLevel } = (await entriesSpelled(pack, text)).find(({ pinyin }) => pinyin === reading)!;
+  expect(hskLevel ?? Infinity).toBeGreaterThan(4);
+});
+
 test('the commonest unlisted characters fill the advanced band, which is split by frequency', () => {
   const glyphs = Array.from({ length: 4000 }, (_, at) => String.fromCodePoint(0x4e00 + at));
   const listed = new Map([...estimatedLevels(glyphs.slice(1))].slice(0, 3000));
