@@ -71,6 +71,13 @@ test('a word that others would answer too rules them out', async () => {
   });
 });
 
+test('a word from outside the levels is told by its meaning from an everyday word of the same sound', async () => {
+  expect(words.map(({ id }) => id)).not.toContain('石狮|石獅|shi2 shi1');
+  expect((await card('石狮|石獅|shi2 shi1', 'sound')).prompt).toMatchObject({
+    meaning: expect.stringContaining('lion'),
+  });
+});
+
 test.each([
   ['面|麵|mian4', 'traditional', '麵', 'mian4', /noodles/],
   ['面|麵|mian4', 'simplified', '面', 'mian4', /noodles/],

@@ -1,11 +1,12 @@
 import { taughtCharacters } from '../characters';
-import { parseEntryId } from '../dictionary';
+import { EVERYDAY_RANK, fromEntryRecord, openDictionary, parseEntryId, type EntryRecord } from '../dictionary';
 import { oncePerPack, type ContentPack } from '../pack';
-import { withoutBrackets } from '../senses';
+import { readingKey } from '../search/reading-key';
+import { entryMeanings, withoutBrackets } from '../senses';
 import type { Script, Spelling } from '../text';
 import { levelMeanings, levelWords } from './level-words';
 
-/** Something that the levels teach, and so an answer that a learner may think of. */
+/** An answer that a learner may think of. */
 export interface Rival extends Spelling {
   /** In lower case. */
   pinyin: string;
@@ -44,11 +45,31 @@ const taughtOfLength = oncePerPack(async (pack) => {
   return (length: number) => indexes.get(length) ?? indexOf(length);
 });
 
-/** The other taught characters or words that are as long as this one, and share its sound or one of its glosses. */
+async function everydayHomophones(pack: ContentPack, pinyin: string): Promise<Rival[]> {
+  const [{ database }, meaningOf] = await Promise.all([openDictionary(pack), entryMeanings(pack)]);
+  const { letters, shape } = readingKey(pinyin);
+  const records = await database.all<EntryRecord>(
+    `SELECT * FROM entry
+     WHERE rank IN (SELECT rank FROM reading WHERE letters = ? AND shape = ? AND rank <= ${EVERYDAY_RANK})`,
+    [letters, shape],
+  );
+  return records
+    .map(fromEntryRecord)
+    .filter((entry) => entry.pinyin.toLowerCase() === pinyin)
+    .map((entry) => ({ ...entry, pinyin, meaning: meaningOf(entry) }));
+}
+
+/**
+ * The other taught characters or words that are as long as this one, and share its sound or one of its glosses. Whoever
+ * saved a word from outside the levels has met others, so it also has the everyday words of its sound.
+ */
 export async function peersOf(pack: ContentPack, answer: Rival, script: Script): Promise<Rival[]> {
-  const byClue = (await taughtOfLength(pack))([...answer.simplified].length);
-  const peers = new Set(cluesOf(answer).flatMap((clue) => byClue.get(clue) ?? []));
-  return [...peers].filter((peer) => peer[script] !== answer[script]);
+  const { length } = [...answer.simplified];
+  const byClue = (await taughtOfLength(pack))(length);
+  const taught = [...new Set(cluesOf(answer).flatMap((clue) => byClue.get(clue) ?? []))];
+  const isOtherWord = length > 1 && !taught.some(({ simplified }) => simplified === answer.simplified);
+  const peers = isOtherWord ? [...taught, ...(await everydayHomophones(pack, answer.pinyin))] : taught;
+  return peers.filter((peer) => peer[script] !== answer[script]);
 }
 
 /** Those that a meaning would also bring to mind, the likest first: one that leads with its first gloss, or has most. */
