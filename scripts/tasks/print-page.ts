@@ -85,7 +85,7 @@ export async function printPage(pack: ContentPack, glyph: string, script: Script
     ...everyday.map(({ pinyin, meanings, measureWords }) =>
       joined(
         ' | measure words ',
-        `${markedPinyin(pinyin)}: ${firstSenses(meanings, info.meaning).join(' · ')}`,
+        `${markedPinyin(pinyin)}: ${firstSenses(meanings, info.meaning, links.senseNotes.stray).join(' · ')}`,
         measureWords.map((word) => word[script]).join(' '),
       ),
     ),

@@ -16,6 +16,7 @@ import type { Anatomy } from './structure-step';
 import { chooseRadical, type RadicalChoice } from './structure/radical-choice';
 import { soundsOf } from './structure/split';
 import { hasStrokeCount, strokeCountOf } from './structure/visual-split';
+import { untaughtHeadline } from './untaught-headline';
 import { writtenLines } from './written-lines';
 
 export const TRADITIONAL_HEADLINES_FILE = join(WRITTEN_FOLDER, 'traditional-headlines.txt');
@@ -23,11 +24,17 @@ export const TRADITIONAL_HEADLINES_FILE = join(WRITTEN_FOLDER, 'traditional-head
 /** A rare glyph needs only enough of its meaning for a tile. */
 const firstPhrase = (meaning: string) => meaning.split('; ')[0];
 
-function meaningOf({ glyphs, etymologies, partNotes }: Sources, glyph: string, isListed: boolean): string {
+function meaningOf(
+  { glyphs, etymologies, partNotes }: Sources,
+  glyph: string,
+  isListed: boolean,
+  isTaught: boolean,
+): string {
   const noted = glyphs.get(glyph)?.level ? undefined : partNotes.get(glyph);
   const ofPart = noted?.meaning ?? (isListed ? undefined : radicalOfForm(glyph)?.name);
   const told = etymologies.get(glyph)?.meaning.replace(/^\[.*\]$/, '');
-  return ofPart ?? glyphs.get(glyph)?.meaning ?? told ?? '';
+  const meaning = glyphs.get(glyph)?.meaning ?? told ?? '';
+  return ofPart ?? (isTaught ? meaning : untaughtHeadline(meaning));
 }
 
 /** For each name that parts go by, where it is first written: that draws a part which has no strokes of its own. */
@@ -68,7 +75,7 @@ export function linkedGlyphs(sources: Sources, roster: Roster, anatomies: Readon
     const { layout = 'single', parts = [], radical = chooseRadical(sources, glyph, []) } = anatomies.get(glyph) ?? {};
     const listing = roster.get(glyph);
     const { id = glyph, subject = glyph, level = null, common = false, scripts = [], inTraditional } = listing ?? {};
-    const meaning = meaningOf(sources, glyph, common);
+    const meaning = meaningOf(sources, glyph, common, level !== null);
     const meaningPart = parts.find((part) => part.role === 'meaning' && part.glyph);
     return {
       glyph,

@@ -1,6 +1,7 @@
 import { codeOfGlyph, LINKS_SCHEMA, packBareGlyph, packLinkedGlyph, packStructure } from '@mandarin/content/links';
 import type { Credit } from '@mandarin/content/pack';
 import { glyphsStep } from '../lexicon/glyphs-step';
+import { lexiconStep } from '../lexicon/lexicon-step';
 import type { Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { strokesStep } from '../strokes/strokes-step';
@@ -9,6 +10,7 @@ import { lookAlikesStep } from './look-alikes-step';
 import { readOldForms } from './old-forms';
 import { ORIGINS_FOLDER } from './origins/written-origins';
 import { rosterStep } from './roster-step';
+import { senseNotesFrom } from './sense-notes';
 import { PART_NOTES_FOLDER } from './sources/part-notes';
 import { readSources } from './sources/read-sources';
 import { structureStep } from './structure-step';
@@ -39,13 +41,14 @@ const CREDITS: Credit[] = [
 export const linksStep: Step<null> = {
   name: 'links',
   module: import.meta.url,
-  needs: [glyphsStep, strokesStep, rosterStep, structureStep, lookAlikesStep],
+  needs: [lexiconStep, glyphsStep, strokesStep, rosterStep, structureStep, lookAlikesStep],
   inputs: [ORIGINS_FOLDER, PART_NOTES_FOLDER, TRADITIONAL_HEADLINES_FILE],
   async run({ dataOf }) {
     const sources = await readSources(dataOf(glyphsStep).glyphs, dataOf(strokesStep));
     const anatomies = dataOf(structureStep);
     const entries = linkedGlyphs(sources, dataOf(rosterStep), anatomies);
-    const structures = glyphStructures(sources, entries, anatomies, dataOf(lookAlikesStep));
+    const senseNotes = senseNotesFrom(dataOf(lexiconStep).entries, sources.glyphs);
+    const structures = glyphStructures(sources, entries, anatomies, dataOf(lookAlikesStep), senseNotes);
     const listed = new Set(entries.flatMap(({ glyph, scripts }) => (scripts.length ? glyph : [])));
     const bare = bareGlyphs(sources, listed);
     const oldForms = readOldForms([...structures.keys()], sources.glyphs);

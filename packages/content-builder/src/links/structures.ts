@@ -4,10 +4,12 @@ import {
   type LinkedGlyph,
   type Position,
   type Resemblance,
+  type SenseNotes,
 } from '@mandarin/content/links';
 import { groupBy, uniqueBy } from '../collections';
 import { originsOf } from './origins/derive';
 import { readWrittenOrigins } from './origins/written-origins';
+import { radicalOfForm } from './radical-table';
 import { simplifiedOf, traditionalOf, type Sources } from './sources/read-sources';
 import type { Anatomy } from './structure-step';
 
@@ -38,15 +40,26 @@ function containersByPart(
 }
 
 /** A glyph's form in the other script, where simplification broke or made its link by sound. */
-function divergentForm(sources: Sources, entries: ReadonlyMap<string, LinkedGlyph>, entry: LinkedGlyph): string | null {
+function divergentForm(
+  sources: Sources,
+  entries: ReadonlyMap<string, LinkedGlyph>,
+  anatomies: ReadonlyMap<string, Anatomy>,
+  entry: LinkedGlyph,
+): string | null {
   const other = entries.get(entry.id === entry.glyph ? traditionalOf(sources, entry.glyph) : entry.id);
   if (!other || other === entry) return null;
   const [own, others] = [entry, other].map(({ sounds }) => sounds.map((head) => simplifiedOf(sources, head)));
   // 发 and 髮 are different words, and a simplified form that is its own old sound part (云 for 雲) has lost nothing.
   const isSameWord = entry.readings[0] === other.readings[0] && ![...own, ...others].includes(entry.id);
-  return isSameWord && own.length + others.length > 0 && !own.some((head) => others.includes(head))
-    ? other.glyph
-    : null;
+  if (!isSameWord || own.length + others.length === 0) return null;
+  // 丬 is 爿, and a part that is worn or has no role is still there.
+  const fullForm = (name: string) => radicalOfForm(name)?.glyph ?? simplifiedOf(sources, name);
+  const holdsAny = ({ glyph, sounds }: LinkedGlyph, heads: readonly string[]) =>
+    allParts(anatomies.get(glyph)?.parts ?? [])
+      .flatMap((part) => [part.glyph, part.role === 'shorthand' ? null : part.standsFor])
+      .concat(sounds)
+      .some((name) => name !== null && heads.map(fullForm).includes(fullForm(name)));
+  return holdsAny(entry, other.sounds) || holdsAny(other, entry.sounds) ? null : other.glyph;
 }
 
 export function glyphStructures(
@@ -54,6 +67,7 @@ export function glyphStructures(
   entries: readonly LinkedGlyph[],
   anatomies: ReadonlyMap<string, Anatomy>,
   resemblances: ReadonlyMap<string, Resemblance[]>,
+  senseNotesOf: (glyph: string) => SenseNotes,
 ): Map<string, GlyphStructure> {
   const containers = containersByPart(entries, anatomies);
   const origins = originsOf(readWrittenOrigins(), sources.glyphs, (glyph) => anatomies.get(glyph)?.parts ?? []);
@@ -67,7 +81,8 @@ export function glyphStructures(
         origin: origins(glyph),
         resemblances: resemblances.get(glyph) ?? [],
         containers: containers.get(glyph) ?? {},
-        divergentForm: divergentForm(sources, byGlyph, entry),
+        divergentForm: divergentForm(sources, byGlyph, anatomies, entry),
+        senseNotes: senseNotesOf(glyph),
       };
       return [glyph, structure];
     }),

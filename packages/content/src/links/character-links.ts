@@ -12,6 +12,7 @@ import {
   type Radical,
   type Difference,
   type OldForm,
+  type SenseNotes,
 } from './types';
 
 export interface LookAlike {
@@ -41,6 +42,7 @@ export interface CharacterLinks {
   families: SoundFamily[];
   /** Its form in the other script, where that takes its sound from elsewhere (鸡 and 雞). */
   divergentForm: LinkedGlyph | null;
+  senseNotes: SenseNotes;
   /** The closest first. */
   lookAlikes: LookAlike[];
   appearsIn: ContainerGroup[];
@@ -80,6 +82,7 @@ async function bareLinks(
     origin: null,
     families: [],
     divergentForm: null,
+    senseNotes: { borrowed: [], stray: [] },
     lookAlikes: [],
     appearsIn: [],
   };
@@ -103,7 +106,7 @@ export async function characterLinks(
   const entry = catalogue.byGlyph.get(glyph);
   if (!entry || !structure) return bareLinks(pack, catalogue, glyph, preferredScript);
 
-  const { parts, radicalStrokes, origin, resemblances, containers, divergentForm } = structure;
+  const { parts, radicalStrokes, origin, resemblances, containers, divergentForm, senseNotes } = structure;
   const script = scriptFor(entry, preferredScript);
   const membersAt = (position: Position) =>
     writtenIn(
@@ -122,6 +125,7 @@ export async function characterLinks(
       .flatMap((head) => soundFamily(catalogue, head, script) ?? [])
       .sort((a, b) => b.core.length - a.core.length),
     divergentForm: catalogue.byGlyph.get(divergentForm ?? '') ?? null,
+    senseNotes,
     lookAlikes: resemblances.flatMap(({ glyph: other, scripts, contrast }) => {
       const lookAlike = entryIn(catalogue, script, other);
       return lookAlike && scripts.includes(script)

@@ -63,6 +63,7 @@ test('a structure survives storage, beyond 32 strokes too', () => {
     resemblances: fc.array(record({ glyph, scripts, contrast })),
     containers: fc.constant({ left: '请清' }),
     divergentForm: fc.option(glyph),
+    senseNotes: record({ borrowed: fc.array(fc.tuple(fc.string(), fc.string())), stray: fc.array(fc.string()) }),
   });
   fc.assert(
     fc.property(structure, (one) => void expect(unpackStructure(stored(packStructure(one)))).toEqual(one)),

@@ -139,10 +139,12 @@ export const packStructure = (structure: GlyphStructure) =>
     structure.resemblances.map(packResemblance),
     structure.containers,
     structure.divergentForm ?? '',
+    structure.senseNotes.borrowed,
+    structure.senseNotes.stray,
   ] as const;
 
 export function unpackStructure(row: ReturnType<typeof packStructure>): GlyphStructure {
-  const [parts, radicalStrokes, origin, resemblances, containers, divergentForm] = row;
+  const [parts, radicalStrokes, origin, resemblances, containers, divergentForm, borrowed, stray] = row;
   return {
     parts: parts.map(unpackPart),
     radicalStrokes: unpackStrokeSet(radicalStrokes),
@@ -150,6 +152,7 @@ export function unpackStructure(row: ReturnType<typeof packStructure>): GlyphStr
     resemblances: resemblances.map(unpackResemblance),
     containers,
     divergentForm: divergentForm || null,
+    senseNotes: { borrowed, stray },
   };
 }
 

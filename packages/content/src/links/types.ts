@@ -115,7 +115,7 @@ export interface StrokeSpan {
 /** What one of two look-alikes has that the other lacks. */
 export interface Side {
   strokes: number[];
-  /** Set where those strokes are one whole part. */
+  /** Set where those strokes are one whole part of the first division, and unless it has moved, the other glyph lacks it. */
   part: PartName | null;
   /** The ends that run further than in the other glyph, the plainest first. */
   spans: StrokeSpan[];
@@ -158,6 +158,14 @@ export interface Origin {
   text: string;
 }
 
+/** What the dictionary's words tell of a glyph's own senses. */
+export interface SenseNotes {
+  /** For each reading whose senses are really those of one word, a sense that names the word: 大 is dài in 大夫. */
+  borrowed: [pinyin: string, sense: string][];
+  /** The senses that no word bears out. */
+  stray: string[];
+}
+
 /** What is stored for each glyph besides its line in the catalogue. */
 export interface GlyphStructure {
   parts: GlyphPart[];
@@ -169,4 +177,5 @@ export interface GlyphStructure {
   containers: Partial<Record<Position, string>>;
   /** Its form in the other script, where that takes its sound from elsewhere (鸡 and 雞). */
   divergentForm: string | null;
+  senseNotes: SenseNotes;
 }

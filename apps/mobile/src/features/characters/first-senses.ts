@@ -1,4 +1,4 @@
-import { everydaySenses } from '@mandarin/content/senses';
+import { everydaySenses, labelled, withoutBrackets } from '@mandarin/content/senses';
 
 const FIRST_SENSES = 4;
 /** In letters: about five lines. A particle's senses can each be a paragraph. */
@@ -8,11 +8,24 @@ const STRAY = /abbr\.|\bshort (?:name )?for\b|phonetic|transliterat|\{|^\(chemis
 /** "Belgium" or "Quercus serrata", but not "Good morning!". */
 const PROPER_NAME = /^(?:\([^)]*\) )?[A-Z][a-z][^!]*$/;
 
+/** "Used like 嗯 in online chat" makes no sense without its Chinese, unlike "eldest, as in 大姐". */
+const needsItsChinese = (sense: string): boolean =>
+  /\p{Script=Han}/u.test(withoutBrackets(sense).split(/[,;]| as in | e\.g\.| such as /)[0]);
+
+/** In a learner's words. A sense that needs its Chinese stays only if it leads, and then stays whole. */
+function worded(senses: readonly string[]): string[] {
+  const others = senses.filter((sense) => !needsItsChinese(sense));
+  if (others[0] === senses[0]) return everydaySenses(others);
+  return [senses[0], ...everydaySenses(others.filter((sense) => labelled(sense).label === null))];
+}
+
 /** The senses of a reading to show before "All". A name stays only if it leads, or the headline has it. */
-export function firstSenses(senses: readonly string[], headline: string): string[] {
+export function firstSenses(senses: readonly string[], headline: string, stray: readonly string[] = []): string[] {
   const isName = (sense: string) => PROPER_NAME.test(sense) && !headline.includes(sense.split(/[ ;,]/)[0]);
-  const plain = senses.filter((sense, at) => !STRAY.test(sense) && (at === 0 || !isName(sense)));
-  return everydaySenses(plain.length ? plain : senses)
+  const plain = senses.filter(
+    (sense, at) => !STRAY.test(sense) && (at === 0 || !(isName(sense) || stray.includes(sense))),
+  );
+  return worded(plain.length ? plain : senses)
     .slice(0, FIRST_SENSES)
     .filter((_, at, first) => at === 0 || first.slice(0, at + 1).join('').length <= FIRST_LENGTH);
 }

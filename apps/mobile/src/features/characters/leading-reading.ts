@@ -23,6 +23,16 @@ function asPartNamed(info: GlyphInfo, entry: LinkedGlyph | null | undefined): Gl
   return entry.common ? info : null;
 }
 
+/** A reading that has only the senses of one word names that word. */
+function withLenders(info: GlyphInfo, links: CharacterLinks | null): GlyphInfo {
+  const borrowed = new Map(links?.senseNotes.borrowed);
+  const readings = info.readings.map((reading) => {
+    const sense = borrowed.get(reading.pinyin);
+    return sense ? { ...reading, meanings: [sense] } : reading;
+  });
+  return { ...info, readings };
+}
+
 /** A glyph's page under one of its readings, or under its main one if it has no such reading. */
 export function characterUnder(
   glyphInfo: GlyphInfo | null,
@@ -31,7 +41,7 @@ export function characterUnder(
   reading?: string,
 ): Character {
   const entry = links?.entry;
-  const info = glyphInfo && asPartNamed(inScript(glyphInfo, script), entry);
+  const info = glyphInfo && asPartNamed(withLenders(inScript(glyphInfo, script), links), entry);
   const chosen = info?.readings.slice(1).find(({ pinyin }) => pinyin === reading);
   if (!glyphInfo || !info || !chosen) {
     const meaning = script === 'traditional' ? entry?.inTraditional?.meaning : undefined;

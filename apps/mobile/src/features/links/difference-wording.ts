@@ -5,7 +5,6 @@ import {
   regionOf,
   type Difference,
   type LinkCatalogue,
-  type PartName,
   type Side,
 } from '@mandarin/content/links';
 import type { GlyphStrokes } from '@mandarin/content/strokes';
@@ -22,21 +21,22 @@ function placeOf(t: TFunction, { strokes }: Marked, indexes: readonly number[]):
   return region ? t(`links.differ.region.${region}`) : '';
 }
 
-function nameOfPart(catalogue: LinkCatalogue, part: PartName | null): string {
-  if (!part) return '';
-  const glyph = printable(part.glyph) || printable(part.standsFor);
-  // The 月 of 肚 is flesh, and the ⺈ of 危 is what it stands for.
-  const named = glyph === part.glyph ? part : { glyph, standsFor: null };
-  const meaning = firstMeaning(partMeaning(catalogue, named)).split(' (')[0];
-  return glyph ? joined(' ', glyph, meaning !== '' && meaning.length <= LONGEST_MEANING && `(${meaning})`) : '';
+/** A part as it is drawn, with a meaning only where it brings that meaning to the glyph. */
+function nameOfPart(catalogue: LinkCatalogue, { glyph, side: { part } }: Marked): string {
+  if (!part || !printable(part.glyph)) return '';
+  const givesMeaning = catalogue.byGlyph.get(glyph)?.meaningPart?.glyph === part.glyph;
+  // The 月 of 肚 is a form of flesh, but a shape that some other part has worn down to means nothing.
+  const isWorn = part.standsFor !== null && !catalogue.radicals.get(part.standsFor)?.forms.includes(part.glyph);
+  const meaning = givesMeaning && !isWorn ? firstMeaning(partMeaning(catalogue, part)).split(' (')[0] : '';
+  return joined(' ', part.glyph, meaning !== '' && meaning.length <= LONGEST_MEANING && `(${meaning})`);
 }
 
 /** "讠 (speech) on the left", or "a short stroke at the bottom". */
 function nameOfMark(t: TFunction, catalogue: LinkCatalogue, marked: Marked): string {
-  const { strokes, part } = marked.side;
+  const { strokes } = marked.side;
   const what =
     strokes.length > 1
-      ? nameOfPart(catalogue, part) || t('links.differ.strokes', { count: strokes.length })
+      ? nameOfPart(catalogue, marked) || t('links.differ.strokes', { count: strokes.length })
       : t('links.differ.oneStroke', { kind: t(`links.differ.kind.${kindOfStroke(marked.strokes[strokes[0]])}`) });
   return joined(' ', what, placeOf(t, marked, strokes));
 }
@@ -64,7 +64,7 @@ export function describeDifference(
   if (kind === 'reach') return joined(' ', describeReach(t, one), describeReach(t, other));
   if (kind !== 'strokes' && kind !== 'moved') return t(`links.differ.${kind}`, glyphs);
   if (one.side.strokes.length && other.side.strokes.length) {
-    const isNamed = ({ side }: Marked) => side.strokes.length === 1 || nameOfPart(catalogue, side.part) !== '';
+    const isNamed = (marked: Marked) => marked.side.strokes.length === 1 || nameOfPart(catalogue, marked) !== '';
     const [place, otherPlace] = [one, other].map((marked) => placeOf(t, marked, marked.side.strokes));
     if (isNamed(one) && isNamed(other)) {
       const marks = { own: nameOfMark(t, catalogue, one), others: nameOfMark(t, catalogue, other) };

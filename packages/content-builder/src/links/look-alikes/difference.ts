@@ -14,6 +14,8 @@ const FEW_STROKES = { part: 3, apart: 2 };
 const SAME_STROKE = { cost: 2, meanCost: 0.6, meanBesidePart: 0.35, worst: 1.1 };
 /** Glyphs up to this size may be the same strokes in other lengths, if each pair is this alike in form and on average. */
 const RESIZED = { strokes: 7, form: 1.6, meanCost: 3 };
+/** A stroke "reaches further" only in near twins: their strokes are alike on average, or all alike in form and none far off. */
+const NEAR_TWINS = { meanCost: 0.65, form: 0.4, worst: 3.5 };
 /** One glyph is called wider than the other from this ratio of their proportions, if stretching makes them this alike. */
 const WIDER = { ratio: 1.4, meanCost: 0.35 };
 
@@ -21,13 +23,10 @@ type Both<Value> = [Value, Value];
 
 const both = <Value>(valueOf: (side: 0 | 1) => Value): Both<Value> => [valueOf(0), valueOf(1)];
 
-function sideOf({ units }: Figure, strokes: number[], spans: Side['spans'] = []): Side {
-  const part = units.slice(1).find((unit) => unit.glyph && sameStrokes(unit.strokes, strokes));
-  return {
-    strokes,
-    spans,
-    part: part?.glyph && strokes.length > 1 ? { glyph: part.glyph, standsFor: part.standsFor } : null,
-  };
+/** The main part that some strokes make up, if it has a name. */
+function mainPartOf({ units }: Figure, strokes: number[]): Side['part'] {
+  const part = units.slice(1).find((unit) => unit.glyph && !unit.isBuried && sameStrokes(unit.strokes, strokes));
+  return part?.glyph && strokes.length > 1 ? { glyph: part.glyph, standsFor: part.standsFor } : null;
 }
 
 function proportionOf({ lines }: Figure): number {
@@ -39,7 +38,12 @@ const meanCost = (twins: readonly Twin[]) => sum(twins.map(({ cost }) => cost)) 
 
 const marking = (figures: Both<Figure>, kind: Difference['kind'], strokes: Both<number[]> = [[], []]): Difference => ({
   kind,
-  sides: both((side) => sideOf(figures[side], strokes[side])),
+  sides: both((side) => {
+    const part = mainPartOf(figures[side], strokes[side]);
+    // To name a part is to say that the other glyph lacks it, unless it has only moved.
+    const isInBoth = kind !== 'moved' && figures[1 - side].units.some(({ glyph }) => glyph === part?.glyph);
+    return { strokes: strokes[side], spans: [], part: isInBoth ? null : part };
+  }),
 });
 
 /** For glyphs of the same strokes, which differ in proportion (日 and 曰) or in where a stroke ends (由 and 甲). */
@@ -51,8 +55,12 @@ function differenceInLength(figures: Both<Figure>): Difference | null {
   const ratio = proportionOf(figures[0]) / proportionOf(figures[1]);
   if (Math.max(ratio, 1 / ratio) > WIDER.ratio && meanCost(twins) <= WIDER.meanCost)
     return marking(figures, ratio > 1 ? 'wider' : 'narrower');
+  const areAllAlike = twins.every(({ form, cost }) => form <= NEAR_TWINS.form && cost <= NEAR_TWINS.worst);
+  if (!areAllAlike && meanCost(twins) > NEAR_TWINS.meanCost) return null;
   const ends = longerEnds(medians, twins);
-  return ends.flat().length ? { kind: 'reach', sides: both((side) => sideOf(figures[side], [], ends[side])) } : null;
+  return ends.flat().length
+    ? { kind: 'reach', sides: both((side) => ({ strokes: [], part: null, spans: ends[side] })) }
+    : null;
 }
 
 /** The parts that both glyphs have, and that look the same in both. */
@@ -72,7 +80,9 @@ export function differenceBetween(...figures: Both<Figure>): Difference {
     ),
   );
   const ofRest = marking(figures, 'strokes', left);
-  const areParts = shared.length > 0 && ofRest.sides.every(({ part }) => part);
+  const isPart = ({ units }: Figure, side: number) =>
+    left[side].length > 1 && units.some(({ glyph, strokes }) => glyph && sameStrokes(strokes, left[side]));
+  const areParts = shared.length > 0 && figures.every(isPart);
   const inLength = areParts ? null : differenceInLength(figures);
   if (inLength) return inLength;
   // The same parts in other places, as in 陪 and 部: the smallest is the one that seems to move.

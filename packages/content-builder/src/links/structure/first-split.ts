@@ -5,7 +5,7 @@ import { radicalOfForm } from '../radical-table';
 import { pick, sameStrokes, without, type Line } from '../shapes';
 import type { ToldPart } from '../sources/etymologies';
 import { simplifiedOf, traditionalOf, type Sources } from '../sources/read-sources';
-import { measuredLayout } from './layout';
+import { keepsToOneSide, measuredLayout } from './layout';
 import { characterOf, WHOLE, type Piece, type Split } from './split';
 import { distanceFrom, hasStrokeCount, resembles, surelyIs, visualSplit } from './visual-split';
 
@@ -95,6 +95,9 @@ export function arranged(pieces: readonly Piece[], lines: readonly Line[], seen:
   const agrees = shares.every((share) => seen?.pieces.some((piece) => !without(share, piece.strokes).length));
   if (ordered.length === 2 && ordered[0].glyph === '囗') return { layout: 'enclosed', pieces: ordered };
   const measured = measuredLayout(lines, shares);
+  // The 朕 of 勝 reaches over its 力, but the eye still sees a left and a right.
+  if (measured === 'half-enclosed' && seen?.layout === 'left-right' && keepsToOneSide(lines, shares))
+    return { layout: 'left-right', pieces: ordered };
   // cjk-decomp calls some glyphs overlaid whose parts only touch.
   const isApart = seen?.layout === 'overlaid' && (measured === 'left-right' || measured === 'top-bottom');
   return { layout: seen && agrees && !isApart ? seen.layout : measured, pieces: ordered };

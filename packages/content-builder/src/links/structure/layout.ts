@@ -4,6 +4,8 @@ import { areaOf, centreOf, pick, type Line } from '../shapes';
 
 /** Two parts lie side by side when less than this share of the narrower one overlaps the other. */
 const MOST_OVERLAP = 0.6;
+/** A part is to one side of another when their centres are this share of the glyph's width apart. */
+const LEAST_OFFSET = 0.08;
 
 function overlapAlong(axis: 0 | 1, one: readonly Line[], other: readonly Line[]): number {
   const [a, b] = [one, other]
@@ -22,6 +24,12 @@ export function measuredLayout(lines: readonly Line[], shares: readonly number[]
   if (Math.min(across, down) < MOST_OVERLAP) return across < down ? 'left-right' : 'top-bottom';
   if (groups.length > 2) return across < down ? 'left-right' : 'top-bottom';
   return shares.every((share) => share.length > 1) ? 'half-enclosed' : 'overlaid';
+}
+
+/** Whether one of two shares keeps to a side, as the 力 of 勝 does and the 圭 of 街 does not. */
+export function keepsToOneSide(lines: readonly Line[], shares: readonly number[][]): boolean {
+  const [one, other] = shares.map((share) => centreOf(pick(lines, share), 0));
+  return Math.abs(one - other) > LEAST_OFFSET * boxAround(lines).width;
 }
 
 /** Where each share of the strokes sits in a layout. */

@@ -71,7 +71,9 @@ export const CharacterDetail = memo(function CharacterDetail(props: CharacterDet
       </Section>
       <AfterFirstPaint>
         <Section name="meanings" onHeight={onHeight}>
-          {info && <Meanings info={info} everydayReadings={links?.entry?.readings} />}
+          {info && (
+            <Meanings info={info} everydayReadings={links?.entry?.readings} straySenses={links?.senseNotes.stray} />
+          )}
         </Section>
         <Section name="related" onHeight={onHeight}>
           {links && <Relatives links={links} />}

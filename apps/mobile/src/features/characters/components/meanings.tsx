@@ -21,12 +21,13 @@ interface ReadingProps {
   glyph: string;
   headline: string;
   reading: GlyphReading;
+  straySenses?: readonly string[];
   showsAll: boolean;
   /** The button beside the glyph is enough for a sole reading. */
   isPlayable: boolean;
 }
 
-function Reading({ glyph, headline, reading, showsAll, isPlayable }: ReadingProps) {
+function Reading({ glyph, headline, reading, straySenses, showsAll, isPlayable }: ReadingProps) {
   const { t } = useTranslation();
   const script = useScript();
   const { pinyin, meanings, measureWords, taiwanPinyin } = reading;
@@ -34,7 +35,7 @@ function Reading({ glyph, headline, reading, showsAll, isPlayable }: ReadingProp
     labelledSenses(meanings).map(({ text, label }) =>
       label ? `(${t(`word.labels.${label}`).toLowerCase()}) ${text}` : text,
     );
-  const shown = useSensesInScript(showsAll ? labelled() : firstSenses(meanings, headline));
+  const shown = useSensesInScript(showsAll ? labelled() : firstSenses(meanings, headline, straySenses));
   const remarks = [
     measureWords.length > 0 &&
       t('characters.measureWords', {
@@ -68,10 +69,12 @@ interface MeaningsProps {
   info: GlyphInfo;
   /** The others wait behind "All". Left out where they aren't known. */
   everydayReadings?: readonly string[];
+  /** These wait there too. */
+  straySenses?: readonly string[];
 }
 
 /** Each reading with its meanings. It shows nothing where the line beside the glyph says it all. */
-export function Meanings({ info, everydayReadings }: MeaningsProps) {
+export function Meanings({ info, everydayReadings, straySenses }: MeaningsProps) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const readings = info.readings.filter(
@@ -83,7 +86,7 @@ export function Meanings({ info, everydayReadings }: MeaningsProps) {
   const hasMore =
     !showsAll &&
     (readings.length < info.readings.length ||
-      readings.some(({ meanings }) => meanings.length > firstSenses(meanings, info.meaning).length));
+      readings.some(({ meanings }) => meanings.length > firstSenses(meanings, info.meaning, straySenses).length));
   return (
     <RaisedCard
       title={t('characters.meanings')}
@@ -105,6 +108,7 @@ export function Meanings({ info, everydayReadings }: MeaningsProps) {
           headline={info.meaning}
           isPlayable={readings.length > 1}
           reading={reading}
+          straySenses={straySenses}
           showsAll={showsAll}
         />
       ))}

@@ -1,0 +1,77 @@
+// What character pages say, in the app's own words, where it is easy to claim too much.
+import { openBuiltPack } from '@mandarin/content-builder/open-pack';
+import { characterLinks, linkCatalogue } from '@mandarin/content/links';
+import { describe, expect, test } from 'vitest';
+import { printPage } from './print-page';
+
+const pack = await openBuiltPack();
+const catalogue = await linkCatalogue(pack);
+const pageOf = (glyph: string) => printPage(pack, glyph, 'simplified');
+
+describe('look-alikes', () => {
+  test.each([
+    ['贡', /has 朿/],
+    ['捍', /has 丷/],
+    ['雪', /has 彐 \(/],
+    ['驾', /has 口/],
+    ['棘', /has 朿/],
+    ['乃', /reaches further/],
+    ['央', /reaches further/],
+  ])('%s does not say %s', async (glyph, claim) => {
+    const page = await pageOf(glyph);
+    expect(page).toContain('Look-alike');
+    expect(page).not.toMatch(claim);
+  });
+
+  test('a part that gives the meaning is glossed, and a sound part is not', async () => {
+    expect(await pageOf('找')).toContain('找 has 扌 (hand) on the left');
+    expect(await pageOf('秧')).toContain('秧 has 央 on the right');
+  });
+});
+
+describe('the other script', () => {
+  test.each([...'妝妆覺觉'])('%s has the same sound part there', async (glyph) => {
+    expect((await characterLinks(pack, glyph, 'simplified'))?.divergentForm).toBeNull();
+  });
+
+  test.each([...'隊进雞'])('%s tells what simplification did, and denies no sound part', async (glyph) => {
+    const page = await pageOf(glyph);
+    expect(page).toMatch(/simplification/i);
+    expect(page).not.toContain('has no sound part');
+  });
+});
+
+describe('meanings', () => {
+  test.each([
+    ['大', 'dài: used in 大夫'],
+    ['薄', 'bò: used in 薄荷'],
+    ['踏', 'tā: used in 踏实'],
+    ['便', 'pián: used in 便宜'],
+  ])('%s names the word of a bound reading', async (glyph, line) => {
+    expect(await pageOf(glyph)).toContain(line);
+  });
+
+  test('a garbled or stray sense is left out', async () => {
+    expect(await pageOf('恩')).not.toContain('online chat');
+    expect(await pageOf('錄')).not.toContain('to hit');
+  });
+
+  test('a character that stands alone keeps the senses that it has alone', async () => {
+    expect((await characterLinks(pack, '快', 'simplified'))?.senseNotes.stray).toEqual([]);
+  });
+
+  test('no untaught glyph has a junk headline', () => {
+    const junk = /phonetic|transliterat|equivalent|^used$|japonic/;
+    expect(
+      catalogue.entries.filter(({ level, scripts, meaning }) => !level && scripts.length && junk.test(meaning)),
+    ).toEqual([]);
+    expect(catalogue.byGlyph.get('杉')?.meaning).toContain('fir');
+  });
+});
+
+test.each([
+  ['勝騰條修', 'left-right'],
+  ['问这病', 'half-enclosed'],
+])('%s are %s', (glyphs, layout) => {
+  expect([...glyphs].filter((glyph) => catalogue.byGlyph.get(glyph)?.layout !== layout)).toEqual([]);
+});
