@@ -31,6 +31,7 @@ test('a pasted text is read in the learner’s script, rated, renamed and delete
   await button(page, 'Finish').click();
   await page.getByRole('radio', { name: '75%' }).click();
   await button(page, /^Save rating and 1 character/).click();
+  await page.getByRole('heading', { name: 'Reading stats' }).waitFor();
   await button(page, 'Back').click();
   expect(await storedRecords(page, 'membership')).toMatchObject([{ sentence: { simplified: '我去银行。' } }]);
   await expect(cards(page)).toHaveText(/^我去银行.*Rated 75%/);
