@@ -1,3 +1,4 @@
+import { isProperNoun } from '@mandarin/content/annotate';
 import type { Entry } from '@mandarin/content/dictionary';
 import { inRunningForms, type NameKind, type Token } from '@mandarin/content/text';
 import type { Annotator } from '../annotate/annotator';
@@ -49,6 +50,12 @@ export function parseMarks(marked: string): { chinese: string; marks: Mark[] } |
 
 const capitalised = (pinyin: string) => pinyin[0].toUpperCase() + pinyin.slice(1);
 
+/** A Chinese person is seldom the dictionary's namesake: 小林 is not Kobayashi. */
+function entriesOfKind(entries: readonly Entry[], name: NameKind | undefined): readonly Entry[] {
+  if (!name) return entries;
+  return name === 'place' || name === 'foreign' ? entries.filter(isProperNoun) : [];
+}
+
 /** `found` is what the annotator made of the word: its own token if it had one, and else its parts. */
 function tokenOf(
   { word, form, pinyin, name, meaning }: Mark,
@@ -58,7 +65,7 @@ function tokenOf(
   const fits = (candidate: Pick<Token, 'traditional' | 'pinyin'>) =>
     (!form || inRunningForms(candidate.traditional) === form) && (!pinyin || candidate.pinyin === pinyin);
   if (!name && found.length === 1 && found[0].entryId && fits(found[0])) return { ...found[0], meaning };
-  const entry = name ? undefined : entries.find(fits);
+  const entry = entriesOfKind(entries, name).find(fits);
   const reading = entry?.pinyin ?? pinyin ?? found.map((part) => part.pinyin?.toLowerCase()).join(' ');
   return {
     simplified: word,

@@ -117,7 +117,8 @@ function meaningOfParts(token: Token, meanings: Meanings): string | null {
 
 function meaningAt(token: Token, setting: Setting, meanings: Meanings): string | null {
   if (!token.pinyin) return null;
-  if (token.name) return NAMES[token.name];
+  // A surname's entry says no more than that, but a listed place's says which place it is.
+  if (token.name && (token.name === 'surname' || !token.entryId)) return NAMES[token.name];
   const ordinal = ordinalMeaning(token.simplified);
   if (ordinal) return ordinal;
   const senses = token.entryId ? meanings.get(meaningKey(token)) : undefined;

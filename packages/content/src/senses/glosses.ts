@@ -4,8 +4,9 @@ export const GLOSSES_PART = 'glosses';
 
 /**
  * The neighbours that point to a sense, written "left _ right". Each place lists its choices with commas. A choice is a
- * simplified word, a word class as in `Entry.wordClasses` or `x` for 是, 有 and the modal verbs, `^` or `$` for the edge of a clause, or `*地` for any word
- * that ends so. A place `…` stands for any further words of the clause.
+ * simplified word, a word class as in `Entry.wordClasses` or `x` for 是, 有 and the modal verbs, `^` or `$` for the
+ * edge of a clause, `?` for the end of a question, or `*地` for any word that ends so.
+ * A place `…` stands for any further words of the clause.
  */
 export interface Cue {
   /** The nearest first. */

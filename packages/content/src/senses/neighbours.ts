@@ -17,6 +17,7 @@ export interface Place {
 }
 
 const CLAUSE_BREAK = /[，。！？；：,!?;\n]|^[.:]/;
+const QUESTION_MARK = /[？?]/;
 
 export const isName = ({ pinyin }: Pick<Token, 'pinyin'>): boolean => /^\p{Lu}\p{Ll}*[1-5]/u.test(pinyin ?? '');
 
@@ -33,6 +34,7 @@ const VERBS_OF_INTENT = new Set(
 function neighbourOf(token: Token, meanings: Meanings, previous: Neighbour | undefined): Neighbour {
   const { simplified: word, pinyin } = token;
   if (/^\p{Nd}/u.test(word) || (pinyin && !isName(token) && numberMeaning(word))) return { word, wordClass: 'm' };
+  if (QUESTION_MARK.test(word)) return { word: null, wordClass: '?' };
   if (!pinyin) return { word: CLAUSE_BREAK.test(word) ? null : word, wordClass: /\p{L}/u.test(word) ? 'N' : '' };
   if (isName(token)) return { word, wordClass: 'N' };
   if (AUXILIARIES.has(word)) return { word, wordClass: 'x' };
@@ -54,7 +56,7 @@ export const withoutClasses = (neighbours: readonly Neighbour[]): Neighbour[] =>
   neighbours.map(({ word, wordClass }) => ({ word, wordClass: /[mq]/.test(wordClass) ? wordClass : '' }));
 
 function isChoice(choice: string, neighbour: Neighbour | undefined, isBefore: boolean): boolean {
-  if (!neighbour?.word) return choice === '^' || choice === '$';
+  if (!neighbour?.word) return choice === '^' || choice === '$' || choice === neighbour?.wordClass;
   const { word } = neighbour;
   const wordClass = isBefore && neighbour.wordClass === 'v' && VERBS_OF_INTENT.has(word) ? 'x' : neighbour.wordClass;
   return choice === word || choice === wordClass || (choice.startsWith('*') && word.endsWith(choice.slice(1)));
