@@ -13,12 +13,14 @@ const entries = parseCedict(
     '麵 面 [mian4] /noodles/',
     '小 小 [xiao3] /small/',
     '王 王 [wang2] /king/',
+    '倫敦 伦敦 [Lun2 dun1] /London/',
+    '小林 小林 [Xiao3 lin2] /Kobayashi/',
   ].join('\n'),
 ).map(({ entry }) => entry);
 const entriesOf = (word: string) => entries.filter(({ simplified }) => simplified === word);
 
 const annotate = (text: string): Token[] =>
-  (text.match(/地点|./g) ?? []).map((word) => {
+  (text.match(/地点|伦敦|小林|./g) ?? []).map((word) => {
     const [{ simplified, traditional, pinyin, id }] = entriesOf(word);
     return { simplified, traditional, pinyin, entryId: id };
   });
@@ -40,6 +42,13 @@ test.each([
       .map(({ traditional, pinyin }) => `${traditional} ${pinyin}`)
       .join(', '),
   ).toBe(shown);
+});
+
+test('a marked place keeps its entry, and a person does not take a namesake’s', () => {
+  expect(read('{伦敦 place}{小林 person}')).toMatchObject([
+    { entryId: '伦敦|倫敦|Lun2 dun1', name: 'place' },
+    { entryId: null, name: 'person' },
+  ]);
 });
 
 test('a marked word has the entry of its form and reading, and keeps its name or meaning', () => {

@@ -33,6 +33,9 @@ test.each([
   ['他决定[走]了。', 'to leave'],
   ['你打算[来]吗？', 'to come'],
   ['我[在]想你。', 'to be doing'],
+  ['你喝茶[还是]咖啡？', 'or'],
+  ['我哥哥[还是]学生。', 'still'],
+  ['你哥哥[还是]学生吗？', 'still'],
   ['他[来自]中国。', 'to come from'],
   ['我有[三百六十五]本书。', '365'],
 ])('in %s a tap says "%s" first', async (marked, meaning) => {
@@ -42,6 +45,12 @@ test.each([
 test('a word also means the name that is written and read like it', async () => {
   const [{ meaning }] = await withMeanings(pack, await readText(pack, '旧约'));
   expect(meaning).toContain('Old Testament');
+});
+
+test('a listed name that is marked as one keeps its meaning', async () => {
+  const [london] = await readText(pack, '伦敦');
+  const [{ meaning }] = await withMeanings(pack, [{ ...london, name: 'place' }]);
+  expect(meaning).toContain('London');
 });
 
 test('a translation settles what the neighbours leave open', async () => {
