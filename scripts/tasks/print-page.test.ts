@@ -44,11 +44,14 @@ describe('the other script', () => {
 describe('meanings', () => {
   test.each([
     ['大', 'dài: used in 大夫'],
-    ['薄', 'bò: used in 薄荷'],
     ['踏', 'tā: used in 踏实'],
     ['便', 'pián: used in 便宜'],
   ])('%s names the word of a bound reading', async (glyph, line) => {
     expect(await pageOf(glyph)).toContain(line);
+  });
+
+  test.skipIf(pack.manifest.levelsEstimated)('so does a reading that only the HSK lists make known', async () => {
+    expect(await pageOf('薄')).toContain('bò: used in 薄荷');
   });
 
   test('a garbled or stray sense is left out', async () => {
