@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { timeToPaint } from '../bench/support/browser';
 import { button, openTab } from './support/controls';
 import { reviewedCard, seedLearner, storedRecords, subscription } from './support/learner';
+import { gradeButton, reveal } from './support/review';
 import { expect, test } from './support/test';
 
 const CATS = '/passage/written-1-cats';
@@ -158,8 +159,8 @@ test('面 and 麵 are two rows, and what is saved from a passage keeps the meani
   for (const [position, front] of [/面$/, /麵As in.*吃麵條/, /長As in.*長大/].entries()) {
     await page.getByText(`${position + 1} / 20`).waitFor();
     await expect(page.getByTestId('review-card')).toHaveText(front);
-    await page.keyboard.press('Space');
-    await page.keyboard.press('2');
+    await reveal(page);
+    await gradeButton(page, 'Good').click();
   }
 });
 

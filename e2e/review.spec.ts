@@ -60,7 +60,11 @@ test('swipes, buttons and keys clear due cards of every mode, and the summary ad
     ['4 / 4', '2'],
   ]) {
     await expect(page.getByText(position)).toBeVisible();
-    await page.keyboard.press('Space');
+    // A new card starts to listen a moment after it is drawn, and a script is quicker than that.
+    await expect(async () => {
+      await page.keyboard.press('Space');
+      await gradeButton(page, 'Good').click({ trial: true, timeout: 2000 });
+    }).toPass();
     await page.keyboard.press(key);
   }
 
@@ -181,8 +185,8 @@ test('a session that is cut off after the goal was passed can be finished, and c
   await seedLearner(page, { profile: { dailyGoal: 10 }, records: [reviewedCard('好', 2)] });
   async function answer(position: number) {
     await expect(page.getByText(`${position} / 11`)).toBeVisible();
-    await page.keyboard.press('Space');
-    await page.keyboard.press('2');
+    await reveal(page);
+    await gradeButton(page, 'Good').click();
   }
   await button(page, 'Review').click();
   for (let position = 1; position <= 10; position++) await answer(position);
