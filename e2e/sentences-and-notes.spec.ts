@@ -10,7 +10,8 @@ const sentences = (page: Page) => page.getByTestId('sentence').filter({ visible:
 test('notes explain a character in the chosen script, and lead to its words', async ({ page }) => {
   await seedLearner(page, { at: '/character/長', profile: { script: 'traditional' } });
   await expect(button(page, /cháng and zhǎng.*Model-written/)).toBeVisible();
-  await expect(page.getByText('Zhè tiáo lù hěn cháng.')).toBeVisible();
+  // The same sentence may also be among the examples, which are links.
+  await expect(page.getByText('Zhè tiáo lù hěn cháng.').and(page.locator(':not([role=link] *)'))).toBeVisible();
   await expect(page.getByText('這條路很長。').first()).toBeVisible();
 
   await button(page, /^Vocabulary/).click();
