@@ -7,7 +7,7 @@ const REGIONS = [
   ['left', 'middle', 'right'],
   ['bottom-left', 'bottom', 'bottom-right'],
 ] as const;
-export type Region = (typeof REGIONS)[number][number];
+export type GlyphRegion = (typeof REGIONS)[number][number];
 /** Only what geometry can tell surely: a long dot is much like a right-falling stroke. */
 export type StrokeKind = 'short' | 'horizontal' | 'vertical' | 'falling' | 'other';
 export type Heading = 'up' | 'down' | 'left' | 'right' | 'both';
@@ -25,7 +25,7 @@ const SLOPE = 0.2;
 
 const mediansOf = (strokes: readonly Stroke[]) => strokes.map(({ median }) => median);
 
-function regionOfStroke(strokes: readonly Stroke[], { median }: Stroke): Region {
+function regionOfStroke(strokes: readonly Stroke[], { median }: Stroke): GlyphRegion {
   const [whole, own] = [boxAround(mediansOf(strokes)), boxAround([median])];
   const band = (before: number, size: number, wholeSize: number) => {
     const lead = (2 * before + size - wholeSize) / wholeSize;
@@ -43,7 +43,7 @@ const pointsAlong = ({ median }: Stroke): Point[] =>
  * Where some of a glyph's strokes lie, or null if they lie around the rest. A part is placed by what is beside it, so
  * the 工 of 虹 is on the right although it sits low.
  */
-export function regionOf(strokes: readonly Stroke[], indexes: readonly number[]): Region | null {
+export function regionOf(strokes: readonly Stroke[], indexes: readonly number[]): GlyphRegion | null {
   if (indexes.length === 1) return regionOfStroke(strokes, strokes[indexes[0]]);
   const { left, top, width, height } = boxAround(mediansOf(indexes.map((index) => strokes[index])));
   const others = strokes.filter((_, index) => !indexes.includes(index)).flatMap(pointsAlong);

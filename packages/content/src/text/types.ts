@@ -1,5 +1,11 @@
 export type Script = 'simplified' | 'traditional';
 
+/** How readings are written. */
+export type Notation = 'pinyin' | 'zhuyin';
+
+/** Whose readings, words and stroke forms come first. */
+export type Region = 'mainland' | 'taiwan';
+
 /** One word or text in both scripts: `spelling[script]` is what the learner sees. */
 export type Spelling = Record<Script, string>;
 

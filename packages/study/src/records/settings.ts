@@ -12,6 +12,8 @@ export const dailyGoalSchema = wholeNumber(DAILY_GOAL.min, DAILY_GOAL.max);
  */
 export const profileSchema = z.object({
   script: z.catch(z.enum(['simplified', 'traditional']), 'simplified'),
+  notation: z.catch(z.enum(['pinyin', 'zhuyin']), 'pinyin'),
+  region: z.catch(z.enum(['mainland', 'taiwan']), 'mainland'),
   startLevel: z.catch(wholeNumber(1, LEVELS.length), 1),
   dailyGoal: z.catch(dailyGoalSchema, DAILY_GOAL.initial),
   audioStyle: z.catch(wholeNumber(1, 4), 1),
