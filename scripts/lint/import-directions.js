@@ -7,7 +7,13 @@ const OTHER_WORKSPACE_BY_PATH =
 
 const workspacesBut = (...allowed) => `@mandarin/(?!(${allowed.join('|')})/).*`;
 const layers = (...names) => `(@|(\\.\\./)*\\.\\.)/(${names.join('|')})(/.*)?`;
-const IN_APP = [workspacesBut('content', 'study'), NODE];
+/** Others reach a feature through its index.ts alone. */
+const INSIDE_A_FEATURE = '@/features/[^/]+/.*';
+const IN_APP = [workspacesBut('content', 'study'), NODE, INSIDE_A_FEATURE];
+
+/** Each may import those after it. */
+const LAYERS = [['app'], ['features'], ['study'], ['components', 'hooks'], ['lib'], ['common'], ['theme']];
+const above = (depth) => layers(...LAYERS.slice(0, depth).flat());
 
 const forbid = (files, ...patterns) => ({
   files: [files],
@@ -32,7 +38,9 @@ export const importDirections = [
   forbid('packages/content-builder/src/**', workspacesBut('content'), REACT),
   forbid('apps/api/src/**', workspacesBut('study'), REACT),
   forbid('apps/mobile/{app,src}/**', ...IN_APP, layers('app')),
-  forbid('apps/mobile/src/{components,hooks}/**', ...IN_APP, layers('app', 'features')),
-  forbid('apps/mobile/src/lib/**', ...IN_APP, layers('app', 'features', 'components', 'hooks')),
-  forbid('apps/mobile/src/theme/**', ...IN_APP, layers('app', 'features', 'components', 'hooks', 'lib')),
+  forbid('apps/mobile/src/features/*/*', ...IN_APP, layers('app'), '\\.\\./.*'),
+  forbid('apps/mobile/src/features/*/*/*', ...IN_APP, layers('app'), '\\.\\./\\.\\./.*'),
+  ...LAYERS.flatMap((names, depth) =>
+    depth > 1 ? names.map((name) => forbid(`apps/mobile/src/${name}/**`, ...IN_APP, above(depth))) : [],
+  ),
 ];

@@ -1,5 +1,5 @@
 import { Slot } from 'expo-router';
-import { AppFrame } from '@/features/shell/components/app-frame';
+import { AppFrame } from '@/features/shell';
 
 export default function RootLayout() {
   return (

@@ -1,14 +1,12 @@
 import { Stack } from 'expo-router';
-import { SyncTriggers } from '@/features/account/components/sync-triggers';
-import { PlanChecker } from '@/features/billing/components/plan-checker';
-import { DownloadResumer } from '@/features/downloads/components/download-resumer';
-import { Onboarding } from '@/features/onboarding/components/onboarding';
-import { ContentGate } from '@/features/shell/components/content-gate';
-import { SoleWindowGate } from '@/features/shell/components/sole-window-gate';
-import { WarmUp } from '@/features/shell/components/warm-up';
-import { StudyGate } from '@/features/study/components/study-gate';
+import { SyncTriggers } from '@/features/account';
+import { PlanChecker } from '@/features/billing';
+import { DownloadResumer } from '@/features/downloads';
+import { Onboarding } from '@/features/onboarding';
+import { ContentGate, SoleWindowGate, WarmUp } from '@/features/shell';
+import { StudyGate } from '@/study/study-gate';
 
-export { CrashScreen as ErrorBoundary } from '@/features/shell/components/crash-screen';
+export { CrashScreen as ErrorBoundary } from '@/features/shell';
 
 export default function AppLayout() {
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { DownloadList } from '@/features/downloads/components/download-list';
+import { DownloadList } from '@/features/downloads';
 
 export default function DownloadsRoute() {
   const { t } = useTranslation();

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { PartsFinder } from '@/features/links/components/parts-finder';
-import { useLinkCatalogue } from '@/features/links/queries';
+import { PartsFinder, useLinkCatalogue } from '@/features/links';
 
 export default function FindByPartsRoute() {
   const { t } = useTranslation();

@@ -2,10 +2,8 @@ import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { Paywall } from '@/features/billing/components/paywall';
-import { TrialOptions } from '@/features/billing/components/trial-options';
-import { useLocks } from '@/features/billing/use-locks';
-import { goBack } from '@/lib/routes';
+import { Paywall, TrialOptions, useLocks } from '@/features/billing';
+import { goBack } from '@/common/routes';
 
 /** Anyone can write a link, so only a path inside the app is followed. */
 const isOwnPath = (next: unknown): next is Extract<Href, string> => typeof next === 'string' && /^\/\w/.test(next);

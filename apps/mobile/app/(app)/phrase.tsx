@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { PhraseView } from '@/features/word/components/phrase-view';
-import { usePhraseDetails } from '@/features/word/queries';
+import { PhraseView, usePhraseDetails } from '@/features/word';
 
 export default function PhraseScreen() {
   const { t } = useTranslation();

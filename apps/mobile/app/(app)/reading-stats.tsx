@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { RaisedButton } from '@/components/raised-button';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { ReadingStats } from '@/features/reading/components/reading-stats';
-import { routes } from '@/lib/routes';
+import { ReadingStats } from '@/features/reading';
+import { routes } from '@/common/routes';
 
 export default function ReadingStatsRoute() {
   const { t } = useTranslation();

@@ -5,14 +5,12 @@ import { LinkRow } from '@/components/link-row';
 import { RaisedCard } from '@/components/raised-card';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { AccountRow } from '@/features/account/components/account-row';
-import { VoiceRow } from '@/features/audio/components/voice-row';
-import { PlanRow } from '@/features/billing/components/plan-row';
-import { DownloadsRow } from '@/features/downloads/components/downloads-row';
-import { DataSettings } from '@/features/settings/components/data-settings';
-import { StudySettings } from '@/features/settings/components/study-settings';
-import { ZoneSettings } from '@/features/settings/components/zone-settings';
-import { routes } from '@/lib/routes';
+import { AccountRow } from '@/features/account';
+import { VoiceRow } from '@/features/audio';
+import { PlanRow } from '@/features/billing';
+import { DownloadsRow } from '@/features/downloads';
+import { DataSettings, StudySettings, ZoneSettings } from '@/features/settings';
+import { routes } from '@/common/routes';
 
 export default function SettingsRoute() {
   const { t } = useTranslation();

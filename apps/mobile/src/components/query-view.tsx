@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 import { space, usePalette } from '@/theme';
 import { StatePanel } from './state-panel';
 

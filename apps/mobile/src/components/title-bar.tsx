@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { goBack, routes } from '@/lib/routes';
+import { goBack, routes } from '@/common/routes';
 import { layout, space } from '@/theme';
 import { AppText } from './app-text';
 import { IconAction } from './icon-action';

@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router';
 import { useWindowDimensions } from 'react-native';
-import { TABS, TabStrip } from '@/features/shell/components/tab-strip';
+import { TABS, TabStrip } from '@/features/shell';
 import { layout } from '@/theme';
 
 export default function TabsLayout() {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { CharacterBrowser } from '@/features/characters/components/character-browser';
+import { CharacterBrowser } from '@/features/characters';
 
 export default function CharactersTab() {
   const { t } = useTranslation();

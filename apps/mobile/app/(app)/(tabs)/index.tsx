@@ -4,13 +4,10 @@ import { IconAction } from '@/components/icon-action';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { Destinations } from '@/features/home/components/destinations';
-import { DueBanner } from '@/features/home/components/due-banner';
-import { StreakPill } from '@/features/home/components/streak-pill';
-import { TodayCard } from '@/features/home/components/today-card';
-import { NextPassage } from '@/features/reading/components/next-passage';
-import { useStudyDay } from '@/features/review/queries';
-import { routes } from '@/lib/routes';
+import { Destinations, DueBanner, StreakPill, TodayCard } from '@/features/home';
+import { NextPassage } from '@/features/reading';
+import { useStudyDay } from '@/features/review';
+import { routes } from '@/common/routes';
 
 export default function HomeRoute() {
   const { t } = useTranslation();

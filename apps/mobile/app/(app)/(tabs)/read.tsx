@@ -6,9 +6,9 @@ import { ChoicePills } from '@/components/choice-pills';
 import { IconAction } from '@/components/icon-action';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { OwnTextList } from '@/features/own-texts/components/own-text-list';
-import { Library } from '@/features/reading/components/library';
-import { routes } from '@/lib/routes';
+import { OwnTextList } from '@/features/own-texts';
+import { Library } from '@/features/reading';
+import { routes } from '@/common/routes';
 
 const SHELVES = ['library', 'own'] as const;
 

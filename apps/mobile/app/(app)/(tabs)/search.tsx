@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { IconAction } from '@/components/icon-action';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { SearchView } from '@/features/search/components/search-view';
-import { routes } from '@/lib/routes';
+import { SearchView } from '@/features/search';
+import { routes } from '@/common/routes';
 
 export default function SearchTab() {
   const { t } = useTranslation();

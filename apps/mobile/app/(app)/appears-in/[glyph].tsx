@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { AppearsInList } from '@/features/links/components/appears-in';
-import { useCharacterLinks } from '@/features/links/queries';
+import { AppearsInList, useCharacterLinks } from '@/features/links';
 
 export default function AppearsInRoute() {
   const { t } = useTranslation();

@@ -4,10 +4,7 @@ import { HskBadge } from '@/components/badge';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { CharacterDetail } from '@/features/characters/components/character-detail';
-import { SectionLinks } from '@/features/characters/components/sections';
-import { useCharacter } from '@/features/characters/queries';
-import { useSections } from '@/features/characters/use-sections';
+import { CharacterDetail, SectionLinks, useCharacter, useSections } from '@/features/characters';
 
 export default function CharacterRoute() {
   const { t } = useTranslation();

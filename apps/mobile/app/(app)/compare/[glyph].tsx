@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { Comparison } from '@/features/links/components/comparison';
-import { useCharacterLinks } from '@/features/links/queries';
+import { Comparison, useCharacterLinks } from '@/features/links';
 
 export default function CompareRoute() {
   const { t } = useTranslation();

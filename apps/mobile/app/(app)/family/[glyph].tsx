@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { FamilyView } from '@/features/links/components/family-view';
-import { useLinkCatalogue } from '@/features/links/queries';
+import { FamilyView, useLinkCatalogue } from '@/features/links';
 
 export default function FamilyRoute() {
   const { t } = useTranslation();

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { NotFound, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { LockGate } from '@/features/billing/components/lock-gate';
-import { LevelGrid } from '@/features/characters/components/level-grid';
-import { useLevelLists } from '@/features/characters/queries';
+import { LockGate } from '@/features/billing';
+import { LevelGrid, useLevelLists } from '@/features/characters';
 
 export default function LevelRoute() {
   const { t } = useTranslation();

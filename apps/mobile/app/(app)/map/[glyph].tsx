@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { MapView } from '@/features/links/components/map-view';
-import { useCharacterLinks } from '@/features/links/queries';
+import { MapView, useCharacterLinks } from '@/features/links';
 
 export default function MapRoute() {
   const { t } = useTranslation();

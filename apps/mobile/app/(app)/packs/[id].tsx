@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { PackScreen } from '@/features/packs/components/pack-screen';
+import { PackScreen } from '@/features/packs';
 
 export default function PackRoute() {
   return <PackScreen packId={useLocalSearchParams<{ id: string }>().id} />;

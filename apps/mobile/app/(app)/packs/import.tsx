@@ -1,1 +1,1 @@
-export { ImportScreen as default } from '@/features/word-lists/components/import-screen';
+export { ImportScreen as default } from '@/features/word-lists';

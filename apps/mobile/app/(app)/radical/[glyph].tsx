@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NotFound, QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { RadicalView } from '@/features/links/components/radical-view';
-import { useLinkCatalogue } from '@/features/links/queries';
+import { RadicalView, useLinkCatalogue } from '@/features/links';
 
 export default function RadicalRoute() {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { QuizSetup } from '@/features/review/components/quiz-setup';
+import { QuizSetup } from '@/features/review';
 
 export default function QuizSetupRoute() {
   const { pack } = useLocalSearchParams<{ pack?: string }>();

@@ -1,6 +1,5 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
-import { ReviewSession } from '@/features/review/components/review-session';
-import { quizAt, type QuizParams } from '@/features/review/quiz-address';
+import { quizAt, ReviewSession, type QuizParams } from '@/features/review';
 
 export default function ReviewSessionRoute() {
   const quiz = quizAt(useLocalSearchParams<QuizParams>());

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { WordLevel } from '@/features/search/components/word-level';
-import { WordView } from '@/features/word/components/word-view';
-import { useWordDetails } from '@/features/word/queries';
+import { WordLevel } from '@/features/search';
+import { useWordDetails, WordView } from '@/features/word';
 
 export default function WordScreen() {
   const { t } = useTranslation();

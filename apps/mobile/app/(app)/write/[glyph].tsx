@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { useCharacterLinks } from '@/features/links/queries';
-import { useGlyphStrokes } from '@/features/strokes/queries';
-import { WritingPractice } from '@/features/writing/components/writing-practice';
+import { useCharacterLinks } from '@/features/links';
+import { useGlyphStrokes } from '@/features/strokes';
+import { WritingPractice } from '@/features/writing';
 
 export default function WriteRoute() {
   const { t } = useTranslation();

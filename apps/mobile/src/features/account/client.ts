@@ -1,9 +1,9 @@
 import { linkSchema, openSyncClient, type Connection, type SyncClient, type SyncState } from '@mandarin/study/sync';
 import * as z from 'zod/mini';
 import { create } from 'zustand';
-import { getStudyStore } from '@/features/study/store';
+import { getStudyStore } from '@/study/store';
 import { API_ADDRESS } from '@/lib/api-address';
-import { queryClient } from '@/lib/query-client';
+import { queryClient } from '@/common/query-client';
 import { deviceValue } from '@/lib/storage/device-value';
 import { tokenVault } from '@/lib/token-vault';
 

@@ -1,7 +1,7 @@
 import { wallClock } from '@mandarin/study/days';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '@/features/study/queries';
+import { useProfile } from '@/study/queries';
 
 /** Says when the last sync was. */
 export function useLastSync(lastSyncedAt: number | null): string {

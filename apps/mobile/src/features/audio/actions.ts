@@ -1,5 +1,5 @@
 import { SPARE_VOICE, type VoiceStyle } from '@mandarin/content/speech';
-import { updateProfile } from '@/features/study/actions';
+import { updateProfile } from '@/study/actions';
 import { chooseExtraVoice, type ExtraVoice } from './extra-voice';
 
 export async function chooseVoice(voice: VoiceStyle | ExtraVoice): Promise<void> {

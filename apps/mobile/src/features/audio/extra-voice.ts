@@ -2,7 +2,7 @@ import { SPARE_VOICE } from '@mandarin/content/speech';
 import { useQuery } from '@tanstack/react-query';
 import * as z from 'zod/mini';
 import { findDeviceVoice, type DeviceVoice } from '@/lib/audio/device-voice';
-import { queryClient } from '@/lib/query-client';
+import { queryClient } from '@/common/query-client';
 import { deviceValue } from '@/lib/storage/device-value';
 
 /* The free voices beside the four styles. Which of them exist depends on the device, so the choice is never synced. */

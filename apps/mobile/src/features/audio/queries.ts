@@ -9,9 +9,9 @@ import {
   type Voice,
 } from '@mandarin/content/speech';
 import { useQuery } from '@tanstack/react-query';
-import { useLocks } from '@/features/billing/use-locks';
-import { usePresentParts } from '@/features/downloads/use-parts';
-import { useProfile } from '@/features/study/queries';
+import { useLocks } from '@/features/billing';
+import { usePresentParts } from '@/features/downloads';
+import { useProfile } from '@/study/queries';
 import { contentQuery, useContentPack } from '@/hooks/use-content';
 import type { DeviceVoice } from '@/lib/audio/device-voice';
 import { useDeviceVoice, useExtraVoice } from './extra-voice';

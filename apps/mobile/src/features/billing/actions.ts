@@ -1,9 +1,9 @@
 import { checkEntitlement, type LocalBehaviour } from '@mandarin/study/billing';
 import { afterAnswer, type Entitlement, type Plan } from '@mandarin/study/entitlement';
 import { create } from 'zustand';
-import { syncAndWait, syncNow } from '@/features/account/actions';
-import { saveEntitlement } from '@/features/study/actions';
-import { queryClient } from '@/lib/query-client';
+import { syncAndWait, syncNow } from '@/features/account';
+import { saveEntitlement } from '@/study/actions';
+import { queryClient } from '@/common/query-client';
 import { billing, localBehaviour, storedEntitlement } from './service';
 
 interface LastCheck {

@@ -1,6 +1,6 @@
 import { CHECK_INTERVAL_MS, statusAt, type EntitlementStatus } from '@mandarin/study/entitlement';
 import { useQuery } from '@tanstack/react-query';
-import { useEntitlement } from '@/features/study/queries';
+import { useEntitlement } from '@/study/queries';
 import { useClock } from '@/hooks/use-clock';
 import { useLastCheck } from './actions';
 import { billing, localBehaviour } from './service';

@@ -1,7 +1,7 @@
 import { createLocalBilling, LOCAL_BEHAVIOURS, type BillingService } from '@mandarin/study/billing';
 import { NO_ENTITLEMENT, type Entitlement } from '@mandarin/study/entitlement';
 import * as z from 'zod/mini';
-import { getStudyStore } from '@/features/study/store';
+import { getStudyStore } from '@/study/store';
 import { isOnline } from '@/lib/network';
 import { deviceValue } from '@/lib/storage/device-value';
 

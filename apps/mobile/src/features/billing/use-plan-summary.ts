@@ -1,7 +1,7 @@
 import { accessEndsAt } from '@mandarin/study/entitlement';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
-import { useEntitlement } from '@/features/study/queries';
+import { useEntitlement } from '@/study/queries';
 import { useClock } from '@/hooks/use-clock';
 import { useEntitlementStatus } from './queries';
 

@@ -1,7 +1,7 @@
 import { lookUpGlyph, taughtCharacters, type TaughtCharacter } from '@mandarin/content/characters';
 import { characterLinks } from '@mandarin/content/links';
 import { LEVELS } from '@mandarin/study/records';
-import { useGlyphStrokes } from '@/features/strokes/queries';
+import { useGlyphStrokes } from '@/features/strokes';
 import { useContentQuery } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
 import { characterUnder, type Character } from './leading-reading';

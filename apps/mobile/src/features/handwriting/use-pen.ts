@@ -5,7 +5,7 @@ import type { LayoutChangeEvent } from 'react-native';
 import { Gesture, type GestureTouchEvent, type TouchData } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import { clamp } from '@/lib/clamp';
+import { clamp } from '@/common/clamp';
 
 /** Smaller moves, in pixels, are tremor. */
 const LEAST_MOVE = 2;

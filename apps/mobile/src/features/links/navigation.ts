@@ -1,6 +1,6 @@
 import type { Script } from '@mandarin/content/text';
 import { router } from 'expo-router';
-import { pathSafe, routes } from '@/lib/routes';
+import { pathSafe, routes } from '@/common/routes';
 
 export const openCharacter = (glyph: string, reading?: string): void => router.push(routes.character(glyph, reading));
 

@@ -10,7 +10,7 @@ import {
 } from '@mandarin/content/links';
 import { useLocalSearchParams } from 'expo-router';
 import type { Script } from '@mandarin/content/text';
-import { useLearnedIds, useProfile, useStudiedIds } from '@/features/study/queries';
+import { useLearnedIds, useProfile, useStudiedIds } from '@/study/queries';
 import { useContentQuery } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
 

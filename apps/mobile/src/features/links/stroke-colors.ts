@@ -1,5 +1,5 @@
 import type { GlyphPart } from '@mandarin/content/links';
-import type { StrokeColors } from '@/features/strokes/types';
+import type { StrokeColors } from '@/features/strokes';
 import type { ColorName } from '@/theme';
 
 /** For parts with another role, and for a second part with the same one. */

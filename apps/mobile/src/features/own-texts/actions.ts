@@ -1,9 +1,9 @@
 import { countCharacters, estimateTier, prepareFile, prepareText, suggestedTitle } from '@mandarin/content/own-texts';
 import type { ContentPack } from '@mandarin/content/pack';
 import { OWN_TEXT_TYPE, tidyTitle, type OwnText } from '@mandarin/study/texts';
-import { moveBookmark, NO_BOOKMARK } from '@/features/reading/bookmark';
-import { newRecordId } from '@/features/study/actions';
-import { queryClient } from '@/lib/query-client';
+import { moveBookmark, NO_BOOKMARK } from '@/features/reading';
+import { newRecordId } from '@/study/actions';
+import { queryClient } from '@/common/query-client';
 import { pickFile } from '@/lib/user-files';
 import { OWN_TEXTS_KEY } from './queries';
 import { shelf } from './shelf';

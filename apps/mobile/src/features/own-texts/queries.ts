@@ -1,6 +1,6 @@
 import { readableOwnText } from '@mandarin/content/own-texts';
 import { useQuery } from '@tanstack/react-query';
-import { readBookmark } from '@/features/reading/bookmark';
+import { readBookmark } from '@/features/reading';
 import { useContentPack } from '@/hooks/use-content';
 import { shelf } from './shelf';
 

@@ -1,8 +1,8 @@
 import { addToPack, deletePack, namePack, removeFromPack, type SavedSubject } from '@mandarin/study/packs';
 import { LEVELS } from '@mandarin/study/records';
-import { newRecordId } from '@/features/study/actions';
-import { getStudyStore } from '@/features/study/store';
-import { i18n } from '@/lib/i18n';
+import { newRecordId } from '@/study/actions';
+import { getStudyStore } from '@/study/store';
+import { i18n } from '@/common/i18n';
 
 export const systemPackNames = (): string[] => [
   i18n.t('packs.reading'),

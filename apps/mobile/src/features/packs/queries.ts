@@ -4,7 +4,7 @@ import { levelPackId, ownPacks, savedByPack, wordPackId } from '@mandarin/study/
 import { LEVELS, READING_PACK_ID } from '@mandarin/study/records';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSnapshot } from '@/features/study/store';
+import { useSnapshot } from '@/study/store';
 import { useContentQuery } from '@/hooks/use-content';
 import type { LevelPack, SavedPack } from './types';
 

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { saveSubjects } from '@/features/study/actions';
-import { showNotice } from '@/lib/notices';
+import { saveSubjects } from '@/study/actions';
+import { showNotice } from '@/common/notices';
 import { removeSubjects } from './actions';
 import type { SavedPack } from './types';
 

@@ -2,10 +2,10 @@ import { describeSubject } from '@mandarin/content/flashcards';
 import { isHan } from '@mandarin/content/text';
 import { isEverydayCharacter } from '@mandarin/study/records';
 import type { Href } from 'expo-router';
-import { useSnapshot } from '@/features/study/store';
+import { useSnapshot } from '@/study/store';
 import { useContentQuery } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 
 /** How a subject is written, read and meant, and where it is explained. Until that has loaded it has only its spelling. */
 export function useSubject(subjectId: string) {

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { queryClient } from '@/lib/query-client';
+import { queryClient } from '@/common/query-client';
 import { deviceValue } from '@/lib/storage/device-value';
 
 const bookmarkSchema = z.object({

@@ -3,7 +3,7 @@ import type { Token } from '@mandarin/content/text';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import * as z from 'zod/mini';
-import { queryClient } from '@/lib/query-client';
+import { queryClient } from '@/common/query-client';
 import { deviceValue } from '@/lib/storage/device-value';
 import { useKnowledge } from './queries';
 

@@ -1,4 +1,4 @@
-import { clamp } from '@/lib/clamp';
+import { clamp } from '@/common/clamp';
 import { space } from '@/theme';
 import type { Frame } from './types';
 

@@ -14,8 +14,8 @@ import {
 import { lastRatings } from '@mandarin/study/reading';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { usePresentParts } from '@/features/downloads/use-parts';
-import { useLearnedIds, useProfile, useReadingLogs } from '@/features/study/queries';
+import { usePresentParts } from '@/features/downloads';
+import { useLearnedIds, useProfile, useReadingLogs } from '@/study/queries';
 import { contentQuery, useContentPack, useContentQuery } from '@/hooks/use-content';
 import { preloadPart } from '@/lib/content/open-content';
 

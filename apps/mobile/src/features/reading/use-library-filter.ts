@@ -1,8 +1,8 @@
 import { tierForLevel, type Tier, type Topic } from '@mandarin/content/passages';
 import { firstLevel } from '@mandarin/study/review';
 import { useState } from 'react';
-import { useLocks } from '@/features/billing/use-locks';
-import { useProfile } from '@/features/study/queries';
+import { useLocks } from '@/features/billing';
+import { useProfile } from '@/study/queries';
 
 /** The library opens at the tier of the learner's level, or at the hardest that is open to them. */
 export function useStartingTier(): Tier {

@@ -2,11 +2,11 @@ import { READING_PACK_ID } from '@mandarin/study/records';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
-import { subjectsOf } from '@/features/packs/savable';
-import { logReading } from '@/features/study/actions';
+import { subjectsOf } from '@/features/packs';
+import { logReading } from '@/study/actions';
 import { useContentPack } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 import { moveBookmark } from './bookmark';
 import type { TappedItem } from './tapped';
 

@@ -1,6 +1,6 @@
 import type { ReadableText } from '@mandarin/content/passages';
 import { useEffect, useRef, useState } from 'react';
-import { usePassageAudio, type PassageAudio } from '@/features/audio/use-passage-audio';
+import { usePassageAudio, type PassageAudio } from '@/features/audio';
 import { useSection } from './queries';
 
 const NO_TOKENS = [] as const;

@@ -13,8 +13,8 @@ import {
   type Quiz,
   type Session,
 } from '@mandarin/study/review';
-import { newRecordId } from '@/features/study/actions';
-import { getStudyStore } from '@/features/study/store';
+import { newRecordId } from '@/study/actions';
+import { getStudyStore } from '@/study/store';
 import { lastBegun, loadDay } from './queries';
 
 /** When Home's Review finds nothing else to do, it takes up the session that was cut off today. */

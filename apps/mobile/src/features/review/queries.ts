@@ -16,9 +16,9 @@ import {
 import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import * as z from 'zod/mini';
-import { useLocks } from '@/features/billing/use-locks';
-import { useProfile, useScreenSnapshot, useToday } from '@/features/study/queries';
-import { getStudyStore, useSnapshot } from '@/features/study/store';
+import { useLocks } from '@/features/billing';
+import { useProfile, useScreenSnapshot, useToday } from '@/study/queries';
+import { getStudyStore, useSnapshot } from '@/study/store';
 import { useClock } from '@/hooks/use-clock';
 import { useContentPack } from '@/hooks/use-content';
 import { deviceValue } from '@/lib/storage/device-value';

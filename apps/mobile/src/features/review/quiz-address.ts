@@ -1,7 +1,7 @@
 import { MODES } from '@mandarin/study/records';
 import type { Quiz } from '@mandarin/study/review';
 import type { Href } from 'expo-router';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 
 export type QuizParams = { mode?: string; pack?: string; limit?: string };
 

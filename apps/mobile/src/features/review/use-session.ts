@@ -1,8 +1,8 @@
 import type { Grade } from '@mandarin/study/records';
 import { advanceSession, type Session, type SessionEvent } from '@mandarin/study/review';
 import { useMemo, useRef, useState } from 'react';
-import { i18n } from '@/lib/i18n';
-import { showNotice } from '@/lib/notices';
+import { i18n } from '@/common/i18n';
+import { showNotice } from '@/common/notices';
 import { storeAnswer, storeUndo } from './actions';
 
 /** Runs a session. Events go through its reducer at once, so two that arrive before a render can't both grade. */

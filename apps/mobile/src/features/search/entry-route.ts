@@ -1,7 +1,7 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { isHan, type Script } from '@mandarin/content/text';
 import type { Href } from 'expo-router';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 
 /** A single character opens Character Detail, in the form and the reading that its row showed, and a word its entry. */
 export const entryRoute = (entry: Entry, script: Script): Href =>

@@ -1,8 +1,8 @@
 import { wordsWith } from '@mandarin/content/dictionary';
 import { search, sentenceLevelsWhere, type GroupLengths } from '@mandarin/content/search';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useLocks } from '@/features/billing/use-locks';
-import { usePresentParts } from '@/features/downloads/use-parts';
+import { useLocks } from '@/features/billing';
+import { usePresentParts } from '@/features/downloads';
 import { useContentPack, useContentQuery } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
 

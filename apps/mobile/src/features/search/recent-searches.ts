@@ -1,7 +1,7 @@
 import { parseQuery } from '@mandarin/content/search';
 import { useQuery } from '@tanstack/react-query';
 import * as z from 'zod/mini';
-import { queryClient } from '@/lib/query-client';
+import { queryClient } from '@/common/query-client';
 import { deviceValue } from '@/lib/storage/device-value';
 
 const MOST_KEPT = 8;

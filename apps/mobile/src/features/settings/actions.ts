@@ -1,9 +1,8 @@
 import { readBackup, skippedByImport, writeBackup, type Skipped } from '@mandarin/study/backup';
 import type { AnyRecord } from '@mandarin/study/records';
 import type { OwnText } from '@mandarin/study/texts';
-import { importWithTexts } from '@/features/own-texts/actions';
-import { shelf } from '@/features/own-texts/shelf';
-import { getStudyStore } from '@/features/study/store';
+import { importWithTexts, shelf } from '@/features/own-texts';
+import { getStudyStore } from '@/study/store';
 import { saveExport } from '@/lib/save-export';
 import { pickFile } from '@/lib/user-files';
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { updateProfile } from '@/features/study/actions';
-import { showNotice } from '@/lib/notices';
+import { updateProfile } from '@/study/actions';
+import { showNotice } from '@/common/notices';
 
 /** Saves a change to the profile at once, and offers a retry if that fails. */
 export function useProfileEdit() {

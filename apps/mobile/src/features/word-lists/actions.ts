@@ -1,11 +1,11 @@
 import type { ContentPack } from '@mandarin/content/pack';
 import { readWordList, type ListFile, type ListWord } from '@mandarin/content/word-lists';
 import { planListImport, undoListImport, type ImportChoices, type ListImport } from '@mandarin/study/list-import';
-import { systemPackNames } from '@/features/packs/actions';
-import { newRecordId } from '@/features/study/actions';
-import { getStudyStore } from '@/features/study/store';
+import { systemPackNames } from '@/features/packs';
+import { newRecordId } from '@/study/actions';
+import { getStudyStore } from '@/study/store';
 import { withDatabase } from '@/lib/content/with-database';
-import { i18n } from '@/lib/i18n';
+import { i18n } from '@/common/i18n';
 import { previewOf, type Preview } from './preview';
 
 export type ListSource = string | (ListFile & { name: string });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { pathSafe } from '@/lib/routes';
+import { pathSafe } from '@/common/routes';
 
 export const openPractice = (glyph: string): void =>
   router.push({ pathname: '/write/[glyph]', params: { glyph: pathSafe(glyph) } });

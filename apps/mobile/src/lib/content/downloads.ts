@@ -1,7 +1,7 @@
 import { partPath, type Manifest, type PartInfo } from '@mandarin/content/pack';
 import { create } from 'zustand';
 import { API_ADDRESS } from '../api-address';
-import { queryClient } from '../query-client';
+import { queryClient } from '@/common/query-client';
 import { fetchPart, type DownloadError, type DownloadFault } from './fetch-part';
 import { partShelf } from './part-shelf';
 

@@ -1,7 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { PassageCredit } from '@/features/reading/components/passage-credit';
-import { PassageGate } from '@/features/reading/components/passage-gate';
-import { Reader } from '@/features/reading/components/reader';
+import { PassageCredit, PassageGate, Reader } from '@/features/reading';
 
 export default function ReaderRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { PassageGate } from '@/features/reading/components/passage-gate';
-import { PassageRating } from '@/features/reading/components/passage-rating';
+import { PassageGate, PassageRating } from '@/features/reading';
 
 export default function PassageRatingRoute() {
   const { id, tapped = '' } = useLocalSearchParams<{ id: string; tapped?: string }>();

@@ -2,8 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
-import { OwnTextGate } from '@/features/own-texts/components/own-text-gate';
-import { Reader } from '@/features/reading/components/reader';
+import { OwnTextGate } from '@/features/own-texts';
+import { Reader } from '@/features/reading';
 
 export default function OwnTextRoute() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import { OwnTextGate } from '@/features/own-texts/components/own-text-gate';
-import { PassageRating } from '@/features/reading/components/passage-rating';
+import { OwnTextGate } from '@/features/own-texts';
+import { PassageRating } from '@/features/reading';
 
 export default function OwnTextRatingRoute() {
   const { id, tapped = '' } = useLocalSearchParams<{ id: string; tapped?: string }>();

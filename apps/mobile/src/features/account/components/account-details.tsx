@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/confirm-sheet';
 import { ErrorText } from '@/components/error-text';
 import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
-import { showNotice } from '@/lib/notices';
+import { showNotice } from '@/common/notices';
 import { deleteAccount, exportAccount, syncNow } from '../actions';
 import { describeFailure } from '../describe-failure';
 import { useLastSync } from '../use-last-sync';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/icon';
 import { LinkRow } from '@/components/link-row';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 import { useSyncState } from '../client';
 import { useLastSync } from '../use-last-sync';
 

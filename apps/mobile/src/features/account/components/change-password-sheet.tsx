@@ -5,7 +5,7 @@ import type { TextInput } from 'react-native';
 import { ErrorText } from '@/components/error-text';
 import { RaisedButton } from '@/components/raised-button';
 import { Sheet } from '@/components/sheet';
-import { showNotice } from '@/lib/notices';
+import { showNotice } from '@/common/notices';
 import { changePassword } from '../actions';
 import { describeFailure } from '../describe-failure';
 import { useCheckedForm } from '../use-checked-form';

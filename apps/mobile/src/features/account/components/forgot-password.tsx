@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { ErrorText } from '@/components/error-text';
 import { RaisedButton } from '@/components/raised-button';
-import { showNotice } from '@/lib/notices';
+import { showNotice } from '@/common/notices';
 import { askForResetCode, enterAccount } from '../actions';
 import { describeFailure } from '../describe-failure';
 import { useCheckedForm } from '../use-checked-form';

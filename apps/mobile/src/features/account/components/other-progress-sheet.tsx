@@ -5,7 +5,7 @@ import { AppText } from '@/components/app-text';
 import { ErrorText } from '@/components/error-text';
 import { RaisedButton } from '@/components/raised-button';
 import { Sheet } from '@/components/sheet';
-import { showNotice } from '@/lib/notices';
+import { showNotice } from '@/common/notices';
 import { describeFailure } from '../describe-failure';
 import { describeStake } from '../describe-stake';
 

@@ -6,7 +6,7 @@ import { ErrorText } from '@/components/error-text';
 import { RaisedButton } from '@/components/raised-button';
 import { Sheet } from '@/components/sheet';
 import { removeAllDownloads } from '@/lib/content/downloads';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 import { eraseDevice, lastSync } from '../actions';
 import { describeStake } from '../describe-stake';
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { RaisedButton } from '@/components/raised-button';
-import { showNotice } from '@/lib/notices';
+import { showNotice } from '@/common/notices';
 import { signOut } from '../actions';
 import { describeUnsent } from '../describe-stake';
 

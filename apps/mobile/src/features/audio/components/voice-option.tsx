@@ -1,8 +1,7 @@
 import { SPARE_VOICE, voicePart, type RecordedVoice } from '@mandarin/content/speech';
 import { useTranslation } from 'react-i18next';
 import { RadioRow } from '@/components/radio-row';
-import { LockBadge } from '@/features/billing/components/lock-badge';
-import { useLocks } from '@/features/billing/use-locks';
+import { LockBadge, useLocks } from '@/features/billing';
 import { useContentPack } from '@/hooks/use-content';
 
 interface VoiceOptionProps {

@@ -5,7 +5,7 @@ import { AppText } from '@/components/app-text';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
-import { useEntitlement } from '@/features/study/queries';
+import { useEntitlement } from '@/study/queries';
 import { cancelPlan } from '../actions';
 import { describeFailure } from '../describe-failure';
 import { useLocks } from '../use-locks';

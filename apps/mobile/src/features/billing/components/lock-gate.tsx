@@ -6,7 +6,7 @@ import { AppText } from '@/components/app-text';
 import { Loading } from '@/components/query-view';
 import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 import { useCheckIsDue } from '../queries';
 import { useLocks } from '../use-locks';
 import { LockBadge } from './lock-badge';

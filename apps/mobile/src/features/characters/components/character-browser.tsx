@@ -3,11 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoicePills } from '@/components/choice-pills';
 import { QueryView } from '@/components/query-view';
-import { BestFamilies } from '@/features/links/components/best-families';
-import { NearlyFreeCard } from '@/features/links/components/nearly-free';
-import { RadicalIndex } from '@/features/links/components/radical-index';
-import { useLinkCatalogue } from '@/features/links/queries';
-import { useStudyDay } from '@/features/review/queries';
+import { BestFamilies, NearlyFreeCard, RadicalIndex, useLinkCatalogue } from '@/features/links';
+import { useStudyDay } from '@/features/review';
 import { LevelCards } from './level-cards';
 
 const VIEWS = ['levels', 'radicals', 'sounds'] as const;

@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { GlyphTile } from '@/components/glyph-tile';
 import { RaisedCard } from '@/components/raised-card';
-import { GridList } from '@/features/links/components/grid-list';
-import { openCharacter } from '@/features/links/navigation';
-import { useLearnedIds } from '@/features/study/queries';
+import { GridList, openCharacter } from '@/features/links';
+import { useLearnedIds } from '@/study/queries';
 import { useScript } from '@/hooks/use-script';
 import type { LevelList } from '../queries';
 import { EstimateNote } from './estimate-note';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { ProgressTrack } from '@/components/progress-track';
-import { useLearnedIds } from '@/features/study/queries';
+import { useLearnedIds } from '@/study/queries';
 import type { LevelList } from '../queries';
 
 export function LevelProgress({ characters }: Pick<LevelList, 'characters'>) {

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
-import { PartGlyph } from '@/features/links/components/part-glyph';
-import { StrokeOrder } from '@/features/strokes/components/stroke-order';
-import { GRID_SIDE, StrokeOrderFrame } from '@/features/strokes/components/stroke-order-frame';
+import { PartGlyph } from '@/features/links';
+import { GRID_SIDE, StrokeOrder, StrokeOrderFrame } from '@/features/strokes';
 import { textSize } from '@/theme';
 import type { StrokeLook } from './character-hero';
 

@@ -2,7 +2,7 @@ import type { GlyphInfo } from '@mandarin/content/characters';
 import { useTranslation } from 'react-i18next';
 import { HanText } from '@/components/han-text';
 import { Tappable } from '@/components/tappable';
-import { openCharacter } from '@/features/links/navigation';
+import { openCharacter } from '@/features/links';
 import { corner, layout, raisedSurface, sunk, textSize, themedStyles } from '@/theme';
 
 /** The other ways to write a character, each a tap away: 發 and 髮 beside 发. */

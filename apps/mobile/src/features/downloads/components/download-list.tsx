@@ -5,7 +5,7 @@ import { AppText } from '@/components/app-text';
 import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
 import { StatePanel } from '@/components/state-panel';
-import { useLocks } from '@/features/billing/use-locks';
+import { useLocks } from '@/features/billing';
 import { megabytes } from '../describe-download';
 import { useDownloadGroups } from '../use-download-groups';
 import { usePartsDownload } from '../use-parts';

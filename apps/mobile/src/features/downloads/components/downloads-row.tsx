@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/icon';
 import { LinkRow } from '@/components/link-row';
 import { useContentPack } from '@/hooks/use-content';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 import { megabytes } from '../describe-download';
 import { usePartsDownload } from '../use-parts';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { RaisedButton } from '@/components/raised-button';
-import { clamp } from '@/lib/clamp';
+import { clamp } from '@/common/clamp';
 import { relief, space, themedStyles } from '@/theme';
 import { useHandwriting } from '../use-handwriting';
 import { CandidateGrid } from './candidate-grid';

@@ -1,7 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import '@/lib/i18n';
+import '@/common/i18n';
 import { InkSurface } from './ink-surface';
 
 type Touch = [id: number, x: number, y: number];

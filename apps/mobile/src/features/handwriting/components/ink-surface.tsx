@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
-import { GuideLines } from '@/features/strokes/components/guide-lines';
+import { GuideLines } from '@/features/strokes';
 import { corner, raisedSurface, themedStyles, usePalette } from '@/theme';
 import { inkPath } from '../ink-path';
 import { usePen } from '../use-pen';

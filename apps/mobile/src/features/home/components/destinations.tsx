@@ -8,9 +8,9 @@ import { View } from 'react-native';
 import { HanText } from '@/components/han-text';
 import { LinkRow } from '@/components/link-row';
 import { RaisedButton } from '@/components/raised-button';
-import { useLearnedIds, useReadingLogs } from '@/features/study/queries';
+import { useLearnedIds, useReadingLogs } from '@/study/queries';
 import { useScript } from '@/hooks/use-script';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 import { corner, layout, raisedSurface, space, sunk, themedStyles, usePalette, type Accent } from '@/theme';
 
 interface DestinationProps {

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { RaisedButton } from '@/components/raised-button';
-import { describeDueTime } from '@/features/review/describe-time';
-import type { Today } from '@/features/review/queries';
-import { useProfile, useToday } from '@/features/study/queries';
-import { routes } from '@/lib/routes';
+import { describeDueTime, type Today } from '@/features/review';
+import { useProfile, useToday } from '@/study/queries';
+import { routes } from '@/common/routes';
 import { corner, space, usePalette } from '@/theme';
 
 const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };

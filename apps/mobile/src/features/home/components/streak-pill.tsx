@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Tappable } from '@/components/tappable';
-import { useReadingStreak } from '@/features/study/queries';
-import { routes } from '@/lib/routes';
+import { useReadingStreak } from '@/study/queries';
+import { routes } from '@/common/routes';
 import { corner, layout, space, themedStyles } from '@/theme';
 
 /** The reading streak. It leads to Reading Stats. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { ProgressTrack } from '@/components/progress-track';
 import { RaisedCard } from '@/components/raised-card';
-import { useProfile } from '@/features/study/queries';
+import { useProfile } from '@/study/queries';
 
 export function TodayCard({ done }: { done: number }) {
   const { t } = useTranslation();

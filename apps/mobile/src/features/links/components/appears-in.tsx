@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoicePills } from '@/components/choice-pills';
 import { NotFound } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
-import { useLearnedIds } from '@/features/study/queries';
+import { useLearnedIds } from '@/study/queries';
 import { openAppearances } from '../navigation';
 import { TileRows } from './tile-rows';
 import { GridList } from './grid-list';

@@ -11,7 +11,7 @@ import { Icon } from '@/components/icon';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
 import { StatePanel } from '@/components/state-panel';
-import { useLearnedIds } from '@/features/study/queries';
+import { useLearnedIds } from '@/study/queries';
 import { useScript } from '@/hooks/use-script';
 import { space, textSize } from '@/theme';
 import { openFamily } from '../navigation';

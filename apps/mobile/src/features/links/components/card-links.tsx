@@ -3,7 +3,7 @@ import { markedPinyin } from '@mandarin/content/pinyin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
-import { useStudiedIds } from '@/features/study/queries';
+import { useStudiedIds } from '@/study/queries';
 import { space } from '@/theme';
 import { useCharacterLinks } from '../queries';
 import { firstMeaning, joined } from '../wording';

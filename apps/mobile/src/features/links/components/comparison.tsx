@@ -7,7 +7,7 @@ import { HskBadge } from '@/components/badge';
 import { PinyinText } from '@/components/pinyin-text';
 import { NotFound } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
-import { useLearnedIds } from '@/features/study/queries';
+import { useLearnedIds } from '@/study/queries';
 import { raised, space, textSize, usePalette } from '@/theme';
 import { openCharacter } from '../navigation';
 import { useStanding } from '../queries';

@@ -2,7 +2,7 @@ import type { CharacterLinks, LookAlike } from '@mandarin/content/links';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
-import { useGlyphStrokes } from '@/features/strokes/queries';
+import { useGlyphStrokes } from '@/features/strokes';
 import { describeDifference } from '../difference-wording';
 
 interface DifferenceTextProps extends ComponentProps<typeof AppText> {

@@ -1,7 +1,7 @@
 import { byCloseness, type LinkedGlyph, type SoundFamily } from '@mandarin/content/links';
 import { useTranslation } from 'react-i18next';
 import { RaisedCard } from '@/components/raised-card';
-import { useLearnedIds } from '@/features/study/queries';
+import { useLearnedIds } from '@/study/queries';
 import { openFamily } from '../navigation';
 import { titleOfGroup } from '../sound-wording';
 import { headName, printable } from '../wording';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/icon';
 import { LinkRow } from '@/components/link-row';
 import { RaisedCard } from '@/components/raised-card';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 
 export function FindByPartsCard() {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
-import { useLearnedIds } from '@/features/study/queries';
+import { useLearnedIds } from '@/study/queries';
 import { textSize } from '@/theme';
 import { openCharacter, openComparison } from '../navigation';
 import { useStanding } from '../queries';

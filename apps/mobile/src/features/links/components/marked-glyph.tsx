@@ -1,5 +1,5 @@
 import type { Side } from '@mandarin/content/links';
-import { GlyphDrawing } from '@/features/strokes/components/glyph-drawing';
+import { GlyphDrawing } from '@/features/strokes';
 import { colorStrokes } from '../stroke-colors';
 
 interface MarkedGlyphProps {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { PinyinText } from '@/components/pinyin-text';
-import { useLearnedIds } from '@/features/study/queries';
+import { useLearnedIds } from '@/study/queries';
 import { raised, relief, space, textSize, usePalette, type Accent } from '@/theme';
 import { MAP_CELLS, PLACES } from '../map-layout';
 import { openCharacter } from '../navigation';

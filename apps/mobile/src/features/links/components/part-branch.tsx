@@ -9,7 +9,7 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GlyphDrawing } from '@/features/strokes/components/glyph-drawing';
+import { GlyphDrawing } from '@/features/strokes';
 import { relief, space, themedStyles, type ColorName } from '@/theme';
 import { openCharacter, openRadical } from '../navigation';
 import { useKnowledge } from '../queries';

@@ -1,7 +1,7 @@
 import { isInSystemFonts, type LinkedGlyph } from '@mandarin/content/links';
 import { StyleSheet, View } from 'react-native';
 import { HanText } from '@/components/han-text';
-import { GlyphDrawing } from '@/features/strokes/components/glyph-drawing';
+import { GlyphDrawing } from '@/features/strokes';
 import type { ColorName } from '@/theme';
 import { colorStrokes } from '../stroke-colors';
 

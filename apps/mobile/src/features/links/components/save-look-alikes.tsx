@@ -7,8 +7,7 @@ import { CheckRow } from '@/components/check-row';
 import { HanText } from '@/components/han-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
-import { AddToPackButton } from '@/features/packs/components/add-to-pack-button';
-import { SaveAsPackButton } from '@/features/packs/components/save-as-pack-button';
+import { AddToPackButton, SaveAsPackButton } from '@/features/packs';
 import { firstMeaning } from '../wording';
 
 interface SaveLookAlikesProps {

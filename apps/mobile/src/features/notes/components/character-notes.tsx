@@ -8,7 +8,7 @@ import { Icon } from '@/components/icon';
 import { LinkRow } from '@/components/link-row';
 import { QueryView } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
-import { LockGate } from '@/features/billing/components/lock-gate';
+import { LockGate } from '@/features/billing';
 import { relief, space, themedStyles } from '@/theme';
 import { useNotes } from '../queries';
 import { Markdown } from './markdown';

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 import { Markdown } from './markdown';
 
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));

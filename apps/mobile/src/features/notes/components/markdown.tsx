@@ -8,7 +8,7 @@ import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { Tappable } from '@/components/tappable';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 import { corner, layout, raisedSurface, relief, space, sunk, textSize, themedStyles, typeface } from '@/theme';
 
 const CHINESE_RUN = /([\p{Script=Han}，。！？、；：（）《》]+)/u;

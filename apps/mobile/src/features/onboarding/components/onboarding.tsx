@@ -10,12 +10,9 @@ import { ErrorText } from '@/components/error-text';
 import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
 import { Screen } from '@/components/screen';
-import { ReturningLearnerRow } from '@/features/account/components/returning-learner-row';
-import { DailyGoalField } from '@/features/settings/components/daily-goal-field';
-import { ImportRow } from '@/features/settings/components/import-row';
-import { ScriptChoice } from '@/features/settings/components/script-choice';
-import { StartLevelChoice } from '@/features/settings/components/start-level-choice';
-import { createProfile } from '@/features/study/actions';
+import { ReturningLearnerRow } from '@/features/account';
+import { DailyGoalField, ImportRow, ScriptChoice, StartLevelChoice } from '@/features/settings';
+import { createProfile } from '@/study/actions';
 import { deviceZone } from '@/lib/device-zone';
 import { space } from '@/theme';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/query-view';
-import { Waiting } from '@/features/reading/components/passage-gate';
+import { Waiting } from '@/features/reading';
 import { useOwnText } from '../queries';
 
 type Opened = NonNullable<ReturnType<typeof useOwnText>['data']>;

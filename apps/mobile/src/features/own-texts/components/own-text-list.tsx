@@ -8,7 +8,7 @@ import { ErrorText } from '@/components/error-text';
 import { QueryView } from '@/components/query-view';
 import { RaisedButton } from '@/components/raised-button';
 import { StatePanel } from '@/components/state-panel';
-import { useLastRatings } from '@/features/reading/queries';
+import { useLastRatings } from '@/features/reading';
 import { useContentQuery } from '@/hooks/use-content';
 import { space } from '@/theme';
 import { addTextFile } from '../actions';

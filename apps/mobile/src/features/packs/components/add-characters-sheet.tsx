@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { RaisedButton } from '@/components/raised-button';
 import { Sheet } from '@/components/sheet';
 import { TextField } from '@/components/text-field';
-import { saveSubjects } from '@/features/study/actions';
+import { saveSubjects } from '@/study/actions';
 import { useContentPack } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
-import { showNotice } from '@/lib/notices';
+import { showNotice } from '@/common/notices';
 import { subjectsOf } from '../savable';
 import type { SavedPack } from '../types';
 

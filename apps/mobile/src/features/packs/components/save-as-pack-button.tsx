@@ -5,7 +5,7 @@ import { RaisedButton } from '@/components/raised-button';
 import { Sheet } from '@/components/sheet';
 import { useContentPack } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
-import { showNotice } from '@/lib/notices';
+import { showNotice } from '@/common/notices';
 import { createPack } from '../actions';
 import { subjectsOf } from '../savable';
 import { PackNameForm } from './pack-name-form';

@@ -8,8 +8,8 @@ import { HanText } from '@/components/han-text';
 import { IconAction } from '@/components/icon-action';
 import { PinyinText } from '@/components/pinyin-text';
 import { Tappable } from '@/components/tappable';
-import { StageBadge } from '@/features/study/components/stage-badge';
-import { useSnapshot } from '@/features/study/store';
+import { StageBadge } from '@/study/stage-badge';
+import { useSnapshot } from '@/study/store';
 import { space, textSize } from '@/theme';
 import { useSubject } from '../use-subject';
 

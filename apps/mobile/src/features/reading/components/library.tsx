@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { ChoicePills, type Choice } from '@/components/choice-pills';
 import { QueryView } from '@/components/query-view';
-import { useLocks } from '@/features/billing/use-locks';
+import { useLocks } from '@/features/billing';
 import { space } from '@/theme';
 import { usePassageList } from '../queries';
 import { useLibraryFilter } from '../use-library-filter';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
 import { RaisedCard } from '@/components/raised-card';
-import { useProfile } from '@/features/study/queries';
+import { useProfile } from '@/study/queries';
 import { useScript } from '@/hooks/use-script';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 import { useLastRatings, usePassageList } from '../queries';
 import { useStartingTier } from '../use-library-filter';
 

@@ -7,9 +7,9 @@ import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { HanText } from '@/components/han-text';
 import { RaisedCard } from '@/components/raised-card';
-import { LockBadge } from '@/features/billing/components/lock-badge';
+import { LockBadge } from '@/features/billing';
 import { useScript } from '@/hooks/use-script';
-import { routes } from '@/lib/routes';
+import { routes } from '@/common/routes';
 import { space, textSize } from '@/theme';
 
 interface PassageCardProps {

@@ -3,7 +3,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
-import { showNotice } from '@/lib/notices';
+import { showNotice } from '@/common/notices';
 import { layout, space } from '@/theme';
 
 export function PassageCredit({ sourceUrl }: { sourceUrl: string | null }) {

@@ -10,9 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
-import { LockGate } from '@/features/billing/components/lock-gate';
-import { DownloadGate } from '@/features/downloads/components/download-gate';
-import { usePartsDownload } from '@/features/downloads/use-parts';
+import { LockGate } from '@/features/billing';
+import { DownloadGate, usePartsDownload } from '@/features/downloads';
 import { usePassage, usePassageSummary } from '../queries';
 
 type Show = (text: ReadableText, passage: Passage) => ReactNode;

@@ -6,7 +6,7 @@ import { AppText } from '@/components/app-text';
 import { CheckRow } from '@/components/check-row';
 import { StatePanel } from '@/components/state-panel';
 import { TextField } from '@/components/text-field';
-import { useLocks } from '@/features/billing/use-locks';
+import { useLocks } from '@/features/billing';
 import { space } from '@/theme';
 import { useKnownShares, useLastRatings, useTierOpenedEarly } from '../queries';
 import { UNFILTERED, type LibraryFilter } from '../use-library-filter';

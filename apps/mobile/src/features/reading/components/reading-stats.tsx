@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { RaisedCard } from '@/components/raised-card';
-import { useProfile, useReadingLogs, useReadingStreak, useToday } from '@/features/study/queries';
+import { useProfile, useReadingLogs, useReadingStreak, useToday } from '@/study/queries';
 import { space, type Accent } from '@/theme';
 import { TrendChart } from './trend-chart';
 

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { Tappable } from '@/components/tappable';
-import { useSubject } from '@/features/packs/use-subject';
-import { StageBadge } from '@/features/study/components/stage-badge';
+import { useSubject } from '@/features/packs';
+import { StageBadge } from '@/study/stage-badge';
 import { layout, space } from '@/theme';
 import { UndoButton } from './undo-button';
 

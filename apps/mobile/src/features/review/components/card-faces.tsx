@@ -8,13 +8,12 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
 import { PinyinText } from '@/components/pinyin-text';
-import { PlayButton } from '@/features/audio/components/play-button';
-import { useSpeech } from '@/features/audio/use-speech';
-import { CardLinks } from '@/features/links/components/card-links';
-import { useSubject } from '@/features/packs/use-subject';
-import { useSnapshot } from '@/features/study/store';
+import { PlayButton, useSpeech } from '@/features/audio';
+import { CardLinks } from '@/features/links';
+import { useSubject } from '@/features/packs';
+import { useSnapshot } from '@/study/store';
 import { useScript } from '@/hooks/use-script';
-import { clamp } from '@/lib/clamp';
+import { clamp } from '@/common/clamp';
 import { corner, layout, space, textSize, themedStyles } from '@/theme';
 
 const GLYPH_SIZE = { front: 144, back: 96, backInShortWindow: 56 };

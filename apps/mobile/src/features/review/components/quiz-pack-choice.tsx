@@ -6,10 +6,9 @@ import { LinkRow } from '@/components/link-row';
 import { RadioRow } from '@/components/radio-row';
 import { RaisedCard } from '@/components/raised-card';
 import { Sheet } from '@/components/sheet';
-import { LockBadge } from '@/features/billing/components/lock-badge';
-import { useLocks } from '@/features/billing/use-locks';
-import { useLevelPacks, useSavedPacks } from '@/features/packs/queries';
-import { routes } from '@/lib/routes';
+import { LockBadge, useLocks } from '@/features/billing';
+import { useLevelPacks, useSavedPacks } from '@/features/packs';
+import { routes } from '@/common/routes';
 
 interface QuizPackChoiceProps {
   /** Null is "All due". */

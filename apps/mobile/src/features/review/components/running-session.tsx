@@ -8,7 +8,7 @@ import { ExerciseBar } from '@/components/exercise-bar';
 import { Screen } from '@/components/screen';
 import { useContentPack } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
-import { goBack } from '@/lib/routes';
+import { goBack } from '@/common/routes';
 import { space } from '@/theme';
 import { flashcardQuery } from '../queries';
 import { useLagging } from '../use-lagging';

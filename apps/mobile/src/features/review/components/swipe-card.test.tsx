@@ -1,7 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import '@/lib/i18n';
+import '@/common/i18n';
 import { SwipeCard } from './swipe-card';
 
 async function swiped(revealed: boolean, end: Record<string, number>) {

@@ -7,7 +7,7 @@ import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { Tappable } from '@/components/tappable';
-import { AddToPackIcon } from '@/features/packs/components/add-to-pack-icon';
+import { AddToPackIcon } from '@/features/packs';
 import { useScript } from '@/hooks/use-script';
 import { useSensesInScript } from '@/hooks/use-senses-in-script';
 import { space, textSize } from '@/theme';

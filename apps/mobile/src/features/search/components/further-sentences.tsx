@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
-import { useLocks } from '@/features/billing/use-locks';
-import { routes } from '@/lib/routes';
+import { useLocks } from '@/features/billing';
+import { routes } from '@/common/routes';
 import { layout, space } from '@/theme';
 
 /** Says how many more sentences the paid plan or a download holds, and leads there. */

@@ -4,7 +4,7 @@ import { search, type SearchResults as Results } from '@mandarin/content/search'
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { ContentPackContext } from '@/hooks/use-content';
-import '@/lib/i18n';
+import '@/common/i18n';
 import { SearchResults } from './search-results';
 
 jest.mock('@mandarin/content/search', () => ({ ...jest.requireActual('@mandarin/content/search'), search: jest.fn() }));

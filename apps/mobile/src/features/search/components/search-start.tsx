@@ -5,9 +5,9 @@ import { HanText } from '@/components/han-text';
 import { Icon } from '@/components/icon';
 import { RaisedCard } from '@/components/raised-card';
 import { Tappable } from '@/components/tappable';
-import { FindByPartsCard } from '@/features/links/components/find-by-parts-card';
+import { FindByPartsCard } from '@/features/links';
 import { useScript } from '@/hooks/use-script';
-import { showNotice } from '@/lib/notices';
+import { showNotice } from '@/common/notices';
 import { corner, layout, raisedSurface, space, sunk, textSize, themedStyles } from '@/theme';
 import { clearRecentSearches, useRecentSearches } from '../recent-searches';
 

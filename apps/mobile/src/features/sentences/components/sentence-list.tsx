@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { QueryView } from '@/components/query-view';
 import { RaisedButton } from '@/components/raised-button';
-import { useLocks } from '@/features/billing/use-locks';
-import { DownloadGate } from '@/features/downloads/components/download-gate';
-import { usePresentParts } from '@/features/downloads/use-parts';
-import { routes } from '@/lib/routes';
+import { useLocks } from '@/features/billing';
+import { DownloadGate, usePresentParts } from '@/features/downloads';
+import { routes } from '@/common/routes';
 import { useExamples } from '../queries';
 import { SentenceRow } from './sentence-row';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
-import { PlayButton } from '@/features/audio/components/play-button';
+import { PlayButton } from '@/features/audio';
 import { useScript } from '@/hooks/use-script';
 import { relief, space, textSize, themedStyles } from '@/theme';
 

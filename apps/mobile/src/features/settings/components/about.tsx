@@ -9,7 +9,7 @@ import { Icon } from '@/components/icon';
 import { LinkRow } from '@/components/link-row';
 import { RaisedCard } from '@/components/raised-card';
 import { useContentPack } from '@/hooks/use-content';
-import { showNotice } from '@/lib/notices';
+import { showNotice } from '@/common/notices';
 
 const COUNTED = ['characters', 'entries', 'sentences', 'passages', 'topics', 'voices'] as const;
 

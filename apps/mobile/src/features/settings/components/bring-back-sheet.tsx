@@ -9,7 +9,7 @@ import { CheckRow } from '@/components/check-row';
 import { ErrorText } from '@/components/error-text';
 import { RaisedButton } from '@/components/raised-button';
 import { Sheet } from '@/components/sheet';
-import { showNotice } from '@/lib/notices';
+import { showNotice } from '@/common/notices';
 import { bringBack } from '../actions';
 
 const KINDS = ['packs', 'memberships', 'settings'] as const;

@@ -5,10 +5,10 @@ import { Divider } from 'react-native-paper';
 import { Icon } from '@/components/icon';
 import { LinkRow } from '@/components/link-row';
 import { RaisedCard } from '@/components/raised-card';
-import { ResetSheet } from '@/features/account/components/reset-sheet';
+import { ResetSheet } from '@/features/account';
 import { exportRecords } from '../actions';
 import { ImportRow } from './import-row';
-import { TaskRow } from './task-row';
+import { TaskRow } from '@/components/task-row';
 
 export function DataSettings() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { BACKUP_MAX_MB, BackupError } from '@mandarin/study/backup';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { showNotice } from '@/lib/notices';
+import { showNotice } from '@/common/notices';
 import { importRecords } from '../actions';
 import { BringBackSheet, skippedKinds } from './bring-back-sheet';
-import { TaskRow } from './task-row';
+import { TaskRow } from '@/components/task-row';
 
 export function ImportRow(words: { title: string; detail: string }) {
   const { t } = useTranslation();

@@ -7,8 +7,7 @@ import { AppText } from '@/components/app-text';
 import { ChoicePills, type Choice } from '@/components/choice-pills';
 import { RaisedButton } from '@/components/raised-button';
 import { Sheet } from '@/components/sheet';
-import { Paywall } from '@/features/billing/components/paywall';
-import { useLocks } from '@/features/billing/use-locks';
+import { Paywall, useLocks } from '@/features/billing';
 import { space } from '@/theme';
 
 interface StartLevelChoiceProps {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RaisedCard } from '@/components/raised-card';
-import { useProfile } from '@/features/study/queries';
+import { useProfile } from '@/study/queries';
 import { space } from '@/theme';
 import { useProfileEdit } from '../use-profile-edit';
 import { DailyGoalField } from './daily-goal-field';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
-import { useProfile } from '@/features/study/queries';
+import { useProfile } from '@/study/queries';
 import { deviceZone } from '@/lib/device-zone';
 import { useProfileEdit } from '../use-profile-edit';
 

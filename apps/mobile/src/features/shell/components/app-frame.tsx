@@ -13,8 +13,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { chooseAnimationDriver } from '@/lib/animation-driver';
-import { i18n } from '@/lib/i18n';
-import { queryClient } from '@/lib/query-client';
+import { i18n } from '@/common/i18n';
+import { queryClient } from '@/common/query-client';
 import { navigationTheme, PaletteContext, PALETTES, paperTheme } from '@/theme';
 import { NoticeHost } from './notice-host';
 

@@ -4,7 +4,7 @@ import { Screen } from '@/components/screen';
 import { StatePanel } from '@/components/state-panel';
 import { ContentPackContext } from '@/hooks/use-content';
 import { openContent, useContentState } from '@/lib/content/open-content';
-import { showNotice } from '@/lib/notices';
+import { showNotice } from '@/common/notices';
 import { keepOfflineCopy } from '@/lib/offline-copy';
 
 /** Shows the app once the content pack is open, and a way to retry whenever a bundled part of it fails. */

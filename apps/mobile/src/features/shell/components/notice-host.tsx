@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { Icon } from '@/components/icon';
-import { dismissNotice, useNotice } from '@/lib/notices';
+import { dismissNotice, useNotice } from '@/common/notices';
 import { corner, layout } from '@/theme';
 
 const SHOWN_FOR_MS = 4000;

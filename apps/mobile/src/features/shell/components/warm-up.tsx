@@ -4,12 +4,11 @@ import type { ContentPack } from '@mandarin/content/pack';
 import { CATALOGUE_PART, type Tier } from '@mandarin/content/passages';
 import type { RecordedVoice } from '@mandarin/content/speech';
 import { useEffect, useState } from 'react';
-import { useRecordedVoices, voiceQuery } from '@/features/audio/queries';
-import { passageListQuery } from '@/features/reading/queries';
-import { useStartingTier } from '@/features/reading/use-library-filter';
+import { useRecordedVoices, voiceQuery } from '@/features/audio';
+import { passageListQuery, useStartingTier } from '@/features/reading';
 import { useContentPack } from '@/hooks/use-content';
 import { preloadPart } from '@/lib/content/open-content';
-import { queryClient } from '@/lib/query-client';
+import { queryClient } from '@/common/query-client';
 
 /** Leaves a frame or two between steps, for a screen that has just got its data to be drawn. */
 const PAUSE_MS = 30;

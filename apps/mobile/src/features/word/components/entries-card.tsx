@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { RaisedCard } from '@/components/raised-card';
-import { EntryList } from '@/features/search/components/entry-list';
+import { EntryList } from '@/features/search';
 
 /** Shows nothing where there are no words. */
 export function EntriesCard({ title, words }: { title: string } & ComponentProps<typeof EntryList>) {

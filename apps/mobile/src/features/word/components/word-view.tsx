@@ -1,9 +1,9 @@
 import type { WordDetails } from '@mandarin/content/usage';
 import { useTranslation } from 'react-i18next';
 import { AfterFirstPaint } from '@/components/after-first-paint';
-import { WordNotes } from '@/features/notes/components/character-notes';
-import { WordsWith } from '@/features/search/components/words-with';
-import { ExampleSentences } from '@/features/sentences/components/example-sentences';
+import { WordNotes } from '@/features/notes';
+import { WordsWith } from '@/features/search';
+import { ExampleSentences } from '@/features/sentences';
 import { useScript } from '@/hooks/use-script';
 import { EntriesCard } from './entries-card';
 import { WordHeader } from './word-header';

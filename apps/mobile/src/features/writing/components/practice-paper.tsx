@@ -5,8 +5,8 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { InkSurface } from '@/features/handwriting/components/ink-surface';
-import { BrushedStroke } from '@/features/strokes/components/brushed-stroke';
+import { InkSurface } from '@/features/handwriting';
+import { BrushedStroke } from '@/features/strokes';
 import { relief, usePalette } from '@/theme';
 
 const FAINT_OPACITY = 0.16;

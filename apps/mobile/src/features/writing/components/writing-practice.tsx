@@ -11,8 +11,8 @@ import { ChoicePills } from '@/components/choice-pills';
 import { PinyinText } from '@/components/pinyin-text';
 import { ProgressTrack } from '@/components/progress-track';
 import { RaisedButton } from '@/components/raised-button';
-import { clamp } from '@/lib/clamp';
-import { goBack } from '@/lib/routes';
+import { clamp } from '@/common/clamp';
+import { goBack } from '@/common/routes';
 import { relief, space, textSize } from '@/theme';
 import { PracticePaper } from './practice-paper';
 

@@ -1,8 +1,8 @@
 import type { ContentPack } from '@mandarin/content/pack';
 import type { Script } from '@mandarin/content/text';
 import { writeWordList, type ListFormat } from '@mandarin/content/word-lists';
-import type { SavedPack } from '@/features/packs/types';
-import { getStudyStore } from '@/features/study/store';
+import type { SavedPack } from './types';
+import { getStudyStore } from '@/study/store';
 import { saveTextFile } from '@/lib/user-files';
 
 export async function exportPack(

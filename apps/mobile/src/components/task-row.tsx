@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native-paper';
-import { ErrorText } from '@/components/error-text';
-import { Icon, type IconName } from '@/components/icon';
-import { LinkRow } from '@/components/link-row';
+import { ErrorText } from './error-text';
+import { Icon, type IconName } from './icon';
+import { LinkRow } from './link-row';
 import { layout } from '@/theme';
 
 interface TaskRowProps {

@@ -4,10 +4,12 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/screen';
 import { StatePanel } from '@/components/state-panel';
+import { NotationContext } from '@/hooks/use-notation';
+import { RegionContext } from '@/hooks/use-region';
 import { ScriptContext } from '@/hooks/use-script';
-import { showNotice } from '@/lib/notices';
-import { ProfileContext } from '../queries';
-import { openStore, useSnapshot } from '../store';
+import { showNotice } from '@/common/notices';
+import { ProfileContext } from './queries';
+import { openStore, useSnapshot } from './store';
 
 interface StudyGateProps {
   /** Shown in place of the children until there is a profile. The address stays, so a deep link survives it. */
@@ -38,7 +40,11 @@ export function StudyGate({ onboarding, children }: StudyGateProps) {
   if (!profile) return onboarding;
   return (
     <ProfileContext value={profile}>
-      <ScriptContext value={profile.script}>{children}</ScriptContext>
+      <ScriptContext value={profile.script}>
+        <NotationContext value={profile.notation}>
+          <RegionContext value={profile.region}>{children}</RegionContext>
+        </NotationContext>
+      </ScriptContext>
     </ProfileContext>
   );
 }

@@ -1,0 +1,1 @@
+export { CharacterNotes, WordNotes } from './components/character-notes';

@@ -1,0 +1,10 @@
+export { systemPackNames } from './actions';
+export { AddToPackButton } from './components/add-to-pack-button';
+export { AddToPackIcon } from './components/add-to-pack-icon';
+export { PackChooser } from './components/pack-chooser';
+export { PackList } from './components/pack-list';
+export { PackScreen } from './components/pack-screen';
+export { SaveAsPackButton } from './components/save-as-pack-button';
+export { useLevelPacks, useSavedPacks } from './queries';
+export { subjectsOf } from './savable';
+export { useSubject } from './use-subject';

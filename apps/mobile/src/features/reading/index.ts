@@ -1,0 +1,10 @@
+export { moveBookmark, NO_BOOKMARK, readBookmark } from './bookmark';
+export { Library } from './components/library';
+export { NextPassage } from './components/next-passage';
+export { PassageCredit } from './components/passage-credit';
+export { PassageGate, Waiting } from './components/passage-gate';
+export { PassageRating } from './components/passage-rating';
+export { Reader } from './components/reader';
+export { ReadingStats } from './components/reading-stats';
+export { passageListQuery, useLastRatings } from './queries';
+export { useStartingTier } from './use-library-filter';

@@ -1,0 +1,2 @@
+export { CharacterSentences } from './components/character-sentences';
+export { ExampleSentences } from './components/example-sentences';

@@ -1,0 +1,2 @@
+export { WritingPractice } from './components/writing-practice';
+export { openPractice } from './navigation';
