@@ -27,6 +27,14 @@ describe('look-alikes', () => {
     expect(await pageOf('找')).toContain('找 has 扌 (hand) on the left');
     expect(await pageOf('秧')).toContain('秧 has 央 on the right');
   });
+
+  test('a part is placed by its neighbour, and not by the tip of a stroke', async () => {
+    expect(await pageOf('坏')).toContain('坏 has 土 (earth) on the left');
+  });
+});
+
+test('a part has the meaning that it has in the script of the page', async () => {
+  expect(await printPage(pack, '竿', 'traditional')).not.toMatch(/\[干].*to do/);
 });
 
 describe('the other script', () => {
@@ -56,6 +64,7 @@ describe('meanings', () => {
 
   test('a garbled or stray sense is left out', async () => {
     expect(await pageOf('恩')).not.toContain('online chat');
+    expect(await pageOf('态')).not.toContain('bound form');
     expect(await pageOf('錄')).not.toContain('to hit');
   });
 

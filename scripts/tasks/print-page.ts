@@ -11,10 +11,10 @@ import {
 } from '@mandarin/content/links';
 import type { ContentPack } from '@mandarin/content/pack';
 import { markedPinyin } from '@mandarin/content/pinyin';
+import { firstSenses } from '@mandarin/content/senses';
 import { strokesOfGlyphs } from '@mandarin/content/strokes';
 import type { Script } from '@mandarin/content/text';
 import { createInstance } from 'i18next';
-import { firstSenses } from '../../apps/mobile/src/features/characters/first-senses';
 import { characterUnder } from '../../apps/mobile/src/features/characters/leading-reading';
 import { describeDifference } from '../../apps/mobile/src/features/links/difference-wording';
 import { describeFamily, predictionOf, titleOfGroup } from '../../apps/mobile/src/features/links/sound-wording';

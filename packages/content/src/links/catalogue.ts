@@ -65,8 +65,13 @@ export const scriptFor = (entry: LinkedGlyph | undefined, preferred: Script): Sc
   entry?.scripts.length === 1 ? entry.scripts[0] : preferred;
 
 /** What a part means as a part: 页 is a head there, though it is a page alone, and the 月 of 肚 is flesh. */
-export function partMeaning({ radicals, byGlyph }: LinkCatalogue, { glyph, standsFor }: PartName): string {
-  const entry = byGlyph.get(glyph);
+export function partMeaning(
+  catalogue: LinkCatalogue,
+  { glyph, standsFor }: PartName,
+  script: Script = 'simplified',
+): string {
+  const { radicals } = catalogue;
+  const entry = entryIn(catalogue, script, glyph);
   const named = radicals.get(standsFor ?? '');
   const own = entry?.radicalForm === glyph ? radicals.get(entry.radical) : undefined;
   return (named?.forms.includes(glyph) ? named.name : null) ?? entry?.asPart ?? own?.name ?? entry?.meaning ?? '';

@@ -17,6 +17,8 @@ const MIDDLE = 0.3;
 /** Other strokes lie beside a part if they pass it at more than this share of its size from its corners. */
 const CORNER = 0.15;
 const SAMPLES_PER_STROKE = 8;
+/** Beside another side that has more, this many samples are only a stroke's tip: 不 reaches under the 土 of 坏. */
+const TIP_SAMPLES = 3;
 const SHORT_LENGTH = 230;
 /** A stroke is bent when its ends are nearer than this share of its length. */
 const STRAIGHT_SHARE = 0.85;
@@ -51,11 +53,13 @@ export function regionOf(strokes: readonly Stroke[], indexes: readonly number[])
   const places = others.map(([x, y]) => [(x - left) / Math.max(1, width), (y - top) / Math.max(1, height)]);
   const [across, down] = [0, 1].map((axis) => {
     const level = places.filter((place) => Math.abs(place[1 - axis] - 0.5) < 0.5 - CORNER);
-    return { before: level.some((place) => place[axis] < 0), after: level.some((place) => place[axis] > 1) };
+    const [before, after] = [level.filter((place) => place[axis] < 0), level.filter((place) => place[axis] > 1)];
+    return { band: 1 + Math.sign(before.length) - Math.sign(after.length), samples: before.length + after.length };
   });
-  if (![across, down].some(({ before, after }) => before || after)) return null;
-  const band = ({ before, after }: typeof across) => 1 + Number(before) - Number(after);
-  return REGIONS[band(down)][band(across)];
+  const most = Math.max(across.samples, down.samples);
+  if (most === 0) return null;
+  const bandOf = ({ band, samples }: typeof across) => (samples <= TIP_SAMPLES && most > TIP_SAMPLES ? 1 : band);
+  return REGIONS[bandOf(down)][bandOf(across)];
 }
 
 const runOf = (line: readonly Point[]) => [

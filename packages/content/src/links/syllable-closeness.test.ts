@@ -13,6 +13,8 @@ test.each([
   ['gui4', 'wei4', 'rhyme'],
   ['ju4', 'yu2', 'rhyme'],
   ['ying1', 'jing1', 'rhyme'],
+  ['pin4', 'ping1', 'near'],
+  ['lü4', 'lu4', 'near'],
   ['po1', 'guo3', 'rhyme'],
   // The same letter is another vowel in each of these.
   ['ju4', 'gu3', 'drifted'],

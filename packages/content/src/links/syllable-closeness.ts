@@ -1,7 +1,10 @@
 import { toneless } from '../pinyin';
 
-/** How near two readings are, tones aside. A "shift" rhymes, and its first sound is a near relative. */
-export const CLOSENESSES = ['same', 'shift', 'rhyme', 'drifted'] as const;
+/**
+ * How near two readings are, tones aside. A "shift" rhymes, and its first sound is a near relative. A "near" one
+ * differs only in n and ng, or in u and ü.
+ */
+export const CLOSENESSES = ['same', 'shift', 'rhyme', 'near', 'drifted'] as const;
 export type Closeness = (typeof CLOSENESSES)[number];
 
 interface SyllableParts {
@@ -41,10 +44,12 @@ export function shiftSeries(reading: string): readonly string[] {
   return SHIFTS.find((series) => series.includes(initial)) ?? [];
 }
 
+const blurred = (reading: string) => toneless(reading).replace('ü', 'u').replace(/ng$/, 'n');
+
 export function closeness(reading: string, other: string): Closeness {
   if (toneless(other) === toneless(reading)) return 'same';
   const [one, two] = [syllableParts(reading), syllableParts(other)];
-  if (one.rhyme !== two.rhyme) return 'drifted';
+  if (one.rhyme !== two.rhyme) return blurred(reading) === blurred(other) ? 'near' : 'drifted';
   return one.initial !== two.initial && shiftSeries(reading).includes(two.initial) ? 'shift' : 'rhyme';
 }
 

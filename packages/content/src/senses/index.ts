@@ -1,3 +1,4 @@
+export * from './first-senses';
 export * from './fit';
 export * from './glossary';
 export * from './glosses';

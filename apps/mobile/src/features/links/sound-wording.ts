@@ -55,7 +55,10 @@ export function describeFamily(t: TFunction, family: SoundFamily): string {
         ].join(t('links.family.or')),
       }),
     rhyming > 0 && t('links.family.rhyming', { count: rhyming }),
-    same + rhyming < core.length && t('links.family.drifted', { count: core.length - same - rhyming }),
+    ...(['near', 'drifted'] as const).map((grade) => {
+      const count = core.filter((member) => closenessTo(readings, member) === grade).length;
+      return count > 0 && t(`links.family.${grade}`, { count });
+    }),
   );
   return t(core.length < members.length ? 'links.family.common' : 'links.family.all', { count: core.length, counts });
 }

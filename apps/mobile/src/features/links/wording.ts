@@ -1,4 +1,5 @@
 import {
+  entryIn,
   isInSystemFonts,
   partMeaning,
   type CharacterLinks,
@@ -57,12 +58,12 @@ export function describePart(
   { glyph, standsFor, role }: GlyphPart,
 ): string {
   const name = standsFor ?? glyph;
-  const entry = catalogue.byGlyph.get(name ?? '');
+  const entry = entryIn(catalogue, script, name ?? '');
   if (!name || !entry) return t(role === 'shorthand' ? 'links.newShape' : 'links.unnamedPart');
   const gist =
     role === 'sound' || role === 'shorthand'
       ? readingAndMeaning(entry)
-      : partMeaning(catalogue, { glyph: name, standsFor: null });
+      : partMeaning(catalogue, { glyph: name, standsFor: null }, script);
   const source = printable(standsFor);
   if (role === 'shorthand' && standsFor)
     return t('links.inPlaceOf', { part: source ? joined(' ', source, gist) : partInSentence(t, entry) });

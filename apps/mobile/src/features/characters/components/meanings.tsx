@@ -1,6 +1,6 @@
 import type { GlyphInfo, GlyphReading } from '@mandarin/content/characters';
 import { markedPinyin } from '@mandarin/content/pinyin';
-import { labelledSenses } from '@mandarin/content/senses';
+import { firstSenses, labelledSenses } from '@mandarin/content/senses';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,6 @@ import { MoreButton } from '@/features/links';
 import { useScript } from '@/hooks/use-script';
 import { useSensesInScript } from '@/hooks/use-senses-in-script';
 import { space } from '@/theme';
-import { firstSenses } from '../first-senses';
 
 /** A remark on words. Most characters are bound forms, so here it is only noise. */
 const BOUND_FORM = '(bound form) ';

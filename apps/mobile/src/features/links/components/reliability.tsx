@@ -7,7 +7,13 @@ import { space } from '@/theme';
 import { describeFamily, predictionOf } from '../sound-wording';
 
 const GRADE_ACCENTS = { strong: 'primary', fair: 'sound', weak: 'danger' } as const;
-const CLOSENESS_ACCENTS = { same: 'primary', shift: 'sound', rhyme: 'sound', drifted: 'danger' } as const;
+const CLOSENESS_ACCENTS = {
+  same: 'primary',
+  shift: 'sound',
+  rhyme: 'sound',
+  near: 'sound',
+  drifted: 'danger',
+} as const;
 
 /** How far a sound part can be trusted across its family, and the count behind that. */
 export function Reliability({ family }: { family: SoundFamily }) {

@@ -1,10 +1,13 @@
-import { everydaySenses, labelled, withoutBrackets } from '@mandarin/content/senses';
+import { labelled } from './labels';
+import { withoutBrackets } from './phrases';
+import { everydaySenses } from './wording';
 
 const FIRST_SENSES = 4;
 /** In letters: about five lines. A particle's senses can each be a paragraph. */
 const FIRST_LENGTH = 140;
 /** A character's entry also lists the names that it shortens or spells out, and its uses in chemistry. */
-const STRAY = /abbr\.|\bshort (?:name )?for\b|phonetic|transliterat|\{|^\(chemistry\)|- \(chemistry\)|Kangxi radical/;
+const STRAY =
+  /^\(bound form\)$|abbr\.|\bshort (?:name )?for\b|phonetic|transliterat|\{|^\(chemistry\)|- \(chemistry\)|Kangxi radical/;
 /** "Belgium" or "Quercus serrata", but not "Good morning!". */
 const PROPER_NAME = /^(?:\([^)]*\) )?[A-Z][a-z][^!]*$/;
 
