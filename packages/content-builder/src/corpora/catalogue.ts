@@ -227,6 +227,14 @@ export const CORPORA = {
     licence: 'CC BY-SA 3.0',
     credit: 'Chinese Wikipedia contributors',
   },
+  'taiwan-strokes': {
+    what: 'Taiwan stroke order',
+    repository: 'parsimonhi/animCJK',
+    commit: 'ec5e17cca76c87587790bcbce5ea0b4d4fb753d6',
+    paths: ['graphicsZhHant.txt', 'licenses/COPYING.txt', 'licenses/APL/english/ARPHICPL.TXT'],
+    licence: 'Arphic Public License',
+    credit: 'AnimCJK, by FM&SH, from fonts by Arphic Technology',
+  },
   'voice-chen-wang': {
     what: 'Voice',
     repository: 'hugolpz/audio-cmn',
