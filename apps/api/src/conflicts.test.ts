@@ -82,6 +82,13 @@ describe.each(ENGINES)('two devices on $engine', ({ open }) => {
       expect((await synced(a, b)).profile).toMatchObject({ script: 'traditional', dailyGoal: 50 });
     });
 
+    it('zhuyin chosen on one and Taiwan’s usage on the other both stand', async () => {
+      const { a, b } = await pair();
+      await later(() => act.set(a, { notation: 'zhuyin' }));
+      await later(() => act.set(b, { region: 'taiwan' }));
+      expect((await synced(a, b)).profile).toMatchObject({ notation: 'zhuyin', region: 'taiwan' });
+    });
+
     it.each([false, true])('edits from a year ahead lose to later ones (synced while wrong: %s)', async (syncs) => {
       const { a, b, clock } = await pair();
       clock.skewMs = YEAR_MS;

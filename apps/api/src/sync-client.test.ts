@@ -22,13 +22,18 @@ describe('signing in', () => {
     await phone.client.sync();
 
     api.pass(1000);
-    const tablet = await newDevice({ script: 'traditional' });
+    const tablet = await newDevice({ script: 'traditional', notation: 'zhuyin', region: 'taiwan' });
     await tablet.save('好');
     await tablet.review('学');
     await tablet.enter('sign-in', credentials);
     await phone.client.sync();
 
-    expect(tablet.store.snapshot().profile).toMatchObject({ script: 'simplified', accountId });
+    expect(tablet.store.snapshot().profile).toMatchObject({
+      script: 'simplified',
+      notation: 'pinyin',
+      region: 'mainland',
+      accountId,
+    });
     expect([tablet.card('好')?.stage, phone.card('学')?.stage]).toEqual([2, 1]);
     expect(await tablet.records()).toEqual(await phone.records());
   });

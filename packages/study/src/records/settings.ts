@@ -4,6 +4,9 @@ import { instant, madeUpId, plainText, wholeNumber } from './fields';
 export const LEVELS = [1, 2, 3, 4, 5, 6, 7, 8, 9] as const;
 export const DAILY_GOAL = { min: 10, max: 200, initial: 20 } as const;
 
+/** Stored for a learner who never chose, so that an account has them to set against a guest's at sign-in. */
+export const USUAL_READINGS = { notation: 'pinyin', region: 'mainland' } as const;
+
 export const dailyGoalSchema = wholeNumber(DAILY_GOAL.min, DAILY_GOAL.max);
 
 /**
@@ -12,8 +15,8 @@ export const dailyGoalSchema = wholeNumber(DAILY_GOAL.min, DAILY_GOAL.max);
  */
 export const profileSchema = z.object({
   script: z.catch(z.enum(['simplified', 'traditional']), 'simplified'),
-  notation: z.catch(z.enum(['pinyin', 'zhuyin']), 'pinyin'),
-  region: z.catch(z.enum(['mainland', 'taiwan']), 'mainland'),
+  notation: z.catch(z.enum(['pinyin', 'zhuyin']), USUAL_READINGS.notation),
+  region: z.catch(z.enum(['mainland', 'taiwan']), USUAL_READINGS.region),
   startLevel: z.catch(wholeNumber(1, LEVELS.length), 1),
   dailyGoal: z.catch(dailyGoalSchema, DAILY_GOAL.initial),
   audioStyle: z.catch(wholeNumber(1, 4), 1),

@@ -90,7 +90,7 @@ test('whatever an import that is cut short has stored awaits sync', async () => 
   await atEveryWrite(await storageWith([]), KILLED, async (failing, healthy) => {
     await (await openStudyStore(failing)).importRecords(RECORDS).catch(ignore);
     const store = await openStudyStore(healthy);
-    expect(inKeyOrder(await store.unsent(10))).toEqual(inKeyOrder(await store.allRecords()));
+    expect(inKeyOrder(await store.unsent(RECORDS.length))).toEqual(inKeyOrder(await store.allRecords()));
   });
 });
 

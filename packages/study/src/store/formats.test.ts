@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { readBackup } from '../backup';
+import { readBackup, writeBackup } from '../backup';
 import { savedByPack, sentenceOf } from '../packs';
+import { editProfile } from '../profile';
 import { recordKey } from '../records';
 import { atEveryWrite } from '../test-support/failing-storage';
 import { inKeyOrder } from '../test-support/records';
@@ -18,6 +19,7 @@ test('storage of format 1 opens whole, with its journal and what awaits sync', a
   const store = await opened(stored(1));
   const { profile, entitlement, cards, readingLogs, sessionLogs } = store.snapshot();
   expect(profile).toMatchObject({ script: 'traditional', startLevel: 2, dailyGoal: 30, timezone: 'Asia/Taipei' });
+  expect(profile).toMatchObject({ notation: 'pinyin', region: 'mainland' });
   expect(entitlement).toMatchObject({ plan: 'yearly' });
   expect([...cards.keys()].sort()).toEqual(['猫', '面', '面|麵|mian4', '𠮷'].map((id) => `${id}:recognise`).sort());
   for (const id of ['面:recognise', '面|麵|mian4:recognise']) {
@@ -70,6 +72,17 @@ test.each([
   ['𠮷', null, null],
 ])('the card %s that remembers %s also becomes %s', (characterId, form, subjectId) => {
   expect(otherSubject(characterId, form)).toBe(subjectId);
+});
+
+test('zhuyin and Taiwan, chosen after an upgrade, are exported and outlast the import of an old export', async () => {
+  const chosen = { notation: 'zhuyin', region: 'taiwan' } as const;
+  const store = await opened(stored(1));
+  await store.update((snapshot) => editProfile(snapshot, chosen, 1));
+  const restored = await opened(new Map());
+  for (const text of [await writeBackup(await store.allRecords(), 1), sample('export-version-1.json')]) {
+    await restored.importRecords(await readBackup({ bytes: text.length, text: async () => text }));
+    expect(restored.snapshot().profile).toMatchObject(chosen);
+  }
 });
 
 test('storage of format 2 opens', async () => {

@@ -6,6 +6,7 @@ import {
   MODES,
   recordKey,
   stageSchema,
+  USUAL_READINGS,
   type AnyRecord,
   type Card,
   type Membership,
@@ -67,8 +68,12 @@ export function readFormat1(value: unknown): Format1Record | null {
   return isRecord(value) && value.type !== 'profile' ? { unchanged: value } : null;
 }
 
+const settingsAt = (updatedAt: number, values: Record<string, Setting['value']>): Setting[] =>
+  Object.entries(values).map(([id, value]) => ({ type: 'setting', id, value, updatedAt }));
+
+/** The settings that format 1 lacked are older than any choice of them, however late the profile was edited. */
 function upgradedSettings({ type: _type, id: _id, updatedAt, ...fields }: Old<'profile'>): Setting[] {
-  return Object.entries(fields).map(([id, value]) => ({ type: 'setting', id, value, updatedAt }));
+  return [...settingsAt(0, USUAL_READINGS), ...settingsAt(updatedAt, fields)];
 }
 
 const upgradedMembership = ({ packId, updatedAt, deleted }: Old<'membership'>, subjectId: string): Membership => ({

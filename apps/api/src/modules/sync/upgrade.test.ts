@@ -38,7 +38,14 @@ describe.each(ENGINES)('a stored account on $engine', ({ open }) => {
     });
     expect([...savedByPack(snapshot)]).toEqual([['food', ['面', '面|麵|mian4', '鱼']]]);
     expect(snapshot).toMatchObject({
-      profile: { script: 'traditional', startLevel: 2, dailyGoal: 30, timezone: 'Asia/Taipei' },
+      profile: {
+        script: 'traditional',
+        notation: 'pinyin',
+        region: 'mainland',
+        startLevel: 2,
+        dailyGoal: 30,
+        timezone: 'Asia/Taipei',
+      },
       entitlement: { plan: 'yearly' },
       readingLogs: [{ comprehension: 75 }],
       sessionLogs: [{ cardsReviewed: 1 }],
