@@ -9,6 +9,7 @@ import {
   type GlyphPart,
   type LinkedGlyph,
 } from '@mandarin/content/links';
+import { readingWriter } from '@mandarin/content/notation';
 import type { ContentPack } from '@mandarin/content/pack';
 import { markedPinyin } from '@mandarin/content/pinyin';
 import { firstSenses } from '@mandarin/content/senses';
@@ -28,13 +29,14 @@ const t = await createInstance().init({
   resources: { en: { translation: { links: wording } } },
   interpolation: { escapeValue: false },
 });
+const write = readingWriter('pinyin');
 
 const tile = (entry: LinkedGlyph) => `${entry.glyph} ${markedPinyin(mainReading(entry))}`;
 
 function partLine(links: CharacterLinks, part: GlyphPart): string {
   const within = part.parts.map((inner) => inner.glyph ?? '?').join(' ');
   const role = t(`links.role.${part.role}`);
-  return `  [${part.glyph ?? 'drawn'}] ${role}: ${describePart(t, links, part)}${within && ` (opens to ${within})`}`;
+  return `  [${part.glyph ?? 'drawn'}] ${role}: ${describePart(t, write, links, part)}${within && ` (opens to ${within})`}`;
 }
 
 function familyLines({ families }: CharacterLinks, entry: LinkedGlyph): string[] {
@@ -45,10 +47,10 @@ function familyLines({ families }: CharacterLinks, entry: LinkedGlyph): string[]
     const relatives = family.core.filter(({ glyph }) => glyph !== entry.glyph);
     return [
       isHead
-        ? `Gives its sound to. ${describeFamily(t, family)}`
-        : `Sound family ${family.head.glyph}. ${predictionOf(t, family, entry)?.sentence ?? ''}`,
+        ? `Gives its sound to. ${describeFamily(t, write, family)}`
+        : `Sound family ${family.head.glyph}. ${predictionOf(t, write, family, entry)?.sentence ?? ''}`,
       ...byCloseness(readings, relatives).map(
-        (group) => `  ${titleOfGroup(t, readings, group)}: ${group.members.map(tile).join(', ')}`,
+        (group) => `  ${titleOfGroup(t, write, readings, group)}: ${group.members.map(tile).join(', ')}`,
       ),
     ];
   });
@@ -96,7 +98,7 @@ export async function printPage(pack: ContentPack, glyph: string, script: Script
         `Radical ${radical.form.glyph} "${radical.radical.name}"${radical.form.glyph === radical.radical.glyph ? '' : `, a form of ${radical.radical.glyph}`}`,
     ),
     ...links.parts.map((part) => partLine(links, part)),
-    describeOtherScript(t, links),
+    describeOtherScript(t, write, links),
     origin && `${t(`links.origin.${origin.kind}.title`)}: ${origin.text}`,
     ...familyLines(links, entry),
     ...(await lookAlikeLines(pack, links)),

@@ -1,6 +1,6 @@
-import { markedPinyin } from '@mandarin/content/pinyin';
 import { memo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { textSize } from '@/theme';
 import { HanText } from './han-text';
 import { PinyinText } from './pinyin-text';
@@ -18,11 +18,12 @@ interface GlyphTileProps extends Pick<TileProps, 'learned' | 'marksUnlearned'> {
 
 /** One character with its reading. */
 export const GlyphTile = memo(function GlyphTile({ glyph, pinyin, onPress, style, ...marks }: GlyphTileProps) {
-  const label = pinyin ? `${glyph}, ${markedPinyin(pinyin)}` : glyph;
+  const write = useReadingWriter();
+  const label = pinyin ? `${glyph}, ${write.word(pinyin, glyph)}` : glyph;
   return (
     <Tile label={label} {...marks} onPress={() => onPress(glyph)} style={[styles.tile, style]}>
       <HanText>{glyph}</HanText>
-      {pinyin ? <PinyinText pinyin={pinyin} size={textSize.caption} numberOfLines={1} /> : null}
+      {pinyin ? <PinyinText pinyin={pinyin} of={glyph} size={textSize.caption} numberOfLines={1} /> : null}
     </Tile>
   );
 });

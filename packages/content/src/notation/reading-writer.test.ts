@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { SYLLABLES, zhuyinToPinyin } from '../pinyin';
-import { READING_WRITERS } from '.';
+import { readingWriter } from '.';
 
-const { zhuyin } = READING_WRITERS;
+const zhuyin = readingWriter('zhuyin');
 
 test.each([
   ['ni3 hao3', 'ㄋㄧˇ ㄏㄠˇ'],
@@ -27,7 +27,7 @@ test.each([
 });
 
 test('a syllable has the same tone, and so the same colour, in both notations', () => {
-  for (const writer of Object.values(READING_WRITERS))
+  for (const writer of [readingWriter('pinyin'), zhuyin])
     expect(writer.syllables('T xu4 wan2 r5 de5 hao3').map(({ tone }) => tone)).toEqual([5, 4, 2, 5, 3]);
 });
 
@@ -44,7 +44,16 @@ test('search reads back whatever is written', () => {
 });
 
 test('a sentence keeps its words apart, and its own punctuation and figures', () => {
-  const words = [['他', 'ta1'], ['說', 'shuo1'], ['：「'], ['3'], ['塊', 'kuai4'], ['，'], ['謝謝', 'xie4 xie5'], ['。」']];
+  const words = [
+    ['他', 'ta1'],
+    ['說', 'shuo1'],
+    ['：「'],
+    ['3'],
+    ['塊', 'kuai4'],
+    ['，'],
+    ['謝謝', 'xie4 xie5'],
+    ['。」'],
+  ];
   const tokens = words.map(([text, pinyin = null]) => ({ simplified: text, traditional: text, pinyin, entryId: null }));
   expect(zhuyin.running(tokens)).toBe('ㄊㄚ\u2002ㄕㄨㄛ：「3\u2002ㄎㄨㄞˋ，ㄒㄧㄝˋ ˙ㄒㄧㄝ。」');
 });

@@ -2,8 +2,7 @@ import { markedPinyin, markedSyllables, runningPinyin, toneless } from '../pinyi
 import type { Notation, Token } from '../text';
 import { runningZhuyin, zhuyinInitial, zhuyinSigns, zhuyinSyllables, zhuyinWord, type WrittenSyllable } from './zhuyin';
 
-/** Writes the pack's numbered pinyin for a learner to read. Every reading on a screen comes from one of these. */
-export interface ReadingWriter {
+interface Spellings {
   word: (numbered: string) => string;
   /** The same in pieces, for colouring by tone. */
   syllables: (numbered: string) => WrittenSyllable[];
@@ -15,7 +14,7 @@ export interface ReadingWriter {
   initial: (letters: string) => string;
 }
 
-export const READING_WRITERS: Record<Notation, ReadingWriter> = {
+const SPELLINGS: Record<Notation, Spellings> = {
   pinyin: {
     word: markedPinyin,
     syllables: markedSyllables,
@@ -31,3 +30,22 @@ export const READING_WRITERS: Record<Notation, ReadingWriter> = {
     initial: zhuyinInitial,
   },
 };
+
+/** The characters that a reading is of, which the learner's region may read otherwise. Null writes it as it is. */
+export type ReadText = string | null;
+
+/** Writes the pack's numbered pinyin for a learner to read. */
+export function readingWriter(notation: Notation, localReading = (_text: string, pinyin: string) => pinyin) {
+  const spell = SPELLINGS[notation];
+  const local = (pinyin: string, of: ReadText) => (of && pinyin ? localReading(of, pinyin) : pinyin);
+  const localToken = (token: Token) => ({ ...token, pinyin: token.pinyin && local(token.pinyin, token.simplified) });
+  return {
+    ...spell,
+    local,
+    word: (pinyin: string, of: ReadText) => spell.word(local(pinyin, of)),
+    syllables: (pinyin: string, of: ReadText) => spell.syllables(local(pinyin, of)),
+    running: (tokens: readonly Token[]) => spell.running(tokens.map(localToken)),
+  };
+}
+
+export type ReadingWriter = ReturnType<typeof readingWriter>;

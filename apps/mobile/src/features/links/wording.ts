@@ -8,7 +8,7 @@ import {
   type LinkedGlyph,
   type PartName,
 } from '@mandarin/content/links';
-import { markedPinyin } from '@mandarin/content/pinyin';
+import type { ReadingWriter } from '@mandarin/content/notation';
 import type { TFunction } from 'i18next';
 
 /** A glyph for use in a sentence, or nothing where a phone might show an empty box for it. */
@@ -20,18 +20,18 @@ export const joined = (separator: string, ...phrases: (string | false | null | u
 export const firstMeaning = (meaning: string): string => meaning.split(/[;,] (?![^(]*\))/)[0];
 
 /** "qīng, blue-green", with each everyday reading. */
-const readingAndMeaning = ({ readings, meaning, asPart }: LinkedGlyph): string =>
-  joined(', ', readings.map(markedPinyin).join('/'), asPart ?? meaning);
+const readingAndMeaning = (write: ReadingWriter, { glyph, readings, meaning, asPart }: LinkedGlyph): string =>
+  joined(', ', readings.map((reading) => write.word(reading, glyph)).join('/'), asPart ?? meaning);
 
 /** "青 qīng": a series head, which may have no printable glyph or no reading. */
-export const headName = (t: TFunction, { glyph, readings }: LinkedGlyph): string =>
-  joined(' ', printable(glyph), markedPinyin(readings[0] ?? '')) || t('links.unnamedPart');
+export const headName = (t: TFunction, write: ReadingWriter, { glyph, readings }: LinkedGlyph): string =>
+  joined(' ', printable(glyph), write.word(readings[0] ?? '', glyph)) || t('links.unnamedPart');
 
 /** The same within a sentence, where a bare reading would not be understood. */
-const partInSentence = (t: TFunction, part: LinkedGlyph): string =>
+const partInSentence = (t: TFunction, write: ReadingWriter, part: LinkedGlyph): string =>
   printable(part.glyph) || !part.readings.length
-    ? headName(t, part)
-    : t('links.partRead', { reading: headName(t, part) });
+    ? headName(t, write, part)
+    : t('links.partRead', { reading: headName(t, write, part) });
 
 /** "氵 water". A form that fonts may lack is written in full: 竹 for ⺮. */
 export const partCaption = (catalogue: LinkCatalogue, part: PartName): string =>
@@ -54,6 +54,7 @@ const TRADITIONAL_SHAPES: Readonly<Record<string, string>> = {
 /** What a part is, and where it comes from if it has changed shape. */
 export function describePart(
   t: TFunction,
+  write: ReadingWriter,
   { catalogue, script }: CharacterLinks,
   { glyph, standsFor, role }: GlyphPart,
 ): string {
@@ -62,11 +63,11 @@ export function describePart(
   if (!name || !entry) return t(role === 'shorthand' ? 'links.newShape' : 'links.unnamedPart');
   const gist =
     role === 'sound' || role === 'shorthand'
-      ? readingAndMeaning(entry)
+      ? readingAndMeaning(write, entry)
       : partMeaning(catalogue, { glyph: name, standsFor: null }, script);
   const source = printable(standsFor);
   if (role === 'shorthand' && standsFor)
-    return t('links.inPlaceOf', { part: source ? joined(' ', source, gist) : partInSentence(t, entry) });
+    return t('links.inPlaceOf', { part: source ? joined(' ', source, gist) : partInSentence(t, write, entry) });
   if (role === 'sound' && source) return t('links.formOf', { glyph: joined(' ', source, gist) });
   // A mere shape brings no meaning: the 土 of 去 has nothing to do with earth.
   if (role === 'shape' && !standsFor && gist)
@@ -77,14 +78,18 @@ export function describePart(
 }
 
 /** What simplification did to a glyph's link by sound, if anything. */
-export function describeOtherScript(t: TFunction, { entry, divergentForm: other, catalogue }: CharacterLinks) {
+export function describeOtherScript(
+  t: TFunction,
+  write: ReadingWriter,
+  { entry, divergentForm: other, catalogue }: CharacterLinks,
+) {
   if (!entry || !other) return undefined;
   const isSimplified = entry.id === entry.glyph;
   const head = catalogue.byGlyph.get(other.sounds[0] ?? '');
   const withoutOwn = isSimplified ? 'broken' : 'gained';
   const withoutOthers = isSimplified ? 'made' : 'lost';
   const change = !head ? withoutOthers : entry.sounds.length ? 'changed' : withoutOwn;
-  return t(`links.otherScript.${change}`, { form: other.glyph, sound: head ? partInSentence(t, head) : '' });
+  return t(`links.otherScript.${change}`, { form: other.glyph, sound: head ? partInSentence(t, write, head) : '' });
 }
 
 /** What "Save as a pack" takes from a long list: the members worth learning. */

@@ -1,6 +1,6 @@
 export { EntryList } from './components/entry-list';
 export { EntryRow } from './components/entry-row';
-export { phrasePinyin, PhraseRow } from './components/phrase-row';
+export { phraseReading, PhraseRow } from './components/phrase-row';
 export { RowNote } from './components/row-note';
 export { SearchView } from './components/search-view';
 export { WordLevel } from './components/word-level';

@@ -2,6 +2,8 @@ export { About } from './components/about';
 export { DailyGoalField } from './components/daily-goal-field';
 export { DataSettings } from './components/data-settings';
 export { ImportRow } from './components/import-row';
+export { NotationChoice } from './components/notation-choice';
+export { RegionChoice } from './components/region-choice';
 export { ScriptChoice } from './components/script-choice';
 export { StartLevelChoice } from './components/start-level-choice';
 export { StudySettings } from './components/study-settings';

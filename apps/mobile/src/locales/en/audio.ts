@@ -25,6 +25,6 @@ export const audio = {
     about: 'Free, with the intonation of whole sentences',
     absent: 'This device has no offline Mandarin voice. Add one in its speech settings.',
     caution:
-      'A synthetic voice chooses its own readings, and can differ from the pinyin shown. It runs on this device, and sends nothing away.',
+      'A synthetic voice chooses its own readings, and can differ from those shown. It runs on this device, and sends nothing away.',
   },
 } as const;

@@ -13,4 +13,5 @@ export const common = {
   notFound: 'There is nothing at this address.',
   loadFailed: 'This could not be loaded.',
   saveFailed: 'That could not be saved. Check that the device has free space.',
+  notation: { pinyin: { name: 'Pinyin', inSentence: 'pinyin' }, zhuyin: { name: 'Zhuyin', inSentence: 'zhuyin' } },
 } as const;

@@ -4,7 +4,7 @@ export const review = {
     all: { name: 'Mixed', task: 'Due cards of every mode' },
     recognise: { name: 'Recognise', task: 'Character to meaning', question: 'What does it mean?' },
     recall: { name: 'Recall', task: 'Meaning to character', question: 'How is it written?' },
-    pinyin: { name: 'Pinyin', task: 'Character to pinyin', question: 'How is it read?' },
+    pinyin: { name: '{{Notation}}', task: 'Character to {{notation}}', question: 'How is it read?' },
     listening: { name: 'Listening', task: 'Audio to character', question: 'What do you hear?' },
   },
   setup: {

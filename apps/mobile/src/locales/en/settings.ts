@@ -2,6 +2,13 @@ export const settings = {
   title: 'Settings',
   study: 'Study',
   script: { label: 'Script', simplified: 'Simplified', traditional: 'Traditional' },
+  notation: 'Readings',
+  region: {
+    label: 'Usage',
+    mainland: 'Mainland',
+    taiwan: 'Taiwan',
+    hint: 'Whose words, readings and stroke order come first. Both of these mean “taxi”.',
+  },
   startLevel: {
     label: 'Starting HSK level',
     hint: 'New cards begin here. HSK 1 is for complete beginners.',

@@ -32,7 +32,7 @@ export const wordLists = {
     unread: 'Rows not read',
   },
   number: '{{count, number}}',
-  ownNote: 'Words that the dictionary lacks are kept as your own entries, with your pinyin and meaning.',
+  ownNote: 'Words that the dictionary lacks are kept as your own entries, with your reading and meaning.',
   defaultName: 'Imported words',
   importedSuffix: ' (imported)',
   nameHint: 'A pack that has this name is added to.',

@@ -1,18 +1,23 @@
 import type { SpeechToken } from '@mandarin/content/speech';
+import type { Spelling } from '@mandarin/content/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { RaisedButton } from '@/components/raised-button';
+import { useScript } from '@/hooks/use-script';
 import { corner, layout, space } from '@/theme';
 import { useSpeaker } from '../use-speaker';
 import { useSpeech } from '../use-speech';
 
 const LARGE_SIZE = 2 * layout.touchTarget;
 
+/** Without a traditional form, `simplified` is what the screen shows. */
+type Spoken = SpeechToken & Partial<Spelling>;
+
 interface PlayButtonProps {
   /** Annotated text, or one word with its numbered pinyin. */
-  speech: readonly SpeechToken[] | SpeechToken;
+  speech: readonly Spoken[] | Spoken;
   /** Names the button for screen readers, in place of "Play" and the text. */
   label?: string;
   /** Plays once when it appears, and again whenever `speech` changes. */
@@ -24,8 +29,9 @@ interface PlayButtonProps {
 /** Says a character, a word or a sentence in the learner's voice style. */
 export function PlayButton({ speech, label, ...rest }: PlayButtonProps) {
   const { t } = useTranslation();
+  const script = useScript();
   const tokens = 'pinyin' in speech ? [speech] : speech;
-  const text = tokens.map(({ simplified }) => simplified).join('');
+  const text = tokens.map((token) => token[script] ?? token.simplified).join('');
   // Another text is another button: the old one falls silent.
   const key = text + tokens.map(({ pinyin }) => pinyin).join();
   return <SpeechButton key={key} tokens={tokens} label={label ?? t('audio.playText', { text })} {...rest} />;

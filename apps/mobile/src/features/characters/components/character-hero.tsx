@@ -1,5 +1,4 @@
 import type { GlyphInfo } from '@mandarin/content/characters';
-import { markedPinyin } from '@mandarin/content/pinyin';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { RaisedCard } from '@/components/raised-card';
 import { PlayButton } from '@/features/audio';
 import { AddToPackButton } from '@/features/packs';
 import { StrokeOrder } from '@/features/strokes';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useLearnedIds } from '@/study/queries';
 import { openPractice } from '@/features/writing';
 import { space, textSize } from '@/theme';
@@ -23,6 +23,7 @@ type CharacterHeroProps = StrokeLook & Character & { info: GlyphInfo };
 
 export function CharacterHero({ info, links, subject, colors, lit }: CharacterHeroProps) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const [reading] = info.readings;
   const others = (links?.entry?.readings ?? info.readings.map(({ pinyin }) => pinyin)).filter(
     (pinyin) => pinyin !== reading.pinyin,
@@ -44,13 +45,13 @@ export function CharacterHero({ info, links, subject, colors, lit }: CharacterHe
         }
       >
         <View style={styles.line}>
-          <PinyinText pinyin={reading.pinyin} size={textSize.title} />
+          <PinyinText pinyin={reading.pinyin} of={info.glyph} size={textSize.title} />
           <SiblingForms info={info} />
         </View>
         <AppText variant="strong">{info.meaning}</AppText>
         {others.length > 0 && (
           <AppText variant="small" color="softText">
-            {t('characters.alsoRead', { readings: others.map(markedPinyin).join(', ') })}
+            {t('characters.alsoRead', { readings: others.map((pinyin) => write.word(pinyin, null)).join(', ') })}
           </AppText>
         )}
         {isLearned && (

@@ -1,5 +1,4 @@
 import type { GlyphInfo, GlyphReading } from '@mandarin/content/characters';
-import { markedPinyin } from '@mandarin/content/pinyin';
 import { firstSenses, labelledSenses } from '@mandarin/content/senses';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
 import { PlayButton } from '@/features/audio';
 import { MoreButton } from '@/features/links';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useScript } from '@/hooks/use-script';
 import { useSensesInScript } from '@/hooks/use-senses-in-script';
 import { space } from '@/theme';
@@ -28,6 +28,7 @@ interface ReadingProps {
 
 function Reading({ glyph, headline, reading, straySenses, showsAll, isPlayable }: ReadingProps) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const script = useScript();
   const { pinyin, meanings, measureWords, taiwanPinyin } = reading;
   const labelled = () =>
@@ -41,11 +42,11 @@ function Reading({ glyph, headline, reading, straySenses, showsAll, isPlayable }
         count: measureWords.length,
         words: measureWords.map((word) => word[script]).join(' '),
       }),
-    taiwanPinyin && t('characters.inTaiwan', { pinyin: markedPinyin(taiwanPinyin) }),
+    taiwanPinyin && t('characters.inTaiwan', { pinyin: write.word(taiwanPinyin, null) }),
   ].filter(Boolean);
   return (
     <View style={styles.reading}>
-      <PinyinText pinyin={pinyin} style={styles.pinyin} />
+      <PinyinText pinyin={pinyin} of={glyph} style={styles.pinyin} />
       <View style={styles.words}>
         <AppText>{shown.join(' · ').replaceAll(BOUND_FORM, '')}</AppText>
         {remarks.length > 0 && (
@@ -57,7 +58,7 @@ function Reading({ glyph, headline, reading, straySenses, showsAll, isPlayable }
       {isPlayable && (
         <PlayButton
           speech={{ simplified: glyph, pinyin }}
-          label={t('audio.playText', { text: markedPinyin(pinyin) })}
+          label={t('audio.playText', { text: write.word(pinyin, glyph) })}
         />
       )}
     </View>

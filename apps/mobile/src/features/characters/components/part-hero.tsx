@@ -13,7 +13,7 @@ export function PartHero({ entry, ...look }: StrokeLook & { entry: LinkedGlyph }
   const { t } = useTranslation();
   const facts = (
     <>
-      {entry.readings.length > 0 && <PinyinText pinyin={entry.readings[0]} size={textSize.title} />}
+      {entry.readings.length > 0 && <PinyinText pinyin={entry.readings[0]} of={entry.glyph} size={textSize.title} />}
       {entry.meaning !== '' && <AppText variant="strong">{entry.meaning}</AppText>}
       <AppText variant="small" color="softText">
         {t('characters.onlyAPart')}

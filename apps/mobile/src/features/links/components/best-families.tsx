@@ -1,5 +1,4 @@
 import { bestFamilies, type FamilyOffer, type LinkCatalogue } from '@mandarin/content/links';
-import { markedPinyin } from '@mandarin/content/pinyin';
 import { LEVELS } from '@mandarin/study/records';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { Icon } from '@/components/icon';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
 import { StatePanel } from '@/components/state-panel';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useLearnedIds } from '@/study/queries';
 import { useScript } from '@/hooks/use-script';
 import { space, textSize } from '@/theme';
@@ -23,17 +23,18 @@ const CARD_WIDTH = 300;
 
 function OfferCard({ family: { head, readings, script }, unlocks }: FamilyOffer) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const offer = t('links.family.unlocks', { count: unlocks.length });
   const glyphs = unlocks.map(({ glyph }) => glyph).join(' ');
   return (
     <RaisedCard
-      aria-label={joined(', ', printable(head.glyph), markedPinyin(readings[0]), offer, glyphs)}
+      aria-label={joined(', ', printable(head.glyph), write.word(readings[0], null), offer, glyphs)}
       onPress={() => openFamily(head.glyph, script)}
       style={styles.card}
     >
       <View style={styles.head}>
         <PartGlyph entry={head} size={space.page} color="sound" />
-        <PinyinText pinyin={readings[0]} size={textSize.small} />
+        <PinyinText pinyin={readings[0]} of={null} size={textSize.small} />
       </View>
       <View style={styles.words}>
         <HanText numberOfLines={1}>{glyphs}</HanText>

@@ -1,8 +1,8 @@
 import { mainReading } from '@mandarin/content/links';
-import { markedPinyin } from '@mandarin/content/pinyin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useStudiedIds } from '@/study/queries';
 import { space } from '@/theme';
 import { useCharacterLinks } from '../queries';
@@ -17,6 +17,7 @@ const DRAWING_SIZE = 48;
 /** For the back of a character's card: why it looks as it does, and the look-alikes that the learner also studies. */
 export function CardLinks({ glyph }: { glyph: string }) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const { data: links } = useCharacterLinks(glyph);
   const studied = useStudiedIds();
   if (links?.glyph !== glyph) return null;
@@ -37,7 +38,7 @@ export function CardLinks({ glyph }: { glyph: string }) {
             <MarkedGlyph glyph={entry.glyph} side={contrast.sides[1]} size={DRAWING_SIZE} label={entry.glyph} />
             <View style={styles.words}>
               <AppText variant="smallStrong">
-                {joined(' · ', markedPinyin(mainReading(entry)), firstMeaning(entry.meaning))}
+                {joined(' · ', write.word(mainReading(entry), entry.glyph), firstMeaning(entry.meaning))}
               </AppText>
               <DifferenceText links={links} lookAlike={lookAlike} variant="small" color="softText" />
             </View>

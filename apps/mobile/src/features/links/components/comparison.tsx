@@ -30,7 +30,7 @@ function SideCard({ entry, side }: { entry: LinkedGlyph; side: Side }) {
       <MarkedGlyph glyph={entry.glyph} side={side} size={size} label={entry.glyph} />
       <View style={styles.readings}>
         {entry.readings.slice(0, MOST_READINGS).map((reading) => (
-          <PinyinText key={reading} pinyin={reading} size={textSize.heading} />
+          <PinyinText key={reading} pinyin={reading} of={entry.glyph} size={textSize.heading} />
         ))}
       </View>
       <AppText centered style={styles.meaning}>
@@ -65,7 +65,7 @@ export function Comparison({ links }: { links: CharacterLinks }) {
       style={other === chosen.entry && raised(palette.dangerTint, palette.danger, palette.danger)}
     >
       <PartGlyph entry={other} size={space.page - space.sm} />
-      <PinyinText pinyin={other.readings[0] ?? ''} size={textSize.caption} numberOfLines={1} />
+      <PinyinText pinyin={other.readings[0] ?? ''} of={other.glyph} size={textSize.caption} numberOfLines={1} />
     </CaptionTile>
   );
   return (

@@ -1,6 +1,7 @@
 import { byCloseness, type LinkedGlyph, type SoundFamily } from '@mandarin/content/links';
 import { useTranslation } from 'react-i18next';
 import { RaisedCard } from '@/components/raised-card';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useLearnedIds } from '@/study/queries';
 import { openFamily } from '../navigation';
 import { titleOfGroup } from '../sound-wording';
@@ -12,6 +13,7 @@ import { Prediction, Reliability } from './reliability';
 
 /** The family that a glyph belongs to or heads, by how close each member sounds to that glyph. */
 export function FamilyCard({ family, entry }: { family: SoundFamily; entry: LinkedGlyph }) {
+  const write = useReadingWriter();
   const { glyph } = entry;
   const { t } = useTranslation();
   const tile = tileFor(useLearnedIds());
@@ -29,7 +31,7 @@ export function FamilyCard({ family, entry }: { family: SoundFamily; entry: Link
         count > 1 && (
           <MoreButton
             label={t('links.all', { count })}
-            spokenLabel={t('links.family.seeAll', { count, name: headName(t, head) })}
+            spokenLabel={t('links.family.seeAll', { count, name: headName(t, write, head) })}
             onPress={() => openFamily(head.glyph, script)}
           />
         )
@@ -39,7 +41,7 @@ export function FamilyCard({ family, entry }: { family: SoundFamily; entry: Link
       {byCloseness(readings, relatives).map((group) => (
         <TileRows
           key={group.closeness}
-          title={titleOfGroup(t, readings, group)}
+          title={titleOfGroup(t, write, readings, group)}
           items={group.members}
           renderItem={tile}
         />

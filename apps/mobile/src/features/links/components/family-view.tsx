@@ -6,7 +6,6 @@ import {
   type LinkedGlyph,
   type SoundFamily,
 } from '@mandarin/content/links';
-import { markedPinyin } from '@mandarin/content/pinyin';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,6 +18,7 @@ import { NotFound } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
 import { Tappable } from '@/components/tappable';
 import { SaveAsPackButton } from '@/features/packs';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useLearnedIds } from '@/study/queries';
 import { corner, raisedSurface, raisedTint, space, sunk, textSize, themedStyles } from '@/theme';
 import { openCharacter, openFamily } from '../navigation';
@@ -53,7 +53,7 @@ function MemberRow({
       <HanText size={textSize.display}>{glyph}</HanText>
       <View style={styles.words}>
         <View style={styles.line}>
-          <PinyinText pinyin={readings[0] ?? ''} style={styles.reading} />
+          <PinyinText pinyin={readings[0] ?? ''} of={glyph} style={styles.reading} />
           {learned && <Badge icon="check-circle" label={t('common.learned')} />}
           {level !== null && <HskBadge level={level} />}
         </View>
@@ -72,6 +72,7 @@ function MemberRow({
 
 function FamilyHeader({ family, catalogue }: { family: SoundFamily; catalogue: LinkCatalogue }) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const { head, readings, members, script } = family;
   const parent = catalogue.byGlyph.get(head.sounds[0] ?? '');
   return (
@@ -79,17 +80,20 @@ function FamilyHeader({ family, catalogue }: { family: SoundFamily; catalogue: L
       <SubjectRow
         entry={head}
         accent="sound"
-        title={joined(', ', ...readings.map(markedPinyin))}
+        title={joined(', ', ...readings.map((reading) => write.word(reading, null)))}
         detail={head.meaning || t('links.onlyAPart')}
       />
       <Reliability family={family} />
       {parent && soundFamily(catalogue, parent.glyph, script) && (
         <LinkRow
-          title={t('links.family.parent', { name: headName(t, parent) })}
+          title={t('links.family.parent', { name: headName(t, write, parent) })}
           onPress={() => openFamily(parent.glyph, script)}
         />
       )}
-      <SaveAsPackButton name={t('links.family.pack', { name: headName(t, head) })} glyphs={glyphsToSave(members)} />
+      <SaveAsPackButton
+        name={t('links.family.pack', { name: headName(t, write, head) })}
+        glyphs={glyphsToSave(members)}
+      />
     </RaisedCard>
   );
 }
@@ -97,6 +101,7 @@ function FamilyHeader({ family, catalogue }: { family: SoundFamily; catalogue: L
 /** Every character that takes its sound from `glyph`, by how close it sounds, with the part that gives its meaning. */
 export function FamilyView({ catalogue, glyph }: { catalogue: LinkCatalogue; glyph: string }) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const learnedIds = useLearnedIds();
   const script = useListScript();
   const family = useMemo(
@@ -110,7 +115,7 @@ export function FamilyView({ catalogue, glyph }: { catalogue: LinkCatalogue; gly
   const rare = family.members.filter((member) => !family.core.includes(member));
   const sections = [family.core, rare].flatMap((members) =>
     byCloseness(family.readings, members).map((group) => {
-      const grade = titleOfGroup(t, family.readings, group);
+      const grade = titleOfGroup(t, write, family.readings, group);
       const title = members === rare ? t('links.family.rare', { grade }) : grade;
       return { key: title, title, items: group.members };
     }),

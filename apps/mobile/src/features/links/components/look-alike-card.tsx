@@ -6,11 +6,11 @@ import {
   type CharacterLinks,
   type LookAlike,
 } from '@mandarin/content/links';
-import { markedPinyin } from '@mandarin/content/pinyin';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useLearnedIds } from '@/study/queries';
 import { textSize } from '@/theme';
 import { openCharacter, openComparison } from '../navigation';
@@ -26,6 +26,7 @@ const CELL_WIDTH = 72;
 
 /** A glyph's look-alikes from outside its sound family, each with what sets it apart marked. */
 export function LookAlikeCard({ links }: { links: CharacterLinks }) {
+  const write = useReadingWriter();
   const { glyph, script, lookAlikes } = links;
   const { t } = useTranslation();
   const learnedIds = useLearnedIds();
@@ -40,13 +41,13 @@ export function LookAlikeCard({ links }: { links: CharacterLinks }) {
     const caption = firstMeaning(entry.meaning);
     return (
       <CaptionTile
-        label={joined(', ', entry.glyph, markedPinyin(reading), caption)}
+        label={joined(', ', entry.glyph, write.word(reading, entry.glyph), caption)}
         caption={caption}
         learned={learnedIds.has(entry.subject)}
         onPress={() => openCharacter(entry.glyph)}
       >
         <MarkedGlyph glyph={entry.glyph} side={contrast.sides[1]} size={DRAWING_SIZE} />
-        <PinyinText pinyin={reading} size={textSize.caption} numberOfLines={1} />
+        <PinyinText pinyin={reading} of={entry.glyph} size={textSize.caption} numberOfLines={1} />
       </CaptionTile>
     );
   }

@@ -1,11 +1,11 @@
 import { mainReading, nearlyFree, type LinkCatalogue, type NearlyFree } from '@mandarin/content/links';
-import { markedPinyin } from '@mandarin/content/pinyin';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useScript } from '@/hooks/use-script';
 import { textSize } from '@/theme';
 import { openCharacter } from '../navigation';
@@ -21,6 +21,7 @@ const ROWS = { first: 1, more: 3 };
 /** The characters that cost this learner least, as they know the parts or the sound. Nothing until there are any. */
 export function NearlyFreeCard({ catalogue }: { catalogue: LinkCatalogue }) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const knowledge = useKnowledge(catalogue, useScript());
   const offers = useMemo(() => nearlyFree(knowledge), [knowledge]);
   const [rows, setRows] = useState(ROWS.first);
@@ -32,12 +33,12 @@ export function NearlyFreeCard({ catalogue }: { catalogue: LinkCatalogue }) {
     const caption = sound && !parts.length ? t('links.free.soundsLike', { glyph: sound.glyph }) : names.join(' + ');
     return (
       <CaptionTile
-        label={joined(', ', entry.glyph, markedPinyin(mainReading(entry)), caption)}
+        label={joined(', ', entry.glyph, write.word(mainReading(entry), entry.glyph), caption)}
         caption={caption}
         onPress={() => openCharacter(entry.glyph)}
       >
         <HanText>{entry.glyph}</HanText>
-        <PinyinText pinyin={mainReading(entry)} size={textSize.caption} numberOfLines={1} />
+        <PinyinText pinyin={mainReading(entry)} of={entry.glyph} size={textSize.caption} numberOfLines={1} />
       </CaptionTile>
     );
   }

@@ -1,9 +1,9 @@
 import { LINK_KINDS, mainReading, type LinkedGlyph, type LinkKind } from '@mandarin/content/links';
-import { markedPinyin } from '@mandarin/content/pinyin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { PinyinText } from '@/components/pinyin-text';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useLearnedIds } from '@/study/queries';
 import { raised, relief, space, textSize, usePalette, type Accent } from '@/theme';
 import { MAP_CELLS, PLACES } from '../map-layout';
@@ -33,6 +33,7 @@ interface NeighbourMapProps {
 
 export function NeighbourMap({ centre, neighbours, onRecentre }: NeighbourMapProps) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const palette = usePalette();
   const learnedIds = useLearnedIds();
   const window = useWindowDimensions();
@@ -54,7 +55,8 @@ export function NeighbourMap({ centre, neighbours, onRecentre }: NeighbourMapPro
     const reading = mainReading(entry);
     const meaning = firstMeaning(entry.meaning);
     const accent = kind && KIND_LOOKS[kind].accent;
-    const name = joined(', ', printable(entry.glyph), markedPinyin(reading), meaning) || t('links.unnamedPart');
+    const name =
+      joined(', ', printable(entry.glyph), write.word(reading, entry.glyph), meaning) || t('links.unnamedPart');
     return (
       <CaptionTile
         label={kind ? joined(', ', name, t(`links.map.kind.${kind}`)) : t('links.open', { name })}
@@ -64,7 +66,12 @@ export function NeighbourMap({ centre, neighbours, onRecentre }: NeighbourMapPro
         style={[styles.tile, raised(palette.surface, palette[accent ?? 'text'], palette[accent ?? 'text'])]}
       >
         <PartGlyph entry={entry} size={GLYPH_SIZE[kind ? 'neighbour' : 'centre']} />
-        <PinyinText pinyin={reading} size={kind ? textSize.caption : textSize.body} numberOfLines={1} />
+        <PinyinText
+          pinyin={reading}
+          of={entry.glyph}
+          size={kind ? textSize.caption : textSize.body}
+          numberOfLines={1}
+        />
       </CaptionTile>
     );
   }

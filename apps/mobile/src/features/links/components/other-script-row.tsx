@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { LinkRow } from '@/components/link-row';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { space } from '@/theme';
 import { openCharacter } from '../navigation';
 import { describeOtherScript } from '../wording';
@@ -12,6 +13,7 @@ import { PartGlyph } from './part-glyph';
 /** Tells how the other script differs, where simplification broke, made or changed a link by sound. */
 export function OtherScriptRow({ links }: { links: CharacterLinks }) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const { entry, divergentForm: other } = links;
   if (!entry || !other) return null;
   const isSimplified = entry.id === entry.glyph;
@@ -21,7 +23,7 @@ export function OtherScriptRow({ links }: { links: CharacterLinks }) {
       <LinkRow
         leading={<PartGlyph entry={other} size={PART_SIZE} />}
         title={t(`links.otherScript.${isSimplified ? 'traditional' : 'simplified'}`)}
-        detail={describeOtherScript(t, links)}
+        detail={describeOtherScript(t, write, links)}
         onPress={() => openCharacter(other.glyph)}
         style={styles.row}
       />

@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GlyphDrawing } from '@/features/strokes';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { relief, space, themedStyles, type ColorName } from '@/theme';
 import { openCharacter, openRadical } from '../navigation';
 import { useKnowledge } from '../queries';
@@ -55,6 +56,7 @@ function acquaintanceWith(t: TFunction, knowledge: Knowledge, whole: string, { g
 /** One part of a glyph, which opens to the parts within it. */
 export function PartBranch({ links, part, color, isNested, lit, onLight }: PartBranchProps) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const styles = useStyles();
   // A part that the learner can't name is explained by what is within it.
   const [isOpen, setIsOpen] = useState(
@@ -63,7 +65,7 @@ export function PartBranch({ links, part, color, isNested, lit, onLight }: PartB
   const knowledge = useKnowledge(links.catalogue, links.script);
   const isLit = lit === part.strokes;
   const role = t(`links.role.${part.role}`);
-  const description = describePart(t, links, part);
+  const description = describePart(t, write, links, part);
   const isRadical = !isNested && isRadicalPart(links, part);
   const target = (part.role === 'sound' ? part.standsFor : null) ?? part.glyph ?? part.standsFor;
   const link = target

@@ -16,6 +16,8 @@ import { RaisedCard } from '@/components/raised-card';
 import { StatePanel } from '@/components/state-panel';
 import { TextField } from '@/components/text-field';
 import { HandwritingPad } from '@/features/handwriting';
+import { useNotationName } from '@/hooks/use-notation';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useLearnedIds } from '@/study/queries';
 import { useScript } from '@/hooks/use-script';
 import { space } from '@/theme';
@@ -51,6 +53,8 @@ function usePartSections(catalogue: LinkCatalogue, parts: readonly LinkedGlyph[]
 /** Narrows the characters down part by part. Only parts and layouts that still leave a match are offered. */
 export function PartsFinder({ catalogue }: { catalogue: LinkCatalogue }) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
+  const notationName = useNotationName();
   const script = useScript();
   const tile = tileFor(useLearnedIds());
   const [picked, setPicked] = useState<LinkedGlyph[]>([]);
@@ -127,8 +131,8 @@ export function PartsFinder({ catalogue }: { catalogue: LinkCatalogue }) {
       {!listsMatches && furtherParts.length > 0 && (
         <>
           <TextField
-            label={t('links.parts.filter')}
-            placeholder={t('links.parts.filterExample')}
+            label={t('links.parts.filter', notationName)}
+            placeholder={t(`links.parts.filterExample.${script}`, { syllable: write.toneless('qing3') })}
             value={filter}
             onChangeText={setFilter}
             onFocus={() => setIsDrawing(false)}

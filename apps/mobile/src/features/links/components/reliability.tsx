@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { space } from '@/theme';
 import { describeFamily, predictionOf } from '../sound-wording';
 
@@ -18,12 +19,13 @@ const CLOSENESS_ACCENTS = {
 /** How far a sound part can be trusted across its family, and the count behind that. */
 export function Reliability({ family }: { family: SoundFamily }) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const { grade } = reliabilityOf(family);
   return (
     <View style={styles.lines}>
       {grade && <Badge accent={GRADE_ACCENTS[grade]} label={t(`links.family.reliability.${grade}`)} />}
       <AppText variant="small" color="softText">
-        {describeFamily(t, family)}
+        {describeFamily(t, write, family)}
       </AppText>
     </View>
   );
@@ -32,7 +34,8 @@ export function Reliability({ family }: { family: SoundFamily }) {
 /** How well a sound part foretells the reading of one character. */
 export function Prediction({ family, entry }: { family: SoundFamily; entry: LinkedGlyph }) {
   const { t } = useTranslation();
-  const prediction = predictionOf(t, family, entry);
+  const write = useReadingWriter();
+  const prediction = predictionOf(t, write, family, entry);
   if (!prediction) return null;
   const { closeness, sentence } = prediction;
   return (

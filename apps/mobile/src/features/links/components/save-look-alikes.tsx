@@ -27,7 +27,7 @@ export function SaveLookAlikes({ name, seen }: SaveLookAlikesProps) {
       {seen.map((entry) => (
         <CheckRow key={entry.glyph} checked={glyphs.includes(entry.glyph)} onPress={() => toggle(entry.glyph)}>
           <HanText>{entry.glyph}</HanText>
-          <PinyinText pinyin={mainReading(entry)} />
+          <PinyinText pinyin={mainReading(entry)} of={entry.glyph} />
           <AppText variant="small" style={styles.meaning}>
             {firstMeaning(entry.meaning)}
           </AppText>

@@ -49,7 +49,7 @@ function LinkedWord({ link: { text, href } }: { link: Tokens.Link }) {
   return (
     <Tappable role="link" onPress={open} style={styles.chip} pressedStyle={sunk}>
       <HanText size={textSize.lead}>{text}</HanText>
-      <PinyinText pinyin={parseEntryId(href)?.pinyin ?? ''} size={textSize.caption} />
+      <PinyinText pinyin={parseEntryId(href)?.pinyin ?? ''} of={text} size={textSize.caption} />
     </Tappable>
   );
 }

@@ -1,4 +1,4 @@
-import type { Script } from '@mandarin/content/text';
+import type { Notation, Region, Script } from '@mandarin/content/text';
 import { parseDailyGoal } from '@mandarin/study/profile';
 import { DAILY_GOAL } from '@mandarin/study/records';
 import { useMutation } from '@tanstack/react-query';
@@ -11,7 +11,14 @@ import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
 import { Screen } from '@/components/screen';
 import { ReturningLearnerRow } from '@/features/account';
-import { DailyGoalField, ImportRow, ScriptChoice, StartLevelChoice } from '@/features/settings';
+import {
+  DailyGoalField,
+  ImportRow,
+  NotationChoice,
+  RegionChoice,
+  ScriptChoice,
+  StartLevelChoice,
+} from '@/features/settings';
 import { createProfile } from '@/study/actions';
 import { deviceZone } from '@/lib/device-zone';
 import { space } from '@/theme';
@@ -19,15 +26,20 @@ import { space } from '@/theme';
 export function Onboarding() {
   const { t } = useTranslation();
   const [script, setScript] = useState<Script>('simplified');
+  const [notation, setNotation] = useState<Notation>('pinyin');
+  const [region, setRegion] = useState<Region>('mainland');
   const [startLevel, setStartLevel] = useState(1);
   const [typedGoal, setTypedGoal] = useState(String(DAILY_GOAL.initial));
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const saving = useMutation({ mutationFn: createProfile });
   const dailyGoal = parseDailyGoal(typedGoal);
+  const isTraditional = script === 'traditional';
 
   function start() {
     setWasSubmitted(true);
-    if (dailyGoal !== null) saving.mutate({ script, startLevel, dailyGoal, timezone: deviceZone() });
+    // A choice that is no longer on the screen doesn't count.
+    const offered = isTraditional ? { notation, region } : {};
+    if (dailyGoal !== null) saving.mutate({ script, ...offered, startLevel, dailyGoal, timezone: deviceZone() });
   }
 
   const footer = (
@@ -46,6 +58,12 @@ export function Onboarding() {
           <AppText color="softText">{t('onboarding.lead')}</AppText>
         </View>
         <ScriptChoice chosen={script} onChoose={setScript} />
+        {isTraditional && (
+          <>
+            <NotationChoice chosen={notation} onChoose={setNotation} />
+            <RegionChoice script={script} chosen={region} onChoose={setRegion} />
+          </>
+        )}
         <StartLevelChoice chosen={startLevel} onChoose={setStartLevel} />
         <DailyGoalField
           value={typedGoal}

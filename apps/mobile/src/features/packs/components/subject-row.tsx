@@ -33,7 +33,7 @@ export const SubjectRow = memo(function SubjectRow({ subjectId, onRemove }: Subj
         <View style={styles.words}>
           {isLong && <HanText>{text}</HanText>}
           <View style={styles.reading}>
-            {pinyin !== null && <PinyinText pinyin={pinyin} style={styles.shrinks} />}
+            {pinyin !== null && <PinyinText pinyin={pinyin} of={text} style={styles.shrinks} />}
             {form !== text && (
               <HanText script="traditional" size={textSize.body} color="softText">
                 {form}

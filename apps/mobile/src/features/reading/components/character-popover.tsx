@@ -28,7 +28,7 @@ function WordRow({ word }: { word: NonNullable<LookUp['word']> }) {
     <View style={styles.grows}>
       <View style={styles.headword}>
         <HanText size={textSize.heading}>{word[script]}</HanText>
-        {pinyin !== null && <PinyinText pinyin={pinyin} style={styles.shrinks} />}
+        {pinyin !== null && <PinyinText pinyin={pinyin} of={word.simplified} style={styles.shrinks} />}
       </View>
       {meaning !== null && <AppText variant="small">{meaning}</AppText>}
     </View>

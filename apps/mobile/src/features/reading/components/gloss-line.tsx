@@ -17,7 +17,9 @@ export function GlossLine({ gloss, large }: { gloss: Gloss; large?: boolean }) {
         {gloss[script]}
       </HanText>
       <View style={styles.words}>
-        {gloss.pinyin !== null && <PinyinText pinyin={gloss.pinyin} size={large ? textSize.heading : textSize.body} />}
+        {gloss.pinyin !== null && (
+          <PinyinText pinyin={gloss.pinyin} of={gloss.simplified} size={large ? textSize.heading : textSize.body} />
+        )}
         <AppText variant={large ? 'body' : 'small'} color={large ? 'text' : 'softText'}>
           {gloss.meaning ?? t('reading.popover.noMeaning')}
         </AppText>

@@ -1,9 +1,10 @@
+import type { ReadingWriter } from '@mandarin/content/notation';
 import { unbreakableGroups, type Section, type Span } from '@mandarin/content/passages';
-import { markedPinyin } from '@mandarin/content/pinyin';
 import type { Script, Token } from '@mandarin/content/text';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useScript } from '@/hooks/use-script';
 import { space } from '@/theme';
 import { useDrawnCount } from '../use-drawn-count';
@@ -13,7 +14,7 @@ import { WordGroup, type Group, type Lettering, type WordGroupProps } from './wo
 /** About what a tall phone shows. */
 const FIRST_SCREEN = 90;
 
-function layOut(section: Section, script: Script, translated: boolean) {
+function layOut(section: Section, script: Script, write: ReadingWriter, translated: boolean) {
   const tokens = [...section.titleTokens, ...section.tokens];
   const texts = tokens.map((token) => token[script]);
   const shift = section.titleTokens.length;
@@ -22,7 +23,7 @@ function layOut(section: Section, script: Script, translated: boolean) {
       const token = pieces.find((piece) => tokens[piece.token].pinyin)?.token;
       return {
         pieces,
-        word: token === undefined ? null : { token, reading: markedPinyin(tokens[token].pinyin ?? '') },
+        word: token === undefined ? null : { token, reading: write.word(tokens[token].pinyin ?? '', texts[token]) },
       };
     });
   const spans: readonly (Span & { english?: string })[] = translated ? section.translations : section.paragraphs;
@@ -52,10 +53,11 @@ export interface SectionTextProps extends Pick<WordGroupProps, 'selected' | 'onT
 export function SectionText(props: SectionTextProps) {
   const { section, spokenToken, translated, showsReading, isFirst, room, selected, onTap, onSpoken } = props;
   const script = useScript();
+  const write = useReadingWriter();
   const letterings = useLettering();
   const { tokens, title, blocks, total } = useMemo(
-    () => layOut(section, script, translated),
-    [section, script, translated],
+    () => layOut(section, script, write, translated),
+    [section, script, write, translated],
   );
   const count = useDrawnCount(total, isFirst ? FIRST_SCREEN : 0);
   const readingsShown = useMemo(

@@ -6,6 +6,7 @@ import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { Tappable } from '@/components/tappable';
 import { useSubject } from '@/features/packs';
+import { useNotationName } from '@/hooks/use-notation';
 import { StageBadge } from '@/study/stage-badge';
 import { layout, space } from '@/theme';
 import { UndoButton } from './undo-button';
@@ -19,10 +20,11 @@ interface CardCaptionProps {
 /** Above the card: its mode and stage, and once the answer shows, the way to its subject's page. */
 export function CardCaption({ card, revealed, onUndo }: CardCaptionProps) {
   const { t } = useTranslation();
+  const notationName = useNotationName();
   const { page } = useSubject(card.subjectId);
   return (
     <View style={styles.caption}>
-      <Badge accent="reading" label={t(`review.mode.${card.mode}.name`)} />
+      <Badge accent="reading" label={t(`review.mode.${card.mode}.name`, notationName)} />
       <StageBadge stage={card.stage} />
       <View style={styles.gap} />
       {onUndo && !revealed && <UndoButton onUndo={onUndo} />}

@@ -101,7 +101,7 @@ function SoundPrompt({ card, pinyin }: { card: Card; pinyin: string }) {
   return (
     <>
       <PlayButton speech={speech} label={t('review.playPrompt')} autoPlay large />
-      {isUnavailable && <PinyinText pinyin={pinyin} size={textSize.display} />}
+      {isUnavailable && <PinyinText pinyin={pinyin} of={speech[0].simplified} size={textSize.display} />}
     </>
   );
 }
@@ -125,6 +125,7 @@ export function CardBack({ card, flashcard: { glyph, readings, example } }: Face
           <View style={styles.reading}>
             <PinyinText
               pinyin={main.pinyin}
+              of={glyph}
               size={[...glyph].length > 2 ? textSize.heading : textSize.display}
               style={styles.centered}
             />
@@ -138,7 +139,7 @@ export function CardBack({ card, flashcard: { glyph, readings, example } }: Face
       {sentence && <TextNote title={t('review.metIn')} text={sentence} />}
       {others.map(({ pinyin, meaning }) => (
         <AppText key={pinyin} variant="small" color="softText" centered>
-          <PinyinText pinyin={pinyin} size={textSize.small} /> {meaning}
+          <PinyinText pinyin={pinyin} of={glyph} size={textSize.small} /> {meaning}
         </AppText>
       ))}
       {example && !sentence && <WordNote {...example} />}
@@ -174,7 +175,7 @@ function WordNote({ word, pinyin, meaning }: Cue & { pinyin?: string }) {
       </AppText>
       <View style={styles.reading}>
         <HanText>{word}</HanText>
-        {pinyin !== undefined && <PinyinText pinyin={pinyin} />}
+        {pinyin !== undefined && <PinyinText pinyin={pinyin} of={word} />}
       </View>
       <AppText variant="small" color="softText" centered>
         {meaning}

@@ -12,6 +12,7 @@ import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
+import { useNotationName } from '@/hooks/use-notation';
 import { space } from '@/theme';
 import { useStudyDay } from '../queries';
 import { quizAddress } from '../quiz-address';
@@ -48,6 +49,7 @@ export function QuizSetup({ packId }: { packId: string | null }) {
 
 function QuizChoices({ day, quiz, onChange }: { day: StudyDay; quiz: Quiz; onChange: (quiz: Quiz) => void }) {
   const { t } = useTranslation();
+  const notationName = useNotationName();
   const holdings = (choice: Quiz) => (
     <AppText variant="small" color="softText">
       {t('review.setup.holds', { due: dueCards(day, choice).length, fresh: newCards(day, choice).length })}
@@ -65,8 +67,8 @@ function QuizChoices({ day, quiz, onChange }: { day: StudyDay; quiz: Quiz; onCha
           {[...MODES, 'all' as const].map((mode) => (
             <RadioRow
               key={mode}
-              title={t(`review.mode.${mode}.name`)}
-              detail={t(`review.mode.${mode}.task`)}
+              title={t(`review.mode.${mode}.name`, notationName)}
+              detail={t(`review.mode.${mode}.task`, notationName)}
               trailing={holdings({ ...quiz, mode })}
               isChosen={mode === quiz.mode}
               onPress={() => onChange({ ...quiz, mode })}

@@ -47,7 +47,7 @@ export const EntryRow = memo(function EntryRow({ entry, highlight, note, meaning
           <HanText size={textSize.title} style={styles.shrinks}>
             {entry[script]}
           </HanText>
-          <PinyinText pinyin={entry.pinyin} style={styles.shrinks} />
+          <PinyinText pinyin={entry.pinyin} of={entry.simplified} style={styles.shrinks} />
           {entry[otherScript] !== entry[script] && (
             <HanText script={otherScript} size={textSize.body} color="softText" style={styles.shrinks}>
               {entry[otherScript]}

@@ -1,5 +1,5 @@
+import type { ReadingWriter } from '@mandarin/content/notation';
 import { textOf, type Phrase } from '@mandarin/content/phrases';
-import { runningPinyin } from '@mandarin/content/pinyin';
 import { markedPieces, type Highlight } from '@mandarin/content/search';
 import { router } from 'expo-router';
 import { memo, useState, type ReactNode } from 'react';
@@ -11,6 +11,7 @@ import { RaisedButton } from '@/components/raised-button';
 import { Tappable } from '@/components/tappable';
 import { PlayButton } from '@/features/audio';
 import { AddToPackIcon } from '@/features/packs';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useScript } from '@/hooks/use-script';
 import { routes } from '@/common/routes';
 import { space, textSize, themedStyles } from '@/theme';
@@ -20,10 +21,10 @@ import { RowNote } from './row-note';
 import { useRowStyles } from './row-styles';
 
 /** A sentence's pinyin starts with a capital, and that of a few words only where a name does. */
-export function phrasePinyin({ tokens }: Phrase): string {
-  const pinyin = runningPinyin(tokens);
+export function phraseReading(write: ReadingWriter, { tokens }: Phrase): string {
+  const reading = write.running(tokens);
   const keepsCapital = /[。！？]/.test(textOf(tokens)) || /^[A-Z]/.test(tokens[0]?.pinyin ?? 'A');
-  return keepsCapital ? pinyin : pinyin.charAt(0).toLowerCase() + pinyin.slice(1);
+  return keepsCapital ? reading : reading.charAt(0).toLowerCase() + reading.slice(1);
 }
 
 /** Plans no speech until it is pressed, since a keystroke draws several. */
@@ -52,6 +53,7 @@ export const PhraseRow = memo(function PhraseRow(props: PhraseRowProps) {
   const { tokens, english, note, origin = 'written' } = phrase;
   const { t } = useTranslation();
   const [row, styles, script] = [useRowStyles(), useStyles(), useScript()];
+  const write = useReadingWriter();
   const text = textOf(tokens, script);
   const credit = props.credit ?? (origin === 'written' ? undefined : t(`search.origins.${origin}`));
   const open = () => {
@@ -74,7 +76,7 @@ export const PhraseRow = memo(function PhraseRow(props: PhraseRowProps) {
           {matchedTokens ? tokens.map(markedToken) : text}
         </HanText>
         <AppText variant="small" color="softText" style={styles.pinyin}>
-          {phrasePinyin(phrase)}
+          {phraseReading(write, phrase)}
         </AppText>
         <AppText variant="small">{highlight ? markedText(markedPieces(english, highlight)) : english}</AppText>
         {note ? <RowNote note={note} /> : null}

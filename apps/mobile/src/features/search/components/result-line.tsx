@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
+import { useNotationName } from '@/hooks/use-notation';
 import { corner, layout, space, themedStyles } from '@/theme';
 import type { Line } from '../result-lines';
 import { FurtherSentences } from './further-sentences';
@@ -17,6 +18,7 @@ interface ResultLineProps {
 
 export function ResultLine({ line, onMore, onOpen }: ResultLineProps) {
   const { t } = useTranslation();
+  const notationName = useNotationName();
   const [styles, { ruled }] = [useStyles(), useRowStyles()];
   switch (line.type) {
     case 'row':
@@ -42,7 +44,7 @@ export function ResultLine({ line, onMore, onOpen }: ResultLineProps) {
             aria-level={2}
             style={[styles.label, !line.isFirst && ruled]}
           >
-            {t(`search.groups.${line.kind}`)}
+            {t(`search.groups.${line.kind}`, notationName)}
           </AppText>
           {line.kind === 'english-sentence' && (
             <AppText variant="small" color="sound">
@@ -54,7 +56,7 @@ export function ResultLine({ line, onMore, onOpen }: ResultLineProps) {
     case 'more':
       return (
         <Tappable
-          aria-label={t('search.moreOf', { group: t(`search.groups.${line.group.kind}`) })}
+          aria-label={t('search.moreOf', { group: t(`search.groups.${line.group.kind}`, notationName) })}
           onPress={() => onMore(line.group)}
           style={[styles.more, ruled]}
         >

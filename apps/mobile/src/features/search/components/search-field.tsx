@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Text, TextInput, View } from 'react-native';
 import { HanText } from '@/components/han-text';
 import { IconAction } from '@/components/icon-action';
+import { useNotationName } from '@/hooks/use-notation';
+import { useScript } from '@/hooks/use-script';
 import { corner, layout, raised, space, textSize, themedStyles, usePalette } from '@/theme';
 import type { SearchText } from '../use-search-text';
 
@@ -20,6 +22,8 @@ interface SearchFieldProps {
 
 export function SearchField({ text, isDrawing, autoFocus, isInvalid, onSubmit, children }: SearchFieldProps) {
   const { t } = useTranslation();
+  const notationName = useNotationName();
+  const script = useScript();
   const styles = useStyles();
   const palette = usePalette();
   const input = useRef<TextInput>(null);
@@ -41,7 +45,7 @@ export function SearchField({ text, isDrawing, autoFocus, isInvalid, onSubmit, c
           role="searchbox"
           aria-label={t('search.field')}
           aria-invalid={isInvalid}
-          placeholder={t('search.placeholder')}
+          placeholder={t(`search.placeholder.${script}`, notationName)}
           placeholderTextColor={palette.softText}
           value={text.typed}
           onChangeText={text.replace}

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/app-text';
 import { QueryView } from '@/components/query-view';
 import { StatePanel } from '@/components/state-panel';
+import { useNotationName } from '@/hooks/use-notation';
 import { useSearchResults } from '../queries';
 import { rememberSearch } from '../recent-searches';
 import { ResultList } from './result-list';
@@ -20,6 +21,7 @@ interface SearchResultsProps {
 /** All that is below the field. Whatever shows stays until the answer to the next text is there. */
 export function SearchResults({ text, onChoose }: SearchResultsProps) {
   const { t } = useTranslation();
+  const notationName = useNotationName();
   const [grown, setGrown] = useState({ text, lengths: FIRST_LENGTHS });
   const [height, setHeight] = useState(useWindowDimensions().height);
   const query = useSearchResults(text, grown.text === text ? grown.lengths : FIRST_LENGTHS);
@@ -54,7 +56,7 @@ export function SearchResults({ text, onChoose }: SearchResultsProps) {
               <ScrollView role="status" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fills}>
                 <StatePanel glyph="找" accent="meaning" message={t('search.noMatches')}>
                   <AppText color="softText" centered>
-                    {t('search.noMatchesHint')}
+                    {t('search.noMatchesHint', notationName)}
                   </AppText>
                 </StatePanel>
               </ScrollView>

@@ -1,3 +1,4 @@
+import { inOneScript } from '@mandarin/content/notes';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/app-text';
@@ -6,22 +7,23 @@ import { Icon } from '@/components/icon';
 import { RaisedCard } from '@/components/raised-card';
 import { Tappable } from '@/components/tappable';
 import { FindByPartsCard } from '@/features/links';
+import { useNotation, useNotationName } from '@/hooks/use-notation';
 import { useScript } from '@/hooks/use-script';
 import { showNotice } from '@/common/notices';
 import { corner, layout, raisedSurface, space, sunk, textSize, themedStyles } from '@/theme';
 import { clearRecentSearches, useRecentSearches } from '../recent-searches';
 
 const EXAMPLES = [
-  { kind: 'pinyin', simplified: 'ni hao' },
-  { kind: 'tones', simplified: 'mai3' },
-  { kind: 'english', simplified: 'to learn' },
-  { kind: 'phrase', simplified: 'I’m lost' },
-  { kind: 'grammar', simplified: '太…了' },
-  { kind: 'contrast', simplified: '会 vs 能', traditional: '會 vs 能' },
-  { kind: 'sentence', simplified: '我去银行取钱', traditional: '我去銀行取錢' },
-  { kind: 'mixed', simplified: '图shu馆', traditional: '圖shu館' },
-  { kind: 'wildcard', simplified: '*生' },
-  { kind: 'parts', simplified: '木木木' },
+  { kind: 'pinyin', text: 'ni hao', zhuyin: 'ㄋㄧ ㄏㄠ' },
+  { kind: 'tones', text: 'mai3', zhuyin: 'ㄇㄞˇ' },
+  { kind: 'english', text: 'to learn' },
+  { kind: 'phrase', text: 'I’m lost' },
+  { kind: 'grammar', text: '太…了' },
+  { kind: 'contrast', text: '{会|會} vs 能' },
+  { kind: 'sentence', text: '{我去银行取钱|我去銀行取錢}' },
+  { kind: 'mixed', text: '{图shu馆|圖shu館}', zhuyin: '{图ㄕㄨ馆|圖ㄕㄨ館}' },
+  { kind: 'wildcard', text: '*生' },
+  { kind: 'parts', text: '木木木' },
 ] as const;
 
 function RecentSearches({ onChoose }: { onChoose: (text: string) => void }) {
@@ -56,6 +58,8 @@ function RecentSearches({ onChoose }: { onChoose: (text: string) => void }) {
 /** What an empty field shows: recent searches, and an example of each way to search. */
 export function SearchStart({ onChoose }: { onChoose: (text: string) => void }) {
   const { t } = useTranslation();
+  const notation = useNotation();
+  const notationName = useNotationName();
   const styles = useStyles();
   const script = useScript();
   return (
@@ -64,12 +68,15 @@ export function SearchStart({ onChoose }: { onChoose: (text: string) => void }) 
       <RaisedCard title={t('search.try')}>
         <View style={styles.pills}>
           {EXAMPLES.map((example) => {
-            const text = { traditional: example.simplified, ...example }[script];
+            const text = inOneScript(
+              notation === 'zhuyin' && 'zhuyin' in example ? example.zhuyin : example.text,
+              script,
+            );
             return (
               <Tappable key={example.kind} onPress={() => onChoose(text)} style={styles.example} pressedStyle={sunk}>
                 <HanText size={textSize.lead}>{text}</HanText>
                 <AppText variant="caption" color="softText">
-                  {t(`search.examples.${example.kind}`)}
+                  {t(`search.examples.${example.kind}`, notationName)}
                 </AppText>
               </Tappable>
             );

@@ -1,4 +1,3 @@
-import { markedPinyin } from '@mandarin/content/pinyin';
 import type { Subject } from '@mandarin/content/sentences';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { AppText } from '@/components/app-text';
 import { ChoicePills } from '@/components/choice-pills';
 import { QueryView } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useLevelsWithExamples } from '../queries';
 import { SentenceList } from './sentence-list';
 
@@ -15,12 +15,12 @@ interface ExampleSentencesProps {
   readings: readonly string[];
 }
 
-const labelOf = (pinyin: string) => (pinyin === 'r5' ? '-r' : markedPinyin(pinyin));
-
 /** The card of example sentences for a character or a word. */
 export function ExampleSentences({ subject, readings }: ExampleSentencesProps) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const [chosen, setChosen] = useState<string | null>(null);
+  const labelOf = (pinyin: string) => (pinyin === 'r5' ? '-' : '') + write.word(pinyin, subject.simplified);
   return (
     <RaisedCard title={t('sentences.title')}>
       <QueryView query={useLevelsWithExamples(subject)}>

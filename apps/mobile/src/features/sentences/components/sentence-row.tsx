@@ -1,15 +1,16 @@
-import { runningPinyin } from '@mandarin/content/pinyin';
 import { highlightedText, type Sentence, type Subject } from '@mandarin/content/sentences';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
 import { PlayButton } from '@/features/audio';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useScript } from '@/hooks/use-script';
 import { relief, space, textSize, themedStyles } from '@/theme';
 
 export function SentenceRow({ sentence, subject }: { sentence: Sentence; subject: Subject }) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const styles = useStyles();
   const runs = highlightedText(sentence.tokens, subject, useScript());
   const { tatoeba, level, source, corpus } = sentence;
@@ -32,7 +33,7 @@ export function SentenceRow({ sentence, subject }: { sentence: Sentence; subject
           ))}
         </HanText>
         <AppText variant="small" color="softText" style={styles.pinyin}>
-          {runningPinyin(sentence.tokens)}
+          {write.running(sentence.tokens)}
         </AppText>
         <AppText>{sentence.translation}</AppText>
         <AppText variant="caption" color="softText">

@@ -7,6 +7,8 @@ import { useProfile } from '@/study/queries';
 import { space } from '@/theme';
 import { useProfileEdit } from '../use-profile-edit';
 import { DailyGoalField } from './daily-goal-field';
+import { NotationChoice } from './notation-choice';
+import { RegionChoice } from './region-choice';
 import { ScriptChoice } from './script-choice';
 import { StartLevelChoice } from './start-level-choice';
 
@@ -17,6 +19,8 @@ export function StudySettings() {
   return (
     <RaisedCard title={t('settings.study')} style={styles.card}>
       <ScriptChoice chosen={profile.script} onChoose={(script) => edit({ script })} />
+      <NotationChoice chosen={profile.notation} onChoose={(notation) => edit({ notation })} />
+      <RegionChoice script={profile.script} chosen={profile.region} onChoose={(region) => edit({ region })} />
       <StartLevelChoice chosen={profile.startLevel} onChoose={(startLevel) => edit({ startLevel })} />
       <GoalSetting goal={profile.dailyGoal} onChange={(dailyGoal) => edit({ dailyGoal })} />
     </RaisedCard>

@@ -16,7 +16,9 @@ export function FoundRow({ word, isSaved }: { word: ListWord; isSaved: boolean }
       <View style={styles.words}>
         <View style={styles.heading}>
           <HanText style={styles.shrinks}>{word[script]}</HanText>
-          {word.pinyin !== null && <PinyinText pinyin={word.pinyin} style={styles.shrinks} />}
+          {word.pinyin !== null && (
+            <PinyinText pinyin={word.pinyin} of={word.isOwn ? null : word.simplified} style={styles.shrinks} />
+          )}
         </View>
         <AppText variant="small" color="softText" numberOfLines={2}>
           {word.meaning}

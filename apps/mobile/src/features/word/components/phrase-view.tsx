@@ -7,7 +7,8 @@ import { HanText } from '@/components/han-text';
 import { RaisedCard } from '@/components/raised-card';
 import { PlayButton } from '@/features/audio';
 import { AddToPackButton } from '@/features/packs';
-import { phrasePinyin, RowNote, savablePhrase } from '@/features/search';
+import { phraseReading, RowNote, savablePhrase } from '@/features/search';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useScript } from '@/hooks/use-script';
 import { space, textSize } from '@/theme';
 import { EntriesCard } from './entries-card';
@@ -19,6 +20,7 @@ interface PhraseViewProps extends Pick<ComponentProps<typeof EntriesCard>, 'word
 /** A phrase or a sentence, and each of its words. */
 export function PhraseView({ phrase, words }: PhraseViewProps) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const text = textOf(phrase.tokens, useScript());
   return (
     <>
@@ -27,7 +29,7 @@ export function PhraseView({ phrase, words }: PhraseViewProps) {
           {text}
         </HanText>
         <AppText selectable color="softText" style={styles.pinyin}>
-          {phrasePinyin(phrase)}
+          {phraseReading(write, phrase)}
         </AppText>
         {phrase.english ? <AppText selectable>{phrase.english}</AppText> : null}
         {phrase.note ? <RowNote note={phrase.note} /> : null}

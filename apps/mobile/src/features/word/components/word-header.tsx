@@ -21,7 +21,7 @@ function OtherReading({ label, pinyin }: { label: string; pinyin: string }) {
       <AppText variant="small" color="softText">
         {label}
       </AppText>
-      <PinyinText pinyin={pinyin} />
+      <PinyinText pinyin={pinyin} of={null} />
     </View>
   );
 }
@@ -49,7 +49,13 @@ export function WordHeader({ word: { entry, classes, saidAs, usage } }: { word: 
         )}
       </View>
       <View style={styles.line}>
-        <PinyinText selectable pinyin={entry.pinyin} size={textSize.title} style={styles.shrinks} />
+        <PinyinText
+          selectable
+          pinyin={entry.pinyin}
+          of={entry.simplified}
+          size={textSize.title}
+          style={styles.shrinks}
+        />
         {saidAs && <OtherReading label={t('word.saidAs')} pinyin={saidAs} />}
         {entry.taiwanPinyin && <OtherReading label={t('word.inTaiwan')} pinyin={entry.taiwanPinyin} />}
         {entry.otherPinyin.map((pinyin) => (

@@ -69,7 +69,7 @@ export function WritingPractice({ drawing: { strokes, standard }, entry }: Writi
       />
       {entry && (
         <AppText variant="strong" centered>
-          <PinyinText pinyin={mainReading(entry)} size={textSize.heading} /> {entry.meaning}
+          <PinyinText pinyin={mainReading(entry)} of={entry.glyph} size={textSize.heading} /> {entry.meaning}
         </AppText>
       )}
       <PracticePaper
