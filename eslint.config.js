@@ -40,7 +40,10 @@ export default defineConfig([
       'import/no-default-export': 'error',
     },
   },
-  { files: ['*.config.ts', 'apps/*/*.config.ts', '**/*.d.ts'], rules: { 'import/no-default-export': 'off' } },
+  {
+    files: ['*.config.ts', 'apps/*/*.config.ts', '**/*.d.ts', 'apps/mobile/src/lib/dom/*'],
+    rules: { 'import/no-default-export': 'off' },
+  },
   { files: ['apps/mobile/app/**'], rules: { 'import/no-default-export': 'off', 'max-lines': ['error', 80] } },
   {
     files: ['apps/mobile/{app,src}/**/*.tsx'],

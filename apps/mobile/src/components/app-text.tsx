@@ -1,5 +1,5 @@
 import { StyleSheet, type TextProps } from 'react-native';
-import { textSize, typeface, usePalette, type ColorName } from '@/theme';
+import { ink, textSize, typeface, usePalette, type ColorName } from '@/theme';
 import { AriaText } from './aria-text';
 
 const type = (fontFamily: string, fontSize: number) => ({
@@ -33,7 +33,5 @@ interface AppTextProps extends TextProps {
 /** Interface text, in Nunito. */
 export function AppText({ variant = 'body', color = 'text', centered, style, ...rest }: AppTextProps) {
   const palette = usePalette();
-  return (
-    <AriaText {...rest} style={[variants[variant], { color: palette[color] }, centered && styles.centered, style]} />
-  );
+  return <AriaText {...rest} style={[variants[variant], ink(palette[color]), centered && styles.centered, style]} />;
 }

@@ -1,5 +1,5 @@
 import { ScrollView, View } from 'react-native';
-import { corner, layout, raisedSurface, raisedTint, space, sunk, themedStyles } from '@/theme';
+import { corner, layout, raisedSurface, raisedTint, space, themedStyles } from '@/theme';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
@@ -40,7 +40,7 @@ export function ChoicePills<Value>({ label, choices, chosen, onChoose, scrolls, 
             aria-label={choice.spokenLabel ?? choice.label}
             onPress={() => onChoose(choice.value)}
             style={[styles.pill, fills && styles.filling, isChosen && styles.chosen]}
-            pressedStyle={sunk}
+            sinks
           >
             {choice.icon && <Icon name={choice.icon} color={ink} size={space.lg} />}
             <AppText variant="smallStrong" color={ink} style={styles.label}>

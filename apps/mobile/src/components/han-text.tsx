@@ -1,7 +1,7 @@
 import type { Script } from '@mandarin/content/text';
 import { Platform, type TextProps } from 'react-native';
 import { useScript } from '@/hooks/use-script';
-import { textSize, usePalette, type ColorName } from '@/theme';
+import { styleFor, textSize, usePalette, type ColorName } from '@/theme';
 import { AriaText } from './aria-text';
 
 const LANGUAGE: Record<Script, string> = { simplified: 'zh-Hans', traditional: 'zh-Hant' };
@@ -15,16 +15,19 @@ interface HanTextProps extends TextProps {
   script?: Script;
 }
 
+const hanStyle = styleFor((script: Script, size: number, color: string) => ({
+  fontFamily: Platform.select({ ios: IOS_FONT[script], android: 'sans-serif', default: 'System' }),
+  fontSize: size,
+  lineHeight: Math.round(size * 1.35),
+  color,
+}));
+
 /** The props that make a `Text` Chinese. For long runs of `Text`, where hooks in each would cost too much. */
-export function hanTextProps(script: Script, size: number, color: string) {
-  const style = {
-    fontFamily: Platform.select({ ios: IOS_FONT[script], android: 'sans-serif', default: 'System' }),
-    fontSize: size,
-    lineHeight: Math.round(size * 1.35),
-    color,
-  };
-  return { lang: LANGUAGE[script], accessibilityLanguage: LANGUAGE[script], style };
-}
+export const hanTextProps = (script: Script, size: number, color: string) => ({
+  lang: LANGUAGE[script],
+  accessibilityLanguage: LANGUAGE[script],
+  style: hanStyle(script, size, color),
+});
 
 /** Chinese text in the system font, tagged with its script. */
 export function HanText({ size = textSize.title, color = 'text', script, style, ...rest }: HanTextProps) {

@@ -1,6 +1,5 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
-import { corner, space, usePalette } from '@/theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { corner, space, themedStyles } from '@/theme';
 
 interface ProgressTrackProps {
   label: string;
@@ -9,22 +8,26 @@ interface ProgressTrackProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Not Paper's bar, which measures itself and then draws again in each frame while its screen opens. */
 export function ProgressTrack({ label, done, total, style }: ProgressTrackProps) {
-  const palette = usePalette();
-  const progress = total > 0 ? Math.min(1, done / total) : 0;
+  const styles = useStyles();
+  const percent = total > 0 ? 100 * Math.min(1, done / total) : 0;
   return (
-    <View style={[styles.track, style]}>
-      <ProgressBar
-        aria-label={label}
-        // Paper gives the value in a form that the web build drops.
-        aria-valuenow={Math.round(progress * 100)}
-        progress={progress}
-        color={palette.progress}
-        style={styles.track}
-        fillStyle={styles.track}
-      />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(percent)}
+      style={[styles.track, style]}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ track: { height: space.md, borderRadius: corner.pill } });
+const useStyles = themedStyles((palette) => ({
+  track: { height: space.md, borderRadius: corner.pill, overflow: 'hidden', backgroundColor: palette.muted },
+  fill: { height: '100%', borderRadius: corner.pill, backgroundColor: palette.progress },
+}));

@@ -1,5 +1,5 @@
-import { ActivityIndicator } from 'react-native-paper';
-import { corner, layout, raised, raisedSurface, space, sunk, themedStyles, usePalette, type ColorName } from '@/theme';
+import { ActivityIndicator } from 'react-native';
+import { corner, layout, raised, raisedSurface, space, themedStyles, usePalette, type ColorName } from '@/theme';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { Tappable, type TappableProps } from './tappable';
@@ -38,9 +38,9 @@ export function RaisedButton({
       {...rest}
       disabled={disabled || busy}
       style={[styles.button, styles[look], !iconOnly && styles.padded, style]}
-      pressedStyle={sunk}
+      sinks
     >
-      {busy && <ActivityIndicator aria-hidden size={space.lg} color={palette[INK[look]]} />}
+      {busy && <ActivityIndicator aria-hidden color={palette[INK[look]]} />}
       {icon && !busy && <Icon name={icon} color={INK[look]} />}
       {!iconOnly && (
         <AppText variant="button" color={INK[look]} centered style={styles.label}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { corner, raisedSurface, space, sunk, themedStyles } from '@/theme';
+import { corner, raisedSurface, space, themedStyles } from '@/theme';
 import { AppText } from './app-text';
 import { Tappable } from './tappable';
 
@@ -33,7 +33,7 @@ export function RaisedCard({ title, aside, onPress, style, children, ...rest }: 
     </>
   );
   return onPress ? (
-    <Tappable {...rest} onPress={onPress} style={[styles.card, style]} pressedStyle={sunk}>
+    <Tappable {...rest} onPress={onPress} style={[styles.card, style]} sinks>
       {content}
     </Tappable>
   ) : (

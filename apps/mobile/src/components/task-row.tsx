@@ -1,8 +1,8 @@
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
+import { usePalette } from '@/theme';
 import { ErrorText } from './error-text';
 import { Icon, type IconName } from './icon';
 import { LinkRow } from './link-row';
-import { layout } from '@/theme';
 
 interface TaskRowProps {
   title: string;
@@ -15,7 +15,12 @@ interface TaskRowProps {
 
 /** A row that does something in place, and shows that it is working or has failed. */
 export function TaskRow({ icon, busy, error, ...row }: TaskRowProps) {
-  const trailing = busy ? <ActivityIndicator aria-hidden size={layout.icon} /> : <Icon name={icon} color="softText" />;
+  const palette = usePalette();
+  const trailing = busy ? (
+    <ActivityIndicator aria-hidden color={palette.primary} />
+  ) : (
+    <Icon name={icon} color="softText" />
+  );
   return (
     <>
       <LinkRow {...row} aria-busy={busy} disabled={busy} trailing={trailing} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { corner, raisedSurface, raisedTint, space, sunk, themedStyles } from '@/theme';
+import { corner, raisedSurface, raisedTint, space, themedStyles } from '@/theme';
 import { Icon } from './icon';
 import { Tappable, type TappableProps } from './tappable';
 
@@ -23,7 +23,7 @@ export function Tile({ label, learned, marksUnlearned, children, style, ...rest 
       {...rest}
       aria-label={mark ? `${label}, ${t(`common.${mark}`)}` : label}
       style={[styles.tile, learned && styles.learned, style]}
-      pressedStyle={sunk}
+      sinks
     >
       {children}
       {mark === 'unlearned' && <View style={styles.ring} />}

@@ -1,4 +1,4 @@
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { usePalette, type Palette } from './palette';
 import { relief } from './tokens';
 
@@ -13,6 +13,19 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(desc
   };
 }
 
+/** Declares a style that depends on a few values, such as a size and a colour. It is built once for each set of them. */
+export function styleFor<Values extends (string | number)[]>(describe: (...values: Values) => TextStyle) {
+  const built = new Map<string, TextStyle>();
+  return (...values: Values): TextStyle => {
+    const key = values.join();
+    let style = built.get(key);
+    if (!style) built.set(key, (style = StyleSheet.create({ style: describe(...values) }).style));
+    return style;
+  };
+}
+
+export const ink = styleFor((color: string) => ({ color }));
+
 export const raised = (fill: string, border: string, edge: string) => ({
   backgroundColor: fill,
   borderColor: border,
@@ -26,5 +39,3 @@ export const raisedSurface = (palette: Palette) => raised(palette.surface, palet
 /** A raised surface that is chosen or learned. */
 export const raisedTint = (palette: Palette) =>
   raised(palette.primaryTint, palette.primaryTintEdge, palette.primaryTintEdge);
-
-export const sunk: ViewStyle = { transform: [{ translateY: relief.sink }] };

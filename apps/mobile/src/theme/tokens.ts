@@ -7,7 +7,7 @@ export const textSize = { caption: 12, small: 14, body: 16, lead: 18, heading: 2
 export const typeface = { regular: 'Nunito_400Regular', bold: 'Nunito_700Bold', heavy: 'Nunito_800ExtraBold' } as const;
 
 /** A raised surface has a border all round and a thicker bottom edge, and sinks when it is pressed. */
-export const relief = { border: 2, edge: 4, sink: 2 } as const;
+export const relief = { border: 2, edge: 4, sink: 2, sinkMs: 80 } as const;
 
 export const layout = {
   touchTarget: 44,

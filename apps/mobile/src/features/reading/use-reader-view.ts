@@ -10,8 +10,9 @@ import type {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { moveFocusTo } from '@/lib/focus';
+import { frameOf } from '@/lib/frame';
 import { placePopover, type Placement } from './popover-placement';
-import type { Frame, Place } from './types';
+import type { Place } from './types';
 
 /** A spoken word that leaves the view is brought back this far down it. */
 const FOLLOW_AT = 0.3;
@@ -23,9 +24,6 @@ interface Selection {
   place: Place;
   placement: Placement;
 }
-
-const frameOf = (view: HostInstance) =>
-  new Promise<Frame>((resolve) => view.measureInWindow((x, y, width, height) => resolve({ x, y, width, height })));
 
 /** The Reader's window on its text: how far it is scrolled, the open popover, and following the spoken word. */
 export function useReaderView(isOneSection: boolean) {

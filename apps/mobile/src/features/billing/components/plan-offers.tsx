@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
-import { corner, raisedSurface, raisedTint, space, sunk, themedStyles } from '@/theme';
+import { corner, raisedSurface, raisedTint, space, themedStyles } from '@/theme';
 
 interface PlanOffersProps {
   offers: readonly PlanOffer[];
@@ -28,7 +28,7 @@ export function PlanOffers({ offers, chosen, onChoose }: PlanOffersProps) {
             aria-checked={isChosen}
             onPress={() => onChoose(plan)}
             style={[styles.offer, isChosen && styles.chosen]}
-            pressedStyle={sunk}
+            sinks
           >
             <Icon name={isChosen ? 'radiobox-marked' : 'radiobox-blank'} color={isChosen ? 'primary' : 'softText'} />
             <AppText variant="heading" color={ink} style={styles.name}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { HanText } from '@/components/han-text';
 import { Tappable } from '@/components/tappable';
 import { openCharacter } from '@/features/links';
-import { corner, layout, raisedSurface, sunk, textSize, themedStyles } from '@/theme';
+import { corner, layout, raisedSurface, textSize, themedStyles } from '@/theme';
 
 /** The other ways to write a character, each a tap away: 發 and 髮 beside 发. */
 export function SiblingForms({ info }: { info: GlyphInfo }) {
@@ -17,7 +17,7 @@ export function SiblingForms({ info }: { info: GlyphInfo }) {
         aria-label={t(`characters.form.${script}`, { glyph })}
         onPress={() => openCharacter(glyph)}
         style={styles.form}
-        pressedStyle={sunk}
+        sinks
       >
         <HanText size={textSize.heading} color="softText" script={script}>
           {glyph}

@@ -11,7 +11,7 @@ import { RaisedButton } from '@/components/raised-button';
 import { useLearnedIds, useReadingLogs } from '@/study/queries';
 import { useScript } from '@/hooks/use-script';
 import { routes } from '@/common/routes';
-import { corner, layout, raisedSurface, space, sunk, themedStyles, usePalette, type Accent } from '@/theme';
+import { corner, layout, raisedSurface, space, themedStyles, usePalette, type Accent } from '@/theme';
 
 interface DestinationProps {
   title: string;
@@ -32,15 +32,7 @@ function Destination({ glyph, accent, href, ...words }: DestinationProps) {
       </HanText>
     </View>
   );
-  return (
-    <LinkRow
-      {...words}
-      leading={plaque}
-      onPress={() => router.navigate(href)}
-      style={styles.card}
-      pressedStyle={sunk}
-    />
-  );
+  return <LinkRow {...words} leading={plaque} onPress={() => router.navigate(href)} style={styles.card} sinks />;
 }
 
 const written = (simplified: string, traditional = simplified): Spelling => ({ simplified, traditional });

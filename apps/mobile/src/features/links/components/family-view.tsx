@@ -20,7 +20,7 @@ import { Tappable } from '@/components/tappable';
 import { SaveAsPackButton } from '@/features/packs';
 import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useLearnedIds } from '@/study/queries';
-import { corner, raisedSurface, raisedTint, space, sunk, textSize, themedStyles } from '@/theme';
+import { corner, raisedSurface, raisedTint, space, textSize, themedStyles } from '@/theme';
 import { openCharacter, openFamily } from '../navigation';
 import { useListScript } from '../queries';
 import { titleOfGroup } from '../sound-wording';
@@ -45,11 +45,7 @@ function MemberRow({
   const { glyph, readings, meaning, meaningPart, level } = member;
   const part = meaningPart && partCaption(catalogue, meaningPart);
   return (
-    <Tappable
-      onPress={() => openCharacter(glyph)}
-      style={[styles.member, learned && styles.learned]}
-      pressedStyle={sunk}
-    >
+    <Tappable onPress={() => openCharacter(glyph)} style={[styles.member, learned && styles.learned]} sinks>
       <HanText size={textSize.display}>{glyph}</HanText>
       <View style={styles.words}>
         <View style={styles.line}>

@@ -2,7 +2,7 @@ import { partMeaning, type LinkCatalogue, type LinkedGlyph } from '@mandarin/con
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
-import { corner, layout, raisedTint, space, sunk, themedStyles } from '@/theme';
+import { corner, layout, raisedTint, space, themedStyles } from '@/theme';
 import { firstMeaning, joined, printable } from '../wording';
 import { CaptionTile } from './caption-tile';
 import { PartGlyph } from './part-glyph';
@@ -45,7 +45,7 @@ export function PickedPart(props: PartProps) {
       aria-label={t('links.parts.remove', { name: useName(props) })}
       onPress={props.onPress}
       style={styles.picked}
-      pressedStyle={sunk}
+      sinks
     >
       <PartGlyph entry={props.part} size={GLYPH_SIZE} color="primaryInk" />
       <Icon name="close" color="primaryInk" size={space.lg} />

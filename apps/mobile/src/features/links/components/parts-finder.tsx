@@ -157,7 +157,6 @@ export function PartsFinder({ catalogue }: { catalogue: LinkCatalogue }) {
     return <GridList key="matches" header={header} sections={[{ key: 'matches', items: matches }]} renderItem={tile} />;
   return (
     <>
-      {' '}
       <GridList
         // A new pick starts the list from the top, where its matches are.
         key={picked.length}

@@ -9,7 +9,7 @@ import { HanText } from '@/components/han-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { Tappable } from '@/components/tappable';
 import { routes } from '@/common/routes';
-import { corner, layout, raisedSurface, relief, space, sunk, textSize, themedStyles, typeface } from '@/theme';
+import { corner, layout, raisedSurface, relief, space, textSize, themedStyles, typeface } from '@/theme';
 
 const CHINESE_RUN = /([\p{Script=Han}，。！？、；：（）《》]+)/u;
 
@@ -47,7 +47,7 @@ function LinkedWord({ link: { text, href } }: { link: Tokens.Link }) {
   const open = () =>
     router.push(isHan(text) ? routes.character(text, parseEntryId(href)?.pinyin.toLowerCase()) : routes.word(href));
   return (
-    <Tappable role="link" onPress={open} style={styles.chip} pressedStyle={sunk}>
+    <Tappable role="link" onPress={open} style={styles.chip} sinks>
       <HanText size={textSize.lead}>{text}</HanText>
       <PinyinText pinyin={parseEntryId(href)?.pinyin ?? ''} of={text} size={textSize.caption} />
     </Tappable>

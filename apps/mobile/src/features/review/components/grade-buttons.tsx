@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
-import { corner, raised, space, sunk, usePalette } from '@/theme';
+import { corner, raised, space, usePalette } from '@/theme';
 import { describeInterval } from '../describe-time';
 import { GRADE_LOOKS } from '../grades';
 
@@ -26,7 +26,7 @@ export function GradeButtons({ stage, onGrade }: { stage: number; onGrade: (grad
             aria-label={t('review.gradeWithInterval', { name, interval })}
             onPress={() => onGrade(grade)}
             style={[styles.button, raised(palette[`${accent}Tint`], palette[accent], palette[accent])]}
-            pressedStyle={sunk}
+            sinks
           >
             <View style={styles.name}>
               <Icon name={icon} color={ink} size={space.lg} />

@@ -10,7 +10,7 @@ import { FindByPartsCard } from '@/features/links';
 import { useNotation, useNotationName } from '@/hooks/use-notation';
 import { useScript } from '@/hooks/use-script';
 import { showNotice } from '@/common/notices';
-import { corner, layout, raisedSurface, space, sunk, textSize, themedStyles } from '@/theme';
+import { corner, layout, raisedSurface, space, textSize, themedStyles } from '@/theme';
 import { clearRecentSearches, useRecentSearches } from '../recent-searches';
 
 const EXAMPLES = [
@@ -43,7 +43,7 @@ function RecentSearches({ onChoose }: { onChoose: (text: string) => void }) {
     <RaisedCard title={t('search.recent')} aside={clearButton}>
       <View style={styles.pills}>
         {recent.map((text) => (
-          <Tappable key={text} onPress={() => onChoose(text)} style={styles.pill} pressedStyle={sunk}>
+          <Tappable key={text} onPress={() => onChoose(text)} style={styles.pill} sinks>
             <Icon name="history" color="softText" size={space.lg} />
             <HanText size={textSize.body} numberOfLines={1} style={styles.shrinks}>
               {text}
@@ -73,7 +73,7 @@ export function SearchStart({ onChoose }: { onChoose: (text: string) => void }) 
               script,
             );
             return (
-              <Tappable key={example.kind} onPress={() => onChoose(text)} style={styles.example} pressedStyle={sunk}>
+              <Tappable key={example.kind} onPress={() => onChoose(text)} style={styles.example} sinks>
                 <HanText size={textSize.lead}>{text}</HanText>
                 <AppText variant="caption" color="softText">
                   {t(`search.examples.${example.kind}`, notationName)}

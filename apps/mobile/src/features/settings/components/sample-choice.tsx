@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Tappable } from '@/components/tappable';
-import { corner, raised, raisedSurface, space, sunk, themedStyles } from '@/theme';
+import { corner, raised, raisedSurface, space, themedStyles } from '@/theme';
 
 export interface Choosing<Value> {
   chosen: Value;
@@ -30,7 +30,7 @@ export function SampleChoice<Value>({ label, options, hint, chosen, onChoose }: 
             aria-label={name}
             onPress={() => onChoose(value)}
             style={[styles.option, value === chosen && styles.chosen]}
-            pressedStyle={sunk}
+            sinks
           >
             {sample}
             <AppText variant="smallStrong" color={value === chosen ? 'primaryInk' : 'softText'}>
