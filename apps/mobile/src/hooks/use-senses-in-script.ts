@@ -1,6 +1,7 @@
 import { readText } from '@mandarin/content/dictionary';
 import type { ContentPack } from '@mandarin/content/pack';
 import { hanGlyphs } from '@mandarin/content/text';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useContentQuery } from './use-content';
 import { useScript } from './use-script';
 
@@ -10,7 +11,7 @@ async function inTraditional(pack: ContentPack, sense: string): Promise<string> 
   return quotesChinese(sense) ? (await readText(pack, sense)).map((token) => token.traditional).join('') : sense;
 }
 
-/** The dictionary's senses quote other words in simplified ("abbr. for 环境保护"). This respells them for the learner. */
+/** The dictionary's senses quote other words in simplified and pinyin: "abbr. for 环保 (huánbǎo)". This respells both for the learner. */
 export function useSensesInScript(senses: readonly string[]): readonly string[] {
   const isNeeded = useScript() === 'traditional' && senses.some(quotesChinese);
   const { data } = useContentQuery(
@@ -18,5 +19,6 @@ export function useSensesInScript(senses: readonly string[]): readonly string[] 
     (pack) => Promise.all(senses.map((sense) => inTraditional(pack, sense))),
     { enabled: isNeeded },
   );
-  return data ?? senses;
+  const write = useReadingWriter();
+  return (data ?? senses).map(write.sense);
 }

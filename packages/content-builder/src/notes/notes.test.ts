@@ -1,4 +1,5 @@
 import { taughtCharacters } from '@mandarin/content/characters';
+import { noteAsWritten, readingWriter } from '@mandarin/content/notation';
 import { notesOn, type NoteKind } from '@mandarin/content/notes';
 import type { Script } from '@mandarin/content/text';
 import { expect, test } from 'vitest';
@@ -60,4 +61,31 @@ test('vocabulary notes tell readings, forms and measure words apart, in the chos
   expect(await noteOn('发', 'vocabulary', 'traditional')).toMatch(/\*\*髮\*\*.*\[頭髮\]/);
   expect(await noteOn('本', 'vocabulary')).toMatch(/本 counts.*\[书\]/);
   expect(await noteOn('猫', 'vocabulary', 'traditional')).toMatch(/貓 is counted with \[隻\]/);
+});
+
+test.each(['simplified', 'traditional'] as const)(
+  'a note on the forms of 发 names the same ones in %s',
+  async (script) => {
+    expect(await noteOn('发', 'usage', script)).toMatch(
+      /干 is \*\*乾\*\* gān.*\*\*幹\*\* gàn.*发 is \*\*發\*\* fā.*\*\*髮\*\* fà/,
+    );
+  },
+);
+
+test.each([
+  ['须', '須 and 需 are both'],
+  ['里', 'such as **裡** or'],
+])('%s alone takes the form that its note’s words have', async (id, text) => {
+  expect(await noteOn(id, 'usage', 'traditional')).toContain(text);
+});
+
+test('no note has pinyin left in zhuyin, and none changes in pinyin', async () => {
+  const notes = new Set<string>();
+  for (const { id } of await taughtCharacters(pack))
+    for (const { markdown } of await notesOn(pack, id, 'traditional')) notes.add(markdown);
+  const linesIn = (notation: 'pinyin' | 'zhuyin') =>
+    [...notes].flatMap((note) => noteAsWritten(note, readingWriter(notation)).split('\n'));
+  expect(linesIn('zhuyin').filter((line) => /[āáǎàēěīíǐìōóǒòūúǔùǘǚǜ]|^> \*.*\b(de|le)\b/.test(line))).toEqual([]);
+  const stored = new Set([...notes].flatMap((note) => note.split('\n')));
+  expect(linesIn('pinyin').filter((line) => !stored.has(line))).toEqual([]);
 });

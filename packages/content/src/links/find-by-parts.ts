@@ -1,5 +1,5 @@
 import type { ContentPack } from '../pack';
-import { numberedPinyin, toneless } from '../pinyin';
+import { numberedPinyin, toneless, zhuyinToPinyin } from '../pinyin';
 import type { Script } from '../text';
 import { areFormsOfOne, linkCatalogue, partMeaning, writtenIn, type LinkCatalogue } from './catalogue';
 import { mainPartsOf } from './parts';
@@ -75,7 +75,7 @@ export function partsNamed(
   const wanted = text.trim().toLowerCase();
   if (!wanted) return parts;
   const typed = [...wanted].flatMap((glyph) => catalogue.byGlyph.get(glyph) ?? []);
-  const syllable = toneless(numberedPinyin(wanted, 1) ?? wanted);
+  const syllable = toneless(numberedPinyin(zhuyinToPinyin(wanted), 1) ?? wanted);
   const isTyped = ({ glyph, radical, radicalForm }: LinkedGlyph) =>
     typed.some(
       (entry) =>

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { SYLLABLES, zhuyinToPinyin } from '../pinyin';
-import { readingWriter } from '.';
+import { markedPinyin, SYLLABLES, zhuyinToPinyin } from '../pinyin';
+import { noteAsWritten, readingWriter } from '.';
 
 const zhuyin = readingWriter('zhuyin');
 
@@ -23,7 +23,7 @@ test.each([
   ['yi1 , er4', 'ㄧ，ㄦˋ'],
   ['', ''],
 ])('%s is written %s', (numbered, written) => {
-  expect(zhuyin.word(numbered)).toBe(written);
+  expect(zhuyin.word(numbered, null)).toBe(written);
 });
 
 test('a syllable has the same tone, and so the same colour, in both notations', () => {
@@ -37,7 +37,7 @@ test('search reads back whatever is written', () => {
   fc.assert(
     fc.property(fc.array(syllable, { minLength: 1, maxLength: 4 }), (syllables) => {
       const numbered = syllables.join(' ');
-      expect(zhuyinToPinyin(zhuyin.word(numbered))).toBe(numbered.replaceAll('1', ''));
+      expect(zhuyinToPinyin(zhuyin.word(numbered, null))).toBe(numbered.replaceAll('1', ''));
     }),
     { seed: 22, numRuns: 500 },
   );
@@ -56,4 +56,42 @@ test('a sentence keeps its words apart, and its own punctuation and figures', ()
   ];
   const tokens = words.map(([text, pinyin = null]) => ({ simplified: text, traditional: text, pinyin, entryId: null }));
   expect(zhuyin.running(tokens)).toBe('ㄊㄚ\u2002ㄕㄨㄛ：「3\u2002ㄎㄨㄞˋ，ㄒㄧㄝˋ ˙ㄒㄧㄝ。」');
+});
+
+test.each([
+  ['寿 shòu gives the sound, with sh shifted to ch.', '寿 ㄕㄡˋ gives the sound, with ㄕ shifted to ㄔ.'],
+  ['Use **還是** (háishi), and 了 (le).', 'Use **還是** (ㄏㄞˊ ˙ㄕ), and 了 (˙ㄌㄜ).'],
+  ['日 (sun) over a man in a café', '日 (sun) over a man in a café'],
+])('the explanation "%s" reads "%s"', (text, written) => {
+  expect(zhuyin.prose(text)).toBe(written);
+});
+
+test.each([
+  ['abbr. for 西安 (Xī’ān)', 'abbr. for 西安 (ㄒㄧ ㄢ)'],
+  ['used in 葡＿ (pútao)', 'used in 葡＿ (ㄆㄨˊ ˙ㄊㄠ)'],
+  ['see 卡拉OK (kǎlā O K)', 'see 卡拉OK (ㄎㄚˇ ㄌㄚ O K)'],
+  ['like 啊 (a) (Taiwan pr. yuán or yuàn in a name)', 'like 啊 (˙ㄚ) (Taiwan pr. ㄩㄢˊ or ㄩㄢˋ in a name)'],
+  ['résumé from Ōsaka; 假借 (loan); 日 (sun) (Tai-lo pr. bā)', null],
+])('the sense "%s" reads "%s"', (sense, written) => {
+  expect(zhuyin.sense(sense)).toBe(written ?? sense);
+});
+
+test('any word that a sense quotes is found again', () => {
+  const spelling = fc.constantFrom(...SYLLABLES).filter((letters) => letters !== 'ê');
+  const syllable = fc.tuple(spelling, fc.integer({ min: 1, max: 4 })).map((both) => both.join(''));
+  fc.assert(
+    fc.property(fc.array(syllable, { minLength: 1, maxLength: 8 }), (syllables) => {
+      const numbered = syllables.join(' ');
+      expect(zhuyin.sense(`see 字 (${markedPinyin(numbered)})`)).toBe(`see 字 (${zhuyin.word(numbered, null)})`);
+    }),
+    { seed: 23, numRuns: 300 },
+  );
+});
+
+test('the example of a note is read word by word, as the learner’s region says it', () => {
+  const inTaiwan = (text: string, pinyin: string) => (text === '星期' ? 'xing1 qi2' : pinyin);
+  const note = (reading: string) => `> A有3個星期。\\\n> *${reading}*\\\n> A has 3 weeks.`;
+  const stored = note('A yǒu 3 gè xīngqī.');
+  expect(noteAsWritten(stored, readingWriter('pinyin', inTaiwan))).toBe(note('A yǒu 3 gè xīngqí.'));
+  expect(noteAsWritten(stored, zhuyin).replaceAll('\u2002', ' ')).toBe(note('A ㄧㄡˇ 3 ㄍㄜˋ ㄒㄧㄥ ㄑㄧ。'));
 });

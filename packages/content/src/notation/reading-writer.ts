@@ -1,5 +1,6 @@
 import { markedPinyin, markedSyllables, runningPinyin, toneless } from '../pinyin';
 import type { Notation, Token } from '../text';
+import { proseInZhuyin, senseInZhuyin } from './quoted';
 import { runningZhuyin, zhuyinInitial, zhuyinSigns, zhuyinSyllables, zhuyinWord, type WrittenSyllable } from './zhuyin';
 
 interface Spellings {
@@ -12,7 +13,13 @@ interface Spellings {
   toneless: (numbered: string) => string;
   /** A syllable's first sound, given as pinyin spells it. */
   initial: (letters: string) => string;
+  /** A note or an explanation, with the readings that it quotes. */
+  prose: (text: string) => string;
+  /** The same for a dictionary's sense. */
+  sense: (text: string) => string;
 }
+
+const asStored = (text: string) => text;
 
 const SPELLINGS: Record<Notation, Spellings> = {
   pinyin: {
@@ -20,7 +27,9 @@ const SPELLINGS: Record<Notation, Spellings> = {
     syllables: markedSyllables,
     running: runningPinyin,
     toneless,
-    initial: (letters) => letters,
+    initial: asStored,
+    prose: asStored,
+    sense: asStored,
   },
   zhuyin: {
     word: zhuyinWord,
@@ -28,6 +37,8 @@ const SPELLINGS: Record<Notation, Spellings> = {
     running: runningZhuyin,
     toneless: (numbered) => zhuyinSigns(toneless(numbered)) ?? toneless(numbered),
     initial: zhuyinInitial,
+    prose: proseInZhuyin,
+    sense: senseInZhuyin,
   },
 };
 

@@ -78,12 +78,20 @@ function parseLatin(text: string, isZhuyin: boolean): LatinQuery {
   return { kind: 'latin', text, pattern, pinyin, english: isEnglish ? english : null, looksLikePinyin };
 }
 
+/** A zhuyin keyboard's short way, ㄓㄍ for 中国. Signs that are all whole syllables, as ㄓㄕ for 知识, are taken as those. */
+const FIRST_SOUNDS = /^(?=.*[ㄅ-ㄒ])[ㄅ-ㄙ]{2,}$/;
+
+function fromZhuyin(typed: string): string {
+  const pinyin = zhuyinToPinyin(typed);
+  return FIRST_SOUNDS.test(typed.trim()) ? pinyin.replace(/h?i/g, '') : pinyin;
+}
+
 /** Decides what a text can mean, without the dictionary. */
 export function parseQuery(typed: string): Query {
   if (isTooLong(typed)) return { kind: 'too-long' };
   const isZhuyin = ZHUYIN.test(typed);
   // Zhuyin comes first, because cleaning takes its tone signs apart.
-  const text = cleanText(isZhuyin ? zhuyinToPinyin(typed) : typed);
+  const text = cleanText(isZhuyin ? fromZhuyin(typed) : typed);
   if (!text) return { kind: 'blank' };
   return hanGlyphs(text).length ? { kind: 'chinese', text, pattern: parsePattern(text) } : parseLatin(text, isZhuyin);
 }

@@ -5,6 +5,7 @@ export { PackChooser } from './components/pack-chooser';
 export { PackList } from './components/pack-list';
 export { PackScreen } from './components/pack-screen';
 export { SaveAsPackButton } from './components/save-as-pack-button';
+export { SubjectReading } from './components/subject-reading';
 export { useLevelPacks, useSavedPacks } from './queries';
 export { subjectsOf } from './savable';
 export { useSubject } from './use-subject';

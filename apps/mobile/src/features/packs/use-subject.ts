@@ -21,5 +21,5 @@ export function useSubject(subjectId: string) {
   const phrasePage = own?.meaning ? routes.phrase(simplified, own.meaning) : null;
   const wordPage = data?.entryId ? routes.word(data.entryId) : phrasePage;
   const page: Href | null = isHan(simplified) ? routes.character(form, data?.pinyin ?? undefined) : wordPage;
-  return { simplified, text, form, pinyin, meaning, page };
+  return { simplified, text, form, pinyin, words: data?.words ?? [], meaning, page };
 }

@@ -1,16 +1,23 @@
-import type { Script } from '@mandarin/content/text';
+import type { Notation, Script } from '@mandarin/content/text';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { hanTextProps } from '@/components/han-text';
+import { useNotation } from '@/hooks/use-notation';
 import { useScript } from '@/hooks/use-script';
 import { corner, layout, space, textSize, usePalette, type Palette } from '@/theme';
 import type { Lettering } from './components/word-group';
 
 const READING_HEIGHT = 18;
-/** Of the size of its type. */
-const LETTER_WIDTH = 0.6;
+/** Zhuyin's signs fill their square, so they are as clear at a smaller size. */
+const READING_SIZE: Record<Notation, number> = { pinyin: textSize.caption, zhuyin: textSize.caption - 2 };
 
-function letteringFor(script: Script, palette: Palette, size: number, fontScale: number): Lettering {
+function letteringFor(
+  script: Script,
+  notation: Notation,
+  palette: Palette,
+  size: number,
+  fontScale: number,
+): Lettering {
   const han = hanTextProps(script, size, palette.text);
   const aboveGlyph = (layout.touchTarget - size) / 2;
   const { text, ...marks } = StyleSheet.create({
@@ -24,7 +31,7 @@ function letteringFor(script: Script, palette: Palette, size: number, fontScale:
       right: -space.sm,
       maxWidth: '200%',
       textAlign: 'center',
-      fontSize: textSize.caption,
+      fontSize: READING_SIZE[notation],
       lineHeight: READING_HEIGHT,
       color: palette.softText,
       pointerEvents: 'none',
@@ -33,19 +40,20 @@ function letteringFor(script: Script, palette: Palette, size: number, fontScale:
     inWord: { backgroundColor: palette.readingTint },
     selected: { backgroundColor: palette.reading, color: palette.surface, borderRadius: corner.small / 2 },
   });
-  const letterWidth = textSize.caption * LETTER_WIDTH * fontScale;
-  return { text: { ...han, style: text, suppressHighlighting: true }, letterWidth, ...marks };
+  const readingSize = READING_SIZE[notation] * fontScale;
+  return { text: { ...han, style: text, suppressHighlighting: true }, readingSize, ...marks };
 }
 
 export function useLettering(): Record<'title' | 'body', Lettering> {
   const script = useScript();
+  const notation = useNotation();
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
   return useMemo(
     () => ({
-      title: letteringFor(script, palette, textSize.display, fontScale),
-      body: letteringFor(script, palette, textSize.title, fontScale),
+      title: letteringFor(script, notation, palette, textSize.display, fontScale),
+      body: letteringFor(script, notation, palette, textSize.title, fontScale),
     }),
-    [script, palette, fontScale],
+    [script, notation, palette, fontScale],
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
+import { Meaning } from '@/components/meaning';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
@@ -48,7 +49,9 @@ export function CharacterHero({ info, links, subject, colors, lit }: CharacterHe
           <PinyinText pinyin={reading.pinyin} of={info.glyph} size={textSize.title} />
           <SiblingForms info={info} />
         </View>
-        <AppText variant="strong">{info.meaning}</AppText>
+        <AppText variant="strong">
+          <Meaning text={info.meaning} />
+        </AppText>
         {others.length > 0 && (
           <AppText variant="small" color="softText">
             {t('characters.alsoRead', { readings: others.map((pinyin) => write.word(pinyin, null)).join(', ') })}

@@ -1,6 +1,7 @@
 import type { LinkedGlyph } from '@mandarin/content/links';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
+import { Meaning } from '@/components/meaning';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
 import { PartGlyph } from '@/features/links';
@@ -14,7 +15,11 @@ export function PartHero({ entry, ...look }: StrokeLook & { entry: LinkedGlyph }
   const facts = (
     <>
       {entry.readings.length > 0 && <PinyinText pinyin={entry.readings[0]} of={entry.glyph} size={textSize.title} />}
-      {entry.meaning !== '' && <AppText variant="strong">{entry.meaning}</AppText>}
+      {entry.meaning !== '' && (
+        <AppText variant="strong">
+          <Meaning text={entry.meaning} />
+        </AppText>
+      )}
       <AppText variant="small" color="softText">
         {t('characters.onlyAPart')}
       </AppText>

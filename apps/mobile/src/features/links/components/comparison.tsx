@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HskBadge } from '@/components/badge';
+import { Meaning } from '@/components/meaning';
 import { PinyinText } from '@/components/pinyin-text';
 import { NotFound } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
@@ -34,7 +35,7 @@ function SideCard({ entry, side }: { entry: LinkedGlyph; side: Side }) {
         ))}
       </View>
       <AppText centered style={styles.meaning}>
-        {entry.meaning}
+        <Meaning text={entry.meaning} />
       </AppText>
       {entry.level !== null && <HskBadge level={entry.level} />}
     </RaisedCard>

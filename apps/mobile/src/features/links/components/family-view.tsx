@@ -13,6 +13,7 @@ import { AppText } from '@/components/app-text';
 import { Badge, HskBadge } from '@/components/badge';
 import { HanText } from '@/components/han-text';
 import { LinkRow } from '@/components/link-row';
+import { Meaning } from '@/components/meaning';
 import { PinyinText } from '@/components/pinyin-text';
 import { NotFound } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
@@ -59,7 +60,7 @@ function MemberRow({
               {part} →{' '}
             </AppText>
           )}
-          {meaning}
+          <Meaning text={meaning} />
         </AppText>
       </View>
     </Tappable>

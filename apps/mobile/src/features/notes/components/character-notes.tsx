@@ -9,18 +9,20 @@ import { LinkRow } from '@/components/link-row';
 import { QueryView } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
 import { LockGate } from '@/features/billing';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { relief, space, themedStyles } from '@/theme';
 import { useNotes } from '../queries';
 import { Markdown } from './markdown';
 
 function FoldingNote({ note, startsOpen }: { note: Note; startsOpen: boolean }) {
   const { t } = useTranslation();
+  const write = useReadingWriter();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(startsOpen);
   return (
     <View style={styles.note}>
       <LinkRow
-        title={note.title ?? t(`notes.kind.${note.kind}`)}
+        title={note.title ? write.prose(note.title) : t(`notes.kind.${note.kind}`)}
         detail={t(`notes.origin.${note.kind}`)}
         aria-expanded={isOpen}
         trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="softText" />}

@@ -1,4 +1,5 @@
 import { parseEntryId } from '@mandarin/content/dictionary';
+import { noteAsWritten } from '@mandarin/content/notation';
 import { isHan } from '@mandarin/content/text';
 import { router } from 'expo-router';
 import { Lexer, type Token, type Tokens } from 'marked';
@@ -9,9 +10,12 @@ import { HanText } from '@/components/han-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { Tappable } from '@/components/tappable';
 import { routes } from '@/common/routes';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { corner, layout, raisedSurface, relief, space, textSize, themedStyles, typeface } from '@/theme';
 
 const CHINESE_RUN = /([\p{Script=Han}，。！？、；：（）《》]+)/u;
+/** It has no italic, and slanting it blurs the tone signs. */
+const ZHUYIN = /[ㄅ-ㄩ]/;
 
 const childrenOf = (token: Token): Token[] => ('tokens' in token && token.tokens) || [];
 const isLink = (token: Token): token is Tokens.Link => token.type === 'link';
@@ -23,7 +27,10 @@ function Inline({ tokens, isStrong }: { tokens: readonly Token[]; isStrong?: boo
     if (token.type === 'br') return '\n';
     if (token.type === 'strong' || token.type === 'em') {
       return (
-        <Text key={index} style={token.type === 'strong' ? styles.strong : styles.emphasis}>
+        <Text
+          key={index}
+          style={token.type === 'strong' ? styles.strong : [styles.emphasis, !ZHUYIN.test(token.raw) && styles.slanted]}
+        >
           <Inline tokens={childrenOf(token)} isStrong={token.type === 'strong'} />
         </Text>
       );
@@ -101,14 +108,16 @@ function Blocks({ tokens }: { tokens: readonly Token[] }) {
 
 /** The markdown of a note: headings, paragraphs, emphasis, quotations, and lists whose links are words. */
 export function Markdown({ source }: { source: string }) {
-  return <Blocks tokens={useMemo(() => Lexer.lex(source), [source])} />;
+  const write = useReadingWriter();
+  return <Blocks tokens={useMemo(() => Lexer.lex(noteAsWritten(source, write)), [source, write])} />;
 }
 
 const useStyles = themedStyles((palette) => ({
   strong: { fontFamily: typeface.bold },
   strongChinese: { fontWeight: '700' },
   // Mostly pinyin, whose ǐ and ǒ Nunito lacks.
-  emphasis: { fontFamily: 'System', fontStyle: 'italic', fontSize: textSize.small, color: palette.softText },
+  emphasis: { fontFamily: 'System', fontSize: textSize.small, color: palette.softText },
+  slanted: { fontStyle: 'italic' },
   heading: { marginTop: space.xs },
   quote: { paddingLeft: space.md, borderLeftWidth: relief.edge, borderLeftColor: palette.primaryTintEdge },
   item: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },

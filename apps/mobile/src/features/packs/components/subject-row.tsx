@@ -6,12 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
 import { IconAction } from '@/components/icon-action';
-import { PinyinText } from '@/components/pinyin-text';
+import { Meaning } from '@/components/meaning';
 import { Tappable } from '@/components/tappable';
 import { StageBadge } from '@/study/stage-badge';
 import { useSnapshot } from '@/study/store';
 import { space, textSize } from '@/theme';
 import { useSubject } from '../use-subject';
+import { SubjectReading } from './subject-reading';
 
 const LONGEST_BESIDE_ITS_MEANING = 2;
 
@@ -24,7 +25,7 @@ interface SubjectRowProps {
 export const SubjectRow = memo(function SubjectRow({ subjectId, onRemove }: SubjectRowProps) {
   const { t } = useTranslation();
   const card = useSnapshot(({ cards }) => cards.get(cardId(subjectId, 'recognise')));
-  const { text, form, pinyin, meaning, page } = useSubject(subjectId);
+  const { text, form, pinyin, words, meaning, page } = useSubject(subjectId);
   const isLong = [...text].length > LONGEST_BESIDE_ITS_MEANING;
   return (
     <View style={styles.row}>
@@ -33,7 +34,7 @@ export const SubjectRow = memo(function SubjectRow({ subjectId, onRemove }: Subj
         <View style={styles.words}>
           {isLong && <HanText>{text}</HanText>}
           <View style={styles.reading}>
-            {pinyin !== null && <PinyinText pinyin={pinyin} of={text} style={styles.shrinks} />}
+            {pinyin !== null && <SubjectReading words={words} pinyin={pinyin} of={text} style={styles.shrinks} />}
             {form !== text && (
               <HanText script="traditional" size={textSize.body} color="softText">
                 {form}
@@ -41,7 +42,7 @@ export const SubjectRow = memo(function SubjectRow({ subjectId, onRemove }: Subj
             )}
           </View>
           <AppText variant="small" color="softText" numberOfLines={1}>
-            {meaning}
+            <Meaning text={meaning} />
           </AppText>
         </View>
         {card && <StageBadge stage={card.stage} />}

@@ -8,6 +8,7 @@ import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
 import { Icon } from '@/components/icon';
 import { IconAction } from '@/components/icon-action';
+import { Meaning } from '@/components/meaning';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedButton } from '@/components/raised-button';
 import { Tappable } from '@/components/tappable';
@@ -30,7 +31,11 @@ function WordRow({ word }: { word: NonNullable<LookUp['word']> }) {
         <HanText size={textSize.heading}>{word[script]}</HanText>
         {pinyin !== null && <PinyinText pinyin={pinyin} of={word.simplified} style={styles.shrinks} />}
       </View>
-      {meaning !== null && <AppText variant="small">{meaning}</AppText>}
+      {meaning !== null && (
+        <AppText variant="small">
+          <Meaning text={meaning} />
+        </AppText>
+      )}
     </View>
   );
   if (entryId === null) return <View style={styles.word}>{text}</View>;

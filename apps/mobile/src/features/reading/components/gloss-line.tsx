@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
+import { Meaning } from '@/components/meaning';
 import { PinyinText } from '@/components/pinyin-text';
 import { useScript } from '@/hooks/use-script';
 import { space, textSize } from '@/theme';
@@ -21,7 +22,7 @@ export function GlossLine({ gloss, large }: { gloss: Gloss; large?: boolean }) {
           <PinyinText pinyin={gloss.pinyin} of={gloss.simplified} size={large ? textSize.heading : textSize.body} />
         )}
         <AppText variant={large ? 'body' : 'small'} color={large ? 'text' : 'softText'}>
-          {gloss.meaning ?? t('reading.popover.noMeaning')}
+          <Meaning text={gloss.meaning ?? t('reading.popover.noMeaning')} />
         </AppText>
       </View>
     </View>

@@ -11,6 +11,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { space } from '@/theme';
+import { readingWidth } from '../reading-width';
 import type { Place } from '../types';
 
 /** Made once for a run of text, since it is shared by hundreds of characters. */
@@ -19,8 +20,8 @@ export interface Lettering {
   /** Leaves room above a word for its reading. */
   word: ViewStyle;
   reading: TextStyle;
-  /** About the width of one letter of a reading. */
-  letterWidth: number;
+  /** The size of a reading's type, as the device scales it. */
+  readingSize: number;
   spoken: TextStyle;
   inWord: TextStyle;
   selected: TextStyle;
@@ -94,7 +95,7 @@ export const WordGroup = memo(function WordGroup(props: WordGroupProps) {
   }
 
   const own = word ? pieces.filter(({ token }) => token === word.token) : pieces;
-  const minWidth = word ? Math.round(word.reading.length * lettering.letterWidth) + space.xs : 0;
+  const minWidth = word ? Math.ceil(readingWidth(word.reading) * lettering.readingSize) + space.xs : 0;
   const wordView = (
     <View ref={ref} collapsable={false} style={[styles.group, styles.word, lettering.word, { minWidth }]}>
       {own.map(drawn)}

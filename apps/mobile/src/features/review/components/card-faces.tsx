@@ -7,10 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
+import { Meaning } from '@/components/meaning';
 import { PinyinText } from '@/components/pinyin-text';
 import { PlayButton, useSpeech } from '@/features/audio';
 import { CardLinks } from '@/features/links';
-import { useSubject } from '@/features/packs';
+import { SubjectReading, useSubject } from '@/features/packs';
 import { useSnapshot } from '@/study/store';
 import { useScript } from '@/hooks/use-script';
 import { clamp } from '@/common/clamp';
@@ -45,7 +46,7 @@ export function CardFront({ card, flashcard, onReveal }: FaceProps & { onReveal:
         {prompt.shows === 'glyph' && context && <TextNote title={t('review.asIn')} text={context} />}
         {prompt.shows === 'meaning' && (
           <AppText variant="title" centered>
-            {prompt.meaning}
+            <Meaning text={prompt.meaning} />
           </AppText>
         )}
       </View>
@@ -73,7 +74,11 @@ function Hints({ prompt }: { prompt: Exclude<Prompt, { shows: 'glyph' }> }) {
   const styles = useStyles();
   return (
     <View style={styles.tapsThrough}>
-      {prompt.shows === 'sound' && prompt.meaning !== null && <AppText centered>{prompt.meaning}</AppText>}
+      {prompt.shows === 'sound' && prompt.meaning !== null && (
+        <AppText centered>
+          <Meaning text={prompt.meaning} />
+        </AppText>
+      )}
       <AppText variant="small" color="softText" centered>
         {t('review.answerLength', { count: prompt.length })}
       </AppText>
@@ -110,6 +115,7 @@ export function CardBack({ card, flashcard: { glyph, readings, example } }: Face
   const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const { words } = useSubject(card.subjectId);
   const [main, ...others] = readings;
   const speech = useSpokenTokens(card, readings.at(0)?.pinyin ?? '');
   const sentence = useSentence(card);
@@ -123,7 +129,8 @@ export function CardBack({ card, flashcard: { glyph, readings, example } }: Face
       ) : (
         <>
           <View style={styles.reading}>
-            <PinyinText
+            <SubjectReading
+              words={words}
               pinyin={main.pinyin}
               of={glyph}
               size={[...glyph].length > 2 ? textSize.heading : textSize.display}
@@ -132,14 +139,14 @@ export function CardBack({ card, flashcard: { glyph, readings, example } }: Face
             <PlayButton speech={speech} label={t('audio.playText', { text: glyph })} />
           </View>
           <AppText variant="heading" centered>
-            {main.meaning}
+            <Meaning text={main.meaning} />
           </AppText>
         </>
       )}
       {sentence && <TextNote title={t('review.metIn')} text={sentence} />}
       {others.map(({ pinyin, meaning }) => (
         <AppText key={pinyin} variant="small" color="softText" centered>
-          <PinyinText pinyin={pinyin} of={glyph} size={textSize.small} /> {meaning}
+          <PinyinText pinyin={pinyin} of={glyph} size={textSize.small} /> <Meaning text={meaning} />
         </AppText>
       ))}
       {example && !sentence && <WordNote {...example} />}
@@ -178,7 +185,7 @@ function WordNote({ word, pinyin, meaning }: Cue & { pinyin?: string }) {
         {pinyin !== undefined && <PinyinText pinyin={pinyin} of={word} />}
       </View>
       <AppText variant="small" color="softText" centered>
-        {meaning}
+        <Meaning text={meaning} />
       </AppText>
     </View>
   );

@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
+import { Meaning } from '@/components/meaning';
 import { PinyinText } from '@/components/pinyin-text';
 import { Tappable } from '@/components/tappable';
 import { AddToPackIcon } from '@/features/packs';
@@ -55,7 +56,7 @@ export const EntryRow = memo(function EntryRow({ entry, highlight, note, meaning
           )}
           {note !== undefined && <RowNote note={note} />}
           <AppText variant="small" color="softText" numberOfLines={note === undefined ? 2 : 1} style={styles.line}>
-            {meaning ?? markedText(excerptOf(senses, highlight))}
+            {meaning === undefined ? markedText(excerptOf(senses, highlight)) : <Meaning text={meaning} />}
           </AppText>
         </View>
         <WordLevel entry={entry} />

@@ -1,13 +1,15 @@
 import { inOneScript } from '@mandarin/content/notes';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/app-text';
+import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useScript } from '@/hooks/use-script';
 
 /** A few words on when a row's word or phrase is used. */
 export function RowNote({ note }: { note: string }) {
+  const write = useReadingWriter();
   return (
     <AppText variant="small" color="meaning" style={styles.note}>
-      {inOneScript(note, useScript())}
+      {write.prose(inOneScript(note, useScript()))}
     </AppText>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { HanText } from '@/components/han-text';
+import { Meaning } from '@/components/meaning';
 import { PinyinText } from '@/components/pinyin-text';
 import { useScript } from '@/hooks/use-script';
 import { space } from '@/theme';
@@ -21,7 +22,7 @@ export function FoundRow({ word, isSaved }: { word: ListWord; isSaved: boolean }
           )}
         </View>
         <AppText variant="small" color="softText" numberOfLines={2}>
-          {word.meaning}
+          <Meaning text={word.meaning} />
         </AppText>
       </View>
       {(isSaved || word.isOwn) && <Badge label={t(isSaved ? 'wordLists.savedBadge' : 'wordLists.ownBadge')} />}

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { ChoicePills } from '@/components/choice-pills';
+import { Meaning } from '@/components/meaning';
 import { PinyinText } from '@/components/pinyin-text';
 import { ProgressTrack } from '@/components/progress-track';
 import { RaisedButton } from '@/components/raised-button';
@@ -69,7 +70,8 @@ export function WritingPractice({ drawing: { strokes, standard }, entry }: Writi
       />
       {entry && (
         <AppText variant="strong" centered>
-          <PinyinText pinyin={mainReading(entry)} of={entry.glyph} size={textSize.heading} /> {entry.meaning}
+          <PinyinText pinyin={mainReading(entry)} of={entry.glyph} size={textSize.heading} />{' '}
+          <Meaning text={entry.meaning} />
         </AppText>
       )}
       <PracticePaper

@@ -1,0 +1,13 @@
+/** In ems, and no less than the system fonts of phones and browsers take. */
+const WIDTHS = { square: 1, wide: 0.95, usual: 0.62, narrow: 0.4 };
+const WIDE = 'mw';
+const NARROW = 'iīíǐìjlftr’ ';
+
+function widthOf(sign: string): number {
+  if (sign >= 'ㄅ') return WIDTHS.square;
+  if (WIDE.includes(sign) || sign !== sign.toLowerCase()) return WIDTHS.wide;
+  return NARROW.includes(sign) ? WIDTHS.narrow : WIDTHS.usual;
+}
+
+/** The room that a reading needs, in ems. Measuring hundreds of them would take a second layout of the page. */
+export const readingWidth = (reading: string): number => [...reading].reduce((width, sign) => width + widthOf(sign), 0);
