@@ -83,7 +83,7 @@ const FIRST_SOUNDS = /^(?=.*[ㄅ-ㄒ])[ㄅ-ㄙ]{2,}$/;
 
 function fromZhuyin(typed: string): string {
   const pinyin = zhuyinToPinyin(typed);
-  return FIRST_SOUNDS.test(typed.trim()) ? pinyin.replace(/h?i/g, '') : pinyin;
+  return FIRST_SOUNDS.test(typed.trim()) ? pinyin.replaceAll('i', '') : pinyin;
 }
 
 /** Decides what a text can mean, without the dictionary. */
