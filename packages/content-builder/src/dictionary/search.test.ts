@@ -1,4 +1,5 @@
 import { fromEntryRecord, openDictionary, type EntryRecord } from '@mandarin/content/dictionary';
+import { readingWriter } from '@mandarin/content/notation';
 import { PAGE_ROWS, search, textOfRow, type GroupLengths } from '@mandarin/content/search';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -22,6 +23,17 @@ test.each([...readSearchCases()])('the %s queries find their words, but for the 
   const missed: string[] = [];
   for (const one of cases) if (!passes(one, await wordsOf(one.query))) missed.push(one.query);
   expect(missed.filter((query) => !knownMisses.has(query))).toEqual([]);
+});
+
+test.each([
+  ['ㄋㄧ ㄏㄠ', '你好'],
+  ['ㄇㄞˇ', '买'],
+  ['ㄓㄨㄛ˙ㄗ', '桌子'],
+  ['圖ㄕㄨ館', '图书馆'],
+  ['ㄓㄍ', '中国'],
+  [readingWriter('zhuyin').word('yi1 dian3 r5', null), '一点儿'],
+])('the zhuyin %s finds %s', async (text, word) => {
+  expect((await wordsOf(text)).slice(0, 3)).toContain(word);
 });
 
 describe('the words of HSK 1 to 6', async () => {

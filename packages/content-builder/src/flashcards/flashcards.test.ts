@@ -118,6 +118,17 @@ test('a glyph is the subject that its script shows', async () => {
   expect(await subjectsOfGlyphs(pack, [...'后面髮著'], 'simplified')).toEqual(['后', '面', '发|髮|fa4', '著']);
 });
 
+test('simplified characters that are typed into a pack show in traditional', async () => {
+  const ids = await subjectsOfGlyphs(pack, [...'饭车鱼'], 'traditional');
+  const rows = await Promise.all(ids.map((id) => describeSubject(pack, id, 'traditional')));
+  expect(rows.map(({ text }) => text)).toEqual([...'飯車魚']);
+});
+
+test('a phrase comes with its words, for its reading to be parted by', async () => {
+  const { words } = await describeSubject(pack, '我迷路了。|我迷路了。|wo3 mi2 lu4 le5', 'simplified');
+  expect(words?.map(({ pinyin }) => pinyin)).toEqual(['wo3', 'mi2 lu4', 'le5']);
+});
+
 test('what is no entry is explained by its words, as a name, or as the learner wrote it', async () => {
   const phrase = '喝热水|喝熱水|he1 re4 shui3';
   expect(await describeSubject(pack, phrase, 'traditional')).toMatchObject({

@@ -226,6 +226,7 @@ describe('find by parts', () => {
     ['Water', '氵'],
     ['qīng', '青'],
     ['qing1', '青'],
+    ['ㄑㄧㄥ', '青'],
     ['水', '氵'],
     ['请', '青'],
   ])('typing %s offers %s', (text, part) => {

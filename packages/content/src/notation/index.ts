@@ -1,2 +1,3 @@
 export * from './note';
 export * from './reading-writer';
+export { SIGN_JOINER } from './zhuyin';

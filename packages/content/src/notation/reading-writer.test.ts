@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { markedPinyin, SYLLABLES, zhuyinToPinyin } from '../pinyin';
-import { noteAsWritten, readingWriter } from '.';
+import { noteAsWritten, readingWriter, SIGN_JOINER } from '.';
 
 const zhuyin = readingWriter('zhuyin');
+const seen = (text: string) => text.replaceAll(SIGN_JOINER, '');
 
 test.each([
   ['ni3 hao3', 'ㄋㄧˇ ㄏㄠˇ'],
@@ -23,7 +24,7 @@ test.each([
   ['yi1 , er4', 'ㄧ，ㄦˋ'],
   ['', ''],
 ])('%s is written %s', (numbered, written) => {
-  expect(zhuyin.word(numbered, null)).toBe(written);
+  expect(seen(zhuyin.word(numbered, null))).toBe(written);
 });
 
 test('a syllable has the same tone, and so the same colour, in both notations', () => {
@@ -31,13 +32,17 @@ test('a syllable has the same tone, and so the same colour, in both notations', 
     expect(writer.syllables('T xu4 wan2 r5 de5 hao3').map(({ tone }) => tone)).toEqual([5, 4, 2, 5, 3]);
 });
 
+test('a line can break only between syllables', () => {
+  expect(zhuyin.word('wan2 r5 de5', null).replaceAll(SIGN_JOINER, '+')).toBe('ㄨ+ㄢ+ˊ+ㄦ ˙+ㄉ+ㄜ');
+});
+
 test('search reads back whatever is written', () => {
-  for (const spelling of SYLLABLES) expect(zhuyinToPinyin(zhuyin.toneless(`${spelling}3`))).toBe(spelling);
+  for (const spelling of SYLLABLES) expect(zhuyinToPinyin(seen(zhuyin.toneless(`${spelling}3`)))).toBe(spelling);
   const syllable = fc.tuple(fc.constantFrom(...SYLLABLES), fc.integer({ min: 1, max: 5 })).map((both) => both.join(''));
   fc.assert(
     fc.property(fc.array(syllable, { minLength: 1, maxLength: 4 }), (syllables) => {
       const numbered = syllables.join(' ');
-      expect(zhuyinToPinyin(zhuyin.word(numbered, null))).toBe(numbered.replaceAll('1', ''));
+      expect(zhuyinToPinyin(seen(zhuyin.word(numbered, null)))).toBe(numbered.replaceAll('1', ''));
     }),
     { seed: 22, numRuns: 500 },
   );
@@ -55,7 +60,7 @@ test('a sentence keeps its words apart, and its own punctuation and figures', ()
     ['。」'],
   ];
   const tokens = words.map(([text, pinyin = null]) => ({ simplified: text, traditional: text, pinyin, entryId: null }));
-  expect(zhuyin.running(tokens)).toBe('ㄊㄚ\u2002ㄕㄨㄛ：「3\u2002ㄎㄨㄞˋ，ㄒㄧㄝˋ ˙ㄒㄧㄝ。」');
+  expect(seen(zhuyin.running(tokens))).toBe('ㄊㄚ\u2002ㄕㄨㄛ：「3\u2002ㄎㄨㄞˋ，ㄒㄧㄝˋ ˙ㄒㄧㄝ。」');
 });
 
 test.each([
@@ -63,7 +68,7 @@ test.each([
   ['Use **還是** (háishi), and 了 (le).', 'Use **還是** (ㄏㄞˊ ˙ㄕ), and 了 (˙ㄌㄜ).'],
   ['日 (sun) over a man in a café', '日 (sun) over a man in a café'],
 ])('the explanation "%s" reads "%s"', (text, written) => {
-  expect(zhuyin.prose(text)).toBe(written);
+  expect(seen(zhuyin.prose(text))).toBe(written);
 });
 
 test.each([
@@ -73,7 +78,7 @@ test.each([
   ['like 啊 (a) (Taiwan pr. yuán or yuàn in a name)', 'like 啊 (˙ㄚ) (Taiwan pr. ㄩㄢˊ or ㄩㄢˋ in a name)'],
   ['résumé from Ōsaka; 假借 (loan); 日 (sun) (Tai-lo pr. bā)', null],
 ])('the sense "%s" reads "%s"', (sense, written) => {
-  expect(zhuyin.sense(sense)).toBe(written ?? sense);
+  expect(seen(zhuyin.sense(sense))).toBe(written ?? sense);
 });
 
 test('any word that a sense quotes is found again', () => {
@@ -93,5 +98,5 @@ test('the example of a note is read word by word, as the learner’s region says
   const note = (reading: string) => `> A有3個星期。\\\n> *${reading}*\\\n> A has 3 weeks.`;
   const stored = note('A yǒu 3 gè xīngqī.');
   expect(noteAsWritten(stored, readingWriter('pinyin', inTaiwan))).toBe(note('A yǒu 3 gè xīngqí.'));
-  expect(noteAsWritten(stored, zhuyin).replaceAll('\u2002', ' ')).toBe(note('A ㄧㄡˇ 3 ㄍㄜˋ ㄒㄧㄥ ㄑㄧ。'));
+  expect(seen(noteAsWritten(stored, zhuyin)).replaceAll('\u2002', ' ')).toBe(note('A ㄧㄡˇ 3 ㄍㄜˋ ㄒㄧㄥ ㄑㄧ。'));
 });

@@ -1,7 +1,7 @@
 import { markedPinyin, markedSyllables, runningPinyin, toneless } from '../pinyin';
 import type { Notation, Token } from '../text';
 import { proseInZhuyin, senseInZhuyin } from './quoted';
-import { runningZhuyin, zhuyinInitial, zhuyinSigns, zhuyinSyllables, zhuyinWord, type WrittenSyllable } from './zhuyin';
+import { runningZhuyin, zhuyinInitial, zhuyinSyllables, zhuyinWord, type WrittenSyllable } from './zhuyin';
 
 interface Spellings {
   word: (numbered: string) => string;
@@ -35,7 +35,8 @@ const SPELLINGS: Record<Notation, Spellings> = {
     word: zhuyinWord,
     syllables: zhuyinSyllables,
     running: runningZhuyin,
-    toneless: (numbered) => zhuyinSigns(toneless(numbered)) ?? toneless(numbered),
+    // The first tone has no sign.
+    toneless: (numbered) => zhuyinWord(`${toneless(numbered)}1`),
     initial: zhuyinInitial,
     prose: proseInZhuyin,
     sense: senseInZhuyin,

@@ -37,12 +37,17 @@ const NEUTRAL_DOT = '˙';
 const ERHUA = 'ㄦ';
 
 /** An en space. A plain one already parts the syllables of a word. */
-export const WORD_GAP = '\u2002';
+const WORD_GAP = '\u2002';
+
+/** Stands unseen between the signs of a syllable. Without it a line may break there, as between characters. */
+export const SIGN_JOINER = '\u2060';
+
+const unbroken = (signs: string): string => [...signs].join(SIGN_JOINER);
 
 export const zhuyinInitial = (initial: string): string => INITIALS[initial] ?? initial;
 
 /** One syllable without its tone: "zhuang" is ㄓㄨㄤ. Null for what is no syllable. */
-export function zhuyinSigns(spelling: string): string | null {
+function zhuyinSigns(spelling: string): string | null {
   if (spelling === 'r') return ERHUA;
   if (NASAL_SYLLABLES.has(spelling)) return spelling.replace(/ng|./g, zhuyinInitial);
   if (!SYLLABLES.has(spelling)) return null;
@@ -58,7 +63,7 @@ function writeSyllable(numbered: string): WrittenSyllable {
   const tone = TONES[Number(digit) - 1];
   const signs = zhuyinSigns(letters.toLowerCase());
   if (signs === null || numbered === 'r5') return { text: signs ?? letters, tone };
-  return { text: tone === 5 ? NEUTRAL_DOT + signs : signs + TONE_SIGNS[tone - 1], tone };
+  return { text: unbroken(tone === 5 ? NEUTRAL_DOT + signs : signs + TONE_SIGNS[tone - 1]), tone };
 }
 
 // A page of the Reader asks for hundreds, and there are only some 1,500.
@@ -72,7 +77,7 @@ export function zhuyinSyllables(numbered: string): WrittenSyllable[] {
     written.set(syllable, own);
     const previous = syllables.at(-1);
     const isParted = previous && syllable !== ',' && previous.text !== '，';
-    if (previous && syllable === 'r5') previous.text += ERHUA;
+    if (previous && syllable === 'r5') previous.text += SIGN_JOINER + ERHUA;
     else syllables.push({ text: isParted ? ` ${own.text}` : own.text, tone: own.tone });
   }
   return syllables;

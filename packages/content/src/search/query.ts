@@ -82,7 +82,8 @@ function parseLatin(text: string, isZhuyin: boolean): LatinQuery {
 const FIRST_SOUNDS = /^(?=.*[ㄅ-ㄒ])[ㄅ-ㄙ]{2,}$/;
 
 function fromZhuyin(typed: string): string {
-  const pinyin = zhuyinToPinyin(typed);
+  // Zhuyin that was copied from the app has unseen joiners.
+  const pinyin = zhuyinToPinyin(typed.replace(/\p{Cf}/gu, ''));
   return FIRST_SOUNDS.test(typed.trim()) ? pinyin.replaceAll('i', '') : pinyin;
 }
 

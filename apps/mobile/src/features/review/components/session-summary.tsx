@@ -13,6 +13,7 @@ import { RaisedCard } from '@/components/raised-card';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
 import { useSubject } from '@/features/packs';
+import { useSensesInScript } from '@/hooks/use-senses-in-script';
 import { useDayStreak, useProfile, useToday } from '@/study/queries';
 import { routes } from '@/common/routes';
 import { space, textSize, type Accent } from '@/theme';
@@ -113,6 +114,7 @@ function Figure({ value, name, accent }: { value: string; name: string; accent: 
 function AnswerRow({ card, answer: { grade, stageBefore, stageAfter } }: { card: Card; answer: ReviewLog }) {
   const { t } = useTranslation();
   const { text, meaning, page } = useSubject(card.subjectId);
+  const [title] = useSensesInScript([meaning ?? '']);
   return (
     <LinkRow
       leading={
@@ -120,7 +122,7 @@ function AnswerRow({ card, answer: { grade, stageBefore, stageAfter } }: { card:
           {text}
         </HanText>
       }
-      title={meaning ?? ''}
+      title={title}
       detail={t(stageBefore === 0 ? 'review.summary.fromNew' : 'review.summary.fromStage', { stageBefore, stageAfter })}
       trailing={<Badge accent={GRADE_LOOKS[grade].accent} label={t(`review.grade.${grade}`)} />}
       disabled={!page}
