@@ -8,6 +8,7 @@ import '@/common/i18n';
 import { SearchResults } from './search-results';
 
 jest.mock('@mandarin/content/search', () => ({ ...jest.requireActual('@mandarin/content/search'), search: jest.fn() }));
+jest.mock('expo/fetch', () => ({}));
 jest.mock('@/features/billing/use-locks', () => ({ useLocks: () => ({ isLocked: () => false }) }));
 jest.mock('@/features/downloads/use-parts', () => ({ usePresentParts: () => new Set() }));
 
