@@ -17,6 +17,7 @@ import { glossesStep } from './senses/glosses-step';
 import { pairsStep } from './sentences/pairs-step';
 import { sentencesStep } from './sentences/sentences-step';
 import { strokesStep } from './strokes/strokes-step';
+import { taiwanStrokesStep } from './strokes/taiwan-strokes-step';
 import { usageStep } from './usage/usage-step';
 import { VOICE_STEPS } from './voices/steps';
 
@@ -36,6 +37,7 @@ export const STEPS: readonly Step[] = [
   phrasesStep,
   usageStep,
   strokesStep,
+  taiwanStrokesStep,
   handwritingTrainingStep,
   handwritingStep,
   ...LINK_STEPS,

@@ -1,5 +1,5 @@
 import { loadHandwritingModel, recognise, type Drawing } from '@mandarin/content/handwriting';
-import type { Point } from '@mandarin/content/strokes';
+import { TAIWAN_STROKES_PART, type Point } from '@mandarin/content/strokes';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { openBuiltPack } from '../open-pack';
@@ -13,7 +13,7 @@ const allGlyphs = [...model.templates.codePoints].map((codePoint) => String.from
 const neatly = async (glyph: string) => (await imitatedDrawings(pack, [glyph], 0.3))[0].drawing;
 
 test('the model holds every glyph of the stroke data in 3 MB', () => {
-  expect(new Set(allGlyphs).size).toBe(9574);
+  expect(new Set(allGlyphs).size).toBe(pack.has(TAIWAN_STROKES_PART) ? 9588 : 9574);
   expect(pack.manifest.parts.handwriting.bytes).toBeLessThan(3e6);
 });
 

@@ -39,7 +39,7 @@ function withoutLanding(median: Line): Line {
   return [[from[0] - dx * back, from[1] - dy * back], ...median.slice(landed + 1)];
 }
 
-const penLine = (median: Line): Line =>
+export const penLine = (median: Line): Line =>
   simplified(withoutLanding(unboxed(median)), BRUSH_WOBBLE).map(([x, y]) => [x, y + EXCESS_RISE * x]);
 
 /** A stand-in has another glyph's strokes, so it can't be recognised and is left out. */

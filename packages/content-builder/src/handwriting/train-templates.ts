@@ -62,20 +62,22 @@ function trainView(view: View, samples: readonly Features[][], neat: readonly Fe
   return { projection, places: { coordinates, axes: AXES } };
 }
 
-function trainViews(forms: readonly PenForm[], neat: readonly Features[]): Templates['views'] {
+export function sampleFeatures(forms: readonly PenForm[], samplesPerForm: number): Features[][] {
   const chance = seededChance(1);
-  const samples = forms.map(({ lines }) => {
+  return forms.map(({ lines }) => {
     const write = imitator(lines, chance);
     return Array.from(
-      { length: SAMPLES_PER_GLYPH },
+      { length: samplesPerForm },
       () => describeDrawing(withSlips(write(chance.between(0.6, 2)), SMALL_SLIPS, chance)).features,
     );
   });
-  return { ink: trainView('ink', samples, neat), path: trainView('path', samples, neat) };
 }
 
-export function trainTemplates(forms: readonly PenForm[]): Templates {
-  const neat = forms.map(({ lines }) => describeDrawing(typicalHand(lines)));
+type Description = ReturnType<typeof describeDrawing>;
+
+export const describeNeatly = ({ lines }: PenForm): Description => describeDrawing(typicalHand(lines));
+
+export function strokeTemplates(forms: readonly PenForm[], neat: readonly Description[]): Omit<Templates, 'views'> {
   let strokesSoFar = 0;
   return {
     codePoints: Uint32Array.from(forms, ({ glyph }) => glyph.codePointAt(0) ?? 0),
@@ -85,9 +87,13 @@ export function trainTemplates(forms: readonly PenForm[]): Templates {
       neat.flatMap(({ strokes }) => strokes.flatMap(({ points }) => points)).map((value) => value * STEPS_PER_UNIT),
     ),
     aspects: toBytes(neat.map(({ aspect }) => aspect * STEPS_PER_UNIT)),
-    views: trainViews(
-      forms,
-      neat.map(({ features }) => features),
-    ),
   };
+}
+
+export function trainTemplates(forms: readonly PenForm[]): Templates {
+  const neat = forms.map(describeNeatly);
+  const features = neat.map((description) => description.features);
+  const samples = sampleFeatures(forms, SAMPLES_PER_GLYPH);
+  const views = { ink: trainView('ink', samples, features), path: trainView('path', samples, features) };
+  return { ...strokeTemplates(forms, neat), views };
 }

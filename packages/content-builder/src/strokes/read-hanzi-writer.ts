@@ -13,9 +13,9 @@ interface SourceGlyph {
 /** The source's y axis points up, from a baseline this far below the top. */
 const BASELINE = 900;
 
-const upright = ([x, y]: Point): Point => [Math.round(x), Math.round(BASELINE - y)];
+export const upright = ([x, y]: Point): Point => [Math.round(x), Math.round(BASELINE - y)];
 
-const uprightOutline = (path: string): string =>
+export const uprightOutline = (path: string): string =>
   path.replace(/(-?[\d.]+) (-?[\d.]+)/g, (_pair, x, y) => upright([Number(x), Number(y)]).join(' '));
 
 function corrected(glyph: string, source: SourceGlyph): GlyphStrokes {

@@ -5,7 +5,7 @@ import { POINTS_PER_STROKE, shapeOf, type StrokeShape } from './stroke-shape';
 /** Points and aspects are stored as bytes, in this many steps to the unit. */
 export const STEPS_PER_UNIT = 36;
 
-/** What is known of every glyph's look. A glyph is known by its row. */
+/** What is known of every glyph's look. A glyph has a row, and a second if Taiwan writes it otherwise. */
 export interface Templates {
   codePoints: Uint32Array;
   strokeCounts: Uint8Array;

@@ -45,6 +45,7 @@ export function recognise(model: HandwritingModel, drawing: Drawing): string[] {
     .filter(({ cost }) => cost - leader.cost <= OUT_OF_REACH)
     .slice(0, MOST_COMPLETIONS)
     .map(lookedAtClosely);
-  const rows = new Set([best, ...likeliestFirst(others.concat(completions))].map(({ suspect }) => suspect.row));
-  return [...rows].slice(0, CANDIDATE_COUNT).map((row) => String.fromCodePoint(templates.codePoints[row]));
+  const ranked = [best, ...likeliestFirst(others.concat(completions))];
+  const glyphs = new Set(ranked.map(({ suspect }) => String.fromCodePoint(templates.codePoints[suspect.row])));
+  return [...glyphs].slice(0, CANDIDATE_COUNT);
 }

@@ -1,6 +1,9 @@
 import { bytesOfHex, type ContentPack } from '../pack';
+import type { Region } from '../text';
 import { unpackStrokes } from './codec';
 import type { GlyphStrokes } from './types';
+
+export const TAIWAN_STROKES_PART = 'taiwan-strokes';
 
 interface StrokesRow {
   glyph: string;
@@ -11,10 +14,12 @@ interface StrokesRow {
 
 export interface StandardStrokes extends GlyphStrokes {
   /** Whose shapes and stroke order these are. */
-  standard: 'mainland';
+  standard: Region;
+  /** For each of Taiwan's strokes, its index in the mainland drawing. */
+  counterparts?: number[];
 }
 
-/** The strokes of those glyphs that have any, by glyph. */
+/** The mainland strokes of those glyphs that have any, by glyph. */
 export async function strokesOfGlyphs(
   pack: ContentPack,
   glyphs: readonly string[],
@@ -39,5 +44,29 @@ export async function strokesOfGlyphs(
   );
 }
 
-export const strokesOf = async (pack: ContentPack, glyph: string): Promise<StandardStrokes | null> =>
-  (await strokesOfGlyphs(pack, [glyph])).get(glyph) ?? null;
+async function taiwanStrokesOf(pack: ContentPack, glyph: string): Promise<StandardStrokes | undefined> {
+  if (!pack.has(TAIWAN_STROKES_PART)) return undefined;
+  const database = await pack.database(TAIWAN_STROKES_PART);
+  const [row] = await database.all<{ strokes: string; counterparts: string } | undefined>(
+    'SELECT hex(strokes) AS strokes, counterparts FROM glyph WHERE glyph = ?',
+    [glyph],
+  );
+  if (!row) return undefined;
+  const strokes = unpackStrokes(bytesOfHex(row.strokes));
+  const counterparts = JSON.parse(row.counterparts);
+  return { glyph, strokes, radicalStrokes: [], drawnAs: null, standard: 'taiwan', counterparts };
+}
+
+/** A glyph's strokes in a region's standard, or in the mainland's where we lack that one. */
+export async function strokesOf(
+  pack: ContentPack,
+  glyph: string,
+  region: Region = 'mainland',
+): Promise<StandardStrokes | null> {
+  const regional = region === 'taiwan' ? await taiwanStrokesOf(pack, glyph) : undefined;
+  return regional ?? (await strokesOfGlyphs(pack, [glyph])).get(glyph) ?? null;
+}
+
+/** The index that parts and radicals know a stroke by. */
+export const mainlandIndex = ({ counterparts }: StandardStrokes, index: number): number =>
+  counterparts?.[index] ?? index;

@@ -12,7 +12,7 @@ export interface Stroke {
 
 export interface GlyphStrokes {
   glyph: string;
-  /** In the mainland standard order. */
+  /** In the order that they are written. */
   strokes: Stroke[];
   /** The indexes of the radical's strokes; empty where the data doesn't say. */
   radicalStrokes: number[];

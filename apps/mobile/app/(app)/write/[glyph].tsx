@@ -18,7 +18,7 @@ export default function WriteRoute() {
       <QueryView query={useGlyphStrokes(glyph)} notFound={t('strokes.none')}>
         {(drawing) => (
           <QueryView query={links}>
-            {({ entry }) => <WritingPractice key={glyph} drawing={drawing} entry={entry} />}
+            {({ entry }) => <WritingPractice key={glyph + drawing.standard} drawing={drawing} entry={entry} />}
           </QueryView>
         )}
       </QueryView>

@@ -6,7 +6,16 @@ export const strokes = {
   previous: 'Previous stroke',
   next: 'Next stroke',
   replay: 'Replay strokes',
-  standard: { mainland: 'Mainland standard' },
+  standard: {
+    mainland: 'Mainland standard',
+    taiwan: 'Taiwan standard',
+    lacking: 'Mainland standard. Taiwan’s is not available for this character.',
+  },
+  mainlandOnly: {
+    counts: 'Strokes are counted by the mainland standard.',
+    parts: 'Parts are named as in the mainland form.',
+    drawings: 'Drawn by the mainland standard.',
+  },
   variant: 'Drawn in its variant form {{form}}',
   none: 'No stroke order for this character',
 } as const;

@@ -10,7 +10,7 @@ import { RaisedButton } from '@/components/raised-button';
 import { RaisedCard } from '@/components/raised-card';
 import { PlayButton } from '@/features/audio';
 import { AddToPackButton } from '@/features/packs';
-import { StrokeOrder } from '@/features/strokes';
+import { StrokeOrder, useGlyphStrokes } from '@/features/strokes';
 import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useLearnedIds } from '@/study/queries';
 import { openPractice } from '@/features/writing';
@@ -31,7 +31,9 @@ export function CharacterHero({ info, links, subject, colors, lit }: CharacterHe
   );
   const isLearned = useLearnedIds().has(subject);
   const [simplified, traditional] = reading.entryIds[0].split('|');
-  const hasStrokes = Boolean(links?.entry && !links.entry.excerpt);
+  const drawing = useGlyphStrokes(info.glyph).data;
+  // The links tell before the strokes have loaded, but they don't know the few glyphs that only Taiwan's data draws.
+  const hasStrokes = Boolean(links?.entry ? !links.entry.excerpt : links && drawing);
   return (
     <RaisedCard>
       <StrokeOrder

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { useReadingWriter } from '@/hooks/use-reading-writer';
+import { MainlandNote } from '@/features/strokes';
 import { useStudiedIds } from '@/study/queries';
 import { space } from '@/theme';
 import { useCharacterLinks } from '../queries';
@@ -45,6 +46,7 @@ export function CardLinks({ glyph }: { glyph: string }) {
           </View>
         );
       })}
+      {rivals.length > 0 && <MainlandNote about="drawings" />}
     </View>
   );
 }

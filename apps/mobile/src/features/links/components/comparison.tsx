@@ -8,6 +8,7 @@ import { Meaning } from '@/components/meaning';
 import { PinyinText } from '@/components/pinyin-text';
 import { NotFound } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
+import { MainlandNote } from '@/features/strokes';
 import { useLearnedIds } from '@/study/queries';
 import { raised, space, textSize, usePalette } from '@/theme';
 import { openCharacter } from '../navigation';
@@ -75,6 +76,7 @@ export function Comparison({ links }: { links: CharacterLinks }) {
         <SideCard entry={entry} side={chosen.contrast.sides[0]} />
         <SideCard entry={chosen.entry} side={chosen.contrast.sides[1]} />
       </View>
+      <MainlandNote about="drawings" centered />
       <DifferenceText
         links={links}
         lookAlike={chosen}

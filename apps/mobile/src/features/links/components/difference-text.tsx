@@ -12,8 +12,8 @@ interface DifferenceTextProps extends ComponentProps<typeof AppText> {
 
 export function DifferenceText({ links, lookAlike: { entry, contrast }, ...text }: DifferenceTextProps) {
   const { t } = useTranslation();
-  const own = useGlyphStrokes(links.glyph).data;
-  const other = useGlyphStrokes(entry.glyph).data;
+  const own = useGlyphStrokes(links.glyph, 'mainland').data;
+  const other = useGlyphStrokes(entry.glyph, 'mainland').data;
   return (
     <AppText {...text}>{own && other ? describeDifference(t, links.catalogue, contrast, [own, other]) : ' '}</AppText>
   );

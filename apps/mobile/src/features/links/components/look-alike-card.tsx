@@ -11,6 +11,7 @@ import { AppText } from '@/components/app-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
 import { useReadingWriter } from '@/hooks/use-reading-writer';
+import { MainlandNote } from '@/features/strokes';
 import { useLearnedIds } from '@/study/queries';
 import { textSize } from '@/theme';
 import { openCharacter, openComparison } from '../navigation';
@@ -69,6 +70,7 @@ export function LookAlikeCard({ links }: { links: CharacterLinks }) {
         cellWidth={CELL_WIDTH}
         mostRows={near.length ? 2 : 1}
       />
+      {shown.length > 0 && <MainlandNote about="drawings" />}
       {hasKin && (
         <AppText variant="small" color="softText">
           {t(shown.length ? 'links.confuse.kinToo' : 'links.confuse.kinOnly')}

@@ -2,6 +2,7 @@ import type { CharacterLinks } from '@mandarin/content/links';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { RaisedCard } from '@/components/raised-card';
+import { MainlandNote, useGlyphStrokes } from '@/features/strokes';
 import { partColors } from '../stroke-colors';
 import { joined, printable } from '../wording';
 import { OtherScriptRow } from './other-script-row';
@@ -42,6 +43,7 @@ export function MadeOf(props: MadeOfProps) {
   const { entry, parts } = links;
   const colors = partColors(parts);
   const layout = entry && t(`links.layout.${entry.layout}`);
+  const isTaiwanForm = useGlyphStrokes(links.glyph).data?.standard === 'taiwan';
   if (!parts.length && !links.radical) return null;
   return (
     <RaisedCard title={t('links.madeOf')}>
@@ -54,6 +56,7 @@ export function MadeOf(props: MadeOfProps) {
         <PartBranch key={index} {...props} part={part} color={colors[index]} />
       ))}
       {!parts.some((part) => isRadicalPart(links, part)) && <RadicalRow {...props} />}
+      {isTaiwanForm && parts.length > 0 && <MainlandNote about="parts" />}
       <OtherScriptRow links={links} />
     </RaisedCard>
   );

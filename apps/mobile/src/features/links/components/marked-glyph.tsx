@@ -11,5 +11,5 @@ interface MarkedGlyphProps {
 
 /** One of two look-alikes, with the strokes or the ends of strokes marked that the other lacks. */
 export function MarkedGlyph({ side: { strokes, spans }, ...drawing }: MarkedGlyphProps) {
-  return <GlyphDrawing {...drawing} colors={colorStrokes(strokes, 'danger')} marks={spans} />;
+  return <GlyphDrawing {...drawing} standard="mainland" colors={colorStrokes(strokes, 'danger')} marks={spans} />;
 }

@@ -18,6 +18,7 @@ import { TextField } from '@/components/text-field';
 import { HandwritingPad } from '@/features/handwriting';
 import { useNotationName } from '@/hooks/use-notation';
 import { useReadingWriter } from '@/hooks/use-reading-writer';
+import { MainlandNote } from '@/features/strokes';
 import { useLearnedIds } from '@/study/queries';
 import { useScript } from '@/hooks/use-script';
 import { space } from '@/theme';
@@ -149,6 +150,7 @@ export function PartsFinder({ catalogue }: { catalogue: LinkCatalogue }) {
               setIsDrawing(!isDrawing);
             }}
           />
+          {sections.length > 1 && <MainlandNote about="counts" />}
         </>
       )}
     </>

@@ -1,6 +1,8 @@
 import { radicalIndex, type LinkCatalogue, type RadicalForm } from '@mandarin/content/links';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MainlandNote } from '@/features/strokes';
+import { useRegion } from '@/hooks/use-region';
 import { useScript } from '@/hooks/use-script';
 import { space } from '@/theme';
 import { openRadical } from '../navigation';
@@ -14,6 +16,8 @@ const CELL_WIDTH = 64;
 export function RadicalIndex({ catalogue }: { catalogue: LinkCatalogue }) {
   const { t } = useTranslation();
   const script = useScript();
+  // An empty header would still take its padding.
+  const header = useRegion() === 'taiwan' ? <MainlandNote about="counts" /> : undefined;
   const sections = useMemo(
     () =>
       radicalIndex(catalogue, script).map(({ value: count, items }) => ({
@@ -32,5 +36,5 @@ export function RadicalIndex({ catalogue }: { catalogue: LinkCatalogue }) {
       <PartGlyph entry={form} size={space.section + space.xs} />
     </CaptionTile>
   );
-  return <GridList sections={sections} renderItem={tile} cellWidth={CELL_WIDTH} />;
+  return <GridList sections={sections} header={header} renderItem={tile} cellWidth={CELL_WIDTH} />;
 }

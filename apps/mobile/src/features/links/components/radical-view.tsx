@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoicePills } from '@/components/choice-pills';
 import { RaisedCard } from '@/components/raised-card';
 import { SaveAsPackButton } from '@/features/packs';
+import { MainlandNote } from '@/features/strokes';
 import { useLearnedIds } from '@/study/queries';
 import { useBareRadicalMembers, useListScript } from '../queries';
 import { glyphsToSave, joined, printable } from '../wording';
@@ -100,6 +101,7 @@ export function RadicalView({ catalogue, radical, firstForm }: RadicalViewProps)
             detail={joined('\n', joined(' · ', ...facts), t('characters.count', { count: all.length }))}
           />
         )}
+        <MainlandNote about="counts" />
         {forms.length > 1 && (
           <ChoicePills
             label={t('links.radical.form')}

@@ -1,5 +1,6 @@
 import type { StrokeSpan } from '@mandarin/content/links';
-import { boxAround, GLYPH_SIDE, type Stroke } from '@mandarin/content/strokes';
+import { boxAround, GLYPH_SIDE, mainlandIndex, type Stroke } from '@mandarin/content/strokes';
+import type { Region } from '@mandarin/content/text';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { HanText } from '@/components/han-text';
@@ -22,24 +23,26 @@ function viewAround(strokes: readonly Stroke[]): string {
 interface GlyphDrawingProps {
   glyph: string;
   size: number;
+  /** Left out, it follows the learner's usage. */
+  standard?: Region;
   colors?: StrokeColors;
-  /** The indexes of the strokes to draw, centred: for a part that has no character of its own. */
+  /** The mainland indexes of the strokes to draw, centred: for a part that has no character of its own. */
   only?: readonly number[];
-  /** Lengths of strokes to colour as differing. */
+  /** Lengths of strokes to colour as differing. They fit only the standard that they were measured on. */
   marks?: readonly StrokeSpan[];
   /** For screen readers. Without it the drawing is decoration. */
   label?: string;
 }
 
 /** A glyph in brush strokes. One that has no stroke data is shown in the system font. */
-export function GlyphDrawing({ glyph, size, colors, only, marks = [], label }: GlyphDrawingProps) {
+export function GlyphDrawing({ glyph, size, standard, colors, only, marks = [], label }: GlyphDrawingProps) {
   const palette = usePalette();
-  const { data, isPending } = useGlyphStrokes(glyph);
-  const strokes = data?.strokes.filter((_stroke, index) => only?.includes(index) ?? true) ?? [];
+  const { data, isPending } = useGlyphStrokes(glyph, standard);
+  const strokes = data?.strokes.filter((_stroke, index) => only?.includes(mainlandIndex(data, index)) ?? true) ?? [];
   // One path for each colour, since a grid of drawings would otherwise hold hundreds.
   const outlines = new Map<ColorName, string>();
   data?.strokes.forEach((stroke, index) => {
-    const color = colors?.[index] ?? 'text';
+    const color = colors?.[mainlandIndex(data, index)] ?? 'text';
     if (strokes.includes(stroke)) outlines.set(color, (outlines.get(color) ?? '') + stroke.outline);
   });
   const meaning = label === undefined ? { 'aria-hidden': true } : ({ role: 'img', 'aria-label': label } as const);

@@ -1,15 +1,17 @@
-import { GLYPH_SIDE, type Stroke } from '@mandarin/content/strokes';
+import { GLYPH_SIDE, mainlandIndex, type Stroke } from '@mandarin/content/strokes';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '@/components/app-text';
 import { RaisedButton } from '@/components/raised-button';
+import { useRegion } from '@/hooks/use-region';
 import { usePalette } from '@/theme';
 import { useGlyphStrokes } from '../queries';
 import type { StrokeColors } from '../types';
 import { useStrokePlayback } from '../use-stroke-playback';
 import { BrushedStroke } from './brushed-stroke';
 import { GlyphDrawing } from './glyph-drawing';
+import { StandardName } from './standard-notes';
 import { GRID_SIDE, StrokeOrderFrame } from './stroke-order-frame';
 
 const FAINT_OPACITY = 0.2;
@@ -23,7 +25,7 @@ const CONTROLS = [
 interface StrokeOrderProps {
   glyph: string;
   colors?: StrokeColors;
-  /** The indexes of strokes to light: the animation stops and the other strokes fade. */
+  /** The mainland indexes of strokes to light: the animation stops and the other strokes fade. */
   lit?: readonly number[];
   /** Shown beside the grid, above the stroke count. */
   children?: ReactNode;
@@ -39,8 +41,9 @@ function StrokePlayer({ glyph, colors, lit, children, actions }: StrokeOrderProp
   const { shown, brush, run, send } = useStrokePlayback(strokes);
   const total = strokes.length;
   const dry = brush === 'lifted' ? shown : shown - 1;
-  const isInked = (index: number) => index < dry && (!lit?.length || dry < total || lit.includes(index));
-  const colorOf = (index: number) => palette[colors?.[index] ?? 'text'];
+  const knownAs = (index: number) => (data ? mainlandIndex(data, index) : index);
+  const isInked = (index: number) => index < dry && (!lit?.length || dry < total || lit.includes(knownAs(index)));
+  const colorOf = (index: number) => palette[colors?.[knownAs(index)] ?? 'text'];
 
   const litKey = lit?.join();
   useEffect(() => {
@@ -56,11 +59,7 @@ function StrokePlayer({ glyph, colors, lit, children, actions }: StrokeOrderProp
           {data ? progress : t('strokes.none')}
         </AppText>
       )}
-      {data && (
-        <AppText variant="caption" color="softText">
-          {t(`strokes.standard.${data.standard}`)}
-        </AppText>
-      )}
+      {data && <StandardName standard={data.standard} />}
       {data?.drawnAs && (
         <AppText variant="caption" color="softText">
           {t('strokes.variant', { form: data.drawnAs })}
@@ -101,4 +100,6 @@ function StrokePlayer({ glyph, colors, lit, children, actions }: StrokeOrderProp
 }
 
 /** A glyph on a practice grid, written stroke by stroke, with controls to replay it and to step through it. */
-export const StrokeOrder = (props: StrokeOrderProps) => <StrokePlayer key={props.glyph} {...props} />;
+export function StrokeOrder(props: StrokeOrderProps) {
+  return <StrokePlayer key={`${props.glyph} ${useRegion()}`} {...props} />;
+}

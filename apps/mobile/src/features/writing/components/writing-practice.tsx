@@ -14,6 +14,7 @@ import { ProgressTrack } from '@/components/progress-track';
 import { RaisedButton } from '@/components/raised-button';
 import { clamp } from '@/common/clamp';
 import { goBack } from '@/common/routes';
+import { StandardName } from '@/features/strokes';
 import { relief, space, textSize } from '@/theme';
 import { PracticePaper } from './practice-paper';
 
@@ -101,9 +102,7 @@ export function WritingPractice({ drawing: { strokes, standard }, entry }: Writi
           />
         )}
       </View>
-      <AppText variant="caption" color="softText" centered>
-        {t(`strokes.standard.${standard}`)}
-      </AppText>
+      <StandardName standard={standard} centered />
     </>
   );
 }
