@@ -7,7 +7,7 @@ import { importDirections } from './scripts/lint/import-directions.js';
 const TESTS = ['**/*.test.{ts,tsx}', '**/test-support/**', 'e2e/**'];
 
 export default defineConfig([
-  globalIgnores(['build', '.cache', '.data', 'test-results', 'apps/mobile/{.expo,generated,ios,android}']),
+  globalIgnores(['build', '**/.cache', '.data', 'test-results', 'apps/mobile/{.expo,generated,ios,android}']),
   expo,
   {
     settings: {

@@ -14,8 +14,8 @@ const SOURCES = [
 /** Builds the content pack if anything that it is made from has changed. */
 export function ensureContent(): Promise<void> {
   const { localFolder, cacheFolder } = corpusPlaces();
-  const inputs = [...SOURCES.map((path) => fromRoot(path)), localFolder, cacheFolder];
-  return whenStale({ name: 'content', inputs, output: CONTENT_FOLDER }, async () => {
+  const inputs = [...SOURCES.map((path) => fromRoot(path)), localFolder];
+  return whenStale({ name: 'content', inputs, output: CONTENT_FOLDER, cache: cacheFolder }, async () => {
     const { buildPack } = await import('@mandarin/content-builder/build-pack');
     await buildPack(log);
   });

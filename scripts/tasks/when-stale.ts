@@ -8,6 +8,8 @@ interface Target {
   inputs: string[];
   /** The folder that it makes. */
   output: string;
+  /** A folder that it both fills and is made from. */
+  cache?: string;
 }
 
 const IS_TEST = /\.test\.tsx?$|test-support/;
@@ -24,14 +26,15 @@ const snapshot = (paths: string[]) =>
       .join('\n'),
   );
 
-async function refresh({ name, inputs, output }: Target, make: () => Promise<unknown>): Promise<void> {
+async function refresh({ name, inputs, output, cache }: Target, make: () => Promise<unknown>): Promise<void> {
   const stamp = fromRoot('.cache/stamps', name);
+  const written = cache ? [output, cache] : [output];
   const before = snapshot(inputs);
-  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === before + snapshot([output])) return;
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === before + snapshot(written)) return;
   rmSync(stamp, { force: true });
   await make();
   mkdirSync(fromRoot('.cache/stamps'), { recursive: true });
-  writeFileSync(stamp, before + snapshot([output]));
+  writeFileSync(stamp, before + snapshot(written));
 }
 
 const underWay = new Map<string, Promise<void>>();

@@ -15,7 +15,8 @@ function insertRows(database: Database, table: string, rows: Rows): void {
 /** The bytes of a compact SQLite file with this schema, and these rows (in column order) in each table. */
 export async function writeDatabase(schema: string, tables: Record<string, Rows>): Promise<Uint8Array> {
   const database = new (await initSqlJs()).Database();
-  database.exec(`${schema}; BEGIN`);
+  // Rows come in no key's order, so pages would keep leaving a cache of the usual size.
+  database.exec(`PRAGMA cache_size = -100000; PRAGMA journal_mode = OFF; ${schema}; BEGIN`);
   for (const [table, rows] of Object.entries(tables)) insertRows(database, table, rows);
   database.exec('COMMIT; VACUUM');
   const bytes = database.export();

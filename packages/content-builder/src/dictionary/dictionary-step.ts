@@ -21,6 +21,7 @@ export const dictionaryStep: Step<null> = {
   needs: [lexiconStep, glyphsStep, renderingsStep, annotatorStep],
   inputs: [SENSES_FOLDER],
   corpora: ['wiktionary', 'wiktionary-english'],
+  seconds: 45,
   async run({ dataOf, corpusFolder, log }) {
     const glyphs = dataOf(glyphsStep);
     const { entries } = dataOf(lexiconStep);

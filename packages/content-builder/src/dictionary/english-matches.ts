@@ -2,9 +2,10 @@ import { LONGEST_TERM } from '@mandarin/content/search';
 import type { EnglishData } from './english-data';
 import type { Gloss } from './glosses';
 
+export const WHOLE_SENSE_TIERS = [['whole', 'paraphrase', 'singular'], ['derived']] as const;
 /** How an English term occurs in a gloss, the closest first. Within a tier, the earlier gloss wins. */
-const TIERS = [['whole', 'paraphrase', 'singular'], ['derived'], ['mention'], ['aside']] as const;
-export type Closeness = (typeof TIERS)[number][number];
+const TIERS = [...WHOLE_SENSE_TIERS, ['mention'], ['aside']] as const;
+export type Closeness = (typeof tiers)[number][number];
 
 export interface Occurrence {
   closeness: Closeness;
@@ -36,7 +37,7 @@ function termsIn({ words, paraphrases, asides }: Gloss, closeness: Closeness, en
 }
 
 /** Every English term that some glosses should be found by, with its first and closest occurrence. */
-export function occurrencesIn(glosses: readonly Gloss[], english: EnglishData): Map<string, Occurrence> {
+export function occurrencesIn(glosses: readonly Gloss[], english: EnglishData, tiers: readonly (readonly Closeness[])[] = TIERS): Map<string, Occurrence> {
   const occurrences = new Map<string, Occurrence>();
   for (const closenesses of TIERS) {
     for (const gloss of glosses) {

@@ -74,7 +74,7 @@ export function glossesOf(entry: Pick<Entry, 'senses' | 'source'>, usSpellings: 
         senseIndex,
         index,
         usage:
-          isMinor || isMarginal(text)
+          isMinor || (text !== sense && isMarginal(text))
             ? 'marginal'
             : isAllRestricted || RESTRICTED.test(text)
               ? 'restricted'

@@ -2,7 +2,7 @@ import type { Entry } from '@mandarin/content/dictionary';
 import { readStarDict } from '../lexicon/stardict';
 import { dictionaryPath, wiktionarySenses } from '../lexicon/wiktionary';
 import type { EnglishData } from './english-data';
-import { isWholeSense, occurrencesIn, type Occurrence } from './english-matches';
+import { occurrencesIn, WHOLE_SENSE_TIERS, type Occurrence } from './english-matches';
 import { glossesOf } from './glosses';
 
 /** The English terms of one entry, by its own senses and by Wiktionary's. */
@@ -24,15 +24,15 @@ export function meaningsReader(entries: readonly Entry[], english: EnglishData, 
     const glosses = glossesOf(entry, english.usSpellings);
     const senses = entry.source === 'cedict' ? wiktionarySenses(articles.get(entry.traditional) ?? '') : [];
     const secondGlosses = glossesOf({ senses, source: 'wiktionary' }, english.usSpellings);
-    const second = [...occurrencesIn(secondGlosses, english)].filter(([, occurrence]) => isWholeSense(occurrence));
+    const second = occurrencesIn(secondGlosses, english, WHOLE_SENSE_TIERS);
     return {
       own: occurrencesIn(glosses, english),
       glossCount: glosses.length,
-      second: second.length ? new Map(second) : null,
+      second: second.size > 0 ? second : null,
       adoptsSecond: commonest.get(entry.traditional) === entry,
     };
   };
 }
 
-export const termsOf = ({ own, second, adoptsSecond }: Meanings): Set<string> =>
-  new Set([...own.keys(), ...(adoptsSecond && second ? second.keys() : [])]);
+export const termsOf = ({ own, second, adoptsSecond }: Meanings): Iterable<string> =>
+  adoptsSecond && second ? new Set([...own.keys(), ...second.keys()]) : own.keys();

@@ -14,6 +14,7 @@ export const renderingsStep: Step<Map<string, Renderings>> = {
   module: import.meta.url,
   needs: [lexiconStep, annotatorStep, pairsStep],
   corpora: ['wiktionary'],
+  seconds: 25,
   async run({ dataOf, corpusFolder }) {
     const { entries } = dataOf(lexiconStep);
     const annotate = createAnnotator(entries, dataOf(annotatorStep));

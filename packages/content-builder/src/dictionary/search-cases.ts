@@ -1,8 +1,8 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parse as parseTable } from 'csv-parse/sync';
-import { readLines } from '../corpora/files';
+import { filesIn, readLines } from '../corpora/files';
 
 const FOLDER = fileURLToPath(new URL('../../test-cases/search', import.meta.url));
 const MISSES_FOLDER = fileURLToPath(new URL('../../test-cases/search-misses', import.meta.url));
@@ -15,13 +15,13 @@ export interface SearchCase {
 }
 
 function readCases(file: string): SearchCase[] {
-  const rows: string[][] = parseTable(readFileSync(join(FOLDER, file)), { delimiter: '\t', quote: false });
+  const rows: string[][] = parseTable(readFileSync(file), { delimiter: '\t', quote: false });
   return rows.map(([query, within, expected]) => ({ query, within: Number(within), expected: expected.split(' ') }));
 }
 
 /** The cases of the tests and the benchmark, by the name of their file. */
 export const readSearchCases = (): Map<string, SearchCase[]> =>
-  new Map(readdirSync(FOLDER).map((file) => [parse(file).name, readCases(file)]));
+  new Map(filesIn(FOLDER).map((file) => [parse(file).name, readCases(file)]));
 
 export const passes = ({ within, expected }: SearchCase, words: readonly string[]): boolean =>
   [...new Set(words)].slice(0, within).some((word) => expected.includes(word));

@@ -38,39 +38,42 @@ export const bestFirst = (matches: readonly Match[]): Match[] =>
 
 export const translationsAmong = (matches: readonly Match[] = []): Match[] => matches.filter(({ isWhole }) => isWhole);
 
-function candidatesOf(entry: Entry, meanings: Meanings, sources: MatchSources): Candidate[] {
-  const renderings = sources.renderings.get(entry.id);
-  return [...termsOf(meanings)].flatMap((term) => {
-    const [own, second] = [meanings.own.get(term), meanings.second?.get(term)];
-    const occurrence = isWholeSense(own) ? own : (second ?? own);
-    const termClass = sources.english.mainClassOf(term);
-    const isEverNoun = sources.english.isEver(term, 'n');
-    const isInflection = renderings !== undefined && !term.includes(' ') && sources.english.basesOf(term).length > 0;
-    return occurrence ? { term, entry, meanings, occurrence, renderings, termClass, isEverNoun, isInflection } : [];
-  });
-}
-
 /** What the entries' own senses match. */
 export function matchesByTerm(ranked: readonly Entry[], sources: MatchSources): MatchesByTerm {
   const byTerm = new Map<string, Match[]>();
+  const { english, written } = sources;
   ranked.forEach((entry, index) => {
-    for (const candidate of candidatesOf(entry, sources.meaningsOf(entry), sources)) {
-      const { closeness, gloss, isEverVerb } = candidate.occurrence;
+    const meanings = sources.meaningsOf(entry);
+    const renderings = sources.renderings.get(entry.id);
+    for (const term of termsOf(meanings)) {
+      const own = meanings.own.get(term);
+      const occurrence = isWholeSense(own) ? own : (meanings.second?.get(term) ?? own);
+      if (!occurrence) continue;
+      const { closeness, gloss, isEverVerb } = occurrence;
       const isLoose = closeness === 'aside' || closeness === 'derived';
       if (isLoose && index >= REACH.looseMatches) continue;
-      const matches = byTerm.get(candidate.term) ?? [];
-      const isNewPhrase = matches.length === 0 && candidate.term.includes(' ') && !sources.written.has(candidate.term);
-      if (isNewPhrase && index >= REACH.phrases) continue;
-      const score = translationScore(candidate);
+      const matches = byTerm.get(term) ?? [];
+      const isPhrase = term.includes(' ');
+      if (isPhrase && matches.length === 0 && index >= REACH.phrases && !written.has(term)) continue;
+      const candidate: Candidate = {
+        term,
+        entry,
+        meanings,
+        occurrence,
+        renderings,
+        termClass: english.mainClassOf(term),
+        isEverNoun: english.isEver(term, 'n'),
+        isInflection: renderings !== undefined && !isPhrase && english.basesOf(term).length > 0,
+      };
       matches.push({
         entry,
         rank: index + 1,
-        score,
+        score: translationScore(candidate),
         isWhole: isTranslation(candidate),
         marker: gloss.marker,
         isEverVerb,
       });
-      if (matches.length === 1) byTerm.set(candidate.term, matches);
+      if (matches.length === 1) byTerm.set(term, matches);
     }
   });
   for (const [term, matches] of byTerm) {

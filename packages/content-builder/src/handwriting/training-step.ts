@@ -17,8 +17,7 @@ export const handwritingTrainingStep: Step<Training> = {
   name: 'handwriting-training',
   module: import.meta.url,
   needs: [strokesStep],
-  // Nearly all of its garbage dies young, if it is given the room.
-  nodeFlags: ['--min-semi-space-size=32', '--max-semi-space-size=32'],
+  seconds: 25,
   async run({ dataOf }) {
     const forms = penForms(dataOf(strokesStep).values());
     const templates = trainTemplates(forms);

@@ -42,6 +42,7 @@ export const lexiconStep: Step<Lexicon> = {
   needs: [pairsStep],
   inputs: [CORE_MEANINGS_FILE, SENSE_LABELS_FILE, WRITTEN_ENTRIES_FOLDER, LABELLED_FOLDER],
   corpora: ['hsk-2025', 'hsk-2021', 'wiktionary'],
+  seconds: 45,
   async run({ corpusFolder, dataOf }) {
     const added = readWrittenEntries();
     const drafts = parseCedict(requireData('hanzi/lib/data/cedict_ts.u8.js'), added);

@@ -1,5 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { filesIn } from '../corpora/files';
 import { WRITTEN_FOLDER } from '../paths';
 
 export const WRITTEN_ENTRIES_FOLDER = join(WRITTEN_FOLDER, 'entries');
@@ -11,10 +12,9 @@ const LEAST_FOR_OTHERS = 400;
 
 /** The model-written entries of every topic, as one text in CC-CEDICT's format. */
 export const readWrittenEntries = (): string =>
-  readdirSync(WRITTEN_ENTRIES_FOLDER)
-    .filter((name) => name.endsWith('.txt'))
-    .sort()
-    .map((name) => readFileSync(join(WRITTEN_ENTRIES_FOLDER, name), 'utf8'))
+  filesIn(WRITTEN_ENTRIES_FOLDER)
+    .filter((file) => file.endsWith('.txt'))
+    .map((file) => readFileSync(file, 'utf8'))
     .join('\n');
 
 /** The frequency of a written entry that the word counts lack. */

@@ -22,6 +22,7 @@ export const lookAlikesStep: Step<Map<string, Resemblance[]>> = {
   module: import.meta.url,
   needs: [rosterStep, strokesStep, structureStep],
   inputs: [WRITTEN_SETS_FILE],
+  seconds: 20,
   async run({ dataOf }) {
     const [roster, strokes, anatomies] = [dataOf(rosterStep), dataOf(strokesStep), dataOf(structureStep)];
     const drawings = [...readDrawings(strokes)].filter(([glyph]) => roster.has(glyph));

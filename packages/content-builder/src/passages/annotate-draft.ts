@@ -12,10 +12,11 @@ import type { MarkedToken } from './marks';
 /** Enough to fill a card's line on a phone. */
 const OPENING_LENGTH = 24;
 const QUOTES: Record<Script, string> = { simplified: '“”‘’', traditional: '「」『』' };
+const ANY_QUOTE = new RegExp(`[${QUOTES.simplified}${QUOTES.traditional}]`, 'g');
 
 function withQuotesOf(script: Script, text: string): string {
   const others = QUOTES[script === 'simplified' ? 'traditional' : 'simplified'];
-  return Array.from(text, (glyph) => QUOTES[script][others.indexOf(glyph)] ?? glyph).join('');
+  return text.replace(ANY_QUOTE, (mark) => QUOTES[script][others.indexOf(mark)] ?? mark);
 }
 
 /** Each script has its own quotation marks. */

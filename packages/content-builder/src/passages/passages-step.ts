@@ -40,6 +40,7 @@ export const passagesStep: Step<null> = {
   needs: [pairsStep, lexiconStep, wikipediaStep, annotatorStep],
   corpora: GRADING_CORPORA,
   inputs: [PASSAGES_FOLDER],
+  seconds: 20,
   async run({ dataOf, corpusFolder }) {
     const written = readWritten(PASSAGES_FOLDER);
 

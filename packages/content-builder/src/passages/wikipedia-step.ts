@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { readLines } from '../corpora/files';
+import { simplifiedGlyphs } from '../dictionary/spelling-index';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
 import { WRITTEN_FOLDER } from '../paths';
@@ -20,16 +21,18 @@ export const wikipediaStep: Step<Draft[]> = {
   async run({ dataOf, corpusFolder }) {
     const articles = readArticles(corpusFolder);
     if (articles.length === 0) return { data: [] };
-    const { glyphs } = dataOf(glyphsStep);
+    const glyphData = dataOf(glyphsStep);
     // Entries come commonest first, and a later one replaces an earlier one here.
     const frequencies = new Map(
       dataOf(lexiconStep)
         .entries.toReversed()
         .map((entry) => [entry.simplified, entry.frequency]),
     );
+    const simplified = simplifiedGlyphs(glyphData);
+    const traditionalGlyph = new RegExp(`[${[...simplified.keys()].join('')}]`, 'gu');
     const data = curate(articles, {
-      simplify: (text) => Array.from(text, (glyph) => glyphs.get(glyph)?.simplified ?? glyph).join(''),
-      levelOf: (glyph) => glyphs.get(glyph)?.level ?? null,
+      simplify: (text) => text.replace(traditionalGlyph, (glyph) => simplified.get(glyph) ?? glyph),
+      levelOf: (glyph) => glyphData.glyphs.get(glyph)?.level ?? null,
       frequencyOf: (word) => frequencies.get(word) ?? null,
       filings: parseFilings(readLines(FILINGS_FILE), FILINGS_FILE),
     });

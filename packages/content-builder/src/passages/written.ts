@@ -1,9 +1,10 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import { TIERS, TOPICS, type Tier, type Topic } from '@mandarin/content/passages';
 import { hanGlyphs } from '@mandarin/content/text';
 import { groupBy } from '../collections';
 import { CorpusError } from '../corpora/corpus-error';
+import { filesIn } from '../corpora/files';
 import { PASSAGE_LENGTH, textOf, type Draft } from './draft';
 import { parseMarks, type Mark } from './marks';
 
@@ -88,10 +89,9 @@ const shelvesOf = (drafts: readonly WrittenDraft[]): WrittenDraft[][] =>
   );
 
 function readTier(folder: string, tier: Tier): WrittenDraft[] {
-  const files = existsSync(folder) ? readdirSync(folder).filter((name) => name.endsWith('.txt')) : [];
-  const byTopic = files.sort().map((name) => {
-    const file = join(folder, name);
-    const topic = TOPICS.find((known) => known === parse(name).name);
+  const files = filesIn(folder).filter((file) => file.endsWith('.txt'));
+  const byTopic = files.map((file) => {
+    const topic = TOPICS.find((known) => known === parse(file).name);
     if (!topic) throw new CorpusError(file, 1, `the file's name must be a topic: ${TOPICS.join(', ')}`);
     return shelvesOf(parseWritten(readFileSync(file, 'utf8'), file, tier, topic));
   });

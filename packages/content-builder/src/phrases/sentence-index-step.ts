@@ -15,6 +15,7 @@ export const sentenceIndexStep: Step<MinedPair[]> = {
   name: 'sentence-index',
   module: import.meta.url,
   needs: [sentencesStep],
+  seconds: 15,
   async run({ dataOf }) {
     const forms = readEnglishForms();
     const sentences = dataOf(sentencesStep).map((sentence) => ({ ...sentence, tokens: unpackTokens(sentence.tokens) }));

@@ -1,74 +1,51 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { sep } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import pLimit from 'p-limit';
+import { asClock } from '@mandarin/content/text';
+import { memoized } from '../collections';
 import type { CorpusName } from '../corpora/catalogue';
 import type { Gap } from '../corpora/gaps';
 import { codeFingerprint, contentFingerprint, packageVersions, sha256 } from './fingerprint';
+import { runInOwnProcess, StepFailure } from './own-process';
 import type { Step } from './step';
 import { readResult, resultFolder, type StepResult } from './step-cache';
-import type { FileFault, StepJob } from './step-process';
-
-const STEP_PROCESS = fileURLToPath(new URL('step-process.ts', import.meta.url));
+import type { StepJob } from './step-process';
+import { stepQueue } from './step-queue';
 
 type CorpusFolders = ReadonlyMap<CorpusName, string>;
 type Log = (line: string) => void;
 
-class StepFailure extends Error {
-  constructor(
-    step: string,
-    readonly fault?: FileFault,
-  ) {
-    super(`Building ${step} failed${fault ? `: ${fault.message}` : ''}`);
-  }
-}
-
-async function runInOwnProcess(job: StepJob, flags: readonly string[]): Promise<void> {
-  const args = ['--max-old-space-size=4096', '--import', import.meta.resolve('tsx'), STEP_PROCESS, JSON.stringify(job)];
-  const child = spawn(process.execPath, [...flags, ...args], { stdio: ['ignore', 2, 2, 'ipc'] });
-  const faults: FileFault[] = [];
-  child.on('message', (fault: FileFault) => faults.push(fault));
-  const [code] = await once(child, 'close');
-  if (code !== 0) throw new StepFailure(job.name, faults[0]);
-}
-
-const asClock = (seconds: number) => `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
-
 /** Runs the steps that are stale, side by side as far as their needs allow. */
 function runStale(steps: readonly Step[], corpusFolders: CorpusFolders, log: Log) {
-  const limit = pLimit(availableParallelism());
+  const inTurn = stepQueue(steps, availableParallelism());
+  const fingerprintOf = memoized(contentFingerprint);
   const versions = packageVersions();
   const started = new Map<Step, Promise<StepResult>>();
   let done = 0;
 
   async function produce(step: Step): Promise<StepResult> {
-    const { name, module, needs = [], corpora = [], inputs = [] } = step;
-    const needed = await Promise.all(needs.map(resultOf));
+    const { name, needs = [], corpora = [], inputs = [] } = step;
+    const [code, needed] = await Promise.all([codeFingerprint(step), Promise.all(needs.map(resultOf))]);
     const folders = corpora.map((corpus) => corpusFolders.get(corpus) ?? null);
     const fingerprint = JSON.stringify([
       versions.filter((version) => step.packages?.some((name) => version.startsWith(`${name}@`)) ?? true),
-      await codeFingerprint(step),
+      code,
       needed.map(({ dataHash }) => dataHash),
-      [...folders, ...inputs].map((path) => path && contentFingerprint(path)),
+      [...folders, ...inputs].map((path) => path && fingerprintOf(path)),
     ]);
     const folder = resultFolder(name, sha256(fingerprint));
     const job: StepJob = {
-      name,
-      module,
       folder,
       needs: Object.fromEntries(needs.map((need, index) => [need.name, needed[index].folder])),
       corpora: Object.fromEntries(corpora.map((corpus, index) => [corpus, folders[index]])),
     };
     if (existsSync(folder)) done++;
     else {
-      await limit(async () => {
+      await inTurn(step, async () => {
         const startedAt = process.uptime();
-        await runInOwnProcess(job, step.nodeFlags ?? []);
+        await runInOwnProcess(step, job);
         const took = (process.uptime() - startedAt).toFixed(1);
-        log(`[${++done}/${steps.length}, ${asClock(process.uptime())}] Built ${name} in ${took} s`);
+        log(`[${++done}/${steps.length}, ${asClock(1000 * process.uptime())}] Built ${name} in ${took} s`);
       });
     }
     return readResult(folder);

@@ -1,10 +1,8 @@
-// The entry point of the process that runs one step.
+// What runs in a step's own process.
 import type { Step } from './step';
 import { readData, writeResult } from './step-cache';
 
 export interface StepJob {
-  name: string;
-  module: string;
   folder: string;
   /** Result folders by step name. */
   needs: Record<string, string>;
@@ -17,19 +15,17 @@ export interface FileFault {
   message: string;
 }
 
-const job: StepJob = JSON.parse(process.argv[2]);
-
+export async function runJob(step: Step, job: StepJob): Promise<void> {
 function declared<Value>(values: Record<string, Value>, name: string): Value {
-  if (!(name in values)) throw new Error(`Step ${job.name} uses ${name} without listing it`);
+  if (!(name in values)) throw new Error(`Step ${step.name} uses ${name} without listing it`);
   return values[name];
 }
 
-const [step] = Object.values<Step>(await import(job.module));
 try {
   const output = await step.run({
     dataOf: ({ name }) => readData(declared(job.needs, name)),
     corpusFolder: (name) => declared(job.corpora, name),
-    log: (line) => console.error(`  ${job.name}: ${line}`),
+    log: (line) => console.error(`  ${step.name}: ${line}`),
   });
   writeResult(job.folder, output);
 } catch (error) {
@@ -37,4 +33,4 @@ try {
     process.send?.({ path: error.path, message: error.message } satisfies FileFault);
   } else console.error(error);
   process.exitCode = 1;
-}
+}}

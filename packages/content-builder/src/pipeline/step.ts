@@ -43,7 +43,7 @@ export interface Step<Data = unknown> {
   inputs?: readonly string[];
   /** The only npm packages whose versions matter to it. Without this list, all of the builder's do. */
   packages?: readonly string[];
-  /** Further flags for its Node process. */
-  nodeFlags?: readonly string[];
+  /** Roughly how long it runs, if it is slow. The longest chain of steps starts first. */
+  seconds?: number;
   run(context: StepContext): Promise<StepOutput<Data>>;
 }

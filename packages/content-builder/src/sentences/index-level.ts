@@ -17,6 +17,12 @@ interface IndexedLevel {
   usages: { key: UsageKey; places: Place[] }[];
 }
 
+/** A character or word that a token shows: its sentences so far, and what it costs to meet it in that token. */
+interface Subject {
+  list: Candidate[];
+  extra: number;
+}
+
 const keyOf = ({ simplified, traditional }: Spelling, pinyin: string) =>
   [simplified, storedForm(simplified, inStandardForms(traditional)), pinyin.toLowerCase()].join('|');
 
@@ -36,25 +42,32 @@ export function indexLevel(
   }
 
   // A level's words are few beside their uses.
-  const subjectsByWord = new Map<string, ReturnType<typeof subjectsOf>>();
-  function knownSubjectsOf(token: Token) {
-    const word = `${token.entryId ?? token.simplified} ${token.traditional} ${token.pinyin}`;
-    const subjects = subjectsByWord.get(word) ?? subjectsOf(token);
-    subjectsByWord.set(word, subjects);
+  const lists = new Map<string, Candidate[]>();
+  const knownWords = new Map<string, { token: Token; subjects: Subject[] }[]>();
+  function knownSubjectsOf(token: Token): Subject[] {
+    const word = token.entryId ?? token.simplified;
+    const variants = knownWords.get(word) ?? [];
+    const known = variants.find(
+      ({ token: { traditional, pinyin } }) => traditional === token.traditional && pinyin === token.pinyin,
+    );
+    if (known) return known.subjects;
+    const subjects = subjectsOf(token).map(([key, extra]) => {
+      const list = lists.get(key) ?? [];
+      lists.set(key, list);
+      return { list, extra };
+    });
+    knownWords.set(word, [...variants, { token, subjects }]);
     return subjects;
   }
 
   const ranked = sentences
     .map((sentence) => ({ sentence, cost: sentenceCost(sentence, entries) }))
     .sort((a, b) => a.cost - b.cost);
-  const lists = new Map<string, Candidate[]>();
   ranked.forEach(({ sentence: { tokens, sureness, translation }, cost }, rank) => {
     tokens.forEach((token, at) => {
       const setting = (tokens[at - 1]?.simplified ?? '') + token.simplified;
       const doubt = doubtCost(sureness[at]);
-      for (const [key, extra] of knownSubjectsOf(token)) {
-        const list = lists.get(key) ?? [];
-        if (list.length === 0) lists.set(key, list);
+      for (const { list, extra } of knownSubjectsOf(token)) {
         if (list.at(-1)?.rank !== rank)
           list.push({ rank, cost: cost + extra + doubt, setting, host: token.simplified, translation });
       }

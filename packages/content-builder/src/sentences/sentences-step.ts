@@ -32,6 +32,7 @@ export const sentencesStep: Step<RankedSentences> = {
   module: import.meta.url,
   needs: [pairsStep, lexiconStep, glyphsStep, annotatorStep],
   inputs: [...WRITTEN_SENTENCE_FOLDERS, DROPPED_EXAMPLES_FILE],
+  seconds: 40,
   async run({ dataOf, log }) {
     const { entries } = dataOf(lexiconStep);
     const { glyphs } = dataOf(glyphsStep);

@@ -1,5 +1,5 @@
 import type { Step } from '../pipeline/step';
-import { CODEC_SETTINGS } from './codec';
+import { CODEC_PACKAGES } from './codec';
 import { encodeClips, type Clips } from './encode-clips';
 import { gcinRecordings } from './recordings';
 
@@ -7,7 +7,7 @@ import { gcinRecordings } from './recordings';
 export const chuLoStep: Step<Clips> = {
   name: 'voice-chu-lo',
   module: import.meta.url,
-  ...CODEC_SETTINGS,
+  packages: CODEC_PACKAGES,
   corpora: ['voice-gcin', 'voice-chen-wang'],
   async run({ corpusFolder, log }) {
     const corpus = corpusFolder('voice-chen-wang') ? null : corpusFolder('voice-gcin');

@@ -1,17 +1,16 @@
 import { FRAME_BYTES, FRAME_MS, KILOBITS_PER_SECOND, LEAD_IN_MS, SAMPLE_RATE } from '@mandarin/content/speech';
 import decode from 'audio-decode';
+import { createMp3Decoder, isMp3 } from './mp3-decoder';
 import { durationMs, type Sound } from './sound';
 
 /** For a step that uses this module. */
-export const CODEC_SETTINGS = {
-  packages: ['audio-decode', 'wasm-media-encoders'],
-  // The decoder takes a new WebAssembly memory for each file, so Node collects garbage every few files. With helper
-  // threads that costs more processor time than the work itself.
-  nodeFlags: ['--single-threaded-gc'],
-};
+export const CODEC_PACKAGES = ['audio-decode', 'wasm-media-encoders'];
+
+let mp3Decoder: ReturnType<typeof createMp3Decoder> | undefined;
 
 /** Decodes MP3, Ogg Vorbis or WAV. */
 export async function decodeSound(bytes: Uint8Array): Promise<Sound> {
+  if (isMp3(bytes)) return (await (mp3Decoder ??= createMp3Decoder()))(bytes);
   // The library reads the whole of the underlying buffer, which Node shares between small files.
   const audio = await decode(new Uint8Array(bytes));
   return { samples: audio.getChannelData(0), rate: audio.sampleRate };

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { FRAME_BYTES, LEAD_IN_MS } from '@mandarin/content/speech';
 import { afterAll, expect, test } from 'vitest';
 import { keyedBySound } from './choose-clips';
-import { decodeSound } from './codec';
+import { createClipEncoder, decodeSound } from './codec';
 import { encodeClips } from './encode-clips';
 import { withNeutralTones } from './neutral-tones';
 import { chenWangRecordings, gcinRecordings } from './recordings';
@@ -68,6 +68,16 @@ test('clips come out as whole frames at one level, and silent recordings are lef
   const tenthOfASecond = neutral.samples.subarray(0.08 * neutral.rate, 0.18 * neutral.rate);
   const waves = tenthOfASecond.filter((sample, at) => sample >= 0 && tenthOfASecond[at - 1] < 0).length;
   expect(Math.abs(waves - PITCH / 10)).toBeLessThanOrEqual(1);
+});
+
+test('an MP3 file decodes the same whatever was decoded before it', async () => {
+  const encode = await createClipEncoder();
+  const [low, high] = [PITCH, 3 * PITCH].map((hertz) => encode(soundOf(tone(300, 0.5, hertz))));
+  const first = await decodeSound(low);
+  expect(durationMs(first)).toBeGreaterThanOrEqual(300);
+  await decodeSound(high.subarray(0, high.length - FRAME_BYTES / 2));
+  await expect(decodeSound(Buffer.from('ID3'))).rejects.toThrow('no sound');
+  expect(await decodeSound(low)).toEqual(first);
 });
 
 test('a recording that is empty or undecodable is left out with a note, and the rest are kept', async () => {

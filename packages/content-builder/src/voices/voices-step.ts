@@ -9,7 +9,7 @@ import type { Part, Step } from '../pipeline/step';
 import { chenWangStep } from './chen-wang-step';
 import { keyedBySound, syllablesInUse } from './choose-clips';
 import { chuLoStep } from './chu-lo-step';
-import { CODEC_SETTINGS } from './codec';
+import { CODEC_PACKAGES } from './codec';
 import type { Clips } from './encode-clips';
 import { gcinStep } from './gcin-step';
 import { withNeutralTones } from './neutral-tones';
@@ -50,7 +50,7 @@ export const voicesStep: Step<null> = {
   module: import.meta.url,
   needs: [lexiconStep, yueTanFirstStep, yueTanSecondStep, chenWangStep, gcinStep, chuLoStep, yaLiStep],
   inputs: [LICENCES_FOLDER],
-  ...CODEC_SETTINGS,
+  packages: CODEC_PACKAGES,
   async run({ dataOf }) {
     const { entries } = dataOf(lexiconStep);
     const syllables = syllablesInUse(entries);

@@ -1,5 +1,5 @@
 import type { Step } from '../pipeline/step';
-import { CODEC_SETTINGS } from './codec';
+import { CODEC_PACKAGES } from './codec';
 import { encodeClips, type Clips } from './encode-clips';
 import { yueTanRecordings } from './recordings';
 
@@ -7,8 +7,9 @@ import { yueTanRecordings } from './recordings';
 export const yueTanFirstStep: Step<Clips> = {
   name: 'voice-yue-tan-first',
   module: import.meta.url,
-  ...CODEC_SETTINGS,
+  packages: CODEC_PACKAGES,
   corpora: ['voice-yue-tan'],
+  seconds: 35,
   run: async ({ corpusFolder, log }) => ({
     data: await encodeClips(yueTanRecordings(corpusFolder('voice-yue-tan'), 0), log),
   }),

@@ -1,6 +1,6 @@
 import { clamped, groupBy } from '../../collections';
 import { confusability, type Figure, type Unit } from './comparison';
-import { inkLikeness } from './ink';
+import { isInkAlike } from './ink';
 
 const MOST_LOOK_ALIKES = 8;
 /** Sound families fill most lists, so a glyph gets up to this many more that are no kin, if they score this much. */
@@ -64,7 +64,7 @@ export function confusablePairs(
     for (let earlier = 0; earlier < Math.min(place, common.length); earlier++) {
       const other = common[earlier];
       const isNear = Math.abs(one.lines.length - other.lines.length) <= SHORTLIST.strokeGap;
-      if (isNear && inkLikeness(one.ink, other.ink) >= leastInk) shortlist.add(other);
+      if (isNear && isInkAlike(one.ink, other.ink, leastInk)) shortlist.add(other);
     }
     for (const own of one.units.filter((unit) => isMainUnit(unit, one))) {
       const isRare = rarityOf(own.key ?? '') === 1;
@@ -72,7 +72,7 @@ export function confusablePairs(
         if ((places.get(figure) ?? place) >= place || !isMain) continue;
         const isTelling =
           isRare || (own.givesSound && unit.givesSound) || own.key === one.glyph || own.key === figure.glyph;
-        if (isTelling || inkLikeness(one.ink, figure.ink) >= SHORTLIST.inkBesidePart) shortlist.add(figure);
+        if (isTelling || isInkAlike(one.ink, figure.ink, SHORTLIST.inkBesidePart)) shortlist.add(figure);
       }
     }
     return [...shortlist].flatMap((other) => {

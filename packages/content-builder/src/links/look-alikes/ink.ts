@@ -10,10 +10,13 @@ const INK_LENGTH = GRID * GRID * DIRECTIONS;
 const STEP = GLYPH_SIDE / 24;
 /** How far ink spreads, in cells. More forgives more shifting. */
 const BLUR = 0.55;
+/** More than single precision can add to a squared distance. */
+const ROUNDING = 1e-4;
+const CELLS_ALONG = Array.from({ length: GRID }, (_, index) => index);
 
 function spread(position: number): number[] {
   const cell = (position / GLYPH_SIDE) * GRID - 0.5;
-  return Array.from({ length: GRID }, (_, index) => Math.exp(-((index - cell) ** 2) / (2 * BLUR ** 2)));
+  return CELLS_ALONG.map((index) => Math.exp(-((index - cell) ** 2) / (2 * BLUR ** 2)));
 }
 
 function inkOf(strokes: readonly Stroke[]): Float32Array {
@@ -45,6 +48,20 @@ export function inkLikeness(one: Float32Array, other: Float32Array): number {
       one[at] * other[at] + one[at + 1] * other[at + 1] + one[at + 2] * other[at + 2] + one[at + 3] * other[at + 3];
   }
   return product;
+}
+
+/** Whether `inkLikeness` reaches `least`. It is 1 less half their squared distance, so strangers are known early. */
+export function isInkAlike(one: Float32Array, other: Float32Array, least: number): boolean {
+  let room = 2 * (1 - least) + ROUNDING;
+  for (let at = 0; at < INK_LENGTH; at += DIRECTIONS) {
+    const flat = one[at] - other[at];
+    const falling = one[at + 1] - other[at + 1];
+    const upright = one[at + 2] - other[at + 2];
+    const rising = one[at + 3] - other[at + 3];
+    room -= flat * flat + falling * falling + upright * upright + rising * rising;
+    if (room < 0) return false;
+  }
+  return inkLikeness(one, other) >= least;
 }
 
 function unit(vector: Float32Array): Float32Array {

@@ -71,7 +71,7 @@ export function splitSentences(text: string): string[] {
     sentence += glyph;
     if (glyph in CLOSER_OF) awaited.push(CLOSER_OF[glyph]);
     else if (CLOSERS.has(glyph) && awaited.pop() !== glyph) break;
-    if (awaited.length === 0 && /[。！？]$|[。！？][」”]$/.test(sentence)) {
+    if (awaited.length === 0 && '。！？」”'.includes(glyph) && /[。！？][」”]?$/.test(sentence)) {
       sentences.push(sentence);
       sentence = '';
     }

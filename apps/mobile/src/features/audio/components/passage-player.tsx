@@ -1,3 +1,4 @@
+import { asClock } from '@mandarin/content/text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
@@ -9,11 +10,6 @@ import { layout, space } from '@/theme';
 import type { PassageAudio } from '../use-passage-audio';
 
 const RATES = [0.75, 1, 1.25];
-
-function asClock(ms: number): string {
-  const seconds = Math.round(ms / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 /** The Reader's bar: play or pause, the time that is left, and the speed. */
 export function PassagePlayer({ audio }: { audio: PassageAudio }) {
