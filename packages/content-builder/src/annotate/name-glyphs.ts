@@ -4,6 +4,7 @@ import {
   NAME_ROLES,
   NAME_SHAPES,
   nameLogProbability,
+  placeCosts,
   unitsOf,
   type AnnotatorModel,
   type NameRole,
@@ -91,8 +92,10 @@ export function learnNameGlyphs(
       ({ kind, roles }) => roles.length === units.length && KINDS_BY_TAG[tag].includes(kind),
     );
     const asWord = sum([...simplified].map((glyph) => Math.log(glyphs.get(glyph) ?? 1)));
-    const shape = maxBy(shapes, (one) => nameLogProbability(model, one, units, 0));
-    return shape && nameLogProbability(model, shape, units, 0) > asWord + LEAST_LEAD ? [{ simplified, shape }] : [];
+    const shape = maxBy(shapes, (one) => nameLogProbability(placeCosts(model, one), units, 0));
+    return shape && nameLogProbability(placeCosts(model, shape), units, 0) > asWord + LEAST_LEAD
+      ? [{ simplified, shape }]
+      : [];
   });
   countRoles(model, [...seeds, ...listed], glyphs, surnames);
   return listed;

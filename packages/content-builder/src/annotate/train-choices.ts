@@ -53,20 +53,24 @@ export function questionsIn(model: AnnotatorModel, lookUp: WordLookup, lesson: L
     });
 }
 
+/** `flatMap` is much slower. */
+const featuresOf = (traits: readonly number[], cues: readonly number[]) =>
+  traits.reduce((features: number[], trait) => features.concat(choiceFeatures(trait, cues)), []);
+
 export function trainChoices(model: AnnotatorModel, questions: readonly Question[]): void {
   const weights = new Weights();
   const examples = questions
     .filter(({ isRight }) => isRight.includes(true) && isRight.includes(false))
     .map(({ written, script, candidates, cues, isRight, weight }) => ({
-      ...indexed(
+      features: indexed(
         weights,
-        traitsOf(candidates).map((traits) => traits.flatMap((trait) => choiceFeatures(trait, cues))),
+        traitsOf(candidates).map((traits) => featuresOf(traits, cues)),
       ),
       priors: candidates.map((word) => choicePrior(word, written, script)),
       isRight,
       weight,
     }));
-  weights.train(examples, SCHEDULE, ({ indexes, bounds, priors, isRight, weight }) => {
+  weights.train(examples, SCHEDULE, ({ features: { indexes, bounds }, priors, isRight, weight }) => {
     const odds = priors.map((prior, at) => Math.exp(prior + weights.sum(indexes, bounds[at], bounds[at + 1])));
     const [all, right] = [sum(odds), sum(odds.filter((_, at) => isRight[at]))];
     odds.forEach((own, at) => {

@@ -41,32 +41,29 @@ function exampleOf(model: AnnotatorModel, weights: Weights, lesson: Lesson): Exa
 }
 
 /** The probability of each span and then each link, given their odds. Lessons are short, so nothing underflows. */
-function marginals({ priors, lefts, rights }: Example, odds: Float64Array): Float64Array {
+function marginals({ priors, lefts, rights }: Example, odds: readonly number[]): number[] {
   const count = priors.length;
   const [forward, backward] = [new Float64Array(count), new Float64Array(count)];
   const stepOf = (link: number) => odds[count + link] * odds[rights[link]];
   forward[0] = backward[count - 1] = 1;
   for (let link = 0; link < lefts.length; link++) forward[rights[link]] += forward[lefts[link]] * stepOf(link);
   for (let link = lefts.length - 1; link >= 0; link--) backward[lefts[link]] += backward[rights[link]] * stepOf(link);
-  return odds.map((_, at) => {
-    const link = at - count;
-    const through =
-      link < 0 ? forward[at] * backward[at] : forward[lefts[link]] * stepOf(link) * backward[rights[link]];
-    return through / backward[0];
-  });
+  const shares: number[] = [];
+  for (let span = 0; span < count; span++) shares.push((forward[span] * backward[span]) / backward[0]);
+  for (let link = 0; link < lefts.length; link++)
+    shares.push((forward[lefts[link]] * stepOf(link) * backward[rights[link]]) / backward[0]);
+  return shares;
 }
 
 function learn(weights: Weights, example: Example): void {
   const { features, priors, isAllowed, weight } = example;
   const { indexes, bounds } = features;
-  const odds = new Float64Array(bounds.length - 1).map((_, at) =>
-    Math.exp((at < priors.length ? priors[at] : 0) + weights.sum(indexes, bounds[at], bounds[at + 1])),
-  );
+  const odds: number[] = [];
+  for (let at = 0; at < bounds.length - 1; at++)
+    odds.push(Math.exp((at < priors.length ? priors[at] : 0) + weights.sum(indexes, bounds[at], bounds[at + 1])));
   const expected = marginals(example, odds);
-  const wanted = marginals(
-    example,
-    odds.map((value, at) => (at < priors.length && !isAllowed[at] ? 0 : value)),
-  );
+  for (let span = 0; span < priors.length; span++) if (!isAllowed[span]) odds[span] = 0;
+  const wanted = marginals(example, odds);
   for (let at = 0; at < odds.length; at++) {
     const gradient = wanted[at] - expected[at];
     if (Math.abs(gradient) > LEAST_GRADIENT) weights.push(indexes, bounds[at], bounds[at + 1], weight * gradient);

@@ -1,6 +1,7 @@
 import { store, WEIGHT_CELLS, WEIGHT_STEPS, type AnnotatorModel } from '@mandarin/content/annotate';
 import { randomLcg } from 'd3-random';
 import { clamped } from '../collections';
+import { FeatureIndex } from './feature-index';
 
 const SEED = 0.17;
 const MOST_WEIGHT = 2 ** 15 - 1;
@@ -16,17 +17,10 @@ export interface Schedule {
 
 /** The weights of a log-linear model while they are learned, by AdaGrad. */
 export class Weights {
-  private readonly indexes = new Map<number, number>();
+  readonly known = new FeatureIndex();
   private values = new Float64Array(0);
   private squares = new Float64Array(0);
   private rate = 0;
-
-  readonly indexOf = (feature: number): number => {
-    const known = this.indexes.get(feature);
-    if (known !== undefined) return known;
-    this.indexes.set(feature, this.indexes.size);
-    return this.indexes.size - 1;
-  };
 
   sum(indexes: Int32Array, from: number, to: number): number {
     let total = 0;
@@ -44,8 +38,8 @@ export class Weights {
 
   /** Shows each example to `learn` once an epoch, in a seeded order. */
   train<Example>(examples: readonly Example[], { epochs, rate }: Schedule, learn: (example: Example) => void): void {
-    this.values = new Float64Array(this.indexes.size);
-    this.squares = new Float64Array(this.indexes.size);
+    this.values = new Float64Array(this.known.features.length);
+    this.squares = new Float64Array(this.known.features.length);
     this.rate = rate;
     const random = randomLcg(SEED);
     for (let epoch = 0; epoch < epochs; epoch++) {
@@ -58,7 +52,7 @@ export class Weights {
   storeIn(model: AnnotatorModel): void {
     const sizes = this.values.map(Math.abs).sort().reverse();
     const least = Math.max(sizes[MOST_FEATURES] ?? 0, 1 / WEIGHT_STEPS);
-    for (const [feature, index] of this.indexes) {
+    for (const [index, feature] of this.known.features.entries()) {
       if (Math.abs(this.values[index]) <= least) continue;
       const steps = Math.round(this.values[index] * WEIGHT_STEPS);
       store(model.weights, feature, feature, clamped(steps, -MOST_WEIGHT, MOST_WEIGHT));
@@ -77,6 +71,6 @@ export function indexed(weights: Weights, lists: readonly (readonly number[])[])
   lists.forEach((list, at) => (bounds[at + 1] = bounds[at] + list.length));
   const indexes = new Int32Array(bounds[lists.length]);
   let next = 0;
-  for (const list of lists) for (const feature of list) indexes[next++] = weights.indexOf(feature);
+  for (const list of lists) for (const feature of list) indexes[next++] = weights.known.indexOf(feature);
   return { indexes, bounds };
 }

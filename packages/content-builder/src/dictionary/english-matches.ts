@@ -5,7 +5,7 @@ import type { Gloss } from './glosses';
 export const WHOLE_SENSE_TIERS = [['whole', 'paraphrase', 'singular'], ['derived']] as const;
 /** How an English term occurs in a gloss, the closest first. Within a tier, the earlier gloss wins. */
 const TIERS = [...WHOLE_SENSE_TIERS, ['mention'], ['aside']] as const;
-export type Closeness = (typeof tiers)[number][number];
+export type Closeness = (typeof TIERS)[number][number];
 
 export interface Occurrence {
   closeness: Closeness;
@@ -37,9 +37,13 @@ function termsIn({ words, paraphrases, asides }: Gloss, closeness: Closeness, en
 }
 
 /** Every English term that some glosses should be found by, with its first and closest occurrence. */
-export function occurrencesIn(glosses: readonly Gloss[], english: EnglishData, tiers: readonly (readonly Closeness[])[] = TIERS): Map<string, Occurrence> {
+export function occurrencesIn(
+  glosses: readonly Gloss[],
+  english: EnglishData,
+  tiers: readonly (readonly Closeness[])[] = TIERS,
+): Map<string, Occurrence> {
   const occurrences = new Map<string, Occurrence>();
-  for (const closenesses of TIERS) {
+  for (const closenesses of tiers) {
     for (const gloss of glosses) {
       for (const closeness of closenesses) {
         for (const term of termsIn(gloss, closeness, english)) {

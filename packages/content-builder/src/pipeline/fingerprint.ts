@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
-import { join, relative, resolve } from 'node:path';
+import { join, parse, relative, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 import { PROJECT_ROOT } from '../paths';
@@ -40,6 +40,8 @@ export function packageVersions(): string[] {
  */
 export async function codeFingerprint(step: Step): Promise<string> {
   const neededModules = (step.needs ?? []).map(({ module }) => fileURLToPath(module));
+  // A call for every import would take longer than the bundling.
+  const mayBeForeign = new RegExp(['^[^.]', ...neededModules.map((file) => `/${parse(file).name}$`)].join('|'));
   const { outputFiles } = await build({
     entryPoints: [fileURLToPath(step.module)],
     bundle: true,
@@ -53,7 +55,7 @@ export async function codeFingerprint(step: Step): Promise<string> {
       {
         name: 'own-code-only',
         setup(bundler) {
-          bundler.onResolve({ filter: /./ }, ({ path, resolveDir, kind }) => {
+          bundler.onResolve({ filter: mayBeForeign }, ({ path, resolveDir, kind }) => {
             if (kind === 'entry-point' || path.startsWith('@mandarin/')) return undefined;
             const external = !path.startsWith('.') || neededModules.includes(resolve(resolveDir, `${path}.ts`));
             return external ? { path, external } : undefined;

@@ -16,21 +16,22 @@ export interface FileFault {
 }
 
 export async function runJob(step: Step, job: StepJob): Promise<void> {
-function declared<Value>(values: Record<string, Value>, name: string): Value {
-  if (!(name in values)) throw new Error(`Step ${step.name} uses ${name} without listing it`);
-  return values[name];
-}
+  function declared<Value>(values: Record<string, Value>, name: string): Value {
+    if (!(name in values)) throw new Error(`Step ${step.name} uses ${name} without listing it`);
+    return values[name];
+  }
 
-try {
-  const output = await step.run({
-    dataOf: ({ name }) => readData(declared(job.needs, name)),
-    corpusFolder: (name) => declared(job.corpora, name),
-    log: (line) => console.error(`  ${step.name}: ${line}`),
-  });
-  writeResult(job.folder, output);
-} catch (error) {
-  if (error instanceof Error && 'path' in error && typeof error.path === 'string') {
-    process.send?.({ path: error.path, message: error.message } satisfies FileFault);
-  } else console.error(error);
-  process.exitCode = 1;
-}}
+  try {
+    const output = await step.run({
+      dataOf: ({ name }) => readData(declared(job.needs, name)),
+      corpusFolder: (name) => declared(job.corpora, name),
+      log: (line) => console.error(`  ${step.name}: ${line}`),
+    });
+    writeResult(job.folder, output);
+  } catch (error) {
+    if (error instanceof Error && 'path' in error && typeof error.path === 'string') {
+      process.send?.({ path: error.path, message: error.message } satisfies FileFault);
+    } else console.error(error);
+    process.exitCode = 1;
+  }
+}

@@ -41,7 +41,7 @@ function arrive(model: AnnotatorModel, lattice: Lattice, span: Span, before: rea
 /** The likeliest way through a lattice, with its margins. */
 export function bestCut(model: AnnotatorModel, lattice: Lattice): Cut[] {
   const [margin, ...spans] = lattice.spans;
-  const endingAt = Array.from({ length: lattice.units.length + 1 }, (): Arrival[] => []);
+  const endingAt = [[], ...lattice.units.map((): Arrival[] => [])];
   endingAt[margin.end].push({ span: margin, best: 0, all: 0, previous: null, previousShare: 1 });
   for (const span of spans) endingAt[span.end].push(arrive(model, lattice, span, endingAt[span.start]));
 

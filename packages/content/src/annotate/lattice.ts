@@ -1,5 +1,5 @@
 import { glyphIndex, type AnnotatorModel } from './model';
-import { NAME_SHAPES, nameLogProbability, type NameShape } from './names';
+import { NAME_SHAPES, nameLogProbability, placeCosts, type NameShape } from './names';
 import {
   extendCheck,
   extendKey,
@@ -11,6 +11,7 @@ import {
 } from './spellings';
 import { hashOf, valueIn } from './table';
 import type { Unit } from './units';
+import { remembered } from './word';
 
 /** A stretch of units that may be one token. */
 export interface Span {
@@ -59,7 +60,7 @@ const AFFIX_PRIOR = -12.5;
 /** A name is weighed only if the text is at most this much less likely with it, in nats, than with words alone. */
 const NAME_BEAM = 8;
 
-function lookUpSpellings({ spellings }: AnnotatorModel, units: readonly Unit[]) {
+function lookUpSpellings({ spellings }: AnnotatorModel, units: readonly Unit[]): Lattice {
   const facts = new Int16Array(units.length * LONGEST_WORD);
   const spans: Span[] = [];
   units.forEach((first, start) => {
@@ -98,8 +99,10 @@ function lookUpSpellings({ spellings }: AnnotatorModel, units: readonly Unit[]) 
       if (first.type === 'signs') break;
     }
   });
-  return { facts, spans };
+  return { units, facts, spans };
 }
+
+const costsOfShapes = remembered((model: AnnotatorModel) => NAME_SHAPES.map((shape) => placeCosts(model, shape)));
 
 /** The names that aren't hopeless beside the likeliest cut into words. */
 function nameSpans(model: AnnotatorModel, lattice: Lattice): Span[] {
@@ -109,12 +112,13 @@ function nameSpans(model: AnnotatorModel, lattice: Lattice): Span[] {
   for (const { start, end, prior } of spans) upTo[end] = Math.max(upTo[end], upTo[start] + prior);
   for (const { start, end, prior } of [...spans].reverse()) from[start] = Math.max(from[start], from[end] + prior);
 
+  const shapeCosts = costsOfShapes(model);
   const names: Span[] = [];
   for (let start = 0; start < units.length; start++) {
     if (units[start].type !== 'glyph') continue;
     for (let at = 0; at < NAME_SHAPES.length; at++) {
       const shape = NAME_SHAPES[at];
-      const spelled = NAME_PRIOR + nameLogProbability(model, shape, units, start);
+      const spelled = NAME_PRIOR + nameLogProbability(shapeCosts[at], units, start);
       if (spelled === -Infinity) continue;
       const end = start + shape.roles.length;
       const listed = factsAt(lattice, start, end - start);
@@ -139,8 +143,8 @@ function favourAffixes({ suffixUses, prefixUses }: AnnotatorModel, lattice: Latt
 }
 
 export function latticeOf(model: AnnotatorModel, units: readonly Unit[]): Lattice {
-  const words = { units, ...lookUpSpellings(model, units) };
+  const words = lookUpSpellings(model, units);
   const spans = [...words.spans, ...nameSpans(model, words)];
   favourAffixes(model, words);
-  return { ...words, spans: spans.sort((a, b) => a.start - b.start) };
+  return { units, facts: words.facts, spans: spans.sort((a, b) => a.start - b.start) };
 }

@@ -29,17 +29,16 @@ export const NAME_SHAPES: readonly NameShape[] = [
   ...Array.from({ length: LONGEST_FOREIGN_NAME - 1 }, (_, middles) => spelledBySound(middles)),
 ];
 
-/** How likely a name of this shape is to be spelled as the text is from `start` on. */
-export function nameLogProbability(
-  { roleCosts }: AnnotatorModel,
-  { roles }: NameShape,
-  units: readonly Unit[],
-  start: number,
-): number {
+/** The costs of the glyphs in each place of a shape. */
+export const placeCosts = ({ roleCosts }: AnnotatorModel, { roles }: NameShape): Uint8Array[] =>
+  roles.map((role) => roleCosts[role]);
+
+/** How likely a name with these `placeCosts` is to be spelled as the text is from `start` on. */
+export function nameLogProbability(places: readonly Uint8Array[], units: readonly Unit[], start: number): number {
   let total = 0;
-  for (let at = 0; at < roles.length; at++) {
+  for (let at = 0; at < places.length; at++) {
     const unit: Unit | undefined = units[start + at];
-    const cost = unit?.type === 'glyph' ? roleCosts[roles[at]][glyphIndex(unit.code)] : 0;
+    const cost = unit?.type === 'glyph' ? places[at][glyphIndex(unit.code)] : 0;
     if (cost === 0) return -Infinity;
     total += cost;
   }

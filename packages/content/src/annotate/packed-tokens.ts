@@ -5,13 +5,14 @@ import { entryId, type NameKind, type Token } from '../text';
 
 const TOKEN_END = '\x1e';
 const FIELD_END = '\x1f';
+const EITHER_END = new RegExp(`[${TOKEN_END}${FIELD_END}]`, 'g');
 const NO_ENTRY = '-';
 const NAME_KINDS: readonly NameKind[] = ['person', 'surname', 'place', 'foreign'];
 
 const ownEntryId = ({ simplified, traditional, pinyin }: Omit<Token, 'entryId'>) =>
   pinyin && entryId({ simplified, traditional, pinyin });
 
-const storable = (text: string) => text.replaceAll(TOKEN_END, ' ').replaceAll(FIELD_END, ' ');
+const storable = (text: string) => text.replace(EITHER_END, ' ');
 
 function packToken(token: Token): string {
   const fields = [
@@ -26,13 +27,15 @@ function packToken(token: Token): string {
 
 function unpackToken(packed: string): Token {
   const [simplified, syllables, traditional, entry, kind] = packed.split(FIELD_END);
-  const word = {
+  const token: Token = {
     simplified,
     traditional: traditional || simplified,
     pinyin: syllables ? syllables.replace(/\d(?!$)/g, '$& ') : null,
+    entryId: null,
   };
+  if (entry !== NO_ENTRY) token.entryId = entry || ownEntryId(token);
   const name = kind && NAME_KINDS.find((known) => known.startsWith(kind));
-  return { ...word, entryId: entry === NO_ENTRY ? null : entry || ownEntryId(word), ...(name && { name }) };
+  return name ? { ...token, name } : token;
 }
 
 /** Annotated text as one compact string. The two control characters that part its fields are stored as spaces. */

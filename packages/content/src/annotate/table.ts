@@ -19,7 +19,10 @@ export interface Table {
 /** `key` says where to start looking, and `check` tells the cell from its neighbours. */
 function cellOf({ checks, values }: Table, key: number, check: number): number {
   let cell = (key >>> 1) % checks.length;
-  while (values[cell] !== 0 && checks[cell] !== check) cell = (cell + 1) % checks.length;
+  // An empty cell's check is 0 too, so its value seldom has to be fetched.
+  while (checks[cell] !== check && (checks[cell] !== 0 || values[cell] !== 0)) {
+    if (++cell === checks.length) cell = 0;
+  }
   return cell;
 }
 

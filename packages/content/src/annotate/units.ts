@@ -1,5 +1,5 @@
-import { inStandardForms, type Script } from '../text';
-import { glyphIndex, type AnnotatorModel } from './model';
+import { inStandardForms, isHan, type Script } from '../text';
+import { glyphIndex, hasGlyphFacts, type AnnotatorModel } from './model';
 import { hashOf } from './table';
 
 /** The least that a word is made of: a Chinese character, a number, a Latin word or a run of punctuation. */
@@ -11,14 +11,16 @@ export interface Unit {
 }
 
 const UNIT =
-  /(\p{Script=Han})|((?:(?!\p{Script=Han})[\p{L}\p{N}])+(?:[.,:'’-](?:(?!\p{Script=Han})[\p{L}\p{N}])+)*%?)|[^\p{L}\p{N}\p{Script=Han}]+/gu;
+  /\p{Script=Han}|(?:(?!\p{Script=Han})[\p{L}\p{N}])+(?:[.,:'’-](?:(?!\p{Script=Han})[\p{L}\p{N}])+)*%?|[^\p{L}\p{N}\p{Script=Han}]+/gu;
 const HAS_LETTER = /\p{L}/u;
+const HAS_FIGURE = /\p{N}/u;
 
 export function unitsOf(text: string, { simplifiedCodes }: AnnotatorModel): Unit[] {
-  return Array.from(inStandardForms(text).matchAll(UNIT), ([written, glyph, alphanumeric]): Unit => {
+  return (inStandardForms(text).match(UNIT) ?? []).map((written): Unit => {
     const code = written.codePointAt(0) ?? 0;
-    if (glyph) return { written, type: 'glyph', code: simplifiedCodes[glyphIndex(code)] || code };
-    const type = !alphanumeric ? 'signs' : HAS_LETTER.test(written) ? 'letters' : 'figures';
+    if (hasGlyphFacts(code) || isHan(written))
+      return { written, type: 'glyph', code: simplifiedCodes[glyphIndex(code)] || code };
+    const type = HAS_LETTER.test(written) ? 'letters' : HAS_FIGURE.test(written) ? 'figures' : 'signs';
     return { written, type, code: hashOf(written.normalize('NFKC').trim().toLowerCase()) };
   });
 }
@@ -28,7 +30,7 @@ const MARGIN: Unit = { written: '', type: 'signs', code: hashOf('。') };
 
 export const withMargins = (units: readonly Unit[]): Unit[] => [MARGIN, ...units, MARGIN];
 
-export const writtenOf = (units: readonly Unit[]): string => units.map((unit) => unit.written).join('');
+export const writtenOf = (units: readonly Unit[]): string => units.reduce((text, unit) => text + unit.written, '');
 
 /** Glyph by glyph in simplified, which is how the dictionary may list a word that is written half in each script. */
 export const foldedOf = (units: readonly Unit[]): string =>

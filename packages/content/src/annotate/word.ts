@@ -45,15 +45,18 @@ const NO_WORDS: readonly Word[] = [];
 /** Letters are found in either case. */
 export function lookupOver(words: Iterable<Word>): WordLookup {
   const index = new Map<string, Word[]>();
+  function list(spelling: string, word: Word): void {
+    const known = index.get(spelling);
+    if (known) known.push(word);
+    else index.set(spelling, [word]);
+  }
   for (const word of [...words].sort(
     (a, b) => b.frequency - a.frequency || plainness(b) - plainness(a) || (a.id < b.id ? -1 : 1),
   )) {
     if (!pinyinByCharacter(word)) continue;
-    for (const spelling of new Set([word.simplified.toLowerCase(), word.traditional.toLowerCase()])) {
-      const known = index.get(spelling);
-      if (known) known.push(word);
-      else index.set(spelling, [word]);
-    }
+    const [simplified, traditional] = [word.simplified.toLowerCase(), word.traditional.toLowerCase()];
+    list(simplified, word);
+    if (traditional !== simplified) list(traditional, word);
   }
-  return (spelling) => index.get(spelling.toLowerCase()) ?? NO_WORDS;
+  return (spelling) => index.get(spelling) ?? index.get(spelling.toLowerCase()) ?? NO_WORDS;
 }
