@@ -3,8 +3,6 @@ import { test as base, expect } from '@playwright/test';
 export { expect };
 
 const PLAYWRIGHT_OWN = /Service Worker registration blocked by Playwright/;
-/** expo-sqlite resets a file of its pool that a reload left half made. The app keeps nothing in that pool. */
-const SQLITE_POOL_RESET = /^Disassociating file with bad digest\.$/;
 
 /**
  * Playwright's `test`, which also fails when the app logs an error or a warning, or asks another host for anything.
@@ -24,7 +22,7 @@ export const test = base.extend<{ expectedLogs: RegExp | null; quietConsole: voi
         if (protocol.startsWith('http') && hostname !== '127.0.0.1') complaints.push(`Requested ${request.url()}`);
       });
       await run();
-      const harmless = [PLAYWRIGHT_OWN, SQLITE_POOL_RESET, expectedLogs];
+      const harmless = [PLAYWRIGHT_OWN, expectedLogs];
       expect(complaints.filter((text) => !harmless.some((pattern) => pattern?.test(text)))).toEqual([]);
     },
     { auto: true },
