@@ -1,9 +1,13 @@
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
+import { join, relative, sep } from 'node:path';
 import { openBuiltPack } from '@mandarin/content-builder/open-pack';
-import { sha256 } from '@mandarin/content-builder/pipeline/fingerprint';
+import { filesUnder, sha256 as hashOf } from '@mandarin/content-builder/pipeline/fingerprint';
 import { partPath } from '@mandarin/content/pack';
-import { generateSW } from 'workbox-build';
-import { log } from './shell';
+import { build } from 'esbuild';
+import { fromRoot } from './shell';
+
+const integrityOf = (sha256: string) => `sha256-${Buffer.from(sha256, 'hex').toString('base64')}`;
+const hashed = (url: string, file: string) => ({ url, sha256: hashOf(readFileSync(file)) });
 
 /**
  * The worker precaches the app with the manifest and the bundled parts. It installs only once it has all of them, so
@@ -15,28 +19,26 @@ export async function writeServiceWorker(
   outputFolder: string,
 ): Promise<void> {
   const { manifest } = await openBuiltPack(contentFolder);
-  const bundledParts = Object.values(manifest.parts)
+  const parts = Object.values(manifest.parts)
     .filter((part) => part.bundled)
-    .map((part) => ({
-      url: `content/${partPath(part)}`,
-      revision: null,
-      integrity: `sha256-${Buffer.from(part.sha256, 'hex').toString('base64')}`,
-    }));
-  const { warnings } = await generateSW({
-    swDest: join(outputFolder, 'service-worker.js'),
-    globDirectory: webFolder,
-    globPatterns: ['**/*'],
-    // Expo files fonts and the SQLite binary under assets/**/node_modules, which Workbox ignores by default.
-    globIgnores: ['metadata.json'],
-    maximumFileSizeToCacheInBytes: 20e6,
-    additionalManifestEntries: [
-      { url: 'content/manifest.json', revision: sha256(JSON.stringify(manifest)) },
-      ...bundledParts,
-    ],
-    navigateFallback: 'index.html',
-    clientsClaim: true,
-    inlineWorkboxRuntime: true,
-    sourcemap: false,
+    .map((part) => ({ url: `content/${partPath(part)}`, sha256: part.sha256 }));
+  const appFiles = filesUnder(webFolder)
+    .map((file) => hashed(relative(webFolder, file).replaceAll(sep, '/'), file))
+    .filter(({ url }) => !['metadata.json', 'service-worker.js'].includes(url))
+    .concat(hashed('content/manifest.json', join(contentFolder, 'manifest.json')));
+  const entries = [
+    // Without an integrity, or a worker whose cache was cleared would refuse the pages of a newer release.
+    ...appFiles.map(({ url, sha256 }) => ({ url, revision: sha256 })),
+    ...parts.map(({ url, sha256 }) => ({ url, revision: null, integrity: integrityOf(sha256) })),
+  ];
+  const integrityByUrl = Object.fromEntries(
+    [...appFiles, ...parts].map(({ url, sha256 }) => [url, integrityOf(sha256)]),
+  );
+  await build({
+    entryPoints: [fromRoot('scripts/service-worker/worker.js')],
+    outfile: join(outputFolder, 'service-worker.js'),
+    bundle: true,
+    minify: true,
+    define: { ENTRIES: JSON.stringify(entries), INTEGRITY_BY_URL: JSON.stringify(integrityByUrl) },
   });
-  warnings.forEach(log);
 }

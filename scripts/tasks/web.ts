@@ -22,7 +22,8 @@ const ensureWebBuild = () =>
 /** Brings the content pack, the web build and its service worker up to date. */
 export async function ensureWebApp(): Promise<void> {
   await Promise.all([ensureContent(), ensureWebBuild()]);
-  const inputs = [WEB_FOLDER, join(CONTENT_FOLDER, 'manifest.json'), fromRoot('scripts/tasks/service-worker.ts')];
+  const sources = ['scripts/service-worker', 'scripts/tasks/service-worker.ts'].map((path) => fromRoot(path));
+  const inputs = [WEB_FOLDER, join(CONTENT_FOLDER, 'manifest.json'), ...sources];
   await whenStale({ name: 'service-worker', inputs, output: WORKER_FOLDER }, async () => {
     const { writeServiceWorker } = await import('./service-worker');
     await writeServiceWorker(WEB_FOLDER, CONTENT_FOLDER, WORKER_FOLDER);

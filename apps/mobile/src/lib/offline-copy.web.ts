@@ -5,6 +5,8 @@ export async function keepOfflineCopy(onUpdateReady: (apply: () => void) => void
   // Without a worker (a private window, say) the app still runs online.
   const registration = await navigator.serviceWorker.register('/service-worker.js').catch(() => undefined);
   if (!registration) return;
+  // Its cache may have been cleared since it installed.
+  registration.active?.postMessage({ type: 'RESTORE' });
 
   const offerUpdate = () => {
     const { waiting } = registration;

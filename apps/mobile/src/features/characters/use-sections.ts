@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '@/lib/reduced-motion';
 import { space } from '@/theme';
 
 /** From the top of Character Detail down. */

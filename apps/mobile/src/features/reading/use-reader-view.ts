@@ -8,7 +8,7 @@ import type {
   NativeSyntheticEvent,
   View,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '@/lib/reduced-motion';
 import { moveFocusTo } from '@/lib/focus';
 import { frameOf } from '@/lib/frame';
 import { placePopover, type Placement } from './popover-placement';

@@ -1,6 +1,6 @@
 import { lengthOfLine, type Stroke } from '@mandarin/content/strokes';
 import { useEffect, useReducer } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '@/lib/reduced-motion';
 
 const PAUSE_MS = 140;
 

@@ -1,7 +1,6 @@
 import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { ThemeProvider } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
@@ -9,9 +8,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
+import { ICON_FONT } from '@/components/icon';
+import { GestureRoot } from '@/lib/gesture-root';
+import { useReducedMotion } from '@/lib/reduced-motion';
 import { chooseAnimationDriver } from '@/lib/animation-driver';
 import { i18n } from '@/common/i18n';
 import { queryClient } from '@/common/query-client';
@@ -20,7 +20,7 @@ import { NoticeHost } from './notice-host';
 
 chooseAnimationDriver();
 
-const FONTS = { Nunito_400Regular, Nunito_700Bold, Nunito_800ExtraBold, ...MaterialCommunityIcons.font };
+const FONTS = { Nunito_400Regular, Nunito_700Bold, Nunito_800ExtraBold, ...ICON_FONT };
 
 /** What every screen needs, the fault screens too: fonts, text, themes, gestures and queries. */
 export function AppFrame({ children }: { children: ReactNode }) {
@@ -32,7 +32,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
   );
   const [fontsLoaded, fontError] = useFonts(FONTS);
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.background }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: palette.background }}>
       <I18nextProvider i18n={i18n}>
         <QueryClientProvider client={queryClient}>
           <ThemeProvider value={themes.navigation}>
@@ -46,6 +46,6 @@ export function AppFrame({ children }: { children: ReactNode }) {
           </ThemeProvider>
         </QueryClientProvider>
       </I18nextProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
