@@ -1,9 +1,8 @@
-import { Stack } from 'expo-router';
 import { SyncTriggers } from '@/features/account';
 import { PlanChecker } from '@/features/billing';
 import { DownloadResumer } from '@/features/downloads';
 import { Onboarding } from '@/features/onboarding';
-import { ContentGate, SoleWindowGate, WarmUp } from '@/features/shell';
+import { ContentGate, ScreenStack, SoleWindowGate, WarmUp } from '@/features/shell';
 import { StudyGate } from '@/study/study-gate';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell';
@@ -16,7 +15,7 @@ export default function AppLayout() {
           <PlanChecker />
           <SyncTriggers />
           <DownloadResumer />
-          <Stack screenOptions={{ headerShown: false }} />
+          <ScreenStack />
           <WarmUp />
         </StudyGate>
       </ContentGate>

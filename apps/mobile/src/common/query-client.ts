@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import { boundUnusedQueries } from './bound-queries';
 
 // The data is local, so being offline must not pause anything, and trying again unasked would not help.
 export const queryClient = new QueryClient({
@@ -7,3 +8,7 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** The reads of about ten screens. */
+const UNUSED_QUERIES = 150;
+boundUnusedQueries(queryClient.getQueryCache(), UNUSED_QUERIES);

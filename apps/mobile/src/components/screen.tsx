@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode, type Ref } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, space, themedStyles } from '@/theme';
+import { KeptScrollView } from './kept-scroll-view';
 import { KeyboardRoom } from './keyboard-room';
 
 interface ScreenProps {
@@ -34,13 +35,13 @@ export function Screen({ bar, footer, overlay, scrolls = true, scrollProps, chil
       <View style={[styles.fill, safeArea]}>
         {bar && <View style={styles.column}>{bar}</View>}
         {scrolls ? (
-          <ScrollView
+          <KeptScrollView
             keyboardShouldPersistTaps="handled"
             {...scrollProps}
             contentContainerStyle={[styles.column, styles.scrolled]}
           >
             {children}
-          </ScrollView>
+          </KeptScrollView>
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}

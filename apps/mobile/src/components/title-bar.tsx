@@ -4,6 +4,7 @@ import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { goBack, routes } from '@/common/routes';
+import { useRouteKey } from '@/hooks/use-kept-state';
 import { layout, space } from '@/theme';
 import { AppText } from './app-text';
 import { IconAction } from './icon-action';
@@ -22,8 +23,9 @@ export function TitleBar({ title, topLevel, children }: TitleBarProps) {
   const [stack] = useState(() => navigation?.getState());
   // A screen that was opened by its address has no tabs under it.
   const hasTabsBelow = stack?.routes[0].name === '(tabs)';
+  const routeKey = useRouteKey();
   // One screen above the tabs, Back is enough.
-  const isDeep = !topLevel && (stack?.index ?? 0) > Number(hasTabsBelow);
+  const isDeep = !topLevel && (stack?.routes.findIndex(({ key }) => key === routeKey) ?? 0) > Number(hasTabsBelow);
 
   function leaveStack() {
     router.dismissAll();

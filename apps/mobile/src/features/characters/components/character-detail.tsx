@@ -1,6 +1,6 @@
 import type { GlyphInfo } from '@mandarin/content/characters';
 import { isInSystemFonts } from '@mandarin/content/links';
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { AfterFirstPaint } from '@/components/after-first-paint';
 import { RaisedCard } from '@/components/raised-card';
 import { VoiceRow } from '@/features/audio';
@@ -9,6 +9,7 @@ import { CharacterNotes } from '@/features/notes';
 import { WordsWith } from '@/features/search';
 import { CharacterSentences } from '@/features/sentences';
 import { CharacterUsage } from '@/features/word';
+import { useKeptState } from '@/hooks/use-kept-state';
 import type { Character } from '../leading-reading';
 import { CharacterHero } from './character-hero';
 import { Meanings } from './meanings';
@@ -20,7 +21,7 @@ type CharacterDetailProps = Character & Pick<Sections, 'onHeight'>;
 /** The glyph and its parts, which light its strokes. */
 function Anatomy(character: Character) {
   const { info, links } = character;
-  const [lit, setLit] = useState<readonly number[]>();
+  const [lit, setLit] = useKeptState<readonly number[] | undefined>('lit-strokes', undefined);
   const colors = useMemo(() => colorsByPart(links?.parts ?? []), [links]);
   // Without strokes of its own, a glyph that fonts may lack is drawn from a character that has it.
   const isExcerpt = Boolean(links?.entry?.excerpt) && !isInSystemFonts(links?.glyph ?? '');

@@ -1,6 +1,5 @@
 import type { GlyphInfo, GlyphReading } from '@mandarin/content/characters';
 import { firstSenses, labelledSenses } from '@mandarin/content/senses';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
@@ -8,6 +7,7 @@ import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
 import { PlayButton } from '@/features/audio';
 import { MoreButton } from '@/features/links';
+import { useKeptState } from '@/hooks/use-kept-state';
 import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useScript } from '@/hooks/use-script';
 import { useSensesInScript } from '@/hooks/use-senses-in-script';
@@ -76,7 +76,7 @@ interface MeaningsProps {
 /** Each reading with its meanings. It shows nothing where the line beside the glyph says it all. */
 export function Meanings({ info, everydayReadings, straySenses }: MeaningsProps) {
   const { t } = useTranslation();
-  const [showsAll, setShowsAll] = useState(false);
+  const [showsAll, setShowsAll] = useKeptState('all-meanings', false);
   const readings = info.readings.filter(
     ({ pinyin }, at) => showsAll || at === 0 || (everydayReadings?.includes(pinyin) ?? true),
   );

@@ -1,10 +1,11 @@
 import type { CharacterLinks, Position } from '@mandarin/content/links';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoicePills } from '@/components/choice-pills';
 import { NotFound } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
 import { useLearnedIds } from '@/study/queries';
+import { useKeptState } from '@/hooks/use-kept-state';
 import { openAppearances } from '../navigation';
 import { TileRows } from './tile-rows';
 import { GridList } from './grid-list';
@@ -46,7 +47,7 @@ export function AppearsInCard({ links: { glyph, script, appearsIn } }: { links: 
 export function AppearsInList({ links: { appearsIn } }: { links: CharacterLinks }) {
   const { t } = useTranslation();
   const tile = tileFor(useLearnedIds());
-  const [chosen, setChosen] = useState<Position | null>(null);
+  const [chosen, setChosen] = useKeptState<Position | null>('position', null);
   const shown = appearsIn.find(({ position }) => position === chosen);
   const sections = useMemo(
     () =>

@@ -1,5 +1,4 @@
 import { nearestToLearner, type CharacterLinks, type LinkedGlyph, type Side } from '@mandarin/content/links';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
@@ -10,6 +9,7 @@ import { NotFound } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
 import { MainlandNote } from '@/features/strokes';
 import { useLearnedIds } from '@/study/queries';
+import { useKeptState } from '@/hooks/use-kept-state';
 import { raised, space, textSize, usePalette } from '@/theme';
 import { openCharacter } from '../navigation';
 import { useStanding } from '../queries';
@@ -51,9 +51,11 @@ export function Comparison({ links }: { links: CharacterLinks }) {
   const learnedIds = useLearnedIds();
   const standing = useStanding(links);
   // Fixed at first, or saving one would reorder them under the learner's finger.
-  const [lookAlikes] = useState(() => nearestToLearner(links.lookAlikes, standing));
+  const [lookAlikes] = useKeptState('look-alikes', () => nearestToLearner(links.lookAlikes, standing));
   /** In the order of choosing, with repeats. */
-  const [viewed, setViewed] = useState(() => lookAlikes.slice(0, 1).map((lookAlike) => lookAlike.entry));
+  const [viewed, setViewed] = useKeptState('viewed-look-alikes', () =>
+    lookAlikes.slice(0, 1).map((lookAlike) => lookAlike.entry),
+  );
   if (!entry || !lookAlikes.length) return <NotFound message={t('links.confuse.notFound')} />;
   const chosen = lookAlikes.find((lookAlike) => lookAlike.entry === viewed.at(-1)) ?? lookAlikes[0];
   const others = lookAlikes.map((lookAlike) => lookAlike.entry);

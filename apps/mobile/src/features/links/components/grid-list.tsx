@@ -2,6 +2,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { GLYPH_TILE_WIDTH } from '@/components/glyph-tile';
+import { KeptScrollView } from '@/components/kept-scroll-view';
 import { layout, space } from '@/theme';
 
 interface GridSection<Item> {
@@ -73,6 +74,7 @@ export function GridList<Item>({
   return (
     <FlatList
       data={rows}
+      renderScrollComponent={(props) => <KeptScrollView {...props} />}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={empty}

@@ -12,6 +12,8 @@ import { printable } from '../wording';
 import { PartGlyph } from './part-glyph';
 
 const GLYPH_SIZE = 32;
+/** Earlier steps come into view as the learner goes back. */
+const MOST_STEPS = 12;
 
 /** The centres of the unbroken run of maps that ends with this one, oldest first. */
 function useTrail(): string[] {
@@ -29,7 +31,9 @@ function useTrail(): string[] {
 export function MapTrail({ catalogue }: { catalogue: LinkCatalogue }) {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
-  const trail = useTrail().flatMap((glyph) => catalogue.byGlyph.get(glyph) ?? []);
+  const trail = useTrail()
+    .slice(-MOST_STEPS)
+    .flatMap((glyph) => catalogue.byGlyph.get(glyph) ?? []);
   return (
     <ScrollView
       ref={scroller}

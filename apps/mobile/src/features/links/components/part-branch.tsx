@@ -6,10 +6,10 @@ import {
   type Knowledge,
 } from '@mandarin/content/links';
 import type { TFunction } from 'i18next';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GlyphDrawing } from '@/features/strokes';
+import { useKeptState } from '@/hooks/use-kept-state';
 import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { relief, space, themedStyles, type ColorName } from '@/theme';
 import { openCharacter, openRadical } from '../navigation';
@@ -59,7 +59,8 @@ export function PartBranch({ links, part, color, isNested, lit, onLight }: PartB
   const write = useReadingWriter();
   const styles = useStyles();
   // A part that the learner can't name is explained by what is within it.
-  const [isOpen, setIsOpen] = useState(
+  const [isOpen, setIsOpen] = useKeptState(
+    `part ${part.glyph} ${part.strokes.join()}`,
     part.role !== 'shorthand' && !isInSystemFonts(part.glyph ?? '') && !part.standsFor,
   );
   const knowledge = useKnowledge(links.catalogue, links.script);

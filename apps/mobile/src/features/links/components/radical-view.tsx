@@ -8,13 +8,14 @@ import {
   type LinkedGlyph,
   type Radical,
 } from '@mandarin/content/links';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoicePills } from '@/components/choice-pills';
 import { RaisedCard } from '@/components/raised-card';
 import { SaveAsPackButton } from '@/features/packs';
 import { MainlandNote } from '@/features/strokes';
 import { useLearnedIds } from '@/study/queries';
+import { useKeptState } from '@/hooks/use-kept-state';
 import { useBareRadicalMembers, useListScript } from '../queries';
 import { glyphsToSave, joined, printable } from '../wording';
 import { GridList } from './grid-list';
@@ -57,8 +58,8 @@ export function RadicalView({ catalogue, radical, firstForm }: RadicalViewProps)
   const { t } = useTranslation();
   const script = useListScript();
   const tile = tileFor(useLearnedIds());
-  const [formGlyph, setFormGlyph] = useState<string | undefined>(firstForm);
-  const [order, setOrder] = useState<(typeof ORDERS)[number]>('byLevel');
+  const [formGlyph, setFormGlyph] = useKeptState<string | undefined>('radical-form', firstForm);
+  const [order, setOrder] = useKeptState<(typeof ORDERS)[number]>('radical-order', 'byLevel');
   const forms = useMemo(() => radicalForms(catalogue, radical, script), [catalogue, radical, script]);
   const chosen = forms.find(({ form }) => form.glyph === formGlyph);
   const members = useMemo(

@@ -1,5 +1,4 @@
 import { mainReading, type LinkedGlyph } from '@mandarin/content/links';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/app-text';
@@ -8,6 +7,7 @@ import { HanText } from '@/components/han-text';
 import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
 import { AddToPackButton, SaveAsPackButton } from '@/features/packs';
+import { useKeptState } from '@/hooks/use-kept-state';
 import { firstMeaning } from '../wording';
 
 interface SaveLookAlikesProps {
@@ -18,7 +18,7 @@ interface SaveLookAlikesProps {
 
 export function SaveLookAlikes({ name, seen }: SaveLookAlikesProps) {
   const { t } = useTranslation();
-  const [unticked, setUnticked] = useState<readonly string[]>([]);
+  const [unticked, setUnticked] = useKeptState<readonly string[]>('unticked-look-alikes', []);
   const glyphs = seen.map(({ glyph }) => glyph).filter((glyph) => !unticked.includes(glyph));
   const toggle = (glyph: string) =>
     setUnticked(unticked.includes(glyph) ? unticked.filter((other) => other !== glyph) : [...unticked, glyph]);

@@ -1,7 +1,6 @@
 import type { GlyphInfo } from '@mandarin/content/characters';
 import type { Entry } from '@mandarin/content/dictionary';
 import type { Note } from '@mandarin/content/notes';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
@@ -10,6 +9,7 @@ import { QueryView } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
 import { LockGate } from '@/features/billing';
 import { useReadingWriter } from '@/hooks/use-reading-writer';
+import { useKeptState } from '@/hooks/use-kept-state';
 import { relief, space, themedStyles } from '@/theme';
 import { useNotes } from '../queries';
 import { Markdown } from './markdown';
@@ -18,7 +18,7 @@ function FoldingNote({ note, startsOpen }: { note: Note; startsOpen: boolean }) 
   const { t } = useTranslation();
   const write = useReadingWriter();
   const styles = useStyles();
-  const [isOpen, setIsOpen] = useState(startsOpen);
+  const [isOpen, setIsOpen] = useKeptState(`note ${note.kind} ${note.title}`, startsOpen);
   return (
     <View style={styles.note}>
       <LinkRow

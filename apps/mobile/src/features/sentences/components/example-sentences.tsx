@@ -1,10 +1,10 @@
 import type { Subject } from '@mandarin/content/sentences';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { ChoicePills } from '@/components/choice-pills';
 import { QueryView } from '@/components/query-view';
 import { RaisedCard } from '@/components/raised-card';
+import { useKeptState } from '@/hooks/use-kept-state';
 import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useLevelsWithExamples } from '../queries';
 import { SentenceList } from './sentence-list';
@@ -19,7 +19,7 @@ interface ExampleSentencesProps {
 export function ExampleSentences({ subject, readings }: ExampleSentencesProps) {
   const { t } = useTranslation();
   const write = useReadingWriter();
-  const [chosen, setChosen] = useState<string | null>(null);
+  const [chosen, setChosen] = useKeptState<string | null>('reading-of-sentences', null);
   const labelOf = (pinyin: string) => (pinyin === 'r5' ? '-' : '') + write.word(pinyin, subject.simplified);
   return (
     <RaisedCard title={t('sentences.title')}>

@@ -1,6 +1,5 @@
 import { sentencesPart, type Subject } from '@mandarin/content/sentences';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { QueryView } from '@/components/query-view';
@@ -8,6 +7,7 @@ import { RaisedButton } from '@/components/raised-button';
 import { useLocks } from '@/features/billing';
 import { DownloadGate, usePresentParts } from '@/features/downloads';
 import { routes } from '@/common/routes';
+import { useKeptState } from '@/hooks/use-kept-state';
 import { useExamples } from '../queries';
 import { SentenceRow } from './sentence-row';
 
@@ -43,7 +43,7 @@ export function SentenceList({ subject, levels }: { subject: Subject; levels: re
   const { t } = useTranslation();
   const { isLocked } = useLocks();
   const present = usePresentParts();
-  const [shown, setShown] = useState(ROWS.first);
+  const [shown, setShown] = useKeptState(`sentences ${subject.pinyin}`, ROWS.first);
   const isAtHand = (level: number) => !isLocked({ level }) && present.has(sentencesPart(level));
   const further = levels.find((level) => !isAtHand(level));
   // One row more than is shown tells whether there are more.

@@ -1,10 +1,10 @@
 import { labelledSenses } from '@mandarin/content/senses';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
+import { useKeptState } from '@/hooks/use-kept-state';
 import { useSensesInScript } from '@/hooks/use-senses-in-script';
 import { layout, space } from '@/theme';
 
@@ -14,7 +14,7 @@ const FIRST_SENSES = 4;
 /** The everyday senses, with the others folded away under their labels. */
 export function WordSenses({ senses }: { senses: readonly string[] }) {
   const { t } = useTranslation();
-  const [isUnfolded, setIsUnfolded] = useState(false);
+  const [isUnfolded, setIsUnfolded] = useKeptState('all-senses', false);
   const labelled = labelledSenses(useSensesInScript(senses));
   const everyday = labelled.filter(({ label }) => label === null);
   const all = [...everyday, ...labelled.filter(({ label }) => label !== null)];
