@@ -16,7 +16,10 @@ const words = await dictionary.all<Spelling>(
 const glyphsOf = (script: Script) => new Set(words.flatMap((word) => [...word[script]]));
 /** 虫 and 广 are parts of traditional characters too. */
 const RADICALS = Array.from({ length: 214 }, (_, at) => String.fromCodePoint(0x2f00 + at).normalize('NFKC'));
-const GLYPHS = { simplified: glyphsOf('simplified'), traditional: new Set([...glyphsOf('traditional'), ...RADICALS]) };
+const BELONGING = {
+  simplified: glyphsOf('simplified'),
+  traditional: new Set([...glyphsOf('traditional'), ...RADICALS]),
+};
 
 const PINYIN = /[āáǎàēěèīíǐìōóǒòūúǔùǖǘǚǜ]|\b(qing|hao)\b|pinyin/i;
 /** A corpus's name, what an imported list may hold, and the choice itself. */
@@ -39,12 +42,13 @@ const wordingOf = (page: Page, language: string): Promise<string[]> =>
 
 /** Visits every screen, and resolves with the wording that has the other script or matches `unwanted`. */
 async function straysIn(page: Page, script: Script, unwanted?: RegExp): Promise<string[]> {
-  const [other, language] = script === 'simplified' ? [GLYPHS.traditional, 'zh-Hant'] : [GLYPHS.simplified, 'zh-Hans'];
+  const [other, language] =
+    script === 'simplified' ? [glyphsOf('traditional'), 'zh-Hant'] : [glyphsOf('simplified'), 'zh-Hans'];
   const isStray = (text: string) =>
     unwanted?.test(text) ||
     // A sentence that names a script may quote it.
     (!/simplifi|traditional/i.test(text) &&
-      hanGlyphs(text).some((glyph) => other.has(glyph) && !GLYPHS[script].has(glyph)));
+      hanGlyphs(text).some((glyph) => other.has(glyph) && !BELONGING[script].has(glyph)));
   const inScript = (text: string) => (script === 'simplified' ? text : text.replace('请', '請'));
   const strays: string[] = [];
   for (const { route, at, shows } of SCREENS) {

@@ -18,6 +18,7 @@ const CHINESE_RUN = /([\p{Script=Han}，。！？、；：（）《》]+)/u;
 const ZHUYIN = /[ㄅ-ㄩ]/;
 
 const childrenOf = (token: Token): Token[] => ('tokens' in token && token.tokens) || [];
+const textOf = (token: Token): string => ('text' in token ? token.text : token.raw);
 const isLink = (token: Token): token is Tokens.Link => token.type === 'link';
 const isList = (token: Token): token is Tokens.List => token.type === 'list';
 
@@ -25,26 +26,31 @@ function Inline({ tokens, isStrong }: { tokens: readonly Token[]; isStrong?: boo
   const styles = useStyles();
   return tokens.map((token, index) => {
     if (token.type === 'br') return '\n';
+    if (token.type === 'em' && ZHUYIN.test(token.raw)) {
+      return (
+        <Text key={index} style={styles.emphasis}>
+          {childrenOf(token).map(textOf)}
+        </Text>
+      );
+    }
     if (token.type === 'strong' || token.type === 'em') {
       return (
-        <Text
-          key={index}
-          style={token.type === 'strong' ? styles.strong : [styles.emphasis, !ZHUYIN.test(token.raw) && styles.slanted]}
-        >
+        <Text key={index} style={token.type === 'strong' ? styles.strong : [styles.emphasis, styles.slanted]}>
           <Inline tokens={childrenOf(token)} isStrong={token.type === 'strong'} />
         </Text>
       );
     }
-    const text: string = 'text' in token ? token.text : token.raw;
-    return text.split(CHINESE_RUN).map((run, at) =>
-      at % 2 === 0 ? (
-        run
-      ) : (
-        <HanText key={`${index} ${at}`} size={textSize.lead} style={isStrong && styles.strongChinese}>
-          {run}
-        </HanText>
-      ),
-    );
+    return textOf(token)
+      .split(CHINESE_RUN)
+      .map((run, at) =>
+        at % 2 === 0 ? (
+          run
+        ) : (
+          <HanText key={`${index} ${at}`} size={textSize.lead} style={isStrong && styles.strongChinese}>
+            {run}
+          </HanText>
+        ),
+      );
   });
 }
 
