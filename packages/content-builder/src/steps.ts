@@ -13,6 +13,7 @@ import { wikipediaStep } from './passages/wikipedia-step';
 import { phrasesStep } from './phrases/phrases-step';
 import { sentenceIndexStep } from './phrases/sentence-index-step';
 import type { Step } from './pipeline/step';
+import { regionalStep } from './regional/regional-step';
 import { glossesStep } from './senses/glosses-step';
 import { pairsStep } from './sentences/pairs-step';
 import { sentencesStep } from './sentences/sentences-step';
@@ -32,6 +33,7 @@ export const STEPS: readonly Step[] = [
   renderingsStep,
   sentencesStep,
   notesStep,
+  regionalStep,
   dictionaryStep,
   sentenceIndexStep,
   phrasesStep,

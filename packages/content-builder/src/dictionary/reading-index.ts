@@ -1,4 +1,6 @@
-import { packRanks, type Entry } from '@mandarin/content/dictionary';
+import { packRanks, TAIWAN_READING_HANDICAP, type Entry } from '@mandarin/content/dictionary';
+import { toneless } from '@mandarin/content/pinyin';
+import { sideReadings, type TaiwanReadings } from '@mandarin/content/regional';
 import { readingKey } from '@mandarin/content/search';
 import { uniqueBy } from '../collections';
 import { isSingleGlyph } from '../lexicon/draft';
@@ -14,6 +16,8 @@ interface Typing {
 
 const HANDICAP = { none: 1, slight: 4, heavy: 20 };
 const INITIALS = { reach: 30_000, longestWord: 6, perKey: 60 };
+/** A rarer word that Taiwan only gives other tones is found by its letters, which few words share. */
+const TAIWAN_TONES_REACH = 30_000;
 
 const toneOf = (syllable = '') => syllable.slice(-1);
 const withTone = (syllable: string, tone: string) => syllable.replace(/\d$/, tone);
@@ -53,7 +57,7 @@ function respellings(entry: Entry, { glyphs }: Glyphs) {
   return rules;
 }
 
-function typingsOf(entry: Entry, glyphs: Glyphs): Typing[] {
+function typingsOf(entry: Entry, glyphs: Glyphs, inTaiwan: readonly string[]): Typing[] {
   const typing = (pinyin: string, handicap: number) => ({
     syllables: pinyin
       .toLowerCase()
@@ -61,12 +65,13 @@ function typingsOf(entry: Entry, glyphs: Glyphs): Typing[] {
       .filter((syllable) => /[a-zê]/.test(syllable)),
     handicap,
   });
-  const others = [entry.taiwanPinyin ?? [], entry.otherPinyin].flat();
+  const others = [entry.taiwanPinyin ?? [], entry.otherPinyin].flat().filter((pinyin) => !inTaiwan.includes(pinyin));
   // Dozens of characters share a syllable, and those that are HSK 1-6 words by themselves should lead.
   const isMinorCharacter = isSingleGlyph(entry) && (entry.hskLevel ?? ADVANCED_BAND) === ADVANCED_BAND;
   const typings = [
     typing(entry.pinyin, isMinorCharacter ? HANDICAP.slight : HANDICAP.none),
     ...others.map((pinyin) => typing(pinyin, HANDICAP.heavy)),
+    ...inTaiwan.map((pinyin) => typing(pinyin, TAIWAN_READING_HANDICAP)),
   ];
   for (const [handicap, respell] of respellings(entry, glyphs)) {
     for (const known of [...typings]) {
@@ -86,9 +91,12 @@ function initialsOf({ pinyin }: Entry): string[] {
   return initials.reduce((keys, initial) => keys.flatMap((key) => [key + initial, key + initial[0]]), ['']);
 }
 
-export function readingTables(ranked: readonly Entry[], glyphs: Glyphs) {
+export function readingTables(ranked: readonly Entry[], glyphs: Glyphs, taiwanReadings: TaiwanReadings) {
   const reading = ranked.flatMap((entry, index) => {
-    const keys = typingsOf(entry, glyphs).map(({ syllables, handicap }) => ({
+    const inTaiwan = sideReadings(taiwanReadings, entry.traditional, entry.pinyin, 'mainland')
+      .map(({ pinyin }) => pinyin)
+      .filter((pinyin) => index < TAIWAN_TONES_REACH || isSingleGlyph(entry) || toneless(pinyin) !== toneless(entry.pinyin));
+    const keys = typingsOf(entry, glyphs, inTaiwan).map(({ syllables, handicap }) => ({
       ...readingKey(syllables.join(' ')),
       handicap,
     }));

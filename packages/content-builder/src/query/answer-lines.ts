@@ -1,7 +1,9 @@
 import { createInterface } from 'node:readline';
 import type { ContentPack } from '@mandarin/content/pack';
-import { ZodError, prettifyError } from 'zod';
+import { ZodError, prettifyError, z } from 'zod';
 import { ANSWERERS } from './answers';
+
+const regionSchema = z.enum(['mainland', 'taiwan']).default('mainland');
 
 async function answer(pack: ContentPack, line: string): Promise<object> {
   try {
@@ -9,7 +11,7 @@ async function answer(pack: ContentPack, line: string): Promise<object> {
     const kinds = Object.keys(ANSWERERS);
     const kind = kinds.find((key) => Object.hasOwn(request, key));
     if (!kind) return { error: `A request has one of these keys: ${kinds.join(', ')}` };
-    return await ANSWERERS[kind](pack, request[kind]);
+    return await ANSWERERS[kind](pack, request[kind], regionSchema.parse(request.region));
   } catch (error) {
     return { error: error instanceof ZodError ? prettifyError(error) : String(error) };
   }

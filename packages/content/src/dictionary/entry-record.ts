@@ -1,4 +1,5 @@
-import { entryId, type Entry, type WordReference } from './entry';
+import type { Region } from '../text';
+import { entryId, type Counterpart, type Entry, type RegionalUse, type WordReference } from './entry';
 
 /** A row of the entry table, in column order. */
 export interface EntryRecord {
@@ -20,6 +21,8 @@ const SOURCES: readonly Entry['source'][] = ['cedict', 'wiktionary', 'unihan'];
 const LINE = '\n';
 const ITEM = '\t';
 const FIELD = '|';
+const PIECE = '\x1f';
+const REGIONS: readonly Region[] = ['mainland', 'taiwan'];
 
 const packReference = ({ simplified, traditional, pinyin }: WordReference) =>
   [simplified, traditional === simplified ? '' : traditional, pinyin].join(FIELD);
@@ -31,9 +34,31 @@ function unpackReference(packed: string): WordReference {
 
 const split = (text: string | undefined, separator: string) => (text ? text.split(separator) : []);
 
+const packRegionalUse = ({ side, meanings, counterparts }: RegionalUse) => [
+  side && REGIONS.indexOf(side),
+  meanings && [meanings.mainland, meanings.taiwan].join(PIECE),
+  ...counterparts.map(({ region, sense, words }) => [REGIONS.indexOf(region), sense, ...words.map(packReference)].join(PIECE)),
+];
+
+function unpackCounterpart(packed: string): Counterpart {
+  const [region, sense, ...words] = packed.split(PIECE);
+  return { region: REGIONS[Number(region)], sense, words: words.map(unpackReference) };
+}
+
+function unpackRegionalUse(packed: string): RegionalUse {
+  const [side, meanings, ...counterparts] = packed.split(ITEM);
+  const [mainland, taiwan] = split(meanings, PIECE);
+  return {
+    side: side ? REGIONS[Number(side)] : null,
+    counterparts: counterparts.map(unpackCounterpart),
+    meanings: meanings ? { mainland, taiwan } : null,
+  };
+}
+
 export function toEntryRecord(entry: Entry, rank: number): EntryRecord {
   const references = [entry.measureWords, entry.variantOf, entry.seeAlso].map((words) => words.map(packReference));
-  const extras = [...references, [entry.taiwanPinyin], entry.otherPinyin, [entry.characterLevel]];
+  const regional = entry.regional ? packRegionalUse(entry.regional) : [];
+  const extras = [...references, [entry.taiwanPinyin], entry.otherPinyin, [entry.characterLevel], regional];
   return {
     rank,
     simplified: entry.simplified,
@@ -54,7 +79,7 @@ export function toEntryRecord(entry: Entry, rank: number): EntryRecord {
 export function fromEntryRecord(record: EntryRecord): Entry {
   const { simplified, pinyin } = record;
   const traditional = record.traditional ?? simplified;
-  const [measureWords, variantOf, seeAlso, taiwanPinyin, otherPinyin, characterLevel] = split(record.extras, LINE);
+  const [measureWords, variantOf, seeAlso, taiwanPinyin, otherPinyin, characterLevel, regional] = split(record.extras, LINE);
   return {
     id: entryId({ simplified, traditional, pinyin }),
     simplified,
@@ -68,6 +93,7 @@ export function fromEntryRecord(record: EntryRecord): Entry {
     otherPinyin: split(otherPinyin, ITEM),
     hskLevel: record.level,
     characterLevel: characterLevel ? Number(characterLevel) : undefined,
+    regional: regional ? unpackRegionalUse(regional) : undefined,
     frequency: record.frequency,
     wordClasses: record.classes,
     source: SOURCES[record.source],

@@ -26,7 +26,18 @@ export const DICTIONARY_SCHEMA = `
   CREATE TABLE english (term TEXT PRIMARY KEY, place INTEGER, senses TEXT, mentions TEXT, written TEXT) WITHOUT ROWID;
   CREATE INDEX everyday_english ON english (term, place) WHERE place <= ${EVERYDAY_RANK};
   CREATE TABLE skeleton (key TEXT PRIMARY KEY, terms TEXT) WITHOUT ROWID;
+  CREATE TABLE regional_lead (region TEXT PRIMARY KEY, json TEXT);
   CREATE TABLE word_list (name TEXT PRIMARY KEY, json TEXT)`;
+
+/** The `handicap` of Taiwan's readings and of no others, so that a search with Taiwan usage can lift it. */
+export const TAIWAN_READING_HANDICAP = 21;
+
+/** What puts one side's words first for English. Ranks are packed, and English is as `leadKey` gives it. */
+export interface RegionalLeads {
+  first: [english: string, ranks: string][];
+  /** Words that go just before one of the other side's: for any English, or only for some. */
+  before: [rank: number, ranks: string, english?: string[]][];
+}
 
 /** The small tables that stay in memory, by their names in `word_list`. */
 export interface WordLists {

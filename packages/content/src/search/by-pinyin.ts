@@ -1,4 +1,5 @@
-import { EVERYDAY_RANK, isEveryday, selectRanks, unpackRanks, type Dictionary } from '../dictionary';
+import { EVERYDAY_RANK, isEveryday, selectRanks, TAIWAN_READING_HANDICAP, unpackRanks, type Dictionary } from '../dictionary';
+import type { Region } from '../text';
 import { afterAllStartingWith, type Found } from './found';
 import type { TypedPinyin } from './reading-key';
 
@@ -24,11 +25,11 @@ function withEverySplit(readings: readonly Reading[]): number[] {
 }
 
 /** The words with just these letters. The typed tones come first, and within them the commonest word. */
-const spelledInFull = ({ database }: Dictionary, pinyin: TypedPinyin, limit: number) =>
+const spelledInFull = ({ database }: Dictionary, pinyin: TypedPinyin, limit: number, region?: Region) =>
   database.all<Reading>(
     `SELECT rank, shape FROM reading WHERE letters = ?1
-     ORDER BY shape GLOB ?2 DESC, rank * handicap * iif(instr(shape, '5'), 1, ?3) LIMIT ?4`,
-    [pinyin.letters, pinyin.shapeGlobs.join(''), pinyin.hasTones ? NOT_NEUTRAL_HANDICAP : 1, limit],
+     ORDER BY shape GLOB ?2 DESC, rank * iif(handicap = ?5, 1, handicap) * iif(instr(shape, '5'), 1, ?3) LIMIT ?4`,
+    [pinyin.letters, pinyin.shapeGlobs.join(''), pinyin.hasTones ? NOT_NEUTRAL_HANDICAP : 1, limit, region === 'taiwan' ? TAIWAN_READING_HANDICAP : 1],
   );
 
 // One letter begins thousands of words. The everyday ones have a small index, and mostly fill the page by themselves.
@@ -44,10 +45,10 @@ const COMPLETIONS = `
 const completions = (dictionary: Dictionary, { letters, shapeGlobs }: TypedPinyin, limit: number) =>
   selectRanks(dictionary, COMPLETIONS, [letters, afterAllStartingWith(letters), `${shapeGlobs.join('')}*`, limit]);
 
-export async function byPinyin(dictionary: Dictionary, pinyin: TypedPinyin, limit: number): Promise<Found> {
+export async function byPinyin(dictionary: Dictionary, pinyin: TypedPinyin, limit: number, region?: Region): Promise<Found> {
   // A word can be typed in several ways, and so be listed twice.
   const [readings, longer] = await Promise.all([
-    spelledInFull(dictionary, pinyin, 2 * limit),
+    spelledInFull(dictionary, pinyin, 2 * limit, region),
     completions(dictionary, pinyin, 2 * limit),
   ]);
   const full = pinyin.hasTones ? readings.map(({ rank }) => rank) : withEverySplit(readings);

@@ -1,4 +1,5 @@
 import type { Dictionary } from '../dictionary';
+import type { Region } from '../text';
 import type { Highlight } from './excerpt';
 import type { ResultRow, WordRow } from './rows';
 
@@ -82,5 +83,6 @@ export interface Scope {
   limit: number;
   /** The levels whose sentences the learner can open. */
   sentenceLevels: readonly number[];
+  region: Region;
   signal?: AbortSignal;
 }

@@ -81,7 +81,7 @@ function isWorthShowing(other: Found, best: Found): boolean {
 /** Tries the text as pinyin, English and initials at once. */
 export async function readingsOf(scope: Scope, query: LatinQuery): Promise<Readings> {
   const { dictionary, limit } = scope;
-  const pinyin = query.pinyin && (await byPinyin(dictionary, query.pinyin, limit));
+  const pinyin = query.pinyin && (await byPinyin(dictionary, query.pinyin, limit, scope.region));
   stopIfOvertaken(scope);
   const isSurelyPinyin = query.looksLikePinyin && hasRows(pinyin);
   const [english, initials, spelled] = await Promise.all([

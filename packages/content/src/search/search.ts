@@ -1,10 +1,12 @@
 import { openDictionary } from '../dictionary';
 import type { ContentPack } from '../pack';
 import { sentencesPart } from '../sentences';
+import type { Region } from '../text';
 import { answerQuestion } from './by-question';
 import { hasRows, type Found, type Plan, type Scope } from './found';
 import { PAGE_ROWS, pageOf, RIVAL_ROWS, type GroupLengths, type ResultGroup } from './page';
 import { parseQuery, type Query } from './query';
+import { withRegionFirst } from './region-first';
 import { planChinese } from './search-chinese';
 import { planLatin } from './search-latin';
 import { stopIfOvertaken } from './strategy';
@@ -17,6 +19,8 @@ export interface SearchOptions {
   lengths?: GroupLengths;
   /** The levels whose sentences are searched. The bundled ones if this is left out. */
   sentenceLevels?: readonly number[];
+  /** Whose words and readings come first. The mainland's if this is left out. */
+  region?: Region;
   /** Once it is aborted, the search fails at its next step. */
   signal?: AbortSignal;
 }
@@ -30,7 +34,9 @@ export const sentenceLevelsWhere = (isOpen: (part: string, level: number) => boo
 async function planOf(scope: Scope, query: Query): Promise<Plan> {
   if (query.kind === 'blank' || query.kind === 'too-long') return { rivals: [] };
   const answer = await answerQuestion(scope, query.text, (subject) => planOf(scope, parseQuery(subject)));
-  return answer ?? (query.kind === 'chinese' ? planChinese(scope, query) : planLatin(scope, query));
+  if (answer) return answer;
+  if (query.kind === 'chinese') return planChinese(scope, query);
+  return withRegionFirst(scope, query, await planLatin(scope, query));
 }
 
 const worthShowing = (all: Plan['rivals'] = []) =>
@@ -38,12 +44,13 @@ const worthShowing = (all: Plan['rivals'] = []) =>
 
 /** Finds the words, phrases and sentences that a text may mean, whether it is characters, pinyin, zhuyin, English or a mix. */
 export async function search(pack: ContentPack, text: string, options: SearchOptions = {}): Promise<SearchResults> {
-  const { lengths = {}, signal } = options;
+  const { lengths = {}, region = 'mainland', signal } = options;
   const scope: Scope = {
     dictionary: await openDictionary(pack),
     // Enough for the longest group even if the others took their rows from it, and one more to tell if that is all.
     limit: Object.values(lengths).reduce((total, length) => total + length, PAGE_ROWS + 2 * RIVAL_ROWS + 1),
     sentenceLevels: options.sentenceLevels ?? sentenceLevelsWhere((part) => pack.manifest.parts[part]?.bundled),
+    region,
     signal,
   };
   const plan = await planOf(scope, parseQuery(text));
