@@ -5,6 +5,7 @@ import type { ContentPack } from '../pack';
 import { textOf, type Phrase } from '../phrases';
 import { markedPinyin } from '../pinyin';
 import type { Token } from '../text';
+import { counterpartsOf, type CounterpartEntries } from './counterparts';
 import { USAGE_PART, type ContrastRecord, type PackedPhrase, type UsageRecord } from './schema';
 import { spokenTones } from './spoken-tones';
 
@@ -27,6 +28,7 @@ export interface WordUsage {
   measureWords: MeasureWord[];
   collocations: Phrase[];
   opposites: Entry[];
+  counterparts: CounterpartEntries[];
   /** Each set has the word itself too. */
   contrasts: NearSynonym[][];
 }
@@ -66,6 +68,7 @@ export async function usageOf(pack: ContentPack, word: Entry): Promise<WordUsage
     measureWords: entriesOf(measureWords).map((entry) => ({ entry, counted: [ONE, tokenOf(entry), tokenOf(word)] })),
     collocations: collocations.map(unpackPhrase),
     opposites: entriesOf(opposites),
+    counterparts: await counterpartsOf(pack, word),
     contrasts: sets.map((set) =>
       set.flatMap(([id, use, example]) =>
         entriesOf([id]).map((entry) => ({ entry, use, example: unpackPhrase(example) })),
