@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/screen';
 import { StatePanel } from '@/components/state-panel';
 import { NotationContext } from '@/hooks/use-notation';
-import { RegionContext } from '@/hooks/use-region';
 import { ScriptContext } from '@/hooks/use-script';
 import { showNotice } from '@/common/notices';
 import { ProfileContext } from './queries';
+import { RegionProvider } from './region-provider';
 import { openStore, useSnapshot } from './store';
 
 interface StudyGateProps {
@@ -42,7 +42,7 @@ export function StudyGate({ onboarding, children }: StudyGateProps) {
     <ProfileContext value={profile}>
       <ScriptContext value={profile.script}>
         <NotationContext value={profile.notation}>
-          <RegionContext value={profile.region}>{children}</RegionContext>
+          <RegionProvider region={profile.region}>{children}</RegionProvider>
         </NotationContext>
       </ScriptContext>
     </ProfileContext>

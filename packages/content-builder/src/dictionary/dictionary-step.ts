@@ -43,8 +43,8 @@ export const dictionaryStep: Step<null> = {
     };
     const bytes = await writeDatabase(DICTIONARY_SCHEMA, {
       entry: ranked
-.map((entry) => ({ ...withCharacterLevel(entry, glyphs), regional: regional.uses.get(entry.id) }))
-.map((entry, index) => Object.values(toEntryRecord(entry, index + 1))),
+        .map((entry) => ({ ...withCharacterLevel(entry, glyphs), regional: regional.uses.get(entry.id) }))
+        .map((entry, index) => Object.values(toEntryRecord(entry, index + 1))),
       ...spellingTables(ranked, simplified),
       ...readingTables(ranked, glyphs, indexReadingRules(regional.readingRules)),
       ...englishTables(ranked, { english, meaningsOf, renderings: dataOf(renderingsStep), written, listed }),

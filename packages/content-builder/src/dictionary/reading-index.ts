@@ -95,7 +95,9 @@ export function readingTables(ranked: readonly Entry[], glyphs: Glyphs, taiwanRe
   const reading = ranked.flatMap((entry, index) => {
     const inTaiwan = sideReadings(taiwanReadings, entry.traditional, entry.pinyin, 'mainland')
       .map(({ pinyin }) => pinyin)
-      .filter((pinyin) => index < TAIWAN_TONES_REACH || isSingleGlyph(entry) || toneless(pinyin) !== toneless(entry.pinyin));
+      .filter(
+        (pinyin) => index < TAIWAN_TONES_REACH || isSingleGlyph(entry) || toneless(pinyin) !== toneless(entry.pinyin),
+      );
     const keys = typingsOf(entry, glyphs, inTaiwan).map(({ syllables, handicap }) => ({
       ...readingKey(syllables.join(' ')),
       handicap,

@@ -1,7 +1,7 @@
 import { entriesSpelled } from '@mandarin/content/dictionary';
 import { readPhrase, textOf } from '@mandarin/content/phrases';
 import { search, textOfRow } from '@mandarin/content/search';
-import { countedNote, wordDetails } from '@mandarin/content/usage';
+import { countedNote, saidAs, wordDetails } from '@mandarin/content/usage';
 import { describe, expect, test } from 'vitest';
 import { openBuiltPack } from '../open-pack';
 import { answerWord } from '../query/word';
@@ -119,8 +119,8 @@ describe('a word', () => {
   const detailsOf = async (word) => wordDetails(pack, (await entriesSpelled(pack, word))[0].id);
 
   test('has its tones as they are said', async () => {
-    expect((await detailsOf('不客气')).saidAs).toBe('bu2 ke4 qi5');
-    expect((await detailsOf('朋友')).saidAs).toBeNull();
+    expect(saidAs((await detailsOf('不客气')).entry)).toBe('bu2 ke4 qi5');
+    expect(saidAs((await detailsOf('朋友')).entry)).toBeNull();
   });
 
   test('has its measure words in a phrase', async () => {

@@ -44,7 +44,11 @@ function openCcPairs(find: WordFinder): Pair[] {
     const [[mainland], [taiwan]] = [find(from, 'traditional'), find(to, 'traditional')];
     if (!mainland || !taiwan || isCommon(mainland) || (isCommon(taiwan) && !hasTaiwanSense(taiwan))) return [];
     const names = mainland.senses.flatMap(namesIn);
-    return pairOf(mainland, taiwan, taiwan.senses.flatMap(namesIn).filter((name) => names.includes(name)));
+    return pairOf(
+      mainland,
+      taiwan,
+      taiwan.senses.flatMap(namesIn).filter((name) => names.includes(name)),
+    );
   });
 }
 
@@ -54,7 +58,10 @@ function openCcPairs(find: WordFinder): Pair[] {
  */
 function taggedPairs(entries: readonly Entry[]): Pair[] {
   const names = entries.filter((entry) => entry.source === 'cedict' && isName(entry) && !isSingleGlyph(entry));
-  const bySense = groupBy(names.filter((entry) => !hasTaiwanSense(entry)), ({ senses }) => senses[0]);
+  const bySense = groupBy(
+    names.filter((entry) => !hasTaiwanSense(entry)),
+    ({ senses }) => senses[0],
+  );
   return names
     .filter((entry) => taggedSide(entry) === 'taiwan')
     .flatMap((entry) => {

@@ -22,7 +22,9 @@ const spellingsOf = ({ simplified, traditional }: Entry) => [simplified, traditi
 export function readReadingRules(entries: readonly Entry[], find: WordFinder, report: Report): ReadingRule[] {
   // A longer word may drop the capital of a name: 白俄罗斯. It stays where it tells the name from a common word.
   const patternOf = ({ simplified, pinyin }: Entry) =>
-    find(simplified, 'simplified').some((entry) => entry.pinyin === pinyin.toLowerCase()) ? pinyin : pinyin.toLowerCase();
+    find(simplified, 'simplified').some((entry) => entry.pinyin === pinyin.toLowerCase())
+      ? pinyin
+      : pinyin.toLowerCase();
 
   function parse(fields: string[]): ReadingRule {
     expectFields(fields, ['word', 'reading', 'another'], 1);

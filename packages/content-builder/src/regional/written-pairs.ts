@@ -19,7 +19,8 @@ interface ListedWord extends ReturnType<typeof splitReading> {
 
 function parseWord(item: string): ListedWord {
   const word = splitReading(item.replace(/\*$/, ''));
-  if (!/^[\p{L}\d]+$/u.test(word.spelling) || !hanGlyphs(item).length) throw new BadLine(`"${item}" is no Chinese word`);
+  if (!/^[\p{L}\d]+$/u.test(word.spelling) || !hanGlyphs(item).length)
+    throw new BadLine(`"${item}" is no Chinese word`);
   return { ...word, isShared: item.endsWith('*') };
 }
 
@@ -46,7 +47,9 @@ export function readWrittenPairs(find: WordFinder, annotate: Annotator, report: 
   function spelledOut({ spelling, reading }: ListedWord, script: Script) {
     const syllables = reading?.toLowerCase().split(' ');
     const pieces = syllables
-      ? [...spelling].map((glyph, at) => find(glyph, script).find(({ pinyin }) => pinyin === syllables[at]) ?? annotate(glyph)[0])
+      ? [...spelling].map(
+          (glyph, at) => find(glyph, script).find(({ pinyin }) => pinyin === syllables[at]) ?? annotate(glyph)[0],
+        )
       : annotate(spelling);
     return {
       simplified: pieces.map(({ simplified }) => simplified).join(''),

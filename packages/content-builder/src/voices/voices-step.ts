@@ -53,7 +53,10 @@ export const voicesStep: Step<null> = {
   packages: CODEC_PACKAGES,
   async run({ dataOf }) {
     const { entries } = dataOf(lexiconStep);
-    const syllables = syllablesInUse(entries);
+    const syllables = syllablesInUse([
+      ...entries,
+      ...entries.flatMap((entry) => (entry.taiwanPinyin ? { ...entry, pinyin: entry.taiwanPinyin } : [])),
+    ]);
     // Clips are dropped last, since a tone that no word has may be the source of one that is needed: mè for 什么.
     const syllablesOf = async (step: Step<Clips>) =>
       new Map([...(await withNeutralTones(dataOf(step), syllables))].filter(([syllable]) => syllables.has(syllable)));

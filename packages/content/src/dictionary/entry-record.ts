@@ -37,7 +37,9 @@ const split = (text: string | undefined, separator: string) => (text ? text.spli
 const packRegionalUse = ({ side, meanings, counterparts }: RegionalUse) => [
   side && REGIONS.indexOf(side),
   meanings && [meanings.mainland, meanings.taiwan].join(PIECE),
-  ...counterparts.map(({ region, sense, words }) => [REGIONS.indexOf(region), sense, ...words.map(packReference)].join(PIECE)),
+  ...counterparts.map(({ region, sense, words }) =>
+    [REGIONS.indexOf(region), sense, ...words.map(packReference)].join(PIECE),
+  ),
 ];
 
 function unpackCounterpart(packed: string): Counterpart {
@@ -79,7 +81,10 @@ export function toEntryRecord(entry: Entry, rank: number): EntryRecord {
 export function fromEntryRecord(record: EntryRecord): Entry {
   const { simplified, pinyin } = record;
   const traditional = record.traditional ?? simplified;
-  const [measureWords, variantOf, seeAlso, taiwanPinyin, otherPinyin, characterLevel, regional] = split(record.extras, LINE);
+  const [measureWords, variantOf, seeAlso, taiwanPinyin, otherPinyin, characterLevel, regional] = split(
+    record.extras,
+    LINE,
+  );
   return {
     id: entryId({ simplified, traditional, pinyin }),
     simplified,

@@ -28,14 +28,14 @@ function otherReadings({ character, simplified, traditional, pinyin }: Subject, 
 /** A subject that the content pack lacks still gets a card, so that it can be cleared when it is due. */
 export async function flashcardFor(
   pack: ContentPack,
-  { subjectId, shows, own }: FlashcardRequest,
+  { subjectId, shows, own, region = 'mainland' }: FlashcardRequest,
   script: Script,
 ): Promise<Flashcard> {
   const [known, meaningOf] = await Promise.all([readSubject(pack, subjectId), entryMeanings(pack)]);
   const subject = { ...known, pinyin: own?.pinyin || known.pinyin, meaning: own?.meaning || known.meaning };
   const { pinyin, meaning } = subject;
   const words = await wordsUsing(pack, subject);
-  const { prompt, word: example = words.at(0) } = await promptFor(pack, { subject, shows, script, words });
+  const { prompt, word: example = words.at(0) } = await promptFor(pack, { subject, shows, script, region, words });
   const studied = pinyin || meaning ? [{ pinyin: pinyin ?? '', meaning: meaning ?? '' }] : [];
   return {
     prompt,

@@ -1,7 +1,8 @@
 import type { Entry } from '../dictionary';
 import type { ContentPack } from '../pack';
+import { localReadingIn } from '../regional';
 import { entryMeanings, wordingsOf } from '../senses';
-import { hanGlyphs, type Script } from '../text';
+import { hanGlyphs, type Region, type Script } from '../text';
 import { BLANK, blankGlyphs, safeMeaning } from './conceal';
 import { glossesOf, meaningRivals, peersOf, type Rival } from './rivals';
 import type { Subject } from './subject';
@@ -14,6 +15,7 @@ interface Asked {
   subject: Subject;
   shows: Prompt['shows'];
   script: Script;
+  region: Region;
   /** Words that hold the subject, if it is a character. */
   words: readonly Entry[];
 }
@@ -21,7 +23,7 @@ interface Asked {
 /** The front of a card, and the word that it uses if it needs one. What can't be asked is shown. */
 export async function promptFor(
   pack: ContentPack,
-  { subject, shows, script, words }: Asked,
+  { subject, shows, script, region, words }: Asked,
 ): Promise<{ prompt: Prompt; word?: Entry }> {
   const { pinyin, simplified, traditional, character } = subject;
   if (shows === 'glyph' || (shows === 'sound' && !pinyin)) return { prompt: { shows: 'glyph' } };
@@ -31,9 +33,11 @@ export async function promptFor(
   };
   const meaning = safeMeaning(subject.meaning ?? '', answer);
   const asked = { simplified, traditional, pinyin: answer.pinyin.toLowerCase(), meaning };
-  const [peers, meaningOf] = await Promise.all([peersOf(pack, asked, script), entryMeanings(pack)]);
+  const [peers, meaningOf] = await Promise.all([peersOf(pack, asked, script, region), entryMeanings(pack)]);
 
-  const sameSound = (peer: Rival) => peer.pinyin === asked.pinyin;
+  const localReading = await localReadingIn(pack, region);
+  const heard = localReading(simplified, asked.pinyin);
+  const sameSound = (peer: Rival) => localReading(peer.simplified, peer.pinyin) === heard;
   const rivals = shows === 'sound' ? peers.filter(sameSound) : meaningRivals(peers, meaning);
   // A meaning such as "(particle)" or "part of “grape”" names no character by itself either.
   const isVague =

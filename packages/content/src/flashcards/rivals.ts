@@ -1,9 +1,10 @@
 import { taughtCharacters } from '../characters';
 import { EVERYDAY_RANK, fromEntryRecord, openDictionary, parseEntryId, type EntryRecord } from '../dictionary';
 import { oncePerPack, type ContentPack } from '../pack';
+import { localReadingIn, type LocalReading } from '../regional';
 import { readingKey } from '../search/reading-key';
 import { entryMeanings, withoutBrackets } from '../senses';
-import type { Script, Spelling } from '../text';
+import type { Region, Script, Spelling } from '../text';
 import { levelMeanings, levelWords } from './level-words';
 
 /** An answer that a learner may think of. */
@@ -20,7 +21,11 @@ export const glossesOf = (meaning: string): string[] =>
     .map((gloss) => gloss.trim())
     .filter(Boolean);
 
-const cluesOf = ({ pinyin, meaning }: Pick<Rival, 'pinyin' | 'meaning'>) => [pinyin, meaning, ...glossesOf(meaning)];
+const cluesOf = ({ simplified, pinyin, meaning }: Rival, localReading: LocalReading) => [
+  localReading(simplified, pinyin),
+  meaning,
+  ...glossesOf(meaning),
+];
 
 /** Gives those of some length by each of their readings and glosses. A length is indexed when it is first asked for. */
 const taughtOfLength = oncePerPack(async (pack) => {
@@ -33,19 +38,20 @@ const taughtOfLength = oncePerPack(async (pack) => {
     const word = parseEntryId(id);
     return word ? { ...word, pinyin: word.pinyin.toLowerCase(), meaning: meanings[at] } : [];
   });
-  const indexes = new Map<number, Map<string, Rival[]>>();
-  function indexOf(length: number) {
+  const indexes = new Map<string, Map<string, Rival[]>>();
+  function indexOf(length: number, region: Region, localReading: LocalReading) {
     const byClue = new Map<string, Rival[]>();
     for (const rival of [...characters, ...listed].filter(({ simplified }) => simplified.length === length)) {
-      for (const clue of cluesOf(rival)) byClue.set(clue, [...(byClue.get(clue) ?? []), rival]);
+      for (const clue of cluesOf(rival, localReading)) byClue.set(clue, [...(byClue.get(clue) ?? []), rival]);
     }
-    indexes.set(length, byClue);
+    indexes.set(region + length, byClue);
     return byClue;
   }
-  return (length: number) => indexes.get(length) ?? indexOf(length);
+  return (length: number, region: Region, localReading: LocalReading) =>
+    indexes.get(region + length) ?? indexOf(length, region, localReading);
 });
 
-async function everydayHomophones(pack: ContentPack, pinyin: string): Promise<Rival[]> {
+async function everydayHomophones(pack: ContentPack, pinyin: string, localReading: LocalReading): Promise<Rival[]> {
   const [{ database }, meaningOf] = await Promise.all([openDictionary(pack), entryMeanings(pack)]);
   const { letters, shape } = readingKey(pinyin);
   const records = await database.all<EntryRecord>(
@@ -55,20 +61,22 @@ async function everydayHomophones(pack: ContentPack, pinyin: string): Promise<Ri
   );
   return records
     .map(fromEntryRecord)
-    .filter((entry) => entry.pinyin.toLowerCase() === pinyin)
-    .map((entry) => ({ ...entry, pinyin, meaning: meaningOf(entry) }));
+    .filter((entry) => localReading(entry.simplified, entry.pinyin.toLowerCase()) === pinyin)
+    .map((entry) => ({ ...entry, pinyin: entry.pinyin.toLowerCase(), meaning: meaningOf(entry) }));
 }
 
 /**
  * The other taught characters or words that are as long as this one, and share its sound or one of its glosses. Whoever
  * saved a word from outside the levels has met others, so it also has the everyday words of its sound.
  */
-export async function peersOf(pack: ContentPack, answer: Rival, script: Script): Promise<Rival[]> {
+export async function peersOf(pack: ContentPack, answer: Rival, script: Script, region: Region): Promise<Rival[]> {
+  const localReading = await localReadingIn(pack, region);
   const { length } = [...answer.simplified];
-  const byClue = (await taughtOfLength(pack))(length);
-  const taught = [...new Set(cluesOf(answer).flatMap((clue) => byClue.get(clue) ?? []))];
+  const byClue = (await taughtOfLength(pack))(length, region, localReading);
+  const taught = [...new Set(cluesOf(answer, localReading).flatMap((clue) => byClue.get(clue) ?? []))];
   const isOtherWord = length > 1 && !taught.some(({ simplified }) => simplified === answer.simplified);
-  const peers = isOtherWord ? [...taught, ...(await everydayHomophones(pack, answer.pinyin))] : taught;
+  const heard = localReading(answer.simplified, answer.pinyin);
+  const peers = isOtherWord ? [...taught, ...(await everydayHomophones(pack, heard, localReading))] : taught;
   return peers.filter((peer) => peer[script] !== answer[script]);
 }
 

@@ -1,3 +1,5 @@
+import type { Region } from '../text';
+
 /** A word that settles which character a prompt means. Neither field gives the character away. */
 export interface Cue {
   /** With the character blanked: 其＿. */
@@ -40,6 +42,8 @@ export interface Flashcard {
 export interface FlashcardRequest {
   subjectId: string;
   shows: Prompt['shows'];
+  /** Whose readings are heard, which decides what sounds alike. The card's own pinyin stays the dictionary's. */
+  region?: Region;
   /** What the learner wrote for it, which comes before the dictionary. An empty field says nothing. */
   own?: { pinyin: string | null; meaning: string | null };
 }

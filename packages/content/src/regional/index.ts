@@ -1,1 +1,2 @@
+export * from './local-reading';
 export * from './readings';

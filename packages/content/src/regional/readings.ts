@@ -27,7 +27,9 @@ export type TaiwanReadings = ReadonlyMap<string, readonly Matcher[]>;
 // Plain lines rather than SQLite: with Taiwan usage, the first screen needs them.
 export const packReadingRules = (rules: readonly ReadingRule[]): Uint8Array =>
   new TextEncoder().encode(
-    rules.map(({ spellings, pinyin, taiwan, also }) => [spellings.join(' '), pinyin, taiwan, also].join('\t')).join('\n'),
+    rules
+      .map(({ spellings, pinyin, taiwan, also }) => [spellings.join(' '), pinyin, taiwan, also].join('\t'))
+      .join('\n'),
   );
 
 export function unpackReadingRules(bytes: Uint8Array): ReadingRule[] {
@@ -97,7 +99,9 @@ export function sideReadings(readings: TaiwanReadings, text: string, pinyin: str
   const matcher = matcherAt(readings, glyphs, pinyin.split(' '), 0);
   const also = matcher?.glyphs.length === glyphs.length && matcher.rule.also && inCaseOf(pinyin, matcher.rule.also);
   const otherSide: SideReading =
-    region === 'mainland' ? { kind: 'taiwan', pinyin: taiwan } : { kind: also === pinyin ? 'shared' : 'mainland', pinyin };
+    region === 'mainland'
+      ? { kind: 'taiwan', pinyin: taiwan }
+      : { kind: also === pinyin ? 'shared' : 'mainland', pinyin };
   const sides = taiwan === pinyin ? [] : [otherSide];
   return also && also !== pinyin ? [...sides, { kind: 'also', pinyin: also }] : sides;
 }

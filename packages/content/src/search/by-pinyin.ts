@@ -1,4 +1,11 @@
-import { EVERYDAY_RANK, isEveryday, selectRanks, TAIWAN_READING_HANDICAP, unpackRanks, type Dictionary } from '../dictionary';
+import {
+  EVERYDAY_RANK,
+  isEveryday,
+  selectRanks,
+  TAIWAN_READING_HANDICAP,
+  unpackRanks,
+  type Dictionary,
+} from '../dictionary';
 import type { Region } from '../text';
 import { afterAllStartingWith, type Found } from './found';
 import type { TypedPinyin } from './reading-key';
@@ -29,7 +36,13 @@ const spelledInFull = ({ database }: Dictionary, pinyin: TypedPinyin, limit: num
   database.all<Reading>(
     `SELECT rank, shape FROM reading WHERE letters = ?1
      ORDER BY shape GLOB ?2 DESC, rank * iif(handicap = ?5, 1, handicap) * iif(instr(shape, '5'), 1, ?3) LIMIT ?4`,
-    [pinyin.letters, pinyin.shapeGlobs.join(''), pinyin.hasTones ? NOT_NEUTRAL_HANDICAP : 1, limit, region === 'taiwan' ? TAIWAN_READING_HANDICAP : 1],
+    [
+      pinyin.letters,
+      pinyin.shapeGlobs.join(''),
+      pinyin.hasTones ? NOT_NEUTRAL_HANDICAP : 1,
+      limit,
+      region === 'taiwan' ? TAIWAN_READING_HANDICAP : 1,
+    ],
   );
 
 // One letter begins thousands of words. The everyday ones have a small index, and mostly fill the page by themselves.
@@ -45,7 +58,12 @@ const COMPLETIONS = `
 const completions = (dictionary: Dictionary, { letters, shapeGlobs }: TypedPinyin, limit: number) =>
   selectRanks(dictionary, COMPLETIONS, [letters, afterAllStartingWith(letters), `${shapeGlobs.join('')}*`, limit]);
 
-export async function byPinyin(dictionary: Dictionary, pinyin: TypedPinyin, limit: number, region?: Region): Promise<Found> {
+export async function byPinyin(
+  dictionary: Dictionary,
+  pinyin: TypedPinyin,
+  limit: number,
+  region?: Region,
+): Promise<Found> {
   // A word can be typed in several ways, and so be listed twice.
   const [readings, longer] = await Promise.all([
     spelledInFull(dictionary, pinyin, 2 * limit, region),

@@ -39,6 +39,7 @@ function keysOf(text: string, { usSpellings }: Dictionary): string[] {
 
 const rankOf = (hit: Hit) => (hit.type === 'rank' ? hit.rank : -1);
 const senseOf = (hit?: Hit) => (hit && 'sense' in hit ? hit.sense : undefined);
+const ranksIn = ({ hits = [], ranks }: Found) => [...hits.map(rankOf), ...ranks];
 
 /** Puts words before each of a group's own, under the same English sense. */
 function withWordsBefore(found: Found, ranksBefore: (rank: number) => number[]): Found {
@@ -87,14 +88,19 @@ export async function withRegionFirst({ dictionary, region }: Scope, query: Lati
   if (!query.english) return plan;
   const { first, before } = await (region === 'taiwan' ? taiwanLeads : mainlandLeads)(dictionary.pack);
   const keys = keysOf(query.text, dictionary);
-  const ranksBefore = (rank: number) =>
+  const ranksBefore = (asked: readonly string[]) => (rank: number) =>
     before
       .get(rank)
-      ?.filter(([, , english]) => english?.some((key) => keys.includes(key)) ?? true)
+      ?.filter(([, , english]) => english?.some((key) => asked.includes(key)) ?? true)
       .flatMap(([, ranks]) => unpackRanks(ranks)) ?? [];
+  const { words } = query.english;
+  const keysFor = ({ kind }: Found) =>
+    kind === 'english-sentence' ? words.flatMap((word) => keysOf(word, dictionary)) : keys;
   const reordered = (found: Plan['rivals'][number]) =>
-    found && ENGLISH_GROUPS.includes(found.kind) ? withWordsBefore(found, ranksBefore) : found;
+    found && ENGLISH_GROUPS.includes(found.kind) && ranksIn(found).some((rank) => before.has(rank))
+      ? withWordsBefore(found, ranksBefore(keysFor(found)))
+      : found;
   const ordered = { rivals: plan.rivals.map(reordered), afterwards: plan.afterwards?.map(reordered) };
   const leading = keys.map((key) => first.get(key)).find(Boolean);
-  return leading ? ledBy(ordered, unpackRanks(leading), query.english.words) : ordered;
+  return leading ? ledBy(ordered, unpackRanks(leading), words) : ordered;
 }

@@ -8,3 +8,11 @@ export const spokenTones = (words: readonly Spoken[]): string[] =>
   sayPhrase(words.map(({ simplified, pinyin }) => ({ simplified, pinyin: pinyin ?? '' }))).map((syllables) =>
     syllables.map(({ letters, said }) => `${letters}${said || ''}`).join(' '),
   );
+
+const tonesOf = (pinyin: string | null) => pinyin?.replace(/\D/g, '');
+
+/** The same for one word, and null unless a tone changes. */
+export function saidAs(word: Spoken): string | null {
+  const [said] = spokenTones([word]);
+  return tonesOf(said) === tonesOf(word.pinyin) ? null : said;
+}

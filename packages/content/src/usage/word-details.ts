@@ -1,6 +1,5 @@
 import { charactersOf, entriesSpelled, entryById, referredEntries, type Entry } from '../dictionary';
 import type { ContentPack } from '../pack';
-import { spokenTones } from './spoken-tones';
 import { usageOf, type WordUsage } from './word-usage';
 
 /** By the letters of `Entry.wordClasses`. */
@@ -26,8 +25,6 @@ export interface WordDetails {
   entry: Entry;
   /** The main one first. */
   classes: WordClass[];
-  /** Numbered, where a tone changes in speech. */
-  saidAs: string | null;
   usage: WordUsage;
   /** Each with the reading that it has in the word. */
   characters: Entry[];
@@ -46,14 +43,11 @@ export async function wordDetails(pack: ContentPack, id: string): Promise<WordDe
     referredEntries(pack, entry.variantOf),
     referredEntries(pack, entry.seeAlso),
   ]);
-  const [said] = spokenTones([entry]);
-  const tonesOf = (pinyin: string) => pinyin.replace(/\D/g, '');
   const classes = [...entry.wordClasses].flatMap((letter) => CLASS_BY_LETTER.get(letter) ?? []);
   return {
     entry,
     // The syllabus gives a separable verb no class.
     classes: usage.isSeparable && !classes.includes('verb') ? ['verb', ...classes] : classes,
-    saidAs: tonesOf(said) === tonesOf(entry.pinyin) ? null : said,
     usage,
     characters,
     otherReadings: spelledAlike.filter((other) => other.pinyin !== entry.pinyin),

@@ -4,6 +4,7 @@ import { inBothScripts } from '../notes';
 import type { ContentPack } from '../pack';
 import { textOf, type Phrase } from '../phrases';
 import { markedPinyin } from '../pinyin';
+import type { LocalReading } from '../regional';
 import type { Token } from '../text';
 import { counterpartsOf, type CounterpartEntries } from './counterparts';
 import { USAGE_PART, type ContrastRecord, type PackedPhrase, type UsageRecord } from './schema';
@@ -43,9 +44,13 @@ export const tokenOf = ({ simplified, traditional, pinyin, id }: Entry): Token =
 });
 
 /** The counted thing as a note, with the changed tone of 一 as textbooks print it: "一只狗 yì zhī gǒu". */
-export function countedNote({ counted }: MeasureWord): string {
+export function countedNote(measure: MeasureWord, localReading: LocalReading = (_, pinyin) => pinyin): string {
+  const counted = measure.counted.map((token) => ({
+    ...token,
+    pinyin: localReading(token.simplified, token.pinyin ?? ''),
+  }));
   const text = inBothScripts({ simplified: textOf(counted), traditional: textOf(counted, 'traditional') });
-  const pinyin = [spokenTones(counted)[0], ...counted.slice(1).map((token) => token.pinyin ?? '')];
+  const pinyin = [spokenTones(counted)[0], ...counted.slice(1).map((token) => token.pinyin)];
   return [text, ...pinyin.map(markedPinyin)].join(' ');
 }
 

@@ -1,6 +1,7 @@
 import { SPARE_VOICE } from '@mandarin/content/speech';
 import { useQuery } from '@tanstack/react-query';
 import * as z from 'zod/mini';
+import { useRegion } from '@/hooks/use-region';
 import { findDeviceVoice, type DeviceVoice } from '@/lib/audio/device-voice';
 import { queryClient } from '@/common/query-client';
 import { deviceValue } from '@/lib/storage/device-value';
@@ -26,11 +27,13 @@ export async function chooseExtraVoice(voice: ExtraVoice | null): Promise<void> 
 }
 
 /** Undefined while it is looked for. Asking starts a phone's speech engine, so that waits until it is wanted. */
-export const useDeviceVoice = (isWanted: boolean): DeviceVoice | null | undefined =>
-  useQuery({
-    queryKey: ['device-voice'],
-    queryFn: findDeviceVoice,
+export function useDeviceVoice(isWanted: boolean): DeviceVoice | null | undefined {
+  const region = useRegion();
+  return useQuery({
+    queryKey: ['device-voice', region],
+    queryFn: () => findDeviceVoice(region),
     enabled: isWanted,
     // The learner may install a voice, and a slow engine may answer the next time.
     staleTime: ({ state }) => (state.data ? Infinity : 0),
   }).data;
+}

@@ -2,6 +2,8 @@ import { lookUpGlyph } from '@mandarin/content/characters';
 import type { SpeechToken } from '@mandarin/content/speech';
 import { useMemo } from 'react';
 import { useContentQuery } from '@/hooks/use-content';
+import { useLocalReading } from '@/hooks/use-local-reading';
+import { regionOfVoice } from '@/lib/audio/device-voice';
 import { useVoices } from './queries';
 import { recordedSpeech, syntheticSpeech, type Speech } from './speech';
 
@@ -18,13 +20,21 @@ function useWouldMisread(tokens: readonly SpeechToken[], isSynthetic: boolean): 
   return mainReading.isPending ? undefined : mainReading.data !== pinyin?.toLowerCase();
 }
 
-/** The text in the learner's voice. Undefined while that loads, and null when no voice can say it. */
+/** The text in the learner's voice and their region's readings. Undefined while that loads, and null when no voice can say it. */
 export function useSpeech(tokens: readonly SpeechToken[]): Speech | null | undefined {
   const { recorded, synthetic } = useVoices();
   const wouldMisread = useWouldMisread(tokens, Boolean(synthetic));
+  const localReading = useLocalReading();
   return useMemo(() => {
     if (synthetic === undefined || wouldMisread === undefined) return undefined;
-    if (synthetic && !wouldMisread) return syntheticSpeech(tokens, synthetic);
-    return recorded && recordedSpeech(tokens, recorded);
-  }, [tokens, recorded, synthetic, wouldMisread]);
+    const local = tokens.map((token) => ({
+      ...token,
+      pinyin: token.pinyin && localReading(token.simplified, token.pinyin),
+    }));
+    // A mainland voice can't be made to say lèsè, so the recordings say such a word where there are any.
+    const isTaiwanWord = tokens.length === 1 && local[0].pinyin !== tokens[0].pinyin;
+    const yields = isTaiwanWord && recorded && synthetic && regionOfVoice(synthetic) !== 'taiwan';
+    if (synthetic && !wouldMisread && !yields) return syntheticSpeech(tokens, synthetic);
+    return recorded && recordedSpeech(local, recorded);
+  }, [tokens, recorded, synthetic, wouldMisread, localReading]);
 }

@@ -73,7 +73,8 @@ const PROMPTS: Record<Mode, Prompt['shows']> = {
 };
 
 export function flashcardQuery(content: ContentPack, script: Script, { subjectId, mode }: Card) {
-  const request = { subjectId, own: useSnapshot.getState().ownEntries.get(subjectId), shows: PROMPTS[mode] };
+  const { ownEntries, profile } = useSnapshot.getState();
+  const request = { subjectId, own: ownEntries.get(subjectId), shows: PROMPTS[mode], region: profile?.region };
   return queryOptions<Flashcard>({
     queryKey: ['content', 'flashcard', request, script],
     queryFn: () => flashcardFor(content, request, script),

@@ -4,6 +4,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useLocks } from '@/features/billing';
 import { usePresentParts } from '@/features/downloads';
 import { useContentPack, useContentQuery } from '@/hooks/use-content';
+import { useRegion } from '@/hooks/use-region';
 import { useScript } from '@/hooks/use-script';
 
 /** Long enough to serve a backspace, and short enough that the answers to every keystroke don't pile up. */
@@ -16,11 +17,15 @@ const RESULTS_KEPT_MS = 30_000;
 export function useSearchResults(text: string, lengths: GroupLengths) {
   const pack = useContentPack();
   const { isLocked } = useLocks();
+  const region = useRegion();
   const present = usePresentParts();
   const sentenceLevels = sentenceLevelsWhere((part, level) => present.has(part) && !isLocked({ level }));
   return useQuery({
-    queryKey: ['content', 'search', text, lengths, sentenceLevels],
-    queryFn: async ({ signal }) => ({ text, ...(await search(pack, text, { lengths, sentenceLevels, signal })) }),
+    queryKey: ['content', 'search', text, lengths, sentenceLevels, region],
+    queryFn: async ({ signal }) => ({
+      text,
+      ...(await search(pack, text, { lengths, sentenceLevels, region, signal })),
+    }),
     placeholderData: keepPreviousData,
     gcTime: RESULTS_KEPT_MS,
   });

@@ -45,6 +45,11 @@ test('takes a Mandarin voice, the mainland’s first, and never a Cantonese one'
   expect(await found(['tw-local', 'zh-TW'], ['eloquence-local', 'zh-CN'], ['cn-local', 'zh-CN'])).toBe('cn-local');
 });
 
+test('with Taiwan usage, takes a voice from Taiwan first', async () => {
+  await found(['cn-local', 'zh-CN'], ['tw-local', 'zh-TW']);
+  expect((await findDeviceVoice('taiwan')).identifier).toBe('tw-local');
+});
+
 test('on Android, takes no voice that may send its text to a server', async () => {
   const voices = [
     ['cmn-cn-x-ccc-network', 'zh-CN'],

@@ -1,3 +1,4 @@
+import type { Region } from '@mandarin/content/text';
 import { getAvailableVoicesAsync, speak, stop, VoiceQuality, type Voice } from 'expo-speech';
 import { Platform } from 'react-native';
 import { playAlone } from './sole-sound';
@@ -23,14 +24,20 @@ function runsOnDevice(voice: Voice): boolean {
   return Platform.OS === 'ios' || ('localService' in voice && voice.localService === true);
 }
 
-/** The mainland's standard comes first, since the pinyin on screen is. Apple's Eloquence voices are robotic. */
-const merit = ({ language, quality, identifier }: Voice) =>
-  4 * Number(/CN$/i.test(language)) +
+const HOME: Record<Region, RegExp> = { mainland: /CN$/i, taiwan: /TW$/i };
+
+/** Whose readings a voice uses. */
+export const regionOfVoice = ({ language }: DeviceVoice): Region =>
+  HOME.taiwan.test(language) ? 'taiwan' : 'mainland';
+
+/** The learner's side comes first, since the readings on screen are its. Apple's Eloquence voices are robotic. */
+const merit = ({ language, quality, identifier }: Voice, region: Region) =>
+  4 * Number(HOME[region].test(language)) +
   2 * Number(!/eloquence/i.test(identifier)) +
   Number(quality === VoiceQuality.Enhanced);
 
 /** The best Mandarin voice that runs on the device itself, if there is one. */
-export function findDeviceVoice(): Promise<DeviceVoice | null> {
+export function findDeviceVoice(region: Region = 'mainland'): Promise<DeviceVoice | null> {
   return new Promise((resolve) => {
     const givingUp = setTimeout(() => resolve(null), ANSWER_WITHIN_MS);
     void getAvailableVoicesAsync()
@@ -38,7 +45,7 @@ export function findDeviceVoice(): Promise<DeviceVoice | null> {
       .then((voices) => {
         clearTimeout(givingUp);
         const usable = voices.filter((voice) => MANDARIN.test(voice.language) && runsOnDevice(voice));
-        resolve(usable.sort((a, b) => merit(b) - merit(a))[0] ?? null);
+        resolve(usable.sort((a, b) => merit(b, region) - merit(a, region))[0] ?? null);
       });
   });
 }

@@ -25,5 +25,5 @@ export const characters = {
   allMeanings: 'All meanings',
   measureWords_one: 'Measure word: {{words}}',
   measureWords_other: 'Measure words: {{words}}',
-  inTaiwan: 'In Taiwan: {{pinyin}}',
+  sideReading: '{{where}}: {{reading}}',
 } as const;

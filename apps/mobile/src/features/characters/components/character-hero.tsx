@@ -17,6 +17,7 @@ import { openPractice } from '@/features/writing';
 import { space, textSize } from '@/theme';
 import type { Character } from '../leading-reading';
 import { SiblingForms } from './sibling-forms';
+import { SideReadings } from './side-readings';
 
 export type StrokeLook = Pick<ComponentProps<typeof StrokeOrder>, 'colors' | 'lit'>;
 
@@ -26,9 +27,9 @@ export function CharacterHero({ info, links, subject, colors, lit }: CharacterHe
   const { t } = useTranslation();
   const write = useReadingWriter();
   const [reading] = info.readings;
-  const others = (links?.entry?.readings ?? info.readings.map(({ pinyin }) => pinyin)).filter(
-    (pinyin) => pinyin !== reading.pinyin,
-  );
+  const listed = links?.entry?.readings ?? info.readings.map(({ pinyin }) => pinyin);
+  // Taiwan says some of them alike: 差 is chā for both chā and chà.
+  const [, ...others] = new Set([reading.pinyin, ...listed].map((pinyin) => write.local(pinyin, info.glyph)));
   const isLearned = useLearnedIds().has(subject);
   const [simplified, traditional] = reading.entryIds[0].split('|');
   const drawing = useGlyphStrokes(info.glyph).data;
@@ -54,6 +55,7 @@ export function CharacterHero({ info, links, subject, colors, lit }: CharacterHe
         <AppText variant="strong">
           <Meaning text={info.meaning} />
         </AppText>
+        <SideReadings glyph={info.glyph} pinyin={reading.pinyin} />
         {others.length > 0 && (
           <AppText variant="small" color="softText">
             {t('characters.alsoRead', { readings: others.map((pinyin) => write.word(pinyin, null)).join(', ') })}

@@ -12,6 +12,7 @@ import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useScript } from '@/hooks/use-script';
 import { useSensesInScript } from '@/hooks/use-senses-in-script';
 import { space } from '@/theme';
+import { SideReadings } from './side-readings';
 
 /** A remark on words. Most characters are bound forms, so here it is only noise. */
 const BOUND_FORM = '(bound form) ';
@@ -24,36 +25,34 @@ interface ReadingProps {
   showsAll: boolean;
   /** The button beside the glyph is enough for a sole reading. */
   isPlayable: boolean;
+  /** The line beside the glyph tells how the other side says this one. */
+  isMain: boolean;
 }
 
-function Reading({ glyph, headline, reading, straySenses, showsAll, isPlayable }: ReadingProps) {
+function Reading({ glyph, headline, reading, straySenses, showsAll, isPlayable, isMain }: ReadingProps) {
   const { t } = useTranslation();
   const write = useReadingWriter();
   const script = useScript();
-  const { pinyin, meanings, measureWords, taiwanPinyin } = reading;
+  const { pinyin, meanings, measureWords } = reading;
   const labelled = () =>
     labelledSenses(meanings).map(({ text, label }) =>
       label ? `(${t(`word.labels.${label}`).toLowerCase()}) ${text}` : text,
     );
   const shown = useSensesInScript(showsAll ? labelled() : firstSenses(meanings, headline, straySenses));
-  const remarks = [
-    measureWords.length > 0 &&
-      t('characters.measureWords', {
-        count: measureWords.length,
-        words: measureWords.map((word) => word[script]).join(' '),
-      }),
-    taiwanPinyin && t('characters.inTaiwan', { pinyin: write.word(taiwanPinyin, null) }),
-  ].filter(Boolean);
   return (
     <View style={styles.reading}>
       <PinyinText pinyin={pinyin} of={glyph} style={styles.pinyin} />
       <View style={styles.words}>
         <AppText>{shown.join(' · ').replaceAll(BOUND_FORM, '')}</AppText>
-        {remarks.length > 0 && (
+        {measureWords.length > 0 && (
           <AppText variant="small" color="softText">
-            {remarks.join(' · ')}
+            {t('characters.measureWords', {
+              count: measureWords.length,
+              words: measureWords.map((word) => word[script]).join(' '),
+            })}
           </AppText>
         )}
+        {!isMain && <SideReadings glyph={glyph} pinyin={pinyin} />}
       </View>
       {isPlayable && (
         <PlayButton
@@ -80,8 +79,8 @@ export function Meanings({ info, everydayReadings, straySenses }: MeaningsProps)
   const readings = info.readings.filter(
     ({ pinyin }, at) => showsAll || at === 0 || (everydayReadings?.includes(pinyin) ?? true),
   );
-  const addsNothing = ({ meanings, measureWords, taiwanPinyin }: GlyphReading) =>
-    meanings.every((meaning) => info.meaning.includes(meaning)) && !measureWords.length && !taiwanPinyin;
+  const addsNothing = ({ meanings, measureWords }: GlyphReading) =>
+    meanings.every((meaning) => info.meaning.includes(meaning)) && !measureWords.length;
   if (info.readings.length === 1 && addsNothing(readings[0])) return null;
   const hasMore =
     !showsAll &&
@@ -107,6 +106,7 @@ export function Meanings({ info, everydayReadings, straySenses }: MeaningsProps)
           glyph={info.glyph}
           headline={info.meaning}
           isPlayable={readings.length > 1}
+          isMain={reading === readings[0]}
           reading={reading}
           straySenses={straySenses}
           showsAll={showsAll}

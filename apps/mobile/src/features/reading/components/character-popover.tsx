@@ -79,7 +79,7 @@ export function CharacterPopover({ lookUp: { character, word }, sentence, placem
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <View style={styles.head}>
             <View ref={gloss} accessible tabIndex={-1} style={styles.gloss}>
-              <GlossLine gloss={character} large />
+              <GlossLine gloss={character} word={word} large />
             </View>
             <IconAction
               icon="close"

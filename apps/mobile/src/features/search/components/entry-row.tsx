@@ -16,6 +16,7 @@ import { entryRoute } from '../entry-route';
 import { markedText } from './marked-text';
 import { RowNote } from './row-note';
 import { useRowStyles } from './row-styles';
+import { SideNote } from './side-note';
 import { WordLevel } from './word-level';
 
 interface EntryRowProps {
@@ -58,6 +59,7 @@ export const EntryRow = memo(function EntryRow({ entry, highlight, note, meaning
           <AppText variant="small" color="softText" numberOfLines={note === undefined ? 2 : 1} style={styles.line}>
             {meaning === undefined ? markedText(excerptOf(senses, highlight)) : <Meaning text={meaning} />}
           </AppText>
+          {entry.regional && <SideNote use={entry.regional} />}
         </View>
         <WordLevel entry={entry} />
       </Tappable>

@@ -4,33 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { HanText } from '@/components/han-text';
-import { PinyinText } from '@/components/pinyin-text';
 import { RaisedCard } from '@/components/raised-card';
 import { PlayButton } from '@/features/audio';
 import { AddToPackButton } from '@/features/packs';
 import { useScript } from '@/hooks/use-script';
 import { space, textSize } from '@/theme';
+import { WordReadings } from './word-readings';
 import { WordSenses } from './word-senses';
+import { MeaningsWarning } from './word-sides';
 
 /** A saying would fill the screen at the size of a word. */
 const HEADWORD = { size: 48, longSize: 36, longFrom: 5 };
 
-function OtherReading({ label, pinyin }: { label: string; pinyin: string }) {
-  return (
-    <View style={styles.line}>
-      <AppText variant="small" color="softText">
-        {label}
-      </AppText>
-      <PinyinText pinyin={pinyin} of={null} />
-    </View>
-  );
-}
-
 /** The word itself: its forms, readings, classes and senses. */
-export function WordHeader({ word: { entry, classes, saidAs, usage } }: { word: WordDetails }) {
+export function WordHeader({ word: { entry, classes, usage } }: { word: WordDetails }) {
   const { t } = useTranslation();
   const script = useScript();
   const otherScript = script === 'simplified' ? 'traditional' : 'simplified';
+  const side = entry.regional?.side;
   const glyphs = [...entry[script]];
   return (
     <RaisedCard>
@@ -48,26 +39,14 @@ export function WordHeader({ word: { entry, classes, saidAs, usage } }: { word: 
           </HanText>
         )}
       </View>
-      <View style={styles.line}>
-        <PinyinText
-          selectable
-          pinyin={entry.pinyin}
-          of={entry.simplified}
-          size={textSize.title}
-          style={styles.shrinks}
-        />
-        {saidAs && <OtherReading label={t('word.saidAs')} pinyin={saidAs} />}
-        {entry.taiwanPinyin && <OtherReading label={t('word.inTaiwan')} pinyin={entry.taiwanPinyin} />}
-        {entry.otherPinyin.map((pinyin) => (
-          <OtherReading key={pinyin} label={t('word.alsoRead')} pinyin={pinyin} />
-        ))}
-      </View>
-      {classes.length > 0 && (
+      <WordReadings entry={entry} />
+      {(classes.length > 0 || side) && (
         <View style={styles.line}>
           {classes.map((wordClass) => (
             <Badge key={wordClass} accent="meaning" label={t(`word.classes.${wordClass}`)} />
           ))}
           {usage.isSeparable && <Badge accent="sound" label={t('word.separable')} />}
+          {side && <Badge accent="reading" label={t(`word.sides.word.${side}`)} />}
         </View>
       )}
       {usage.isSeparable && (
@@ -76,6 +55,7 @@ export function WordHeader({ word: { entry, classes, saidAs, usage } }: { word: 
         </AppText>
       )}
       <WordSenses senses={entry.senses} />
+      <MeaningsWarning entry={entry} />
       <View style={styles.actions}>
         <PlayButton speech={entry} />
         <AddToPackButton word={entry} style={styles.fills} />

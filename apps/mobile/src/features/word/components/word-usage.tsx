@@ -5,10 +5,12 @@ import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { RaisedCard } from '@/components/raised-card';
 import { EntryRow, PhraseRow } from '@/features/search';
+import { useLocalReading } from '@/hooks/use-local-reading';
 import { useScript } from '@/hooks/use-script';
 import { relief, space, themedStyles } from '@/theme';
 import { useCharacterUsage } from '../queries';
 import { EntriesCard } from './entries-card';
+import { Counterparts, MeaningsWarning } from './word-sides';
 
 function ModelWritten() {
   const { t } = useTranslation();
@@ -44,12 +46,13 @@ function ContrastCard({ set }: { set: readonly NearSynonym[] }) {
 /** What counts a word, what it goes with, its opposites, and how it differs from its near-synonyms. */
 export function WordUsage({ entry, usage }: { entry: Entry; usage: Usage }) {
   const { t } = useTranslation();
+  const localReading = useLocalReading();
   const { measureWords, collocations, opposites, contrasts } = usage;
   return (
     <>
       <EntriesCard
         title={t('word.measureWords')}
-        words={measureWords.map((measure) => ({ entry: measure.entry, note: countedNote(measure) }))}
+        words={measureWords.map((measure) => ({ entry: measure.entry, note: countedNote(measure, localReading) }))}
       />
       {collocations.length > 0 && (
         <RaisedCard title={t('word.goesWith')} aside={<ModelWritten />}>
@@ -76,7 +79,14 @@ export function WordUsage({ entry, usage }: { entry: Entry; usage: Usage }) {
 /** The same for a character that is a word by itself, in one reading. It shows nothing for any other. */
 export function CharacterUsage({ glyph, pinyin }: { glyph: string; pinyin: string }) {
   const { data } = useCharacterUsage(glyph, pinyin);
-  return data ? <WordUsage {...data} /> : null;
+  if (!data) return null;
+  return (
+    <>
+      <MeaningsWarning entry={data.entry} />
+      <Counterparts {...data} />
+      <WordUsage {...data} />
+    </>
+  );
 }
 
 const useStyles = themedStyles((palette) => ({
