@@ -3,6 +3,7 @@ export const word = {
   notFound: 'The dictionary has no such word.',
   saidAs: 'Said',
   alsoRead: 'Also read',
+  taiwanLabel: 'Taiwan',
   sides: {
     reading: {
       mainland: 'On the mainland',
@@ -16,7 +17,7 @@ export const word = {
     taiwanPrefers: 'For “{{sense}}”, Taiwan often says',
     for: 'for “{{sense}}”',
     differs: 'The meaning differs',
-    differsInTaiwan: 'Differs in Taiwan: {{meaning}}',
+    bothMeanings: 'Careful! Mainland: {{mainland}} · Taiwan: {{taiwan}}',
     means: { mainland: 'On the mainland: {{meaning}}', taiwan: 'In Taiwan: {{meaning}}' },
   },
   classes: {

@@ -32,7 +32,7 @@ export function SideNote({ use: { side, counterparts, meanings } }: { use: Regio
       )}
       {meanings && (
         <AppText variant="caption" color="sound" style={styles.line}>
-          {t('word.sides.differsInTaiwan', { meaning: meanings.taiwan })}
+          {t('word.sides.bothMeanings', meanings)}
         </AppText>
       )}
     </>

@@ -31,7 +31,7 @@ export function WordSenses({ senses }: { senses: readonly string[] }) {
             )}
             <AppText selectable style={styles.fills}>
               {label && <AppText variant="smallStrong" color="softText">{`${t(`word.labels.${label}`)} · `}</AppText>}
-              {text}
+              {text.replace(/\bTw\b/g, t('word.taiwanLabel'))}
             </AppText>
           </View>
         ))}
