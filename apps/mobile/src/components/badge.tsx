@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { corner, space, usePalette, type Accent } from '@/theme';
+import { t } from '@/common/i18n';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 
@@ -25,7 +25,6 @@ export function Badge({ label, accent = 'primary', icon }: BadgeProps) {
 
 /** `level` is a number, or a band such as "7–9". */
 export function HskBadge({ level }: { level: number | string }) {
-  const { t } = useTranslation();
   return <Badge label={t('common.level', { level })} />;
 }
 

@@ -1,7 +1,7 @@
 import type { ReadText } from '@mandarin/content/notation';
 import { Text, type TextProps } from 'react-native';
 import { useReadingWriter } from '@/hooks/use-reading-writer';
-import { textSize, usePalette } from '@/theme';
+import { ink, styleFor, textSize, usePalette } from '@/theme';
 
 interface PinyinTextProps extends TextProps {
   /** The numbered pinyin of one word. */
@@ -10,17 +10,31 @@ interface PinyinTextProps extends TextProps {
   size?: number;
 }
 
+const lettering = styleFor((size: number) => ({
+  fontSize: size,
+  lineHeight: Math.round(size * 1.36),
+  fontWeight: '700',
+}));
+
 /** A reading in the learner's notation, with tone colours. It is in the system font: Nunito lacks ǐ, ǒ and ǚ. */
 export function PinyinText({ pinyin, of, size = textSize.body, style, ...rest }: PinyinTextProps) {
   const write = useReadingWriter();
   const palette = usePalette();
+  const syllables = write.syllables(pinyin, of);
+  const inks = syllables.map(({ tone }) => ink(palette[`tone${tone}`]));
   return (
-    <Text {...rest} style={[{ fontSize: size, lineHeight: Math.round(size * 1.36), fontWeight: '700' }, style]}>
-      {write.syllables(pinyin, of).map(({ text, tone }, index) => (
-        <Text key={index} style={{ color: palette[`tone${tone}`] }}>
-          {text}
-        </Text>
-      ))}
+    <Text {...rest} style={[lettering(size), style, inks[0]]}>
+      {syllables.length === 1
+        ? syllables[0].text
+        : syllables.map(({ text }, index) =>
+            inks[index] === inks[0] ? (
+              text
+            ) : (
+              <Text key={index} style={inks[index]}>
+                {text}
+              </Text>
+            ),
+          )}
     </Text>
   );
 }

@@ -1,14 +1,23 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { routes } from '@/common/routes';
 import { space, usePalette } from '@/theme';
 import { StatePanel } from './state-panel';
 
+/** Most reads are over by then, and a spinner would only flash and hold up what it stands for. */
+const PATIENCE_MS = 300;
+
 export function Loading() {
   const { t } = useTranslation();
   const palette = usePalette();
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isSlow) return <View style={styles.loading} />;
   return (
     <ActivityIndicator aria-label={t('common.loading')} color={palette.primary} size="large" style={styles.loading} />
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { corner, raisedSurface, raisedTint, space, themedStyles } from '@/theme';
+import { t } from '@/common/i18n';
 import { Icon } from './icon';
 import { Tappable, type TappableProps } from './tappable';
 
@@ -15,7 +15,6 @@ export interface TileProps extends Omit<TappableProps, 'children'> {
 
 /** A small raised button in a grid. A learned one is tinted and ticked. */
 export function Tile({ label, learned, marksUnlearned, children, style, ...rest }: TileProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const mark = learned ? 'learned' : marksUnlearned && 'unlearned';
   return (

@@ -29,7 +29,7 @@ export function useRating(passageId: string, tapped: readonly TappedItem[]) {
       const subjects = (await Promise.all(found)).flat();
       const tappedCharacterIds = tapped.filter(({ isWord }) => !isWord).map(({ gloss }) => gloss.simplified);
       await logReading({ passageId, comprehension, tappedCharacterIds }, { packId, subjects });
-      await moveBookmark(passageId, () => ({ tapped: [] }));
+      void moveBookmark(passageId, () => ({ tapped: [] }));
     },
     onError: () => (isSubmitted.current = false),
     onSuccess() {

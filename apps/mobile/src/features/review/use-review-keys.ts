@@ -1,5 +1,5 @@
 import { GRADES, type Grade } from '@mandarin/study/records';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { onKeyPress } from '@/lib/key-presses';
 import { GRADE_LOOKS } from './grades';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/badge';
+import { t } from '@/common/i18n';
 
 /** Marks what a tap would find locked. */
 export function LockBadge() {
-  const { t } = useTranslation();
   return <Badge icon="lock" accent="sound" label={t('billing.paid')} />;
 }

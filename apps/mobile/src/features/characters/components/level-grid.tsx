@@ -8,13 +8,16 @@ import type { LevelList } from '../queries';
 import { EstimateNote } from './estimate-note';
 import { LevelProgress } from './level-progress';
 
+const HEADER_HEIGHT = 76;
+
 export function LevelGrid({ characters }: Pick<LevelList, 'characters'>) {
   const script = useScript();
   const learnedIds = useLearnedIds();
-  const sections = useMemo(() => [{ key: 'all', items: characters }], [characters]);
+  const sections = useMemo(() => [{ items: characters }], [characters]);
   return (
     <GridList
       sections={sections}
+      takenHeight={HEADER_HEIGHT}
       header={
         <RaisedCard>
           <LevelProgress characters={characters} />

@@ -52,7 +52,6 @@ export function AppearsInList({ links: { appearsIn } }: { links: CharacterLinks 
   const sections = useMemo(
     () =>
       (shown ? [shown] : appearsIn).map(({ position, members }) => ({
-        key: position,
         title: t(`links.appears.position.${position}`),
         items: members,
       })),

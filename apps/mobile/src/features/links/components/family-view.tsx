@@ -31,6 +31,7 @@ import { Reliability } from './reliability';
 import { SubjectRow } from './subject-row';
 
 const ROW_WIDTH = 300;
+const HEADER_HEIGHT = 240;
 
 function MemberRow({
   member,
@@ -114,13 +115,14 @@ export function FamilyView({ catalogue, glyph }: { catalogue: LinkCatalogue; gly
     byCloseness(family.readings, members).map((group) => {
       const grade = titleOfGroup(t, write, family.readings, group);
       const title = members === rare ? t('links.family.rare', { grade }) : grade;
-      return { key: title, title, items: group.members };
+      return { title, items: group.members };
     }),
   );
   return (
     <GridList
       sections={sections}
       cellWidth={ROW_WIDTH}
+      takenHeight={HEADER_HEIGHT}
       header={<FamilyHeader family={family} catalogue={catalogue} />}
       renderItem={(member) => (
         <MemberRow member={member} catalogue={catalogue} learned={learnedIds.has(member.subject)} />

@@ -1,18 +1,15 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { GLYPH_TILE_WIDTH } from '@/components/glyph-tile';
 import { KeptScrollView } from '@/components/kept-scroll-view';
 import { layout, space } from '@/theme';
+import { LongList } from '@/components/long-list';
+
+/** The least that a row takes, with the gap below it. */
+const ROW_HEIGHT = 70;
 
 interface GridSection<Item> {
-  key: string;
-  title?: string;
-  items: readonly Item[];
-}
-
-interface GridRow<Item> {
-  key: string;
   title?: string;
   items: readonly Item[];
 }
@@ -23,6 +20,8 @@ interface GridListProps<Item> {
   /** The least width of a cell, at the usual text size. */
   cellWidth?: number;
   header?: ReactElement;
+  /** The least height of the header, and of any bars around the grid but the title's. */
+  takenHeight?: number;
   empty?: ReactElement;
 }
 
@@ -57,14 +56,14 @@ export function GridList<Item>({
   renderItem,
   cellWidth = GLYPH_TILE_WIDTH,
   header,
+  takenHeight,
   empty,
 }: GridListProps<Item>) {
   const columns = useColumnCount(cellWidth);
   const rows = useMemo(
     () =>
-      sections.flatMap(({ key, title, items }) =>
-        inRows(items, columns).map((cells, row): GridRow<Item> => ({
-          key: `${key} ${row}`,
+      sections.flatMap(({ title, items }) =>
+        inRows(items, columns).map((cells, row) => ({
           title: row === 0 ? title : undefined,
           items: cells,
         })),
@@ -72,18 +71,18 @@ export function GridList<Item>({
     [sections, columns],
   );
   return (
-    <FlatList
+    <LongList
       data={rows}
       renderScrollComponent={(props) => <KeptScrollView {...props} />}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={9}
-      maxToRenderPerBatch={3}
-      windowSize={3}
-      renderItem={({ item: row }) => (
+      // Keyed by place, another order rewrites the cells that are there instead of building new ones.
+      keyExtractor={(_, index) => String(index)}
+      rowHeight={ROW_HEIGHT}
+      takenHeight={takenHeight}
+      renderRow={(row) => (
         <View style={styles.item}>
           {row.title !== undefined && (
             <AppText variant="overline" color="softText" role="heading" aria-level={2} style={styles.title}>

@@ -1,8 +1,8 @@
 import { partMeaning, type LinkCatalogue, type LinkedGlyph } from '@mandarin/content/links';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
 import { corner, layout, raisedTint, space, themedStyles } from '@/theme';
+import { t } from '@/common/i18n';
 import { firstMeaning, joined, printable } from '../wording';
 import { CaptionTile } from './caption-tile';
 import { PartGlyph } from './part-glyph';
@@ -19,13 +19,11 @@ const meaningOf = ({ catalogue, part }: PartProps) =>
   firstMeaning(partMeaning(catalogue, { glyph: part.glyph, standsFor: null }));
 
 function useName(props: PartProps): string {
-  const { t } = useTranslation();
   return joined(' ', printable(props.part.glyph), meaningOf(props)) || t('links.unnamedPart');
 }
 
 /** A part that can be added to the search. */
 export function OfferedPart(props: PartProps) {
-  const { t } = useTranslation();
   return (
     <CaptionTile
       label={t('links.parts.add', { name: useName(props) })}
@@ -38,7 +36,6 @@ export function OfferedPart(props: PartProps) {
 }
 
 export function PickedPart(props: PartProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Tappable

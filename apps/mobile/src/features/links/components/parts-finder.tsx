@@ -32,18 +32,18 @@ import { OfferedPart, PickedPart } from './part-buttons';
 const MOST_USED = 15;
 const PREVIEW = { rows: 2, surelyShown: 8 };
 const LONGEST_FILTER = 30;
+const HEADER_HEIGHT = 240;
 
 function usePartSections(catalogue: LinkCatalogue, parts: readonly LinkedGlyph[], filter: string) {
   const { t } = useTranslation();
   return useMemo(() => {
     const offered = partsNamed(catalogue, parts, filter);
-    const mostUsed = { key: 'most used', title: t('links.parts.showParts'), items: offered.slice(0, MOST_USED) };
+    const mostUsed = { title: t('links.parts.showParts'), items: offered.slice(0, MOST_USED) };
     if (offered.length <= MOST_USED) return [mostUsed];
     const byStrokes = groupedBy(offered, ({ strokeCount }) => strokeCount);
     return [
       mostUsed,
       ...byStrokes.map(({ value: count, items }) => ({
-        key: String(count),
         title: t('links.parts.section', { count }),
         items,
       })),
@@ -155,14 +155,14 @@ export function PartsFinder({ catalogue }: { catalogue: LinkCatalogue }) {
       )}
     </>
   );
-  if (listsMatches)
-    return <GridList key="matches" header={header} sections={[{ key: 'matches', items: matches }]} renderItem={tile} />;
+  if (listsMatches) return <GridList key="matches" header={header} sections={[{ items: matches }]} renderItem={tile} />;
   return (
     <>
       <GridList
         // A new pick starts the list from the top, where its matches are.
         key={picked.length}
         header={header}
+        takenHeight={HEADER_HEIGHT}
         sections={sections}
         empty={filter ? <StatePanel glyph="空" accent="meaning" message={t('links.parts.noPart')} /> : undefined}
         renderItem={(part) => <OfferedPart catalogue={catalogue} part={part} onPress={() => pick([...picked, part])} />}

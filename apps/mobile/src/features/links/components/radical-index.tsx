@@ -12,6 +12,8 @@ import { GridList } from './grid-list';
 import { PartGlyph } from './part-glyph';
 
 const CELL_WIDTH = 64;
+/** The pills above, the tabs below and a section's title. */
+const BARS_HEIGHT = 150;
 
 export function RadicalIndex({ catalogue }: { catalogue: LinkCatalogue }) {
   const { t } = useTranslation();
@@ -21,7 +23,6 @@ export function RadicalIndex({ catalogue }: { catalogue: LinkCatalogue }) {
   const sections = useMemo(
     () =>
       radicalIndex(catalogue, script).map(({ value: count, items }) => ({
-        key: String(count),
         title: t('links.radical.strokes', { count }),
         items,
       })),
@@ -36,5 +37,5 @@ export function RadicalIndex({ catalogue }: { catalogue: LinkCatalogue }) {
       <PartGlyph entry={form} size={space.section + space.xs} />
     </CaptionTile>
   );
-  return <GridList sections={sections} header={header} renderItem={tile} cellWidth={CELL_WIDTH} />;
+  return <GridList sections={sections} header={header} renderItem={tile} cellWidth={CELL_WIDTH} takenHeight={BARS_HEIGHT} />;
 }

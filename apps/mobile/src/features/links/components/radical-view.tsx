@@ -25,6 +25,7 @@ import { SubjectRow } from './subject-row';
 const ORDERS = ['byLevel', 'byStrokes'] as const;
 /** The sections after the nine levels. */
 const [UNTAUGHT, UNDRAWN] = [10, 11];
+const HEADER_HEIGHT = 260;
 
 interface RadicalViewProps {
   catalogue: LinkCatalogue;
@@ -46,7 +47,6 @@ function useSections(members: readonly Member[], order: (typeof ORDERS)[number])
     const strokesTitle = (count: number) => t('links.radical.remaining', { count });
     const groups = groupedBy(members, (member) => (order === 'byLevel' ? levelOf(member) : member.remainingStrokes));
     return groups.map(({ value, items }) => ({
-      key: `${order} ${value}`,
       title: (order === 'byLevel' ? levelTitle : strokesTitle)(value),
       items,
     }));
@@ -127,5 +127,5 @@ export function RadicalView({ catalogue, radical, firstForm }: RadicalViewProps)
       />
     </>
   );
-  return <GridList sections={sections} header={header} renderItem={tile} />;
+  return <GridList sections={sections} header={header} takenHeight={HEADER_HEIGHT} renderItem={tile} />;
 }

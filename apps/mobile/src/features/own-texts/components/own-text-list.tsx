@@ -2,7 +2,7 @@ import { readText } from '@mandarin/content/dictionary';
 import type { TextSummary } from '@mandarin/study/texts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { ErrorText } from '@/components/error-text';
 import { QueryView } from '@/components/query-view';
@@ -11,12 +11,15 @@ import { StatePanel } from '@/components/state-panel';
 import { useLastRatings } from '@/features/reading';
 import { useContentQuery } from '@/hooks/use-content';
 import { space } from '@/theme';
+import { LongList } from '@/components/long-list';
 import { addTextFile } from '../actions';
 import { useOwnTexts } from '../queries';
 import { useAdding } from '../use-adding';
 import { EditTextSheet } from './edit-text-sheet';
 import { OwnTextCard } from './own-text-card';
 import { EMPTY_DRAFT, PasteSheet } from './paste-sheet';
+
+const CARD_HEIGHT = 90;
 
 /** The learner's own texts, under the two ways to add one. */
 export function OwnTextList() {
@@ -58,12 +61,13 @@ export function OwnTextList() {
     <>
       <QueryView query={query}>
         {(texts) => (
-          <FlatList
+          <LongList
             data={texts}
+            rowHeight={CARD_HEIGHT}
             contentContainerStyle={styles.cards}
             ListHeaderComponent={header}
             ListEmptyComponent={<StatePanel glyph="文" accent="reading" message={t('ownTexts.empty')} />}
-            renderItem={({ item }) => (
+            renderRow={(item) => (
               <OwnTextCard text={item} lastRating={ratings.get(item.id)} onEdit={() => setEdited(item)} />
             )}
           />

@@ -15,6 +15,7 @@ import { useContentQuery } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
 import { showNotice } from '@/common/notices';
 import { textSize } from '@/theme';
+import { Gradually } from '@/components/gradually';
 import { createPack, removeSubjects } from '../actions';
 import { useSavedPacks } from '../queries';
 import { shownText, subjectsOf } from '../savable';
@@ -72,19 +73,21 @@ function PackOptions({ subjects, text, onDone }: PackOptionsProps) {
   }
   return (
     <>
-      {packs.map((pack) => {
-        const isHeld = holdsAll(pack);
-        return (
-          <LinkRow
-            key={pack.id}
-            title={pack.name}
-            detail={isHeld ? t('packs.alreadyHeld') : t('packs.size.cards', { count: pack.subjectIds.length })}
-            trailing={<Icon name={isHeld ? 'check-circle' : 'plus-circle-outline'} color="primary" />}
-            disabled={toggling.isPending}
-            onPress={() => toggling.mutate(pack)}
-          />
-        );
-      })}
+      <Gradually items={packs}>
+        {(pack) => {
+          const isHeld = holdsAll(pack);
+          return (
+            <LinkRow
+              key={pack.id}
+              title={pack.name}
+              detail={isHeld ? t('packs.alreadyHeld') : t('packs.size.cards', { count: pack.subjectIds.length })}
+              trailing={<Icon name={isHeld ? 'check-circle' : 'plus-circle-outline'} color="primary" />}
+              disabled={toggling.isPending}
+              onPress={() => toggling.mutate(pack)}
+            />
+          );
+        }}
+      </Gradually>
       {toggling.isError && <ErrorText>{t('common.saveFailed')}</ErrorText>}
       {isNaming ? (
         <PackNameForm submitLabel={t('packs.createAndAdd')} onSubmit={createWith} />

@@ -7,6 +7,7 @@ import { RaisedCard } from '@/components/raised-card';
 import { LockBadge, useLocks } from '@/features/billing';
 import { useLearnedIds } from '@/study/queries';
 import { routes } from '@/common/routes';
+import { Gradually } from '@/components/gradually';
 import { useLevelPacks, useSavedPacks } from '../queries';
 import type { LevelPack, SavedPack } from '../types';
 import { NewPackButton } from './new-pack-button';
@@ -35,7 +36,7 @@ export function PackList() {
   return (
     <>
       <RaisedCard title={t('packs.own')}>
-        {savedPacks.map((pack) => row(pack, 'cards'))}
+        <Gradually items={savedPacks}>{(pack) => row(pack, 'cards')}</Gradually>
         <NewPackButton onCreated={open} />
         <RaisedButton
           kind="plain"

@@ -3,7 +3,7 @@ import { READING_PACK_ID } from '@mandarin/study/records';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { AppText } from '@/components/app-text';
 import { NotFound, QueryView } from '@/components/query-view';
@@ -15,12 +15,15 @@ import { LockGate } from '@/features/billing';
 import { ExportAction } from './export-action';
 import { routes } from '@/common/routes';
 import { space } from '@/theme';
+import { LongList } from '@/components/long-list';
 import { useLevelPacks, useSavedPacks } from '../queries';
 import type { LevelPack, SavedPack } from '../types';
 import { useRemoval } from '../use-removal';
 import { AddCharactersSheet } from './add-characters-sheet';
 import { OwnPackActions } from './own-pack-actions';
 import { SubjectRow } from './subject-row';
+
+const ROW_HEIGHT = 56;
 
 export function PackScreen({ packId }: { packId: string }) {
   const { t } = useTranslation();
@@ -101,18 +104,17 @@ interface SubjectsProps {
 function Subjects({ subjectIds, holds, onRemove }: SubjectsProps) {
   const { t } = useTranslation();
   return (
-    <FlatList
+    <LongList
       data={subjectIds}
+      rowHeight={ROW_HEIGHT}
       keyExtractor={(subjectId) => subjectId}
-      initialNumToRender={14}
-      windowSize={5}
       ListHeaderComponent={
         <AppText variant="overline" color="softText">
           {t(`packs.size.${holds}`, { count: subjectIds.length })}
         </AppText>
       }
       ItemSeparatorComponent={Separator}
-      renderItem={({ item }) => <SubjectRow subjectId={item} onRemove={onRemove} />}
+      renderRow={(item) => <SubjectRow subjectId={item} onRemove={onRemove} />}
     />
   );
 }

@@ -1,12 +1,11 @@
 import { nextPassage } from '@mandarin/content/passages';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
 import { RaisedCard } from '@/components/raised-card';
 import { useProfile } from '@/study/queries';
 import { useScript } from '@/hooks/use-script';
-import { routes } from '@/common/routes';
+import { openPassage } from '../navigation';
 import { useLastRatings, usePassageList } from '../queries';
 import { useStartingTier } from '../use-library-filter';
 
@@ -25,7 +24,7 @@ export function NextPassage() {
     t('reading.tier', { tier: next.tier }),
   ];
   return (
-    <RaisedCard title={t('reading.next')} onPress={() => router.push(routes.passage(next.id))}>
+    <RaisedCard title={t('reading.next')} onPress={() => openPassage(next)}>
       <HanText>{next.title[script]}</HanText>
       <AppText variant="small" color="softText">
         {details.filter(Boolean).join(' · ')}

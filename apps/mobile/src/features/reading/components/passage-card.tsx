@@ -1,7 +1,5 @@
 import type { PassageSummary } from '@mandarin/content/passages';
-import { router } from 'expo-router';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
@@ -9,8 +7,9 @@ import { HanText } from '@/components/han-text';
 import { RaisedCard } from '@/components/raised-card';
 import { LockBadge } from '@/features/billing';
 import { useScript } from '@/hooks/use-script';
-import { routes } from '@/common/routes';
 import { space, textSize } from '@/theme';
+import { t } from '@/common/i18n';
+import { openPassage } from '../navigation';
 
 interface PassageCardProps {
   passage: PassageSummary;
@@ -21,7 +20,6 @@ interface PassageCardProps {
 }
 
 export const PassageCard = memo(function PassageCard({ passage, known, lastRating, locked }: PassageCardProps) {
-  const { t } = useTranslation();
   const script = useScript();
   const facts = [
     t(`reading.topics.${passage.topic}`),
@@ -30,7 +28,7 @@ export const PassageCard = memo(function PassageCard({ passage, known, lastRatin
     t('reading.characters', { count: passage.characterCount }),
   ];
   return (
-    <RaisedCard testID="passage-card" onPress={() => router.push(routes.passage(passage.id))}>
+    <RaisedCard testID="passage-card" onPress={() => openPassage(passage)}>
       <View>
         <View style={styles.head}>
           <HanText style={styles.title}>{passage.title[script]}</HanText>

@@ -1,16 +1,20 @@
 import { withTitle, type PassageSummary } from '@mandarin/content/passages';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { type FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { CheckRow } from '@/components/check-row';
 import { StatePanel } from '@/components/state-panel';
 import { TextField } from '@/components/text-field';
 import { useLocks } from '@/features/billing';
 import { space } from '@/theme';
+import { LongList } from '@/components/long-list';
 import { useKnownShares, useLastRatings, useTierOpenedEarly } from '../queries';
 import { UNFILTERED, type LibraryFilter } from '../use-library-filter';
 import { PassageCard } from './passage-card';
+
+/** The least that each takes, in points. The filters are those above the list too, with the tabs. */
+const [CARD_HEIGHT, FILTERS_HEIGHT] = [120, 340];
 
 interface PassageListProps {
   /** Those of the filter's tier and topic. */
@@ -33,7 +37,12 @@ export function PassageList({ passages, filter, onChange }: PassageListProps) {
     return knownFirst ? left.sort((a, b) => shareOf(b) - shareOf(a)) : left;
   }, [passages, title, hidesRead, knownFirst, ratings, shares]);
   const list = useRef<FlatList<PassageSummary>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [passages]);
+  const listed = useRef(passages);
+  useEffect(() => {
+    // Scrolling forces a layout, which a list that has just appeared can do without.
+    if (listed.current !== passages) list.current?.scrollToOffset({ offset: 0, animated: false });
+    listed.current = passages;
+  }, [passages]);
 
   const header = (
     <View>
@@ -61,18 +70,17 @@ export function PassageList({ passages, filter, onChange }: PassageListProps) {
   );
   const showAll = { label: t('reading.library.showAll'), onPress: () => onChange(UNFILTERED) };
   return (
-    <FlatList
+    <LongList
       ref={list}
       data={shown}
-      initialNumToRender={6}
-      windowSize={7}
-      keyboardShouldPersistTaps="handled"
+      rowHeight={CARD_HEIGHT}
+      takenHeight={FILTERS_HEIGHT}
       contentContainerStyle={styles.cards}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <StatePanel glyph="空" accent="reading" message={t('reading.library.empty')} action={showAll} />
       }
-      renderItem={({ item }) => (
+      renderRow={(item) => (
         <PassageCard
           passage={item}
           known={shares?.get(item.id)}

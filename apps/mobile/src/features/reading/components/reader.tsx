@@ -1,7 +1,7 @@
 import type { ReadableText, Section } from '@mandarin/content/passages';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Pressable, StyleSheet, View, type HostInstance } from 'react-native';
+import { Pressable, StyleSheet, View, type HostInstance } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { ExerciseBar } from '@/components/exercise-bar';
 import { RaisedButton } from '@/components/raised-button';
@@ -10,6 +10,7 @@ import { PassagePlayer } from '@/features/audio';
 import { lightTap } from '@/lib/haptics';
 import { goBack } from '@/common/routes';
 import { space } from '@/theme';
+import { LongList } from '@/components/long-list';
 import { moveBookmark, readBookmark } from '../bookmark';
 import { useShowsReading } from '../pinyin-line';
 import { encodePlace, lookUpPlace, sentenceAt } from '../tapped';
@@ -124,14 +125,11 @@ export function Reader({ text, place = 0, heading, credit, onFinish }: ReaderPro
   return (
     <Screen scrolls={false} bar={bar} footer={footer} overlay={overlay}>
       <View ref={textAreaRef} collapsable={false} style={styles.fill}>
-        <FlatList
+        <LongList
           key={sections.first}
           testID="reader-list"
           {...scrollProps}
           {...sections.listProps}
-          initialNumToRender={1}
-          maxToRenderPerBatch={1}
-          windowSize={5}
           contentContainerStyle={styles.page}
           ListHeaderComponent={
             sections.first > 0 ? <EarlierText first={sections.first} onStartAt={sections.startAt} /> : <>{heading}</>
@@ -139,7 +137,10 @@ export function Reader({ text, place = 0, heading, credit, onFinish }: ReaderPro
           ListHeaderComponentStyle={heading !== undefined && styles.header}
           ListFooterComponent={ending}
           ListFooterComponentStyle={styles.grows}
-          renderItem={({ item: index }) => (
+          // A section is several screens tall.
+          rowHeight={Infinity}
+          windowSize={5}
+          renderRow={(index) => (
             <SectionView
               text={text}
               index={index}

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/sheet';
 import { LockBadge, useLocks } from '@/features/billing';
 import { useLevelPacks, useSavedPacks } from '@/features/packs';
 import { routes } from '@/common/routes';
+import { Gradually } from '@/components/gradually';
 
 interface QuizPackChoiceProps {
   /** Null is "All due". */
@@ -45,15 +46,17 @@ export function QuizPackChoice({ chosen, onChoose, holdings }: QuizPackChoicePro
       {isOpen && (
         <Sheet title={t('review.setup.cards')} onClose={() => setIsOpen(false)}>
           <View role="radiogroup" aria-label={t('review.setup.cards')}>
-            {packs.map((pack) => (
-              <RadioRow
-                key={pack.id}
-                title={pack.name}
-                trailing={pack.locked ? <LockBadge /> : holdings(pack.id)}
-                isChosen={pack.id === chosen}
-                onPress={() => choose(pack)}
-              />
-            ))}
+            <Gradually items={packs}>
+              {(pack) => (
+                <RadioRow
+                  key={pack.id}
+                  title={pack.name}
+                  trailing={pack.locked ? <LockBadge /> : holdings(pack.id)}
+                  isChosen={pack.id === chosen}
+                  onPress={() => choose(pack)}
+                />
+              )}
+            </Gradually>
           </View>
         </Sheet>
       )}

@@ -2,7 +2,7 @@ import type { Card, ReviewLog } from '@mandarin/study/records';
 import { dueCards, EVERYTHING_DUE, nextDueAt, summarise, type Session } from '@mandarin/study/review';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
 import { FactRow } from '@/components/fact-row';
@@ -17,11 +17,14 @@ import { useSensesInScript } from '@/hooks/use-senses-in-script';
 import { useDayStreak, useProfile, useToday } from '@/study/queries';
 import { routes } from '@/common/routes';
 import { space, textSize, type Accent } from '@/theme';
+import { LongList } from '@/components/long-list';
 import { describeDueTime } from '../describe-time';
 import { GRADE_LOOKS } from '../grades';
 import { useStudyDay } from '../queries';
 import { SettlingView } from './settling-view';
 import { UndoButton } from './undo-button';
+
+const ROW_HEIGHT = 56;
 
 export function SessionSummary({
   session: { queue, answers, undoable },
@@ -45,10 +48,11 @@ export function SessionSummary({
         </SettlingView>
       }
     >
-      <FlatList
+      <LongList
         data={answers}
         ListHeaderComponent={<Figures answers={answers} />}
-        renderItem={({ item, index }) => <AnswerRow card={queue[index]} answer={item} />}
+        rowHeight={ROW_HEIGHT}
+        renderRow={(item, index) => <AnswerRow card={queue[index]} answer={item} />}
         contentContainerStyle={styles.list}
       />
     </Screen>

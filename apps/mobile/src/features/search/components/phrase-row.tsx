@@ -3,7 +3,6 @@ import { textOf, type Phrase } from '@mandarin/content/phrases';
 import { markedPieces, type Highlight } from '@mandarin/content/search';
 import { router } from 'expo-router';
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
@@ -15,6 +14,7 @@ import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useScript } from '@/hooks/use-script';
 import { routes } from '@/common/routes';
 import { space, textSize, themedStyles } from '@/theme';
+import { t } from '@/common/i18n';
 import { savablePhrase } from '../savable-phrase';
 import { markedText } from './marked-text';
 import { RowNote } from './row-note';
@@ -51,7 +51,6 @@ interface PhraseRowProps {
 export const PhraseRow = memo(function PhraseRow(props: PhraseRowProps) {
   const { phrase, matchedTokens, highlight, children, isRuled, onOpen } = props;
   const { tokens, english, note, origin = 'written' } = phrase;
-  const { t } = useTranslation();
   const [row, styles, script] = [useRowStyles(), useStyles(), useScript()];
   const write = useReadingWriter();
   const text = textOf(tokens, script);

@@ -1,10 +1,10 @@
 import type { ResultGroup } from '@mandarin/content/search';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Tappable } from '@/components/tappable';
 import { useNotationName } from '@/hooks/use-notation';
 import { corner, layout, space, themedStyles } from '@/theme';
+import { t } from '@/common/i18n';
 import type { Line } from '../result-lines';
 import { FurtherSentences } from './further-sentences';
 import { ResultRow } from './result-row';
@@ -17,7 +17,6 @@ interface ResultLineProps {
 }
 
 export function ResultLine({ line, onMore, onOpen }: ResultLineProps) {
-  const { t } = useTranslation();
   const notationName = useNotationName();
   const [styles, { ruled }] = [useStyles(), useRowStyles()];
   switch (line.type) {

@@ -1,7 +1,8 @@
 import type { ResultGroup, SearchResults } from '@mandarin/content/search';
 import { memo, startTransition, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, Platform } from 'react-native';
+import { type FlatList, Platform } from 'react-native';
 import { corner, raisedSurface, space, themedStyles } from '@/theme';
+import { LongList } from '@/components/long-list';
 import { linesOf, type Line } from '../result-lines';
 import { ResultLine } from './result-line';
 
@@ -56,19 +57,18 @@ export const ResultList = memo(function ResultList({ results, height, onMore, on
   }, [results.text]);
 
   return (
-    <FlatList
+    <LongList
       ref={list}
       testID="search-results"
       data={isWhole ? lines : lines.slice(0, screenful)}
-      renderItem={({ item }) => <ResultLine line={item} onMore={onMore} onOpen={onOpen} />}
+      renderRow={(line) => <ResultLine line={line} onMore={onMore} onOpen={onOpen} />}
+      rowHeight={LINE_HEIGHT.word}
+      initialNumToRender={screenful}
       // Keyed by place, a keystroke rewrites the rows that are there instead of building new ones.
       keyExtractor={(_, index) => String(index)}
-      initialNumToRender={screenful}
-      windowSize={5}
       onScroll={({ nativeEvent }) => (isScrolled.current ||= nativeEvent.contentOffset.y > 0)}
       onEndReached={() => isWhole && lastGroup.hasMore && onMore(lastGroup)}
       onEndReachedThreshold={0.5}
-      keyboardShouldPersistTaps="handled"
       // The web build takes any scroll for a drag, even the one back to the top.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={styles.card}

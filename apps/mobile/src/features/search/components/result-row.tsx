@@ -1,11 +1,11 @@
 import type { Highlight, ResultRow as Row } from '@mandarin/content/search';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
 import { useScript } from '@/hooks/use-script';
 import { space, textSize } from '@/theme';
+import { t } from '@/common/i18n';
 import { EntryRow } from './entry-row';
 import { PhraseRow } from './phrase-row';
 
@@ -17,7 +17,6 @@ interface ResultRowProps {
 }
 
 export const ResultRow = memo(function ResultRow({ row, highlight, ...shared }: ResultRowProps) {
-  const { t } = useTranslation();
   const script = useScript();
   switch (row.type) {
     case 'word':

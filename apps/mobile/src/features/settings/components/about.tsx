@@ -10,8 +10,10 @@ import { LinkRow } from '@/components/link-row';
 import { RaisedCard } from '@/components/raised-card';
 import { useContentPack } from '@/hooks/use-content';
 import { showNotice } from '@/common/notices';
+import { Gradually } from '@/components/gradually';
 
 const COUNTED = ['characters', 'entries', 'sentences', 'passages', 'topics', 'voices'] as const;
+const CREDITS_IN_VIEW = 6;
 
 export function About() {
   const { t } = useTranslation();
@@ -34,18 +36,20 @@ export function About() {
         {levelsEstimated && <AppText variant="small">{t('settings.about.levelsEstimated')}</AppText>}
       </RaisedCard>
       <RaisedCard title={t('settings.about.credits')}>
-        {credits.map(({ what, credit, licence, url }, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
-            <LinkRow
-              role="link"
-              title={what}
-              detail={t('settings.about.creditDetail', { credit, licence })}
-              trailing={<Icon name="open-in-new" color="softText" />}
-              onPress={() => void open(url)}
-            />
-          </Fragment>
-        ))}
+        <Gradually items={[...credits.entries()]} first={CREDITS_IN_VIEW}>
+          {([index, { what, credit, licence, url }]) => (
+            <Fragment key={index}>
+              {index > 0 && <Divider />}
+              <LinkRow
+                role="link"
+                title={what}
+                detail={t('settings.about.creditDetail', { credit, licence })}
+                trailing={<Icon name="open-in-new" color="softText" />}
+                onPress={() => void open(url)}
+              />
+            </Fragment>
+          )}
+        </Gradually>
       </RaisedCard>
     </>
   );

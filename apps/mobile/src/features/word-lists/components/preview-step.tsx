@@ -5,19 +5,23 @@ import { PACK_NAME_MAX_LENGTH } from '@mandarin/study/records';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ChoicePills } from '@/components/choice-pills';
 import { ErrorText } from '@/components/error-text';
 import { RaisedButton } from '@/components/raised-button';
 import { Screen } from '@/components/screen';
 import { TitleBar } from '@/components/title-bar';
 import { space } from '@/theme';
+import { LongList } from '@/components/long-list';
 import { importList } from '../actions';
 import type { Preview } from '../preview';
 import { ButtonPair } from './button-pair';
 import { ImportOptions } from './import-options';
 import { FoundRow, UnreadLine } from './preview-rows';
 import { PreviewSummary } from './preview-summary';
+
+/** The least that each takes, in points. The header is counted with the footer. */
+const [ROW_HEIGHT, HEADER_HEIGHT] = [56, 400];
 
 /** More categories than this are likelier to be tags than lessons. */
 const MOST_PACKS_UNASKED = 50;
@@ -85,13 +89,13 @@ export function PreviewStep({ preview, onImported, onStartOver }: PreviewStepPro
   );
   return (
     <Screen scrolls={false} bar={<TitleBar title={t('wordLists.title')} />} footer={footer}>
-      <FlatList<ListWord | UnreadRow>
+      <LongList<ListWord | UnreadRow>
         data={shown === 'words' ? distinct : unread}
         keyExtractor={(_, index) => shown + index}
-        keyboardShouldPersistTaps="handled"
-        windowSize={5}
         ListHeaderComponent={header}
-        renderItem={({ item }) =>
+        rowHeight={ROW_HEIGHT}
+        takenHeight={HEADER_HEIGHT}
+        renderRow={(item) =>
           'reason' in item ? <UnreadLine row={item} /> : <FoundRow word={item} isSaved={savedIds.has(item.subjectId)} />
         }
       />

@@ -1,0 +1,16 @@
+import { QueryObserver, type QueryObserverOptions, type QueryObserverResult } from '@tanstack/react-query';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { queryClient } from '@/common/query-client';
+
+/**
+ * For a query that few of many rows need: given null it costs nothing, where a disabled `useQuery` costs nearly as much
+ * as any other. `options` must be memoised.
+ */
+export function useRareQuery<Data>(options: QueryObserverOptions<Data> | null): QueryObserverResult<Data> | undefined {
+  const observer = useMemo(() => options && new QueryObserver(queryClient, options), [options]);
+  const subscribe = useCallback(
+    (onChange: () => void) => observer?.subscribe(onChange) ?? (() => undefined),
+    [observer],
+  );
+  return useSyncExternalStore(subscribe, () => observer?.getCurrentResult());
+}
