@@ -7,6 +7,11 @@ import { AriaText } from './aria-text';
 const LANGUAGE: Record<Script, string> = { simplified: 'zh-Hans', traditional: 'zh-Hant' };
 // iOS takes no language tag, so the font's name chooses the regional glyph shapes.
 const IOS_FONT: Record<Script, string> = { simplified: 'PingFang SC', traditional: 'PingFang TC' };
+// Unless a font is named, a browser asks the system for one at each new character, which is half of a grid's layout.
+const WEB_FONTS: Record<Script, string> = {
+  simplified: 'System, "PingFang SC", "Microsoft YaHei", "Noto Sans CJK SC"',
+  traditional: 'System, "PingFang TC", "Microsoft JhengHei", "Noto Sans CJK TC"',
+};
 
 interface HanTextProps extends TextProps {
   size?: number;
@@ -16,7 +21,7 @@ interface HanTextProps extends TextProps {
 }
 
 const hanStyle = styleFor((script: Script, size: number, color: string) => ({
-  fontFamily: Platform.select({ ios: IOS_FONT[script], android: 'sans-serif', default: 'System' }),
+  fontFamily: Platform.select({ ios: IOS_FONT[script], android: 'sans-serif', default: WEB_FONTS[script] }),
   fontSize: size,
   lineHeight: Math.round(size * 1.35),
   color,

@@ -5,6 +5,7 @@ import { learnedIds } from '@mandarin/study/review';
 import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useClock } from '@/hooks/use-clock';
+import { onceEach } from '@/common/once-each';
 import { useSnapshot } from './store';
 
 export const ProfileContext = createContext<Profile | null>(null);
@@ -37,25 +38,19 @@ export function useScreenSnapshot<Selected>(select: (snapshot: Snapshot) => Sele
 
 export const useCards = () => useScreenSnapshot(({ cards }) => cards);
 
-// Shared, since one screen may ask in a dozen places.
-const learnedByCards = new WeakMap<Snapshot['cards'], ReadonlySet<string>>();
+const learnedOf = onceEach(learnedIds);
+const studiedOf = onceEach(
+  (cards: Snapshot['cards']) => new Set(Array.from(cards.values(), ({ subjectId }) => subjectId)),
+);
 
 /** The subjects that count as learned. That of a character in its everyday form is its simplified glyph. */
-export function useLearnedIds(): ReadonlySet<string> {
-  const cards = useCards();
-  const learned = learnedByCards.get(cards) ?? learnedIds(cards);
-  learnedByCards.set(cards, learned);
-  return learned;
-}
+export const useLearnedIds = (): ReadonlySet<string> => learnedOf(useCards());
 
 /** The subjects that have a card in any mode. */
-export function useStudiedIds(): ReadonlySet<string> {
-  const cards = useCards();
-  return useMemo(() => new Set(Array.from(cards.values(), ({ subjectId }) => subjectId)), [cards]);
-}
+export const useStudiedIds = (): ReadonlySet<string> => studiedOf(useCards());
 
 /** In no particular order. */
-export const useReadingLogs = (): readonly ReadingLog[] => useSnapshot(({ readingLogs }) => readingLogs);
+export const useReadingLogs = (): readonly ReadingLog[] => useScreenSnapshot(({ readingLogs }) => readingLogs);
 
 /** The date in the profile's time zone. It changes at midnight. */
 export function useToday(): Day {

@@ -16,11 +16,11 @@ const SCROLL_THROTTLE_MS = 100;
 export function useSections() {
   const scroller = useRef<ScrollView>(null);
   const reducedMotion = useReducedMotion();
-  const [heights, setHeights] = useState<Partial<Record<SectionName, number>>>({});
+  const heights = useRef<Partial<Record<SectionName, number>>>({});
+  const [present, setPresent] = useState<readonly SectionName[]>(SECTIONS);
   const [current, setCurrent] = useState<SectionName>(SECTIONS[0]);
-  const present = SECTIONS.filter((name) => heights[name] !== 0);
   const topOf = (name: SectionName) =>
-    present.slice(0, present.indexOf(name)).reduce((top, above) => top + (heights[above] ?? 0) + space.md, 0);
+    present.slice(0, present.indexOf(name)).reduce((top, above) => top + (heights.current[above] ?? 0) + space.md, 0);
 
   function onScroll({
     nativeEvent: { contentOffset, contentSize, layoutMeasurement },
@@ -35,9 +35,10 @@ export function useSections() {
     current,
     scrollProps: { ref: scroller, onScroll, scrollEventThrottle: SCROLL_THROTTLE_MS },
     goTo: (name: SectionName) => scroller.current?.scrollTo({ y: topOf(name), animated: !reducedMotion }),
-    onHeight: useCallback(
-      (name: SectionName, height: number) => setHeights((known) => ({ ...known, [name]: height })),
-      [],
-    ),
+    onHeight: useCallback((name: SectionName, height: number) => {
+      const wasEmpty = heights.current[name] === 0;
+      heights.current[name] = height;
+      if (wasEmpty !== (height === 0)) setPresent(SECTIONS.filter((one) => heights.current[one] !== 0));
+    }, []),
   };
 }

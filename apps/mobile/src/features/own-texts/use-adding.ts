@@ -1,9 +1,11 @@
-import { MAX_TEXT_LENGTH, TextError } from '@mandarin/content/own-texts';
+import { estimateTier, MAX_TEXT_LENGTH, TextError } from '@mandarin/content/own-texts';
 import type { ContentPack } from '@mandarin/content/pack';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useContentPack } from '@/hooks/use-content';
+import { useContentPack, useContentQuery } from '@/hooks/use-content';
+
+const SAMPLE = '我们今天去银行。';
 
 export const openOwnText = (id: string): void => router.push({ pathname: '/text/[id]', params: { id } });
 
@@ -11,6 +13,8 @@ export const openOwnText = (id: string): void => router.push({ pathname: '/text/
 export function useAdding(add: (pack: ContentPack) => Promise<string | null>, onAdded?: () => void) {
   const { t } = useTranslation();
   const pack = useContentPack();
+  // What a text needs is opened while the learner is still choosing or pasting it.
+  useContentQuery(['text-tools'], () => estimateTier(pack, SAMPLE));
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: () => add(pack),
     gcTime: 0,

@@ -1,12 +1,18 @@
 import { taughtCharacters } from '@mandarin/content/characters';
 import { levelWords } from '@mandarin/content/flashcards';
 import { levelPackId, ownPacks, savedByPack, wordPackId } from '@mandarin/study/packs';
-import { LEVELS, READING_PACK_ID } from '@mandarin/study/records';
+import { LEVELS, READING_PACK_ID, type Snapshot } from '@mandarin/study/records';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '@/study/store';
 import { useContentQuery } from '@/hooks/use-content';
+import { onceEach } from '@/common/once-each';
 import type { LevelPack, SavedPack } from './types';
+
+const byName = onceEach(ownPacks);
+const contentsOf = onceEach((packs: Snapshot['packs']) =>
+  onceEach((memberships: Snapshot['memberships']) => savedByPack({ packs, memberships })),
+);
 
 /** "Saved from reading", then the learner's own packs by name. */
 export function useSavedPacks(): SavedPack[] {
@@ -14,8 +20,8 @@ export function useSavedPacks(): SavedPack[] {
   const packs = useSnapshot((snapshot) => snapshot.packs);
   const memberships = useSnapshot((snapshot) => snapshot.memberships);
   return useMemo(() => {
-    const byPack = savedByPack({ packs, memberships });
-    return [{ id: READING_PACK_ID, name: t('packs.reading') }, ...ownPacks(packs)].map(({ id, name }) => ({
+    const byPack = contentsOf(packs)(memberships);
+    return [{ id: READING_PACK_ID, name: t('packs.reading') }, ...byName(packs)].map(({ id, name }) => ({
       id,
       name,
       subjectIds: byPack.get(id) ?? [],

@@ -1,4 +1,5 @@
 import { READING_PACK_ID } from '@mandarin/study/records';
+import { getFocusedRouteNameFromRoute, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
@@ -14,6 +15,7 @@ import type { TappedItem } from './tapped';
 export function useRating(passageId: string, tapped: readonly TappedItem[]) {
   const content = useContentPack();
   const script = useScript();
+  const navigation = useNavigation();
   const [score, setScore] = useState<number | null>(null);
   const [packId, setPackId] = useState(READING_PACK_ID);
   const [ticks, setTicks] = useState(() => tapped.map(({ isWord }) => !isWord));
@@ -34,7 +36,10 @@ export function useRating(passageId: string, tapped: readonly TappedItem[]) {
     onError: () => (isSubmitted.current = false),
     onSuccess() {
       // Back from the stats leads to the library, not to a rating that could be saved twice.
-      router.dismissTo(routes.read);
+      const tabs = navigation.getState()?.routes[0];
+      // Naming the library draws every tab again, which is needless when it is the open one.
+      if (tabs && getFocusedRouteNameFromRoute(tabs) === 'read') router.dismissAll();
+      else router.dismissTo(routes.read);
       router.push(routes.readingStats);
     },
   });

@@ -22,6 +22,7 @@ import { getStudyStore, useSnapshot } from '@/study/store';
 import { useClock } from '@/hooks/use-clock';
 import { useContentPack } from '@/hooks/use-content';
 import { deviceValue } from '@/lib/storage/device-value';
+import { onceEach } from '@/common/once-each';
 
 export const lastBegun = deviceValue('last-session', z.nullable(begunSessionSchema), null);
 
@@ -41,6 +42,8 @@ export interface Today extends StudyDay {
   cutOff: Session | null;
 }
 
+const turningPointsOf = onceEach((cards: StudyDay['cards']) => turningPoints(cards.values()));
+
 /** What Home, Quiz setup and the summary count from. It updates as cards fall due. */
 export function useStudyDay() {
   const content = useContentPack();
@@ -48,7 +51,7 @@ export function useStudyDay() {
   const { openLevels } = useLocks();
   const snapshot = useScreenSnapshot((whole) => whole);
   const today = useToday();
-  const points = useMemo(() => turningPoints(snapshot.cards.values()), [snapshot.cards]);
+  const points = turningPointsOf(snapshot.cards);
   const present = useClock((now) => lastPointBy(points, now));
   const { data, isError, refetch } = useQuery({
     queryKey: ['study-day', today, profile.timezone, snapshot.reviewLogVersion],

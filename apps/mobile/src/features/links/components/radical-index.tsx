@@ -37,5 +37,7 @@ export function RadicalIndex({ catalogue }: { catalogue: LinkCatalogue }) {
       <PartGlyph entry={form} size={space.section + space.xs} />
     </CaptionTile>
   );
-  return <GridList sections={sections} header={header} renderItem={tile} cellWidth={CELL_WIDTH} takenHeight={BARS_HEIGHT} />;
+  return (
+    <GridList sections={sections} header={header} renderItem={tile} cellWidth={CELL_WIDTH} takenHeight={BARS_HEIGHT} />
+  );
 }

@@ -1,7 +1,7 @@
 import { MODES } from '@mandarin/study/records';
-import { dueCards, newCards, queueFor, type Quiz, type StudyDay } from '@mandarin/study/review';
+import { dueCards, EVERYTHING_DUE, newCards, queueFor, type Quiz, type StudyDay } from '@mandarin/study/review';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
@@ -25,10 +25,15 @@ export function QuizSetup({ packId }: { packId: string | null }) {
   const { t } = useTranslation();
   const [quiz, setQuiz] = useState<Quiz>({ mode: 'recognise', packId, limit: 20 });
   const query = useStudyDay();
-  const count = query.data ? queueFor(query.data, quiz).length : 0;
-  const footer = query.data && (
+  // Each choice is counted from the few cards that are due, not from all that are scheduled.
+  const day = useMemo(
+    () => query.data && { ...query.data, scheduled: dueCards(query.data, EVERYTHING_DUE) },
+    [query.data],
+  );
+  const count = day ? queueFor(day, quiz).length : 0;
+  const footer = day && (
     <>
-      {query.data.newAllowance === 0 && count === 0 && (
+      {day.newAllowance === 0 && count === 0 && (
         <AppText variant="small" color="softText" centered>
           {t('review.setup.goalMet')}
         </AppText>
@@ -42,7 +47,9 @@ export function QuizSetup({ packId }: { packId: string | null }) {
   );
   return (
     <Screen bar={<TitleBar title={t('review.setup.title')} />} footer={footer}>
-      <QueryView query={query}>{(day) => <QuizChoices day={day} quiz={quiz} onChange={setQuiz} />}</QueryView>
+      <QueryView query={{ ...query, data: day }}>
+        {(due) => <QuizChoices day={due} quiz={quiz} onChange={setQuiz} />}
+      </QueryView>
     </Screen>
   );
 }
