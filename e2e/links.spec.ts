@@ -128,7 +128,10 @@ test('Find by parts takes a drawn part, and offers the rarer parts too', async (
       [68, 72],
     ],
   ]);
-  await page.getByRole('group', { name: 'Matching characters' }).getByRole('button', { name: /^口/ }).click();
+  // Lower down, it may be a guess at the first two strokes that is about to be replaced.
+  const bestGuess = page.getByRole('group', { name: 'Matching characters' }).getByRole('button').first();
+  await expect(bestGuess).toHaveAccessibleName(/^口/);
+  await bestGuess.click();
   await expect(button(page, /^Remove 口/)).toBeVisible();
   await expect(async () => {
     await page.mouse.move(200, 600);
