@@ -87,7 +87,6 @@ function ledBy({ rivals, afterwards = [] }: Plan, ranks: readonly number[], word
 export async function withRegionFirst({ dictionary, region }: Scope, query: LatinQuery, plan: Plan): Promise<Plan> {
   if (!query.english) return plan;
   const { first, before } = await (region === 'taiwan' ? taiwanLeads : mainlandLeads)(dictionary.pack);
-  const keys = keysOf(query.text, dictionary);
   const ranksBefore = (asked: readonly string[]) => (rank: number) =>
     before
       .get(rank)
@@ -95,12 +94,16 @@ export async function withRegionFirst({ dictionary, region }: Scope, query: Lati
       .flatMap(([, ranks]) => unpackRanks(ranks)) ?? [];
   const { words } = query.english;
   const keysFor = ({ kind }: Found) =>
-    kind === 'english-sentence' ? words.flatMap((word) => keysOf(word, dictionary)) : keys;
+    (kind === 'english-sentence' ? words : [query.text]).flatMap((text) => keysOf(text, dictionary));
   const reordered = (found: Plan['rivals'][number]) =>
     found && ENGLISH_GROUPS.includes(found.kind) && ranksIn(found).some((rank) => before.has(rank))
       ? withWordsBefore(found, ranksBefore(keysFor(found)))
       : found;
   const ordered = { rivals: plan.rivals.map(reordered), afterwards: plan.afterwards?.map(reordered) };
-  const leading = keys.map((key) => first.get(key)).find(Boolean);
+  const leading =
+    first.size > 0 &&
+    keysOf(query.text, dictionary)
+      .map((key) => first.get(key))
+      .find(Boolean);
   return leading ? ledBy(ordered, unpackRanks(leading), words) : ordered;
 }
