@@ -1,8 +1,8 @@
-import { cpSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { MIGRATIONS_FOLDER } from '@mandarin/api/migrations-folder';
 import { CONTENT_FOLDER } from '@mandarin/content-builder/paths';
-import { build } from 'esbuild';
+import { bundleCommand } from './tasks/bundle-command';
 import { ensureWholeContent } from './tasks/content';
 import { main } from './tasks/main';
 import { fromRoot } from './tasks/shell';
@@ -20,22 +20,7 @@ main(async () => {
     [WORKER_FOLDER, 'web'],
     [CONTENT_FOLDER, 'content'],
     [MIGRATIONS_FOLDER, 'migrations'],
-    [fromRoot('apps/api/src/db/pglite-process.js'), 'pglite-process.js'],
   ];
   for (const [from, to] of copies) cpSync(from, join(PACKAGE_FOLDER, to), { recursive: true });
-
-  const { dependencies } = JSON.parse(readFileSync(fromRoot('package.json'), 'utf8'));
-  await build({
-    entryPoints: [fromRoot('scripts/installed-command.ts')],
-    outfile: join(PACKAGE_FOLDER, 'command.js'),
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    external: Object.keys(dependencies),
-    // Bundled CommonJS libraries require Node's own modules.
-    banner: {
-      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
-    },
-  });
+  bundleCommand(fromRoot('scripts/installed-command.ts'), join(PACKAGE_FOLDER, 'command.js'));
 });

@@ -8,6 +8,9 @@ export const fromRoot = (...path: string[]): string => join(PROJECT_ROOT, ...pat
 /** Progress goes to standard error, which leaves standard output to the query tool's answers. */
 export const log = (line: string): void => console.error(line);
 
+/** Compilers make much short-lived garbage, and Node's default room for it has them collect all the time. */
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 interface ToolOptions {
   cwd?: string;
   env?: NodeJS.ProcessEnv;
@@ -19,7 +22,7 @@ interface ToolOptions {
 export async function runTool(script: string, args: string[], options: ToolOptions = {}): Promise<void> {
   const child = spawn(process.execPath, [fromRoot('node_modules', script), ...args], {
     cwd: fromRoot(options.cwd ?? '.'),
-    env: { ...process.env, ...options.env },
+    env: { ...process.env, NODE_OPTIONS, ...options.env },
     stdio: options.quiet ? ['ignore', 'pipe', 'pipe'] : 'inherit',
   });
   const output: Buffer[] = [];

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { CONTENT_FOLDER } from '@mandarin/content-builder/paths';
 import { ensureContent } from './content';
+import { minifyScripts } from './minify';
 import { fromRoot, log, runExpoUnattended } from './shell';
 import { whenStale } from './when-stale';
 
@@ -14,9 +15,10 @@ const WEB_INPUTS = [
 ];
 
 const ensureWebBuild = () =>
-  whenStale({ name: 'web', inputs: WEB_INPUTS, output: WEB_FOLDER }, () => {
+  whenStale({ name: 'web', inputs: WEB_INPUTS, output: WEB_FOLDER }, async () => {
     log('Building the web app');
-    return runExpoUnattended(['export', '--platform', 'web', '--output-dir', WEB_FOLDER]);
+    await runExpoUnattended(['export', '--platform', 'web', '--no-minify', '--output-dir', WEB_FOLDER]);
+    await minifyScripts(WEB_FOLDER);
   });
 
 /** Brings the content pack, the web build and its service worker up to date. */

@@ -71,7 +71,7 @@ describe('with the embedded database', () => {
   it('serves files while it opens the database unasked, holds its port and folder, and lets go when stopped', async () => {
     const folder = newFolder();
     const server = await start(['--data', folder]);
-    const { status, headers } = await server.send('/serve.ts');
+    const { status, headers } = await server.send('/serve.js');
     expect(status).toBe(200);
     expect(headers.get('Content-Security-Policy')).toContain("default-src 'self'");
 

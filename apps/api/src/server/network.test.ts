@@ -1,16 +1,14 @@
 import type { Server } from 'node:http';
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { addressesOf } from './network';
 
-vi.mock('node:os', () => ({
-  networkInterfaces: () => ({
+const interfaces = () => ({
     lo: [{ family: 'IPv4', internal: true, address: '127.0.0.1' }],
     wifi: [
       { family: 'IPv4', internal: false, address: '192.0.2.7' },
       { family: 'IPv6', internal: false, address: 'fe80::7' },
     ],
-  }),
-}));
+});
 
 it.each([
   ['127.0.0.1', 'http://127.0.0.1:8080', []],
@@ -18,5 +16,5 @@ it.each([
   ['0.0.0.0', 'http://127.0.0.1:8080', ['http://192.0.2.7:8080']],
 ])('tells where to find a server on %s', (address, own, fromNetwork) => {
   const server = { address: () => ({ address, port: 8080 }) } as Server;
-  expect(addressesOf(server)).toEqual({ own, fromNetwork });
+  expect(addressesOf(server, interfaces)).toEqual({ own, fromNetwork });
 });

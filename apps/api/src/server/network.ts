@@ -38,11 +38,11 @@ export async function stopListening(server: Server): Promise<void> {
 }
 
 /** The address to open on this machine, then any by which a phone can come. */
-export function addressesOf(server: Server): { own: string; fromNetwork: string[] } {
+export function addressesOf(server: Server, listInterfaces = networkInterfaces): { own: string; fromNetwork: string[] } {
   const { address, port } = server.address() as AddressInfo;
   const url = (host: string) => `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
   if (!EVERY_NETWORK.includes(address)) return { own: url(address), fromNetwork: [] };
-  const outward = Object.values(networkInterfaces())
+  const outward = Object.values(listInterfaces())
     .flatMap((addresses) => addresses ?? [])
     .filter(({ family, internal }) => family === 'IPv4' && !internal);
   return { own: url('127.0.0.1'), fromNetwork: outward.map((found) => url(found.address)) };

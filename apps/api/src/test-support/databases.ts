@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import type { PgliteDatabase } from 'drizzle-orm/pglite';
+import { migrate } from 'drizzle-orm/pglite/migrator';
 import pg from 'pg';
 import type { OpenDatabase } from '../db/database';
 import { openInMemory } from '../db/embedded';
@@ -25,7 +27,19 @@ export async function createPostgresDatabase() {
   return { name, url: url.href, drop: () => onServer(`drop database ${name} with (force)`) };
 }
 
-export const openPglite = (): Promise<OpenDatabase> => openInMemory(MIGRATIONS_FOLDER);
+/** Making a database takes seconds, so one that a test is done with is emptied for the next. They end with the worker. */
+const emptied: OpenDatabase[] = [];
+
+export async function openPglite(): Promise<OpenDatabase> {
+  const database = emptied.pop() ?? (await openInMemory(MIGRATIONS_FOLDER));
+  async function close(): Promise<void> {
+    for (const statement of ['discard all', 'drop schema public, drizzle cascade', 'create schema public'])
+      await database.db.execute(statement);
+    await migrate(database.db as PgliteDatabase, { migrationsFolder: MIGRATIONS_FOLDER });
+    emptied.push(database);
+  }
+  return { ...database, close };
+}
 
 async function openOnServer(): Promise<OpenDatabase> {
   const { url, drop } = await createPostgresDatabase();

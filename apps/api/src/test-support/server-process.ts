@@ -1,9 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { bundleCommand } from '../../../../scripts/tasks/bundle-command';
+import { MIGRATIONS_FOLDER } from '../migrations-folder';
 import { overHttp, type Send } from './api-user';
 
-const SCRIPT = fileURLToPath(new URL('serve.ts', import.meta.url));
+const fromHere = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+// Bundled as the installed command is, since each start under tsx takes seconds. Each worker has a copy of its own.
+const SCRIPT = fromHere(`../../.cache/${process.env.VITEST_POOL_ID ?? 0}/serve.js`);
+bundleCommand(fromHere('serve.ts'), SCRIPT);
 
 export interface ServerProcess {
   address: string;
@@ -15,9 +21,9 @@ export interface ServerProcess {
 }
 
 function launch(args: string[], env: NodeJS.ProcessEnv, under: string[] = []) {
-  const [program, ...rest] = [...under, process.execPath, '--import', 'tsx', SCRIPT, ...args];
+  const [program, ...rest] = [...under, process.execPath, SCRIPT, ...args];
   const child = spawn(program, rest, {
-    env: { ...process.env, DATABASE_URL: '', TOKEN_SECRET: '', SMTP_URL: '', ...env },
+    env: { ...process.env, DATABASE_URL: '', TOKEN_SECRET: '', SMTP_URL: '', MIGRATIONS_FOLDER, ...env },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
