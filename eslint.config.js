@@ -3,6 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import { hermesGaps } from './scripts/lint/hermes-gaps.js';
 import { importDirections } from './scripts/lint/import-directions.js';
+import { noCycle } from './scripts/lint/no-cycle.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test-support/**', 'e2e/**'];
 
@@ -32,11 +33,11 @@ export default defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
+    plugins: { own: { rules: { 'no-cycle': noCycle } } },
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      // Working out the components of the whole graph first takes twice as long as following each import.
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
+      'own/no-cycle': 'error',
       'import/no-default-export': 'error',
     },
   },

@@ -3,11 +3,11 @@ import { expect, it } from 'vitest';
 import { addressesOf } from './network';
 
 const interfaces = () => ({
-    lo: [{ family: 'IPv4', internal: true, address: '127.0.0.1' }],
-    wifi: [
-      { family: 'IPv4', internal: false, address: '192.0.2.7' },
-      { family: 'IPv6', internal: false, address: 'fe80::7' },
-    ],
+  lo: [{ family: 'IPv4', internal: true, address: '127.0.0.1' }],
+  wifi: [
+    { family: 'IPv4', internal: false, address: '192.0.2.7' },
+    { family: 'IPv6', internal: false, address: 'fe80::7' },
+  ],
 });
 
 it.each([

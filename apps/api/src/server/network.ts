@@ -38,7 +38,10 @@ export async function stopListening(server: Server): Promise<void> {
 }
 
 /** The address to open on this machine, then any by which a phone can come. */
-export function addressesOf(server: Server, listInterfaces = networkInterfaces): { own: string; fromNetwork: string[] } {
+export function addressesOf(
+  server: Server,
+  listInterfaces = networkInterfaces,
+): { own: string; fromNetwork: string[] } {
   const { address, port } = server.address() as AddressInfo;
   const url = (host: string) => `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
   if (!EVERY_NETWORK.includes(address)) return { own: url(address), fromNetwork: [] };
