@@ -1,4 +1,4 @@
-/* global ENTRIES, INTEGRITY_BY_URL, self, caches -- scripts/tasks/service-worker.ts defines the first two. */
+/* global ENTRIES, INTEGRITY_BY_URL -- scripts/tasks/service-worker.ts defines them. */
 import { cacheNames, clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, getCacheKeyForURL, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
