@@ -15,13 +15,13 @@ import type { Script } from '@mandarin/content/text';
 import { sum } from '../collections';
 import type { Lesson } from './lesson';
 import { lessonLattice, offsetsOf } from './lesson-lattice';
-import { indexed, Weights, type Schedule } from './weights';
+import { indexed, Weights, type TrainingSchedule } from './weights';
 
-const SCHEDULE: Schedule = { epochs: 7, rate: 0.25 };
+const SCHEDULE: TrainingSchedule = { epochs: 7, rate: 0.25 };
 const LEAST_GRADIENT = 0.004;
 
 /** One choice to be made, with its answer. */
-export interface Question {
+export interface TrainingQuestion {
   written: string;
   script: Script | null;
   candidates: readonly Word[];
@@ -31,7 +31,7 @@ export interface Question {
 }
 
 /** The choices in a lesson that its labels bear on, once the model has cut it. */
-export function questionsIn(model: AnnotatorModel, lookUp: WordLookup, lesson: Lesson): Question[] {
+export function questionsIn(model: AnnotatorModel, lookUp: WordLookup, lesson: Lesson): TrainingQuestion[] {
   const { labels = [], weight = 1 } = lesson;
   if (labels.length === 0) return [];
   const { lattice, allowed } = lessonLattice(model, lesson);
@@ -57,7 +57,7 @@ export function questionsIn(model: AnnotatorModel, lookUp: WordLookup, lesson: L
 const featuresOf = (traits: readonly number[], cues: readonly number[]) =>
   traits.reduce((features: number[], trait) => features.concat(choiceFeatures(trait, cues)), []);
 
-export function trainChoices(model: AnnotatorModel, questions: readonly Question[]): void {
+export function trainChoices(model: AnnotatorModel, questions: readonly TrainingQuestion[]): void {
   const weights = new Weights();
   const examples = questions
     .filter(({ isRight }) => isRight.includes(true) && isRight.includes(false))

@@ -2,9 +2,9 @@
 import { CUT_PRIOR_WEIGHT, linkFeatures, spanFeatures, type AnnotatorModel } from '@mandarin/content/annotate';
 import type { Lesson } from './lesson';
 import { lessonLattice } from './lesson-lattice';
-import { indexed, Weights, type FeatureLists, type Schedule } from './weights';
+import { indexed, Weights, type FeatureLists, type TrainingSchedule } from './weights';
 
-const SCHEDULE: Schedule = { epochs: 5, rate: 0.24 };
+const SCHEDULE: TrainingSchedule = { epochs: 5, rate: 0.24 };
 /** A smaller gradient isn't worth a step. */
 const LEAST_GRADIENT = 0.004;
 

@@ -10,7 +10,7 @@ const MOST_FEATURES = 0.35 * WEIGHT_CELLS;
 /** Added to a feature's summed squared gradients, so that its first small gradient takes only a small step. */
 const DAMPING = 0.5;
 
-export interface Schedule {
+export interface TrainingSchedule {
   epochs: number;
   rate: number;
 }
@@ -37,7 +37,11 @@ export class Weights {
   }
 
   /** Shows each example to `learn` once an epoch, in a seeded order. */
-  train<Example>(examples: readonly Example[], { epochs, rate }: Schedule, learn: (example: Example) => void): void {
+  train<Example>(
+    examples: readonly Example[],
+    { epochs, rate }: TrainingSchedule,
+    learn: (example: Example) => void,
+  ): void {
     this.values = new Float64Array(this.known.features.length);
     this.squares = new Float64Array(this.known.features.length);
     this.rate = rate;

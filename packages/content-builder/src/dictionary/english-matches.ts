@@ -1,15 +1,15 @@
 import { LONGEST_TERM } from '@mandarin/content/search';
 import type { EnglishData } from './english-data';
-import type { Gloss } from './glosses';
+import type { EnglishGloss } from './glosses';
 
 export const WHOLE_SENSE_TIERS = [['whole', 'paraphrase', 'singular'], ['derived']] as const;
 /** How an English term occurs in a gloss, the closest first. Within a tier, the earlier gloss wins. */
 const TIERS = [...WHOLE_SENSE_TIERS, ['mention'], ['aside']] as const;
-export type Closeness = (typeof TIERS)[number][number];
+export type MatchCloseness = (typeof TIERS)[number][number];
 
 export interface Occurrence {
-  closeness: Closeness;
-  gloss: Gloss;
+  closeness: MatchCloseness;
+  gloss: EnglishGloss;
   /** Among the glosses of which the term is a whole sense. */
   isEverVerb: boolean;
 }
@@ -17,7 +17,11 @@ export interface Occurrence {
 export const isWholeSense = (occurrence: Occurrence | undefined): boolean =>
   occurrence !== undefined && occurrence.closeness !== 'mention' && occurrence.closeness !== 'aside';
 
-function termsIn({ words, paraphrases, asides }: Gloss, closeness: Closeness, english: EnglishData): readonly string[] {
+function termsIn(
+  { words, paraphrases, asides }: EnglishGloss,
+  closeness: MatchCloseness,
+  english: EnglishData,
+): readonly string[] {
   switch (closeness) {
     case 'whole':
       return words.length && words.length <= LONGEST_TERM ? [words.join(' ')] : [];
@@ -38,9 +42,9 @@ function termsIn({ words, paraphrases, asides }: Gloss, closeness: Closeness, en
 
 /** Every English term that some glosses should be found by, with its first and closest occurrence. */
 export function occurrencesIn(
-  glosses: readonly Gloss[],
+  glosses: readonly EnglishGloss[],
   english: EnglishData,
-  tiers: readonly (readonly Closeness[])[] = TIERS,
+  tiers: readonly (readonly MatchCloseness[])[] = TIERS,
 ): Map<string, Occurrence> {
   const occurrences = new Map<string, Occurrence>();
   for (const closenesses of tiers) {

@@ -3,14 +3,14 @@ import { SYLLABLES } from '@mandarin/content/pinyin';
 import { isSingleGlyph } from '../lexicon/draft';
 import { isName } from './commonness';
 import { isWholeSense, type Occurrence } from './english-matches';
-import type { Meanings } from './meanings';
+import type { EntryTerms } from './meanings';
 import type { Renderings } from './translation-counts';
 
 /** An entry as the translation of one English term. */
-export interface Candidate {
+export interface TranslationCandidate {
   term: string;
   entry: Entry;
-  meanings: Meanings;
+  meanings: EntryTerms;
   /** The closest place where the term occurs: in the entry's own senses, or failing that in Wiktionary's. */
   occurrence: Occurrence;
   renderings: Renderings | undefined;
@@ -27,12 +27,12 @@ const FREQUENCY_CEILING = 300_000;
 /** A mention counts as a whole sense when translators use it this often. */
 const USUAL_RENDERING = { leastCount: 2, leastShare: 0.35 };
 
-const renderedCount = ({ renderings, term }: Candidate) => renderings?.byTerm.get(term) ?? 0;
-const secondOpinion = ({ meanings, term }: Candidate) => meanings.second?.get(term);
+const renderedCount = ({ renderings, term }: TranslationCandidate) => renderings?.byTerm.get(term) ?? 0;
+const secondOpinion = ({ meanings, term }: TranslationCandidate) => meanings.second?.get(term);
 const placeOf = ({ gloss }: Occurrence) => 1 + gloss.senseIndex + gloss.index / 2;
 
 /** True of "Chinese" for 中文, but not of "driving" for 驾校, which is only ever part of "driving school". */
-function isUsualRendering(candidate: Candidate): boolean {
+function isUsualRendering(candidate: TranslationCandidate): boolean {
   const { renderings, term, isInflection } = candidate;
   // Every sentence with 刷牙 has "teeth", and with 戒烟 "smoking".
   if (!renderings || isInflection || renderedCount(candidate) < USUAL_RENDERING.leastCount) return false;
@@ -41,14 +41,14 @@ function isUsualRendering(candidate: Candidate): boolean {
   return alone >= Math.max(USUAL_RENDERING.leastCount, USUAL_RENDERING.leastShare * renderings.uses);
 }
 
-export function isTranslation(candidate: Candidate): boolean {
+export function isTranslation(candidate: TranslationCandidate): boolean {
   const { term, occurrence } = candidate;
   // That a river is called Shi doesn't make "shi" an English word.
   const isRomanisedName = occurrence.gloss.isCapitalised && SYLLABLES.has(term);
   return !isRomanisedName && (isWholeSense(occurrence) || isUsualRendering(candidate));
 }
 
-type Signal<Subject = Candidate> = [weight: number, measure: (subject: Subject) => number | boolean];
+type Signal<Subject = TranslationCandidate> = [weight: number, measure: (subject: Subject) => number | boolean];
 
 /** What speaks for and against a word, whatever it translates. */
 const WORD_SIGNALS: Record<string, Signal<Entry>> = {
@@ -127,7 +127,8 @@ function scorer<Subject>(named: Record<string, Signal<Subject>>) {
 export const wordScore = scorer(WORD_SIGNALS);
 const fitScore = scorer(SIGNALS);
 
-export const translationScore = (candidate: Candidate): number => wordScore(candidate.entry) + fitScore(candidate);
+export const translationScore = (candidate: TranslationCandidate): number =>
+  wordScore(candidate.entry) + fitScore(candidate);
 
 /** Any character is part of many words, so that says less for it. */
 const COMPOUND_WEIGHT = { word: 1, character: 0.4 };

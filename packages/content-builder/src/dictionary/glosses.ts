@@ -3,7 +3,7 @@ import { englishPhrase, englishWords, type Marker } from '@mandarin/content/sear
 import { isFragment, isMarginal, isSurname, withoutBrackets } from '../lexicon/senses';
 
 /** One way in which a sense is put: "to look; to see" is two glosses. */
-export interface Gloss {
+export interface EnglishGloss {
   marker: Marker | null;
   /** Without the marker or anything in brackets, in US spelling. */
   words: string[];
@@ -52,14 +52,14 @@ function paraphrasesOf(text: string, bare: string, words: string[], usSpellings:
   return others.filter((other) => other.length > 0 && String(other) !== String(words));
 }
 
-export function glossesOf(entry: Pick<Entry, 'senses' | 'source'>, usSpellings: UsSpellings): Gloss[] {
+export function glossesOf(entry: Pick<Entry, 'senses' | 'source'>, usSpellings: UsSpellings): EnglishGloss[] {
   // Only CC-CEDICT keeps the comma for the inside of a gloss.
   const separator = entry.source === 'cedict' ? OUTSIDE_BRACKETS.semicolon : OUTSIDE_BRACKETS.comma;
   return entry.senses.flatMap((sense, senseIndex) => {
     const isMinor = isMarginal(sense) || isSurname(sense) || isFragment(sense);
     const texts = sense.replace(REFERENCE, '').split(separator);
     const isAllRestricted = RESTRICTED.test(/^\([^)]*\)|/.exec(sense)?.[0] ?? '');
-    return texts.map((text, index): Gloss => {
+    return texts.map((text, index): EnglishGloss => {
       const bare = withoutBrackets(text).replace(LEAD_IN, '');
       const phrase = englishPhrase(bare);
       const brackets = text.includes('(') && /\(.*/.exec(text.replace(LABELS, ''))?.[0];

@@ -6,7 +6,7 @@ import { occurrencesIn, WHOLE_SENSE_TIERS, type Occurrence } from './english-mat
 import { glossesOf } from './glosses';
 
 /** The English terms of one entry, by its own senses and by Wiktionary's. */
-export interface Meanings {
+export interface EntryTerms {
   own: ReadonlyMap<string, Occurrence>;
   glossCount: number;
   /** Whole senses only. Null where Wiktionary has no second opinion. */
@@ -20,7 +20,7 @@ export function meaningsReader(entries: readonly Entry[], english: EnglishData, 
   const articles = new Map(wiktionary ? readStarDict(dictionaryPath(wiktionary, 'Chinese')) : []);
   const commonest = new Map(entries.toReversed().map((entry) => [entry.traditional, entry]));
 
-  return (entry: Entry): Meanings => {
+  return (entry: Entry): EntryTerms => {
     const glosses = glossesOf(entry, english.usSpellings);
     const senses = entry.source === 'cedict' ? wiktionarySenses(articles.get(entry.traditional) ?? '') : [];
     const secondGlosses = glossesOf({ senses, source: 'wiktionary' }, english.usSpellings);
@@ -34,5 +34,5 @@ export function meaningsReader(entries: readonly Entry[], english: EnglishData, 
   };
 }
 
-export const termsOf = ({ own, second, adoptsSecond }: Meanings): Iterable<string> =>
+export const termsOf = ({ own, second, adoptsSecond }: EntryTerms): Iterable<string> =>
   adoptsSecond && second ? new Set([...own.keys(), ...second.keys()]) : own.keys();

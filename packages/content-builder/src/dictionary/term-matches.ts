@@ -2,8 +2,8 @@ import type { Entry, SenseRecord } from '@mandarin/content/dictionary';
 import type { Marker } from '@mandarin/content/search';
 import type { EnglishData } from './english-data';
 import { isWholeSense } from './english-matches';
-import { compoundScore, isTranslation, translationScore, type Candidate } from './english-score';
-import { termsOf, type Meanings } from './meanings';
+import { compoundScore, isTranslation, translationScore, type TranslationCandidate } from './english-score';
+import { termsOf, type EntryTerms } from './meanings';
 import type { Renderings } from './translation-counts';
 
 export interface Match {
@@ -20,7 +20,7 @@ export type MatchesByTerm = Map<string, Match[]>;
 
 export interface MatchSources {
   english: EnglishData;
-  meaningsOf(entry: Entry): Meanings;
+  meaningsOf(entry: Entry): EntryTerms;
   /** By entry id. */
   renderings: ReadonlyMap<string, Renderings>;
   /** By term. */
@@ -55,7 +55,7 @@ export function matchesByTerm(ranked: readonly Entry[], sources: MatchSources): 
       const matches = byTerm.get(term) ?? [];
       const isPhrase = term.includes(' ');
       if (isPhrase && matches.length === 0 && index >= REACH.phrases && !written.has(term)) continue;
-      const candidate: Candidate = {
+      const candidate: TranslationCandidate = {
         term,
         entry,
         meanings,

@@ -1,6 +1,6 @@
 // Imitates handwriting. Lengths are in the units of the glyph's square, whose side is 1024, and every error is
 // multiplied by how untidy the writer is.
-import { simplified, type Drawing, type Line } from '@mandarin/content/handwriting';
+import { simplified, type Drawing, type PenLine } from '@mandarin/content/handwriting';
 import { boxAround, distanceBetween, GLYPH_SIDE, lengthOfLine, type Point } from '@mandarin/content/strokes';
 import { anchorsOf, placeOn, towards, type Anchor } from './anchors';
 import type { Chance } from './chance';
@@ -16,7 +16,7 @@ interface Writer {
 }
 
 /** Hooks are left off, or made shorter or longer. */
-function withOwnHook(line: Line, { chance }: Writer): Line {
+function withOwnHook(line: PenLine, { chance }: Writer): PenLine {
   if (line.length < 3) return line;
   const [before, corner, tip] = line.slice(-3);
   const hook = distanceBetween(corner, tip);
@@ -26,7 +26,7 @@ function withOwnHook(line: Line, { chance }: Writer): Line {
 }
 
 /** Printed type, which learners copy, stands upright where the brush sweeps to the left: the first stroke of 月. */
-function upright(line: Line, share: number): Line {
+function upright(line: PenLine, share: number): PenLine {
   const [start, end] = [line[0], line[line.length - 1]];
   const isSteepSweep = end[0] < start[0] && end[1] - start[1] > Math.max(2 * DOT_LENGTH, 1.5 * (start[0] - end[0]));
   const middle = start[0] + (end[0] - start[0]) / 3;
@@ -34,7 +34,7 @@ function upright(line: Line, share: number): Line {
 }
 
 /** Each leg of a folded stroke is made longer or shorter. */
-function withOwnLegs(line: Line, { chance, untidiness }: Writer): Line {
+function withOwnLegs(line: PenLine, { chance, untidiness }: Writer): PenLine {
   let [x, y] = line[0];
   return line.map((point, index) => {
     const from = line[Math.max(0, index - 1)];
@@ -43,7 +43,7 @@ function withOwnLegs(line: Line, { chance, untidiness }: Writer): Line {
   });
 }
 
-const rounded = (line: Line, share: number): Line =>
+const rounded = (line: PenLine, share: number): PenLine =>
   line.flatMap((point, index) =>
     index === 0 || index === line.length - 1
       ? [point]
@@ -78,7 +78,7 @@ function misplaced(lines: Drawing, { shift, stretch, shear, turn }: Errors, { ch
   );
 }
 
-function withStrokeErrors(line: Line, writer: Writer): Line {
+function withStrokeErrors(line: PenLine, writer: Writer): PenLine {
   const { chance, untidiness } = writer;
   const isDot = lengthOfLine(line) < DOT_LENGTH;
   const errors = { shift: 14, stretch: isDot ? 0.25 : 0.08, shear: 0, turn: isDot ? 0.25 : 0.05 };

@@ -1,4 +1,4 @@
-import { simplified, type Drawing, type Line } from '@mandarin/content/handwriting';
+import { simplified, type Drawing, type PenLine } from '@mandarin/content/handwriting';
 import { distanceBetween, lengthOfLine, type GlyphStrokes, type Point } from '@mandarin/content/strokes';
 import { unboxed } from '../strokes/unboxed';
 
@@ -27,7 +27,7 @@ const USUAL_FORMS: Readonly<Record<string, Drawing>> = {
     / 510,730 535,840 / 610,710 650,810 / 710,680 765,760`),
 };
 
-function withoutLanding(median: Line): Line {
+function withoutLanding(median: PenLine): PenLine {
   const landing = Math.min(LANDING, lengthOfLine(median) / 5);
   const landed = median.findLastIndex((_, index) => lengthOfLine(median.slice(0, index + 1)) <= landing);
   const [from, towards] = median.slice(landed);
@@ -39,7 +39,7 @@ function withoutLanding(median: Line): Line {
   return [[from[0] - dx * back, from[1] - dy * back], ...median.slice(landed + 1)];
 }
 
-export const penLine = (median: Line): Line =>
+export const penLine = (median: PenLine): PenLine =>
   simplified(withoutLanding(unboxed(median)), BRUSH_WOBBLE).map(([x, y]) => [x, y + EXCESS_RISE * x]);
 
 /** A stand-in has another glyph's strokes, so it can't be recognised and is left out. */

@@ -1,4 +1,4 @@
-import type { Drawing, Line } from '@mandarin/content/handwriting';
+import type { Drawing, PenLine } from '@mandarin/content/handwriting';
 import { distanceBetween, type Point } from '@mandarin/content/strokes';
 import type { Chance } from './chance';
 
@@ -9,7 +9,7 @@ const joinedAt = (lines: Drawing, at: number): Drawing => lines.toSpliced(at, 2,
 /** The shortest leg that a writer would take for a stroke, in the units of the glyph's square. */
 const SHORTEST_LEG = 120;
 
-function isCorner(line: Line, point: number): boolean {
+function isCorner(line: PenLine, point: number): boolean {
   const [start, end] = [line[0], line[line.length - 1]];
   const [before, after] = [distanceBetween(start, line[point]), distanceBetween(line[point], end)];
   return Math.min(before, after) > SHORTEST_LEG && distanceBetween(start, end) < 0.85 * (before + after);

@@ -8,7 +8,7 @@ import {
   type Sketch,
   type Suspect,
   type Templates,
-  type Weights,
+  type EvidenceWeights,
 } from '@mandarin/content/handwriting';
 import { seededChance } from './chance';
 import { imitator } from './distort';
@@ -45,7 +45,7 @@ function contestOf({ row, sketch, suspects }: Trial, gather: typeof closeEvidenc
 }
 
 /** Learns how much each piece of evidence counts, from imitated drawings of glyphs that are all equally likely. */
-export function trainWeights(forms: readonly PenForm[], templates: Templates): Weights {
+export function trainWeights(forms: readonly PenForm[], templates: Templates): EvidenceWeights {
   const rarities = new Float32Array(forms.length);
   const chance = seededChance(2);
   function* trials(count: number): Generator<Trial> {

@@ -1,4 +1,4 @@
-import type { Templates, Weights } from '@mandarin/content/handwriting';
+import type { Templates, EvidenceWeights } from '@mandarin/content/handwriting';
 import type { Step } from '../pipeline/step';
 import { strokesStep } from '../strokes/strokes-step';
 import { penForms, type PenForm } from './pen-forms';
@@ -9,7 +9,7 @@ interface Training {
   /** In the order of the templates' rows. */
   forms: PenForm[];
   templates: Templates;
-  weights: Weights;
+  weights: EvidenceWeights;
 }
 
 /** The slow part of the model. It knows the strokes alone, so a change to the lexicon doesn't run it again. */

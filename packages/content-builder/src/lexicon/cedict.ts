@@ -2,14 +2,14 @@ import type { Entry, WordReference } from '@mandarin/content/dictionary';
 import { groupBy, uniqueBy } from '../collections';
 import { CorpusError } from '../corpora/corpus-error';
 import { addSenses, normalPinyin } from './cedict-markup';
-import { newEntry, type Draft, type Standing } from './draft';
+import { newEntry, type Draft, type EntryStanding } from './draft';
 import { everydayFirst, isFragment, isMarginal, isSurname, phrasesOf } from './senses';
 
 const LINE = /^(\S+) (\S+) \[([^\]]*)\] \/(.*)\/$/;
 /** It gives the word in full, and not what that means. */
 const BARE_ABBREVIATION = /^abbr\. (?:for|of) \S+ \([^()]*\)$/;
 
-function standingOf({ senses, pinyin, variantOf }: Entry): Standing {
+function standingOf({ senses, pinyin, variantOf }: Entry): EntryStanding {
   if (senses.length === 0) return variantOf.length > 0 ? 'variant' : 'marginal';
   if (senses.every((sense) => sense.startsWith('(variant of'))) return 'variant';
   if (senses.every(isSurname)) return 'surname';

@@ -1,12 +1,12 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { inStandardForms } from '@mandarin/content/text';
 import { addTo, groupBy, sum } from '../collections';
-import { glyphUses, isSingleGlyph, type Draft, type Standing } from './draft';
+import { glyphUses, isSingleGlyph, type Draft, type EntryStanding } from './draft';
 import type { UnihanGlyph } from './unihan';
 import { USUAL_FORMS } from './usual-forms';
 
 /** An entry's claim on the uses of its spelling, beside an ordinary word's. */
-const STANDING_WEIGHT: Record<Standing, number> = {
+const STANDING_WEIGHT: Record<EntryStanding, number> = {
   word: 1,
   name: 0.15,
   surname: 0.03,

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import type { Entry } from '@mandarin/content/dictionary';
 import { groupBy, maxBy, uniqueBy } from '../collections';
-import { glyphUses, isSingleGlyph, newEntry, type Draft, type GlyphUse } from './draft';
+import { glyphUses, isSingleGlyph, newEntry, type Draft, type GlyphInWord } from './draft';
 import { alignReading } from './marked-readings';
 import { everydayFirst } from './senses';
 import { readStarDict } from './stardict';
@@ -61,7 +61,7 @@ const STRAY_READING_SHARE = 0.03;
 
 interface GlyphHabits {
   /** Each distinct use, the commonest first. */
-  uses: GlyphUse[];
+  uses: GlyphInWord[];
   soleReading: string | null;
 }
 

@@ -9,14 +9,14 @@ import { glyphUses } from '../lexicon/draft';
 /** A reading with less than this share of a glyph's uses is rare, unless a listed word has it. */
 const EVERYDAY_SHARE = 0.04;
 
-export interface WordUsage {
+export interface UsageInWords {
   /** The main reading, and the others that a learner will meet. */
   everydayReadings(glyph: string, readings: GlyphInfo['readings']): string[];
   /** The level of the easiest listed word that holds a glyph. */
   easiestLevel(glyph: string): number | null;
 }
 
-export function wordUsage(entries: readonly Entry[], script: Script): WordUsage {
+export function wordUsage(entries: readonly Entry[], script: Script): UsageInWords {
   const [uses, listed, levels] = [new Map<string, number>(), new Set<string>(), new Map<string, number>()];
   for (const entry of entries) {
     for (const use of glyphUses(entry)) {

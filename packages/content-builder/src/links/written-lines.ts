@@ -2,7 +2,7 @@ import { readLines } from '../corpora/files';
 import { filesUnder } from '../pipeline/fingerprint';
 
 /** A line of a table that has one for each glyph. */
-export interface WrittenLine {
+export interface WrittenGlyphLine {
   file: string;
   number: number;
   glyph: string;
@@ -10,7 +10,7 @@ export interface WrittenLine {
 }
 
 /** The lines of a file, or of every file in a folder by file name, without blanks and comments. */
-export const writtenLines = (folder: string): WrittenLine[] =>
+export const writtenLines = (folder: string): WrittenGlyphLine[] =>
   filesUnder(folder).flatMap((file) =>
     readLines(file).flatMap((line, index) => {
       const [glyph, ...fields] = line.trim().split(/\s+/);

@@ -3,10 +3,10 @@ import {
   tierOf,
   type StoredPassage,
   type TranslatedSentence,
-  type WordList,
+  type HskWordList,
 } from '@mandarin/content/passages';
 import { hanGlyphs, type Script, type Spelling, type Token } from '@mandarin/content/text';
-import { textOf, type Draft } from './draft';
+import { textOf, type PassageDraft } from './draft';
 import type { MarkedToken } from './marks';
 
 /** Enough to fill a card's line on a phone. */
@@ -31,7 +31,11 @@ function spellingOf(tokens: readonly Token[], length?: number): Spelling {
   return { simplified: spelled('simplified'), traditional: spelled('traditional') };
 }
 
-export function annotateDraft(draft: Draft, annotate: (text: string) => MarkedToken[], list: WordList): StoredPassage {
+export function annotateDraft(
+  draft: PassageDraft,
+  annotate: (text: string) => MarkedToken[],
+  list: HskWordList,
+): StoredPassage {
   const { title, sentences, ...facts } = draft;
   // Text without a translation is annotated whole, since its script is surer from more of it.
   const runs = sentences.every(({ english }) => english) ? sentences : [{ chinese: textOf(draft), english: null }];

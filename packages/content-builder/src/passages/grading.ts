@@ -4,14 +4,14 @@ import {
   meetsRule,
   STARTER_RULE,
   tierOf,
-  type ListRow,
+  type HskRow,
   type StoredPassage,
-  type WordList,
+  type HskWordList,
 } from '@mandarin/content/passages';
 import { CorpusError } from '../corpora/corpus-error';
 import type { WrittenDraft } from './written';
 
-export const listedRows = (entries: readonly Entry[]): ListRow[] =>
+export const listedRows = (entries: readonly Entry[]): HskRow[] =>
   entries.flatMap(({ simplified, pinyin, hskLevel, wordClasses }) =>
     hskLevel === null ? [] : [[simplified, pinyin, hskLevel, wordClasses] as const],
   );
@@ -19,7 +19,7 @@ export const listedRows = (entries: readonly Entry[]): ListRow[] =>
 /** How a passage's words belie what it declares, or null when they bear it out. */
 export function gradeFault(
   { tokens, titleTokens, tier, isStarter }: Omit<StoredPassage, 'fixedMeanings'>,
-  list: WordList,
+  list: HskWordList,
 ): string | null {
   const words = gradedWords(tokens, titleTokens, list);
   if (tierOf(words) !== tier) return `its words make it tier ${tierOf(words)}, not tier ${tier}`;
@@ -27,7 +27,11 @@ export function gradeFault(
 }
 
 /** Stops at the first written passage that breaks its rule. `passages` are those of the drafts, in their order. */
-export function checkGrades(drafts: readonly WrittenDraft[], passages: readonly StoredPassage[], list: WordList): void {
+export function checkGrades(
+  drafts: readonly WrittenDraft[],
+  passages: readonly StoredPassage[],
+  list: HskWordList,
+): void {
   drafts.forEach(({ file, line }, at) => {
     const fault = gradeFault(passages[at], list);
     if (fault) throw new CorpusError(file, line, fault);

@@ -5,7 +5,7 @@ import {
   TIER_RULES,
   UNLISTED,
   type Passage,
-  type WordList,
+  type HskWordList,
 } from '@mandarin/content/passages';
 import { charactersOf, wordingsOf, type GlossedToken } from '@mandarin/content/senses';
 import type { Sentence } from '@mandarin/content/sentences';
@@ -36,7 +36,7 @@ export const printPassage = ({ id, titleTokens, tokens }: Passage): string =>
   ].join('\n');
 
 /** The share of a passage's words within its tier, and the words above that with their levels. */
-export function printGrade({ id, tier, isStarter, tokens, titleTokens }: Passage, list: WordList): string {
+export function printGrade({ id, tier, isStarter, tokens, titleTokens }: Passage, list: HskWordList): string {
   const words = gradedWords(tokens, titleTokens, list);
   const { topLevel } = isStarter ? STARTER_RULE : TIER_RULES[Math.min(tier, TIER_RULES.length) - 1];
   const above = words

@@ -5,14 +5,14 @@ import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
 import { WRITTEN_FOLDER } from '../paths';
 import type { Step } from '../pipeline/step';
-import type { Draft } from './draft';
+import type { PassageDraft } from './draft';
 import { readArticles, WIKIPEDIA_CORPORA } from './wikipedia/articles';
 import { curate } from './wikipedia/curate';
 import { parseFilings } from './wikipedia/filings';
 
 const FILINGS_FILE = join(WRITTEN_FOLDER, 'wikipedia-topics.txt');
 
-export const wikipediaStep: Step<Draft[]> = {
+export const wikipediaStep: Step<PassageDraft[]> = {
   name: 'wikipedia',
   module: import.meta.url,
   needs: [lexiconStep, glyphsStep],

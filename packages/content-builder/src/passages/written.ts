@@ -5,7 +5,7 @@ import { hanGlyphs } from '@mandarin/content/text';
 import { groupBy } from '../collections';
 import { CorpusError } from '../corpora/corpus-error';
 import { filesIn } from '../corpora/files';
-import { PASSAGE_LENGTH, textOf, type Draft } from './draft';
+import { PASSAGE_LENGTH, textOf, type PassageDraft } from './draft';
 import { parseMarks, type Mark } from './marks';
 
 /*
@@ -14,7 +14,7 @@ import { parseMarks, type Mark } from './marks';
  * After the name may come "starter", "dialogue", "series=name", and "id=" with the id that learners' ratings know it by.
  */
 
-export interface WrittenDraft extends Draft {
+export interface WrittenDraft extends PassageDraft {
   tier: Tier;
   seriesName: string | undefined;
   file: string;

@@ -18,13 +18,13 @@ export interface EnglishName {
 }
 
 /** One thing that the two sides name differently. Each list has the usual one first. */
-export interface Pair extends Record<Region, SideWord[]> {
+export interface RegionalPair extends Record<Region, SideWord[]> {
   english: EnglishName[];
 }
 
 export interface RegionalData {
   readingRules: ReadingRule[];
-  pairs: Pair[];
+  pairs: RegionalPair[];
   /** The words of the written pairs that the lexicon lacks. */
   addedEntries: Entry[];
   /** By entry id. */

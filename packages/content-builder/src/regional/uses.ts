@@ -1,7 +1,7 @@
 import type { Entry, RegionalUse, WordReference } from '@mandarin/content/dictionary';
 import { groupBy } from '../collections';
 import { taggedSide } from './found-pairs';
-import { OTHER_SIDE, REGIONS, type Pair, type SideWord } from './pair';
+import { OTHER_SIDE, REGIONS, type RegionalPair, type SideWord } from './pair';
 import type { WordFinder } from './word-finder';
 import type { FalseFriend } from './written-pairs';
 
@@ -9,7 +9,7 @@ import type { FalseFriend } from './written-pairs';
 export function regionalUses(
   entries: readonly Entry[],
   find: WordFinder,
-  pairs: readonly Pair[],
+  pairs: readonly RegionalPair[],
   falseFriends: readonly FalseFriend[],
 ): Map<string, RegionalUse> {
   const uses = new Map<string, RegionalUse>();

@@ -5,7 +5,7 @@ import type { Annotator } from '../annotate/annotator';
 import { newEntry } from '../lexicon/draft';
 import { WRITTEN_FOLDER } from '../paths';
 import { BadLine, expectFields, readWritten, type Report } from '../written/lines';
-import type { EnglishName, Pair, SideWord } from './pair';
+import type { EnglishName, RegionalPair, SideWord } from './pair';
 import { splitReading, type WordFinder } from './word-finder';
 
 export const PAIRS_FOLDER = join(WRITTEN_FOLDER, 'taiwan', 'words');
@@ -75,7 +75,7 @@ export function readWrittenPairs(find: WordFinder, annotate: Annotator, report: 
     return entry;
   }
 
-  function resolve(fields: string[]): Pair {
+  function resolve(fields: string[]): RegionalPair {
     const { english, ...listed } = parsePairLine(fields);
     const names = english.filter(({ isSecondary }, at) => at === 0 || !isSecondary).map(({ text }) => text);
     const wordsOf = (region: Region) =>

@@ -6,7 +6,7 @@ import { hanGlyphs, isHan, type Token } from '@mandarin/content/text';
 import { addTo } from '../collections';
 import { isUnsuitable } from '../text/unsuitable';
 import type { Pairs } from './pairs-step';
-import type { Pair } from './readers';
+import type { SentencePair } from './readers';
 import { withWordSetApart } from './set-apart';
 import { faultOf, splitParagraph, tidyChinese, tidyEnglish, withoutLoneQuotes } from './tidy';
 
@@ -19,7 +19,7 @@ const EVERYDAY_FREQUENCY = 15_000;
 const LEAST_EVERYDAY_SHARE = 0.8;
 
 interface Sources extends Pick<Pairs, 'tatoeba'> {
-  pairs: readonly (Pair & { corpus: SentenceOrigin })[];
+  pairs: readonly (SentencePair & { corpus: SentenceOrigin })[];
 }
 
 export type WeighedSentence = Sentence & Annotation;

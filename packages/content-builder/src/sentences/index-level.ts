@@ -1,11 +1,11 @@
 import type { GlyphInfo } from '@mandarin/content/characters';
 import { parseEntryId, type Entry } from '@mandarin/content/dictionary';
-import { storedForm, type Place, type Sentence } from '@mandarin/content/sentences';
+import { storedForm, type ListedSentence, type Sentence } from '@mandarin/content/sentences';
 import { inStandardForms, type Spelling, type Token } from '@mandarin/content/text';
 import { glyphUses, isSingleGlyph } from '../lexicon/draft';
 import { ownReading } from '../lexicon/glyph-readings';
 import type { WeighedSentence } from './collect';
-import { doubtCost, hostCost, inVariedOrder, sentenceCost, type Candidate } from './usefulness';
+import { doubtCost, hostCost, inVariedOrder, sentenceCost, type ExampleCandidate } from './usefulness';
 
 const LAST_ORDER = 255;
 
@@ -14,12 +14,12 @@ type UsageKey = [word: string, form: string, pinyin: string];
 interface IndexedLevel {
   /** By rank. */
   sentences: Sentence[];
-  usages: { key: UsageKey; places: Place[] }[];
+  usages: { key: UsageKey; places: ListedSentence[] }[];
 }
 
 /** A character or word that a token shows: its sentences so far, and what it costs to meet it in that token. */
 interface Subject {
-  list: Candidate[];
+  list: ExampleCandidate[];
   extra: number;
 }
 
@@ -42,7 +42,7 @@ export function indexLevel(
   }
 
   // A level's words are few beside their uses.
-  const lists = new Map<string, Candidate[]>();
+  const lists = new Map<string, ExampleCandidate[]>();
   const knownWords = new Map<string, { token: Token; subjects: Subject[] }[]>();
   function knownSubjectsOf(token: Token): Subject[] {
     const word = token.entryId ?? token.simplified;

@@ -1,8 +1,8 @@
 import { SENTENCE_CORPORA, type SentenceCorpus } from '@mandarin/content/sentences';
 import type { Step } from '../pipeline/step';
-import { READERS, tatoebaOriginals, type Pair } from './readers';
+import { READERS, tatoebaOriginals, type SentencePair } from './readers';
 
-export interface CorpusPair extends Pair {
+export interface CorpusPair extends SentencePair {
   corpus: SentenceCorpus;
 }
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { readAlignedLines, readColumns, readJsonLines, readLines, readTable, readXml } from '../corpora/files';
 
 /** A sentence and its translation, as a corpus has them. */
-export interface Pair {
+export interface SentencePair {
   chinese: string;
   english: string;
   isNews?: boolean;
@@ -14,7 +14,7 @@ export interface Pair {
   tatoeba?: { id: number; author: string | null };
 }
 
-type Reader = (folder: string, folderOf: (name: 'copa') => string | null) => Pair[];
+type Reader = (folder: string, folderOf: (name: 'copa') => string | null) => SentencePair[];
 
 /** The Chinese sentences of Tatoeba in their own script, translated or not. */
 export const tatoebaOriginals = (folder: string): { id: number; text: string }[] =>

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { taughtCharacters } from '@mandarin/content/characters';
-import { examplesOf, levelsWithExamples, type Subject } from '@mandarin/content/sentences';
+import { examplesOf, levelsWithExamples, type ExampleSubject } from '@mandarin/content/sentences';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { openBuiltPack } from '../open-pack';
 import { READERS } from './readers';
@@ -55,7 +55,7 @@ test('a malformed corpus is named with its file and line', () => {
 
 const pack = await openBuiltPack();
 const levels = [1, 2, 3, 4, 5, 6, 7, 8, 9];
-const textsOf = async (subject: Subject) => (await examplesOf(pack, subject, levels, 5)).map(({ id }) => id);
+const textsOf = async (subject: ExampleSubject) => (await examplesOf(pack, subject, levels, 5)).map(({ id }) => id);
 
 test('a word without examples has no levels', async () => {
   expect((await levelsWithExamples(pack, { simplified: "'; --" })).size).toBe(0);

@@ -1,5 +1,5 @@
 import { hanGlyphs } from '@mandarin/content/text';
-import type { Pair } from './readers';
+import type { SentencePair } from './readers';
 
 const HAN_OR_MARK = '\\p{Script=Han}，。！？、；：“”‘’（）《》…';
 const SPACE_BY_HAN = new RegExp(`\\s+(?=[${HAN_OR_MARK}])|(?<=[${HAN_OR_MARK}])\\s+`, 'gu');
@@ -49,7 +49,7 @@ const englishSentences = (text: string) =>
   text.split(/(?<=[a-z\d)]{2}[.!?]["”]?)(?<!\b(?:Mrs?|Prof|Gov|Sen|etc)\.) (?=["“]?[A-Z])/);
 
 /** A long row becomes its sentences where the translation has as many. */
-export function splitParagraph<Row extends Pair>(pair: Row): Row[] {
+export function splitParagraph<Row extends SentencePair>(pair: Row): Row[] {
   if (hanGlyphs(pair.chinese).length < LONGEST / 2) return [pair];
   const [chinese, english] = [chineseSentences(pair.chinese), englishSentences(pair.english)];
   if (chinese.length !== english.length) return [pair];
@@ -66,7 +66,7 @@ const OTHER_LANGUAGE =
   /[嘅咗唔佢冇喺啲嘢哋嚟睇咁乜啱噉嗰㗎揾搵攞冚嘥噃侬覅朆𠲎佮𪜶]|阿拉(?![伯斯巴丁米善木贡])|辰光|勿[是要会好来去过晓]|而家(?![里人庭长中乡具])|[真就都唔即]系(?![统列着上好])|点解(?![释决答])|物事|啥人|事体|交关/u;
 
 /** What is wrong with a tidied pair, or null. */
-export function faultOf({ chinese, english }: Pick<Pair, 'chinese' | 'english'>): string | null {
+export function faultOf({ chinese, english }: Pick<SentencePair, 'chinese' | 'english'>): string | null {
   const glyphs = hanGlyphs(chinese).length;
   const words = count(english, /[A-Za-z\d][\w'’]*/g);
   if (glyphs < 2 || words === 0) return 'empty';

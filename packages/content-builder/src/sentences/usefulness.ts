@@ -58,7 +58,7 @@ export function hostCost({ simplified, pinyin, entryId }: Token, entries: Readon
   return /^[A-Z]/.test(pinyin ?? '') ? 25 : 5;
 }
 
-export interface Candidate {
+export interface ExampleCandidate {
   rank: number;
   cost: number;
   /** The word that holds the subject, with its neighbours. */
@@ -72,7 +72,7 @@ const SAME_HOST_COST = 1;
 const SAME_TRANSLATION_COST = 30;
 const MOST_REPEATS_PAID = 3;
 
-const cheapestFirst = (a: Candidate, b: Candidate) => a.cost - b.cost || a.rank - b.rank;
+const cheapestFirst = (a: ExampleCandidate, b: ExampleCandidate) => a.cost - b.cost || a.rank - b.rank;
 
 /** Notes one more sighting, and tells how many earlier ones it pays for. */
 function countRepeat(seen: Map<string, number>, text: string): number {
@@ -82,7 +82,7 @@ function countRepeat(seen: Map<string, number>, text: string): number {
 }
 
 /** The cheapest first, each paying for the earlier ones that it repeats, so that the first few differ. */
-export function inVariedOrder(candidates: readonly Candidate[]): Candidate[] {
+export function inVariedOrder(candidates: readonly ExampleCandidate[]): ExampleCandidate[] {
   const [settings, hosts, translations] = [
     new Map<string, number>(),
     new Map<string, number>(),

@@ -4,7 +4,7 @@ import { filesIn, readLines } from '../corpora/files';
 import { NOTES_FOLDER, readNoteExamples } from '../notes/usage-notes';
 import { readWritten } from '../passages/written';
 import { WRITTEN_FOLDER } from '../paths';
-import type { Pair } from './readers';
+import type { SentencePair } from './readers';
 
 const PASSAGES_FOLDER = join(WRITTEN_FOLDER, 'passages');
 const EXAMPLES_FOLDER = join(WRITTEN_FOLDER, 'usage/examples');
@@ -12,7 +12,7 @@ const EXAMPLES_FOLDER = join(WRITTEN_FOLDER, 'usage/examples');
 export const WRITTEN_SENTENCE_FOLDERS = [EXAMPLES_FOLDER, NOTES_FOLDER, PASSAGES_FOLDER];
 
 /** A line is `word | sentence | translation`. */
-const readWordExamples = (file: string): Pair[] =>
+const readWordExamples = (file: string): SentencePair[] =>
   readLines(file).flatMap((line, index) => {
     if (!line.trim() || line.startsWith('#')) return [];
     const [word, chinese, english, extra] = line.split('|').map((field) => field.trim());
@@ -21,7 +21,7 @@ const readWordExamples = (file: string): Pair[] =>
   });
 
 /** One that needs marks would be misread without them, and a dialogue's turn starts with its speaker. */
-const passageSentences = (): Pair[] =>
+const passageSentences = (): SentencePair[] =>
   readWritten(PASSAGES_FOLDER).flatMap(({ sentences, marks, isDialogue }) =>
     sentences.flatMap(({ chinese, english }) =>
       english && !isDialogue && !marks.some(([marked]) => marked === chinese) ? { chinese, english } : [],

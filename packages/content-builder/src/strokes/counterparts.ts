@@ -1,4 +1,4 @@
-import { cheapestPairing, normalised, UNPAIRED, type Line } from '@mandarin/content/handwriting';
+import { cheapestPairing, normalised, UNPAIRED, type PenLine } from '@mandarin/content/handwriting';
 import { distanceBetween, stretchOf, type Stroke } from '@mandarin/content/strokes';
 import { sum } from '../collections';
 
@@ -6,12 +6,12 @@ const SAMPLES = 16;
 /** A stroke may be half of its counterpart, so it matters less that the counterpart strays from it. */
 const COVERING_WEIGHT = 0.3;
 
-const sampled = (strokes: readonly Stroke[]): Line[] =>
+const sampled = (strokes: readonly Stroke[]): PenLine[] =>
   normalised(strokes.map(({ median }) => median)).lines.map((line) =>
     Array.from({ length: SAMPLES }, (_, at) => stretchOf(line, (at + 0.5) / SAMPLES, 1)[0]),
   );
 
-const strayFrom = (line: Line, course: Line): number =>
+const strayFrom = (line: PenLine, course: PenLine): number =>
   sum(line.map((point) => Math.min(...course.map((other) => distanceBetween(point, other))) ** 2));
 
 /**

@@ -2,7 +2,7 @@
 import { feature } from './cut-features';
 import type { Span } from './lattice';
 import type { NameRole } from './model';
-import type { CutText, Piece } from './pieces';
+import type { CutText, EntryPiece } from './pieces';
 import { bothClassesOf, classNamed, listingOf, mainClassOf } from './spellings';
 import { hashOf, mix } from './table';
 import type { Unit } from './units';
@@ -48,7 +48,7 @@ export const roleCues = (role: NameRole): number[] => [
   feature(39, Number(role === 'surname')),
 ];
 
-export function cuesOf(text: CutText, { cut, start, end, role }: Piece): number[] {
+export function cuesOf(text: CutText, { cut, start, end, role }: EntryPiece): number[] {
   const { units } = text;
   const near = glyphCues(units[start - 1].code, units[end].code);
   if (role) return [...near, ...roleCues(role)];

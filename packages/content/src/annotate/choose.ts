@@ -1,17 +1,17 @@
 import { choiceFeatures, choicePrior, cuesOf, traitsOf } from './choice-features';
 import { weightOf, type AnnotatorModel } from './model';
-import type { CutText, Piece } from './pieces';
+import type { CutText, EntryPiece } from './pieces';
 import { formOf, readingOf, type Word } from './word';
 
-export interface Choice {
-  piece: Piece;
+export interface EntryChoice {
+  piece: EntryPiece;
   word: Word | null;
   /** The probability of its reading and form. */
   sureness: number;
 }
 
 /** The entry that a piece is in its place. */
-export function choose(model: AnnotatorModel, text: CutText, piece: Piece): Choice {
+export function choose(model: AnnotatorModel, text: CutText, piece: EntryPiece): EntryChoice {
   const { candidates, written } = piece;
   if (candidates.length < 2) return { piece, word: candidates[0] ?? null, sureness: 1 };
   const cues = cuesOf(text, piece);

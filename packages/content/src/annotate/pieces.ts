@@ -14,7 +14,7 @@ export interface CutText {
 }
 
 /** What gets one dictionary entry: a word, or one glyph of a name or number that the dictionary lacks. */
-export interface Piece {
+export interface EntryPiece {
   /** The index of its cut, and the range of its units. */
   cut: number;
   start: number;
@@ -57,7 +57,7 @@ function wordsSpelled(units: readonly Unit[], script: Script | null, lookUp: Wor
 }
 
 /** The pieces of one cut. */
-export function piecesOf({ units, cuts, script }: CutText, cut: number, lookUp: WordLookup): Piece[] {
+export function piecesOf({ units, cuts, script }: CutText, cut: number, lookUp: WordLookup): EntryPiece[] {
   const { start, end, kind, shape } = cuts[cut].span;
   const whole = units.slice(start, end);
   const spelled = kind === 'other' ? [] : wordsSpelled(whole, script, lookUp);

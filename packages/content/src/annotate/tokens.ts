@@ -1,10 +1,10 @@
 import type { NameKind, Token } from '../text';
-import type { Choice } from './choose';
+import type { EntryChoice } from './choose';
 import { formOf, isProperNoun, pinyinByCharacter, remembered } from './word';
 
 const pinyinOf = remembered(pinyinByCharacter);
 
-const ownToken = ({ word, piece: { written } }: Choice): Token =>
+const ownToken = ({ word, piece: { written } }: EntryChoice): Token =>
   word
     ? { simplified: word.simplified, traditional: formOf(word), pinyin: pinyinOf(word), entryId: word.id }
     : { simplified: written, traditional: written, pinyin: null, entryId: null };
@@ -12,7 +12,7 @@ const ownToken = ({ word, piece: { written } }: Choice): Token =>
 const capitalised = (syllable: string) => syllable[0].toUpperCase() + syllable.slice(1);
 
 /** One token for pieces that make a name or a number which the dictionary lacks. */
-function joined(choices: readonly Choice[], name: NameKind | undefined): Token {
+function joined(choices: readonly EntryChoice[], name: NameKind | undefined): Token {
   const tokens = choices.map(ownToken);
   const syllables = choices.map(({ word, piece }, at) => {
     const syllable = word?.pinyin.toLowerCase() ?? piece.written;
@@ -31,7 +31,7 @@ function joined(choices: readonly Choice[], name: NameKind | undefined): Token {
 }
 
 /** The tokens of one cut: one, unless the dictionary lacks a glyph of it. */
-export function tokensOf(choices: readonly Choice[], name: NameKind | undefined): Token[] {
+export function tokensOf(choices: readonly EntryChoice[], name: NameKind | undefined): Token[] {
   const isOneEntry = choices.length === 1 && !choices[0].piece.role;
   return isOneEntry || choices.some(({ word }) => !word) ? choices.map(ownToken) : [joined(choices, name)];
 }

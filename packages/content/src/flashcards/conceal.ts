@@ -4,7 +4,7 @@ import { wordingsOf } from '../senses';
 export const BLANK = '＿';
 
 /** What a prompt must not show. */
-export interface Answer {
+export interface ConcealedAnswer {
   /** Its characters, in each of their forms. */
   glyphs: readonly string[];
   /** Numbered. */
@@ -30,13 +30,13 @@ export const blankGlyphs = (text: string, glyphs: readonly string[]): string =>
   [...text].map((glyph) => (glyphs.includes(glyph) ? BLANK : glyph)).join('');
 
 /** A meaning with the answer blanked wherever it is quoted, in characters or in pinyin. */
-export function conceal(meaning: string, { glyphs, pinyin }: Answer): string {
+export function conceal(meaning: string, { glyphs, pinyin }: ConcealedAnswer): string {
   const syllables = pinyin.toLowerCase().split(' ').map(toneless);
   return blankGlyphs(meaning, glyphs).replace(LATIN_WORD, (word) => (spellsOut(word, syllables) ? BLANK : word));
 }
 
 /** A concealed meaning, without the wordings that were nothing but the answer. Empty when all were. */
-export const safeMeaning = (meaning: string, answer: Answer): string =>
+export const safeMeaning = (meaning: string, answer: ConcealedAnswer): string =>
   wordingsOf(conceal(meaning, answer).replaceAll(`${BLANK}, `, ''))
     .filter((wording) => /[\p{L}\d]/u.test(wording))
     .join('; ');

@@ -1,7 +1,7 @@
 import type { Region } from '../text';
 
 /** A word that settles which character a prompt means. Neither field gives the character away. */
-export interface Cue {
+export interface PromptCue {
   /** With the character blanked: 其＿. */
   word: string;
   meaning: string;
@@ -11,7 +11,7 @@ export interface Cue {
 interface Hints {
   /** How many characters the answer has. */
   length: number;
-  cue: Cue | null;
+  cue: PromptCue | null;
   /** Words that the rest of the prompt fits too, in the learner's script. */
   not: string[];
 }

@@ -11,7 +11,7 @@ const DRIFT_REACH = 0.8;
 /** The weight of the belief that a stroke has not drifted, against 1 for a neighbour that lies on top of it. */
 const DRIFT_DOUBT = 0.25;
 
-export interface Pair {
+export interface AlignedStrokes {
   drawn: StrokeShape;
   model: StrokeShape;
   /** The position of the model's stroke in the standard order. */
@@ -23,7 +23,7 @@ export interface Pair {
 
 interface Alignment {
   /** In the order of drawing. */
-  pairs: Pair[];
+  pairs: AlignedStrokes[];
   extra: StrokeShape[];
   missing: StrokeShape[];
   /** How often two strokes of the glyph were drawn as one, and one as two. */
@@ -146,7 +146,7 @@ export function align(drawing: readonly StrokeShape[], glyph: readonly StrokeSha
   const drifts = driftsOf(drawn, model, likeliestPartners(drawn, model, forms));
   const pairing = cheapestPairing(costTable(drawn, model, forms, drifts));
 
-  const pairs: Pair[] = [];
+  const pairs: AlignedStrokes[] = [];
   pairing.forEach((order, index) => {
     if (order === UNPAIRED) return;
     pairs.push({ drawn: drawn[index], model: model[order], order, driftX: drifts[order].x, driftY: drifts[order].y });

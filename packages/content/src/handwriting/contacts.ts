@@ -1,4 +1,4 @@
-import type { Pair } from './align';
+import type { AlignedStrokes } from './align';
 import type { StrokeShape } from './stroke-shape';
 
 /** An end that is this close to another stroke, in the units of a normalised drawing, is placed by that stroke. */
@@ -31,13 +31,13 @@ function bearingOf(x: number, y: number, stroke: StrokeShape) {
   return { squaredDistance, gap: cross / Math.sqrt(squaredLength) };
 }
 
-const isReversed = ({ drawn, model }: Pair) => drawn.runX * model.runX + drawn.runY * model.runY < 0;
+const isReversed = ({ drawn, model }: AlignedStrokes) => drawn.runX * model.runX + drawn.runY * model.runY < 0;
 
 /** `end` is the index of the end's x among the points of the model's stroke. Null when no stroke is near it. */
-function gapError(pair: Pair, end: number, pairs: readonly Pair[]): number | null {
+function gapError(pair: AlignedStrokes, end: number, pairs: readonly AlignedStrokes[]): number | null {
   const x = pair.model.points[end];
   const y = pair.model.points[end + 1];
-  let neighbour: Pair | null = null;
+  let neighbour: AlignedStrokes | null = null;
   let nearest = { squaredDistance: NEARBY * NEARBY, gap: 0 };
   for (let index = 0; index < pairs.length; index++) {
     const { model } = pairs[index];
@@ -61,7 +61,7 @@ function gapError(pair: Pair, end: number, pairs: readonly Pair[]): number | nul
  * Writers misplace strokes but keep how they meet: an end stops short of a stroke, touches it or crosses it, and that
  * is all that tells 刀 from 力. This compares each end's gap to the stroke nearest to it in the glyph and the drawing.
  */
-export function contactEvidence(pairs: readonly Pair[]) {
+export function contactEvidence(pairs: readonly AlignedStrokes[]) {
   let contacts = 0;
   let contactCost = 0;
   for (const pair of pairs) {

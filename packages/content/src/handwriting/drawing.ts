@@ -1,9 +1,9 @@
 import { boxAround, type Point } from '../strokes';
 
 /** The points of one stroke, from pen down to pen up. */
-export type Line = readonly Point[];
+export type PenLine = readonly Point[];
 /** Strokes in the order that they were drawn, in any unit, with y pointing down. */
-export type Drawing = readonly Line[];
+export type Drawing = readonly PenLine[];
 
 /** No glyph has more than 33 strokes. Strokes past this many are ignored, which bounds the time of a match. */
 const MAX_STROKES = 48;
@@ -12,7 +12,7 @@ const WOBBLE = 0.012;
 const MAX_CORNERS = 64;
 
 /** Drops the points that lie within `tolerance` of the line through the rest (Douglas and Peucker). */
-export function simplified(line: Line, tolerance: number): Point[] {
+export function simplified(line: PenLine, tolerance: number): Point[] {
   const kept = [line[0]];
   const ends = line.length > 1 ? [line.length - 1] : [];
   let start = 0;
@@ -28,7 +28,7 @@ export function simplified(line: Line, tolerance: number): Point[] {
   return kept;
 }
 
-function farthestBetween(line: Line, start: number, end: number, tolerance: number): number | null {
+function farthestBetween(line: PenLine, start: number, end: number, tolerance: number): number | null {
   const x = line[start][0];
   const y = line[start][1];
   const dx = line[end][0] - x;
@@ -50,7 +50,7 @@ function farthestBetween(line: Line, start: number, end: number, tolerance: numb
   return farthest;
 }
 
-const thinned = (line: Line, most: number): Line =>
+const thinned = (line: PenLine, most: number): PenLine =>
   line.length <= most
     ? line
     : Array.from({ length: most }, (_, index) => line[Math.round((index * (line.length - 1)) / (most - 1))]);

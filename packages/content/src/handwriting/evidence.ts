@@ -1,6 +1,6 @@
 // What speaks against a glyph is gathered as a list of amounts. The builder learns a weight for each, such that their
 // weighted sum is the glyph's negative log likelihood.
-import { align, type Pair } from './align';
+import { align, type AlignedStrokes } from './align';
 import { contactEvidence } from './contacts';
 import { capped, formCost, leastCost, placeCost, type FormErrors } from './stroke-costs';
 import type { StrokeShape } from './stroke-shape';
@@ -54,7 +54,7 @@ export function glanceEvidence(
 }
 
 /** Breaks in the standard order count for less and less: a writer either knows the order or doesn't. */
-function disorderOf(pairs: readonly Pair[]): number {
+function disorderOf(pairs: readonly AlignedStrokes[]): number {
   let breaks = 0;
   for (let index = 1; index < pairs.length; index++) if (pairs[index].order !== pairs[index - 1].order + 1) breaks++;
   return Math.log(1 + breaks);
@@ -64,7 +64,7 @@ function disorderOf(pairs: readonly Pair[]): number {
  * Errors count on a logarithmic scale, so a neat drawing is held to fine differences (未 and 末), and in an untidy one
  * they hardly matter. A product stands for a sum of logarithms, which saves taking one for each stroke.
  */
-function strokeEvidence(pairs: readonly Pair[]): Evidence {
+function strokeEvidence(pairs: readonly AlignedStrokes[]): Evidence {
   const errors: FormErrors = { angle: 0, size: 0, bend: 0, reversal: 0 };
   let place = 1;
   let localPlace = 1;

@@ -1,9 +1,9 @@
 export { cheapestPairing, UNPAIRED } from './assignment';
-export { simplified, type Drawing, type Line } from './drawing';
+export { simplified, type Drawing, type PenLine } from './drawing';
 export { closeEvidence, glanceEvidence, weighed, type Evidence } from './evidence';
 export { describeDrawing, type View } from './features/describe';
 export { BEGINNING_AXES, STEPS_PER_UNIT } from './model';
-export type { Templates, Usage, Weights } from './model';
+export type { Templates, Usage, EvidenceWeights } from './model';
 export { packModel, unpackModel } from './model-file';
 export { normalised } from './normalise';
 export { FINALISTS, rankedAtAGlance, suspectsFor, type Suspect } from './rank';

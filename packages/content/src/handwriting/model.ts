@@ -18,7 +18,7 @@ export interface Templates {
 }
 
 /** The weight of each piece of evidence. */
-export interface Weights {
+export interface EvidenceWeights {
   glance: Float32Array;
   close: Float32Array;
 }
@@ -39,7 +39,7 @@ export interface Usage {
 
 export interface HandwritingModel {
   templates: Templates;
-  weights: Weights;
+  weights: EvidenceWeights;
   usage: Usage;
 }
 

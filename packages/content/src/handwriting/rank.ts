@@ -1,5 +1,5 @@
 import { glanceEvidence, weighed, type Likeness } from './evidence';
-import { strokeShapesOf, type Templates, type Weights } from './model';
+import { strokeShapesOf, type Templates, type EvidenceWeights } from './model';
 import { likenessTo, shortlist, type Sketch } from './sketch';
 import type { StrokeShape } from './stroke-shape';
 
@@ -15,7 +15,7 @@ export interface Suspect {
   prior: number;
 }
 
-export interface Verdict {
+export interface RankedSuspect {
   suspect: Suspect;
   cost: number;
 }
@@ -28,10 +28,14 @@ export const suspectsFor = (sketch: Sketch, templates: Templates, rarities: Floa
     prior: rarities[row],
   }));
 
-export const likeliestFirst = (verdicts: Verdict[]): Verdict[] =>
+export const likeliestFirst = (verdicts: RankedSuspect[]): RankedSuspect[] =>
   verdicts.sort((a, b) => a.cost - b.cost || a.suspect.row - b.suspect.row);
 
-export const rankedAtAGlance = (suspects: readonly Suspect[], sketch: Sketch, weights: Weights['glance']): Verdict[] =>
+export const rankedAtAGlance = (
+  suspects: readonly Suspect[],
+  sketch: Sketch,
+  weights: EvidenceWeights['glance'],
+): RankedSuspect[] =>
   likeliestFirst(
     suspects.map((suspect) => ({
       suspect,

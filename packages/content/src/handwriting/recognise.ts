@@ -4,7 +4,7 @@ import type { Drawing } from './drawing';
 import { closeEvidence, weighed } from './evidence';
 import type { HandwritingModel } from './model';
 import { unpackModel } from './model-file';
-import { FINALISTS, likeliestFirst, rankedAtAGlance, suspectsFor, type Suspect, type Verdict } from './rank';
+import { FINALISTS, likeliestFirst, rankedAtAGlance, suspectsFor, type Suspect, type RankedSuspect } from './rank';
 import { sketchOf } from './sketch';
 
 export const CANDIDATE_COUNT = 10;
@@ -33,7 +33,7 @@ export function recognise(model: HandwritingModel, drawing: Drawing): string[] {
   const closeCost = ({ strokes, likeness, prior }: Suspect) =>
     prior + weighed(closeEvidence(sketch.strokes, strokes, likeness), weights.close);
   const leaderCost = closeCost(leader.suspect);
-  const lookedAtClosely = ({ suspect, cost }: Verdict, rank: number): Verdict => {
+  const lookedAtClosely = ({ suspect, cost }: RankedSuspect, rank: number): RankedSuspect => {
     const behind = cost - leader.cost;
     const isSettled =
       suspect === leader.suspect || behind > OUT_OF_REACH || rank * sketch.strokes.length > STROKES_LOOKED_AT;

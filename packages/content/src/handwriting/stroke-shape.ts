@@ -1,5 +1,5 @@
 import { distanceBetween, lengthOfLine, type Point } from '../strokes';
-import type { Line } from './drawing';
+import type { PenLine } from './drawing';
 
 export const POINTS_PER_STROKE = 5;
 /** A stroke's form is measured against its size plus this, so that a dot may point or bend any way. */
@@ -32,7 +32,7 @@ export interface StrokeShape {
   size: number;
 }
 
-export function evenlySpaced(line: Line): number[] {
+export function evenlySpaced(line: PenLine): number[] {
   const gap = lengthOfLine(line) / (POINTS_PER_STROKE - 1);
   const last = line[line.length - 1];
   const points = [line[0][0], line[0][1]];

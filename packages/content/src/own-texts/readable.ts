@@ -1,6 +1,14 @@
 import { readText } from '../dictionary';
 import type { ContentPack } from '../pack';
-import { gradedWords, openWordList, tierOf, type ReadableText, type Section, type Span, type Tier } from '../passages';
+import {
+  gradedWords,
+  openWordList,
+  tierOf,
+  type ReadableText,
+  type Section,
+  type TokenSpan,
+  type Tier,
+} from '../passages';
 import { fitMeanings, meaningsOf } from '../senses';
 import type { Token } from '../text';
 import { sectionsOf } from './sections';
@@ -11,7 +19,7 @@ const withLineEnds = (token: Token): Token[] =>
     ? (token.simplified.match(/\n|[^\n]+/g) ?? []).map((text) => ({ ...token, simplified: text, traditional: text }))
     : [token];
 
-function paragraphsOf(tokens: readonly Token[]): Span[] {
+function paragraphsOf(tokens: readonly Token[]): TokenSpan[] {
   const ends = [...tokens.flatMap(({ simplified }, at) => (simplified === '\n' ? at : [])), tokens.length];
   return ends
     .map((end, at) => ({ start: at === 0 ? 0 : ends[at - 1] + 1, end }))

@@ -1,6 +1,6 @@
 import type { Token } from '../text';
 import type { Tier } from './passage';
-import { runningWord, type RunningWord, type WordList } from './word-levels';
+import { runningWord, type RunningWord, type HskWordList } from './word-levels';
 
 /** That `percent` of the running words are taught by `topLevel`. */
 export interface WordRule {
@@ -23,7 +23,7 @@ export const STARTER_RULE: WordRule = { topLevel: 1, percent: 95 };
 export const tierForLevel = (level: number): Tier => TIER_RULES.find(({ topLevel }) => level <= topLevel)?.tier ?? 5;
 
 /** The words that a text is graded by, with repeats. Those of its title are what it teaches, so they don't count. */
-export function gradedWords(tokens: readonly Token[], title: readonly Token[], list: WordList): RunningWord[] {
+export function gradedWords(tokens: readonly Token[], title: readonly Token[], list: HskWordList): RunningWord[] {
   const inTitle = new Set(title.map(({ simplified }) => simplified));
   return tokens.flatMap((token) => (inTitle.has(token.simplified) ? null : runningWord(token, list)) ?? []);
 }

@@ -2,7 +2,7 @@ import { oncePerPack, type ContentPack, type SqlValue } from '../pack';
 import { isName } from '../senses';
 import { hanGlyphs, type Token } from '../text';
 import type { StoredPassage, Tier } from './passage';
-import { runningWord, wordListOf, type RunningWord, type WordList } from './word-levels';
+import { runningWord, wordListOf, type RunningWord, type HskWordList } from './word-levels';
 
 /** The HSK words, and the running words of every passage. It is apart from the catalogue, which opens at launch. */
 export const WORDS_PART = 'passage-words';
@@ -12,7 +12,7 @@ export const WORDS_SCHEMA = `
   CREATE TABLE passage (id TEXT NOT NULL, tier INTEGER NOT NULL, words TEXT NOT NULL)`;
 
 /** A word is stored as its level and its parts: "1这+个". */
-export const wordsRow = ({ id, tier, tokens }: StoredPassage, list: WordList): SqlValue[] => [
+export const wordsRow = ({ id, tier, tokens }: StoredPassage, list: HskWordList): SqlValue[] => [
   id,
   tier,
   tokens
@@ -21,23 +21,23 @@ export const wordsRow = ({ id, tier, tokens }: StoredPassage, list: WordList): S
     .join(' '),
 ];
 
-export const openWordList = oncePerPack(async (pack): Promise<WordList> => {
+export const openWordList = oncePerPack(async (pack): Promise<HskWordList> => {
   const [{ rows }] = await (await pack.database(WORDS_PART)).all<{ rows: string }>('SELECT rows FROM list');
   return wordListOf(JSON.parse(rows));
 });
 
-export interface Knowledge {
+export interface WordKnowledge {
   /** The words of the levels below it are taken as known. */
   startLevel: number;
   /** The simplified spellings of the subjects whose cards are learned. */
   learned: ReadonlySet<string>;
-  list: WordList;
+  list: HskWordList;
 }
 
 /** The lists don't split the band 7-9, so no starting level is past it. */
 const TOP_BAND = 7;
 
-function knows({ level, parts }: Pick<RunningWord, 'level' | 'parts'>, knowledge: Knowledge): boolean {
+function knows({ level, parts }: Pick<RunningWord, 'level' | 'parts'>, knowledge: WordKnowledge): boolean {
   const { startLevel, learned, list } = knowledge;
   const firstNew = Math.min(startLevel, TOP_BAND);
   const knowsPart = (part: string) =>
@@ -46,7 +46,7 @@ function knows({ level, parts }: Pick<RunningWord, 'level' | 'parts'>, knowledge
 }
 
 /** Whether the learner can be expected to read a word aloud. A name is new until it is learned, and a number is level 1. */
-export function knowsToken(token: Token, knowledge: Knowledge): boolean {
+export function knowsToken(token: Token, knowledge: WordKnowledge): boolean {
   if (knowledge.learned.has(token.simplified)) return true;
   const word = runningWord(token, knowledge.list);
   if (word) return knows(word, knowledge);
@@ -54,7 +54,11 @@ export function knowsToken(token: Token, knowledge: Knowledge): boolean {
 }
 
 /** For each passage of a tier, by id, the whole percentage of its running words that the learner knows. */
-export async function knownShares(pack: ContentPack, tier: Tier, knowledge: Knowledge): Promise<Map<string, number>> {
+export async function knownShares(
+  pack: ContentPack,
+  tier: Tier,
+  knowledge: WordKnowledge,
+): Promise<Map<string, number>> {
   const part = await pack.database(WORDS_PART);
   const rows = await part.all<Record<'id' | 'words', string>>('SELECT id, words FROM passage WHERE tier = ?', [tier]);
   const verdicts = new Map<string, boolean>();

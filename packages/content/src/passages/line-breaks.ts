@@ -1,5 +1,5 @@
 /** A piece of one token. `offset` counts code points from the token's start. */
-export interface Piece {
+export interface TokenPiece {
   token: number;
   offset: number;
   text: string;
@@ -14,8 +14,8 @@ const OPENING = /[（《〈「『“‘(]$/;
  * Splits the tokens from `start` up to `end` into the groups between which a line may break. A word stays whole, and
  * punctuation stays with the word that it belongs to. Each Chinese character is a piece of its own.
  */
-export function unbreakableGroups(texts: readonly string[], start = 0, end = texts.length): Piece[][] {
-  const groups: Piece[][] = [];
+export function unbreakableGroups(texts: readonly string[], start = 0, end = texts.length): TokenPiece[][] {
+  const groups: TokenPiece[][] = [];
   let previous = '';
   for (let token = start; token < end; token++) {
     let offset = 0;

@@ -2,7 +2,7 @@ import type { Spelling } from '../text';
 import type { Passage } from './passage';
 
 /** The tokens from `start` up to, but not including, `end`. */
-export interface Span {
+export interface TokenSpan {
   start: number;
   end: number;
 }
@@ -12,7 +12,7 @@ export interface Section extends Pick<
   Passage,
   'titleTokens' | 'tokens' | 'translations' | 'meanings' | 'englishTitle'
 > {
-  paragraphs: readonly Span[];
+  paragraphs: readonly TokenSpan[];
 }
 
 /** What the Reader shows: a passage, which is one section, or a text of the learner's own. */

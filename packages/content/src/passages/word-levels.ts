@@ -9,17 +9,17 @@ export interface ListedWord {
 }
 
 /** The HSK words by simplified spelling, in their easiest reading, and by `readingKey`. */
-export type WordList = ReadonlyMap<string, ListedWord>;
+export type HskWordList = ReadonlyMap<string, ListedWord>;
 
 type Word = Pick<Token, 'simplified' | 'pinyin'>;
-export type ListRow = readonly [simplified: string, pinyin: string, level: number, wordClasses: string];
+export type HskRow = readonly [simplified: string, pinyin: string, level: number, wordClasses: string];
 
 /** The level of a word that is on no list. */
 export const UNLISTED = 8;
 
 const readingKey = ({ simplified, pinyin }: Word) => `${simplified} ${pinyin?.toLowerCase()}`;
 
-export function wordListOf(rows: readonly ListRow[]): WordList {
+export function wordListOf(rows: readonly HskRow[]): HskWordList {
   const list = new Map<string, ListedWord>();
   for (const [simplified, pinyin, level, wordClasses] of rows) {
     const word = { level, wordClasses };
@@ -39,7 +39,7 @@ const COMPLEMENTS = setOf('到 完 见 好 懂 会 错 上 下 来 去 进 出 �
 const ENDINGS = setOf('们 的 里 上 下 中 前 后 边 外 内 时');
 
 /** Whether two listed words, side by side, mean no more than they say. 中子 (neutron) is not 中 and 子. */
-function isPlainPair(first: string, second: string, list: WordList): boolean {
+function isPlainPair(first: string, second: string, list: HskWordList): boolean {
   const [firstClasses, secondClasses] = [first, second].map((part) => list.get(part)?.wordClasses ?? '');
   return (
     first === second ||
@@ -51,11 +51,11 @@ function isPlainPair(first: string, second: string, list: WordList): boolean {
   );
 }
 
-const levelOfParts = (parts: readonly string[], list: WordList) =>
+const levelOfParts = (parts: readonly string[], list: HskWordList) =>
   Math.max(...parts.map((part) => (NUMBER.test(part) ? 1 : (list.get(part)?.level ?? UNLISTED))));
 
 /** The easiest way to read an unlisted word as the plain sum of listed ones: 这个, 看到, 中国人, 听不懂, 高高兴兴. */
-function plainParts(word: string, list: WordList): string[] | undefined {
+function plainParts(word: string, list: HskWordList): string[] | undefined {
   const splits = Array.from({ length: word.length - 1 }, (_, at) => [word.slice(0, at + 1), word.slice(at + 1)]);
   return [
     ...splits.filter(([first, second]) => isPlainPair(first, second, list)),
@@ -76,7 +76,7 @@ export interface RunningWord {
 }
 
 /** A token with its level. Null for punctuation, letters, a number and a name, which take no learning. */
-export function runningWord(token: Token, list: WordList): RunningWord | null {
+export function runningWord(token: Token, list: HskWordList): RunningWord | null {
   const { simplified } = token;
   if (token.name || hanGlyphs(simplified).length === 0 || NUMBER.test(simplified)) return null;
   const listed = list.get(readingKey(token));

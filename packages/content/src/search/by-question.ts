@@ -1,7 +1,7 @@
 import { entriesByRank, type Entry } from '../dictionary';
 import { hanGlyphs } from '../text';
 import { countedNote, usageOf, type MeasureWord, type NearSynonym } from '../usage';
-import { foundHits, hasRows, isExact, type Hit, type Plan, type Scope } from './found';
+import { foundHits, hasRows, isExact, type Hit, type GroupOrder, type Scope } from './found';
 import { parseQuestion } from './question';
 
 /** So many of the words that a subject may mean are asked about. */
@@ -11,14 +11,14 @@ const MOST_COMPARED = 5;
 const wordHit = (entry: Entry, note?: string): Hit => ({ type: 'word', entry, note });
 const measureHit = (measure: MeasureWord) => wordHit(measure.entry, countedNote(measure));
 
-async function wordsMeant({ dictionary }: Scope, subject: string, plan: Plan): Promise<Entry[]> {
+async function wordsMeant({ dictionary }: Scope, subject: string, plan: GroupOrder): Promise<Entry[]> {
   const found = plan.rivals.filter(hasRows).find((one) => isExact(one) && !one.kind.endsWith('sentence'));
   const ranks = found?.ranks.slice(0, hanGlyphs(subject).length ? found.exactCount : undefined) ?? [];
   return [...(await entriesByRank(dictionary, [...new Set(ranks)].slice(0, MEANT_WORDS))).values()];
 }
 
 /** The set that has the most of the subjects, with those first, or else just the subjects side by side. */
-async function contrast({ dictionary }: Scope, subjects: readonly Entry[][]): Promise<Plan | null> {
+async function contrast({ dictionary }: Scope, subjects: readonly Entry[][]): Promise<GroupOrder | null> {
   if (subjects.some((entries) => !entries.length)) return null;
   const usages = await Promise.all(subjects.flat().map((entry) => usageOf(dictionary.pack, entry)));
   const placeOf = ({ entry }: NearSynonym) =>
@@ -39,7 +39,7 @@ async function contrast({ dictionary }: Scope, subjects: readonly Entry[][]): Pr
 }
 
 /** Answers a question of usage. `planFor` searches for one of the words that it is about. */
-export async function answerQuestion(scope: Scope, text: string, planFor: (subject: string) => Promise<Plan>) {
+export async function answerQuestion(scope: Scope, text: string, planFor: (subject: string) => Promise<GroupOrder>) {
   const question = parseQuestion(text);
   if (!question || question.subjects.length > MOST_COMPARED) return null;
   const subjects = await Promise.all(

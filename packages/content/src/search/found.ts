@@ -69,7 +69,7 @@ export const isExact = (found: Found): boolean => found.exactCount > 0;
 export const afterAllStartingWith = (text: string): string => `${text}~`;
 
 /** The order of the groups on the screen. */
-export interface Plan {
+export interface GroupOrder {
   /** Each may be what was meant, so all but the last are cut short to keep the next in view. */
   rivals: (Found | null | undefined)[];
   /** These follow once the last rival has been scrolled to its end. */

@@ -2,7 +2,7 @@ import { DICTIONARY_PART, unpackRanks, type Dictionary, type RegionalLeads } fro
 import { oncePerPack, type ContentPack } from '../pack';
 import type { Region } from '../text';
 import { englishPhrase, type EnglishPhrase } from './english-words';
-import { isExact, type Found, type GroupKind, type Hit, type Plan, type Scope } from './found';
+import { isExact, type Found, type GroupKind, type Hit, type GroupOrder, type Scope } from './found';
 import type { LatinQuery } from './query';
 
 const ENGLISH_GROUPS: readonly GroupKind[] = ['english', 'english-typo', 'english-sentence', 'similar-phrase'];
@@ -74,7 +74,7 @@ function withWordsFirst(found: Found, ranks: readonly number[]): Found {
 }
 
 /** A plan whose English group begins with these words, and follows nothing but a word that the text spells in pinyin. */
-function ledBy({ rivals, afterwards = [] }: Plan, ranks: readonly number[], words: string[]): Plan {
+function ledBy({ rivals, afterwards = [] }: GroupOrder, ranks: readonly number[], words: string[]): GroupOrder {
   const english = [...rivals, ...afterwards].find((found) => found?.kind === 'english');
   const led = withWordsFirst(english ?? { kind: 'english', ranks: [], exactCount: 0, highlight: { words } }, ranks);
   const [best] = rivals;
@@ -84,7 +84,11 @@ function ledBy({ rivals, afterwards = [] }: Plan, ranks: readonly number[], word
 }
 
 /** Where the mainland and Taiwan have different words for some English, puts those of the learner's side first. */
-export async function withRegionFirst({ dictionary, region }: Scope, query: LatinQuery, plan: Plan): Promise<Plan> {
+export async function withRegionFirst(
+  { dictionary, region }: Scope,
+  query: LatinQuery,
+  plan: GroupOrder,
+): Promise<GroupOrder> {
   if (!query.english) return plan;
   const { first, before } = await (region === 'taiwan' ? taiwanLeads : mainlandLeads)(dictionary.pack);
   const ranksBefore = (asked: readonly string[]) => (rank: number) =>
@@ -95,7 +99,7 @@ export async function withRegionFirst({ dictionary, region }: Scope, query: Lati
   const { words } = query.english;
   const keysFor = ({ kind }: Found) =>
     (kind === 'english-sentence' ? words : [query.text]).flatMap((text) => keysOf(text, dictionary));
-  const reordered = (found: Plan['rivals'][number]) =>
+  const reordered = (found: GroupOrder['rivals'][number]) =>
     found && ENGLISH_GROUPS.includes(found.kind) && ranksIn(found).some((rank) => before.has(rank))
       ? withWordsBefore(found, ranksBefore(keysFor(found)))
       : found;

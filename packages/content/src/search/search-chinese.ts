@@ -9,7 +9,7 @@ import { phrasesWith } from './by-phrases';
 import { byPlainForm } from './by-plain-form';
 import { sentencesByChinese } from './by-sentences';
 import { withFiguresSpelled } from './figures';
-import { foundHits, hasRows, isExact, type Found, type Plan, type Scope } from './found';
+import { foundHits, hasRows, isExact, type Found, type GroupOrder, type Scope } from './found';
 import { glossedWord } from './glossed-word';
 import { PAGE_ROWS } from './page';
 import type { ChineseQuery } from './query';
@@ -127,5 +127,5 @@ const asCharacters: Strategy<ChineseQuery> = async (scope, { text }) =>
   });
 
 /** Text with characters in it. */
-export const planChinese = (scope: Scope, query: ChineseQuery): Promise<Plan> =>
+export const planChinese = (scope: Scope, query: ChineseQuery): Promise<GroupOrder> =>
   firstPlan([asGrammarPattern, asMixedText, asCharacters], scope, query);

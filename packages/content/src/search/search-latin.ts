@@ -9,7 +9,7 @@ import { byPinyinAndEnglish } from './by-pinyin-and-english';
 import { timeInChinese } from './clock-time';
 import { englishPhraseGroups } from './english-phrase';
 import { numberInChinese } from './figures';
-import { foundHits, hasRows, isExact, type Found, type Plan, type Scope } from './found';
+import { foundHits, hasRows, isExact, type Found, type GroupOrder, type Scope } from './found';
 import { guessesAt, hasOnlyPlainWords } from './latin-guesses';
 import { bestRankOf, readingsOf, type Readings } from './latin-readings';
 import type { LatinQuery } from './query';
@@ -92,5 +92,5 @@ const asLanguage: Strategy<LatinQuery> = async (scope, query) =>
   firstPlan([asPhraseInPinyin, asPinyinWithMeaning, asEnglishPhrase, asWords], scope, await readingsOf(scope, query));
 
 /** Text without characters. */
-export const planLatin = (scope: Scope, query: LatinQuery): Promise<Plan> =>
+export const planLatin = (scope: Scope, query: LatinQuery): Promise<GroupOrder> =>
   firstPlan([asWildcards, asNumber, asTimeOfDay, asLanguage], scope, query);

@@ -3,7 +3,7 @@ import type { ContentPack } from '../pack';
 import { sentencesPart } from '../sentences';
 import type { Region } from '../text';
 import { answerQuestion } from './by-question';
-import { hasRows, type Found, type Plan, type Scope } from './found';
+import { hasRows, type Found, type GroupOrder, type Scope } from './found';
 import { PAGE_ROWS, pageOf, RIVAL_ROWS, type GroupLengths, type ResultGroup } from './page';
 import { parseQuery, type Query } from './query';
 import { withRegionFirst } from './region-first';
@@ -31,7 +31,7 @@ const LEVELS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 export const sentenceLevelsWhere = (isOpen: (part: string, level: number) => boolean): number[] =>
   LEVELS.filter((level) => isOpen(sentencesPart(level), level));
 
-async function planOf(scope: Scope, query: Query): Promise<Plan> {
+async function planOf(scope: Scope, query: Query): Promise<GroupOrder> {
   if (query.kind === 'blank' || query.kind === 'too-long') return { rivals: [] };
   const answer = await answerQuestion(scope, query.text, (subject) => planOf(scope, parseQuery(subject)));
   if (answer) return answer;
@@ -39,7 +39,7 @@ async function planOf(scope: Scope, query: Query): Promise<Plan> {
   return withRegionFirst(scope, query, await planLatin(scope, query));
 }
 
-const worthShowing = (all: Plan['rivals'] = []) =>
+const worthShowing = (all: GroupOrder['rivals'] = []) =>
   all.filter((found): found is Found => Boolean(found?.further?.length) || hasRows(found));
 
 /** Finds the words, phrases and sentences that a text may mean, whether it is characters, pinyin, zhuyin, English or a mix. */

@@ -1,7 +1,7 @@
-import type { Plan, Scope } from './found';
+import type { GroupOrder, Scope } from './found';
 
 /** One way to answer a text. It gives null when the text is not of its kind. */
-export type Strategy<Input> = (scope: Scope, input: Input) => Promise<Plan | null>;
+export type Strategy<Input> = (scope: Scope, input: Input) => Promise<GroupOrder | null>;
 
 /** Ends a search that a newer keystroke has made pointless. Phones lack `throwIfAborted`. */
 export function stopIfOvertaken({ signal }: Scope): void {
@@ -13,7 +13,7 @@ export async function firstPlan<Input>(
   strategies: readonly Strategy<Input>[],
   scope: Scope,
   input: Input,
-): Promise<Plan> {
+): Promise<GroupOrder> {
   for (const strategy of strategies) {
     stopIfOvertaken(scope);
     const plan = await strategy(scope, input);

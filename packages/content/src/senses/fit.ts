@@ -3,7 +3,7 @@ import type { NameKind, Token } from '../text';
 import { charactersOf, meaningKey, wordSensesOf, type Meanings, type Reading, type WordSenses } from './glossary';
 import type { Glosses, Sense } from './glosses';
 import { isSurname } from './labels';
-import { holdsAt, isName, neighboursOf, SLOTS, withoutClasses, type Neighbour, type Place } from './neighbours';
+import { holdsAt, isName, neighboursOf, SLOTS, withoutClasses, type Neighbour, type WordInContext } from './neighbours';
 import { numberMeaning, ordinalMeaning } from './number-meaning';
 import { isVerb, phrasesOf, stemsOf, wordingsOf } from './phrases';
 import { A_VULGAR_WORD, everydaySenses, lineOf } from './wording';
@@ -42,7 +42,7 @@ const isSaidIn = (english: ReadonlySet<string>, sense: string) =>
     return telling.length > 0 && telling.every((stem) => english.has(stem));
   });
 
-function weightOfSlot(sense: string, wordClasses: string, place: Place): number {
+function weightOfSlot(sense: string, wordClasses: string, place: WordInContext): number {
   if (isMeasureWord(sense)) return holdsAt(place, SLOTS.measureWord) ? WEIGHTS.measureWord : -WEIGHTS.slot / 2;
   if (!isVerb(sense)) return 0;
   if (wordClasses.includes('a') && holdsAt(place, SLOTS.adjective)) return -WEIGHTS.slot;
@@ -65,7 +65,7 @@ const lineBy = (senses: readonly Sense[], weightOf: (sense: Sense) => number): s
   );
 
 /** What is known of the text around a word. */
-interface Setting extends Place {
+interface Setting extends WordInContext {
   words: readonly Neighbour[];
   english: ReadonlySet<string>;
 }

@@ -11,7 +11,7 @@ export interface Neighbour {
   wordClass: string;
 }
 
-export interface Place {
+export interface WordInContext {
   neighbours: readonly Neighbour[];
   at: number;
 }
@@ -77,7 +77,7 @@ function runsFrom(places: readonly string[][], neighbours: readonly Neighbour[],
   );
 }
 
-export const holdsAt = ({ neighbours, at }: Place, cues: readonly Cue[]): boolean =>
+export const holdsAt = ({ neighbours, at }: WordInContext, cues: readonly Cue[]): boolean =>
   cues.some(({ left, right }) => runsFrom(left, neighbours, at - 1, -1) && runsFrom(right, neighbours, at + 1, 1));
 
 const cuesOf = (written: string) => parseGloss(written)[0].cues;

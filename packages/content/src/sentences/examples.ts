@@ -3,7 +3,7 @@ import { SENTENCE_LEVELS_PART, sentencesPart, unpackPlaces, unpackSentence, type
 import type { Sentence } from './sentence';
 
 /** A character or a word to find examples of. */
-export interface Subject {
+export interface ExampleSubject {
   simplified: string;
   /** Only where it is written so in traditional script: 麵 leaves out the 面 of 面前. */
   traditional?: string;
@@ -16,14 +16,14 @@ const MATCHES_SUBJECT = 'word = ?1 AND (?2 IS NULL OR form = ?2) AND (?3 IS NULL
 export const storedForm = (simplified: string, traditional: string): string =>
   traditional === simplified ? '' : traditional;
 
-const paramsOf = ({ simplified, traditional, pinyin }: Subject) => [
+const paramsOf = ({ simplified, traditional, pinyin }: ExampleSubject) => [
   simplified,
   traditional === undefined ? null : storedForm(simplified, traditional),
   pinyin?.toLowerCase() ?? null,
 ];
 
 /** By reading, the levels that have examples of a subject, in rising order, whether they are downloaded or not. */
-export async function levelsWithExamples(pack: ContentPack, subject: Subject): Promise<Map<string, number[]>> {
+export async function levelsWithExamples(pack: ContentPack, subject: ExampleSubject): Promise<Map<string, number[]>> {
   const database = await pack.database(SENTENCE_LEVELS_PART);
   const rows = await database.all<{ pinyin: string; levels: number }>(
     `SELECT pinyin, levels FROM usage WHERE ${MATCHES_SUBJECT}`,
@@ -35,7 +35,12 @@ export async function levelsWithExamples(pack: ContentPack, subject: Subject): P
   return new Map([...masks].map(([pinyin, mask]) => [pinyin, bitsOf(mask)]));
 }
 
-async function examplesInLevel(pack: ContentPack, subject: Subject, level: number, most: number): Promise<Sentence[]> {
+async function examplesInLevel(
+  pack: ContentPack,
+  subject: ExampleSubject,
+  level: number,
+  most: number,
+): Promise<Sentence[]> {
   const database = await pack.database(sentencesPart(level));
   const lists = await database.all<{ places: string }>(
     `SELECT hex(places) AS places FROM usage WHERE ${MATCHES_SUBJECT}`,
@@ -55,7 +60,7 @@ async function examplesInLevel(pack: ContentPack, subject: Subject, level: numbe
 /** Up to `most` examples from these levels in turn, the most useful of each first. A level is opened only if needed. */
 export async function examplesOf(
   pack: ContentPack,
-  subject: Subject,
+  subject: ExampleSubject,
   levels: readonly number[],
   most: number,
 ): Promise<Sentence[]> {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { runningPinyin } from '../pinyin';
 import type { Token } from '../text';
-import type { Subject } from './examples';
+import type { ExampleSubject } from './examples';
 import { highlightedText } from './highlight';
 
 const token = (simplified: string, pinyin: string | null = null, traditional = simplified): Token => ({
@@ -19,7 +19,7 @@ const tokens = [
   token('？”'),
 ];
 
-test.each<[Subject, string]>([
+test.each<[ExampleSubject, string]>([
   [{ simplified: '行', pinyin: 'xing2' }, '銀行發頭髮，“[行]？”'],
   [{ simplified: '发', traditional: '髮', pinyin: 'fa4' }, '銀行發頭[髮]，“行？”'],
   [{ simplified: '银行' }, '[銀行]發頭髮，“行？”'],

@@ -1,6 +1,6 @@
 import { toneless } from '../pinyin';
 import type { Script, Token } from '../text';
-import type { Subject } from './examples';
+import type { ExampleSubject } from './examples';
 
 interface TextRun {
   text: string;
@@ -12,7 +12,7 @@ const soundsAs = (syllable: string, reading: string) =>
   syllable === reading || (syllable.endsWith('5') && toneless(syllable) === toneless(reading));
 
 /** A sentence in one script, cut where its subject starts and ends. The 行 of 银行 is no example of xíng. */
-export function highlightedText(tokens: readonly Token[], subject: Subject, script: Script): TextRun[] {
+export function highlightedText(tokens: readonly Token[], subject: ExampleSubject, script: Script): TextRun[] {
   const length = [...subject.simplified].length;
   const runs: TextRun[] = [];
   for (const token of tokens) {

@@ -54,7 +54,7 @@ export function unpackSentence(row: SentenceRow, level: number): Sentence {
 }
 
 /** A sentence in the list of a word. Lists of one word merge by `order`, the lowest first. */
-export interface Place {
+export interface ListedSentence {
   rank: number;
   /** From 0 to 255. */
   order: number;
@@ -63,11 +63,11 @@ export interface Place {
 const PLACE_BYTES = 3;
 export const MOST_SENTENCES_IN_LEVEL = 2 ** 16;
 
-export const packPlaces = (places: readonly Place[]): Uint8Array =>
+export const packPlaces = (places: readonly ListedSentence[]): Uint8Array =>
   Uint8Array.from(places.flatMap(({ rank, order }) => [order, rank >> 8, rank & 0xff]));
 
 /** The first `most` places of a list. */
-export const unpackPlaces = (bytes: Uint8Array, most: number): Place[] =>
+export const unpackPlaces = (bytes: Uint8Array, most: number): ListedSentence[] =>
   Array.from({ length: Math.min(most, bytes.length / PLACE_BYTES) }, (_, index) => {
     const at = index * PLACE_BYTES;
     return { order: bytes[at], rank: (bytes[at + 1] << 8) | bytes[at + 2] };

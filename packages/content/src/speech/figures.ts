@@ -1,7 +1,7 @@
 import { asCode, asCount, asNumber, digitByDigit } from './numbers';
 
 /** Figures in a text, with their signs and units, and the characters that they are said with. */
-export interface Figure {
+export interface SpokenFigure {
   start: number;
   end: number;
   said: string;
@@ -140,7 +140,7 @@ const MATCHERS = NOTATIONS.map(({ pattern, say }) => ({ matcher: new RegExp(`^(?
 /** A dash is a minus only where it joins nothing: not in COVID-19. */
 const BEGINNING = /\d|[¥$€£+](?=\d)|(?:^|[^\w)%-])([-−])(?=\d)/g;
 
-function figureAt(text: string, start: number): Figure | null {
+function figureAt(text: string, start: number): SpokenFigure | null {
   const rest = text.slice(start);
   for (const { matcher, say } of MATCHERS) {
     const [written, ...groups] = matcher.exec(rest) ?? [];
@@ -154,8 +154,8 @@ function figureAt(text: string, start: number): Figure | null {
 }
 
 /** The figures of a simplified text without full-width characters, in order. */
-export function figuresIn(text: string): Figure[] {
-  const figures: Figure[] = [];
+export function figuresIn(text: string): SpokenFigure[] {
+  const figures: SpokenFigure[] = [];
   for (const { 0: found, 1: minus, index } of text.matchAll(BEGINNING)) {
     const start = minus ? index + found.length - 1 : index;
     const figure = start >= (figures.at(-1)?.end ?? 0) ? figureAt(text, start) : null;

@@ -3,7 +3,7 @@ import { Decompress } from 'fzstd';
 import type { ContentDatabase } from '../pack';
 import { checkRowCount, checkSize, WordListError } from './limits';
 import type { Pace } from './pace';
-import type { Progress, TableRow } from './types';
+import type { RowProgress, TableRow } from './types';
 
 /** Opens a SQLite file in memory for as long as `read` takes. */
 export type WithDatabase = <Result>(
@@ -78,7 +78,7 @@ const CARDS = `SELECT CAST(nid AS TEXT) AS note, CAST(iif(odid, odid, did) AS TE
 const NOTES =
   'SELECT CAST(id AS TEXT) AS note, CAST(mid AS TEXT) AS kind, flds FROM notes ORDER BY id LIMIT ? OFFSET ?';
 
-function progressOf({ type, ivl, due }: Card, createdAt: number): Progress | undefined {
+function progressOf({ type, ivl, due }: Card, createdAt: number): RowProgress | undefined {
   if (type === NEW_CARD) return undefined;
   // A card that is being learned, or learned again, starts over and is due.
   return type === REVIEW_CARD ? { interval: ivl * DAY_MS, dueAt: createdAt + due * DAY_MS } : { interval: 0, dueAt: 0 };

@@ -3,7 +3,7 @@ import { toneless } from '../pinyin';
 import { candidatesFor, sharedWords } from './candidates';
 import { fieldText } from './field-text';
 import { hasHan, hasLetters, hasTones, headwordIn, type Headword } from './headword';
-import type { Label } from './labels';
+import type { ColumnLabel } from './labels';
 import { mapInBatches, type Pace } from './pace';
 import { readingsIn } from './row-pinyin';
 import type { ListRow, TableRow } from './types';
@@ -57,7 +57,7 @@ function meaningScore(cell: Cell, word: Cell): number {
 async function findColumns(
   dictionary: Dictionary,
   rows: readonly TableRow[],
-  labels: readonly Label[],
+  labels: readonly ColumnLabel[],
 ): Promise<Columns> {
   const step = Math.ceil(rows.length / SAMPLED_ROWS);
   const sample = rows.filter((_, index) => index % step === 0);
@@ -115,7 +115,7 @@ function listRow({ line, groups, progress, cells }: TableRow, columns: Columns):
 export async function tableRows(
   dictionary: Dictionary,
   rows: readonly TableRow[],
-  labels: readonly Label[],
+  labels: readonly ColumnLabel[],
   pace: Pace,
 ): Promise<ListRow[]> {
   const byKind = new Map<string, TableRow[]>();

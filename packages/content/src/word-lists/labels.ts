@@ -11,9 +11,9 @@ const LABELS = {
 };
 const KINDS = ['pinyin', 'meaning', 'word', 'group', 'other'] as const;
 
-export type Label = (typeof KINDS)[number] | undefined;
+export type ColumnLabel = (typeof KINDS)[number] | undefined;
 
-export function labelOf(cell: string): Label {
+export function labelOf(cell: string): ColumnLabel {
   const name = cell
     .slice(0, 40)
     .toLowerCase()

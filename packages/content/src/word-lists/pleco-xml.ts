@@ -2,13 +2,13 @@ import { Parser } from 'htmlparser2';
 import { fieldText } from './field-text';
 import { checkRowCount, WordListError } from './limits';
 import type { Pace } from './pace';
-import type { ListRow, Progress } from './types';
+import type { ListRow, RowProgress } from './types';
 
 const CHUNK_LENGTH = 50_000;
 /** Pleco's default for spaced repetition is 100 points a day. */
 const MS_PER_POINT = 864_000;
 
-function progressOf({ score, lastreviewedtime }: Record<string, string>): Progress | undefined {
+function progressOf({ score, lastreviewedtime }: Record<string, string>): RowProgress | undefined {
   const [interval, reviewedAt] = [Number(score) * MS_PER_POINT, Number(lastreviewedtime) * 1000];
   return interval > 0 && reviewedAt > 0 ? { interval, dueAt: reviewedAt + interval } : undefined;
 }

@@ -3,7 +3,7 @@ import { tableRows } from './columns';
 import { recordsIn } from './delimited';
 import { fieldText } from './field-text';
 import { hasHan, hasLetters, headwordIn } from './headword';
-import { isHeader, labelOf, titleIn, type Label } from './labels';
+import { isHeader, labelOf, titleIn, type ColumnLabel } from './labels';
 import { checkRowCount, LIST_MAX_ROWS, WordListError } from './limits';
 import { endsBatch, type Pace } from './pace';
 import { typedRows, type KeyOf } from './typed-list';
@@ -91,7 +91,7 @@ async function delimitedRows(
     (name) => Number(directives.get(`${name} column`)) - 1,
   );
   const ankiColumns = [guid, notetype, deck, tags];
-  let labels: Label[] | undefined = directives.get('columns')?.split(delimiter).map(labelOf);
+  let labels: ColumnLabel[] | undefined = directives.get('columns')?.split(delimiter).map(labelOf);
   let header = '';
   let groupHeading = '';
   let title = directives.get('deck') ?? '';

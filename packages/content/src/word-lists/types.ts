@@ -1,7 +1,7 @@
 import type { Spelling } from '../text';
 
 /** How far a card had come in another program. Times are in milliseconds. */
-export interface Progress {
+export interface RowProgress {
   interval: number;
   dueAt: number;
 }
@@ -11,7 +11,7 @@ export interface RowOrigin {
   line: number;
   /** Its categories or decks, with a slash between levels. */
   groups: readonly string[];
-  progress?: Progress;
+  progress?: RowProgress;
 }
 
 /** A row of a table whose columns are not known yet. Cells may hold markup. */

@@ -1,4 +1,4 @@
-import type { Drawing, Line } from '../handwriting';
+import type { Drawing, PenLine } from '../handwriting';
 import { judgeStroke, type Round, type Verdict } from './judge';
 
 const MISSES_BEFORE_HINT = 2;
@@ -32,7 +32,7 @@ const helpedNow = ({ helped, written }: Attempt) => [...new Set([...helped, writ
 export const withHint = (attempt: Attempt): Attempt => ({ ...attempt, isHinted: true, helped: helpedNow(attempt) });
 
 /** `stroke` is in the glyph's square. A finished attempt takes no more. */
-export function withStroke(attempt: Attempt, model: Drawing, stroke: Line): Attempt {
+export function withStroke(attempt: Attempt, model: Drawing, stroke: PenLine): Attempt {
   const { written, round, isHinted } = attempt;
   if (written.length >= model.length || stroke.length === 0) return attempt;
   const judged = judgeStroke(model, written, stroke, round);

@@ -1,6 +1,6 @@
 // Judges one stroke at a time with the matcher's costs. The matcher sees a whole drawing and can normalise it; here the
 // strokes so far have to tell where and how large the learner is writing.
-import type { Drawing, Line } from '../handwriting';
+import type { Drawing, PenLine } from '../handwriting';
 import { formCost, placeCost, type FormErrors } from '../handwriting/stroke-costs';
 import { evenlySpaced, shapeOf, type StrokeShape } from '../handwriting/stroke-shape';
 import { GLYPH_SIDE, type Point } from '../strokes';
@@ -21,13 +21,13 @@ const ORDER_BENEFIT = 0.75;
 /** A touch shorter than this, in the matcher's units, has no direction. */
 const LEAST_RUN = 0.02;
 
-function inMatcherUnits(line: Line): StrokeShape {
+function inMatcherUnits(line: PenLine): StrokeShape {
   const scaled = (value: number) => (value / GLYPH_SIDE - 0.5) / INK_SPREAD;
   return shapeOf(evenlySpaced(line.map((point): Point => [scaled(point[0]), scaled(point[1])])));
 }
 
 /** Whether `stroke` is the next of `model`, after those that are `written`. All are in the glyph's square. */
-export function judgeStroke(model: Drawing, written: Drawing, stroke: Line, round: Round): Verdict {
+export function judgeStroke(model: Drawing, written: Drawing, stroke: PenLine, round: Round): Verdict {
   const drawn = inMatcherUnits(stroke);
   const fits = expectedAfter(model.map(inMatcherUnits), written.map(inMatcherUnits)).map((shape) => {
     const errors: FormErrors = { angle: 0, size: 0, bend: 0, reversal: 0 };

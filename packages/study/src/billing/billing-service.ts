@@ -1,7 +1,7 @@
-import type { Entitlement, Plan } from '../entitlement';
+import type { Entitlement, BillingPlan } from '../entitlement';
 
 export interface PlanOffer {
-  plan: Plan;
+  plan: BillingPlan;
   /** As a store gives it: ready to show, with its currency. */
   price: string;
 }
@@ -19,7 +19,7 @@ export class BillingError extends Error {
 export interface BillingService {
   getPlans(): Promise<PlanOffer[]>;
   /** Also changes a running plan to another, and resumes a cancelled one. */
-  purchase(plan: Plan): Promise<Entitlement>;
+  purchase(plan: BillingPlan): Promise<Entitlement>;
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
   /** Stops the renewal. The plan runs to the end of its period. */

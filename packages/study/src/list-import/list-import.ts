@@ -17,12 +17,12 @@ import {
   type StudyRecord,
 } from '../records';
 import { revertCard } from '../review';
-import { raisedCard, raises, type Progress } from './progress';
+import { raisedCard, raises, type ImportedProgress } from './progress';
 
 export interface ImportedWord extends Pick<SavedSubject, 'subjectId' | 'own'> {
   /** Its categories or decks. */
   groups: readonly string[];
-  progress?: Progress;
+  progress?: ImportedProgress;
 }
 
 export interface ImportChoices {
@@ -95,8 +95,8 @@ async function sortIntoPacks(
   return packs;
 }
 
-function bestProgress(words: readonly ImportedWord[]): Map<string, Progress> {
-  const best = new Map<string, Progress>();
+function bestProgress(words: readonly ImportedWord[]): Map<string, ImportedProgress> {
+  const best = new Map<string, ImportedProgress>();
   for (const { subjectId, progress } of words) {
     if (progress && progress.interval > (best.get(subjectId)?.interval ?? -1)) best.set(subjectId, progress);
   }

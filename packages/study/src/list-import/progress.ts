@@ -3,7 +3,7 @@ import { cardId, edited, newCard, TOP_STAGE, type Card, type Snapshot } from '..
 import { intervalAfter } from '../review';
 
 /** How far a card had come in another program. Times are in milliseconds. */
-export interface Progress {
+export interface ImportedProgress {
   interval: number;
   dueAt: number;
 }
@@ -22,17 +22,21 @@ export function nearestStage(interval: number): number {
 }
 
 /** A card that was forgotten here after its last review there stays low, however often the file is imported. */
-const gains = (held: Card, { interval, dueAt }: Progress) =>
+const gains = (held: Card, { interval, dueAt }: ImportedProgress) =>
   nearestStage(interval) > held.stage && !(held.lapses > 0 && (held.lastReviewedAt ?? 0) > dueAt - interval);
 
 export interface Raise {
   held: Card;
-  progress: Progress;
+  progress: ImportedProgress;
   dueAt: number;
 }
 
 /** The recognise cards that would gain a stage. Each keeps its due day, but overdue ones are spread out, the weakest first. */
-export function raises({ cards }: Snapshot, progressBySubject: ReadonlyMap<string, Progress>, now: number): Raise[] {
+export function raises(
+  { cards }: Snapshot,
+  progressBySubject: ReadonlyMap<string, ImportedProgress>,
+  now: number,
+): Raise[] {
   const gaining = [...progressBySubject]
     .map(([id, progress]) => ({ held: cards.get(cardId(id, 'recognise')) ?? newCard(id, 'recognise'), progress }))
     .filter(({ held, progress }) => gains(held, progress))

@@ -20,7 +20,7 @@ export const entitlementSchema = z.object({
 
 export type Entitlement = z.infer<typeof entitlementSchema>;
 export type EntitlementStatus = Entitlement['status'];
-export type Plan = (typeof PLANS)[number];
+export type BillingPlan = (typeof PLANS)[number];
 
 export const NO_ENTITLEMENT: Entitlement = {
   status: 'none',

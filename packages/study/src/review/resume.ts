@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { MODES, newCard, type ReviewLog } from '../records';
 import { isScheduled } from './due';
 import { cardFor, dueCards, EVERYTHING_DUE, type StudyDay } from './queue';
-import { startSession, type Session } from './session';
+import { startSession, type RunningReview } from './session';
 
 /** What a device keeps of the session that it began last. The answers are in the logs. */
 export const begunSessionSchema = z.object({
@@ -12,7 +12,7 @@ export const begunSessionSchema = z.object({
 
 export type BegunSession = z.infer<typeof begunSessionSchema>;
 
-export const asBegun = ({ id, queue }: Session): BegunSession => ({
+export const asBegun = ({ id, queue }: RunningReview): BegunSession => ({
   id,
   queue: queue.map(({ subjectId, mode }) => ({ subjectId, mode })),
 });
@@ -21,7 +21,11 @@ export const asBegun = ({ id, queue }: Session): BegunSession => ({
  * The session as it was cut off, if that was today and it has cards left. It keeps its new cards, although the answers
  * that were given may have used up the day's goal.
  */
-export function resumeSession(day: StudyDay, begun: BegunSession, logsToday: readonly ReviewLog[]): Session | null {
+export function resumeSession(
+  day: StudyDay,
+  begun: BegunSession,
+  logsToday: readonly ReviewLog[],
+): RunningReview | null {
   const numberOf = ({ id }: ReviewLog) => Number(id.slice(begun.id.length + 1));
   const given = logsToday.filter(({ id }) => id.startsWith(`${begun.id}.`)).sort((a, b) => numberOf(a) - numberOf(b));
   if (given.length === 0) return null;

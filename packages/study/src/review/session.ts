@@ -8,7 +8,7 @@ export interface Answer {
 }
 
 /** A review that is under way. Its queue is fixed at the start, so nothing is reviewed twice or early. */
-export interface Session {
+export interface RunningReview {
   id: string;
   queue: readonly Card[];
   /** One for each card that has been graded and stored. The next card is at this list's length. */
@@ -25,7 +25,7 @@ export type SessionEvent =
   | { type: 'grade'; grade: Grade }
   | { type: 'saved'; answer: Answer };
 
-export const startSession = (id: string, queue: readonly Card[]): Session => ({
+export const startSession = (id: string, queue: readonly Card[]): RunningReview => ({
   id,
   queue,
   answers: [],
@@ -35,7 +35,7 @@ export const startSession = (id: string, queue: readonly Card[]): Session => ({
 });
 
 /** An event that doesn't fit the step gives the same session back, which is how a double tap grades once. */
-export function advanceSession(session: Session, event: SessionEvent): Session {
+export function advanceSession(session: RunningReview, event: SessionEvent): RunningReview {
   const { step, answers, queue, gradesGiven, undoable } = session;
   switch (event.type) {
     case 'reveal':
@@ -75,7 +75,7 @@ export function advanceSession(session: Session, event: SessionEvent): Session {
  * Grades the current card. The ids follow from the session, so a retry replaces a failed attempt. The last answer also
  * records that the session was finished.
  */
-export function answerCard({ cards }: Snapshot, session: Session, grade: Grade, now: number): Answer {
+export function answerCard({ cards }: Snapshot, session: RunningReview, grade: Grade, now: number): Answer {
   const { id, queue, answers, gradesGiven } = session;
   const queued = queue[answers.length];
   // A sync may have brought a later version since the queue was made.

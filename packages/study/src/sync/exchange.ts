@@ -2,15 +2,15 @@ import { editProfile } from '../profile';
 import type { AnyRecord } from '../records';
 import type { StudyStore } from '../store';
 import { parseReply, RefusedError } from './api-call';
-import type { Link, Progress } from './link';
+import type { Link, SyncProgress } from './link';
 import { firstPage, PAGE_LIMIT, SYNC_VERSION, syncReplySchema, UNKNOWN_CURSOR, type SyncRequest } from './protocol';
-import type { Session } from './session';
+import type { ApiSession } from './session';
 
 interface Exchange {
   store: StudyStore;
-  session: Session;
+  session: ApiSession;
   link: Link;
-  keepProgress: (change: Partial<Progress>) => Promise<void>;
+  keepProgress: (change: Partial<SyncProgress>) => Promise<void>;
   now: () => number;
   signal: AbortSignal;
 }
@@ -30,7 +30,7 @@ export async function exchangeRecords(exchange: Exchange): Promise<void> {
   let { link } = exchange;
   const isPullingFirst = () => link.isJoining || link.isCatchingUp === true;
 
-  async function advance(change: Partial<Progress>): Promise<void> {
+  async function advance(change: Partial<SyncProgress>): Promise<void> {
     await keepProgress(change);
     link = { ...link, ...change };
   }

@@ -1,8 +1,8 @@
 import type { StudyStore } from '../store';
 import type { Connection } from './api-call';
 import { exchangeRecords, setProfileAccount } from './exchange';
-import { hasSession, linkTo, standingAfter, type Kept, type Link, type LinkEvent, type Progress } from './link';
-import { createSession, endOnServer, type HeldTokens, type Session } from './session';
+import { hasSession, linkTo, standingAfter, type Kept, type Link, type LinkEvent, type SyncProgress } from './link';
+import { createSession, endOnServer, type HeldTokens, type ApiSession } from './session';
 import { createSyncRunner, type SyncRunner } from './sync-runner';
 import { faultOf, NO_ACTIVITY, stateOf, type Activity, type SyncState } from './sync-state';
 import { watchStore } from './watch-store';
@@ -21,7 +21,7 @@ export interface SyncOptions {
 /** Makes the moves of link.ts, one at a time, and keeps a session and its syncs going in just the standings that have one. */
 export interface LinkMachine {
   link(): Link | null;
-  session(): Session | undefined;
+  session(): ApiSession | undefined;
   state(): SyncState;
   subscribe(listener: () => void): () => void;
   sync(): Promise<void>;
@@ -50,7 +50,7 @@ export async function openLinkMachine(options: SyncOptions): Promise<LinkMachine
   const inMoveTurn = oneAtATime();
   const inWriteTurn = oneAtATime();
   let link = await keptLink.read();
-  let active: { session: Session; runner: SyncRunner; stopWatching: () => void } | null = null;
+  let active: { session: ApiSession; runner: SyncRunner; stopWatching: () => void } | null = null;
   let activity = NO_ACTIVITY;
   let state = stateOf(link, activity);
   let isDeleting = false;
@@ -68,12 +68,12 @@ export async function openLinkMachine(options: SyncOptions): Promise<LinkMachine
       link = next;
     });
 
-  const keepProgress = (progress: Partial<Progress>) => writeLink((before) => before && { ...before, ...progress });
+  const keepProgress = (progress: Partial<SyncProgress>) => writeLink((before) => before && { ...before, ...progress });
 
   const keepEvent = (event: LinkEvent) =>
     writeLink((before) => before && { ...before, standing: standingAfter(before.standing, event) });
 
-  async function attempt(session: Session, signal: AbortSignal): Promise<boolean> {
+  async function attempt(session: ApiSession, signal: AbortSignal): Promise<boolean> {
     if (!link) return true;
     const settlesDeletion = link.standing === 'deleting' && !isDeleting;
     publish({ isSyncing: true, wasNotDeleted: false });
@@ -91,7 +91,7 @@ export async function openLinkMachine(options: SyncOptions): Promise<LinkMachine
 
   function activate(tokens: HeldTokens): void {
     const isCurrent = () => active?.session === session;
-    const session: Session = createSession({
+    const session: ApiSession = createSession({
       connection,
       tokens,
       now,

@@ -8,7 +8,7 @@ import * as z from 'zod/mini';
  */
 export const STANDINGS = ['signed-in', 'deleting', 'lapsed', 'signed-out', 'gone', 'orphaned'] as const;
 
-export type Standing = (typeof STANDINGS)[number];
+export type AccountStanding = (typeof STANDINGS)[number];
 
 export type LinkEvent = 'left' | 'session-ended' | 'deletion-sent' | 'account-answered' | 'account-gone';
 
@@ -18,7 +18,7 @@ const LOSING_SESSION = { left: 'signed-out', 'session-ended': 'lapsed', 'account
  * An event that a standing doesn't list leaves it as it is. None removes the link: only erasing the records does, and
  * only `linkTo` replaces it.
  */
-const TRANSITIONS: Record<Standing, Partial<Record<LinkEvent, Standing>>> = {
+const TRANSITIONS: Record<AccountStanding, Partial<Record<LinkEvent, AccountStanding>>> = {
   'signed-in': { ...LOSING_SESSION, 'deletion-sent': 'deleting' },
   deleting: { ...LOSING_SESSION, 'account-answered': 'signed-in' },
   lapsed: { left: 'signed-out' },
@@ -27,12 +27,13 @@ const TRANSITIONS: Record<Standing, Partial<Record<LinkEvent, Standing>>> = {
   orphaned: {},
 };
 
-export const standingAfter = (standing: Standing, event: LinkEvent): Standing =>
+export const standingAfter = (standing: AccountStanding, event: LinkEvent): AccountStanding =>
   TRANSITIONS[standing][event] ?? standing;
 
-export const hasSession = (standing?: Standing): boolean => standing === 'signed-in' || standing === 'deleting';
+export const hasSession = (standing?: AccountStanding): boolean => standing === 'signed-in' || standing === 'deleting';
 
-export const isAccountGone = (standing: Standing | null): boolean => standing === 'gone' || standing === 'orphaned';
+export const isAccountGone = (standing: AccountStanding | null): boolean =>
+  standing === 'gone' || standing === 'orphaned';
 
 const progressSchema = z.object({
   cursor: z.number(),
@@ -49,7 +50,7 @@ const ownedSchema = z.extend(progressSchema, { accountId: z.string(), email: z.s
 
 const currentSchema = z.extend(ownedSchema, { standing: z.enum(STANDINGS) });
 
-export type Progress = z.infer<typeof progressSchema>;
+export type SyncProgress = z.infer<typeof progressSchema>;
 
 /** Ties this device's records to an account for as long as they are here. A guest's device has none. */
 export type Link = z.infer<typeof currentSchema>;

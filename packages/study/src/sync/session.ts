@@ -21,7 +21,7 @@ export class SessionEndedError extends Error {
 }
 
 /** Both reject as `callApi` does, or with a `SessionEndedError`. */
-export interface Session {
+export interface ApiSession {
   /** Signs a call, with at most one refresh. */
   call(call: Call): Promise<string>;
   /** Resolves once the server has shown that the session, and so the account, still exists. */
@@ -47,7 +47,7 @@ function isAboutToExpire({ accessToken, receivedAt }: HeldTokens, now: number): 
   }
 }
 
-export function createSession({ connection, tokens, now, keepTokens, onEnded }: SessionOptions): Session {
+export function createSession({ connection, tokens, now, keepTokens, onEnded }: SessionOptions): ApiSession {
   let held = tokens;
   let refreshing: Promise<void> | undefined;
 
@@ -96,5 +96,5 @@ export function createSession({ connection, tokens, now, keepTokens, onEnded }: 
 }
 
 /** If this never arrives, the session lapses by itself, and nobody holds its tokens meanwhile. */
-export const endOnServer = (session: Session): void =>
+export const endOnServer = (session: ApiSession): void =>
   void session.call({ method: 'POST', path: '/auth/sign-out' }).catch(() => undefined);

@@ -10,7 +10,7 @@ import {
 } from './auth-protocol';
 import { atStake, enter, type AtStake, type HeldSignIn, type WayIn } from './entering';
 import { openLinkMachine, type SyncOptions } from './link-machine';
-import { SessionEndedError, type Session } from './session';
+import { SessionEndedError, type ApiSession } from './session';
 import type { SyncState } from './sync-state';
 
 /** An export may hold years of logs, and comes as one reply. */
@@ -52,7 +52,7 @@ export async function openSyncClient(options: SyncOptions): Promise<SyncClient> 
   const { store, connection } = options;
   const machine = await openLinkMachine(options);
 
-  function currentSession(): Session {
+  function currentSession(): ApiSession {
     const session = machine.session();
     if (!session) throw new SessionEndedError();
     return session;
@@ -71,7 +71,7 @@ export async function openSyncClient(options: SyncOptions): Promise<SyncClient> 
   }
 
   /** The reply to a deletion has no body, can be lost, and could come from anything on the way. So the server is asked. */
-  async function deleteAndConfirm(session: Session): Promise<void> {
+  async function deleteAndConfirm(session: ApiSession): Promise<void> {
     await machine.send('deletion-sent');
     let failure: unknown = new UnreachableError('The account is still there');
     try {

@@ -1,5 +1,5 @@
 import { RefusedError, UnreachableError } from './api-call';
-import type { Link, Standing } from './link';
+import type { Link, AccountStanding } from './link';
 import { ACCOUNT_FULL, UPDATE_APP, UPDATE_SERVER } from './protocol';
 
 export type SyncFault = 'unreachable' | 'refused' | 'full' | 'update-app' | 'update-server' | 'storage';
@@ -17,13 +17,13 @@ export const NO_ACTIVITY: Activity = { isSyncing: false, fault: null, wasNotDele
 export interface SyncState extends Activity {
   status: 'guest' | 'signed-in' | 'sign-in-again' | 'account-gone';
   /** Null if the records here have never been an account's. */
-  standing: Standing | null;
+  standing: AccountStanding | null;
   /** Whose records this device holds, after a sign-out or a deletion too. Empty if they are a guest's. */
   email: string;
   lastSyncedAt: number | null;
 }
 
-const STATUSES: Record<Standing, SyncState['status']> = {
+const STATUSES: Record<AccountStanding, SyncState['status']> = {
   'signed-in': 'signed-in',
   deleting: 'signed-in',
   lapsed: 'sign-in-again',

@@ -1,5 +1,5 @@
 import { checkEntitlement, type LocalBehaviour } from '@mandarin/study/billing';
-import { afterAnswer, type Entitlement, type Plan } from '@mandarin/study/entitlement';
+import { afterAnswer, type Entitlement, type BillingPlan } from '@mandarin/study/entitlement';
 import { create } from 'zustand';
 import { syncAndWait, syncNow } from '@/features/account';
 import { saveEntitlement } from '@/study/actions';
@@ -24,7 +24,8 @@ async function keep(entitlement: Entitlement): Promise<Entitlement> {
 const keepAnswer = (answer: Entitlement) => keep(afterAnswer(storedEntitlement(), answer, Date.now()));
 
 /** Goes up at once, so that the learner's other devices can restore it. */
-export const buyPlan = (plan: Plan): Promise<Entitlement> => billing.purchase(plan).then(keepAnswer).finally(syncNow);
+export const buyPlan = (plan: BillingPlan): Promise<Entitlement> =>
+  billing.purchase(plan).then(keepAnswer).finally(syncNow);
 
 /** A plan that was bought on another device is in the account, so that is asked first. */
 export const restorePlan = (): Promise<Entitlement> =>

@@ -1,7 +1,7 @@
-import type { Line } from '@mandarin/content/handwriting';
+import type { PenLine } from '@mandarin/content/handwriting';
 
 /** A smooth SVG path: it curves from midpoint to midpoint, bent by the points between. One point makes a dot. */
-export function inkPath(points: Line): string {
+export function inkPath(points: PenLine): string {
   'worklet';
   // An empty `d` would leave the last path on screen.
   if (points.length === 0) return 'M 0 0';

@@ -4,13 +4,13 @@ import type { ContentPack } from '@mandarin/content/pack';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useContentQuery } from '@/hooks/use-content';
 
-export interface Candidate {
+export interface GlyphCandidate {
   glyph: string;
   /** Its everyday reading, numbered; null for a glyph that has none, such as a bare stroke. */
   pinyin: string | null;
 }
 
-async function candidatesFor(pack: ContentPack, drawing: Drawing): Promise<Candidate[]> {
+async function candidatesFor(pack: ContentPack, drawing: Drawing): Promise<GlyphCandidate[]> {
   const glyphs = recognise(await loadHandwritingModel(pack), drawing);
   const known = await lookUpGlyphs(pack, glyphs);
   return glyphs.map((glyph) => ({ glyph, pinyin: known.get(glyph)?.readings[0]?.pinyin ?? null }));

@@ -1,4 +1,4 @@
-import type { Drawing, Line } from '@mandarin/content/handwriting';
+import type { Drawing, PenLine } from '@mandarin/content/handwriting';
 import { useCallback, useState } from 'react';
 import { useCandidates } from './queries';
 
@@ -12,7 +12,7 @@ export function useHandwriting() {
     candidates: drawing.length > 0 ? data : [],
     failed: isError,
     retry: () => void refetch(),
-    addStroke: useCallback((stroke: Line) => setDrawing((strokes) => [...strokes, stroke]), []),
+    addStroke: useCallback((stroke: PenLine) => setDrawing((strokes) => [...strokes, stroke]), []),
     undo: useCallback(() => setDrawing((strokes) => strokes.slice(0, -1)), []),
     clear: useCallback(() => setDrawing([]), []),
   };

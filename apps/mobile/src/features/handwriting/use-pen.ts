@@ -1,4 +1,4 @@
-import type { Drawing, Line } from '@mandarin/content/handwriting';
+import type { Drawing, PenLine } from '@mandarin/content/handwriting';
 import type { Point } from '@mandarin/content/strokes';
 import { useEffect, useMemo } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
@@ -16,7 +16,7 @@ const MOST_POINTS = 400;
  * Follows the first finger, pen or mouse that touches the pad, and ignores any other. On a phone all of this runs on
  * the UI thread, so ink keeps up while the JavaScript thread is matching the stroke before.
  */
-export function usePen(drawing: Drawing, onStroke: (stroke: Line) => void) {
+export function usePen(drawing: Drawing, onStroke: (stroke: PenLine) => void) {
   const points = useSharedValue<Point[]>([]);
   const pointer = useSharedValue<number | null>(null);
   const size = useSharedValue({ width: Infinity, height: Infinity });

@@ -6,7 +6,7 @@ import {
   passageSummary,
   readPassage,
   tierPart,
-  type Knowledge,
+  type WordKnowledge,
   type ReadableText,
   type Tier,
   type Topic,
@@ -60,7 +60,7 @@ export function useLastRatings(): ReadonlyMap<string, number> {
 }
 
 /** What the learner's cards and starting level say that they know. Undefined while it loads, or is not wanted. */
-export function useKnowledge(isWanted = true): Knowledge | undefined {
+export function useKnowledge(isWanted = true): WordKnowledge | undefined {
   const { startLevel } = useProfile();
   const learnedIds = useLearnedIds();
   const { data: list } = useContentQuery(['word-list'], openWordList, { enabled: isWanted });

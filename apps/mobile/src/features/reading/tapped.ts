@@ -1,17 +1,17 @@
 import { lookUpCharacter, type Gloss, type LookUp, type ReadableText, type Section } from '@mandarin/content/passages';
 import type { Spelling } from '@mandarin/content/text';
 import { sentenceAround } from './sentence';
-import type { Place } from './types';
+import type { TextPlace } from './types';
 
-export const lookUpPlace = ({ titleTokens, tokens, meanings }: Section, { token, offset }: Place): LookUp | null =>
+export const lookUpPlace = ({ titleTokens, tokens, meanings }: Section, { token, offset }: TextPlace): LookUp | null =>
   lookUpCharacter(titleTokens[token] ?? tokens[token - titleTokens.length], offset, meanings);
 
 /** As it is stored, and as it travels in the rating's address. The first section goes without saying. */
-export const encodePlace = ({ section, token, offset }: Place): string =>
+export const encodePlace = ({ section, token, offset }: TextPlace): string =>
   `${section > 0 ? `${section}.` : ''}${token}.${offset}`;
 
 /** A title is no sentence. */
-export const sentenceAt = ({ titleTokens, tokens }: Section, { token }: Place): Spelling | undefined =>
+export const sentenceAt = ({ titleTokens, tokens }: Section, { token }: TextPlace): Spelling | undefined =>
   token < titleTokens.length ? undefined : sentenceAround(tokens, token - titleTokens.length);
 
 export interface TappedItem {

@@ -1,5 +1,5 @@
 /** One character of a text. `token` counts its section's title first, then the rest. */
-export interface Place {
+export interface TextPlace {
   section: number;
   token: number;
   offset: number;

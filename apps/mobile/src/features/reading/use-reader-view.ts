@@ -12,7 +12,7 @@ import { useReducedMotion } from '@/lib/reduced-motion';
 import { moveFocusTo } from '@/lib/focus';
 import { frameOf } from '@/lib/frame';
 import { placePopover, type Placement } from './popover-placement';
-import type { Place } from './types';
+import type { TextPlace } from './types';
 
 /** A spoken word that leaves the view is brought back this far down it. */
 const FOLLOW_AT = 0.3;
@@ -21,7 +21,7 @@ const SCROLL_SLACK = 4;
 
 interface Selection {
   section: Section;
-  place: Place;
+  place: TextPlace;
   placement: Placement;
 }
 
@@ -49,7 +49,7 @@ export function useReaderView(isOneSection: boolean) {
   };
 
   const select = useCallback(
-    async (section: Section, place: Place, glyph: HostInstance) => {
+    async (section: Section, place: TextPlace, glyph: HostInstance) => {
       if (!overlayRef.current || anchor.current?.glyph === glyph) return dismiss();
       const [target, area] = await Promise.all([frameOf(glyph), frameOf(overlayRef.current)]);
       anchor.current = { glyph, y: target.y };

@@ -11,7 +11,7 @@ import {
   undoAnswer,
   type Answer,
   type Quiz,
-  type Session,
+  type RunningReview,
 } from '@mandarin/study/review';
 import { newRecordId } from '@/study/actions';
 import { getStudyStore } from '@/study/store';
@@ -23,7 +23,7 @@ export async function beginSession(
   profile: Profile,
   openLevels: readonly number[],
   quiz: Quiz,
-): Promise<Session> {
+): Promise<RunningReview> {
   const { logs, begun, ...offer } = await loadDay(content, dayOf(Date.now(), profile.timezone), profile.timezone);
   const day = studyDay(getStudyStore().snapshot(), profile, { ...offer, openLevels }, Date.now());
   const session = startSession(newRecordId(), queueFor(day, quiz));
@@ -37,7 +37,7 @@ export async function beginSession(
 }
 
 /** Grades the card as it is when the store's turn comes, which a sync may have changed. Resolves once that is stored. */
-export function storeAnswer(session: Session, grade: Grade): Promise<Answer> {
+export function storeAnswer(session: RunningReview, grade: Grade): Promise<Answer> {
   let answer: Answer;
   return getStudyStore()
     .update((snapshot) => (answer = answerCard(snapshot, session, grade, Date.now())).records)

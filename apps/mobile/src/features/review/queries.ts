@@ -10,7 +10,7 @@ import {
   resumeSession,
   studyDay,
   turningPoints,
-  type Session,
+  type RunningReview,
   type StudyDay,
 } from '@mandarin/study/review';
 import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
@@ -39,7 +39,7 @@ export async function loadDay(content: ContentPack, day: Day, zone: string) {
 
 export interface Today extends StudyDay {
   /** The session that was left unfinished today. */
-  cutOff: Session | null;
+  cutOff: RunningReview | null;
 }
 
 const turningPointsOf = onceEach((cards: StudyDay['cards']) => turningPoints(cards.values()));

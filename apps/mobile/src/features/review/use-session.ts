@@ -1,12 +1,12 @@
 import type { Grade } from '@mandarin/study/records';
-import { advanceSession, type Session, type SessionEvent } from '@mandarin/study/review';
+import { advanceSession, type RunningReview, type SessionEvent } from '@mandarin/study/review';
 import { useMemo, useRef, useState } from 'react';
 import { i18n } from '@/common/i18n';
 import { showNotice } from '@/common/notices';
 import { storeAnswer, storeUndo } from './actions';
 
 /** Runs a session. Events go through its reducer at once, so two that arrive before a render can't both grade. */
-export function useSession(initial: Session) {
+export function useSession(initial: RunningReview) {
   const [session, setSession] = useState(initial);
   const latest = useRef(initial);
   const controls = useMemo(() => {

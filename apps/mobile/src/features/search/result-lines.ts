@@ -9,7 +9,7 @@ import type {
 } from '@mandarin/content/search';
 
 /** One item of the list of results. */
-export type Line =
+export type ResultItem =
   | { type: 'label'; kind: GroupKind; isFirst: boolean }
   /** Without a sense it heads the words that follow the written senses. */
   | { type: 'sense'; sense?: EnglishSense }
@@ -23,18 +23,18 @@ const OTHER_READINGS: readonly GroupKind[] = ['pinyin', 'english', 'initials', '
 
 const senseOf = (row: ResultRow | undefined) => (row && 'sense' in row ? row.sense : undefined);
 
-const rowLines = ({ rows, highlight }: ResultGroup): Line[] =>
-  rows.flatMap((row, at): Line[] => {
+const rowLines = ({ rows, highlight }: ResultGroup): ResultItem[] =>
+  rows.flatMap((row, at): ResultItem[] => {
     const sense = senseOf(row);
     const startsSense = sense !== senseOf(rows[at - 1]);
-    const line: Line = { type: 'row', row, highlight, isRuled: at > 0 && !startsSense };
+    const line: ResultItem = { type: 'row', row, highlight, isRuled: at > 0 && !startsSense };
     return startsSense ? [{ type: 'sense', sense }, line] : [line];
   });
 
-export const linesOf = ({ groups }: SearchResults): Line[] =>
+export const linesOf = ({ groups }: SearchResults): ResultItem[] =>
   groups.flatMap((group, index) => {
     const { kind, hasMore, further } = group;
-    const lines: Line[] = [];
+    const lines: ResultItem[] = [];
     const isRivalled = groups.some((other) => other !== group && OTHER_READINGS.includes(other.kind));
     if (index > 0 || isRivalled || !SELF_EVIDENT.includes(kind))
       lines.push({ type: 'label', kind, isFirst: index === 0 });

@@ -15,7 +15,7 @@ import { USUAL_FORMS } from '../../lexicon/usual-forms';
 import { packageFile } from '../../package-files';
 import { formLabel, isInPair } from '../labels';
 import type { Lesson } from '../lesson';
-import type { Question } from '../train-choices';
+import type { TrainingQuestion } from '../train-choices';
 
 /** More sightings teach little and take time. The first keep the forms' true shares, and the rest help the rare ones. */
 const [MOST_OF_GLYPH, MORE_OF_FORM, MOST_OF_WORD] = [300, 40, 30];
@@ -66,9 +66,9 @@ export function formLessons(model: AnnotatorModel, lookUp: WordLookup, sentences
 }
 
 /** OpenCC's phrases show the usual form of a word, and which form a glyph has beside one that it makes no word with. */
-export function phraseQuestions(lookUp: WordLookup): Question[] {
+export function phraseQuestions(lookUp: WordLookup): TrainingQuestion[] {
   const formCount = formCounter(lookUp);
-  function questionOn(written: string, form: string, cues: readonly number[], weight: number): Question {
+  function questionOn(written: string, form: string, cues: readonly number[], weight: number): TrainingQuestion {
     const candidates = lookUp(written);
     const isRight = candidates.map((word) => formOf(word) === inRunningForms(form));
     return { written, script: 'simplified', candidates, cues, isRight, weight };

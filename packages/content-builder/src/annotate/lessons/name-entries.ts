@@ -1,12 +1,12 @@
 import { candidatesInRole, glyphCues, roleCues, type WordLookup } from '@mandarin/content/annotate';
 import { formLabel, readingLabel } from '../labels';
 import type { EntryName } from '../name-lists';
-import type { Question } from '../train-choices';
+import type { TrainingQuestion } from '../train-choices';
 
 const WEIGHT = 0.6;
 
 /** The dictionary's names show how a glyph is read and written in each role: 沈 as a surname, 什 in a foreign name. */
-export const nameQuestions = (names: readonly EntryName[], lookUp: WordLookup): Question[] =>
+export const nameQuestions = (names: readonly EntryName[], lookUp: WordLookup): TrainingQuestion[] =>
   names.flatMap(({ simplified, shape, entry }) =>
     shape.roles.map((role, at) => {
       const written = simplified[at];

@@ -3,7 +3,7 @@ import { isProperNoun, readingOf, type Word, type WordLookup } from '@mandarin/c
 import type { Entry } from '@mandarin/content/dictionary';
 import { addTo, groupBy, memoized } from '../../collections';
 import { stemsOf } from '../../lexicon/senses';
-import type { Pair } from '../../sentences/readers';
+import type { SentencePair } from '../../sentences/readers';
 import { isInPair } from '../labels';
 import { isName, type Label, type Lesson } from '../lesson';
 
@@ -24,7 +24,7 @@ const spreadOver = <Item>(items: readonly Item[], count: number) =>
   items.filter((_, at) => at % Math.ceil(items.length / count) === 0);
 
 /** A sentence whose English has no name has none either, and one whose English starts with a name does too. */
-export function translatedNameLessons(pairs: readonly Pair[]): Lesson[] {
+export function translatedNameLessons(pairs: readonly SentencePair[]): Lesson[] {
   // Inside a sentence, "Mike" and "Rose" have their capitals often enough to be doubted at its start.
   const inside = new Map<string, number>();
   for (const { english } of pairs)
@@ -58,7 +58,7 @@ export function translatedNameLessons(pairs: readonly Pair[]): Lesson[] {
 }
 
 /** Where the English has a meaning of only one of a character's readings ("grow", "long"), that is its reading. */
-export function hintedLessons(pairs: readonly Pair[], entries: readonly Entry[], lookUp: WordLookup): Lesson[] {
+export function hintedLessons(pairs: readonly SentencePair[], entries: readonly Entry[], lookUp: WordLookup): Lesson[] {
   const stemsOfText = memoized(stemsOf);
   const translations = pairs.map(({ english }) => new Set(english.split(' ').flatMap(stemsOfText)));
   const background = new Map<string, number>();

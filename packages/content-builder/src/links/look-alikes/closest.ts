@@ -1,5 +1,5 @@
 import { clamped, groupBy } from '../../collections';
-import { confusability, type Figure, type Unit } from './comparison';
+import { confusability, type Figure, type FigureUnit } from './comparison';
 import { isInkAlike } from './ink';
 
 const MOST_LOOK_ALIKES = 8;
@@ -29,7 +29,7 @@ const isSimple = ({ lines }: Figure) => lines.length <= SIMPLE.strokes;
 const holds = (holder: Figure, { glyph }: Figure) => holder.units.some(({ key }) => key === glyph);
 
 /** A repeated unit counts each time: 王 is most of 斑. */
-function isMainUnit({ key, strokes, givesSound }: Unit, { lines, units }: Figure): boolean {
+function isMainUnit({ key, strokes, givesSound }: FigureUnit, { lines, units }: Figure): boolean {
   const repeats = units.filter((unit) => unit.key === key).length;
   return key !== null && (givesSound || repeats * strokes.length >= SHORTLIST.unitShare * lines.length);
 }

@@ -13,10 +13,10 @@ export interface Figure {
   shape: Shape;
   ink: Float32Array;
   /** The glyph itself and its parts at every depth, the largest first. */
-  units: Unit[];
+  units: FigureUnit[];
 }
 
-export interface Unit extends Pick<GlyphPart, 'glyph' | 'standsFor' | 'strokes'> {
+export interface FigureUnit extends Pick<GlyphPart, 'glyph' | 'standsFor' | 'strokes'> {
   /** Equal for units that look the same: the name, or for a shape without one the names within it. */
   key: string | null;
   /** It is the sound part, or the whole glyph. */
@@ -25,13 +25,13 @@ export interface Unit extends Pick<GlyphPart, 'glyph' | 'standsFor' | 'strokes'>
   isBuried: boolean;
 }
 
-export function unitsOf(glyph: string, strokeCount: number, parts: readonly GlyphPart[]): Unit[] {
+export function unitsOf(glyph: string, strokeCount: number, parts: readonly GlyphPart[]): FigureUnit[] {
   const keyOf = (part: GlyphPart): string | null => {
     if (part.glyph) return part.glyph;
     const within = part.role === 'sound' ? part.standsFor : part.parts.flatMap((inner) => inner.glyph ?? []).join('');
     return within ? `${part.strokes.length}${within}` : null;
   };
-  const whole: Unit = {
+  const whole: FigureUnit = {
     glyph,
     standsFor: null,
     key: glyph,
@@ -54,10 +54,10 @@ export function unitsOf(glyph: string, strokeCount: number, parts: readonly Glyp
 export function sharedUnits(
   one: Figure,
   other: Figure,
-  isSame: (pair: [Unit, Unit]) => boolean = () => true,
-): [Unit, Unit][] {
-  const pairs: [Unit, Unit][] = [];
-  const isFree = (unit: Unit, side: 0 | 1) => !pairs.some((pair) => pair[side].strokes.includes(unit.strokes[0]));
+  isSame: (pair: [FigureUnit, FigureUnit]) => boolean = () => true,
+): [FigureUnit, FigureUnit][] {
+  const pairs: [FigureUnit, FigureUnit][] = [];
+  const isFree = (unit: FigureUnit, side: 0 | 1) => !pairs.some((pair) => pair[side].strokes.includes(unit.strokes[0]));
   for (const unit of one.units) {
     if (!unit.key || unit.strokes.length < 2 || !isFree(unit, 0)) continue;
     const twin = other.units.find(
@@ -103,12 +103,13 @@ function overallLikeness(one: Figure, other: Figure): number {
 export function confusability(one: Figure, other: Figure, rarityOf: (key: string) => number): number {
   const shared = sharedUnits(one, other);
   // Even a commonplace part tells when it comes with another (班 and 斑), or is all of one glyph (弓 and 引).
-  const isTelling = ([a, b]: [Unit, Unit]) => shared.length > 1 || a.key === one.glyph || b.key === other.glyph;
-  const weightOf = (pair: [Unit, Unit]) =>
+  const isTelling = ([a, b]: [FigureUnit, FigureUnit]) =>
+    shared.length > 1 || a.key === one.glyph || b.key === other.glyph;
+  const weightOf = (pair: [FigureUnit, FigureUnit]) =>
     pair.every((unit) => unit.givesSound)
       ? 1
       : Math.max(rarityOf(pair[0].key ?? ''), isTelling(pair) ? TELLING_WEIGHT : 0);
-  const shareOf = ([a, b]: [Unit, Unit]) =>
+  const shareOf = ([a, b]: [FigureUnit, FigureUnit]) =>
     (a.strokes.length + b.strokes.length) / (one.lines.length + other.lines.length);
   const tellingShare = sum(shared.map((pair) => shareOf(pair) * weightOf(pair)));
   const isBuried = shared.length === 1 && shared[0].some((unit) => unit.isBuried);

@@ -3,7 +3,7 @@ import type { Difference, Side } from '@mandarin/content/links';
 import { boxAround } from '@mandarin/content/strokes';
 import { maxBy, sum } from '../../collections';
 import { pick, sameStrokes, shapeDistance, shapeOf, without } from '../shapes';
-import { sharedUnits, type Figure, type Unit } from './comparison';
+import { sharedUnits, type Figure, type FigureUnit } from './comparison';
 import { longerEnds, twinStrokes, type Twin } from './twin-strokes';
 
 /** Strokes of one name that are further apart than this are two shapes: the top of 亮 is not 京. */
@@ -64,7 +64,7 @@ function differenceInLength(figures: Both<Figure>): Difference | null {
 }
 
 /** The parts that both glyphs have, and that look the same in both. */
-function sameParts(figures: Both<Figure>): Both<Unit>[] {
+function sameParts(figures: Both<Figure>): Both<FigureUnit>[] {
   return sharedUnits(...figures, (pair) => {
     const shapes = both((side) => shapeOf(pick(figures[side].lines, pair[side].strokes)));
     return shapes[0].length === shapes[1].length && shapeDistance(...shapes) <= SAME_PART;

@@ -5,7 +5,7 @@ import { simplifiedOf, traditionalOf, type Sources } from '../sources/read-sourc
 import { partTree } from '../structure/part-tree';
 import { characterOf, soundsOf, type Piece, type Split } from '../structure/split';
 import { glyphsUnder, seriesIn } from './series';
-import { regroupings, type Candidate, type Subject } from './regroupings';
+import { regroupings, type SoundCandidate, type SplitGlyph } from './regroupings';
 import { LIKENESS, soundEvidence, type SoundEvidence } from './sound-evidence';
 
 interface Standing {
@@ -40,7 +40,7 @@ const HANDICAP = 2;
 
 function bestCandidate(
   sources: Sources,
-  subject: Subject,
+  subject: SplitGlyph,
   traditionalSounds: readonly string[],
   kinOf: (head: string) => string[],
 ) {
@@ -51,7 +51,7 @@ function bestCandidate(
   const isPicture = Boolean(told?.isPicture || told?.parts.some(({ role }) => role === 'picture'));
   const isAccountedFor = isPicture || split.pieces.every(({ role }) => role === 'meaning');
 
-  function weigh(candidate: Candidate): number | null {
+  function weigh(candidate: SoundCandidate): number | null {
     const { piece } = candidate;
     const head = piece.role === 'shorthand' ? piece.glyph : characterOf(piece);
     const others = candidate.split.pieces.filter((other) => other !== piece);
@@ -89,7 +89,7 @@ function bestCandidate(
   return maxBy(convincing, ({ weight }) => weight)?.candidate;
 }
 
-function withSound({ split, piece: sound }: Candidate): Split {
+function withSound({ split, piece: sound }: SoundCandidate): Split {
   const pieces = split.pieces.map((piece): Piece => {
     if (piece === sound)
       return { ...piece, role: 'sound', standsFor: piece.role === 'shorthand' ? null : piece.standsFor };
@@ -120,7 +120,7 @@ export function findSoundParts(sources: Sources, splits: Map<string, Split>): vo
       continue;
     const traditional = traditionalOf(sources, glyph);
     const mates = [glyph, traditional].flatMap(classesOf).flatMap(membersOfClass);
-    const subject: Subject = {
+    const subject: SplitGlyph = {
       glyph,
       lines,
       split,

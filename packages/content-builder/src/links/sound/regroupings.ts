@@ -9,12 +9,12 @@ import type { Piece, Split } from '../structure/split';
 import { surelyIs } from '../structure/visual-split';
 
 /** A piece that may give the sound, in the first split that the glyph would then have. */
-export interface Candidate {
+export interface SoundCandidate {
   split: Split;
   piece: Piece;
 }
 
-export interface Subject {
+export interface SplitGlyph {
   glyph: string;
   lines: readonly Line[];
   split: Split;
@@ -39,8 +39,8 @@ const pieceOf = (strokes: number[], glyph: string | null): Piece => ({
 /** Divisions that no source makes: a nested part against the rest (旗), or all but the radical as one part (腾). */
 export function regroupings(
   sources: Sources,
-  { glyph, lines, split, parts, radicalForms, classmates }: Subject,
-): Candidate[] {
+  { glyph, lines, split, parts, radicalForms, classmates }: SplitGlyph,
+): SoundCandidate[] {
   const nested = allParts(parts);
   const ownPieces = piecesWithin(sources.decompositions, glyph).map((piece) => partName(piece).glyph);
   // Classmates look alike, so shape alone would take 昧 for a part of 寐.

@@ -8,7 +8,7 @@ import { readEtymologies, type Etymology } from './etymologies';
 import { readPartNotes, type PartNote } from './part-notes';
 import { readUnihanFacts, type UnihanFacts } from './unihan-facts';
 
-export interface Drawing {
+export interface SourceDrawing {
   lines: Line[];
   shape: Shape;
   radicalStrokes: readonly number[];
@@ -17,7 +17,7 @@ export interface Drawing {
 /** Everything that links are computed from, by glyph. */
 export interface Sources {
   glyphs: ReadonlyMap<string, GlyphInfo>;
-  drawings: ReadonlyMap<string, Drawing>;
+  drawings: ReadonlyMap<string, SourceDrawing>;
   /** How a part looks where it has another number of strokes than in its own drawing. */
   variantShapes: ReadonlyMap<string, Shape>;
   decompositions: ReadonlyMap<string, Decomposition>;
@@ -28,7 +28,7 @@ export interface Sources {
   mainlandRadical(glyph: string): string;
 }
 
-export const readDrawings = (strokes: StrokesData): Map<string, Drawing> =>
+export const readDrawings = (strokes: StrokesData): Map<string, SourceDrawing> =>
   new Map(
     [...strokes].map(([glyph, drawing]) => {
       const lines = drawing.strokes.map(({ median }) => evenLine(unboxed(median)));

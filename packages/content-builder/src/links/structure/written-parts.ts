@@ -4,7 +4,7 @@ import { LAYOUTS, PART_ROLES, type GlyphPart, type Layout, type PartRole } from 
 import { CorpusError } from '../../corpora/corpus-error';
 import { WRITTEN_FOLDER } from '../../paths';
 import { without } from '../shapes';
-import type { WrittenLine } from '../written-lines';
+import type { WrittenGlyphLine } from '../written-lines';
 
 export const WRITTEN_PARTS_FOLDER = join(WRITTEN_FOLDER, 'parts');
 
@@ -46,7 +46,7 @@ function rangesOf(strokes: readonly number[]): string {
 }
 
 export function parseSplit(
-  { file, number, glyph, fields }: WrittenLine,
+  { file, number, glyph, fields }: WrittenGlyphLine,
   strokeCountOf: (glyph: string) => number,
 ): WrittenSplit {
   const fault = (problem: string) => new CorpusError(file, number, `${glyph}: ${problem}`);

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { readArticles, type Article } from './articles';
 import { classify } from './classify';
-import { curate, type Vocabulary } from './curate';
+import { curate, type GradedVocabulary } from './curate';
 import { standsAlone } from './excerpt';
 import { parseFilings } from './filings';
 
@@ -35,7 +35,7 @@ test.each([
   expect(standsAlone(sentence, title, isOpening)).toBe(expected);
 });
 
-const VOCABULARY: Vocabulary = {
+const VOCABULARY: GradedVocabulary = {
   simplify: (text) => text.replaceAll('貓', '猫'),
   levelOf: () => 4,
   frequencyOf: (word) => (word === '家猫' ? 5000 : null),

@@ -2,7 +2,7 @@ import { hanGlyphs } from '@mandarin/content/text';
 import { uniqueBy } from '../../collections';
 import { sha256 } from '../../pipeline/fingerprint';
 import { isUnsuitable } from '../../text/unsuitable';
-import { textOf, type Draft } from '../draft';
+import { textOf, type PassageDraft } from '../draft';
 import type { Article } from './articles';
 import { percentKnown, type LevelOf } from './character-ease';
 import { classify } from './classify';
@@ -11,7 +11,7 @@ import { excerptOf, longestExcerpt, standsAlone } from './excerpt';
 import type { Filing } from './filings';
 import { countMentions, renownOf } from './renown';
 
-export interface Vocabulary {
+export interface GradedVocabulary {
   /** Character by character, which is enough for matching words. */
   simplify(text: string): string;
   levelOf: LevelOf;
@@ -44,7 +44,7 @@ interface Subject {
   simpleText: string;
 }
 
-function subjectOf(article: Article, { simplify }: Vocabulary): Subject {
+function subjectOf(article: Article, { simplify }: GradedVocabulary): Subject {
   const [, title = article.name, qualifier = ''] = /^(.+?) \((.+)\)$/.exec(article.name) ?? [];
   const simpleText = simplify(article.paragraphs.map(({ text }) => text).join('\n'));
   return { article, title, simpleTitle: simplify(title), qualifier: simplify(qualifier), simpleText };
@@ -53,7 +53,10 @@ function subjectOf(article: Article, { simplify }: Vocabulary): Subject {
 const hasRealTitle = ({ simpleTitle }: Subject) =>
   !NOT_A_SUBJECT.test(simpleTitle) && simpleTitle.length <= LONGEST_TITLE && hanGlyphs(simpleTitle).length > 0;
 
-function draftsOf({ article, title, simpleTitle, qualifier, simpleText }: Subject, vocabulary: Vocabulary): Draft[] {
+function draftsOf(
+  { article, title, simpleTitle, qualifier, simpleText }: Subject,
+  vocabulary: GradedVocabulary,
+): PassageDraft[] {
   const { simplify, levelOf } = vocabulary;
   const opening = simplify(tidyParagraph(article.paragraphs.find(({ number }) => number === 1)?.text ?? ''));
   const [definition] = opening.split('。');
@@ -65,7 +68,7 @@ function draftsOf({ article, title, simpleTitle, qualifier, simpleText }: Subjec
     classify({ title: simpleTitle, qualifier, opening, text: simpleText.slice(0, TELLING_LENGTH) });
   if (!topic || topic === 'left-out') return [];
 
-  const drafts: Draft[] = [];
+  const drafts: PassageDraft[] = [];
   for (const { number, text: paragraph } of article.paragraphs) {
     if (drafts.length === MOST_FROM_ONE_ARTICLE) break;
     const sentences = excerptOf(paragraph, title, longestExcerpt(article, number), levelOf);
@@ -89,7 +92,7 @@ function draftsOf({ article, title, simpleTitle, qualifier, simpleText }: Subjec
 }
 
 /** The passages that are fit to read, well-known subjects first. */
-export function curate(articles: readonly Article[], vocabulary: Vocabulary): Draft[] {
+export function curate(articles: readonly Article[], vocabulary: GradedVocabulary): PassageDraft[] {
   const all = articles.map((article) => subjectOf(article, vocabulary));
   const subjects = uniqueBy(all.filter(hasRealTitle), ({ simpleTitle, qualifier }) => `${simpleTitle} ${qualifier}`);
   const mentions = countMentions(

@@ -1,4 +1,4 @@
-import { givesAccess, type Entitlement, type Plan } from '@mandarin/study/entitlement';
+import { givesAccess, type Entitlement, type BillingPlan } from '@mandarin/study/entitlement';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,8 +24,8 @@ export function Paywall({ onUnlocked }: { onUnlocked: () => void }) {
   const held = useEntitlement();
   const { subscribed } = useLocks();
   const { data: offers, error: offersError, refetch } = usePlanOffers();
-  const [chosen, setChosen] = useState<Plan>(held.plan ?? 'yearly');
-  const asking = useMutation({ mutationFn: (plan: Plan | null) => (plan ? buyPlan(plan) : restorePlan()) });
+  const [chosen, setChosen] = useState<BillingPlan>(held.plan ?? 'yearly');
+  const asking = useMutation({ mutationFn: (plan: BillingPlan | null) => (plan ? buyPlan(plan) : restorePlan()) });
   const [answeredAtCheck, setAnsweredAtCheck] = useState<number | null>(null);
   const { state: account } = useSyncState();
   const checkedAt = useLastCheck(({ at }) => at);
@@ -47,7 +47,7 @@ export function Paywall({ onUnlocked }: { onUnlocked: () => void }) {
   }
 
   /** Buys a plan, or with null restores one. */
-  function ask(plan: Plan | null) {
+  function ask(plan: BillingPlan | null) {
     const onSuccess = ({ status }: Entitlement) => {
       if (!givesAccess(status)) return;
       showNotice({ text: t(subscribed ? 'billing.upToDate' : 'billing.unlocked') });
@@ -61,7 +61,7 @@ export function Paywall({ onUnlocked }: { onUnlocked: () => void }) {
     void refetch();
   }
 
-  function choose(plan: Plan) {
+  function choose(plan: BillingPlan) {
     if (!asking.isPending) asking.reset();
     setChosen(plan);
   }

@@ -1,5 +1,5 @@
 import type { PlanOffer } from '@mandarin/study/billing';
-import type { Plan } from '@mandarin/study/entitlement';
+import type { BillingPlan } from '@mandarin/study/entitlement';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
@@ -9,8 +9,8 @@ import { corner, raisedSurface, raisedTint, space, themedStyles } from '@/theme'
 
 interface PlanOffersProps {
   offers: readonly PlanOffer[];
-  chosen: Plan;
-  onChoose: (plan: Plan) => void;
+  chosen: BillingPlan;
+  onChoose: (plan: BillingPlan) => void;
 }
 
 export function PlanOffers({ offers, chosen, onChoose }: PlanOffersProps) {

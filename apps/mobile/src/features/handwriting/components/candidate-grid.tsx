@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { GlyphTile } from '@/components/glyph-tile';
 import { layout, raisedTint, space, themedStyles } from '@/theme';
-import type { Candidate } from '../queries';
+import type { GlyphCandidate } from '../queries';
 
 const COLUMNS = CANDIDATE_COUNT / 2;
 
 interface CandidateGridProps {
-  candidates: readonly Candidate[];
+  candidates: readonly GlyphCandidate[];
   rows: 1 | 2;
   onChoose: (glyph: string) => void;
 }

@@ -1,4 +1,4 @@
-import type { Drawing, Line } from '@mandarin/content/handwriting';
+import type { Drawing, PenLine } from '@mandarin/content/handwriting';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,13 +13,13 @@ import { usePen } from '../use-pen';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const INK_WIDTH = 6;
 
-const DryStroke = memo(function DryStroke({ stroke }: { stroke: Line }) {
+const DryStroke = memo(function DryStroke({ stroke }: { stroke: PenLine }) {
   return <Path d={inkPath(stroke)} fill="none" />;
 });
 
 interface InkSurfaceProps {
   drawing: Drawing;
-  onStroke: (stroke: Line) => void;
+  onStroke: (stroke: PenLine) => void;
   /** For screen readers, where this is not the pad of Search. */
   label?: string;
   /** Lies under the ink. */

@@ -14,7 +14,7 @@ import { LongList } from '@/components/long-list';
 import { moveBookmark, readBookmark } from '../bookmark';
 import { useShowsReading } from '../pinyin-line';
 import { encodePlace, lookUpPlace, sentenceAt } from '../tapped';
-import type { Place } from '../types';
+import type { TextPlace } from '../types';
 import { useReaderView } from '../use-reader-view';
 import { useSections } from '../use-sections';
 import { useTextAudio } from '../use-text-audio';
@@ -48,7 +48,7 @@ export function Reader({ text, place = 0, heading, credit, onFinish }: ReaderPro
   const lookUp = selection && lookUpPlace(selection.section, selection.place);
 
   const tap = useCallback(
-    (section: Section, at: Place, glyph: HostInstance) => {
+    (section: Section, at: TextPlace, glyph: HostInstance) => {
       lightTap();
       void select(section, at, glyph);
       void moveBookmark(text.id, ({ tapped }) => ({ tapped: [...new Set([...tapped, encodePlace(at)])] }));

@@ -1,5 +1,5 @@
 import type { ReadingWriter } from '@mandarin/content/notation';
-import { unbreakableGroups, type Section, type Span } from '@mandarin/content/passages';
+import { unbreakableGroups, type Section, type TokenSpan } from '@mandarin/content/passages';
 import type { Script, Token } from '@mandarin/content/text';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +26,7 @@ function layOut(section: Section, script: Script, write: ReadingWriter, translat
         word: token === undefined ? null : { token, reading: write.word(tokens[token].pinyin ?? '', texts[token]) },
       };
     });
-  const spans: readonly (Span & { english?: string })[] = translated ? section.translations : section.paragraphs;
+  const spans: readonly (TokenSpan & { english?: string })[] = translated ? section.translations : section.paragraphs;
   let total = 0;
   const blocks = spans.map(({ start, end, english }) => {
     const groups = groupsOf(start + shift, end + shift);

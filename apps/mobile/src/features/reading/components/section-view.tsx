@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View, type HostInstance } from 'react-native';
 import { QueryView } from '@/components/query-view';
 import { space } from '@/theme';
 import { useSection } from '../queries';
-import type { Place } from '../types';
+import type { TextPlace } from '../types';
 import { SectionText, type SectionTextProps } from './section-text';
 
 /** On a phone. It stands in for a section's height until that is known. */
@@ -15,7 +15,7 @@ interface SectionViewProps extends Omit<SectionTextProps, 'section' | 'onTap' | 
   index: number;
   /** Of the sections that have been drawn, so that one which comes back into view moves nothing. */
   heights: Map<number, number>;
-  onTap: (section: Section, place: Place, glyph: HostInstance) => void;
+  onTap: (section: Section, place: TextPlace, glyph: HostInstance) => void;
   onTapBeside: () => void;
 }
 

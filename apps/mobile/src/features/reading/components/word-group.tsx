@@ -1,4 +1,4 @@
-import type { Piece } from '@mandarin/content/passages';
+import type { TokenPiece } from '@mandarin/content/passages';
 import { isHan } from '@mandarin/content/text';
 import { memo, useEffect, useRef } from 'react';
 import {
@@ -12,7 +12,7 @@ import {
 } from 'react-native';
 import { space } from '@/theme';
 import { readingWidth } from '../reading-width';
-import type { Place } from '../types';
+import type { TextPlace } from '../types';
 
 /** Made once for a run of text, since it is shared by hundreds of characters. */
 export interface Lettering {
@@ -28,8 +28,8 @@ export interface Lettering {
 }
 
 interface CharacterProps extends TextProps {
-  piece: Piece;
-  onTap: (place: Omit<Place, 'section'>, glyph: HostInstance) => void;
+  piece: TokenPiece;
+  onTap: (place: Omit<TextPlace, 'section'>, glyph: HostInstance) => void;
 }
 
 function Character({ piece: { token, offset, text }, onTap, ...rest }: CharacterProps) {
@@ -43,7 +43,7 @@ function Character({ piece: { token, offset, text }, onTap, ...rest }: Character
 
 /** The pieces between two places where a line may break: one word at most, with its punctuation. */
 export interface Group {
-  pieces: readonly Piece[];
+  pieces: readonly TokenPiece[];
   /** The word's place among the tokens, and its reading as it is shown. */
   word: { token: number; reading: string } | null;
 }
@@ -53,7 +53,7 @@ export interface WordGroupProps {
   lettering: Lettering;
   showsReading: boolean;
   spokenToken: number | null;
-  selected: Place | null;
+  selected: TextPlace | null;
   onTap: CharacterProps['onTap'];
   /** Called when one of its tokens starts to be spoken. */
   onSpoken: (word: HostInstance) => void;
@@ -71,7 +71,7 @@ export const WordGroup = memo(function WordGroup(props: WordGroupProps) {
     if (spokenToken !== null && ref.current) onSpoken(ref.current);
   }, [spokenToken, onSpoken]);
 
-  function drawn(piece: Piece, index: number) {
+  function drawn(piece: TokenPiece, index: number) {
     const isSpoken = piece.token === spokenToken;
     const inWord = piece.token === selected?.token;
     const isSelected = inWord && piece.offset === selected.offset;

@@ -1,4 +1,4 @@
-import type { Cue, Flashcard, Prompt } from '@mandarin/content/flashcards';
+import type { PromptCue, Flashcard, Prompt } from '@mandarin/content/flashcards';
 import { hanGlyphs, isHan } from '@mandarin/content/text';
 import { sentenceOf } from '@mandarin/study/packs';
 import { isEverydayCharacter, type Card } from '@mandarin/study/records';
@@ -172,7 +172,7 @@ function TextNote({ title, text }: { title: string; text: string }) {
   );
 }
 
-function WordNote({ word, pinyin, meaning }: Cue & { pinyin?: string }) {
+function WordNote({ word, pinyin, meaning }: PromptCue & { pinyin?: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

@@ -1,4 +1,4 @@
-import type { Quiz, Session } from '@mandarin/study/review';
+import type { Quiz, RunningReview } from '@mandarin/study/review';
 import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,7 @@ export function ReviewSession({ quiz }: { quiz: Quiz }) {
   );
 }
 
-function StartedSession({ initial }: { initial: Session }) {
+function StartedSession({ initial }: { initial: RunningReview }) {
   const running = useSession(initial);
   const { queue, answers } = running.session;
   return answers.length < queue.length ? (

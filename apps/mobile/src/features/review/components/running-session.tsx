@@ -1,5 +1,5 @@
 import type { Grade } from '@mandarin/study/records';
-import type { Session } from '@mandarin/study/review';
+import type { RunningReview } from '@mandarin/study/review';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ import { LEAVING_MS } from './swipe-card';
 const CARDS_READ_AHEAD = 2;
 
 interface RunningSessionProps {
-  session: Session;
+  session: RunningReview;
   reveal: () => void;
   grade: (grade: Grade) => void;
   undo: () => void;
@@ -73,7 +73,7 @@ export function RunningSession({ session, reveal, grade, undo }: RunningSessionP
 }
 
 /** Loads the next cards while this one is being answered. */
-function useReadAhead({ queue, answers }: Session): void {
+function useReadAhead({ queue, answers }: RunningReview): void {
   const queryClient = useQueryClient();
   const content = useContentPack();
   const script = useScript();

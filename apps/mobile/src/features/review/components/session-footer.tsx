@@ -1,5 +1,5 @@
 import type { Grade } from '@mandarin/study/records';
-import type { Session } from '@mandarin/study/review';
+import type { RunningReview } from '@mandarin/study/review';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/app-text';
@@ -9,7 +9,7 @@ import { GRADE_BUTTON_HEIGHT, GradeButtons } from './grade-buttons';
 import { SettlingView } from './settling-view';
 
 interface SessionFooterProps {
-  session: Session;
+  session: RunningReview;
   onReveal: () => void;
   onGrade: (grade: Grade) => void;
 }

@@ -1,5 +1,5 @@
 import type { Card, ReviewLog } from '@mandarin/study/records';
-import { dueCards, EVERYTHING_DUE, nextDueAt, summarise, type Session } from '@mandarin/study/review';
+import { dueCards, EVERYTHING_DUE, nextDueAt, summarise, type RunningReview } from '@mandarin/study/review';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,7 +30,7 @@ export function SessionSummary({
   session: { queue, answers, undoable },
   onUndo,
 }: {
-  session: Session;
+  session: RunningReview;
   onUndo: () => void;
 }) {
   const { t } = useTranslation();

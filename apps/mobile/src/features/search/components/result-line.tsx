@@ -5,13 +5,13 @@ import { Tappable } from '@/components/tappable';
 import { useNotationName } from '@/hooks/use-notation';
 import { corner, layout, space, themedStyles } from '@/theme';
 import { t } from '@/common/i18n';
-import type { Line } from '../result-lines';
+import type { ResultItem } from '../result-lines';
 import { FurtherSentences } from './further-sentences';
 import { ResultRow } from './result-row';
 import { useRowStyles } from './row-styles';
 
 interface ResultLineProps {
-  line: Line;
+  line: ResultItem;
   onMore: (group: ResultGroup) => void;
   onOpen: () => void;
 }

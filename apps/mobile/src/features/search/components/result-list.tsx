@@ -3,7 +3,7 @@ import { memo, startTransition, useEffect, useLayoutEffect, useMemo, useRef, use
 import { type FlatList, Platform } from 'react-native';
 import { corner, raisedSurface, space, themedStyles } from '@/theme';
 import { LongList } from '@/components/long-list';
-import { linesOf, type Line } from '../result-lines';
+import { linesOf, type ResultItem } from '../result-lines';
 import { ResultLine } from './result-line';
 
 /** The least that each takes, in points. */
@@ -11,11 +11,11 @@ const LINE_HEIGHT = { word: 66, phrase: 80, other: 28 };
 /** A pause in typing this long is worth drawing the rows below the fold for. */
 const SETTLE_MS = 250;
 
-const heightOf = (line: Line) =>
+const heightOf = (line: ResultItem) =>
   line.type !== 'row' ? LINE_HEIGHT.other : line.row.type === 'word' ? LINE_HEIGHT.word : LINE_HEIGHT.phrase;
 
 /** How many of the first lines it takes to fill a height. */
-function linesFilling(height: number, lines: readonly Line[]): number {
+function linesFilling(height: number, lines: readonly ResultItem[]): number {
   let filled = 0;
   const last = lines.findIndex((line) => (filled += heightOf(line)) >= height);
   return last < 0 ? lines.length : last + 1;
@@ -42,7 +42,7 @@ interface ResultListProps {
 /** The groups of a search in one card. The last group grows as it is scrolled, and the others when asked to. */
 export const ResultList = memo(function ResultList({ results, height, onMore, onOpen }: ResultListProps) {
   const styles = useStyles();
-  const list = useRef<FlatList<Line>>(null);
+  const list = useRef<FlatList<ResultItem>>(null);
   const isScrolled = useRef(false);
   const isSettled = useIsSettled(results.text);
   const lines = useMemo(() => linesOf(results), [results]);

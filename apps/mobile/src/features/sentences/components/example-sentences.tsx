@@ -1,4 +1,4 @@
-import type { Subject } from '@mandarin/content/sentences';
+import type { ExampleSubject } from '@mandarin/content/sentences';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { ChoicePills } from '@/components/choice-pills';
@@ -10,7 +10,7 @@ import { useLevelsWithExamples } from '../queries';
 import { SentenceList } from './sentence-list';
 
 interface ExampleSentencesProps {
-  subject: Omit<Subject, 'pinyin'>;
+  subject: Omit<ExampleSubject, 'pinyin'>;
   /** Numbered, the main one first. The learner chooses among those that have examples. */
   readings: readonly string[];
 }

@@ -1,4 +1,4 @@
-import { sentencesPart, type Subject } from '@mandarin/content/sentences';
+import { sentencesPart, type ExampleSubject } from '@mandarin/content/sentences';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
@@ -39,7 +39,7 @@ function FurtherLevel({ level, isFirst }: { level: number; isFirst: boolean }) {
 }
 
 /** `levels` are those that have examples of the subject, whether the learner can open them or not. */
-export function SentenceList({ subject, levels }: { subject: Subject; levels: readonly number[] }) {
+export function SentenceList({ subject, levels }: { subject: ExampleSubject; levels: readonly number[] }) {
   const { t } = useTranslation();
   const { isLocked } = useLocks();
   const present = usePresentParts();

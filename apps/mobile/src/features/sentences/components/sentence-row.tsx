@@ -1,4 +1,4 @@
-import { highlightedText, type Sentence, type Subject } from '@mandarin/content/sentences';
+import { highlightedText, type Sentence, type ExampleSubject } from '@mandarin/content/sentences';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { AppText } from '@/components/app-text';
@@ -8,7 +8,7 @@ import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useScript } from '@/hooks/use-script';
 import { relief, space, textSize, themedStyles } from '@/theme';
 
-export function SentenceRow({ sentence, subject }: { sentence: Sentence; subject: Subject }) {
+export function SentenceRow({ sentence, subject }: { sentence: Sentence; subject: ExampleSubject }) {
   const { t } = useTranslation();
   const write = useReadingWriter();
   const styles = useStyles();

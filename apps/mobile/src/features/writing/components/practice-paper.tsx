@@ -1,4 +1,4 @@
-import type { Line } from '@mandarin/content/handwriting';
+import type { PenLine } from '@mandarin/content/handwriting';
 import { GLYPH_SIDE, type Point, type Stroke } from '@mandarin/content/strokes';
 import type { Attempt } from '@mandarin/content/writing';
 import { useCallback, useMemo } from 'react';
@@ -18,10 +18,10 @@ interface PracticePaperProps {
   strokes: readonly Stroke[];
   attempt: Attempt;
   /** Gets each stroke in the glyph's square. */
-  onStroke: (stroke: Line) => void;
+  onStroke: (stroke: PenLine) => void;
 }
 
-const scaled = (line: Line, scale: number): Line => line.map(([x, y]): Point => [x * scale, y * scale]);
+const scaled = (line: PenLine, scale: number): PenLine => line.map(([x, y]): Point => [x * scale, y * scale]);
 
 /** A traced stroke gives way to the brush's. From memory the learner's own ink stays. */
 export function PracticePaper({ side, strokes, attempt, onStroke }: PracticePaperProps) {
@@ -35,7 +35,7 @@ export function PracticePaper({ side, strokes, attempt, onStroke }: PracticePape
     () => (attempt.round === 'trace' ? [] : attempt.written.map((line) => scaled(line, side / GLYPH_SIDE))),
     [attempt, side],
   );
-  const takeStroke = useCallback((line: Line) => onStroke(scaled(line, GLYPH_SIDE / side)), [onStroke, side]);
+  const takeStroke = useCallback((line: PenLine) => onStroke(scaled(line, GLYPH_SIDE / side)), [onStroke, side]);
   const outlineOf = (some: readonly Stroke[]) => some.map(({ outline }) => outline).join('');
   return (
     <View style={[styles.paper, { width: side + 2 * relief.border, height: side + relief.border + relief.edge }]}>

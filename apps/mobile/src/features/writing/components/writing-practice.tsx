@@ -1,4 +1,4 @@
-import type { Line } from '@mandarin/content/handwriting';
+import type { PenLine } from '@mandarin/content/handwriting';
 import { mainReading, type LinkedGlyph } from '@mandarin/content/links';
 import type { StandardStrokes } from '@mandarin/content/strokes';
 import { newAttempt, ROUNDS, withHint, withStroke, type Attempt, type Round } from '@mandarin/content/writing';
@@ -46,7 +46,7 @@ export function WritingPractice({ drawing: { strokes, standard }, entry }: Writi
   const [attempt, setAttempt] = useState(() => newAttempt('trace'));
   const start = (round: Round) => setAttempt(newAttempt(round));
   const takeStroke = useCallback(
-    (line: Line) =>
+    (line: PenLine) =>
       setAttempt((before) =>
         withStroke(
           before,
