@@ -12,7 +12,8 @@ const withSortedFields = (_key: string, value: unknown) =>
 const canonical = (record: AnyRecord) => JSON.stringify(record, withSortedFields);
 
 export const sameRecord = (a: AnyRecord, b: AnyRecord): boolean =>
-  a === b || JSON.stringify(a) === JSON.stringify(b) || canonical(a) === canonical(b);
+  a === b ||
+  (a.updatedAt === b.updatedAt && (JSON.stringify(a) === JSON.stringify(b) || canonical(a) === canonical(b)));
 
 /** Compared in order; the greater wins. */
 const PRECEDENCE: readonly ((record: AnyRecord) => number | string)[] = [

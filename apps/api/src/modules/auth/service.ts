@@ -1,8 +1,9 @@
 import { DAY_MS } from '@mandarin/study/days';
 import { ACCOUNT_GONE, type Credentials, type RefreshRequest, type SignedIn, type Tokens } from '@mandarin/study/sync';
-import { and, eq, gt, lte, or } from 'drizzle-orm';
+import { and, eq, gt, lte, or, sql } from 'drizzle-orm';
 import { HttpError, notSignedIn } from '../../common/http-error';
 import type { Services } from '../../common/services';
+import { builtOnce } from '../../db/built-once';
 import type { Database } from '../../db/database';
 import { accounts, sessions } from '../../db/schema';
 import { inHashingTurn } from './hashing-turn';
@@ -93,12 +94,17 @@ export async function refresh(
   return { accessToken: await accessTokenFor(services, caller), refreshToken };
 }
 
+const callerQuery = builtOnce((db) =>
+  db
+    .select(AS_CALLER)
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('sessionId'))),
+);
+
 /** Looks the session up on every request, so that signing out and deleting the account take effect at once. */
 export async function identify(services: Services, accessToken: string): Promise<Caller> {
   const sessionId = await sessionIdIn(services, accessToken);
-  const [caller] = sessionId
-    ? await services.db.select(AS_CALLER).from(sessions).where(eq(sessions.id, sessionId))
-    : [];
+  const [caller] = sessionId ? await callerQuery(services.db).execute({ sessionId }) : [];
   if (!caller) throw notSignedIn();
   return caller;
 }

@@ -2,7 +2,7 @@ import { SYNC_VERSION, syncRequestSchema, UPDATE_APP, UPDATE_SERVER } from '@man
 import { Hono } from 'hono';
 import * as z from 'zod/mini';
 import { HttpError } from '../../common/http-error';
-import { limitBody, readBody } from '../../common/json-body';
+import { checkBody, limitBody, readJson } from '../../common/json-body';
 import type { ServicesSource } from '../../common/services';
 import { signedIn } from '../auth/signed-in';
 import { sync } from './service';
@@ -21,8 +21,9 @@ function checkVersion(version: number): void {
 export const syncRoutes = (source: ServicesSource) =>
   new Hono().post('/sync', signedIn(source), limitBody(BODY_LIMIT_BYTES), async (context) => {
     const { services, caller } = context.var;
-    checkVersion((await readBody(context, versionSchema)).version);
-    const request = await readBody(context, syncRequestSchema);
+    const json = await readJson(context);
+    checkVersion(checkBody(json, versionSchema).version);
+    const request = checkBody(json, syncRequestSchema);
     const { records, ...rest } = await sync(services, caller.accountId, request);
     const reply = `${JSON.stringify(rest).slice(0, -1)},"records":[${records.join(',')}]}`;
     return context.body(reply, 200, { 'Content-Type': 'application/json' });

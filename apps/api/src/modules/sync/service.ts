@@ -7,7 +7,7 @@ import type { Services } from '../../common/services';
 import type { Database } from '../../db/database';
 import { records } from '../../db/schema';
 import { checkMark, unknownCursor } from './marks';
-import { bytesOf, heldVersions, standingOf, store } from './stored-records';
+import { bytesOf, standingWithHeld, store } from './stored-records';
 import { lockUpgraded } from './upgrade';
 
 /** Over a million review logs. Anyone can sign up, so there has to be some limit. */
@@ -23,9 +23,13 @@ interface Changes {
   more: boolean;
 }
 
+interface Exchange extends Changes {
+  mark: string;
+  corrections: AnyRecord[];
+}
+
 /** The versions to store, how many bytes that adds, and those that their sender has to be told of. */
-async function findWinners(db: Database, accountId: string, incoming: AnyRecord[], clocks: Clocks) {
-  const held = await heldVersions(db, accountId, incoming.map(recordKey));
+function findWinners(held: ReadonlyMap<string, AnyRecord>, incoming: AnyRecord[], clocks: Clocks) {
   const winners: AnyRecord[] = [];
   const corrections: AnyRecord[] = [];
   let growth = 0;
@@ -41,7 +45,6 @@ async function findWinners(db: Database, accountId: string, incoming: AnyRecord[
 }
 
 async function changesBetween(db: Database, accountId: string, cursor: number, last: number): Promise<Changes> {
-  if (cursor > last) throw unknownCursor();
   if (cursor === last) return { records: [], cursor, more: false };
   const until = Math.min(last, cursor + REVISIONS_PER_PAGE);
   const rows = await db
@@ -55,36 +58,42 @@ async function changesBetween(db: Database, accountId: string, cursor: number, l
   return { records: page.map((row) => row.json), cursor: reached, more: reached < last };
 }
 
-/** Merges a device's records into the account, and returns a page of what others changed since its cursor. */
-export async function sync(
-  { db, now }: Services,
+/** Null, with nothing stored, if the account has to be locked first: to upgrade it, or because another write came between. */
+async function tryExchange(
+  db: Database,
   accountId: string,
   request: SyncRequest,
-): Promise<Changes & { mark: string; corrections: AnyRecord[] }> {
+  now: number,
+): Promise<Exchange | null> {
   const incoming = mergeRecords(request.records);
-  if (incoming.length === 0) {
-    const [account] = await standingOf(db, accountId);
-    if (!account) throw notSignedIn();
-    if (account.recordFormat >= RECORD_FORMAT) {
-      await checkMark(db, accountId, account.mark, request.mark);
-      const changes = await changesBetween(db, accountId, request.cursor, account.revision);
-      return { ...changes, mark: account.mark, corrections: [] };
-    }
+  const account = await standingWithHeld(db, accountId, incoming);
+  if (!account) throw notSignedIn();
+  if (account.recordFormat < RECORD_FORMAT) return null;
+  await checkMark(db, accountId, account.mark, request.mark);
+  const { winners, growth, corrections } = findWinners(account.held, incoming, { server: now, device: request.sentAt });
+  const storedBytes = account.storedBytes + growth;
+  if (growth > 0 && storedBytes > ACCOUNT_LIMIT_BYTES) {
+    throw new HttpError(403, ACCOUNT_FULL, `This account is full: it can hold ${ACCOUNT_LIMIT_BYTES / 1e6} MB.`);
   }
+  if (request.cursor > account.revision) throw unknownCursor();
+  const head = winners.length > 0 ? await store(db, accountId, winners, account, storedBytes) : account;
+  if (!head) return null;
+  // Read after the write, which leaves out what that replaced. What a later write replaces lies beyond the new cursor.
+  const changes = await changesBetween(db, accountId, request.cursor, account.revision);
+  // A device that has caught up steps over what it just sent.
+  return { ...changes, corrections, mark: head.mark, cursor: changes.more ? changes.cursor : head.revision };
+}
 
-  return db.transaction(async (transaction) => {
-    const clocks = { server: now().getTime(), device: request.sentAt };
-    // Under this lock an account's revisions commit in order, so a cursor can never pass one that is still to appear.
-    const account = await lockUpgraded(transaction, accountId, clocks.server);
-    await checkMark(transaction, accountId, account.mark, request.mark);
-    const { winners, growth, corrections } = await findWinners(transaction, accountId, incoming, clocks);
-    const storedBytes = account.storedBytes + growth;
-    if (growth > 0 && storedBytes > ACCOUNT_LIMIT_BYTES) {
-      throw new HttpError(403, ACCOUNT_FULL, `This account is full: it can hold ${ACCOUNT_LIMIT_BYTES / 1e6} MB.`);
-    }
-    const head = winners.length > 0 ? await store(transaction, accountId, winners, account, storedBytes) : account;
-    const changes = await changesBetween(transaction, accountId, request.cursor, account.revision);
-    // A device that has caught up steps over what it just sent.
-    return { ...changes, corrections, mark: head.mark, cursor: changes.more ? changes.cursor : head.revision };
-  });
+/** Merges a device's records into the account, and returns a page of what others changed since its cursor. */
+export async function sync({ db, now }: Services, accountId: string, request: SyncRequest): Promise<Exchange> {
+  const receivedAt = now().getTime();
+  // Two devices of one account seldom write at once, and a transaction costs three more trips to the database.
+  const exchange =
+    (await tryExchange(db, accountId, request, receivedAt)) ??
+    (await db.transaction(async (transaction) => {
+      await lockUpgraded(transaction, accountId, receivedAt);
+      return tryExchange(transaction, accountId, request, receivedAt);
+    }));
+  if (!exchange) throw new Error(`Account ${accountId} changed while it was locked`);
+  return exchange;
 }

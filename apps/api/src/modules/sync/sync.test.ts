@@ -3,7 +3,7 @@ import { newCard, type Pack, type ReadingLog } from '@mandarin/study/records';
 import { gradeCard } from '@mandarin/study/review';
 import { PAGE_LIMIT } from '@mandarin/study/sync';
 import { eq } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { accounts, records, sessions } from '../../db/schema';
 import {
   bearer,
@@ -20,6 +20,7 @@ import {
 import { ENGINES } from '../../test-support/databases';
 import { standInOn } from '../../test-support/stand-in';
 import { ACCOUNT_LIMIT_BYTES } from './service';
+import { bytesOf, standingWithHeld, store } from './stored-records';
 
 const pack = (name: string, updatedAt: number): Pack => ({ type: 'pack', id: 'food', name, updatedAt, deleted: false });
 
@@ -85,6 +86,42 @@ describe.each(ENGINES)('records on $engine', ({ open }) => {
     const logs = reviewLogs(20);
     await Promise.allSettled(logs.map((log, index) => syncPage(send, user, index % 2 ? 999 : 0, [log])));
     expect(idsOf(await pullAll(send, user))).toEqual(idsOf(logs.filter((_, index) => index % 2 === 0)));
+  });
+
+  it('stores nothing after a point in the history that another write has passed', async () => {
+    const user = await signUp(send);
+    const { cursor: revision, mark } = await syncPage(send, user, 0, [pack('Food', 1)]);
+    const latest = await syncPage(send, user, revision, [pack('Drink', 3)]);
+    expect(await store(api.services.db, user.account.id, [pack('Stale', 2)], { revision, mark }, 0)).toBeNull();
+    expect(await syncPage(send, user, 0)).toEqual({ ...latest, records: [pack('Drink', 3)] });
+  });
+
+  it('merges and counts every one of many syncs of an account at once', async () => {
+    const user = await signUp(send);
+    await syncPage(send, user, 0);
+    const logs = reviewLogs(20);
+    await Promise.all(logs.map((log, index) => syncPage(send, user, 0, [log, pack('Food', 20 - index)])));
+    const held = await pullAll(send, user);
+    expect(new Set(held)).toEqual(new Set([...logs, pack('Food', 20)]));
+    const storedBytes = held.reduce((sum, record) => sum + bytesOf(record), 0);
+    expect(await standingWithHeld(api.services.db, user.account.id, [])).toMatchObject({ storedBytes });
+  });
+
+  it('opens no transaction for a sync that meets no other', async () => {
+    const user = await signUp(send);
+    const { cursor } = await syncPage(send, user, 0, [pack('Food', 1)]);
+    const transaction = vi.spyOn(api.services.db, 'transaction');
+    await syncPage(send, user, cursor, [pack('Drink', 2)]);
+    expect(await pullAll(send, user)).toEqual([pack('Drink', 2)]);
+    expect(transaction).not.toHaveBeenCalled();
+  });
+
+  it.each<Record<string, string>>([
+    { 'Content-Length': '1000002' },
+    { 'Content-Length': '2', 'Transfer-Encoding': 'chunked' },
+  ])('refuses too many bytes under %j', async (headers) => {
+    const response = await post(send, '/sync', 'x'.repeat(1e6), { ...bearer(await signUp(send)), ...headers });
+    expect(response.status).toBe(413);
   });
 
   it('refuses in words what would overfill an account, and counts a replaced record once', async () => {

@@ -4,7 +4,7 @@ import { and, eq, like, or } from 'drizzle-orm';
 import { notSignedIn } from '../../common/http-error';
 import type { Database } from '../../db/database';
 import { accounts, records } from '../../db/schema';
-import { bytesOf, standingOf, store } from './stored-records';
+import { bytesOf, STANDING, store } from './stored-records';
 
 /** Format 1 let a wrong clock date a record in the future, where it would outrank every edit until then. */
 const notAfter = (now: number) => (record: AnyRecord) =>
@@ -14,10 +14,14 @@ const notAfter = (now: number) => (record: AnyRecord) =>
  * Locks an account for the rest of `transaction`, and brings its records to the present format. The upgraded records
  * take new revisions, so every device receives them.
  */
-export async function lockUpgraded(transaction: Database, accountId: string, now: number) {
-  const [account] = await standingOf(transaction, accountId).for('no key update');
+export async function lockUpgraded(transaction: Database, accountId: string, now: number): Promise<void> {
+  const [account] = await transaction
+    .select(STANDING)
+    .from(accounts)
+    .where(eq(accounts.id, accountId))
+    .for('no key update');
   if (!account) throw notSignedIn();
-  if (account.recordFormat >= RECORD_FORMAT) return account;
+  if (account.recordFormat >= RECORD_FORMAT) return;
 
   const ofChangedType = or(...CHANGED_TYPES.map((type) => like(records.key, `${type}/%`)));
   const rows = await transaction
@@ -35,7 +39,6 @@ export async function lockUpgraded(transaction: Database, accountId: string, now
     account.storedBytes -
     rows.reduce((sum, { json }) => sum + Buffer.byteLength(json), 0) +
     upgraded.reduce((sum, record) => sum + bytesOf(record), 0);
-  const head = await store(transaction, accountId, upgraded, account, storedBytes);
+  await store(transaction, accountId, upgraded, account, storedBytes);
   await transaction.update(accounts).set({ recordFormat: RECORD_FORMAT }).where(eq(accounts.id, accountId));
-  return { ...head, storedBytes, recordFormat: RECORD_FORMAT };
 }
