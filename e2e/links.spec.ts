@@ -195,6 +195,8 @@ test('a page leads with the reading that was asked for, and has only its own lev
   await page.goto('/character/后');
   await expect(page.getByText(/empress/).first()).toBeVisible();
   await expect(page.getByText('HSK 1', { exact: true })).toBeHidden();
+  await expect(button(page, /^皇后/).first()).toBeVisible();
+  await expect(page.getByText(/然後|最後/)).toHaveCount(0);
 });
 
 test('the back of a card has the explanation, and the look-alikes that the learner also studies', async ({ page }) => {

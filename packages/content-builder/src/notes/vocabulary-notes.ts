@@ -66,11 +66,14 @@ function formLines(info: GlyphInfo, hosts: readonly Host[]): string[] {
   return lines.length > 1 ? lines : [];
 }
 
-/** Makes the writer of vocabulary notes, over `entries` with the commonest first. */
+/**
+ * Makes the writer of vocabulary notes, over `entries` with the commonest first. Given a traditional form, a note keeps
+ * to that form's words, except where it tells the forms apart.
+ */
 export function vocabularyWriter(
   entries: readonly Entry[],
   glyphs: ReadonlyMap<string, GlyphInfo>,
-): (info: GlyphInfo) => string {
+): (info: GlyphInfo, form?: string) => string {
   // Listed words first, and the easier among them.
   const words = entries
     .filter((entry) => entry.source === 'cedict' && (entry.variantOf.length === 0 || entry.hskLevel !== null))
@@ -80,20 +83,22 @@ export function vocabularyWriter(
     .flatMap((entry) => glyphUses(entry).map((use) => ({ entry, use })));
   const usesByGlyph = groupBy(uses, ({ use }) => use.simplified);
   const countedBy = groupBy(
-    words.filter(isKnown).flatMap((entry) => entry.measureWords.map(({ simplified }) => ({ entry, simplified }))),
+    words.filter(isKnown).flatMap((entry) => entry.measureWords.map(({ simplified, traditional }) => ({ entry, simplified, traditional }))),
     ({ simplified }) => simplified,
   );
   const singles = groupBy(words.filter(isSingleGlyph), (entry) => entry.simplified);
 
-  return (info) => {
-    const hosts = (usesByGlyph.get(info.id) ?? []).map(({ entry, use }) => ({
+  return (info, form) => {
+    const isOwn = (traditional: string) => form === undefined || traditional === form;
+    const ofAllForms = (usesByGlyph.get(info.id) ?? []).map(({ entry, use }) => ({
       entry,
       reading: ownReading(use, glyphs),
       form: use.traditional,
     }));
+    const hosts = ofAllForms.filter((host) => isOwn(host.form));
     const standsAlone = (pinyin: string) =>
-      (singles.get(info.id) ?? []).some((entry) => entry.pinyin === pinyin && entry.hskLevel !== null);
-    const counted = (countedBy.get(info.id) ?? []).map(({ entry }) => entry);
+      (singles.get(info.id) ?? []).some((entry) => entry.pinyin === pinyin && entry.hskLevel !== null && isOwn(entry.traditional));
+    const counted = (countedBy.get(info.id) ?? []).filter(({ traditional }) => isOwn(traditional)).map(({ entry }) => entry);
     const measureWords = uniqueBy(
       info.readings.flatMap((reading) => reading.measureWords),
       (word) => word.simplified,
@@ -105,7 +110,7 @@ export function vocabularyWriter(
 
     const sections = [
       ...section('Which reading when', readingLines(info, hosts, standsAlone)),
-      ...section('Which form when', formLines(info, hosts)),
+      ...section('Which form when', formLines(info, ofAllForms)),
       ...section('Measure words', [
         ...(counted.length > 0 ? [line(`${name} counts`, counted, MOST_COUNTED)] : []),
         ...(counters.length > 0 ? [line(`${name} is counted with`, counters)] : []),

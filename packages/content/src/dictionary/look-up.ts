@@ -65,16 +65,14 @@ async function syllableGlob(pack: ContentPack, glyph: string, reading: string): 
 
 /**
  * The commonest longer words that contain a glyph or a word as a script writes them: traditional 后 is not in 然後.
- * The other script serves for a text that this one never writes, and any reading for one that no word has.
+ * Any reading serves for one that no word has.
  */
 export async function wordsWith(pack: ContentPack, text: string, script: Script, limit: number, reading?: string) {
   const dictionary = await openDictionary(pack);
   const syllables = reading ? [await syllableGlob(pack, text, reading.toLowerCase()), '*'] : ['*'];
-  for (const writtenIn of [script, script === 'simplified' ? 'traditional' : 'simplified'] as const) {
     for (const syllable of syllables) {
-      const ranks = await ranksWrittenWith(dictionary, { text, script: writtenIn, syllable }, limit);
+      const ranks = await ranksWrittenWith(dictionary, { text, script, syllable }, limit);
       if (ranks.length) return [...(await entriesByRank(dictionary, ranks)).values()];
-    }
   }
   return [];
 }

@@ -15,9 +15,9 @@ export interface Note {
 
 export const NOTES_PART = 'notes';
 
-/** A subject's notes are in the order of `place`. */
+/** A subject's notes are in the order of `place`. One without a `script` is for both. */
 export const NOTES_SCHEMA = `
-  CREATE TABLE note (id INTEGER PRIMARY KEY, kind INTEGER, title TEXT, markdown TEXT);
+  CREATE TABLE note (id INTEGER PRIMARY KEY, kind INTEGER, title TEXT, markdown TEXT, script TEXT);
   CREATE TABLE attachment (subject TEXT, place INTEGER, note INTEGER, PRIMARY KEY (subject, place)) WITHOUT ROWID`;
 
 /** A note is stored once for both scripts, with {发|髮} wherever they differ. */
@@ -33,8 +33,9 @@ export const inOneScript = (text: string, script: Script): string =>
 export async function notesOn(pack: ContentPack, subject: string, script: Script): Promise<Note[]> {
   const database = await pack.database(NOTES_PART);
   const rows = await database.all<{ kind: number; title: string | null; markdown: string }>(
-    'SELECT kind, title, markdown FROM attachment JOIN note ON note.id = note WHERE subject = ? ORDER BY place',
-    [subject],
+    `SELECT kind, title, markdown FROM attachment JOIN note ON note.id = note
+     WHERE subject = ? AND (script IS NULL OR script = ?) ORDER BY place`,
+    [subject, script],
   );
   return rows.map(({ kind, title, markdown }) => ({
     kind: NOTE_KINDS[kind],

@@ -1,10 +1,9 @@
-import { lookUpGlyph, taughtCharacters, type TaughtCharacter } from '@mandarin/content/characters';
-import { characterLinks } from '@mandarin/content/links';
+import { characterPage } from '@mandarin/content/character-page';
+import { taughtCharacters, type TaughtCharacter } from '@mandarin/content/characters';
 import { LEVELS } from '@mandarin/study/records';
 import { useGlyphStrokes } from '@/features/strokes';
 import { useContentQuery } from '@/hooks/use-content';
 import { useScript } from '@/hooks/use-script';
-import { characterUnder, type Character } from './leading-reading';
 
 export interface LevelList {
   level: number;
@@ -22,8 +21,5 @@ export function useCharacter(glyph: string, reading?: string) {
   const script = useScript();
   // The strokes load alongside, not once the diagram asks for them.
   useGlyphStrokes(glyph);
-  return useContentQuery(['character', glyph, script, reading], async (pack): Promise<Character | null> => {
-    const [info, links] = await Promise.all([lookUpGlyph(pack, glyph), characterLinks(pack, glyph, script)]);
-    return info || links ? characterUnder(info, links, script, reading) : null;
-  });
+  return useContentQuery(['character', glyph, script, reading], (pack) => characterPage(pack, glyph, script, reading));
 }

@@ -1,20 +1,22 @@
-import { entriesById, entriesSpelled } from '@mandarin/content/dictionary';
+import { ownWord } from '@mandarin/content/character-page';
+import { entriesById } from '@mandarin/content/dictionary';
 import type { ContentPack } from '@mandarin/content/pack';
 import { readPhrase } from '@mandarin/content/phrases';
 import { withMeanings } from '@mandarin/content/senses';
 import { usageOf, wordDetails } from '@mandarin/content/usage';
 import { useContentQuery } from '@/hooks/use-content';
+import { useScript } from '@/hooks/use-script';
 
 export const useWordDetails = (id: string) => useContentQuery(['word', id], (pack) => wordDetails(pack, id));
 
-async function readCharacterUsage(pack: ContentPack, glyph: string, reading: string) {
-  const entry = (await entriesSpelled(pack, glyph)).find(({ pinyin }) => pinyin === reading);
-  return entry ? { entry, usage: await usageOf(pack, entry) } : null;
-}
-
 /** How a character is used as a word of its own, in one reading. */
-export const useCharacterUsage = (glyph: string, reading: string) =>
-  useContentQuery(['character-usage', glyph, reading], (pack) => readCharacterUsage(pack, glyph, reading));
+export function useCharacterUsage(glyph: string, reading: string) {
+  const script = useScript();
+  return useContentQuery(['character-usage', glyph, script, reading], async (pack) => {
+    const entry = await ownWord(pack, glyph, script, reading);
+    return entry ? { entry, usage: await usageOf(pack, entry) } : null;
+  });
+}
 
 async function readPhraseDetails(pack: ContentPack, text: string, english: string) {
   const phrase = await readPhrase(pack, text, english);

@@ -1,3 +1,4 @@
+import { hasNotes, scriptOfWords, type Character } from '@mandarin/content/character-page';
 import type { GlyphInfo } from '@mandarin/content/characters';
 import { isInSystemFonts } from '@mandarin/content/links';
 import { memo, useMemo } from 'react';
@@ -10,7 +11,7 @@ import { WordsWith } from '@/features/search';
 import { CharacterSentences } from '@/features/sentences';
 import { CharacterUsage } from '@/features/word';
 import { useKeptState } from '@/hooks/use-kept-state';
-import type { Character } from '../leading-reading';
+import { ScriptContext, useScript } from '@/hooks/use-script';
 import { CharacterHero } from './character-hero';
 import { Meanings } from './meanings';
 import { PartHero } from './part-hero';
@@ -39,16 +40,16 @@ function Anatomy(character: Character) {
 }
 
 /** The sections that rest on the dictionary, which a mere part is not in. */
-function InUse({ info, links, isUnderReading, onHeight }: CharacterDetailProps & { info: GlyphInfo }) {
+function InUse(character: CharacterDetailProps & { info: GlyphInfo }) {
+  const { info, isUnderReading, onHeight } = character;
   const { pinyin } = info.readings[0];
-  // Notes tell of a character's everyday words, which 麵 and the traditional 后 don't write.
-  const hasNotes = links?.entry?.subject === links?.entry?.id;
+  const script = scriptOfWords(info, useScript());
   return (
-    <>
+<ScriptContext value={script}>
       <Section name="words" onHeight={onHeight}>
         <CharacterUsage glyph={info.glyph} pinyin={pinyin} />
         <WordsWith text={info.glyph} pinyin={isUnderReading ? pinyin : undefined} />
-        {hasNotes && <CharacterNotes info={info} />}
+        {hasNotes(character) && <CharacterNotes info={info} />}
       </Section>
       <Section name="examples" onHeight={onHeight}>
         <CharacterSentences info={info} />
@@ -56,7 +57,7 @@ function InUse({ info, links, isUnderReading, onHeight }: CharacterDetailProps &
       <RaisedCard>
         <VoiceRow />
       </RaisedCard>
-    </>
+    </ScriptContext>
   );
 }
 

@@ -1,3 +1,4 @@
+import type { Character } from '@mandarin/content/character-page';
 import type { GlyphInfo } from '@mandarin/content/characters';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useLearnedIds } from '@/study/queries';
 import { openPractice } from '@/features/writing';
 import { space, textSize } from '@/theme';
-import type { Character } from '../leading-reading';
 import { SiblingForms } from './sibling-forms';
 import { SideReadings } from './side-readings';
 

@@ -1,7 +1,8 @@
-import { inScript, type GlyphInfo } from '@mandarin/content/characters';
-import type { CharacterLinks, LinkedGlyph } from '@mandarin/content/links';
-import { headline } from '@mandarin/content/senses';
-import type { Script } from '@mandarin/content/text';
+import { inScript, lookUpGlyph, type GlyphInfo } from '../characters';
+import { characterLinks, type CharacterLinks, type LinkedGlyph } from '../links';
+import type { ContentPack } from '../pack';
+import { headline } from '../senses';
+import type { Script } from '../text';
 
 /** A mere part has links but no entry in the dictionary, and the rarest glyphs have an entry but no links. */
 export interface Character {
@@ -33,8 +34,7 @@ function withLenders(info: GlyphInfo, links: CharacterLinks | null): GlyphInfo {
   return { ...info, readings };
 }
 
-/** A glyph's page under one of its readings, or under its main one if it has no such reading. */
-export function characterUnder(
+function characterUnder(
   glyphInfo: GlyphInfo | null,
   links: CharacterLinks | null,
   script: Script,
@@ -42,7 +42,10 @@ export function characterUnder(
 ): Character {
   const entry = links?.entry;
   const info = glyphInfo && asPartNamed(withLenders(inScript(glyphInfo, script), links), entry);
-  const chosen = info?.readings.slice(1).find(({ pinyin }) => pinyin === reading);
+  // The traditional 著 mostly writes 着 and 覆 mostly 复, but each in its own reading is a taught character too.
+  const isOwnCharacter = glyphInfo?.readings[0].pinyin === reading && glyphInfo?.traditional === glyphInfo?.glyph;
+  const isOtherThanMain = isOwnCharacter && info?.id !== glyphInfo?.id;
+  const chosen = info?.readings.slice(isOtherThanMain ? 0 : 1).find(({ pinyin }) => pinyin === reading);
   if (!glyphInfo || !info || !chosen) {
     const meaning = script === 'traditional' ? entry?.inTraditional?.meaning : undefined;
     return {
@@ -54,8 +57,6 @@ export function characterUnder(
     };
   }
   const readings = [chosen, ...info.readings.filter((other) => other !== chosen)];
-  // The traditional 著 mostly writes 着, but as zhù it is a taught character of its own.
-  const isOwnCharacter = glyphInfo.readings[0].pinyin === reading && glyphInfo.traditional === glyphInfo.glyph;
   const led = isOwnCharacter ? { ...glyphInfo, readings } : { ...info, readings, meaning: headline(chosen.meanings) };
   return {
     info: led,
@@ -67,4 +68,10 @@ export function characterUnder(
     subject: isOwnCharacter ? led.id : chosen.entryIds[0].toLowerCase(),
     level: isOwnCharacter ? led.level : (entry?.level ?? null),
   };
+}
+
+/** A glyph's page under one of its readings, or under its main one if it has no such reading. */
+export async function characterPage(pack: ContentPack, glyph: string, script: Script, reading?: string): Promise<Character | null> {
+  const [info, links] = await Promise.all([lookUpGlyph(pack, glyph), characterLinks(pack, glyph, script)]);
+  return info || links ? characterUnder(info, links, script, reading) : null;
 }

@@ -1,0 +1,2 @@
+export * from './belongings';
+export * from './leading-reading';
