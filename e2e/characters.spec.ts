@@ -28,7 +28,7 @@ test('a traditional form opens as itself, with its siblings a tap away', async (
   await seedLearner(page, { at: '/character/髮' });
   await expect(page.getByText(/hair/).first()).toBeVisible();
   await expect(button(page, 'Simplified form 发')).toBeVisible();
-  await expect(button(page, /^頭髮/).first()).toBeVisible();
+  await expect(page.getByRole('link', { name: /^頭髮/ }).first()).toBeVisible();
   await button(page, 'Traditional form 發').click();
   await expect(button(page, 'Traditional form 髮')).toBeVisible();
 });

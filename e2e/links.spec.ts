@@ -195,7 +195,7 @@ test('a page leads with the reading that was asked for, and has only its own lev
   await page.goto('/character/后');
   await expect(page.getByText(/empress/).first()).toBeVisible();
   await expect(page.getByText('HSK 1', { exact: true })).toBeHidden();
-  await expect(button(page, /^皇后/).first()).toBeVisible();
+  await expect(page.getByRole('link', { name: /^皇后/ }).first()).toBeVisible();
   await expect(page.getByText(/然後|最後/)).toHaveCount(0);
 });
 

@@ -33,8 +33,13 @@ const wordingOf = (page: Page, language: string): Promise<string[]> =>
         .filter(
           (element) => element.checkVisibility({ visibilityProperty: true }) && !element.closest(`[lang^=${other}]`),
         )
+        // A tagged run of Chinese is read with the sentence around it.
+        .filter((element) => !element.matches('span[lang]'))
         .flatMap((element) => [
-          ...[...element.childNodes].map((node) => (node instanceof Text ? node.data : '')),
+          [...element.childNodes]
+            .filter((node) => !(node instanceof Element) || node.matches(`span[lang]:not([lang^=${other}])`))
+            .map((node) => node.textContent)
+            .join(''),
           ...['aria-label', 'placeholder'].map((name) => element.getAttribute(name) ?? ''),
         ]),
     language,

@@ -4,13 +4,15 @@ import { openBuiltPack } from '@mandarin/content-builder/open-pack';
 import { CONTENT_FOLDER } from '@mandarin/content-builder/paths';
 import { partPath } from '@mandarin/content/pack';
 import { ensureContent } from './content';
+import { writeHanFonts } from './han-fonts';
 import { fromRoot } from './shell';
 import { whenStale } from './when-stale';
 
 const GENERATED_FOLDER = fromRoot('apps/mobile/generated');
 
 async function writePhoneAssets(): Promise<void> {
-  const { manifest } = await openBuiltPack();
+  const pack = await openBuiltPack();
+  const { manifest } = pack;
   rmSync(GENERATED_FOLDER, { recursive: true, force: true });
   mkdirSync(GENERATED_FOLDER);
   const assets = Object.entries(manifest.parts)
@@ -23,10 +25,12 @@ async function writePhoneAssets(): Promise<void> {
     join(GENERATED_FOLDER, 'bundled-content.js'),
     `export const bundledManifest = ${JSON.stringify(manifest)};\nexport const bundledAssets = { ${assets.join(', ')} };\n`,
   );
+  await writeHanFonts(pack, GENERATED_FOLDER);
 }
 
-/** Metro bundles only the files that a module requires by name, so this writes that module. */
+/** Metro bundles only the files that a module requires by name, so this writes that module, and Android's fonts. */
 export async function ensurePhoneAssets(): Promise<void> {
   await ensureContent();
-  await whenStale({ name: 'phone-assets', inputs: [CONTENT_FOLDER], output: GENERATED_FOLDER }, writePhoneAssets);
+  const inputs = [CONTENT_FOLDER, fromRoot('scripts/tasks/han-fonts.ts')];
+  await whenStale({ name: 'phone-assets', inputs, output: GENERATED_FOLDER }, writePhoneAssets);
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, type TextProps } from 'react-native';
 import { ink, textSize, typeface, usePalette, type ColorName } from '@/theme';
 import { AriaText } from './aria-text';
+import { withHanRuns } from './han-runs';
 
 const type = (fontFamily: string, fontSize: number) => ({
   fontFamily,
@@ -31,7 +32,7 @@ interface AppTextProps extends TextProps {
 }
 
 /** Interface text, in Nunito. */
-export function AppText({ variant = 'body', color = 'text', centered, style, ...rest }: AppTextProps) {
+export function AppText({ variant = 'body', color = 'text', centered, style, children, ...rest }: AppTextProps) {
   const palette = usePalette();
-  return <AriaText {...rest} style={[variants[variant], ink(palette[color]), centered && styles.centered, style]} />;
+  return <AriaText {...rest} style={[variants[variant], ink(palette[color]), centered && styles.centered, style]}>{withHanRuns(children)}</AriaText>;
 }

@@ -1,9 +1,10 @@
 import { useSensesInScript } from '@/hooks/use-senses-in-script';
+import { withHanRuns } from './han-runs';
 
 const QUOTES_A_WORD = /[\p{Script=Han}＿]|pr\. /u;
 
 function Respelt({ text }: { text: string }) {
-  return useSensesInScript([text])[0];
+  return withHanRuns(useSensesInScript([text])[0]);
 }
 
 /** A meaning, for the inside of a `Text`. Any word that it quotes is in the learner's script and notation. */

@@ -1,7 +1,10 @@
 import type { ReadText } from '@mandarin/content/notation';
+import type { Notation } from '@mandarin/content/text';
 import { Text, type TextProps } from 'react-native';
+import { useNotation } from '@/hooks/use-notation';
 import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { ink, styleFor, textSize, usePalette } from '@/theme';
+import { READING_FACE } from './han-faces';
 
 interface PinyinTextProps extends TextProps {
   /** The numbered pinyin of one word. */
@@ -10,7 +13,8 @@ interface PinyinTextProps extends TextProps {
   size?: number;
 }
 
-const lettering = styleFor((size: number) => ({
+const lettering = styleFor((size: number, notation: Notation) => ({
+  fontFamily: READING_FACE[notation],
   fontSize: size,
   lineHeight: Math.round(size * 1.36),
   fontWeight: '700',
@@ -19,11 +23,12 @@ const lettering = styleFor((size: number) => ({
 /** A reading in the learner's notation, with tone colours. It is in the system font: Nunito lacks ǐ, ǒ and ǚ. */
 export function PinyinText({ pinyin, of, size = textSize.body, style, ...rest }: PinyinTextProps) {
   const write = useReadingWriter();
+  const notation = useNotation();
   const palette = usePalette();
   const syllables = write.syllables(pinyin, of);
   const inks = syllables.map(({ tone }) => ink(palette[`tone${tone}`]));
   return (
-    <Text {...rest} style={[lettering(size), style, inks[0]]}>
+    <Text {...rest} style={[lettering(size, notation), style, inks[0]]}>
       {syllables.length === 1
         ? syllables[0].text
         : syllables.map(({ text }, index) =>

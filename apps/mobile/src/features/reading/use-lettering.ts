@@ -1,6 +1,7 @@
 import type { Notation, Script } from '@mandarin/content/text';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { READING_FACE } from '@/components/han-faces';
 import { hanTextProps } from '@/components/han-text';
 import { useNotation } from '@/hooks/use-notation';
 import { useScript } from '@/hooks/use-script';
@@ -31,6 +32,7 @@ function letteringFor(
       right: -space.sm,
       maxWidth: '200%',
       textAlign: 'center',
+      fontFamily: READING_FACE[notation],
       fontSize: READING_SIZE[notation],
       lineHeight: READING_HEIGHT,
       color: palette.softText,

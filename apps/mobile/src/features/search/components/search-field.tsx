@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Text, TextInput, View } from 'react-native';
+import { letterlessFace } from '@/components/han-faces';
 import { HanText } from '@/components/han-text';
 import { IconAction } from '@/components/icon-action';
 import { useNotationName } from '@/hooks/use-notation';
@@ -55,7 +56,7 @@ export function SearchField({ text, isDrawing, autoFocus, isInvalid, onSubmit, c
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="search"
-          style={styles.input}
+          style={[styles.input, { fontFamily: letterlessFace(script) }]}
         />
       )}
       {text.typed || text.previewed ? <IconAction icon="close" label={t('search.clear')} onPress={clear} /> : null}
