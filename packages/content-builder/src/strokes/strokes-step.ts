@@ -1,4 +1,5 @@
 import { packStrokes, type GlyphStrokes } from '@mandarin/content/strokes';
+import { readUnihanFacts } from '../links/sources/unihan-facts';
 import type { Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { STAND_INS } from './corrections';
@@ -10,7 +11,9 @@ export type StrokesData = Map<string, GlyphStrokes>;
 // A row is about a kilobyte, so large pages waste less.
 const SCHEMA = `
   PRAGMA page_size = 16384;
-  CREATE TABLE glyph (glyph TEXT PRIMARY KEY, strokes BLOB NOT NULL, radical_strokes TEXT NOT NULL, drawn_as TEXT)`;
+  CREATE TABLE glyph (
+    glyph TEXT PRIMARY KEY, strokes BLOB NOT NULL, radical_strokes TEXT NOT NULL, drawn_as TEXT, mainland_count INTEGER
+  )`;
 
 const CREDIT = {
   what: 'Stroke order',
@@ -29,11 +32,17 @@ export const strokesStep: Step<StrokesData> = {
       if (!drawing) throw new Error(`The stroke data lacks ${variant}, which stands in for ${glyph}`);
       data.set(glyph, { ...drawing, glyph, drawnAs: variant });
     }
+    const facts = await readUnihanFacts();
+    function fewerThan(drawn: number, glyph: string) {
+      const count = facts.get(glyph)?.strokeCount;
+      return count && count < drawn ? count : null;
+    }
     const rows = [...data.values()].map(({ glyph, strokes, radicalStrokes, drawnAs }) => [
       glyph,
       packStrokes(strokes),
       JSON.stringify(radicalStrokes),
       drawnAs,
+      drawnAs ? null : fewerThan(strokes.length, glyph),
     ]);
     const bytes = await writeDatabase(SCHEMA, { glyph: rows });
     return { data, parts: [{ file: 'strokes.db', bytes, bundled: true }], credits: [CREDIT] };

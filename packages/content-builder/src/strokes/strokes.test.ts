@@ -44,3 +44,8 @@ test.each([
 ])('%s is drawn as %s', async (glyph, drawnAs) => {
   expect(await strokesOf(pack, glyph)).toMatchObject({ drawnAs });
 });
+
+test('a drawing with more strokes than the mainland writes gives the mainland’s count', async () => {
+  const found = await strokesOfGlyphs(pack, [...'蘋蕩謊苹花學']);
+  expect([...'蘋蕩謊苹花學'].map((glyph) => found.get(glyph)?.mainlandCount)).toEqual([19, 15, 16, undefined, undefined, undefined]);
+});

@@ -10,11 +10,14 @@ interface StrokesRow {
   strokes: string;
   radical_strokes: string;
   drawn_as: string | null;
+  mainland_count: number | null;
 }
 
 export interface StandardStrokes extends GlyphStrokes {
   /** Whose shapes and stroke order these are. */
   standard: Region;
+  /** The mainland's number of strokes, where its data draws an older form with more: 蘋 with a four-stroke 艹. */
+  mainlandCount?: number;
   /** For each of Taiwan's strokes, its index in the mainland drawing. */
   counterparts?: number[];
 }
@@ -26,12 +29,12 @@ export async function strokesOfGlyphs(
 ): Promise<Map<string, StandardStrokes>> {
   const database = await pack.database('strokes');
   const rows = await database.all<StrokesRow>(
-    `SELECT glyph, hex(strokes) AS strokes, radical_strokes, drawn_as FROM glyph
+    `SELECT glyph, hex(strokes) AS strokes, radical_strokes, drawn_as, mainland_count FROM glyph
      WHERE glyph IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(glyphs)],
   );
   return new Map(
-    rows.map(({ glyph, strokes, radical_strokes, drawn_as }) => [
+    rows.map(({ glyph, strokes, radical_strokes, drawn_as, mainland_count }) => [
       glyph,
       {
         glyph,
@@ -39,6 +42,7 @@ export async function strokesOfGlyphs(
         radicalStrokes: JSON.parse(radical_strokes),
         drawnAs: drawn_as,
         standard: 'mainland',
+        mainlandCount: mainland_count ?? undefined,
       },
     ]),
   );

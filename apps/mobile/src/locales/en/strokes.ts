@@ -9,6 +9,7 @@ export const strokes = {
   standard: {
     mainland: 'Mainland standard',
     taiwan: 'Taiwan standard',
+    olderForm: 'An older form, in mainland order. The mainland’s has {{total}} strokes.',
     lacking: 'Mainland standard. Taiwan’s is not available for this character.',
   },
   mainlandOnly: {

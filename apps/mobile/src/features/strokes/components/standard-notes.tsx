@@ -1,15 +1,16 @@
-import type { Region } from '@mandarin/content/text';
+import type { StandardStrokes } from '@mandarin/content/strokes';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { useRegion } from '@/hooks/use-region';
 
 /** Names the standard that some strokes follow, and says so when it is not the learner's. */
-export function StandardName({ standard, centered }: { standard: Region; centered?: boolean }) {
+export function StandardName({ drawing, centered }: { drawing: StandardStrokes; centered?: boolean }) {
   const { t } = useTranslation();
+  const { standard, mainlandCount } = drawing;
   const isChosen = useRegion() === standard;
   return (
     <AppText variant="caption" color="softText" centered={centered}>
-      {t(`strokes.standard.${isChosen ? standard : 'lacking'}`)}
+      {mainlandCount ? t('strokes.standard.olderForm', { total: mainlandCount }) : t(`strokes.standard.${isChosen ? standard : 'lacking'}`)}
     </AppText>
   );
 }

@@ -59,7 +59,7 @@ function StrokePlayer({ glyph, colors, lit, children, actions }: StrokeOrderProp
           {data ? progress : t('strokes.none')}
         </AppText>
       )}
-      {data && <StandardName standard={data.standard} />}
+      {data && <StandardName drawing={data} />}
       {data?.drawnAs && (
         <AppText variant="caption" color="softText">
           {t('strokes.variant', { form: data.drawnAs })}

@@ -40,7 +40,8 @@ interface WritingPracticeProps {
 }
 
 /** Traces a glyph, then writes it from memory. */
-export function WritingPractice({ drawing: { strokes, standard }, entry }: WritingPracticeProps) {
+export function WritingPractice({ drawing, entry }: WritingPracticeProps) {
+  const { strokes } = drawing;
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const [attempt, setAttempt] = useState(() => newAttempt('trace'));
@@ -102,7 +103,7 @@ export function WritingPractice({ drawing: { strokes, standard }, entry }: Writi
           />
         )}
       </View>
-      <StandardName standard={standard} centered />
+      <StandardName drawing={drawing} centered />
     </>
   );
 }
