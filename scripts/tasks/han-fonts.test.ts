@@ -15,13 +15,16 @@ afterAll(() => rmSync(folder, { recursive: true }));
 test.each([
   ['simplified', '，。氵'],
   ['traditional', '，。氵ㄅㄧㄦˊˇˋ˙'],
-] as const)('the %s face has every taught character and its licence in 3.5 MB, and no letters', async (script, signs) => {
-  const file = readFileSync(join(folder, `han-${script}.ttf`));
-  const face = new Face(new Blob(file));
-  const held = new Set(String.fromCodePoint(...face.collectUnicodes()));
-  const wanted = [...(await taughtCharacters(pack)).map((character) => character[script]), ...signs];
-  expect(wanted.filter((glyph) => !held.has(glyph))).toEqual([]);
-  expect([...'a1ǎ’ '].filter((sign) => held.has(sign))).toEqual([]);
-  expect(face.getName(13, 'en')).toContain('Open Font License');
-  expect(file.length).toBeLessThan(3.5e6);
-});
+] as const)(
+  'the %s face has every taught character and its licence in 3.5 MB, and no letters',
+  async (script, signs) => {
+    const file = readFileSync(join(folder, `han-${script}.ttf`));
+    const face = new Face(new Blob(file));
+    const held = new Set(String.fromCodePoint(...face.collectUnicodes()));
+    const wanted = [...(await taughtCharacters(pack)).map((character) => character[script]), ...signs];
+    expect(wanted.filter((glyph) => !held.has(glyph))).toEqual([]);
+    expect([...'a1ǎ’ '].filter((sign) => held.has(sign))).toEqual([]);
+    expect(face.getName(13, 'en')).toContain('Open Font License');
+    expect(file.length).toBeLessThan(3.5e6);
+  },
+);

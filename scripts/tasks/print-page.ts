@@ -1,8 +1,7 @@
 // A character's page as text, in the app's own words, for a reader who is to check its facts.
-import { lookUpGlyph } from '@mandarin/content/characters';
+import { characterPage } from '@mandarin/content/character-page';
 import {
   byCloseness,
-  characterLinks,
   freshLookAlikes,
   mainReading,
   type CharacterLinks,
@@ -16,7 +15,6 @@ import { firstSenses } from '@mandarin/content/senses';
 import { strokesOfGlyphs } from '@mandarin/content/strokes';
 import type { Script } from '@mandarin/content/text';
 import { createInstance } from 'i18next';
-import { characterUnder } from '../../apps/mobile/src/features/characters/leading-reading';
 import { describeDifference } from '../../apps/mobile/src/features/links/difference-wording';
 import { describeFamily, predictionOf, titleOfGroup } from '../../apps/mobile/src/features/links/sound-wording';
 import { describeOtherScript, describePart, firstMeaning, joined } from '../../apps/mobile/src/features/links/wording';
@@ -68,8 +66,7 @@ async function lookAlikeLines(pack: ContentPack, links: CharacterLinks): Promise
 }
 
 export async function printPage(pack: ContentPack, glyph: string, script: Script): Promise<string> {
-  const page = characterUnder(await lookUpGlyph(pack, glyph), await characterLinks(pack, glyph, script), script);
-  const { info, links, level } = page;
+  const { info, links, level } = (await characterPage(pack, glyph, script)) ?? {};
   const entry = links?.entry;
   if (!info || !links || !entry) return `${glyph} has no page`;
   const { radical, origin } = links;

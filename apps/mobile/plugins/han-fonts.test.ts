@@ -8,10 +8,16 @@ import { expo } from '../app.json';
 const [, options] = expo.plugins.find((plugin) => plugin[0] === 'expo-font');
 const generated = join(__dirname, '../generated');
 // The template is unpacked elsewhere, and the paths are relative to the app.
-const located = JSON.parse(JSON.stringify(options), (key, value) => (key === 'path' ? join(__dirname, '..', value) : value));
+const located = JSON.parse(JSON.stringify(options), (key, value) =>
+  key === 'path' ? join(__dirname, '..', value) : value,
+);
 
 test('Android gets the generated faces as families, which React Native keeps for bold text too', async () => {
-  const paths = ['java/com/helloworld/MainApplication.kt', 'res/font/xml_noto_sans_tc.xml', 'res/font/han_traditional.ttf'];
+  const paths = [
+    'java/com/helloworld/MainApplication.kt',
+    'res/font/xml_noto_sans_tc.xml',
+    'res/font/han_traditional.ttf',
+  ];
   const [application, family, font] = await afterPrebuild(
     (config) => withFonts(config, located),
     'android',

@@ -34,5 +34,9 @@ interface AppTextProps extends TextProps {
 /** Interface text, in Nunito. */
 export function AppText({ variant = 'body', color = 'text', centered, style, children, ...rest }: AppTextProps) {
   const palette = usePalette();
-  return <AriaText {...rest} style={[variants[variant], ink(palette[color]), centered && styles.centered, style]}>{withHanRuns(children)}</AriaText>;
+  return (
+    <AriaText {...rest} style={[variants[variant], ink(palette[color]), centered && styles.centered, style]}>
+      {withHanRuns(children)}
+    </AriaText>
+  );
 }

@@ -9,7 +9,8 @@ import { HanText } from './han-text';
 import { PinyinText } from './pinyin-text';
 
 const [, { android }] = expo.plugins.find((plugin) => plugin[0] === 'expo-font');
-const builtIn = (script) => android.fonts.find(({ fontDefinitions }) => fontDefinitions[0].path.includes(script)).fontFamily;
+const builtIn = (script) =>
+  android.fonts.find(({ fontDefinitions }) => fontDefinitions[0].path.includes(script)).fontFamily;
 
 test.each([
   ['simplified', 'PingFang SC'],
@@ -29,11 +30,23 @@ test.each([
 });
 
 test('text of the other script keeps its own face within English', () => {
-  render(<AppText>Also <HanText script="traditional">體</HanText></AppText>);
-  expect(screen.getByText('體')).toHaveStyle({ fontFamily: Platform.OS === 'ios' ? 'PingFang TC' : builtIn('traditional') });
+  render(
+    <AppText>
+      Also <HanText script="traditional">體</HanText>
+    </AppText>,
+  );
+  expect(screen.getByText('體')).toHaveStyle({
+    fontFamily: Platform.OS === 'ios' ? 'PingFang TC' : builtIn('traditional'),
+  });
 });
 
 test('on Android zhuyin has the traditional face, in either script', () => {
-  render(<NotationContext value="zhuyin"><PinyinText testID="reading" pinyin="yi1" of={null} /></NotationContext>);
-  expect(screen.getByTestId('reading')).toHaveStyle({ fontFamily: Platform.OS === 'ios' ? undefined : builtIn('traditional') });
+  render(
+    <NotationContext value="zhuyin">
+      <PinyinText testID="reading" pinyin="yi1" of={null} />
+    </NotationContext>,
+  );
+  expect(screen.getByTestId('reading')).toHaveStyle({
+    fontFamily: Platform.OS === 'ios' ? undefined : builtIn('traditional'),
+  });
 });

@@ -11,10 +11,17 @@ export const HAN_FACE = Platform.select<Record<Script, string>>({
   ios: { simplified: 'PingFang SC', traditional: 'PingFang TC' },
   android: { simplified: 'Noto Sans SC', traditional: 'Noto Sans TC' },
   // Unless a font is named, a browser asks the system for one at each new character, which is half of a grid's layout.
-  default: { simplified: 'System, "PingFang SC", "Microsoft YaHei", "Noto Sans CJK SC"', traditional: 'System, "PingFang TC", "Microsoft JhengHei", "Noto Sans CJK TC"' },
+  default: {
+    simplified: 'System, "PingFang SC", "Microsoft YaHei", "Noto Sans CJK SC"',
+    traditional: 'System, "PingFang TC", "Microsoft JhengHei", "Noto Sans CJK TC"',
+  },
 });
 
 /** For text that can't be cut into runs. Android's faces have no letters, so they leave those to the system font. */
-export const letterlessFace = (script: Script): string | undefined => (Platform.OS === 'android' ? HAN_FACE[script] : undefined);
+export const letterlessFace = (script: Script): string | undefined =>
+  Platform.OS === 'android' ? HAN_FACE[script] : undefined;
 
-export const READING_FACE: Record<Notation, string | undefined> = { pinyin: undefined, zhuyin: letterlessFace('traditional') };
+export const READING_FACE: Record<Notation, string | undefined> = {
+  pinyin: undefined,
+  zhuyin: letterlessFace('traditional'),
+};

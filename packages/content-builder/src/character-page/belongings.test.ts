@@ -10,9 +10,14 @@ import { openBuiltPack } from '../open-pack';
 
 const pack = await openBuiltPack();
 const taught = await taughtCharacters(pack);
-const known = await lookUpGlyphs(pack, taught.map(({ id }) => id));
+const known = await lookUpGlyphs(
+  pack,
+  taught.map(({ id }) => id),
+);
 const withSiblings = new Set(
-  [...known.values()].flatMap(({ glyph, siblings, inTraditional }) => (siblings.length || inTraditional ? [glyph, ...siblings] : [])),
+  [...known.values()].flatMap(({ glyph, siblings, inTraditional }) =>
+    siblings.length || inTraditional ? [glyph, ...siblings] : [],
+  ),
 );
 
 /** A page, with the words and sentences that it lists as the glyph's own. */
@@ -32,7 +37,9 @@ async function open(glyph: string, chosen: Script, reading?: string) {
     }
     const notes = hasNotes(page) ? await notesOn(pack, info.id, script) : [];
     const vocabulary = notes.find(({ kind }) => kind === 'vocabulary')?.markdown ?? '';
-    const links = vocabulary.replace(/### (Which form when|Measure words)[^#]*/g, '').matchAll(/\[(\p{Script=Han}+)\]\(/gu);
+    const links = vocabulary
+      .replace(/### (Which form when|Measure words)[^#]*/g, '')
+      .matchAll(/\[(\p{Script=Han}+)\]\(/gu);
     return [...texts, ...[...links].map(([, word]) => word)];
   }
   return { ...page, info, script, listed };
@@ -51,22 +58,33 @@ describe.each(['simplified', 'traditional'] as const)('in %s', (script) => {
     expect(count).toBeGreaterThan(10 * withSiblings.size);
   });
 
-  test.skipIf(pack.manifest.levelsEstimated)('a form that no level teaches is never easier than its own words', async () => {
-    const tiles = new Set(taught.flatMap((one) => [`simplified ${one.simplified}`, `traditional ${one.traditional}`]));
-    const tooEasy: string[] = [];
-    for (const glyph of withSiblings) {
-      const { level, script: own } = await open(glyph, script);
-      if (level === null || tiles.has(`${own} ${glyph}`)) continue;
-      const words = [...(await wordsWith(pack, glyph, own, 200)), ...(await entriesSpelled(pack, glyph))];
-      if (!words.some((word) => word[own].includes(glyph) && (word.hskLevel ?? Infinity) <= level)) tooEasy.push(glyph);
-    }
-    expect(tooEasy).toEqual([]);
-  });
+  test.skipIf(pack.manifest.levelsEstimated)(
+    'a form that no level teaches is never easier than its own words',
+    async () => {
+      const tiles = new Set(
+        taught.flatMap((one) => [`simplified ${one.simplified}`, `traditional ${one.traditional}`]),
+      );
+      const tooEasy: string[] = [];
+      for (const glyph of withSiblings) {
+        const { level, script: own } = await open(glyph, script);
+        if (level === null || tiles.has(`${own} ${glyph}`)) continue;
+        const words = [...(await wordsWith(pack, glyph, own, 200)), ...(await entriesSpelled(pack, glyph))];
+        if (!words.some((word) => word[own].includes(glyph) && (word.hskLevel ?? Infinity) <= level))
+          tooEasy.push(glyph);
+      }
+      expect(tooEasy).toEqual([]);
+    },
+  );
 
   test('every tile of a level opens its own character, reading and level', async () => {
     for (const { id, pinyin, level, [script]: glyph } of taught) {
       const page = await open(glyph, script, script === 'traditional' ? pinyin : undefined);
-      expect([page.subject, page.info.readings[0].pinyin, page.level, hasNotes(page)]).toEqual([id, pinyin, level, true]);
+      expect([page.subject, page.info.readings[0].pinyin, page.level, hasNotes(page)]).toEqual([
+        id,
+        pinyin,
+        level,
+        true,
+      ]);
     }
   });
 });

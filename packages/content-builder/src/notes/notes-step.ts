@@ -33,7 +33,10 @@ export const notesStep: Step<null> = {
       const note = { kind: 'vocabulary', title: null, markdown: vocabularyOf(info) } as const;
       const ofUsualForm = vocabularyOf(info, info.traditional);
       if (ofUsualForm === note.markdown) return [note];
-      return [{ ...note, script: 'simplified' }, { ...note, markdown: ofUsualForm, script: 'traditional' }];
+      return [
+        { ...note, script: 'simplified' },
+        { ...note, markdown: ofUsualForm, script: 'traditional' },
+      ];
     }
 
     function notesOf(id: string): StoredNote[] {
@@ -59,7 +62,13 @@ export const notesStep: Step<null> = {
         return [subject, place, noteIds.get(note) ?? null];
       }),
     );
-    const note = [...noteIds].map(([{ kind, title, markdown, script = null }, id]) => [id, NOTE_KINDS.indexOf(kind), title, markdown, script]);
+    const note = [...noteIds].map(([{ kind, title, markdown, script = null }, id]) => [
+      id,
+      NOTE_KINDS.indexOf(kind),
+      title,
+      markdown,
+      script,
+    ]);
     const bytes = await writeDatabase(NOTES_SCHEMA, { note, attachment });
     return { data: null, parts: [{ file: `${NOTES_PART}.db`, bytes, bundled: true }] };
   },

@@ -83,7 +83,11 @@ export function vocabularyWriter(
     .flatMap((entry) => glyphUses(entry).map((use) => ({ entry, use })));
   const usesByGlyph = groupBy(uses, ({ use }) => use.simplified);
   const countedBy = groupBy(
-    words.filter(isKnown).flatMap((entry) => entry.measureWords.map(({ simplified, traditional }) => ({ entry, simplified, traditional }))),
+    words
+      .filter(isKnown)
+      .flatMap((entry) =>
+        entry.measureWords.map(({ simplified, traditional }) => ({ entry, simplified, traditional })),
+      ),
     ({ simplified }) => simplified,
   );
   const singles = groupBy(words.filter(isSingleGlyph), (entry) => entry.simplified);
@@ -97,8 +101,12 @@ export function vocabularyWriter(
     }));
     const hosts = ofAllForms.filter((host) => isOwn(host.form));
     const standsAlone = (pinyin: string) =>
-      (singles.get(info.id) ?? []).some((entry) => entry.pinyin === pinyin && entry.hskLevel !== null && isOwn(entry.traditional));
-    const counted = (countedBy.get(info.id) ?? []).filter(({ traditional }) => isOwn(traditional)).map(({ entry }) => entry);
+      (singles.get(info.id) ?? []).some(
+        (entry) => entry.pinyin === pinyin && entry.hskLevel !== null && isOwn(entry.traditional),
+      );
+    const counted = (countedBy.get(info.id) ?? [])
+      .filter(({ traditional }) => isOwn(traditional))
+      .map(({ entry }) => entry);
     const measureWords = uniqueBy(
       info.readings.flatMap((reading) => reading.measureWords),
       (word) => word.simplified,

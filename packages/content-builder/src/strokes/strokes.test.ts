@@ -47,5 +47,12 @@ test.each([
 
 test('a drawing with more strokes than the mainland writes gives the mainland’s count', async () => {
   const found = await strokesOfGlyphs(pack, [...'蘋蕩謊苹花學']);
-  expect([...'蘋蕩謊苹花學'].map((glyph) => found.get(glyph)?.mainlandCount)).toEqual([19, 15, 16, undefined, undefined, undefined]);
+  expect([...'蘋蕩謊苹花學'].map((glyph) => found.get(glyph)?.mainlandCount)).toEqual([
+    19,
+    15,
+    16,
+    undefined,
+    undefined,
+    undefined,
+  ]);
 });

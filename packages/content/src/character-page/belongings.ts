@@ -18,7 +18,12 @@ export const exampleSubject = ({ glyph, id }: GlyphInfo, script: Script): Subjec
   script === 'simplified' ? { simplified: glyph } : { simplified: id, traditional: glyph };
 
 /** The glyph as a word of its own: the traditional 后 hòu is not 後. */
-export const ownWord = async (pack: ContentPack, glyph: string, script: Script, reading: string): Promise<Entry | undefined> =>
+export const ownWord = async (
+  pack: ContentPack,
+  glyph: string,
+  script: Script,
+  reading: string,
+): Promise<Entry | undefined> =>
   (await entriesSpelled(pack, glyph)).find((entry) => entry.pinyin === reading && entry[script] === glyph);
 
 /** Notes tell of a character's usual form, which 麵 and the traditional 后 are not. */

@@ -71,7 +71,12 @@ function characterUnder(
 }
 
 /** A glyph's page under one of its readings, or under its main one if it has no such reading. */
-export async function characterPage(pack: ContentPack, glyph: string, script: Script, reading?: string): Promise<Character | null> {
+export async function characterPage(
+  pack: ContentPack,
+  glyph: string,
+  script: Script,
+  reading?: string,
+): Promise<Character | null> {
   const [info, links] = await Promise.all([lookUpGlyph(pack, glyph), characterLinks(pack, glyph, script)]);
   return info || links ? characterUnder(info, links, script, reading) : null;
 }

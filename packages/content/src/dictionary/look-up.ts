@@ -70,9 +70,9 @@ async function syllableGlob(pack: ContentPack, glyph: string, reading: string): 
 export async function wordsWith(pack: ContentPack, text: string, script: Script, limit: number, reading?: string) {
   const dictionary = await openDictionary(pack);
   const syllables = reading ? [await syllableGlob(pack, text, reading.toLowerCase()), '*'] : ['*'];
-    for (const syllable of syllables) {
-      const ranks = await ranksWrittenWith(dictionary, { text, script, syllable }, limit);
-      if (ranks.length) return [...(await entriesByRank(dictionary, ranks)).values()];
+  for (const syllable of syllables) {
+    const ranks = await ranksWrittenWith(dictionary, { text, script, syllable }, limit);
+    if (ranks.length) return [...(await entriesByRank(dictionary, ranks)).values()];
   }
   return [];
 }

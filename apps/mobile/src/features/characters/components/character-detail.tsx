@@ -45,7 +45,7 @@ function InUse(character: CharacterDetailProps & { info: GlyphInfo }) {
   const { pinyin } = info.readings[0];
   const script = scriptOfWords(info, useScript());
   return (
-<ScriptContext value={script}>
+    <ScriptContext value={script}>
       <Section name="words" onHeight={onHeight}>
         <CharacterUsage glyph={info.glyph} pinyin={pinyin} />
         <WordsWith text={info.glyph} pinyin={isUnderReading ? pinyin : undefined} />

@@ -10,7 +10,9 @@ export function StandardName({ drawing, centered }: { drawing: StandardStrokes; 
   const isChosen = useRegion() === standard;
   return (
     <AppText variant="caption" color="softText" centered={centered}>
-      {mainlandCount ? t('strokes.standard.olderForm', { total: mainlandCount }) : t(`strokes.standard.${isChosen ? standard : 'lacking'}`)}
+      {mainlandCount
+        ? t('strokes.standard.olderForm', { total: mainlandCount })
+        : t(`strokes.standard.${isChosen ? standard : 'lacking'}`)}
     </AppText>
   );
 }
