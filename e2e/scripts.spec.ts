@@ -23,7 +23,7 @@ const BELONGING = {
 
 const PINYIN = /[āáǎàēěèīíǐìōóǒòūúǔùǖǘǚǜ]|\b(qing|hao)\b|pinyin/i;
 /** A corpus's name, what an imported list may hold, and the choice itself. */
-const PINYIN_IN_ITS_PLACE = /^(about: .* with Pinyin|packs\/import: .* Pinyin and a meaning|settings: (Pinyin|xí)$)/;
+const PINYIN_IN_ITS_PLACE = /^(about: .* with Pinyin|packs\/import: .* Pinyin and a meaning|settings: (Pinyin|xuéxí)$)/;
 
 /** All that a screen says, in text or labels, but for what it tags as `language`: the other script, shown on purpose. */
 const wordingOf = (page: Page, language: string): Promise<string[]> =>
