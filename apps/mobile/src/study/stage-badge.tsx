@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/badge';
+import { t } from '@/common/i18n';
 
 export function StageBadge({ stage }: { stage: number }) {
-  const { t } = useTranslation();
   return stage === 0 ? (
     <Badge accent="sound" label={t('study.newCard')} />
   ) : (

@@ -1,10 +1,13 @@
 import { SPARE_VOICE } from '@mandarin/content/speech';
-import { useQuery } from '@tanstack/react-query';
+import type { Region } from '@mandarin/content/text';
+import { useQuery, type QueryObserverOptions } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import * as z from 'zod/mini';
 import { useRegion } from '@/hooks/use-region';
 import { findDeviceVoice, type DeviceVoice } from '@/lib/audio/device-voice';
 import { queryClient } from '@/common/query-client';
 import { deviceValue } from '@/lib/storage/device-value';
+import { useRareQuery } from '@/hooks/use-rare-query';
 
 /* The free voices beside the four styles. Which of them exist depends on the device, so the choice is never synced. */
 
@@ -26,14 +29,15 @@ export async function chooseExtraVoice(voice: ExtraVoice | null): Promise<void> 
   queryClient.setQueryData(choiceQuery.queryKey, voice);
 }
 
+const deviceVoiceQuery = (region: Region): QueryObserverOptions<DeviceVoice | null> => ({
+  queryKey: ['device-voice', region],
+  queryFn: () => findDeviceVoice(region),
+  // The learner may install a voice, and a slow engine may answer the next time.
+  staleTime: ({ state }) => (state.data ? Infinity : 0),
+});
+
 /** Undefined while it is looked for. Asking starts a phone's speech engine, so that waits until it is wanted. */
 export function useDeviceVoice(isWanted: boolean): DeviceVoice | null | undefined {
   const region = useRegion();
-  return useQuery({
-    queryKey: ['device-voice', region],
-    queryFn: () => findDeviceVoice(region),
-    enabled: isWanted,
-    // The learner may install a voice, and a slow engine may answer the next time.
-    staleTime: ({ state }) => (state.data ? Infinity : 0),
-  }).data;
+  return useRareQuery(useMemo(() => (isWanted ? deviceVoiceQuery(region) : null), [isWanted, region]))?.data;
 }

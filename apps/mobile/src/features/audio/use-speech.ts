@@ -1,9 +1,10 @@
 import { lookUpGlyph } from '@mandarin/content/characters';
 import type { SpeechToken } from '@mandarin/content/speech';
 import { useMemo } from 'react';
-import { useContentQuery } from '@/hooks/use-content';
+import { contentQuery, useContentPack } from '@/hooks/use-content';
 import { useLocalReading } from '@/hooks/use-local-reading';
 import { regionOfVoice } from '@/lib/audio/device-voice';
+import { useRareQuery } from '@/hooks/use-rare-query';
 import { useVoices } from './queries';
 import { recordedSpeech, syntheticSpeech, type Speech } from './speech';
 
@@ -11,12 +12,13 @@ import { recordedSpeech, syntheticSpeech, type Speech } from './speech';
 function useWouldMisread(tokens: readonly SpeechToken[], isSynthetic: boolean): boolean | undefined {
   const { simplified = '', pinyin } = tokens.at(0) ?? {};
   const isInDoubt = isSynthetic && tokens.length === 1 && [...simplified].length === 1;
-  const mainReading = useContentQuery(
-    ['main-reading', isInDoubt && simplified],
-    async (pack) => (await lookUpGlyph(pack, simplified))?.readings[0].pinyin ?? null,
-    { enabled: isInDoubt },
-  );
-  if (!isInDoubt) return false;
+  const pack = useContentPack();
+  const query = useMemo(() => {
+    const lookUp = async () => (await lookUpGlyph(pack, simplified))?.readings[0].pinyin ?? null;
+    return isInDoubt ? contentQuery(pack, ['main-reading', simplified], lookUp) : null;
+  }, [isInDoubt, pack, simplified]);
+  const mainReading = useRareQuery(query);
+  if (!mainReading) return false;
   return mainReading.isPending ? undefined : mainReading.data !== pinyin?.toLowerCase();
 }
 

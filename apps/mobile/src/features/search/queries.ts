@@ -6,6 +6,7 @@ import { usePresentParts } from '@/features/downloads';
 import { useContentPack, useContentQuery } from '@/hooks/use-content';
 import { useRegion } from '@/hooks/use-region';
 import { useScript } from '@/hooks/use-script';
+import { queryClient } from '@/common/query-client';
 
 /** Long enough to serve a backspace, and short enough that the answers to every keystroke don't pile up. */
 const RESULTS_KEPT_MS = 30_000;
@@ -30,6 +31,8 @@ export function useSearchResults(text: string, lengths: GroupLengths) {
     gcTime: RESULTS_KEPT_MS,
   });
 }
+
+export const isSearching = (): boolean => queryClient.isFetching({ queryKey: ['content', 'search'] }) > 0;
 
 export function useWordsWith(text: string, limit: number, reading?: string) {
   const script = useScript();

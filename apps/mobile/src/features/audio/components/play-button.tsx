@@ -1,12 +1,12 @@
 import type { SpeechToken } from '@mandarin/content/speech';
 import type { Spelling } from '@mandarin/content/text';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { RaisedButton } from '@/components/raised-button';
 import { useScript } from '@/hooks/use-script';
 import { corner, layout, space } from '@/theme';
+import { t } from '@/common/i18n';
 import { useSpeaker } from '../use-speaker';
 import { useSpeech } from '../use-speech';
 
@@ -28,7 +28,6 @@ interface PlayButtonProps {
 
 /** Says a character, a word or a sentence in the learner's voice style. */
 export function PlayButton({ speech, label, ...rest }: PlayButtonProps) {
-  const { t } = useTranslation();
   const script = useScript();
   const tokens = 'pinyin' in speech ? [speech] : speech;
   const text = tokens.map((token) => token[script] ?? token.simplified).join('');
@@ -43,7 +42,6 @@ interface SpeechButtonProps extends Omit<PlayButtonProps, 'speech'> {
 }
 
 function SpeechButton({ tokens: given, label, autoPlay, large }: SpeechButtonProps) {
-  const { t } = useTranslation();
   const [tokens] = useState(given);
   const { isUnavailable, isPlaying, toggle } = useSpeaker(useSpeech(tokens), { autoPlay });
   return (

@@ -6,12 +6,12 @@ import {
   type Knowledge,
 } from '@mandarin/content/links';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GlyphDrawing } from '@/features/strokes';
 import { useKeptState } from '@/hooks/use-kept-state';
 import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { relief, space, themedStyles, type ColorName } from '@/theme';
+import { t } from '@/common/i18n';
 import { openCharacter, openRadical } from '../navigation';
 import { useKnowledge } from '../queries';
 import { colorStrokes } from '../stroke-colors';
@@ -55,7 +55,6 @@ function acquaintanceWith(t: TFunction, knowledge: Knowledge, whole: string, { g
 
 /** One part of a glyph, which opens to the parts within it. */
 export function PartBranch({ links, part, color, isNested, lit, onLight }: PartBranchProps) {
-  const { t } = useTranslation();
   const write = useReadingWriter();
   const styles = useStyles();
   // A part that the learner can't name is explained by what is within it.

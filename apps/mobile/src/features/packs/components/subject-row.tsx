@@ -1,7 +1,6 @@
 import { cardId } from '@mandarin/study/records';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
@@ -11,6 +10,7 @@ import { Tappable } from '@/components/tappable';
 import { StageBadge } from '@/study/stage-badge';
 import { useSnapshot } from '@/study/store';
 import { space, textSize } from '@/theme';
+import { t } from '@/common/i18n';
 import { useSubject } from '../use-subject';
 import { SubjectReading } from './subject-reading';
 
@@ -23,7 +23,6 @@ interface SubjectRowProps {
 }
 
 export const SubjectRow = memo(function SubjectRow({ subjectId, onRemove }: SubjectRowProps) {
-  const { t } = useTranslation();
   const card = useSnapshot(({ cards }) => cards.get(cardId(subjectId, 'recognise')));
   const { text, form, pinyin, words, meaning, page } = useSubject(subjectId);
   const isLong = [...text].length > LONGEST_BESIDE_ITS_MEANING;

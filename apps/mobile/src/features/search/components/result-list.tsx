@@ -3,6 +3,7 @@ import { memo, startTransition, useEffect, useLayoutEffect, useMemo, useRef, use
 import { type FlatList, Platform } from 'react-native';
 import { corner, raisedSurface, space, themedStyles } from '@/theme';
 import { LongList } from '@/components/long-list';
+import { isSearching } from '../queries';
 import { linesOf, type ResultItem } from '../result-lines';
 import { ResultLine } from './result-line';
 
@@ -25,8 +26,13 @@ function linesFilling(height: number, lines: readonly ResultItem[]): number {
 function useIsSettled(text: string): boolean {
   const [settledText, setSettledText] = useState<string | null>(null);
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setSettledText(text)), SETTLE_MS);
-    return () => clearTimeout(timer);
+    const timer = setInterval(() => {
+      // Rows that are about to be replaced would only hold up the next answer.
+      if (isSearching()) return;
+      clearInterval(timer);
+      startTransition(() => setSettledText(text));
+    }, SETTLE_MS);
+    return () => clearInterval(timer);
   }, [text]);
   return settledText === text;
 }

@@ -1,15 +1,14 @@
 import type { RegionalUse } from '@mandarin/content/dictionary';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
 import { useRegion } from '@/hooks/use-region';
 import { useScript } from '@/hooks/use-script';
 import { textSize } from '@/theme';
+import { t } from '@/common/i18n';
 
 /** Says in a row whose word it is, what the other side says, and whether it means something else there. */
 export function SideNote({ use: { side, counterparts, meanings } }: { use: RegionalUse }) {
-  const { t } = useTranslation();
   const script = useScript();
   const region = useRegion();
   // A word that both sides know needs no remark, unless the learner wants Taiwan's and that is another.

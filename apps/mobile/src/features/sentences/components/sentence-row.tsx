@@ -1,5 +1,4 @@
 import { highlightedText, type Sentence, type ExampleSubject } from '@mandarin/content/sentences';
-import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { HanText } from '@/components/han-text';
@@ -7,9 +6,9 @@ import { PlayButton } from '@/features/audio';
 import { useReadingWriter } from '@/hooks/use-reading-writer';
 import { useScript } from '@/hooks/use-script';
 import { relief, space, textSize, themedStyles } from '@/theme';
+import { t } from '@/common/i18n';
 
 export function SentenceRow({ sentence, subject }: { sentence: Sentence; subject: ExampleSubject }) {
-  const { t } = useTranslation();
   const write = useReadingWriter();
   const styles = useStyles();
   const runs = highlightedText(sentence.tokens, subject, useScript());

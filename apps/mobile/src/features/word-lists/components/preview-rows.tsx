@@ -1,5 +1,4 @@
 import { WORD_MAX_LENGTH, type ListWord, type UnreadRow } from '@mandarin/content/word-lists';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
@@ -8,9 +7,9 @@ import { Meaning } from '@/components/meaning';
 import { PinyinText } from '@/components/pinyin-text';
 import { useScript } from '@/hooks/use-script';
 import { space } from '@/theme';
+import { t } from '@/common/i18n';
 
 export function FoundRow({ word, isSaved }: { word: ListWord; isSaved: boolean }) {
-  const { t } = useTranslation();
   const script = useScript();
   return (
     <View style={styles.row}>
@@ -31,7 +30,6 @@ export function FoundRow({ word, isSaved }: { word: ListWord; isSaved: boolean }
 }
 
 export function UnreadLine({ row: { line, reason, text } }: { row: UnreadRow }) {
-  const { t } = useTranslation();
   return (
     <View style={styles.row}>
       <View style={styles.words}>
