@@ -2,7 +2,7 @@ import type { Refusal } from '@mandarin/study/sync';
 import type { ErrorHandler } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { isDatabaseDown } from '../db/faults';
-import { logFailure } from './log';
+import { logFailure } from '../system/log';
 
 /** A refusal whose message is fit to show to a learner. */
 export class HttpError extends Error {

@@ -1,6 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
-import { codeOf } from '../common/system-error';
+import { codeOf } from '../system/system-error';
 
 /** The embedded database has died, or could not start. */
 export class DatabaseDownError extends Error {}

@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { logFailure } from '../common/log';
+import { logFailure } from '../system/log';
 import type { OpenDatabase } from './database';
 
 const CONNECT_TIMEOUT_MS = 8000;

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { reasonOf } from '../common/log';
+import { reasonOf } from '../system/log';
 import type { Services, ServicesSource } from '../common/services';
 import type { OpenDatabase } from '../db/database';
 import { openEmbedded } from '../db/embedded';

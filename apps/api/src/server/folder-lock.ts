@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { reasonOf } from '../common/log';
-import { codeOf } from '../common/system-error';
+import { reasonOf } from '../system/log';
+import { codeOf } from '../system/system-error';
 
 function isAnotherLiveProcess(pid: number): boolean {
   // A restarted container gives us the very number that the killed server had.

@@ -3,10 +3,10 @@ import { createServer, type RequestListener, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { getConnInfo } from '@hono/node-server/conninfo';
-import { reasonOf } from '../common/log';
+import { reasonOf } from '../system/log';
 import type { AddressOf } from '../modules/auth/routes';
 import type { Options } from './options';
-import { codeOf } from '../common/system-error';
+import { codeOf } from '../system/system-error';
 
 /** How long requests that are under way get to finish when the server stops. */
 const DRAIN_MS = 3000;

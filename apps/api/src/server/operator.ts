@@ -9,7 +9,7 @@ import { Hono } from 'hono';
 import { bearerAuth } from 'hono/bearer-auth';
 import * as z from 'zod/mini';
 import { readBody } from '../common/json-body';
-import { logFailure, reasonOf } from '../common/log';
+import { logFailure, reasonOf } from '../system/log';
 import { issueResetCode } from '../modules/auth/new-password';
 import { randomSecret } from '../modules/auth/tokens';
 import { openBacking, type Backing } from './backing';

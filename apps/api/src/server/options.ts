@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { emailSchema } from '@mandarin/study/sync';
-import { reasonOf } from '../common/log';
+import { reasonOf } from '../system/log';
 import { readMailSettings, type MailSettings } from './mail';
 
 const SECRET_MIN_LENGTH = 32;

@@ -1,5 +1,5 @@
 import { Hono } from 'hono';
-import { reasonOf } from '../../common/log';
+import { reasonOf } from '../../system/log';
 import type { ServicesSource } from '../../common/services';
 import { signedIn } from '../auth/signed-in';
 import { deleteAccount, exportAccount } from './service';

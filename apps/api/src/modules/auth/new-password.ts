@@ -8,7 +8,7 @@ import {
 } from '@mandarin/study/sync';
 import { and, eq, gt, ne } from 'drizzle-orm';
 import { HttpError, notSignedIn } from '../../common/http-error';
-import { logFailure } from '../../common/log';
+import { logFailure } from '../../system/log';
 import type { SendMail, Services } from '../../common/services';
 import type { Database } from '../../db/database';
 import { accounts, resetCodes, sessions } from '../../db/schema';

@@ -1,8 +1,8 @@
 import { Hono } from 'hono';
 import { noDatabase } from '../../common/http-error';
-import { logFailure } from '../../common/log';
+import { logFailure } from '../../system/log';
 import type { ServicesSource } from '../../common/services';
-import { within } from '../../common/within';
+import { within } from '../../system/within';
 
 const PATIENCE_MS = 8000;
 
