@@ -18,7 +18,7 @@ interface Arrival {
   previousShare: number;
 }
 
-export const logSum = (a: number, b: number): number =>
+const logSum = (a: number, b: number): number =>
   a === -Infinity ? b : Math.max(a, b) + Math.log1p(Math.exp(-Math.abs(a - b)));
 
 function arrive(model: AnnotatorModel, lattice: Lattice, span: Span, before: readonly Arrival[]): Arrival {

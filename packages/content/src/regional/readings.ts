@@ -32,7 +32,7 @@ export const packReadingRules = (rules: readonly ReadingRule[]): Uint8Array =>
       .join('\n'),
   );
 
-export function unpackReadingRules(bytes: Uint8Array): ReadingRule[] {
+function unpackReadingRules(bytes: Uint8Array): ReadingRule[] {
   const lines = new TextDecoder().decode(bytes).split('\n').filter(Boolean);
   return lines.map((line) => {
     const [spellings, pinyin, taiwan, also] = line.split('\t');

@@ -2,7 +2,7 @@ import { isFragment, labelledSenses, SENSE_LABELS, type LabelledSense } from './
 import { joinWithin, mapAsides, phrasesOf, stemsOf, wordingsOf } from './phrases';
 
 /** About two lines of a popover, in letters. */
-export const ROOM_FOR_A_MEANING = 64;
+const ROOM_FOR_A_MEANING = 64;
 const ROOM_UNDER_A_TILE = 30;
 const LONGEST_HEADLINE = 48;
 const PHRASES_IN_A_HEADLINE = 3;

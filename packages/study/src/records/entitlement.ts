@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { instant } from './fields';
 
-export const PLANS = ['monthly', 'yearly'] as const;
+const PLANS = ['monthly', 'yearly'] as const;
 /** In the order that a subscription passes through them between two successful checks. */
 const STATUSES = ['none', 'active', 'grace', 'expired'] as const;
 

@@ -8,7 +8,7 @@ export const TOP_STAGE = 6;
 export const PACK_NAME_MAX_LENGTH = 40;
 export const SUBJECT_MAX_LENGTH = 400;
 export const SENTENCE_MAX_LENGTH = 150;
-export const MEANING_MAX_LENGTH = 500;
+const MEANING_MAX_LENGTH = 500;
 export const MAX_TAPPED_CHARACTERS = 1000;
 export const ENTITLEMENT_ID = 'entitlement';
 /** "Saved from reading" always exists, so only its memberships are records. */

@@ -6,7 +6,7 @@ import { writtenLines, type WrittenGlyphLine } from '../written-lines';
 
 export const ORIGINS_FOLDER = join(WRITTEN_FOLDER, 'origins');
 
-export function parseOrigin({ file, number, fields: [first, ...words] }: WrittenGlyphLine): Origin {
+function parseOrigin({ file, number, fields: [first, ...words] }: WrittenGlyphLine): Origin {
   const kind = ORIGIN_KINDS.find((one) => one === first);
   if (!kind || !words.length) throw new CorpusError(file, number, 'expected a glyph, "origin" or "aid", and the text');
   return { kind, text: words.join(' ') };
