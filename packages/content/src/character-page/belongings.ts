@@ -2,7 +2,7 @@
 import type { GlyphInfo } from '../characters';
 import { entriesSpelled, parseEntryId, type Entry } from '../dictionary';
 import type { ContentPack } from '../pack';
-import type { Subject } from '../sentences';
+import type { ExampleSubject } from '../sentences';
 import type { Script } from '../text';
 import type { Character } from './leading-reading';
 
@@ -14,7 +14,7 @@ export function scriptOfWords({ glyph, readings }: GlyphInfo, chosen: Script): S
 }
 
 /** What finds a glyph's examples: 麵 has none with the 面 of 面前. */
-export const exampleSubject = ({ glyph, id }: GlyphInfo, script: Script): Subject =>
+export const exampleSubject = ({ glyph, id }: GlyphInfo, script: Script): ExampleSubject =>
   script === 'simplified' ? { simplified: glyph } : { simplified: id, traditional: glyph };
 
 /** The glyph as a word of its own: the traditional 后 hòu is not 後. */
