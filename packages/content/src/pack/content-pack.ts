@@ -5,6 +5,8 @@ export type SqlValue = string | number | null | Uint8Array;
 /** A read-only SQLite file. The web build has no FTS and can't ATTACH. For BLOBs, see `bytesOfHex`. */
 export interface ContentDatabase {
   all<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
+  /** Says that queries all over the file are about to come. Only where a read is slow is there anything to do. */
+  readAhead?(): Promise<void>;
 }
 
 /** How one platform gets at the files of a pack. */

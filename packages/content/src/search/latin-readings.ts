@@ -5,7 +5,6 @@ import { byEnglish, type EnglishFindings } from './by-english';
 import { byInitials, byPinyin } from './by-pinyin';
 import { hasRows, isExact, type Found, type Scope } from './found';
 import type { LatinQuery } from './query';
-import { stopIfOvertaken } from './strategy';
 
 /** The ways to read a text without characters as one word. */
 export interface Readings {
@@ -81,10 +80,11 @@ function isWorthShowing(other: Found, best: Found): boolean {
 /** Tries the text as pinyin, English and initials at once. */
 export async function readingsOf(scope: Scope, query: LatinQuery): Promise<Readings> {
   const { dictionary, limit } = scope;
-  const pinyin = query.pinyin && (await byPinyin(dictionary, query.pinyin, limit, scope.region));
-  stopIfOvertaken(scope);
-  const isSurelyPinyin = query.looksLikePinyin && hasRows(pinyin);
-  const [english, initials, spelled] = await Promise.all([
+  const asPinyin = query.pinyin && byPinyin(dictionary, query.pinyin, limit, scope.region);
+  // Other texts need not wait for that answer, which saves a trip to SQLite's thread.
+  const isSurelyPinyin = query.looksLikePinyin && hasRows(await asPinyin);
+  const [pinyin, english, initials, spelled] = await Promise.all([
+    asPinyin,
     query.english && !isSurelyPinyin ? byEnglish(dictionary, query.english, limit) : null,
     query.pinyin && byInitials(dictionary, query.pinyin),
     // Some words are written with digits and letters: 3Q, yyds.

@@ -14,9 +14,11 @@ export async function meaningsOf(pack: ContentPack, tokens: readonly Token[]): P
   const [dictionary, glosses] = await Promise.all([openDictionary(pack), writtenGlosses(pack)]);
   const entries = (await entriesKeyedAs(dictionary, [...new Set(spellings)])).map(({ entry }) => entry);
   const byId = new Map(entries.map((entry) => [entry.id, entry]));
+  const bySpelling = new Map<string, Entry[]>();
+  for (const entry of entries) bySpelling.set(entry.simplified, [...(bySpelling.get(entry.simplified) ?? []), entry]);
   const found = entrySensesOf(tokens, {
     byId: (id) => byId.get(id),
-    bySimplified: (spelling) => entries.filter(({ simplified }) => simplified === spelling),
+    bySimplified: (spelling) => bySpelling.get(spelling) ?? [],
   });
   return meaningsFrom(found, glosses);
 }

@@ -55,26 +55,22 @@ export function neighboursOf(tokens: readonly Token[], meanings: Meanings): Neig
 export const withoutClasses = (neighbours: readonly Neighbour[]): Neighbour[] =>
   neighbours.map(({ word, wordClass }) => ({ word, wordClass: /[mq]/.test(wordClass) ? wordClass : '' }));
 
-function isChoice(choice: string, neighbour: Neighbour | undefined, isBefore: boolean): boolean {
-  if (!neighbour?.word) return choice === '^' || choice === '$' || choice === neighbour?.wordClass;
+function isAmong(choices: readonly string[], neighbour: Neighbour | undefined, isBefore: boolean): boolean {
+  if (!neighbour?.word) return choices.some((choice) => choice === '^' || choice === '$' || choice === neighbour?.wordClass);
   const { word } = neighbour;
   const wordClass = isBefore && neighbour.wordClass === 'v' && VERBS_OF_INTENT.has(word) ? 'x' : neighbour.wordClass;
-  return choice === word || choice === wordClass || (choice.startsWith('*') && word.endsWith(choice.slice(1)));
+  return choices.some(
+    (choice) => choice === word || choice === wordClass || (choice.startsWith('*') && word.endsWith(choice.slice(1))),
+  );
 }
 
 function runsFrom(places: readonly string[][], neighbours: readonly Neighbour[], at: number, step: number): boolean {
   if (places.length === 0) return true;
-  const [choices, ...further] = places;
-  if (choices[0] === '…') {
-    return (
-      runsFrom(further, neighbours, at, step) ||
-      (Boolean(neighbours[at]?.word) && runsFrom(places, neighbours, at + step, step))
-    );
-  }
-  return (
-    choices.some((choice) => isChoice(choice, neighbours[at], step < 0)) &&
-    runsFrom(further, neighbours, at + step, step)
-  );
+  if (places[0][0] !== '…')
+    return isAmong(places[0], neighbours[at], step < 0) && runsFrom(places.slice(1), neighbours, at + step, step);
+  const further = places.slice(1);
+  for (let next = at; !runsFrom(further, neighbours, next, step); next += step) if (!neighbours[next]?.word) return false;
+  return true;
 }
 
 export const holdsAt = ({ neighbours, at }: WordInContext, cues: readonly Cue[]): boolean =>

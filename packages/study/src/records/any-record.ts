@@ -22,13 +22,21 @@ export const isOfType = <Type extends RecordType>(record: AnyRecord, type: Type)
 
 export const isKnown = (record: AnyRecord): record is StudyRecord => KNOWN_TYPES.has(record.type);
 
-function issueOf(value: unknown) {
+/** Compiling the schema takes as long as checking about this many records without it. */
+const CHECKS_BEFORE_COMPILING = 500;
+let knownSchema = studyRecordSchema;
+let checks = 0;
+
+function schemaFor(value: unknown) {
+  if (++checks === CHECKS_BEFORE_COMPILING) knownSchema = z.compile(studyRecordSchema);
   const type = typeof value === 'object' && value !== null && 'type' in value && value.type;
-  return (KNOWN_TYPES.has(type) ? studyRecordSchema : envelopeSchema).safeParse(value).error?.issues[0];
+  return KNOWN_TYPES.has(type) ? knownSchema : envelopeSchema;
 }
 
+const issueOf = (value: unknown) => schemaFor(value).safeParse(value).error?.issues[0];
+
 /** Checks without copying, since a parsed copy would lack the fields that this version doesn't know. */
-export const isRecord = (value: unknown): value is AnyRecord => !issueOf(value);
+export const isRecord = (value: unknown): value is AnyRecord => z.validate(schemaFor(value), value);
 
 function isOfSaneSize(value: unknown): boolean {
   try {

@@ -6,7 +6,7 @@ export const ALL_UNSENT = 'all';
 
 /** The records of one stored value, and which of them the server has not acknowledged. */
 export class Page {
-  readonly records: Map<string, AnyRecord>;
+  readonly records = new Map<string, AnyRecord>();
   readonly unsent: Set<string>;
   recordsChanged = false;
   /** Whether records have been marked as unsent, or as sent, since it was written. */
@@ -19,11 +19,11 @@ export class Page {
     records: readonly AnyRecord[] = [],
     mark: string | null = null,
   ) {
-    this.records = new Map(records.map((record) => [record.id, record]));
+    for (const record of records) this.records.set(record.id, record);
     const marked = mark === ALL_UNSENT ? null : decodeList(mark ?? '[]');
-    const ids = [...this.records.keys()];
-    const listed = new Set(marked ?? ids);
-    this.unsent = new Set(ids.filter((id) => listed.has(id)));
+    const ids = records.map(({ id }) => id);
+    const listed = marked && new Set(marked);
+    this.unsent = new Set(listed ? ids.filter((id) => listed.has(id)) : ids);
   }
 
   get changed(): boolean {

@@ -44,12 +44,18 @@ async function openDatabase(name: string, part: PartInfo): Promise<ContentDataba
   const stored = await openInPlace(part).catch(() => null);
   if (!stored) return openCopy(name, part);
   let copy: Promise<BlobDatabase> | undefined;
+  const fallBack = () =>
+    (copy ??= openCopy(name, part).catch((error: unknown) => {
+      copy = undefined;
+      throw error;
+    }));
   return {
     async all<Row>(sql: string, params?: readonly SqlValue[]) {
       // The stored file may be cleared or damaged while it is open.
       const rows = copy ? null : await stored.all<Row>(sql, params).catch(() => null);
-      return rows ?? (await (copy ??= openCopy(name, part))).all<Row>(sql, params);
+      return rows ?? (await fallBack()).all<Row>(sql, params);
     },
+    readAhead: async () => ((await copy) ?? stored).readAhead(),
   };
 }
 

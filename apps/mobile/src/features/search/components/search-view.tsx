@@ -6,6 +6,7 @@ import { ErrorText } from '@/components/error-text';
 import { HandwritingPad, PadToggle } from '@/features/handwriting';
 import { OpenInReader } from '@/features/own-texts';
 import { rememberSearch } from '../recent-searches';
+import { useReadAhead } from '../use-read-ahead';
 import { useSearchText } from '../use-search-text';
 import { SearchField } from './search-field';
 import { SearchResults } from './search-results';
@@ -14,6 +15,7 @@ import { SearchResults } from './search-results';
 export function SearchView() {
   const { t } = useTranslation();
   const text = useSearchText();
+  useReadAhead();
   const searched = text.typed + text.previewed;
   const isInvalid = isTooLong(searched);
   const [input, setInput] = useState<'keyboard' | 'pad' | null>(null);

@@ -4,6 +4,9 @@ import type { ContentPack } from '@mandarin/content/pack';
 import { CATALOGUE_PART, type Tier } from '@mandarin/content/passages';
 import type { RecordedVoice } from '@mandarin/content/speech';
 import { useEffect, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
 import { useRecordedVoices, voiceQuery } from '@/features/audio';
 import { passageListQuery, useStartingTier } from '@/features/reading';
 import { useContentPack } from '@/hooks/use-content';
@@ -23,6 +26,10 @@ const stepsFor = (pack: ContentPack, tier: Tier, voice: RecordedVoice | undefine
   () => preloadPart('links', () => linkCatalogue(pack)),
   () => preloadPart('strokes', pack.database),
   () => preloadPart(DICTIONARY_PART, () => openDictionary(pack)),
+  // A module runs when one of its exports is first read, and these three take longest.
+  () => Path,
+  () => useSharedValue,
+  () => Gesture,
 ];
 
 /** Opens what the main screens need ahead of the first tap, a step at a time and only while the learner is idle. */

@@ -1,10 +1,9 @@
-import type { ContentDatabase, SqlValue } from '@mandarin/content/pack';
+import type { SqlValue } from '@mandarin/content/pack';
+import type { ClosableDatabase } from '@mandarin/content/sqlite';
 import { wrap, type Remote } from 'comlink';
 import type { SqliteWorker } from './worker';
 
-export interface BlobDatabase extends ContentDatabase {
-  close(): Promise<void>;
-}
+export type BlobDatabase = Required<ClosableDatabase>;
 
 let running: Promise<Remote<SqliteWorker>> | undefined;
 
@@ -30,6 +29,7 @@ export async function openBlob(file: Blob | Promise<Blob>): Promise<BlobDatabase
   const database = await sqlite.open(blob);
   return {
     all: <Row>(sql: string, params: readonly SqlValue[] = []) => sqlite.all(database, sql, params) as Promise<Row[]>,
+    readAhead: () => sqlite.readAhead(database),
     close: () => sqlite.close(database),
   };
 }

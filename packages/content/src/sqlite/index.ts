@@ -1,0 +1,2 @@
+export * from './engine';
+export type { DatabaseFile } from './read-only-files';
