@@ -31,7 +31,11 @@ function sharesStem(a: string, b: string): boolean {
 }
 
 function isMatch(text: string, { words, beginning }: Highlight): boolean {
-  const forms = englishWords(text).flatMap((word) => [word, ...baseForms(word, NO_IRREGULARS)]);
+  // Every regular form keeps its first letter, which rules out most words before their endings are tried.
+  const mayMatch = (own: string) => words.some((word) => word[0] === own[0]) || own[0] === beginning?.[0];
+  const forms = englishWords(text)
+    .filter(mayMatch)
+    .flatMap((word) => [word, ...baseForms(word, NO_IRREGULARS)]);
   return forms.some(
     (form) => words.some((word) => sharesStem(word, form)) || (beginning !== undefined && form.startsWith(beginning)),
   );

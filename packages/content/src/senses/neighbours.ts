@@ -56,7 +56,8 @@ export const withoutClasses = (neighbours: readonly Neighbour[]): Neighbour[] =>
   neighbours.map(({ word, wordClass }) => ({ word, wordClass: /[mq]/.test(wordClass) ? wordClass : '' }));
 
 function isAmong(choices: readonly string[], neighbour: Neighbour | undefined, isBefore: boolean): boolean {
-  if (!neighbour?.word) return choices.some((choice) => choice === '^' || choice === '$' || choice === neighbour?.wordClass);
+  if (!neighbour?.word)
+    return choices.some((choice) => choice === '^' || choice === '$' || choice === neighbour?.wordClass);
   const { word } = neighbour;
   const wordClass = isBefore && neighbour.wordClass === 'v' && VERBS_OF_INTENT.has(word) ? 'x' : neighbour.wordClass;
   return choices.some(
@@ -69,7 +70,8 @@ function runsFrom(places: readonly string[][], neighbours: readonly Neighbour[],
   if (places[0][0] !== '…')
     return isAmong(places[0], neighbours[at], step < 0) && runsFrom(places.slice(1), neighbours, at + step, step);
   const further = places.slice(1);
-  for (let next = at; !runsFrom(further, neighbours, next, step); next += step) if (!neighbours[next]?.word) return false;
+  for (let next = at; !runsFrom(further, neighbours, next, step); next += step)
+    if (!neighbours[next]?.word) return false;
   return true;
 }
 

@@ -1,5 +1,6 @@
 import { lengthOfLine, type Stroke } from '@mandarin/content/strokes';
-import { useEffect, useReducer } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { startTransition, use, useEffect, useReducer } from 'react';
 import { useReducedMotion } from '@/lib/reduced-motion';
 
 const PAUSE_MS = 140;
@@ -43,13 +44,16 @@ const PLAYING: Playback = { shown: 1, brush: 'to-the-end', run: 0 };
 /** The strokes may not have loaded yet, so this is however many there are. */
 const WHOLE: Playback = { shown: Infinity, brush: 'lifted', run: 0 };
 
-/** Plays a glyph's strokes once when they have loaded, unless the learner has asked for less motion. */
+/** Plays a glyph's strokes once when they have loaded, unless the learner has asked for less motion or the screen is covered. */
 export function useStrokePlayback(strokes: readonly Stroke[]) {
   const total = strokes.length;
+  const navigation = use(NavigationContext);
   const [playback, send] = useReducer(
     (state: Playback, event: PlaybackEvent) => (total > 0 ? advance(within(total, state), event, total) : state),
-    useReducedMotion() ? WHOLE : PLAYING,
+    useReducedMotion() || navigation?.isFocused() === false ? WHOLE : PLAYING,
   );
+
+  useEffect(() => navigation?.addListener('blur', () => startTransition(() => send('finish'))), [navigation]);
 
   useEffect(() => {
     if (playback.brush === 'lifted' || strokes.length === 0) return undefined;

@@ -5,10 +5,15 @@ import type { PartShelf } from './part-shelf-types';
 // IndexedDB can't append, so an unfinished download is a row of pieces, each under `<sha256>/<where it ends>`.
 const store = createStore('mandarin-content', 'parts');
 
+let listing: Promise<string[]> | undefined;
+
+/** A launch asks about every part at once, and one answer serves them all. */
+const storedKeys = () => (listing ??= keys<string>(store).finally(() => (listing = undefined)));
+
 const endOf = (pieceKey: string) => Number(pieceKey.split('/')[1]);
 
 async function pieceKeys(part: PartInfo): Promise<string[]> {
-  const all = await keys<string>(store);
+  const all = await storedKeys();
   return all.filter((key) => key.startsWith(`${part.sha256}/`)).sort((a, b) => endOf(a) - endOf(b));
 }
 
@@ -17,7 +22,7 @@ const partialSize = async (part: PartInfo) => Math.max(0, ...(await pieceKeys(pa
 export const shelvedBytes = (part: PartInfo): Promise<ArrayBuffer | undefined> => get(part.sha256, store);
 
 export const partShelf: PartShelf = {
-  holds: async (part) => (await keys(store)).includes(part.sha256),
+  holds: async (part) => (await storedKeys()).includes(part.sha256),
 
   partialSize,
 
@@ -36,7 +41,7 @@ export const partShelf: PartShelf = {
   remove: async (part) => delMany([part.sha256, ...(await pieceKeys(part))], store),
 
   async removeAllBut(parts) {
-    const stale = (await keys<string>(store)).filter((key) => !parts.some((part) => key.startsWith(part.sha256)));
+    const stale = (await storedKeys()).filter((key) => !parts.some((part) => key.startsWith(part.sha256)));
     await delMany(stale, store);
   },
 };

@@ -1,7 +1,7 @@
 import type { SqlValue } from '@mandarin/content/pack';
 import type { ClosableDatabase } from '@mandarin/content/sqlite';
 import { wrap, type Remote } from 'comlink';
-import type { SqliteWorker } from './worker';
+import type { Query, SqliteWorker } from './worker';
 
 export type BlobDatabase = Required<ClosableDatabase>;
 
@@ -23,13 +23,31 @@ async function startWorker(): Promise<Remote<SqliteWorker>> {
   }
 }
 
-/** Opens a SQLite file in the browser. A worker reads its pages as they are needed, and a query is one message. */
+let batch: { queries: Query[]; answers: Promise<PromiseSettledResult<unknown[]>[]> } | undefined;
+
+/** Queries that are asked together travel in one message, and so do their answers. */
+async function ask(sqlite: Remote<SqliteWorker>, query: Query): Promise<unknown[]> {
+  if (!batch) {
+    const queries: Query[] = [];
+    const answers = Promise.resolve().then(() => {
+      batch = undefined;
+      return sqlite.answer(queries);
+    });
+    batch = { queries, answers };
+  }
+  const place = batch.queries.push(query) - 1;
+  const answer = (await batch.answers)[place];
+  if (answer.status === 'rejected') throw answer.reason;
+  return answer.value;
+}
+
+/** Opens a SQLite file in the browser. A worker reads its pages as they are needed. */
 export async function openBlob(file: Blob | Promise<Blob>): Promise<BlobDatabase> {
   const [sqlite, blob] = await Promise.all([(running ??= startWorker()), file]);
-  const database = await sqlite.open(blob);
+  const id = await sqlite.open(blob);
   return {
-    all: <Row>(sql: string, params: readonly SqlValue[] = []) => sqlite.all(database, sql, params) as Promise<Row[]>,
-    readAhead: () => sqlite.readAhead(database),
-    close: () => sqlite.close(database),
+    all: <Row>(sql: string, params: readonly SqlValue[] = []) => ask(sqlite, { id, sql, params }) as Promise<Row[]>,
+    readAhead: () => sqlite.readAhead(id),
+    close: () => sqlite.close(id),
   };
 }

@@ -5,6 +5,12 @@ import { startSqlite, type ClosableDatabase } from '@mandarin/content/sqlite';
 import { expose } from 'comlink';
 import { blobFile, type BlobFile } from './blob-file';
 
+export interface Query {
+  id: number;
+  sql: string;
+  params: readonly SqlValue[];
+}
+
 /** The files share one cache of blocks, so each needs only a little of its own. */
 const CACHE_KILOBYTES = 512;
 
@@ -21,7 +27,8 @@ const api = {
     return id;
   },
 
-  all: (id: number, sql: string, params: readonly SqlValue[]) => opened[id].database.all(sql, params),
+  answer: (queries: readonly Query[]) =>
+    Promise.allSettled(queries.map(async ({ id, sql, params }) => opened[id].database.all(sql, params))),
 
   readAhead: (id: number) => opened[id].file.readAhead(),
 
