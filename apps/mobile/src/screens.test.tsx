@@ -1,5 +1,6 @@
 import { newProfile } from '@mandarin/study/profile';
 import { openStudyStore } from '@mandarin/study/store';
+import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform, ScrollView, View } from 'react-native';
 import { keyValue } from '@/lib/storage/key-value';
@@ -67,6 +68,24 @@ test('with the keyboard open, no scroll view around a sheet takes the tap on its
     .UNSAFE_getAllByType(ScrollView)
     .filter((view) => view.findAllByProps({ children: 'Create and add' }).length > 0);
   expect(around.map(({ props }) => props.keyboardShouldPersistTaps)).toEqual(['handled', 'handled']);
+});
+
+test('a screen deep in the stack is unmounted, and comes back with its choice and its place', async () => {
+  const byStrokes = { name: 'By strokes', includeHiddenElements: true };
+  const list = () => screen.UNSAFE_getAllByType(ScrollView).find(({ props }) => props.onContentSizeChange)!;
+  const sizes = { contentSize: { width: 320, height: 5000 }, layoutMeasurement: { width: 320, height: 640 } };
+  renderRouter('./app', { initialUrl: encodeURI('/radical/水') });
+  await press('By strokes');
+  fireEvent.scroll(list(), { nativeEvent: { contentOffset: { x: 0, y: 700 }, ...sizes } });
+
+  const hops = [...'请清情晴青精'];
+  for (const glyph of hops) await act(async () => router.push({ pathname: '/map/[glyph]', params: { glyph } }));
+  expect(screen.queryByText(byStrokes.name, byStrokes)).toBeNull();
+
+  for (let left = hops.length; left > 0; left--) await act(async () => router.back());
+  expect(await screen.findByRole('radio', byStrokes, PATIENTLY)).toBeChecked();
+  fireEvent(list(), 'contentSizeChange', 320, 5000);
+  expect(list().instance.scrollTo).toHaveBeenLastCalledWith({ y: 700, animated: false });
 });
 
 if (Platform.OS === 'android') {

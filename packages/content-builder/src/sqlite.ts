@@ -24,7 +24,7 @@ export async function writeDatabase(schema: string, tables: Record<string, Rows>
   return bytes;
 }
 
-/** Opens a SQLite file that is held in memory, as the web build does. */
+/** Opens a SQLite file that is held in memory. */
 export async function readDatabase(bytes: Uint8Array): Promise<ContentDatabase> {
   const database = new (await initSqlJs()).Database(bytes);
   // Nothing else can write to this copy, so there is no need to check for changes before each statement.

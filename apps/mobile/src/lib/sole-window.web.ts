@@ -3,7 +3,7 @@ const LOCK = 'mandarin-reading-study';
 const PATIENCE_MS = 600;
 
 /**
- * Holds a lock for the page's life: SQLite on the web and the learner's records each allow one writer. Rejects where
+ * Holds a lock for the page's life: the learner's records allow one writer. Rejects where
  * the browser has no locks to give, as on a page served over plain HTTP from another machine.
  */
 export function becomeSoleWindow(onWaiting: () => void): Promise<void> {

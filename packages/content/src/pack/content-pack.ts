@@ -2,7 +2,7 @@ import { ContentPackError, type Manifest, type PartInfo } from './manifest';
 
 export type SqlValue = string | number | null | Uint8Array;
 
-/** A read-only SQLite file. The web build has no FTS and can't ATTACH. For BLOBs, see `bytesOfHex`. */
+/** A read-only SQLite file. Each is a connection of its own, and can't ATTACH another. */
 export interface ContentDatabase {
   all<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
   /** Says that queries all over the file are about to come. Only where a read is slow is there anything to do. */

@@ -1,3 +1,2 @@
-export * from './blobs';
 export * from './content-pack';
 export * from './manifest';

@@ -1,4 +1,4 @@
-import { bytesOfHex, type ContentPack } from '../pack';
+import type { ContentPack } from '../pack';
 import { SENTENCE_LEVELS_PART, sentencesPart, unpackPlaces, unpackSentence, type SentenceRow } from './schema';
 import type { Sentence } from './sentence';
 
@@ -42,12 +42,12 @@ async function examplesInLevel(
   most: number,
 ): Promise<Sentence[]> {
   const database = await pack.database(sentencesPart(level));
-  const lists = await database.all<{ places: string }>(
-    `SELECT hex(places) AS places FROM usage WHERE ${MATCHES_SUBJECT}`,
+  const lists = await database.all<{ places: Uint8Array }>(
+    `SELECT places FROM usage WHERE ${MATCHES_SUBJECT}`,
     paramsOf(subject),
   );
   const places = lists
-    .flatMap((list) => unpackPlaces(bytesOfHex(list.places), most))
+    .flatMap((list) => unpackPlaces(list.places, most))
     .sort((a, b) => a.order - b.order || a.rank - b.rank);
   const ranks = [...new Set(places.map(({ rank }) => rank))].slice(0, most);
   const rows = await database.all<SentenceRow>(

@@ -1,4 +1,4 @@
-import { bytesOfHex, type ContentPack } from '../pack';
+import type { ContentPack } from '../pack';
 import type { Region } from '../text';
 import { unpackStrokes } from './codec';
 import type { GlyphStrokes } from './types';
@@ -7,7 +7,7 @@ export const TAIWAN_STROKES_PART = 'taiwan-strokes';
 
 interface StrokesRow {
   glyph: string;
-  strokes: string;
+  strokes: Uint8Array;
   radical_strokes: string;
   drawn_as: string | null;
   mainland_count: number | null;
@@ -29,7 +29,7 @@ export async function strokesOfGlyphs(
 ): Promise<Map<string, StandardStrokes>> {
   const database = await pack.database('strokes');
   const rows = await database.all<StrokesRow>(
-    `SELECT glyph, hex(strokes) AS strokes, radical_strokes, drawn_as, mainland_count FROM glyph
+    `SELECT glyph, strokes, radical_strokes, drawn_as, mainland_count FROM glyph
      WHERE glyph IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(glyphs)],
   );
@@ -38,7 +38,7 @@ export async function strokesOfGlyphs(
       glyph,
       {
         glyph,
-        strokes: unpackStrokes(bytesOfHex(strokes)),
+        strokes: unpackStrokes(strokes),
         radicalStrokes: JSON.parse(radical_strokes),
         drawnAs: drawn_as,
         standard: 'mainland',
@@ -51,12 +51,12 @@ export async function strokesOfGlyphs(
 async function taiwanStrokesOf(pack: ContentPack, glyph: string): Promise<StandardStrokes | undefined> {
   if (!pack.has(TAIWAN_STROKES_PART)) return undefined;
   const database = await pack.database(TAIWAN_STROKES_PART);
-  const [row] = await database.all<{ strokes: string; counterparts: string } | undefined>(
-    'SELECT hex(strokes) AS strokes, counterparts FROM glyph WHERE glyph = ?',
+  const [row] = await database.all<{ strokes: Uint8Array; counterparts: string } | undefined>(
+    'SELECT strokes, counterparts FROM glyph WHERE glyph = ?',
     [glyph],
   );
   if (!row) return undefined;
-  const strokes = unpackStrokes(bytesOfHex(row.strokes));
+  const strokes = unpackStrokes(row.strokes);
   const counterparts = JSON.parse(row.counterparts);
   return { glyph, strokes, radicalStrokes: [], drawnAs: null, standard: 'taiwan', counterparts };
 }
