@@ -35,7 +35,11 @@ main(async () => {
   const [{ entries }, glosses] = [dataOf(lexiconStep), dataOf(glossesStep)];
   const [finder, list] = [entryFinder(entries), wordListOf(listedRows(entries))];
   const marksByText = new Map(drafts.flatMap(({ marks }) => marks));
-  const annotate = markedAnnotator(createAnnotator(entries, dataOf(annotatorStep)), marksByText, finder.bySimplified);
+  const annotate = markedAnnotator(
+    createAnnotator(entries, dataOf(annotatorStep)),
+    (text) => marksByText.get(text),
+    finder.bySimplified,
+  );
 
   let faults = 0;
   for (const draft of drafts) {

@@ -53,15 +53,15 @@ export function withHabitualCuts(
     const habitual = bestCut(model, { ...lattice, spans: allowed }).map(({ span }) => span);
     // Where two words overlap, frequency is no sure guide.
     const kept = habitual
-      .filter((span) => !isOpen(span))
+      .filter((span) => lesson.isChecked || !isOpen(span))
       .map(rangeOf)
-      .filter((range) => !rivals.some((rival) => crosses(rival, range)));
+      .filter((range) => lesson.isChecked || !rivals.some((rival) => crosses(rival, range)));
 
     function allows(range: Range, span: Span): boolean {
       if (lesson.allows && !lesson.allows(range, span)) return false;
       if (habitual.some(({ start, end }) => start === span.start && end === span.end)) return true;
       const met = kept.filter((word) => overlaps(word, range) && !isSame(word, range));
-      const splits = met.some((word) => holds(word, range));
+      const splits = met.some((word) => holds(word, range) || crosses(word, range));
       const joins =
         met.filter((word) => holds(range, word)).length > 1 && !shownWhole.has(lesson.text.slice(range.from, range.to));
       return !splits && !joins;

@@ -21,6 +21,8 @@ export interface Lesson {
   labels?: readonly Label[];
   /** It is everyday text without unmarked names, where the commonest cut and reading are mostly right. */
   isPlain?: boolean;
+  /** It has been read through, so its commonest cut holds even where words overlap. */
+  isChecked?: boolean;
   /** Of its pull on the weights; 1 if not given. */
   weight?: number;
 }

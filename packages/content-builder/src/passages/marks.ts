@@ -1,10 +1,10 @@
-import { isProperNoun } from '@mandarin/content/annotate';
+import { isProperNoun, readingOf } from '@mandarin/content/annotate';
 import type { Entry } from '@mandarin/content/dictionary';
 import { inRunningForms, type NameKind, type Token } from '@mandarin/content/text';
 import type { Annotator } from '../annotate/annotator';
 
 /*
- * A mark corrects the annotator in a written passage. Braces make one word of what they hold: {地}{点}. After the word
+ * A mark corrects the annotator in a passage. Braces make one word of what they hold: {地}{点}. After the word
  * may come its traditional form, its reading, a kind of name and a meaning, in that order and each only if needed:
  * {面 麵}, {还 huan2}, {小王 person}, {花 = to spend}.
  */
@@ -48,12 +48,23 @@ export function parseMarks(marked: string): { chinese: string; marks: Mark[] } |
   return /[{}]/.test(chinese) ? null : { chinese, marks };
 }
 
-const capitalised = (pinyin: string) => pinyin[0].toUpperCase() + pinyin.slice(1);
+/** A surname and a given name each have a capital. Where a Japanese name divides is not known. */
+const capitalised = (pinyin: string, name: NameKind) =>
+  pinyin
+    .split(' ')
+    .map((syllable, at, { length }) =>
+      at === 0 || (at === 1 && name === 'person' && length <= 3)
+        ? syllable[0].toUpperCase() + syllable.slice(1)
+        : syllable,
+    )
+    .join(' ');
 
-/** A Chinese person is seldom the dictionary's namesake: 小林 is not Kobayashi. */
+/** A Chinese person with a short name is seldom the dictionary's namesake: 小林 is not Kobayashi. */
 function entriesOfKind(entries: readonly Entry[], name: NameKind | undefined): readonly Entry[] {
   if (!name) return entries;
-  return name === 'place' || name === 'foreign' ? entries.filter(isProperNoun) : [];
+  return entries.filter(
+    (entry) => isProperNoun(entry) && (name === 'place' || name === 'foreign' || entry.simplified.length > 2),
+  );
 }
 
 /** `found` is what the annotator made of the word: its own token if it had one, and else its parts. */
@@ -64,13 +75,16 @@ function tokenOf(
 ): MarkedToken {
   const fits = (candidate: Pick<Token, 'traditional' | 'pinyin'>) =>
     (!form || inRunningForms(candidate.traditional) === form) && (!pinyin || candidate.pinyin === pinyin);
-  if (!name && found.length === 1 && found[0].entryId && fits(found[0])) return { ...found[0], meaning };
-  const entry = entriesOfKind(entries, name).find(fits);
+  const [own] = found;
+  if (found.length === 1 && (name ? own.name === name && !own.entryId : own.entryId && !own.name) && fits(own))
+    return { ...own, meaning };
+  const candidates = entriesOfKind(entries, name);
+  const entry = candidates.find(fits) ?? candidates.find((other) => fits({ ...other, pinyin: readingOf(other) }));
   const reading = entry?.pinyin ?? pinyin ?? found.map((part) => part.pinyin?.toLowerCase()).join(' ');
   return {
     simplified: word,
     traditional: form ?? inRunningForms(entry?.traditional ?? found.map((part) => part.traditional).join('')),
-    pinyin: name ? capitalised(reading) : reading,
+    pinyin: name ? capitalised(reading, name) : reading,
     entryId: entry?.id ?? null,
     name,
     meaning,
@@ -104,11 +118,14 @@ export function obeyMarks(
   ];
 }
 
-/** Makes an annotator that obeys the marks of these sentences, and reads any other text as `annotate` does. */
+/** Makes an annotator that obeys marks. `marksOf` is given each text in simplified. */
 export function markedAnnotator(
   annotate: Annotator,
-  marksByText: ReadonlyMap<string, readonly Mark[]>,
+  marksOf: (simplified: string) => readonly Mark[] | undefined,
   entriesOf: (simplified: string) => readonly Entry[],
 ): (text: string) => MarkedToken[] {
-  return (text) => obeyMarks(annotate(text), marksByText.get(text) ?? [], annotate, entriesOf);
+  return (text) => {
+    const tokens = annotate(text);
+    return obeyMarks(tokens, marksOf(tokens.map((token) => token.simplified).join('')) ?? [], annotate, entriesOf);
+  };
 }

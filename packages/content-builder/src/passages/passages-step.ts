@@ -27,6 +27,7 @@ import { entryFinder } from './entry-finder';
 import { checkGrades, listedRows } from './grading';
 import { markedAnnotator } from './marks';
 import { wikipediaStep } from './wikipedia-step';
+import { CORRECTIONS_FILE, marksIn, readCorrections } from './wikipedia/corrections';
 import { readWritten } from './written';
 
 const PASSAGES_FOLDER = join(WRITTEN_FOLDER, 'passages');
@@ -39,7 +40,7 @@ export const passagesStep: Step<null> = {
   module: import.meta.url,
   needs: [pairsStep, lexiconStep, wikipediaStep, annotatorStep],
   corpora: GRADING_CORPORA,
-  inputs: [PASSAGES_FOLDER],
+  inputs: [PASSAGES_FOLDER, CORRECTIONS_FILE],
   seconds: 20,
   async run({ dataOf, corpusFolder }) {
     const written = readWritten(PASSAGES_FOLDER);
@@ -48,11 +49,13 @@ export const passagesStep: Step<null> = {
     const annotate = createAnnotator(entries, dataOf(annotatorStep));
     const [finder, listed] = [entryFinder(entries), listedRows(entries)];
     const list = wordListOf(listed);
-    const marked = markedAnnotator(annotate, new Map(written.flatMap(({ marks }) => marks)), finder.bySimplified);
+    const [writtenMarks, corrections] = [new Map(written.flatMap(({ marks }) => marks)), readCorrections()];
     // A Wikipedia passage that was rewritten gives way to the one that took its id.
-    const passages = uniqueBy([...written, ...dataOf(wikipediaStep)], ({ id }) => id).map((draft) =>
-      annotateDraft(draft, marked, list),
-    );
+    const passages = uniqueBy([...written, ...dataOf(wikipediaStep)], ({ id }) => id).map((draft) => {
+      const marksOf = (text: string) =>
+        draft.sourceUrl ? marksIn(text, corrections.get(draft.id) ?? []) : writtenMarks.get(text);
+      return annotateDraft(draft, markedAnnotator(annotate, marksOf, finder.bySimplified), list);
+    });
     if (GRADING_CORPORA.every(corpusFolder)) checkGrades(written, passages, list);
     const inTier = (tier: number) => passages.filter((passage) => passage.tier === tier);
 

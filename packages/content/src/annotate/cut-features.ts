@@ -28,6 +28,7 @@ function nameFeatures(lattice: Lattice, { start, end, identity, shape, prior }: 
     feature(9, identity, standing(end - 1, 2)),
     feature(10, shapeIndex, units[start - 1].code),
     feature(11, shapeIndex, units[end].code),
+    feature(29, units[end - 1].code, units[end].code),
     feature(12, identity, mainClassOf(factsAt(lattice, start, length)), Math.min(length, 3)),
   ];
   // 山和河 is three everyday words, while most names have a glyph that seldom stands alone.
@@ -59,6 +60,10 @@ export function spanFeatures(lattice: Lattice, span: Span): number[] {
     feature(25, standingOf(factsAt(lattice, end - 1, 2)), length),
     feature(26, standingOf(factsAt(lattice, start - 1, 2)), length),
   ];
+  // What a rare word starts and ends with says more than the word: 团 often ends one.
+  if (length > 1)
+    features.push(feature(22, lattice.units[start].code, length), feature(27, lattice.units[end - 1].code, length));
+  features.push(feature(29, lattice.units[end - 1].code, lattice.units[end].code));
   if (start > 1 && lattice.units[start - 1].code === lattice.units[start - 2].code)
     features.push(feature(28, identity));
   return features;

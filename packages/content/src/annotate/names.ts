@@ -14,7 +14,7 @@ const spelledBySound = (middles: number): NameShape => ({
   roles: ['soundFirst', ...new Array<NameRole>(middles).fill('soundMiddle'), 'soundLast'],
 });
 
-/** The ways in which names are built: 王, 小王, 小明, 王明, 王建国, 建国, 李庄, 吴桥县, 吴桥, 舒尔曼. */
+/** The ways in which names are built: 王, 小王, 小明, 王明, 王建国, 建国, 吉田美和, 司马光, 李庄, 吴桥县, 吴桥, 舒尔曼. */
 export const NAME_SHAPES: readonly NameShape[] = [
   { kind: 'surname', roles: ['surname'] },
   { kind: 'person', roles: ['familiar', 'surname'] },
@@ -22,6 +22,8 @@ export const NAME_SHAPES: readonly NameShape[] = [
   { kind: 'person', roles: ['surname', 'givenLast'] },
   { kind: 'person', roles: ['surname', 'givenFirst', 'givenLast'] },
   { kind: 'person', roles: ['givenFirst', 'givenLast'] },
+  { kind: 'person', roles: ['placeStem', 'placeStem', 'givenFirst', 'givenLast'] },
+  { kind: 'person', roles: ['placeStem', 'placeStem', 'givenLast'] },
   { kind: 'place', roles: ['placeStem', 'placeEnding'] },
   { kind: 'place', roles: ['placeStem', 'placeStem', 'placeEnding'] },
   { kind: 'place', roles: ['placeStem', 'placeStem', 'placeStem', 'placeEnding'] },

@@ -1,0 +1,49 @@
+import { foldedOf, unitsOf, type AnnotatorModel, type Span, type WordLookup } from '@mandarin/content/annotate';
+import { textOf, type Draft } from '../../passages/draft';
+import type { Mark } from '../../passages/marks';
+import { marksIn, readCorrections } from '../../passages/wikipedia/corrections';
+import { formLabel, readingLabel } from '../labels';
+import { holds, isName, isSame, overlaps, type Lesson, type Range } from '../lesson';
+
+/** A longer name that isn't spelled by sound is made of words, such as 东林寺 and 大街. */
+const LONGEST_PLAIN_NAME = 3;
+
+const rangeOf = ({ at, word }: Mark): Range => ({ from: at, to: at + word.length });
+
+const labelsOf = ({ at, form = '', pinyin }: Mark) => [
+  ...(pinyin?.split(' ') ?? []).map((syllable, place) => readingLabel(at + place, syllable)),
+  ...[...form].map((glyph, place) => formLabel(at + place, glyph)),
+];
+
+export function checkedLesson(text: string, marks: readonly Mark[], lookUp: WordLookup): Lesson {
+  function allows(range: Range, span: Span): boolean {
+    const mark = marks.find((one) => overlaps(rangeOf(one), range));
+    if (!mark) return !span.shape;
+    const { word, name, meaning = '' } = mark;
+    const isWhole = isSame(rangeOf(mark), range);
+    if (name === 'surname') return isWhole && (span.shape?.kind === name || word.length > 1);
+    if (name === 'foreign' || (name && word.length <= LONGEST_PLAIN_NAME)) return isWhole && isName(span);
+    const mayBeName = name !== undefined || /^[A-Z]/.test(meaning);
+    return (lookUp(word).length > 0 ? isWhole : holds(rangeOf(mark), range)) && (mayBeName || !span.shape);
+  }
+  return { text, allows, labels: marks.flatMap(labelsOf), isPlain: true, isChecked: true };
+}
+
+/** Each clause of the Wikipedia passages that have been read. Their marks give every name and every unusual cut. */
+export function correctedLessons(model: AnnotatorModel, lookUp: WordLookup, drafts: readonly Draft[]): Lesson[] {
+  const corrections = readCorrections();
+  return drafts.flatMap((draft) => {
+    const fragments = corrections.get(draft.id);
+    if (!fragments) return [];
+    const text = textOf(draft).replace(/\p{Script=Han}+/gu, (run) => foldedOf(unitsOf(run, model)));
+    const marks = marksIn(text, fragments);
+    return Array.from(text.matchAll(/[^，。；！？]+./g), ({ 0: clause, index }) => {
+      const own = marks.filter(({ at }) => at >= index && at < index + clause.length);
+      return checkedLesson(
+        clause,
+        own.map((mark) => ({ ...mark, at: mark.at - index })),
+        lookUp,
+      );
+    });
+  });
+}
