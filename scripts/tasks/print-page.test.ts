@@ -33,6 +33,10 @@ describe('look-alikes', () => {
   });
 });
 
+test('a part’s own meaning is not passed off as the one that it has in the origin', async () => {
+  expect(await pageOf('旦')).toContain('[一] Picture: on its own, “one”');
+});
+
 test('a part has the meaning that it has in the script of the page', async () => {
   expect(await printPage(pack, '竿', 'traditional')).toContain('[干] Sound: gān, ');
 });
@@ -42,9 +46,9 @@ describe('the other script', () => {
     expect((await characterLinks(pack, glyph, 'simplified'))?.divergentForm).toBeNull();
   });
 
-  test.each([...'隊进雞'])('%s tells what simplification did, and denies no sound part', async (glyph) => {
+  test.each([...'隊进雞'])('%s tells of the other form’s sound part, and denies no sound part', async (glyph) => {
     const page = await pageOf(glyph);
-    expect(page).toMatch(/simplification/i);
+    expect(page).toContain('doesn’t show');
     expect(page).not.toContain('has no sound part');
   });
 });

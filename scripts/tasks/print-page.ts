@@ -70,7 +70,9 @@ export async function printPage(pack: ContentPack, glyph: string, script: Script
   const entry = links?.entry;
   if (!info || !links || !entry) return `${glyph} has no page`;
   const { radical, origin } = links;
-  const everyday = info.readings.filter(({ pinyin }) => entry.readings.includes(pinyin));
+  const everyday = info.readings.filter(
+    ({ pinyin, writtenSenses }) => writtenSenses || entry.readings.includes(pinyin),
+  );
   return joined(
     '\n',
     joined(
@@ -79,13 +81,13 @@ export async function printPage(pack: ContentPack, glyph: string, script: Script
       script,
       level !== null && `HSK ${level}`,
       `${entry.strokeCount} strokes`,
-      info.siblings.length > 0 && `other forms ${info.siblings.join(' ')}`,
+      info.siblings.length > 0 && `forms of simplified ${info.id}: also ${info.siblings.join(' ')}`,
     ),
-    ...everyday.map(({ pinyin, meanings, measureWords }) =>
+    ...everyday.map((reading) =>
       joined(
         ' | measure words ',
-        `${markedPinyin(pinyin)}: ${firstSenses(meanings, info.meaning, links.senseNotes.stray).join(' · ')}`,
-        measureWords.map((word) => word[script]).join(' '),
+        `${markedPinyin(reading.pinyin)}: ${firstSenses(reading, info.meaning, links.senseNotes.stray).join(' · ')}`,
+        reading.measureWords.map((word) => word[script]).join(' '),
       ),
     ),
     joined(

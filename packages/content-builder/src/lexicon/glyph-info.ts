@@ -1,10 +1,11 @@
 import type { GlyphInfo, GlyphReading } from '@mandarin/content/characters';
 import type { Entry } from '@mandarin/content/dictionary';
 import { headline } from '@mandarin/content/senses';
-import { inStandardForms, isHan } from '@mandarin/content/text';
+import { inStandardForms, isHan, type Script } from '@mandarin/content/text';
 import { addTo, groupBy, uniqueBy } from '../collections';
 import type { CoreMeaning } from './core-meanings';
 import { glyphUses } from './draft';
+import type { GlyphWordings } from './glyph-wordings';
 import { everydayFirst } from './senses';
 import type { UnihanGlyph } from './unihan';
 
@@ -65,12 +66,13 @@ interface GlyphEvidence {
   usage: GlyphUsage;
   unihan: ReadonlyMap<string, UnihanGlyph>;
   core: ReadonlyMap<string, CoreMeaning>;
+  wordings: GlyphWordings;
 }
 
 /** Describes every glyph that has an entry of its own. `entries` come commonest first. */
 export function describeGlyphs(
   entries: readonly Entry[],
-  { levels, usage, unihan, core }: GlyphEvidence,
+  { levels, usage, unihan, core, wordings }: GlyphEvidence,
 ): Map<string, GlyphInfo> {
   const { ofForm, ofSimplified } = usage;
   const isCore = (entry: Entry) => core.get(entry.simplified)?.entry === entry;
@@ -79,6 +81,9 @@ export function describeGlyphs(
     .sort((a, b) => Number(isCore(b)) - Number(isCore(a)));
   const bySimplified = groupBy(singles, (entry) => entry.simplified);
   const byTraditional = groupBy(singles, (entry) => entry.traditional);
+  const knownMeasureWords = new Map(
+    entries.flatMap(({ measureWords }) => measureWords.map((word) => [word.simplified, word] as const)).reverse(),
+  );
   const formOf = ({ traditional }: Entry) => inStandardForms(traditional);
 
   function everydayForms(id: string): string[] {
@@ -89,11 +94,19 @@ export function describeGlyphs(
     return [...new Set([id, ...own.filter((entry, at) => at === 0 || isEveryday(entry)).map(formOf)])];
   }
 
-  function usedAs(glyph: string, uses: readonly Entry[]) {
+  function usedAs(glyph: string, uses: readonly Entry[], script: Script) {
     const [main] = uses;
-    const readings = readingsOf(uses);
-    const written = isCore(main) ? core.get(main.simplified)?.meaning : undefined;
-    const meaning = written ?? headline(readings[0].meanings, unihan.get(glyph)?.definition);
+    const readings = readingsOf(uses).map((reading): GlyphReading => {
+      const written = wordings.reading(glyph, reading.pinyin, script);
+      const measureWords = written?.measureWords?.flatMap((word) => knownMeasureWords.get(word) ?? []);
+      return { ...reading, writtenSenses: written?.senses, measureWords: measureWords ?? reading.measureWords };
+    });
+    // A character has one headline in both scripts, unless its forms share out its senses.
+    const isUsualForm = everydayForms(main.simplified).length <= 2 && bySimplified.get(main.simplified)?.[0] === main;
+    const meaning =
+      (script === 'traditional' ? wordings.traditionalHeadline(glyph) : undefined) ??
+      (isCore(main) ? core.get(main.simplified)?.meaning : undefined) ??
+      headline(readings[0].meanings, unihan.get(isUsualForm ? main.simplified : glyph)?.definition);
     return { id: main.simplified, level: levels.get(main.simplified) ?? null, meaning, readings };
   }
 
@@ -106,14 +119,16 @@ export function describeGlyphs(
       : commonestFirst(asSimplified.slice(0, 1), asTraditional.slice(0, 1));
     const id = main.simplified;
     const all = [...new Set(id === glyph ? [...asSimplified, ...asTraditional] : [...asTraditional, ...asSimplified])];
-    const differs = asTraditional.length > 0 && (asTraditional[0] !== all[0] || asTraditional.length < all.length);
+    const hasOwnHeadline = id === glyph && wordings.traditionalHeadline(glyph) !== undefined;
+    const differs =
+      asTraditional.length > 0 && (asTraditional[0] !== all[0] || asTraditional.length < all.length || hasOwnHeadline);
     return {
       glyph,
-      ...usedAs(glyph, all),
+      ...usedAs(glyph, all, id === glyph ? 'simplified' : 'traditional'),
       simplified: id,
       traditional: id === glyph ? formOf(main) : glyph,
       siblings: everydayForms(id).filter((form) => form !== glyph),
-      inTraditional: differs ? usedAs(glyph, asTraditional) : null,
+      inTraditional: differs ? usedAs(glyph, asTraditional, 'traditional') : null,
     };
   }
 

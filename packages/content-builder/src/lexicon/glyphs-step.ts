@@ -13,6 +13,7 @@ import { strokesStep } from '../strokes/strokes-step';
 import { CORE_MEANINGS_FILE, readCoreMeanings } from './core-meanings';
 import { isSingleGlyph } from './draft';
 import { describeGlyphs, measureUsage } from './glyph-info';
+import { GLYPH_WORDING_FILES, readGlyphWordings } from './glyph-wordings';
 import { ADVANCED_BAND, characters2021, characters2025 } from './hsk';
 import { estimatedLevels, teachingOrder } from './levels';
 import { lexiconStep } from './lexicon-step';
@@ -43,7 +44,7 @@ export const glyphsStep: Step<Glyphs> = {
   name: 'glyphs',
   module: import.meta.url,
   needs: [lexiconStep, strokesStep],
-  inputs: [CORE_MEANINGS_FILE],
+  inputs: [CORE_MEANINGS_FILE, ...GLYPH_WORDING_FILES],
   corpora: ['hsk-2025', 'hsk-2021'],
   async run({ dataOf, corpusFolder }) {
     const { entries } = dataOf(lexiconStep);
@@ -76,6 +77,7 @@ export const glyphsStep: Step<Glyphs> = {
       usage,
       unihan,
       core: readCoreMeanings(entries),
+      wordings: readGlyphWordings(),
     });
     const characters = [...levels].flatMap(([id, level]): TaughtCharacter[] => {
       const info = glyphs.get(id);

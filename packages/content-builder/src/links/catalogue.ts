@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import {
   allParts,
   type BareGlyph,
@@ -8,7 +7,6 @@ import {
   type Radical,
 } from '@mandarin/content/links';
 import { groupBy } from '../collections';
-import { WRITTEN_FOLDER } from '../paths';
 import { KANGXI_RADICALS, radicalOfForm } from './radical-table';
 import type { Roster } from './roster-step';
 import { readingsOf, type Sources } from './sources/read-sources';
@@ -17,9 +15,6 @@ import { chooseRadical, type RadicalChoice } from './structure/radical-choice';
 import { soundsOf } from './structure/split';
 import { hasStrokeCount, strokeCountOf } from './structure/visual-split';
 import { untaughtHeadline } from './untaught-headline';
-import { writtenLines } from './written-lines';
-
-export const TRADITIONAL_HEADLINES_FILE = join(WRITTEN_FOLDER, 'traditional-headlines.txt');
 
 /** A rare glyph needs only enough of its meaning for a tile. */
 const firstPhrase = (meaning: string) => meaning.split('; ')[0];
@@ -54,9 +49,6 @@ function firstAppearances(ordered: readonly string[], anatomies: ReadonlyMap<str
 export function linkedGlyphs(sources: Sources, roster: Roster, anatomies: ReadonlyMap<string, Anatomy>): LinkedGlyph[] {
   const drawn = [...new Set([...roster.keys(), ...anatomies.keys()])];
   const appearances = firstAppearances(drawn, anatomies);
-  const headlines = new Map(
-    writtenLines(TRADITIONAL_HEADLINES_FILE).map(({ glyph, fields }) => [glyph, fields.join(' ')]),
-  );
   const radicalForms = [...anatomies.values()].flatMap(({ radical }) =>
     radical ? [radical.radical, radical.form] : [],
   );
@@ -103,7 +95,7 @@ export function linkedGlyphs(sources: Sources, roster: Roster, anatomies: Readon
       inTraditional: inTraditional
         ? {
             ...inTraditional,
-            meaning: headlines.get(glyph) ?? sources.glyphs.get(glyph)?.inTraditional?.meaning ?? meaning,
+            meaning: sources.glyphs.get(glyph)?.inTraditional?.meaning ?? meaning,
           }
         : null,
       asPart: sources.partNotes.get(glyph)?.meaning ?? null,

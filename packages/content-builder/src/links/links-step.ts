@@ -5,7 +5,7 @@ import { lexiconStep } from '../lexicon/lexicon-step';
 import type { Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { strokesStep } from '../strokes/strokes-step';
-import { bareGlyphs, linkedGlyphs, radicalsInUse, TRADITIONAL_HEADLINES_FILE } from './catalogue';
+import { bareGlyphs, linkedGlyphs, radicalsInUse } from './catalogue';
 import { lookAlikesStep } from './look-alikes-step';
 import { readOldForms } from './old-forms';
 import { ORIGINS_FOLDER } from './origins/written-origins';
@@ -42,7 +42,7 @@ export const linksStep: Step<null> = {
   name: 'links',
   module: import.meta.url,
   needs: [lexiconStep, glyphsStep, strokesStep, rosterStep, structureStep, lookAlikesStep],
-  inputs: [ORIGINS_FOLDER, PART_NOTES_FOLDER, TRADITIONAL_HEADLINES_FILE],
+  inputs: [ORIGINS_FOLDER, PART_NOTES_FOLDER],
   async run({ dataOf }) {
     const sources = await readSources(dataOf(glyphsStep).glyphs, dataOf(strokesStep));
     const anatomies = dataOf(structureStep);

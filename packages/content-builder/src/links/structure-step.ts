@@ -44,9 +44,10 @@ export const structureStep: Step<Map<string, Anatomy>> = {
     demoteSilentReplacements(sources, splits);
     settleReplacedSounds(sources, splits);
 
+    const withUndrawn = new Map([...corrected, ...splits]);
     const data = new Map<string, Anatomy>();
     for (const [glyph, { lines }] of sources.drawings) {
-      const parts = partTree(sources, splits, glyph, lines);
+      const parts = partTree(sources, withUndrawn, glyph, lines);
       const radical = chooseRadical(sources, glyph, parts);
       const layout = splits.get(glyph)?.layout ?? 'single';
       const positions = positionsIn(

@@ -10,6 +10,7 @@ type PackedReading = [
   entryIds: string[],
   measureWords?: [simplified: string, traditional: string, pinyin: string | null][],
   taiwanPinyin?: string | null,
+  writtenSenses?: string[],
 ];
 type PackedGlyph = [
   id: string,
@@ -22,23 +23,34 @@ type PackedGlyph = [
   inTraditional?: [id: string, level: number | null, meaning: string, readings: PackedReading[]],
 ];
 
-function packReading({ pinyin, meanings, entryIds, measureWords, taiwanPinyin }: GlyphReading): PackedReading {
-  if (measureWords.length === 0 && !taiwanPinyin) return [pinyin, meanings, entryIds];
-  return [
+function packReading(reading: GlyphReading): PackedReading {
+  const { pinyin, meanings, entryIds, measureWords, taiwanPinyin, writtenSenses } = reading;
+  if (measureWords.length === 0 && !taiwanPinyin && !writtenSenses) return [pinyin, meanings, entryIds];
+  const packed: PackedReading = [
     pinyin,
     meanings,
     entryIds,
     measureWords.map((word) => [word.simplified, word.traditional, word.pinyin]),
     taiwanPinyin,
   ];
+  if (writtenSenses) packed[5] = writtenSenses;
+  return packed;
 }
 
-const unpackReading = ([pinyin, meanings, entryIds, words = [], taiwanPinyin = null]: PackedReading): GlyphReading => ({
+const unpackReading = ([
+  pinyin,
+  meanings,
+  entryIds,
+  words = [],
+  taiwanPinyin = null,
+  writtenSenses,
+]: PackedReading): GlyphReading => ({
   pinyin,
   meanings,
   entryIds,
   measureWords: words.map(([simplified, traditional, reading]) => ({ simplified, traditional, pinyin: reading })),
   taiwanPinyin,
+  writtenSenses,
 });
 
 const codeOf = (glyph: string) => glyph.codePointAt(0) ?? 0;

@@ -18,6 +18,8 @@ export interface GlyphReading {
   pinyin: string;
   /** Everyday senses first, surnames and variants last. Never empty. */
   meanings: string[];
+  /** Our own wording of its main senses, where the first of `meanings` would mislead. */
+  writtenSenses?: string[];
   measureWords: WordReference[];
   taiwanPinyin: string | null;
   /** The entries that this reading gathers, the commonest first. */

@@ -42,9 +42,11 @@ export const linkCatalogue = oncePerPack(async (pack): Promise<LinkCatalogue> =>
   };
 });
 
-/** A glyph as text of this script uses it. */
+/** A glyph as text of this script uses it. The 并 of 餅 is not bīng, though traditional text has it as nothing else. */
 export const usedIn = (script: Script, entry: LinkedGlyph): LinkedGlyph =>
-  script === 'traditional' && entry.inTraditional ? { ...entry, ...entry.inTraditional } : entry;
+  script === 'traditional' && entry.inTraditional && entry.scripts.includes(script)
+    ? { ...entry, ...entry.inTraditional }
+    : entry;
 
 export function entryIn({ byGlyph }: LinkCatalogue, script: Script, glyph: string): LinkedGlyph | undefined {
   const entry = byGlyph.get(glyph);

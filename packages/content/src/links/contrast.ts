@@ -58,6 +58,8 @@ export function regionOf(strokes: readonly Stroke[], indexes: readonly number[])
   });
   const most = Math.max(across.samples, down.samples);
   if (most === 0) return null;
+  // Framed on three sides, as the 矢 of 医 is.
+  if (Math.min(across.samples, down.samples) > TIP_SAMPLES && (across.band === 1 || down.band === 1)) return 'middle';
   const bandOf = ({ band, samples }: typeof across) => (samples <= TIP_SAMPLES && most > TIP_SAMPLES ? 1 : band);
   return REGIONS[bandOf(down)][bandOf(across)];
 }

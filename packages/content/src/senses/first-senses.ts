@@ -1,3 +1,4 @@
+import type { GlyphReading } from '../characters/types';
 import { labelled } from './labels';
 import { withoutBrackets } from './phrases';
 import { everydaySenses } from './wording';
@@ -23,7 +24,12 @@ function worded(senses: readonly string[]): string[] {
 }
 
 /** The senses of a reading to show before "All". A name stays only if it leads, or the headline has it. */
-export function firstSenses(senses: readonly string[], headline: string, stray: readonly string[] = []): string[] {
+export function firstSenses(
+  { meanings: senses, writtenSenses }: GlyphReading,
+  headline: string,
+  stray: readonly string[] = [],
+): string[] {
+  if (writtenSenses) return writtenSenses;
   const isName = (sense: string) => PROPER_NAME.test(sense) && !headline.includes(sense.split(/[ ;,]/)[0]);
   const plain = senses.filter(
     (sense, at) => !STRAY.test(sense) && (at === 0 || !(isName(sense) || stray.includes(sense))),

@@ -9,6 +9,7 @@ import {
   type PartName,
 } from '@mandarin/content/links';
 import type { ReadingWriter } from '@mandarin/content/notation';
+import { stemsOf } from '@mandarin/content/senses';
 import type { TFunction } from 'i18next';
 
 /** A glyph for use in a sentence, or nothing where a phone might show an empty box for it. */
@@ -55,7 +56,7 @@ const TRADITIONAL_SHAPES: Readonly<Record<string, string>> = {
 export function describePart(
   t: TFunction,
   write: ReadingWriter,
-  { catalogue, script }: CharacterLinks,
+  { catalogue, script, origin }: CharacterLinks,
   { glyph, standsFor, role }: GlyphPart,
 ): string {
   const name = standsFor ?? glyph;
@@ -74,10 +75,16 @@ export function describePart(
     return printable(name)
       ? t('links.looksLike', { part: `${(script === 'traditional' && TRADITIONAL_SHAPES[name]) || name} “${gist}”` })
       : t('links.called', { name: gist });
+  // The 一 of 旦 is the horizon, as its origin says, and not "one".
+  const told =
+    origin?.kind === 'origin' && (role === 'picture' || role === 'meaning') && entry.common && !standsFor
+      ? stemsOf(origin.text)
+      : null;
+  if (told && gist && !stemsOf(gist).some((stem) => told.includes(stem))) return t('links.onItsOwn', { meaning: gist });
   return joined(' · ', gist, source && t('links.formOf', { glyph: source })) || t('links.onlyAPart');
 }
 
-/** What simplification did to a glyph's link by sound, if anything. */
+/** How the sound part of a glyph's other form differs, if it does. */
 export function describeOtherScript(
   t: TFunction,
   write: ReadingWriter,

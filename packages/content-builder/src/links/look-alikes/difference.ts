@@ -13,7 +13,7 @@ const FEW_STROKES = { part: 3, apart: 2 };
 /** Two strokes are the same up to this cost. "The same but for these strokes" needs the rest at these mean and worst costs. */
 const SAME_STROKE = { cost: 2, meanCost: 0.6, meanBesidePart: 0.35, worst: 1.1 };
 /** Glyphs up to this size may be the same strokes in other lengths, if each pair is this alike in form and on average. */
-const RESIZED = { strokes: 7, form: 1.6, meanCost: 3 };
+const RESIZED = { strokes: 6, form: 1.6, meanCost: 3 };
 /** A stroke "reaches further" only in near twins: their strokes are alike on average, or all alike in form and none far off. */
 const NEAR_TWINS = { meanCost: 0.65, form: 0.4, worst: 3.5 };
 /** One glyph is called wider than the other from this ratio of their proportions, if stretching makes them this alike. */

@@ -11,6 +11,8 @@ export const readCorrectedSplits = (sources: Sources): Map<string, Split> =>
   new Map(
     writtenLines(WRITTEN_PARTS_FOLDER).map((line) => {
       const { glyph } = line;
+      // Even a part that is never drawn alone can be kept whole.
+      if (!line.fields.length) return [glyph, { ...WHOLE, isCorrected: true }];
       const lines = sources.drawings.get(glyph)?.lines;
       if (!lines) throw new CorpusError(line.file, line.number, `${glyph} has no strokes`);
       const { layout, parts } = parseSplit(line, (name) =>

@@ -5,13 +5,15 @@ import { radicalOfForm } from '../radical-table';
 import { pick, sameStrokes, without, type Line } from '../shapes';
 import type { ToldPart } from '../sources/etymologies';
 import { simplifiedOf, traditionalOf, type Sources } from '../sources/read-sources';
-import { keepsToOneSide, measuredLayout } from './layout';
+import { measuredLayout } from './layout';
 import { characterOf, WHOLE, type Piece, type Split } from './split';
 import { distanceFrom, hasStrokeCount, resembles, surelyIs, visualSplit } from './visual-split';
 
 const UNTOLD: ToldPart = { source: null, role: 'shape', ranges: [] };
 /** A glyph of this many strokes is easier to learn in pieces, even if none of them has a name. */
 const TOO_MANY_STROKES = 9;
+/** 勺 encloses its dot, and 兔 only has one. */
+const MOST_AROUND_A_DOT = 4;
 const LEAST_TRIMMED_STROKES = 4;
 
 function strokesIn(ranges: readonly number[], count: number): number[] {
@@ -95,12 +97,13 @@ export function arranged(pieces: readonly Piece[], lines: readonly Line[], seen:
   const agrees = shares.every((share) => seen?.pieces.some((piece) => !without(share, piece.strokes).length));
   if (ordered.length === 2 && ordered[0].glyph === '囗') return { layout: 'enclosed', pieces: ordered };
   const measured = measuredLayout(lines, shares);
-  // The 朕 of 勝 reaches over its 力, but the eye still sees a left and a right.
-  if (measured === 'half-enclosed' && seen?.layout === 'left-right' && keepsToOneSide(lines, shares))
-    return { layout: 'left-right', pieces: ordered };
+  // The 朕 of 勝 reaches over its 力, and the 行 of 街 is on both sides, but the eye sees them side by side.
+  if (measured === 'half-enclosed' && seen?.layout === 'left-right') return { layout: 'left-right', pieces: ordered };
   // cjk-decomp calls some glyphs overlaid whose parts only touch.
   const isApart = seen?.layout === 'overlaid' && (measured === 'left-right' || measured === 'top-bottom');
-  return { layout: seen && agrees && !isApart ? seen.layout : measured, pieces: ordered };
+  const enclosesOneStroke =
+    seen?.layout === 'half-enclosed' && lines.length > MOST_AROUND_A_DOT && shares.some(({ length }) => length === 1);
+  return { layout: seen && agrees && !isApart && !enclosesOneStroke ? seen.layout : measured, pieces: ordered };
 }
 
 /** Gives the pieces of a division by look the roles of the told parts that they are. */

@@ -27,7 +27,7 @@ export function measuredLayout(lines: readonly Line[], shares: readonly number[]
 }
 
 /** Whether one of two shares keeps to a side, as the 力 of 勝 does and the 圭 of 街 does not. */
-export function keepsToOneSide(lines: readonly Line[], shares: readonly number[][]): boolean {
+function keepsToOneSide(lines: readonly Line[], shares: readonly number[][]): boolean {
   const [one, other] = shares.map((share) => centreOf(pick(lines, share), 0));
   return Math.abs(one - other) > LEAST_OFFSET * boxAround(lines).width;
 }
@@ -36,7 +36,8 @@ export function keepsToOneSide(lines: readonly Line[], shares: readonly number[]
 export function positionsIn(layout: Layout, lines: readonly Line[], shares: readonly number[][]): Position[] {
   const groups = shares.map((share) => pick(lines, share));
   if (layout === 'overlaid' || layout === 'single') return groups.map(() => 'overlaid');
-  if (layout === 'enclosed' || layout === 'half-enclosed') {
+  const isFlanked = layout === 'left-right' && shares.length === 2 && !keepsToOneSide(lines, shares);
+  if (layout === 'enclosed' || layout === 'half-enclosed' || isFlanked) {
     const largest = Math.max(...groups.map(areaOf));
     return groups.map((group) => (areaOf(group) === largest ? 'outside' : 'inside'));
   }

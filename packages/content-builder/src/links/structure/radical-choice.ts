@@ -48,10 +48,15 @@ function namedForm(sources: Sources, glyph: string, { glyph: radical, forms }: K
  * when it can't be seen in the glyph. Null for a shape that no source files under a radical.
  */
 export function chooseRadical(sources: Sources, glyph: string, parts: readonly GlyphPart[]): RadicalChoice | null {
-  const kangxi = (sources.unihan.get(glyph)?.radicals ?? []).map((number) => KANGXI_RADICALS[number - 1]);
+  const filedUnder = (form: string) =>
+    (sources.unihan.get(form)?.radicals ?? []).map((number) => KANGXI_RADICALS[number - 1]);
+  const [kangxi, ofTraditional] = [glyph, traditionalOf(sources, glyph)].map(filedUnder);
   const mainlandForm = sources.mainlandRadical(glyph);
-  // 月 and 阝 are each a form of two radicals, and only Unihan tells which.
-  const mainland = kangxi.find(({ forms }) => forms.includes(mainlandForm)) ?? radicalOfForm(mainlandForm) ?? [];
+  // 月 and 阝 are each a form of two radicals, and only Unihan tells which. It is surer of 朧 than of 胧.
+  const mainland =
+    [...ofTraditional, ...kangxi].find(({ forms }) => forms.includes(mainlandForm)) ??
+    radicalOfForm(mainlandForm) ??
+    [];
   // Of two Kangxi radicals, the one that mainland dictionaries agree with comes first: 艹 in 蒸.
   kangxi.sort((a, b) => Number(b === mainland) - Number(a === mainland));
   const isSimplifiedOnly = traditionalOf(sources, glyph) !== glyph;

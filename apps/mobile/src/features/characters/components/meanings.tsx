@@ -38,7 +38,7 @@ function Reading({ glyph, headline, reading, straySenses, showsAll, isPlayable, 
     labelledSenses(meanings).map(({ text, label }) =>
       label ? `(${t(`word.labels.${label}`).toLowerCase()}) ${text}` : text,
     );
-  const shown = useSensesInScript(showsAll ? labelled() : firstSenses(meanings, headline, straySenses));
+  const shown = useSensesInScript(showsAll ? labelled() : firstSenses(reading, headline, straySenses));
   return (
     <View style={styles.reading}>
       <PinyinText pinyin={pinyin} of={glyph} style={styles.pinyin} />
@@ -77,15 +77,19 @@ export function Meanings({ info, everydayReadings, straySenses }: MeaningsProps)
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useKeptState('all-meanings', false);
   const readings = info.readings.filter(
-    ({ pinyin }, at) => showsAll || at === 0 || (everydayReadings?.includes(pinyin) ?? true),
+    ({ pinyin, writtenSenses }, at) =>
+      showsAll || at === 0 || writtenSenses || (everydayReadings?.includes(pinyin) ?? true),
   );
-  const addsNothing = ({ meanings, measureWords }: GlyphReading) =>
-    meanings.every((meaning) => info.meaning.includes(meaning)) && !measureWords.length;
+  const addsNothing = ({ meanings, writtenSenses = [], measureWords }: GlyphReading) =>
+    [...meanings, ...writtenSenses].every((meaning) => info.meaning.includes(meaning)) && !measureWords.length;
   if (info.readings.length === 1 && addsNothing(readings[0])) return null;
   const hasMore =
     !showsAll &&
     (readings.length < info.readings.length ||
-      readings.some(({ meanings }) => meanings.length > firstSenses(meanings, info.meaning, straySenses).length));
+      readings.some(
+        (reading) =>
+          reading.writtenSenses || reading.meanings.length > firstSenses(reading, info.meaning, straySenses).length,
+      ));
   return (
     <RaisedCard
       title={t('characters.meanings')}
