@@ -15,6 +15,9 @@ describe('look-alikes', () => {
     ['雪', /has 彐 \(/],
     ['驾', /has 口/],
     ['棘', /has 朿/],
+    ['奏', /天 in the middle/],
+    ['撰', /strokes on top, which 巷/],
+    ['牢', /reaches further/],
     ['乃', /reaches further/],
     ['央', /reaches further/],
   ])('%s does not say %s', async (glyph, claim) => {
@@ -86,7 +89,7 @@ describe('meanings', () => {
 });
 
 test.each([
-  ['勝騰條修', 'left-right'],
+  ['勝騰條修辩街', 'left-right'],
   ['问这病', 'half-enclosed'],
 ])('%s are %s', (glyphs, layout) => {
   expect([...glyphs].filter((glyph) => catalogue.byGlyph.get(glyph)?.layout !== layout)).toEqual([]);

@@ -9,7 +9,7 @@ import { pairsStep } from '../sentences/pairs-step';
 import { corpusLessons, LESSON_CORPORA } from './corpus-lessons';
 import { correctedLessons } from './lessons/corrected';
 import { polyphoneLessons } from './lessons/polyphones';
-import { LABELLED_FOLDER, lessonOf, PROSE_FOLDER, readMarked } from './lessons/written';
+import { LABELLED_FOLDER } from './lessons/written';
 import { trainModel } from './train';
 
 const OPENCC = {
@@ -19,23 +19,19 @@ const OPENCC = {
   url: 'https://github.com/BYVoid/OpenCC',
 };
 
-/** These phrases have more than their share of rare readings. */
-const PROSE_WEIGHT = 0.5;
-
 /** Trains the annotator's model. Its data is the model's file, for `createAnnotator`. */
 export const annotatorStep: Step<Uint8Array> = {
   name: 'annotator',
   module: import.meta.url,
   needs: [lexiconStep, pairsStep, wikipediaStep],
   corpora: LESSON_CORPORA,
-  inputs: [LABELLED_FOLDER, PROSE_FOLDER, CORRECTIONS_FILE],
+  inputs: [LABELLED_FOLDER, CORRECTIONS_FILE],
   async run({ dataOf, corpusFolder }) {
     const { entries } = dataOf(lexiconStep);
     const polyphones = corpusFolder('polyphones');
     const lessonsOf = corpusLessons(entries, dataOf(pairsStep), corpusFolder);
     const bytes = trainModel(entries, readJieba(await readUnihan()), (vocabulary, lookUp) => [
       ...lessonsOf(vocabulary, lookUp),
-      ...readMarked(PROSE_FOLDER).map((phrase) => ({ ...lessonOf(phrase, lookUp), weight: PROSE_WEIGHT })),
       ...correctedLessons(vocabulary.model, lookUp, dataOf(wikipediaStep)),
       ...(polyphones ? polyphoneLessons(polyphones) : []),
     ]);

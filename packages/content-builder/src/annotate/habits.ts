@@ -53,7 +53,7 @@ export function withHabitualCuts(
     const habitual = bestCut(model, { ...lattice, spans: allowed }).map(({ span }) => span);
     // Where two words overlap, frequency is no sure guide.
     const kept = habitual
-      .filter((span) => lesson.isChecked || !isOpen(span))
+      .filter((span) => !isOpen(span))
       .map(rangeOf)
       .filter((range) => lesson.isChecked || !rivals.some((rival) => crosses(rival, range)));
 

@@ -1,5 +1,5 @@
 // Names for where a glyph's marked strokes lie and what they are, so that a difference can be put in words.
-import { boxAround, distanceBetween, lengthOfLine, stretchOf, type Point, type Stroke } from '../strokes';
+import { boxAround, distanceBetween, lengthOfLine, stretchOf, type Box, type Point, type Stroke } from '../strokes';
 import type { Side, StrokeSpan } from './types';
 
 const REGIONS = [
@@ -16,6 +16,8 @@ export type Heading = 'up' | 'down' | 'left' | 'right' | 'both';
 const MIDDLE = 0.3;
 /** Other strokes lie beside a part if they pass it at more than this share of its size from its corners. */
 const CORNER = 0.15;
+/** Strokes that span this share of the glyph both ways lie on no one side. */
+const AROUND = 0.72;
 const SAMPLES_PER_STROKE = 8;
 /** Beside another side that has more, this many samples are only a stroke's tip: 不 reaches under the 土 of 坏. */
 const TIP_SAMPLES = 3;
@@ -27,8 +29,7 @@ const SLOPE = 0.2;
 
 const mediansOf = (strokes: readonly Stroke[]) => strokes.map(({ median }) => median);
 
-function regionOfStroke(strokes: readonly Stroke[], { median }: Stroke): GlyphRegion {
-  const [whole, own] = [boxAround(mediansOf(strokes)), boxAround([median])];
+function regionOfBox(whole: Box, own: Box): GlyphRegion {
   const band = (before: number, size: number, wholeSize: number) => {
     const lead = (2 * before + size - wholeSize) / wholeSize;
     return lead < -MIDDLE ? 0 : lead > MIDDLE ? 2 : 1;
@@ -46,8 +47,10 @@ const pointsAlong = ({ median }: Stroke): Point[] =>
  * the 工 of 虹 is on the right although it sits low.
  */
 export function regionOf(strokes: readonly Stroke[], indexes: readonly number[]): GlyphRegion | null {
-  if (indexes.length === 1) return regionOfStroke(strokes, strokes[indexes[0]]);
-  const { left, top, width, height } = boxAround(mediansOf(indexes.map((index) => strokes[index])));
+  const [whole, own] = [strokes, indexes.map((index) => strokes[index])].map((some) => boxAround(mediansOf(some)));
+  if (indexes.length === 1) return regionOfBox(whole, own);
+  const { left, top, width, height } = own;
+  if (Math.min(width / whole.width, height / whole.height) > AROUND) return null;
   const others = strokes.filter((_, index) => !indexes.includes(index)).flatMap(pointsAlong);
   // As shares of the part's box.
   const places = others.map(([x, y]) => [(x - left) / Math.max(1, width), (y - top) / Math.max(1, height)]);
@@ -58,8 +61,9 @@ export function regionOf(strokes: readonly Stroke[], indexes: readonly number[])
   });
   const most = Math.max(across.samples, down.samples);
   if (most === 0) return null;
-  // Framed on three sides, as the 矢 of 医 is.
-  if (Math.min(across.samples, down.samples) > TIP_SAMPLES && (across.band === 1 || down.band === 1)) return 'middle';
+  // The 矢 of 医 is framed on three sides. So is the 天 of 奏, but that lies low.
+  const isFramed = Math.min(across.samples, down.samples) > TIP_SAMPLES && (across.band === 1 || down.band === 1);
+  if (isFramed) return regionOfBox(whole, own);
   const bandOf = ({ band, samples }: typeof across) => (samples <= TIP_SAMPLES && most > TIP_SAMPLES ? 1 : band);
   return REGIONS[bandOf(down)][bandOf(across)];
 }

@@ -30,7 +30,7 @@ export function stretchOf(points: readonly Point[], from: number, to: number): P
   return stretch;
 }
 
-interface Box {
+export interface Box {
   left: number;
   top: number;
   width: number;

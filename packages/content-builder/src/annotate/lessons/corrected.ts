@@ -1,19 +1,32 @@
-import { foldedOf, unitsOf, type AnnotatorModel, type Span, type WordLookup } from '@mandarin/content/annotate';
+import { foldedOf, readingOf, unitsOf, type AnnotatorModel, type Span, type Word, type WordLookup } from '@mandarin/content/annotate';
 import { textOf, type Draft } from '../../passages/draft';
 import type { Mark } from '../../passages/marks';
 import { marksIn, readCorrections } from '../../passages/wikipedia/corrections';
-import { formLabel, readingLabel } from '../labels';
-import { holds, isName, isSame, overlaps, type Lesson, type Range } from '../lesson';
+import { readingLabel } from '../labels';
+import { holds, isName, isSame, overlaps, type Label, type Lesson, type Range } from '../lesson';
 
 /** A longer name that isn't spelled by sound is made of words, such as 东林寺 and 大街. */
 const LONGEST_PLAIN_NAME = 3;
 
+/** There is enough of this prose to drown what everyday sentences teach. */
+const WEIGHT = 0.4;
+
 const rangeOf = ({ at, word }: Mark): Range => ({ from: at, to: at + word.length });
 
-const labelsOf = ({ at, form = '', pinyin }: Mark) => [
-  ...(pinyin?.split(' ') ?? []).map((syllable, place) => readingLabel(at + place, syllable)),
-  ...[...form].map((glyph, place) => formLabel(at + place, glyph)),
-];
+/**
+ * A word without a mark has its commonest reading, which must be taught too, or the marks would make exceptions the
+ * rule. Forms are marked only where they were wrong, so they teach nothing.
+ */
+function labelsOf(text: string, marks: readonly Mark[], lookUp: WordLookup): Label[] {
+  const isCommonest = (word: Word) => readingOf(word) === readingOf(lookUp(word.simplified)[0]);
+  return text.split('').flatMap((_, at) => {
+    const mark = marks.find((one) => holds(rangeOf(one), { from: at, to: at + 1 }));
+    if (!mark) return { at, fits: isCommonest };
+    // A name's capitals are its own, and don't make its glyphs proper nouns.
+    const syllable = mark.pinyin?.toLowerCase().split(' ')[at - mark.at];
+    return syllable ? readingLabel(at, syllable) : [];
+  });
+}
 
 export function checkedLesson(text: string, marks: readonly Mark[], lookUp: WordLookup): Lesson {
   function allows(range: Range, span: Span): boolean {
@@ -26,7 +39,7 @@ export function checkedLesson(text: string, marks: readonly Mark[], lookUp: Word
     const mayBeName = name !== undefined || /^[A-Z]/.test(meaning);
     return (lookUp(word).length > 0 ? isWhole : holds(rangeOf(mark), range)) && (mayBeName || !span.shape);
   }
-  return { text, allows, labels: marks.flatMap(labelsOf), isPlain: true, isChecked: true };
+  return { text, allows, labels: labelsOf(text, marks, lookUp), isPlain: true, isChecked: true, weight: WEIGHT };
 }
 
 /** Each clause of the Wikipedia passages that have been read. Their marks give every name and every unusual cut. */

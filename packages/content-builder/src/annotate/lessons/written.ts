@@ -10,8 +10,6 @@ import { formLabel, readingLabel } from '../labels';
 import { isName, isSame, overlaps, type Label, type Lesson, type Range } from '../lesson';
 
 export const LABELLED_FOLDER = join(WRITTEN_FOLDER, 'labelled');
-/** Those for news and encyclopedias, which the model that counts the lexicon's everyday words does without. */
-export const PROSE_FOLDER = join(WRITTEN_FOLDER, 'labelled-prose');
 
 const KINDS: Readonly<Record<string, NameKind>> = { p: 'person', s: 'surname', l: 'place', f: 'foreign' };
 const MARK = /(\|)|(\{)|(?::([pslf]))?(\})|\[([^\]]+)\]|([^|{}[\]])/gu;
@@ -74,8 +72,8 @@ export function parseLine(line: string): Marked[] {
   });
 }
 
-export const readMarked = (folder = LABELLED_FOLDER): Marked[] =>
-  filesUnder(folder).flatMap((file) =>
+export const readMarked = (): Marked[] =>
+  filesUnder(LABELLED_FOLDER).flatMap((file) =>
     readLines(file).flatMap((line, index) => {
       try {
         return line.startsWith('#') ? [] : parseLine(line);
