@@ -18,6 +18,8 @@ const INK_SPREAD = 0.21;
 const MOST_COST: Record<Round, number> = { trace: 7, memory: 12 };
 /** A later stroke has to fit better by this much, since the learner is probably writing the next one. */
 const ORDER_BENEFIT = 0.75;
+/** And by more the later it is, since a learner seldom skips far. */
+const SKIP_COST = 1;
 /** A touch shorter than this, in the matcher's units, has no direction. */
 const LEAST_RUN = 0.02;
 
@@ -37,7 +39,7 @@ export function judgeStroke(model: Drawing, written: Drawing, stroke: PenLine, r
     return { cost: errors.angle + errors.size + errors.bend + place, isReversed };
   });
   const [next, ...later] = fits;
-  const rival = Math.min(...later.map(({ cost, isReversed }) => (isReversed ? Infinity : cost)));
+  const rival = Math.min(...later.map(({ cost, isReversed }, skipped) => (isReversed ? Infinity : cost + SKIP_COST * Math.log(1 + skipped))));
   if (rival < MOST_COST[round] && rival + ORDER_BENEFIT < next.cost) return 'order';
   if (next.cost > MOST_COST[round]) return 'shape';
   return next.isReversed ? 'direction' : 'right';
