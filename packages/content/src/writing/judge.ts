@@ -39,7 +39,9 @@ export function judgeStroke(model: Drawing, written: Drawing, stroke: PenLine, r
     return { cost: errors.angle + errors.size + errors.bend + place, isReversed };
   });
   const [next, ...later] = fits;
-  const rival = Math.min(...later.map(({ cost, isReversed }, skipped) => (isReversed ? Infinity : cost + SKIP_COST * Math.log(1 + skipped))));
+  const rival = Math.min(
+    ...later.map(({ cost, isReversed }, skipped) => (isReversed ? Infinity : cost + SKIP_COST * Math.log(1 + skipped))),
+  );
   if (rival < MOST_COST[round] && rival + ORDER_BENEFIT < next.cost) return 'order';
   if (next.cost > MOST_COST[round]) return 'shape';
   return next.isReversed ? 'direction' : 'right';

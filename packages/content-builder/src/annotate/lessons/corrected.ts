@@ -1,5 +1,13 @@
-import { foldedOf, readingOf, unitsOf, type AnnotatorModel, type Span, type Word, type WordLookup } from '@mandarin/content/annotate';
-import { textOf, type Draft } from '../../passages/draft';
+import {
+  foldedOf,
+  readingOf,
+  unitsOf,
+  type AnnotatorModel,
+  type Span,
+  type Word,
+  type WordLookup,
+} from '@mandarin/content/annotate';
+import { textOf, type PassageDraft } from '../../passages/draft';
 import type { Mark } from '../../passages/marks';
 import { marksIn, readCorrections } from '../../passages/wikipedia/corrections';
 import { readingLabel } from '../labels';
@@ -43,7 +51,7 @@ export function checkedLesson(text: string, marks: readonly Mark[], lookUp: Word
 }
 
 /** Each clause of the Wikipedia passages that have been read. Their marks give every name and every unusual cut. */
-export function correctedLessons(model: AnnotatorModel, lookUp: WordLookup, drafts: readonly Draft[]): Lesson[] {
+export function correctedLessons(model: AnnotatorModel, lookUp: WordLookup, drafts: readonly PassageDraft[]): Lesson[] {
   const corrections = readCorrections();
   return drafts.flatMap((draft) => {
     const fragments = corrections.get(draft.id);
