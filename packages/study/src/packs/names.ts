@@ -28,6 +28,7 @@ export function checkPackName(typed: string, takenNames: readonly string[]): str
  */
 export function withDistinctNames<Named extends { name: string }>(packs: readonly Named[]): Named[] {
   const stored = new Set(packs.map(({ name }) => packNameKey(name)));
+  if (stored.size === packs.length) return [...packs];
   const given = new Set<string>();
   return packs.map((pack) => {
     let { name } = pack;

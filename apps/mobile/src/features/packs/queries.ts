@@ -1,7 +1,8 @@
 import { taughtCharacters } from '@mandarin/content/characters';
 import { levelWords } from '@mandarin/content/flashcards';
+import { groupedBy } from '@mandarin/content/links';
 import { levelPackId, ownPacks, savedByPack, wordPackId } from '@mandarin/study/packs';
-import { LEVELS, READING_PACK_ID, type Snapshot } from '@mandarin/study/records';
+import { READING_PACK_ID, type Snapshot } from '@mandarin/study/records';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '@/study/store';
@@ -39,13 +40,13 @@ export function useLevelPacks() {
       { holds: 'words', taught: words, idOf: wordPackId, nameKey: 'packs.levelWords' },
     ] as const;
     return kinds.flatMap(({ holds, taught, idOf, nameKey }) =>
-      LEVELS.map((level) => ({
+      groupedBy<{ id: string; level: number }>(taught, ({ level }) => level).map(({ value: level, items }) => ({
         id: idOf(level),
         name: t(nameKey, { level }),
         level,
         holds,
-        subjectIds: taught.filter((subject) => subject.level === level).map(({ id }) => id),
-      })).filter(({ subjectIds }) => subjectIds.length > 0),
+        subjectIds: items.map(({ id }) => id),
+      })),
     );
   });
 }

@@ -7,6 +7,7 @@ import {
   readPassage,
   tierPart,
   type WordKnowledge,
+  type PassageSummary,
   type ReadableText,
   type Tier,
   type Topic,
@@ -25,14 +26,14 @@ export const passageListQuery = (pack: ContentPack, tier: Tier, topic: Topic | n
 export const usePassageList = (tier: Tier, topic: Topic | null) =>
   useQuery({ ...passageListQuery(useContentPack(), tier, topic), placeholderData: keepPreviousData });
 
-/** Opens a tier's text while its list is browsed, so that the first passage does not wait for that. */
-export function useTierOpenedEarly(tier: Tier): void {
-  const part = tierPart(tier);
+/** Reads one passage while its list is browsed. That opens all that any other needs, so the first tap doesn't wait for it. */
+export function useReaderOpenedEarly(sample: PassageSummary | undefined): void {
+  const part = sample && tierPart(sample.tier);
   const pack = useContentPack();
-  const isPresent = usePresentParts().has(part);
+  const isPresent = usePresentParts().has(part ?? '');
   useEffect(() => {
-    if (isPresent) void preloadPart(part, pack.database);
-  }, [pack, part, isPresent]);
+    if (isPresent && part) void preloadPart(part, () => readPassage(pack, sample.id));
+  }, [pack, part, isPresent, sample]);
 }
 
 export const usePassageSummary = (id: string) =>

@@ -9,7 +9,7 @@ import { TextField } from '@/components/text-field';
 import { useLocks } from '@/features/billing';
 import { space } from '@/theme';
 import { LongList } from '@/components/long-list';
-import { useKnownShares, useLastRatings, useTierOpenedEarly } from '../queries';
+import { useKnownShares, useLastRatings, useReaderOpenedEarly } from '../queries';
 import { UNFILTERED, type LibraryFilter } from '../use-library-filter';
 import { PassageCard } from './passage-card';
 
@@ -27,7 +27,7 @@ interface PassageListProps {
 export function PassageList({ passages, filter, onChange }: PassageListProps) {
   const { t } = useTranslation();
   const { tier, title, hidesRead, knownFirst } = filter;
-  useTierOpenedEarly(tier);
+  useReaderOpenedEarly(passages.at(0));
   const locks = useLocks();
   const ratings = useLastRatings();
   const shares = useKnownShares(tier);
