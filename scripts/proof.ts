@@ -2,13 +2,13 @@
 import { readFileSync } from 'node:fs';
 import { basename, dirname, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { createAnnotator } from '@mandarin/content-builder/annotate/annotator';
+import { createAnnotator } from '@mandarin/content-builder/text/annotator';
 import { annotatorStep } from '@mandarin/content-builder/annotate/annotator-step';
 import { buildSteps } from '@mandarin/content-builder/build-pack';
 import { lexiconStep } from '@mandarin/content-builder/lexicon/lexicon-step';
-import { annotateDraft } from '@mandarin/content-builder/passages/annotate-draft';
-import { entryFinder } from '@mandarin/content-builder/passages/entry-finder';
-import { gradeFault, listedRows } from '@mandarin/content-builder/passages/grading';
+import { annotateDraft } from '@mandarin/content-builder/library/annotate-draft';
+import { entryFinder } from '@mandarin/content-builder/library/entry-finder';
+import { gradeFault, listedRows } from '@mandarin/content-builder/library/grading';
 import { markedAnnotator } from '@mandarin/content-builder/passages/marks';
 import { printGrade, printPassage } from '@mandarin/content-builder/passages/proof';
 import { parseWritten } from '@mandarin/content-builder/passages/written';

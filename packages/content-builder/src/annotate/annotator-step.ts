@@ -1,7 +1,7 @@
 import { ANNOTATOR_PART } from '@mandarin/content/annotate';
-import { readJieba } from '../lexicon/jieba';
+import { readJieba } from '../entries/jieba';
 import { lexiconStep } from '../lexicon/lexicon-step';
-import { readUnihan } from '../lexicon/unihan';
+import { readUnihan } from '../entries/unihan';
 import { wikipediaStep } from '../passages/wikipedia-step';
 import { CORRECTIONS_FILE } from '../passages/wikipedia/corrections';
 import type { Step } from '../pipeline/step';
@@ -9,8 +9,8 @@ import { pairsStep } from '../sentences/pairs-step';
 import { corpusLessons, LESSON_CORPORA } from './corpus-lessons';
 import { correctedLessons } from './lessons/corrected';
 import { polyphoneLessons } from './lessons/polyphones';
-import { LABELLED_FOLDER } from './lessons/written';
-import { trainModel } from './train';
+import { LABELLED_FOLDER } from '../annotator-training/lessons/written';
+import { trainModel } from '../annotator-training/train';
 
 const OPENCC = {
   what: 'Traditional forms',

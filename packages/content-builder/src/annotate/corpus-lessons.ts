@@ -1,13 +1,13 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { uniqueBy } from '../collections';
 import type { CorpusName } from '../corpora/catalogue';
-import { readArticles } from '../passages/wikipedia/articles';
+import { readArticles } from '../corpora/wikipedia-articles';
 import type { Pairs } from '../sentences/pairs-step';
-import { formLessons } from './lessons/forms';
+import { formLessons } from '../annotator-training/lessons/forms';
 import { titleLessons } from './lessons/titles';
 import { hintedLessons, translatedNameLessons } from './lessons/translations';
 import { treebankLessons } from './lessons/treebank';
-import type { LessonSource } from './train';
+import type { LessonSource } from '../annotator-training/train';
 
 export const LESSON_CORPORA = ['polyphones', 'ud-pud', 'wikipedia-drcd', 'wikipedia-cmrc'] as const;
 

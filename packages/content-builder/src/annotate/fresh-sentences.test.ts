@@ -3,7 +3,7 @@ import { readText } from '@mandarin/content/dictionary';
 import { expect, test } from 'vitest';
 import { readLines } from '../corpora/files';
 import { openBuiltPack } from '../open-pack';
-import { parseLine, readMarked } from './lessons/written';
+import { parseLine, readMarked } from '../annotator-training/lessons/written';
 
 const pack = await openBuiltPack();
 

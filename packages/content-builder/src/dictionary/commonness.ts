@@ -1,6 +1,7 @@
+import { isProperNoun } from '@mandarin/content/annotate';
 import type { GlyphInfo } from '@mandarin/content/characters';
 import type { Entry } from '@mandarin/content/dictionary';
-import { isSingleGlyph } from '../lexicon/draft';
+import { isSingleGlyph } from '../entries/draft';
 import type { Glyphs } from '../lexicon/glyphs-step';
 
 /** By HSK level, 0 for none: a learner looks up 你好 more often than its share of written text suggests. */
@@ -12,8 +13,6 @@ const UNTAUGHT_WEIGHT = 0.1;
 /** How much a character's use within words counts for it alone: 校 is rare as a word, but well known. */
 const IN_WORDS_SHARE = 0.03;
 
-export const isName = (entry: Entry): boolean => /^[A-Z][a-zü]*\d/.test(entry.pinyin);
-
 /** The glyph's own record, when this entry is the main one of its character. */
 function leadingGlyph(entry: Entry, { glyphs }: Glyphs): GlyphInfo | undefined {
   const info = glyphs.get(entry.simplified);
@@ -23,7 +22,8 @@ function leadingGlyph(entry: Entry, { glyphs }: Glyphs): GlyphInfo | undefined {
 function commonness(entry: Entry, glyphs: Glyphs): number {
   const isUntaught = isSingleGlyph(entry) && !glyphs.glyphs.get(entry.simplified)?.level;
   const inWords = leadingGlyph(entry, glyphs) ? (glyphs.glyphFrequency.get(entry.simplified) ?? 0) : 0;
-  const weight = LEVEL_WEIGHT[entry.hskLevel ?? 0] * SOURCE_WEIGHT[entry.source] * (isName(entry) ? NAME_WEIGHT : 1);
+  const weight =
+    LEVEL_WEIGHT[entry.hskLevel ?? 0] * SOURCE_WEIGHT[entry.source] * (isProperNoun(entry) ? NAME_WEIGHT : 1);
   return ((entry.frequency + 1) * weight + inWords * IN_WORDS_SHARE) * (isUntaught ? UNTAUGHT_WEIGHT : 1);
 }
 

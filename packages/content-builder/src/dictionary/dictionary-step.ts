@@ -3,6 +3,7 @@ import { indexReadingRules } from '@mandarin/content/regional';
 import { annotatorStep } from '../annotate/annotator-step';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
+import { simplifiedGlyphs } from '../lexicon/simplified-glyphs';
 import type { Step } from '../pipeline/step';
 import { leadRows } from '../regional/leads';
 import { regionalStep } from '../regional/regional-step';
@@ -14,7 +15,7 @@ import { englishTables } from './english-index';
 import { meaningsReader } from './meanings';
 import { readingTables } from './reading-index';
 import { renderingsStep } from './renderings-step';
-import { simplifiedGlyphs, spellingTables } from './spelling-index';
+import { spellingTables } from './spelling-index';
 import { readTranslatedSenses } from './wiktionary-english';
 import { readWrittenSenses, SENSES_FOLDER } from './written-senses';
 

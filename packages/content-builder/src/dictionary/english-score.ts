@@ -1,7 +1,7 @@
+import { isProperNoun } from '@mandarin/content/annotate';
 import type { Entry } from '@mandarin/content/dictionary';
 import { SYLLABLES } from '@mandarin/content/pinyin';
-import { isSingleGlyph } from '../lexicon/draft';
-import { isName } from './commonness';
+import { isSingleGlyph } from '../entries/draft';
 import { isWholeSense, type Occurrence } from './english-matches';
 import type { EntryTerms } from './meanings';
 import type { Renderings } from './translation-counts';
@@ -61,7 +61,7 @@ const WORD_SIGNALS: Record<string, Signal<Entry>> = {
   saying: [-0.2, (entry) => entry.simplified.length > 3],
   addition: [-0.8, (entry) => entry.source !== 'cedict'],
   variant: [-0.3, (entry) => entry.variantOf.length > 0],
-  name: [-0.2, isName],
+  name: [-0.2, isProperNoun],
 };
 
 /**

@@ -1,6 +1,6 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { englishPhrase, englishWords, type Marker } from '@mandarin/content/search';
-import { isFragment, isMarginal, isSurname, withoutBrackets } from '../lexicon/senses';
+import { isFragment, isMarginal, isSurname, withoutBrackets } from '../entries/senses';
 
 /** One way in which a sense is put: "to look; to see" is two glosses. */
 export interface EnglishGloss {

@@ -3,7 +3,7 @@ import { toneless } from '@mandarin/content/pinyin';
 import { sideReadings, type TaiwanReadings } from '@mandarin/content/regional';
 import { readingKey } from '@mandarin/content/search';
 import { uniqueBy } from '../collections';
-import { isSingleGlyph } from '../lexicon/draft';
+import { isSingleGlyph } from '../entries/draft';
 import type { Glyphs } from '../lexicon/glyphs-step';
 import { ADVANCED_BAND } from '../lexicon/hsk';
 import { ranksByKey } from './spelling-index';

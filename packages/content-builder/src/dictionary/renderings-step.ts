@@ -1,4 +1,4 @@
-import { createAnnotator } from '../annotate/annotator';
+import { createAnnotator } from '../text/annotator';
 import { annotatorStep } from '../annotate/annotator-step';
 import { memoized, uniqueBy } from '../collections';
 import { lexiconStep } from '../lexicon/lexicon-step';

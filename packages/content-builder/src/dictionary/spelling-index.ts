@@ -1,7 +1,6 @@
 import { packRanks, spellingKey, type Entry } from '@mandarin/content/dictionary';
 import { hanGlyphs } from '@mandarin/content/text';
-import { isSingleGlyph } from '../lexicon/draft';
-import type { Glyphs } from '../lexicon/glyphs-step';
+import { isSingleGlyph } from '../entries/draft';
 
 /** Each key with the ranks of the entries that have it, in rank order. */
 export function ranksByKey(ranked: readonly Entry[], keysOf: (entry: Entry) => string[]): Map<string, number[]> {
@@ -15,14 +14,6 @@ export function ranksByKey(ranked: readonly Entry[], keysOf: (entry: Entry) => s
   });
   return groups;
 }
-
-/** Each glyph that simplified text writes otherwise, with what it writes. */
-export const simplifiedGlyphs = ({ glyphs }: Glyphs): Map<string, string> =>
-  new Map(
-    [...glyphs.values()]
-      .filter(({ glyph, simplified }) => glyph !== simplified)
-      .map(({ glyph, simplified }) => [glyph, simplified]),
-  );
 
 export function spellingTables(ranked: readonly Entry[], simplified: ReadonlyMap<string, string>) {
   const keysOf = (entry: Entry) => [entry.simplified, entry.traditional].map((text) => spellingKey(text, simplified));

@@ -1,13 +1,11 @@
-import type { Entry } from '@mandarin/content/dictionary';
 import {
-  characterSubject,
+  entrySubject,
   LEVEL_MEANINGS_PART,
   LEVEL_WORDS_PART,
   levelWordLine,
   packLines,
 } from '@mandarin/content/flashcards';
 import { usualMeaning } from '@mandarin/content/senses';
-import { isHan } from '@mandarin/content/text';
 import { uniqueBy } from '../collections';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import { ADVANCED_BAND } from '../lexicon/hsk';
@@ -24,10 +22,10 @@ export const levelWordsStep: Step<null> = {
   async run({ dataOf }) {
     const { glyphs } = dataOf(glyphsStep);
     const glosses = dataOf(glossesStep);
-    const subjectOf = (entry: Entry) =>
-      isHan(entry.simplified) ? characterSubject(entry, glyphs.get(entry.simplified)) : entry.id;
     const listed = dataOf(lexiconStep)
-      .entries.flatMap((entry) => (entry.hskLevel ? [{ id: subjectOf(entry), level: entry.hskLevel, entry }] : []))
+      .entries.flatMap((entry) =>
+        entry.hskLevel ? [{ id: entrySubject(entry, glyphs), level: entry.hskLevel, entry }] : [],
+      )
       .sort((a, b) => a.level - b.level);
     const distinct = uniqueBy(listed, ({ id }) => id);
 

@@ -2,8 +2,8 @@ import type { Entry, WordReference } from '@mandarin/content/dictionary';
 import { groupBy, uniqueBy } from '../collections';
 import { CorpusError } from '../corpora/corpus-error';
 import { addSenses, normalPinyin } from './cedict-markup';
-import { newEntry, type Draft, type EntryStanding } from './draft';
-import { everydayFirst, isFragment, isMarginal, isSurname, phrasesOf } from './senses';
+import { newEntry, type Draft, type EntryStanding } from '../entries/draft';
+import { everydayFirst, isFragment, isMarginal, isSurname, phrasesOf } from '../entries/senses';
 
 const LINE = /^(\S+) (\S+) \[([^\]]*)\] \/(.*)\/$/;
 /** It gives the word in full, and not what that means. */

@@ -4,8 +4,8 @@ import { groupBy } from '../collections';
 import { CorpusError } from '../corpora/corpus-error';
 import { readLines } from '../corpora/files';
 import { WRITTEN_FOLDER } from '../paths';
-import { isSingleGlyph } from './draft';
-import { everydayFirst, phrasesOf, stemsOf, withoutBrackets } from './senses';
+import { isSingleGlyph } from '../entries/draft';
+import { everydayFirst, phrasesOf, stemsOf, withoutBrackets } from '../entries/senses';
 
 export const CORE_MEANINGS_FILE = join(WRITTEN_FOLDER, 'meanings.txt');
 

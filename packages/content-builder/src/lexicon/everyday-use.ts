@@ -1,7 +1,7 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { isEverydayCorpus } from '@mandarin/content/sentences';
-import { createAnnotator } from '../annotate/annotator';
-import { trainModel } from '../annotate/train';
+import { createAnnotator } from '../text/annotator';
+import { trainModel } from '../annotator-training/train';
 import { uniqueBy } from '../collections';
 import type { CorpusPair } from '../sentences/pairs-step';
 import { leastFrequency } from './frequency';

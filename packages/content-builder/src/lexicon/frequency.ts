@@ -1,9 +1,9 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { inStandardForms } from '@mandarin/content/text';
 import { addTo, groupBy, sum } from '../collections';
-import { glyphUses, isSingleGlyph, type Draft, type EntryStanding } from './draft';
-import type { UnihanGlyph } from './unihan';
-import { USUAL_FORMS } from './usual-forms';
+import { glyphUses, isSingleGlyph, type Draft, type EntryStanding } from '../entries/draft';
+import type { UnihanGlyph } from '../entries/unihan';
+import { USUAL_FORMS } from '../entries/usual-forms';
 
 /** An entry's claim on the uses of its spelling, beside an ordinary word's. */
 const STANDING_WEIGHT: Record<EntryStanding, number> = {

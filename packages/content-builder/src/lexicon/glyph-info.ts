@@ -4,10 +4,10 @@ import { headline } from '@mandarin/content/senses';
 import { inStandardForms, isHan, type Script } from '@mandarin/content/text';
 import { addTo, groupBy, uniqueBy } from '../collections';
 import type { CoreMeaning } from './core-meanings';
-import { glyphUses } from './draft';
+import { glyphUses } from '../entries/draft';
 import type { GlyphWordings } from './glyph-wordings';
-import { everydayFirst } from './senses';
-import type { UnihanGlyph } from './unihan';
+import { everydayFirst } from '../entries/senses';
+import type { UnihanGlyph } from '../entries/unihan';
 
 /** A form in fewer of its character's uses than this is a rare variant, not a sibling. */
 const SIBLING_SHARE = 0.002;

@@ -11,13 +11,13 @@ import type { Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { strokesStep } from '../strokes/strokes-step';
 import { CORE_MEANINGS_FILE, readCoreMeanings } from './core-meanings';
-import { isSingleGlyph } from './draft';
+import { isSingleGlyph } from '../entries/draft';
 import { describeGlyphs, measureUsage } from './glyph-info';
 import { GLYPH_WORDING_FILES, readGlyphWordings } from './glyph-wordings';
 import { ADVANCED_BAND, characters2021, characters2025 } from './hsk';
 import { estimatedLevels, teachingOrder } from './levels';
 import { lexiconStep } from './lexicon-step';
-import { readUnihan } from './unihan';
+import { readUnihan } from '../entries/unihan';
 
 export interface Glyphs {
   /** In teaching order: by level, then by frequency. */

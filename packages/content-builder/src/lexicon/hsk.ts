@@ -5,7 +5,7 @@ import { hanGlyphs } from '@mandarin/content/text';
 import { groupBy, maxBy } from '../collections';
 import { CorpusError } from '../corpora/corpus-error';
 import { readLines, readTable } from '../corpora/files';
-import type { Draft } from './draft';
+import type { Draft } from '../entries/draft';
 import { pinyinLetters, withoutTones } from './marked-readings';
 import { syllabusClasses } from './word-classes';
 

@@ -3,8 +3,8 @@ import type { Entry } from '@mandarin/content/dictionary';
 import { hanGlyphs } from '@mandarin/content/text';
 import { groupBy, uniqueBy } from '../collections';
 import { packageFile } from '../package-files';
-import type { Draft } from './draft';
-import type { JiebaWord } from './jieba';
+import type { Draft } from '../entries/draft';
+import type { JiebaWord } from '../entries/jieba';
 
 /**
  * HSK 2.0 lists 学习 and 米饭 but not 学 or 饭. A character of an easy word that is this common on its own (in uses per

@@ -4,7 +4,7 @@ import { groupBy } from '../collections';
 import { CorpusError } from '../corpora/corpus-error';
 import { readLines } from '../corpora/files';
 import { WRITTEN_FOLDER } from '../paths';
-import { everydayFirst } from './senses';
+import { everydayFirst } from '../entries/senses';
 
 export const SENSE_LABELS_FILE = join(WRITTEN_FOLDER, 'sense-labels.txt');
 

@@ -1,7 +1,7 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { addTo, groupBy, maxBy } from '../collections';
-import { isSingleGlyph } from './draft';
-import { everydayFirst, phrasesOf, stemsOf } from './senses';
+import { isSingleGlyph } from '../entries/draft';
+import { everydayFirst, phrasesOf, stemsOf } from '../entries/senses';
 
 const LEAST_SENTENCES = 6;
 const MOST_SENTENCES = 300;

@@ -1,9 +1,9 @@
 import { join } from 'node:path';
 import type { Entry } from '@mandarin/content/dictionary';
 import { groupBy, maxBy, uniqueBy } from '../collections';
-import { glyphUses, isSingleGlyph, newEntry, type Draft, type GlyphInWord } from './draft';
+import { glyphUses, isSingleGlyph, newEntry, type Draft, type GlyphInWord } from '../entries/draft';
 import { alignReading } from './marked-readings';
-import { everydayFirst } from './senses';
+import { everydayFirst } from '../entries/senses';
 import { readStarDict } from './stardict';
 
 const HAN_WORD = /^\p{Script=Han}{2,}$/u;

@@ -1,8 +1,8 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { inRunningForms, inStandardForms } from '@mandarin/content/text';
 import { groupBy, maxBy } from '../collections';
-import { isSingleGlyph } from './draft';
-import { USUAL_FORMS } from './usual-forms';
+import { isSingleGlyph } from '../entries/draft';
+import { USUAL_FORMS } from '../entries/usual-forms';
 
 /** Common glyphs that only traditional text has. */
 const TRADITIONAL = /[們這個為來說時會對沒過還麼嗎國學見長開問現點裡發愛東車書電話]/;

@@ -5,7 +5,7 @@ import { markedPinyin } from '@mandarin/content/pinyin';
 import { headline, isFragment, labelledSenses, stemsOf } from '@mandarin/content/senses';
 import { inStandardForms } from '@mandarin/content/text';
 import { groupBy, sum } from '../collections';
-import { glyphUses } from '../lexicon/draft';
+import { glyphUses } from '../entries/draft';
 
 /** A glyph in fewer words than this has too few to bear out its senses. */
 const ENOUGH_WORDS = 20;

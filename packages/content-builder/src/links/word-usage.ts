@@ -4,7 +4,7 @@ import type { Entry } from '@mandarin/content/dictionary';
 import { labelledSenses } from '@mandarin/content/senses';
 import { inStandardForms, type Script } from '@mandarin/content/text';
 import { addTo, sum } from '../collections';
-import { glyphUses } from '../lexicon/draft';
+import { glyphUses } from '../entries/draft';
 
 /** A reading with less than this share of a glyph's uses is rare, unless a listed word has it. */
 const EVERYDAY_SHARE = 0.04;

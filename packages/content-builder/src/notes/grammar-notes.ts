@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { hanGlyphs } from '@mandarin/content/text';
-import type { Annotator } from '../annotate/annotator';
+import type { Annotator } from '../text/annotator';
 import { groupBy, uniqueBy } from '../collections';
 import { readTable } from '../corpora/files';
 import { tidyChinese, tidyEnglish } from '../sentences/tidy';

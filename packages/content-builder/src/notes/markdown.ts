@@ -1,7 +1,7 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { inBothScripts, SCRIPT_CHOICE } from '@mandarin/content/notes';
 import { runningPinyin } from '@mandarin/content/pinyin';
-import type { Annotator } from '../annotate/annotator';
+import type { Annotator } from '../text/annotator';
 
 export const escapeMarkdown = (text: string): string => text.replace(/[\\*_`[\]<>~#]/g, '\\$&');
 

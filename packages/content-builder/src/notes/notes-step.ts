@@ -2,7 +2,7 @@ import type { GlyphInfo } from '@mandarin/content/characters';
 import { NOTE_KINDS, NOTES_PART, NOTES_SCHEMA, type Note } from '@mandarin/content/notes';
 import type { SqlValue } from '@mandarin/content/pack';
 import type { Script } from '@mandarin/content/text';
-import { createAnnotator } from '../annotate/annotator';
+import { createAnnotator } from '../text/annotator';
 import { annotatorStep } from '../annotate/annotator-step';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';

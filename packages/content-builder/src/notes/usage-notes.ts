@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { textOf } from '@mandarin/content/phrases';
 import { hanGlyphs } from '@mandarin/content/text';
-import type { Annotator } from '../annotate/annotator';
+import type { Annotator } from '../text/annotator';
 import { CorpusError } from '../corpora/corpus-error';
 import { filesIn, readLines } from '../corpora/files';
 import { WRITTEN_FOLDER } from '../paths';

@@ -4,7 +4,7 @@ import { inBothScripts } from '@mandarin/content/notes';
 import { markedPinyin } from '@mandarin/content/pinyin';
 import { headline } from '@mandarin/content/senses';
 import { groupBy, uniqueBy } from '../collections';
-import { glyphUses, isSingleGlyph } from '../lexicon/draft';
+import { glyphUses, isSingleGlyph } from '../entries/draft';
 import { ownReading } from '../lexicon/glyph-readings';
 import { ADVANCED_BAND } from '../lexicon/hsk';
 import { escapeMarkdown, wordLink } from './markdown';

@@ -1,7 +1,7 @@
 import { isProperNoun, readingOf } from '@mandarin/content/annotate';
 import type { Entry } from '@mandarin/content/dictionary';
 import { inRunningForms, type NameKind, type Token } from '@mandarin/content/text';
-import type { Annotator } from '../annotate/annotator';
+import type { Annotator } from '../text/annotator';
 
 /*
  * A mark corrects the annotator in a passage. Braces make one word of what they hold: {地}{点}. After the word

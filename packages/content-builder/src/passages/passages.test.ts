@@ -13,7 +13,7 @@ import { expect, test } from 'vitest';
 import { readGaps } from '../corpora/gaps';
 import { openBuiltPack } from '../open-pack';
 import { PASSAGE_LENGTH } from './draft';
-import { gradeFault } from './grading';
+import { gradeFault } from '../library/grading';
 
 const pack = await openBuiltPack();
 const byTier = await Promise.all(TIERS.map((tier) => listPassages(pack, tier)));

@@ -1,12 +1,12 @@
 import { join } from 'node:path';
 import { readLines } from '../corpora/files';
-import { simplifiedGlyphs } from '../dictionary/spelling-index';
 import { glyphsStep } from '../lexicon/glyphs-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
+import { simplifiedGlyphs } from '../lexicon/simplified-glyphs';
 import { WRITTEN_FOLDER } from '../paths';
 import type { Step } from '../pipeline/step';
 import type { PassageDraft } from './draft';
-import { readArticles, WIKIPEDIA_CORPORA } from './wikipedia/articles';
+import { readArticles, WIKIPEDIA_CORPORA } from '../corpora/wikipedia-articles';
 import { curate } from './wikipedia/curate';
 import { parseFilings } from './wikipedia/filings';
 

@@ -1,8 +1,8 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import type { Phrase } from '@mandarin/content/phrases';
 import { isTelling, stemsOf, type EnglishForms } from '@mandarin/content/search';
-import { isSingleGlyph } from '../lexicon/draft';
-import { isMeasureWord } from '../usage/written-usage';
+import { isSingleGlyph } from '../entries/draft';
+import { isMeasureWord } from './written-usage';
 
 /** English has no word for these inside a phrase. */
 const UNTRANSLATED = ['的', '地', '了', '很'];

@@ -18,7 +18,7 @@ import { lexiconStep } from '../lexicon/lexicon-step';
 import type { Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { isUnsuitable } from '../text/unsuitable';
-import { COLLOCATIONS_FILE, readCollocations } from '../usage/written-usage';
+import { COLLOCATIONS_FILE, readCollocations } from './written-usage';
 import { createWordReader, type WordReader } from '../written/words';
 import { isBorneOut } from './borne-out';
 import { holderRows, wordsIn } from './holders';

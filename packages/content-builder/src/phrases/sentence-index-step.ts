@@ -5,7 +5,7 @@ import { isEverydayCorpus } from '@mandarin/content/sentences';
 import { groupBy } from '../collections';
 import { readEnglishForms } from '../dictionary/english-data';
 import type { Step } from '../pipeline/step';
-import { sentencesStep } from '../sentences/sentences-step';
+import { sentencesStep } from '../examples/sentences-step';
 import { writeDatabase } from '../sqlite';
 import { holderRows, wordsIn } from './holders';
 import { minePairs, type MinedPair } from './mine';

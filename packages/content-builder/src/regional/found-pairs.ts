@@ -1,10 +1,10 @@
+import { isProperNoun } from '@mandarin/content/annotate';
 import type { Entry } from '@mandarin/content/dictionary';
 import type { Region } from '@mandarin/content/text';
 import { groupBy, uniqueBy } from '../collections';
 import { readLines } from '../corpora/files';
-import { isName } from '../dictionary/commonness';
-import { isSingleGlyph } from '../lexicon/draft';
-import { withoutBrackets } from '../lexicon/senses';
+import { isSingleGlyph } from '../entries/draft';
+import { withoutBrackets } from '../entries/senses';
 import { packageFile } from '../package-files';
 import { REGIONS, type RegionalPair } from './pair';
 import type { WordFinder } from './word-finder';
@@ -57,7 +57,7 @@ function openCcPairs(find: WordFinder): RegionalPair[] {
  * with that tag is often just a local synonym (西北雨 beside 雷陣雨), so it makes no pair.
  */
 function taggedPairs(entries: readonly Entry[]): RegionalPair[] {
-  const names = entries.filter((entry) => entry.source === 'cedict' && isName(entry) && !isSingleGlyph(entry));
+  const names = entries.filter((entry) => entry.source === 'cedict' && isProperNoun(entry) && !isSingleGlyph(entry));
   const bySense = groupBy(
     names.filter((entry) => !hasTaiwanSense(entry)),
     ({ senses }) => senses[0],

@@ -1,5 +1,5 @@
 import type { Entry } from '@mandarin/content/dictionary';
-import type { Annotator } from '../annotate/annotator';
+import type { Annotator } from '../text/annotator';
 import type { Report } from '../written/lines';
 import { foundPairs } from './found-pairs';
 import type { RegionalData } from './pair';

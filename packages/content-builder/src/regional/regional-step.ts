@@ -1,5 +1,5 @@
 import { packReadingRules, TAIWAN_READINGS_PART } from '@mandarin/content/regional';
-import { createAnnotator } from '../annotate/annotator';
+import { createAnnotator } from '../text/annotator';
 import { annotatorStep } from '../annotate/annotator-step';
 import { lexiconStep } from '../lexicon/lexicon-step';
 import type { Step } from '../pipeline/step';

@@ -7,7 +7,7 @@ import { bundledStyle, loadVoice, planSpeech } from '@mandarin/content/speech';
 import { wordDetails } from '@mandarin/content/usage';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { createAnnotator } from '../annotate/annotator';
+import { createAnnotator } from '../text/annotator';
 import { openBuiltPack } from '../open-pack';
 import { answerRead } from '../query/read';
 import { BadLine, readWritten } from '../written/lines';

@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import type { Entry } from '@mandarin/content/dictionary';
 import { hanGlyphs, type Region, type Script } from '@mandarin/content/text';
-import type { Annotator } from '../annotate/annotator';
-import { newEntry } from '../lexicon/draft';
+import type { Annotator } from '../text/annotator';
+import { newEntry } from '../entries/draft';
 import { WRITTEN_FOLDER } from '../paths';
 import { BadLine, expectFields, readWritten, type Report } from '../written/lines';
 import type { EnglishName, RegionalPair, SideWord } from './pair';

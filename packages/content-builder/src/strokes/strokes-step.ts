@@ -1,5 +1,5 @@
 import { packStrokes, type GlyphStrokes } from '@mandarin/content/strokes';
-import { readUnihanFacts } from '../links/sources/unihan-facts';
+import { readUnihanFacts } from '../entries/unihan-facts';
 import type { Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { STAND_INS } from './corrections';

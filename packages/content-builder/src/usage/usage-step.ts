@@ -26,7 +26,7 @@ import {
   readContrasts,
   readMeasureWords,
   readOpposites,
-} from './written-usage';
+} from '../phrases/written-usage';
 
 const MOST_COLLOCATIONS = 6;
 const LONGEST_COLLOCATION = 3;

@@ -1,7 +1,7 @@
 import type { Entry } from '@mandarin/content/dictionary';
 import { hanGlyphs, type Token } from '@mandarin/content/text';
 import { tokenOf } from '@mandarin/content/usage';
-import { createAnnotator, type Annotator } from '../annotate/annotator';
+import { createAnnotator, type Annotator } from '../text/annotator';
 import { groupBy } from '../collections';
 import { BadLine } from './lines';
 

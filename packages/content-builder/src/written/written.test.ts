@@ -12,7 +12,7 @@ import { parseSenseLine, readWrittenSenses } from '../dictionary/written-senses'
 import { openBuiltPack } from '../open-pack';
 import { readGrammarPatterns } from '../phrases/patterns';
 import { readPhrasebook } from '../phrases/phrasebook';
-import { readCollocations, readContrasts, readMeasureWords, readOpposites } from '../usage/written-usage';
+import { readCollocations, readContrasts, readMeasureWords, readOpposites } from '../phrases/written-usage';
 import { BadLine, expectFields, readWrittenLines } from './lines';
 import { createWordReader } from './words';
 

@@ -1,5 +1,5 @@
 export * from './flashcard';
 export * from './level-words';
 export { describeSubject, readSubject, type SubjectRow } from './subject';
-export { characterSubject, subjectOfWord, subjectsOfGlyphs } from './subject-id';
+export { entrySubject, subjectOfWord, subjectsOfGlyphs } from './subject-id';
 export type * from './types';

@@ -12,7 +12,7 @@ import { cleanProse, hanGlyphs, inRunningForms, inStandardForms, isHan, type Scr
 const isSameForm = (a: string, b: string) => inRunningForms(a) === inRunningForms(b);
 
 /** The subject of a character in one form and reading, given what is known of its simplified glyph. */
-export function characterSubject(
+function characterSubject(
   { simplified, traditional, pinyin }: Reading & { pinyin: string },
   everyday: GlyphInfo | null | undefined,
 ): string {
@@ -23,6 +23,10 @@ export function characterSubject(
     isSameForm(everyday.traditional, traditional);
   return isEveryday ? simplified : entryId({ simplified, traditional: inStandardForms(traditional), pinyin: syllable });
 }
+
+/** The subject of a dictionary entry, given what is known of the glyphs that are entries. */
+export const entrySubject = (entry: Entry, glyphs: ReadonlyMap<string, GlyphInfo>): string =>
+  isHan(entry.simplified) ? characterSubject(entry, glyphs.get(entry.simplified)) : entry.id;
 
 /** The dictionary's entry for a character, word or token. Running text may write it 舞台 where the entry has 舞臺. */
 export async function entryOf(pack: ContentPack, word: Reading): Promise<Entry | undefined> {

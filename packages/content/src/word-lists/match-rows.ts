@@ -1,8 +1,8 @@
 import { lookUpGlyphs } from '../characters';
 import { spellingKey, type Dictionary, type Entry } from '../dictionary';
-import { characterSubject } from '../flashcards';
+import { entrySubject } from '../flashcards';
 import { entryMeanings } from '../senses';
-import { isHan, type Script } from '../text';
+import { type Script } from '../text';
 import { candidatesFor } from './candidates';
 import { chooseEntry } from './choose-entry';
 import { headwordIn, type Headword } from './headword';
@@ -61,9 +61,7 @@ async function matchBatch(dictionary: Dictionary, rows: ListRow[], script: Scrip
     pack,
     candidates.flat().map(({ simplified }) => simplified),
   );
-  const subjectOf = (entry: Entry) =>
-    isHan(entry.simplified) ? characterSubject(entry, glyphs.get(entry.simplified)) : entry.id;
-  const isEveryday = (entry: Entry) => subjectOf(entry) === entry.simplified;
+  const isEveryday = (entry: Entry) => entrySubject(entry, glyphs) === entry.simplified;
   /** As its card will show it. */
   const meaningOf = (entry: Entry) =>
     (isEveryday(entry) && glyphs.get(entry.simplified)?.meaning) || usualMeaning(entry);
@@ -94,7 +92,7 @@ async function matchBatch(dictionary: Dictionary, rows: ListRow[], script: Scrip
       const entry = entryFor(row, headword, candidates[index]);
       const { simplified, traditional, pinyin } = entry;
       found(index, {
-        subjectId: subjectOf(entry),
+        subjectId: entrySubject(entry, glyphs),
         simplified,
         traditional,
         pinyin,

@@ -10,8 +10,8 @@ import {
 import { textOf, type PassageDraft } from '../../passages/draft';
 import type { Mark } from '../../passages/marks';
 import { marksIn, readCorrections } from '../../passages/wikipedia/corrections';
-import { readingLabel } from '../labels';
-import { holds, isName, isSame, overlaps, type Label, type Lesson, type Range } from '../lesson';
+import { readingLabel } from '../../annotator-training/labels';
+import { holds, isName, isSame, overlaps, type Label, type Lesson, type Range } from '../../annotator-training/lesson';
 
 /** A longer name that isn't spelled by sound is made of words, such as 东林寺 and 大街. */
 const LONGEST_PLAIN_NAME = 3;

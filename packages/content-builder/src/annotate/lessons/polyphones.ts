@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import { CORPORA } from '../../corpora/catalogue';
 import { readAlignedLines } from '../../corpora/files';
-import { readingLabel } from '../labels';
-import type { Lesson } from '../lesson';
+import { readingLabel } from '../../annotator-training/labels';
+import type { Lesson } from '../../annotator-training/lesson';
 
 const FENCE = '▁';
 

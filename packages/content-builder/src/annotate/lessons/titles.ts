@@ -1,7 +1,7 @@
 import { foldedOf, unitsOf, type AnnotatorModel, type Span, type WordLookup } from '@mandarin/content/annotate';
 import type { NameKind } from '@mandarin/content/text';
-import type { Article } from '../../passages/wikipedia/articles';
-import { isSame, overlaps, type Lesson, type Range } from '../lesson';
+import type { Article } from '../../corpora/wikipedia-articles';
+import { isSame, overlaps, type Lesson, type Range } from '../../annotator-training/lesson';
 
 const MOST_MENTIONS = 3;
 /** How the opening of an article shows that its subject is a person. */

@@ -2,10 +2,10 @@
 import { isProperNoun, readingOf, type Word, type WordLookup } from '@mandarin/content/annotate';
 import type { Entry } from '@mandarin/content/dictionary';
 import { addTo, groupBy, memoized } from '../../collections';
-import { stemsOf } from '../../lexicon/senses';
+import { stemsOf } from '../../entries/senses';
 import type { SentencePair } from '../../sentences/readers';
-import { isInPair } from '../labels';
-import { isName, type Label, type Lesson } from '../lesson';
+import { isInPair } from '../../annotator-training/labels';
+import { isName, type Label, type Lesson } from '../../annotator-training/lesson';
 
 const NAMELESS_SENTENCES = 7000;
 const MOST_OF_NAME = 3;

@@ -3,7 +3,7 @@ import { isProperNoun, type Span, type WordLookup } from '@mandarin/content/anno
 import { isHan } from '@mandarin/content/text';
 import { CORPORA } from '../../corpora/catalogue';
 import { readLines } from '../../corpora/files';
-import { holds, isSame, overlaps, type Lesson, type Range } from '../lesson';
+import { holds, isSame, overlaps, type Lesson, type Range } from '../../annotator-training/lesson';
 
 interface TaggedWord extends Range {
   tag: string;

@@ -6,7 +6,7 @@ import { evenLine, shapeOf, type Line, type Shape } from '../shapes';
 import { readDecompositions, type Decomposition } from './decompositions';
 import { readEtymologies, type Etymology } from './etymologies';
 import { readPartNotes, type PartNote } from './part-notes';
-import { readUnihanFacts, type UnihanFacts } from './unihan-facts';
+import { readUnihanFacts, type UnihanFacts } from '../../entries/unihan-facts';
 
 export interface SourceDrawing {
   lines: Line[];

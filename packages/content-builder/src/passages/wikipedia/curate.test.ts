@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { readArticles, type Article } from './articles';
+import { readArticles, type Article } from '../../corpora/wikipedia-articles';
 import { classify } from './classify';
 import { curate, type GradedVocabulary } from './curate';
 import { standsAlone } from './excerpt';

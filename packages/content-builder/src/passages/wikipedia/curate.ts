@@ -3,7 +3,7 @@ import { uniqueBy } from '../../collections';
 import { sha256 } from '../../pipeline/fingerprint';
 import { isUnsuitable } from '../../text/unsuitable';
 import { textOf, type PassageDraft } from '../draft';
-import type { Article } from './articles';
+import type { Article } from '../../corpora/wikipedia-articles';
 import { percentKnown, type LevelOf } from './character-ease';
 import { classify } from './classify';
 import { tidyParagraph } from './clean';

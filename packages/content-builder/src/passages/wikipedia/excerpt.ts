@@ -1,7 +1,7 @@
 import { hanGlyphs } from '@mandarin/content/text';
 import { maxBy } from '../../collections';
 import { PASSAGE_LENGTH } from '../draft';
-import type { Article } from './articles';
+import type { Article } from '../../corpora/wikipedia-articles';
 import { easeOf, percentKnown, type LevelOf } from './character-ease';
 import { soundOpening } from './clean';
 

@@ -9,7 +9,7 @@ import {
   type HskWordList,
 } from '@mandarin/content/passages';
 import { CorpusError } from '../corpora/corpus-error';
-import type { WrittenDraft } from './written';
+import type { WrittenDraft } from '../passages/written';
 
 export const listedRows = (entries: readonly Entry[]): HskRow[] =>
   entries.flatMap(({ simplified, pinyin, hskLevel, wordClasses }) =>

@@ -4,7 +4,7 @@ import { filesIn, readLines } from '../corpora/files';
 import { NOTES_FOLDER, readNoteExamples } from '../notes/usage-notes';
 import { readWritten } from '../passages/written';
 import { WRITTEN_FOLDER } from '../paths';
-import type { SentencePair } from './readers';
+import type { SentencePair } from '../sentences/readers';
 
 const PASSAGES_FOLDER = join(WRITTEN_FOLDER, 'passages');
 const EXAMPLES_FOLDER = join(WRITTEN_FOLDER, 'usage/examples');

@@ -11,7 +11,7 @@ import {
 import { inRunningForms } from '@mandarin/content/text';
 import { addTo, memoized } from '../../collections';
 import { readLines } from '../../corpora/files';
-import { USUAL_FORMS } from '../../lexicon/usual-forms';
+import { USUAL_FORMS } from '../../entries/usual-forms';
 import { packageFile } from '../../package-files';
 import { formLabel, isInPair } from '../labels';
 import type { Lesson } from '../lesson';

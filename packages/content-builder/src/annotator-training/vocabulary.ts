@@ -16,8 +16,8 @@ import {
 } from '@mandarin/content/annotate';
 import type { Entry } from '@mandarin/content/dictionary';
 import { addTo, groupBy, sum } from '../collections';
-import { isSingleGlyph } from '../lexicon/draft';
-import type { JiebaWord } from '../lexicon/jieba';
+import { isSingleGlyph } from '../entries/draft';
+import type { JiebaWord } from '../entries/jieba';
 import { learnNameGlyphs } from './name-glyphs';
 import { entryNames, type EntryName, type ListedName } from './name-lists';
 

@@ -5,8 +5,8 @@ import { taughtCharacters } from '@mandarin/content/characters';
 import { examplesOf, levelsWithExamples, type ExampleSubject } from '@mandarin/content/sentences';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { openBuiltPack } from '../open-pack';
-import { READERS } from './readers';
-import { faultOf, splitParagraph, tidyChinese } from './tidy';
+import { READERS } from '../sentences/readers';
+import { faultOf, splitParagraph, tidyChinese } from '../sentences/tidy';
 import { inVariedOrder } from './usefulness';
 import { writtenPairs } from './written-pairs';
 

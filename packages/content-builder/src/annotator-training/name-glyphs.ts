@@ -12,7 +12,7 @@ import {
 import type { Entry } from '@mandarin/content/dictionary';
 import type { NameKind } from '@mandarin/content/text';
 import { addTo, clamped, maxBy, sum } from '../collections';
-import type { JiebaWord } from '../lexicon/jieba';
+import type { JiebaWord } from '../entries/jieba';
 import { placeShapeOf, type ListedName } from './name-lists';
 
 type Shares = Map<string, number>;

@@ -14,7 +14,7 @@ import {
   wordsRow,
 } from '@mandarin/content/passages';
 import { entrySensesOf } from '@mandarin/content/senses';
-import { createAnnotator } from '../annotate/annotator';
+import { createAnnotator } from '../text/annotator';
 import { annotatorStep } from '../annotate/annotator-step';
 import { uniqueBy } from '../collections';
 import { lexiconStep } from '../lexicon/lexicon-step';
@@ -25,10 +25,10 @@ import { writeDatabase } from '../sqlite';
 import { annotateDraft } from './annotate-draft';
 import { entryFinder } from './entry-finder';
 import { checkGrades, listedRows } from './grading';
-import { markedAnnotator } from './marks';
-import { wikipediaStep } from './wikipedia-step';
-import { CORRECTIONS_FILE, marksIn, readCorrections } from './wikipedia/corrections';
-import { readWritten } from './written';
+import { markedAnnotator } from '../passages/marks';
+import { wikipediaStep } from '../passages/wikipedia-step';
+import { CORRECTIONS_FILE, marksIn, readCorrections } from '../passages/wikipedia/corrections';
+import { readWritten } from '../passages/written';
 
 const PASSAGES_FOLDER = join(WRITTEN_FOLDER, 'passages');
 const LAST_BUNDLED_TIER = 2;

@@ -1,6 +1,6 @@
 import { lookupOver, type WordLookup } from '@mandarin/content/annotate';
 import type { Entry } from '@mandarin/content/dictionary';
-import type { JiebaWord } from '../lexicon/jieba';
+import type { JiebaWord } from '../entries/jieba';
 import { habitLessons, withHabitualCuts } from './habits';
 import type { Lesson } from './lesson';
 import { phraseQuestions } from './lessons/forms';

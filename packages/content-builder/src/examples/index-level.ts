@@ -2,7 +2,7 @@ import type { GlyphInfo } from '@mandarin/content/characters';
 import { parseEntryId, type Entry } from '@mandarin/content/dictionary';
 import { storedForm, type ListedSentence, type Sentence } from '@mandarin/content/sentences';
 import { inStandardForms, type Spelling, type Token } from '@mandarin/content/text';
-import { glyphUses, isSingleGlyph } from '../lexicon/draft';
+import { glyphUses, isSingleGlyph } from '../entries/draft';
 import { ownReading } from '../lexicon/glyph-readings';
 import type { WeighedSentence } from './collect';
 import { doubtCost, hostCost, inVariedOrder, sentenceCost, type ExampleCandidate } from './usefulness';

@@ -9,7 +9,7 @@ import {
   sentencesPart,
   type Sentence,
 } from '@mandarin/content/sentences';
-import { createWeighingAnnotator } from '../annotate/annotator';
+import { createWeighingAnnotator } from '../text/annotator';
 import { annotatorStep } from '../annotate/annotator-step';
 import { addTo } from '../collections';
 import { glyphsStep } from '../lexicon/glyphs-step';
@@ -17,9 +17,9 @@ import { lexiconStep } from '../lexicon/lexicon-step';
 import type { Part, Step } from '../pipeline/step';
 import { writeDatabase } from '../sqlite';
 import { collectSentences, HARDEST_LEVEL } from './collect';
-import { DROPPED_EXAMPLES_FILE, withoutDropped } from './dropped-examples';
+import { DROPPED_EXAMPLES_FILE, withoutDropped } from '../sentences/dropped-examples';
 import { indexLevel } from './index-level';
-import { pairsStep } from './pairs-step';
+import { pairsStep } from '../sentences/pairs-step';
 import { WRITTEN_SENTENCE_FOLDERS, writtenPairs } from './written-pairs';
 
 const LAST_BUNDLED_LEVEL = 3;

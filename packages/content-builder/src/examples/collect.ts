@@ -5,10 +5,10 @@ import type { Sentence, SentenceOrigin } from '@mandarin/content/sentences';
 import { hanGlyphs, isHan, type Token } from '@mandarin/content/text';
 import { addTo } from '../collections';
 import { isUnsuitable } from '../text/unsuitable';
-import type { Pairs } from './pairs-step';
-import type { SentencePair } from './readers';
+import type { Pairs } from '../sentences/pairs-step';
+import type { SentencePair } from '../sentences/readers';
 import { withWordSetApart } from './set-apart';
-import { faultOf, splitParagraph, tidyChinese, tidyEnglish, withoutLoneQuotes } from './tidy';
+import { faultOf, splitParagraph, tidyChinese, tidyEnglish, withoutLoneQuotes } from '../sentences/tidy';
 
 export const HARDEST_LEVEL = 9;
 

@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import * as z from 'zod';
-import { CORPORA } from '../../corpora/catalogue';
-import { CorpusError } from '../../corpora/corpus-error';
-import { parseJson, readJsonLines } from '../../corpora/files';
+import { CORPORA } from './catalogue';
+import { CorpusError } from './corpus-error';
+import { parseJson, readJsonLines } from './files';
 
 export interface Paragraph {
   /** Its place in the article. The opening is 1. */

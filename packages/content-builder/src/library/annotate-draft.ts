@@ -6,8 +6,8 @@ import {
   type HskWordList,
 } from '@mandarin/content/passages';
 import { hanGlyphs, type Script, type Spelling, type Token } from '@mandarin/content/text';
-import { textOf, type PassageDraft } from './draft';
-import type { MarkedToken } from './marks';
+import { textOf, type PassageDraft } from '../passages/draft';
+import type { MarkedToken } from '../passages/marks';
 
 /** Enough to fill a card's line on a phone. */
 const OPENING_LENGTH = 24;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { numberedPinyin } from '@mandarin/content/pinyin';
-import { packageFile } from '../../package-files';
-import { readDatabase } from '../../sqlite';
+import { packageFile } from '../package-files';
+import { readDatabase } from '../sqlite';
 
 export interface UnihanFacts {
   /** Kangxi radical numbers, the usual one first. */
