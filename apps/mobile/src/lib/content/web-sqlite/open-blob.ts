@@ -1,7 +1,7 @@
 import type { SqlValue } from '@mandarin/content/pack';
 import type { ClosableDatabase } from '@mandarin/content/sqlite';
 import { wrap, type Remote } from 'comlink';
-import type { Query, SqliteWorker } from './worker';
+import type { WorkerQuery, SqliteWorker } from './worker';
 
 export type BlobDatabase = Required<ClosableDatabase>;
 
@@ -23,12 +23,12 @@ async function startWorker(): Promise<Remote<SqliteWorker>> {
   }
 }
 
-let batch: { queries: Query[]; answers: Promise<PromiseSettledResult<unknown[]>[]> } | undefined;
+let batch: { queries: WorkerQuery[]; answers: Promise<PromiseSettledResult<unknown[]>[]> } | undefined;
 
 /** Queries that are asked together travel in one message, and so do their answers. */
-async function ask(sqlite: Remote<SqliteWorker>, query: Query): Promise<unknown[]> {
+async function ask(sqlite: Remote<SqliteWorker>, query: WorkerQuery): Promise<unknown[]> {
   if (!batch) {
-    const queries: Query[] = [];
+    const queries: WorkerQuery[] = [];
     const answers = Promise.resolve().then(() => {
       batch = undefined;
       return sqlite.answer(queries);

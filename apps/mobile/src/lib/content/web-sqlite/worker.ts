@@ -5,7 +5,7 @@ import { startSqlite, type ClosableDatabase } from '@mandarin/content/sqlite';
 import { expose } from 'comlink';
 import { blobFile, type BlobFile } from './blob-file';
 
-export interface Query {
+export interface WorkerQuery {
   id: number;
   sql: string;
   params: readonly SqlValue[];
@@ -27,7 +27,7 @@ const api = {
     return id;
   },
 
-  answer: (queries: readonly Query[]) =>
+  answer: (queries: readonly WorkerQuery[]) =>
     Promise.allSettled(queries.map(async ({ id, sql, params }) => opened[id].database.all(sql, params))),
 
   readAhead: (id: number) => opened[id].file.readAhead(),
