@@ -70,6 +70,7 @@ export async function printPage(pack: ContentPack, glyph: string, script: Script
   const entry = links?.entry;
   if (!info || !links || !entry) return `${glyph} has no page`;
   const { radical, origin } = links;
+  const { mainlandCount, drawnAs } = (await strokesOfGlyphs(pack, [glyph])).get(glyph) ?? {};
   const everyday = info.readings.filter(
     ({ pinyin, writtenSenses }) => writtenSenses || entry.readings.includes(pinyin),
   );
@@ -81,6 +82,8 @@ export async function printPage(pack: ContentPack, glyph: string, script: Script
       script,
       level !== null && `HSK ${level}`,
       `${entry.strokeCount} strokes`,
+      mainlandCount !== undefined && `an older form; the mainland's has ${mainlandCount}`,
+      drawnAs && `drawn as ${drawnAs}`,
       info.siblings.length > 0 && `forms of simplified ${info.id}: also ${info.siblings.join(' ')}`,
     ),
     ...everyday.map((reading) =>

@@ -149,7 +149,7 @@ describe('parts', () => {
     ['藍', 'top-bottom', '艹監'],
     ['蕩', 'top-bottom', '艹湯'],
     ['宿', 'top-bottom', '宀亻百'],
-    ['衍', 'half-enclosed', '行氵'],
+    ['衍', 'left-right', '行氵'],
   ])('%s is %s of "%s"', async (glyph, layout, names) => {
     const { entry, parts } = await linksOf(glyph);
     expect([entry?.layout, parts.map((part) => part.glyph).join('')]).toEqual([layout, names]);

@@ -35,7 +35,7 @@ test.each([
   ['{地 de5}点面', '地 de5, 點 dian3, 面 mian4'],
   ['小{地}{点}', '小 xiao3, 地 di4, 點 dian3'],
   ['地点{面 麵}', '地點 di4 dian3, 麵 mian4'],
-  ['{小王 person}面', '小王 Xiao3 wang2, 面 mian4'],
+  ['{小王 person}面', '小王 Xiao3 Wang2, 面 mian4'],
 ])('%s is read %s', (marked, shown) => {
   expect(
     read(marked)

@@ -42,11 +42,9 @@ export const linkCatalogue = oncePerPack(async (pack): Promise<LinkCatalogue> =>
   };
 });
 
-/** A glyph as text of this script uses it. The 并 of 餅 is not bīng, though traditional text has it as nothing else. */
+/** A glyph as text of this script uses it. */
 export const usedIn = (script: Script, entry: LinkedGlyph): LinkedGlyph =>
-  script === 'traditional' && entry.inTraditional && entry.scripts.includes(script)
-    ? { ...entry, ...entry.inTraditional }
-    : entry;
+  script === 'traditional' && entry.inTraditional ? { ...entry, ...entry.inTraditional } : entry;
 
 export function entryIn({ byGlyph }: LinkCatalogue, script: Script, glyph: string): LinkedGlyph | undefined {
   const entry = byGlyph.get(glyph);
@@ -66,6 +64,12 @@ export function areFormsOfOne({ byGlyph }: LinkCatalogue, glyph: string, other: 
 export const scriptFor = (entry: LinkedGlyph | undefined, preferred: Script): Script =>
   entry?.scripts.length === 1 ? entry.scripts[0] : preferred;
 
+/** A glyph as a part of others. The 并 of 餅 is not bīng, though traditional text has it alone as nothing else. */
+export function partIn({ byGlyph }: LinkCatalogue, script: Script, glyph: string): LinkedGlyph | undefined {
+  const entry = byGlyph.get(glyph);
+  return entry && usedIn(scriptFor(entry, script), entry);
+}
+
 /** What a part means as a part: 页 is a head there, though it is a page alone, and the 月 of 肚 is flesh. */
 export function partMeaning(
   catalogue: LinkCatalogue,
@@ -73,7 +77,7 @@ export function partMeaning(
   script: Script = 'simplified',
 ): string {
   const { radicals } = catalogue;
-  const entry = entryIn(catalogue, script, glyph);
+  const entry = partIn(catalogue, script, glyph);
   const named = radicals.get(standsFor ?? '');
   const own = entry?.radicalForm === glyph ? radicals.get(entry.radical) : undefined;
   return (named?.forms.includes(glyph) ? named.name : null) ?? entry?.asPart ?? own?.name ?? entry?.meaning ?? '';

@@ -1,4 +1,4 @@
-export { areFormsOfOne, entryIn, linkCatalogue, partMeaning, scriptFor, type LinkCatalogue } from './catalogue';
+export { areFormsOfOne, entryIn, linkCatalogue, partIn, partMeaning, scriptFor, type LinkCatalogue } from './catalogue';
 export * from './character-links';
 export * from './contrast';
 export * from './find-by-parts';

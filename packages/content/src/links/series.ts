@@ -1,6 +1,6 @@
 import { toneless } from '../pinyin';
 import type { Script } from '../text';
-import { entryIn, writtenIn, type LinkCatalogue } from './catalogue';
+import { partIn, writtenIn, type LinkCatalogue } from './catalogue';
 import { closeness, CLOSENESSES, nearestReading, type Closeness } from './syllable-closeness';
 import type { LinkedGlyph } from './types';
 
@@ -36,7 +36,7 @@ function commonestSyllable(members: readonly LinkedGlyph[]): string {
 
 /** Null where no character of this script takes its sound from `glyph`. */
 export function soundFamily(catalogue: LinkCatalogue, glyph: string, script: Script): SoundFamily | null {
-  const head = entryIn(catalogue, script, glyph);
+  const head = partIn(catalogue, script, glyph);
   const members = writtenIn(script, catalogue.bySound.get(glyph));
   if (!head || !members.length) return null;
   const common = members.filter((member) => member.common);

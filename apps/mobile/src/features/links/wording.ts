@@ -1,5 +1,5 @@
 import {
-  entryIn,
+  partIn,
   isInSystemFonts,
   partMeaning,
   type CharacterLinks,
@@ -60,7 +60,7 @@ export function describePart(
   { glyph, standsFor, role }: GlyphPart,
 ): string {
   const name = standsFor ?? glyph;
-  const entry = entryIn(catalogue, script, name ?? '');
+  const entry = partIn(catalogue, script, name ?? '');
   if (!name || !entry) return t(role === 'shorthand' ? 'links.newShape' : 'links.unnamedPart');
   const gist =
     role === 'sound' || role === 'shorthand'
