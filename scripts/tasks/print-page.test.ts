@@ -40,6 +40,10 @@ test('a part’s own meaning is not passed off as the one that it has in the ori
   expect(await pageOf('旦')).toContain('[一] Picture: on its own, “one”');
 });
 
+test('a worn sound part does not lend its reading to the shape that it now has', async () => {
+  expect(await pageOf('蛮')).toContain('[亦] Sound: a form of a part read luán');
+});
+
 test('a part has the meaning that it has in the script of the page', async () => {
   expect(await printPage(pack, '竿', 'traditional')).toContain('[干] Sound: gān, ');
 });

@@ -69,7 +69,8 @@ export function describePart(
   const source = printable(standsFor);
   if (role === 'shorthand' && standsFor)
     return t('links.inPlaceOf', { part: source ? joined(' ', source, gist) : partInSentence(t, write, entry) });
-  if (role === 'sound' && source) return t('links.formOf', { glyph: joined(' ', source, gist) });
+  if (role === 'sound' && standsFor)
+    return t('links.formOf', { glyph: source ? joined(' ', source, gist) : partInSentence(t, write, entry) });
   // A mere shape brings no meaning: the 土 of 去 has nothing to do with earth.
   if (role === 'shape' && !standsFor && gist)
     return printable(name)
