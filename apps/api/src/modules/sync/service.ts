@@ -80,8 +80,12 @@ async function tryExchange(
   if (!head) return null;
   // Read after the write, which leaves out what that replaced. What a later write replaces lies beyond the new cursor.
   const changes = await changesBetween(db, accountId, request.cursor, account.revision);
-  // A device that has caught up steps over what it just sent.
-  return { ...changes, corrections, mark: head.mark, cursor: changes.more ? changes.cursor : head.revision };
+  if (changes.more) return { ...changes, corrections, mark: head.mark };
+  // So after such a write the page may lack a record in any version, and the device has not caught up.
+  const isLater = and(eq(records.accountId, accountId), gt(records.revision, head.revision));
+  const more = request.cursor < account.revision && (await db.$count(records, isLater)) > 0;
+  // It steps over what it just sent.
+  return { records: changes.records, more, corrections, mark: head.mark, cursor: head.revision };
 }
 
 /** Merges a device's records into the account, and returns a page of what others changed since its cursor. */

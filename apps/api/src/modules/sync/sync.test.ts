@@ -107,6 +107,15 @@ describe.each(ENGINES)('records on $engine', ({ open }) => {
     expect(await standingWithHeld(api.services.db, user.account.id, [])).toMatchObject({ storedBytes });
   });
 
+  it('never tells a device that it has caught up without a record that was being replaced', async () => {
+    const user = await signUp(send);
+    await syncPage(send, user, 0, [pack('Food', 1)]);
+    for (let version = 2; version < 20; version++) {
+      const [, page] = await Promise.all([syncPage(send, user, 0, [pack('Food', version)]), syncPage(send, user, 0)]);
+      expect(page.more || page.records.length === 1).toBe(true);
+    }
+  });
+
   it('opens no transaction for a sync that meets no other', async () => {
     const user = await signUp(send);
     const { cursor } = await syncPage(send, user, 0, [pack('Food', 1)]);
