@@ -182,9 +182,9 @@ test('what the learner knows makes a character nearly free, and shows on its par
 test('section links stay in view and lead to their sections', async ({ page }) => {
   await seedLearner(page, { at: '/character/请' });
   const sections = page.getByRole('navigation', { name: 'Sections' });
-  await expect(heading(page, 'Words with 请')).toBeAttached();
+  await expect(heading(page, 'Goes with')).toBeAttached();
   await button(sections, 'Words').click();
-  await expect(heading(page, 'Words with 请')).toBeInViewport();
+  await expect(heading(page, 'Goes with')).toBeInViewport();
   await button(sections, 'Related').click();
   await expect(heading(page, 'Sound family 青')).toBeInViewport();
 });

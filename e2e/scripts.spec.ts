@@ -51,8 +51,8 @@ async function straysIn(page: Page, script: Script, unwanted?: RegExp): Promise<
     script === 'simplified' ? [glyphsOf('traditional'), 'zh-Hant'] : [glyphsOf('simplified'), 'zh-Hans'];
   const isStray = (text: string) =>
     unwanted?.test(text) ||
-    // A sentence that names a script may quote it.
-    (!/simplifi|traditional/i.test(text) &&
+    // A sentence that names a script may quote it, and a credit has a name as its owner writes it.
+    (!/simplifi|traditional| · CC BY/i.test(text) &&
       hanGlyphs(text).some((glyph) => other.has(glyph) && !BELONGING[script].has(glyph)));
   const inScript = (text: string) => (script === 'simplified' ? text : text.replace('请', '請'));
   const strays: string[] = [];

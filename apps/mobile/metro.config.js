@@ -5,6 +5,9 @@ const config = getDefaultConfig(__dirname);
 // SQLite for the web, and the content pack's parts that are not databases.
 config.resolver.assetExts.push('wasm', 'bin');
 
+// The web build has app.json written into one of its modules, which Metro would otherwise keep across an upgrade.
+config.cacheVersion = JSON.stringify(require('./app.json'));
+
 /** What a package imports and the app never uses. */
 const LEFT_OUT = [
   // Its messages in some sixty languages, a tenth of the bundle.

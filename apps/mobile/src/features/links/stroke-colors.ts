@@ -30,3 +30,6 @@ export function colorsByPart(parts: readonly GlyphPart[]): StrokeColors {
   partColors(parts).forEach((color, index) => colorStrokes(parts[index].strokes, color, colors));
   return colors;
 }
+
+/** By value, since what is lit outlives the links that it came from. */
+export const areLit = (strokes: readonly number[], lit?: readonly number[]): boolean => lit?.join() === strokes.join();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { RaisedCard } from '@/components/raised-card';
 import { MainlandNote, useGlyphStrokes } from '@/features/strokes';
-import { partColors } from '../stroke-colors';
+import { areLit, partColors } from '../stroke-colors';
 import { joined, printable } from '../wording';
 import { OtherScriptRow } from './other-script-row';
 import { isRadicalPart, PART_SIZE, PartBranch, radicalLink, type Lighting } from './part-branch';
@@ -29,8 +29,8 @@ function RadicalRow({ links, lit, onLight }: MadeOfProps) {
         form.glyph !== radical.glyph && t('links.formOf', { glyph: printable(radical.glyph) }),
       )}
       color="text"
-      isLit={lit === strokes}
-      onPress={() => onLight(lit === strokes ? undefined : strokes)}
+      isLit={areLit(strokes, lit)}
+      onPress={() => onLight(areLit(strokes, lit) ? undefined : strokes)}
       link={radicalLink(t, links)}
     />
   );

@@ -14,7 +14,7 @@ import { relief, space, themedStyles, type ColorName } from '@/theme';
 import { t } from '@/common/i18n';
 import { openCharacter, openRadical } from '../navigation';
 import { useKnowledge } from '../queries';
-import { colorStrokes } from '../stroke-colors';
+import { areLit, colorStrokes } from '../stroke-colors';
 import { describePart, joined, printable } from '../wording';
 import { PartRow } from './part-row';
 
@@ -63,7 +63,7 @@ export function PartBranch({ links, part, color, isNested, lit, onLight }: PartB
     part.role !== 'shorthand' && !isInSystemFonts(part.glyph ?? '') && !part.standsFor,
   );
   const knowledge = useKnowledge(links.catalogue, links.script);
-  const isLit = lit === part.strokes;
+  const isLit = areLit(part.strokes, lit);
   const role = t(`links.role.${part.role}`);
   const description = describePart(t, write, links, part);
   const isRadical = !isNested && isRadicalPart(links, part);
